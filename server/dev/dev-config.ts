@@ -1,0 +1,17 @@
+import { type Config, type Environment, loadEnvironment, parseConfig } from '../src/infrastructure/config.ts';
+
+/** The settings that production must be given, with values for a developer's machine. */
+export function getDevEnvironment(overrides: Environment = {}): Environment {
+  const environment = { ...loadEnvironment(), ...overrides };
+  return {
+    DATABASE_URL: 'postgres://postgres:postgres@localhost:5432/kontor_dev',
+    PUBLIC_URL: `http://${environment.HOST ?? 'localhost'}:${environment.PORT ?? '4000'}`,
+    TOKEN_SECRET: 'development-token-secret-not-for-production',
+    LOG_LEVEL: 'warn',
+    ...environment,
+  };
+}
+
+export function loadDevConfig(overrides: Environment = {}): Config {
+  return parseConfig(getDevEnvironment(overrides));
+}

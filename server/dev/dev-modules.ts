@@ -1,0 +1,8 @@
+import type { ServerModule } from '../src/infrastructure/server-module.ts';
+import { testCompaniesModule } from './test-companies.module.ts';
+
+/** Pages and routes under /dev/, which only the dev entry serves. */
+export const devModules: ServerModule[] = [
+  // Used by the browser tests.
+  testCompaniesModule,
+];

@@ -1,0 +1,44 @@
+import { createApp } from '../src/app.ts';
+import { systemClock } from '../src/infrastructure/clock.ts';
+import { migrateDatabase } from '../src/infrastructure/database/migrator.ts';
+import { createLogger } from '../src/infrastructure/logger.ts';
+import { registerShutdownHandler, runEntryPoint } from '../src/infrastructure/process-lifecycle.ts';
+import { createDatabaseIfMissing, createTemporaryDatabaseUrl, dropDatabase } from './database-admin.ts';
+import { loadDevConfig } from './dev-config.ts';
+import { devModules } from './dev-modules.ts';
+import logins from './logins.json' with { type: 'json' };
+import { seedEmptyDatabase } from './seed/seed.ts';
+
+// Browser tests pass this flag to get an empty database that is dropped at exit.
+const isTemporary = process.argv.includes('--temporary-database');
+
+function printStartupSummary(publicUrl: string): void {
+  console.log(`\nAPI          ${publicUrl}\nSample shop  ${publicUrl}/dev/shop\n\nTest logins`);
+  for (const { role, email, password, note = '' } of logins) {
+    console.log(`  ${role.padEnd(8)} ${email.padEnd(28)} ${password}  ${note}`);
+  }
+}
+
+await runEntryPoint(async () => {
+  const config = loadDevConfig();
+  if (isTemporary) config.DATABASE_URL = createTemporaryDatabaseUrl(config.DATABASE_URL);
+  const logger = createLogger(config);
+  await createDatabaseIfMissing(config.DATABASE_URL);
+  await migrateDatabase(config.DATABASE_URL, logger);
+
+  const dependencies = {
+    config,
+    logger,
+    clock: systemClock,
+  };
+  const app = createApp(dependencies, devModules);
+  if (!isTemporary) await seedEmptyDatabase(app.runtime);
+  await app.startJobs();
+  await app.startListening();
+
+  registerShutdownHandler(async () => {
+    await app.shutDown();
+    if (isTemporary) await dropDatabase(config.DATABASE_URL);
+  });
+  if (!isTemporary) printStartupSummary(config.PUBLIC_URL);
+});

@@ -1,0 +1,15 @@
+import type { Runtime } from '../../src/infrastructure/runtime.ts';
+import { seedAccounts } from './accounts.seed.ts';
+import type { Seed } from './seed-context.ts';
+
+/** Each step calls the real services, and may use what the steps before it created. */
+const contentSteps: ((seed: Seed) => Promise<void>)[] = [];
+
+export async function seedContent(seed: Seed): Promise<void> {
+  for (const runStep of contentSteps) await runStep(seed);
+}
+
+export async function seedEmptyDatabase(runtime: Runtime): Promise<void> {
+  const existingUser = await runtime.database.selectFrom('users').select('id').limit(1).executeTakeFirst();
+  if (!existingUser) await seedContent(await seedAccounts(runtime));
+}

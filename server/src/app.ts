@@ -1,0 +1,71 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { createDatabase, createPool } from './infrastructure/database/connection.ts';
+import { createHttpApp } from './infrastructure/http/http-app.ts';
+import { RateLimiter } from './infrastructure/http/rate-limiter.ts';
+import type { JobHandler } from './infrastructure/jobs/job.ts';
+import { startJobWorker } from './infrastructure/jobs/job-worker.ts';
+import { createSocketServer } from './infrastructure/realtime/socket-server.ts';
+import type { Dependencies, Runtime } from './infrastructure/runtime.ts';
+import type { ServerModule } from './infrastructure/server-module.ts';
+import { serverModules } from './server-modules.ts';
+
+const QUERY_POOL_SIZE = 15;
+const AUXILIARY_POOL_SIZE = 5;
+
+export interface App {
+  runtime: Runtime;
+  jobHandlers: JobHandler[];
+  /** Starts accepting requests and returns the port. */
+  startListening: () => Promise<number>;
+  startJobs: () => Promise<void>;
+  /** Finishes the requests and jobs in progress, then closes every connection. */
+  shutDown: () => Promise<void>;
+}
+
+export function createApp(dependencies: Dependencies, additionalModules: ServerModule[] = []): App {
+  const modules = [...serverModules, ...additionalModules];
+  const { config, logger } = dependencies;
+  const queryPool = createPool(config.DATABASE_URL, QUERY_POOL_SIZE, logger);
+  // Rate limits are counted while a transaction holds a connection; sharing its pool could deadlock.
+  const auxiliaryPool = createPool(config.DATABASE_URL, AUXILIARY_POOL_SIZE, logger);
+
+  const subscribers = modules.flatMap((module) => module.subscribers ?? []);
+  const jobHandlers = [...modules.flatMap((module) => module.jobHandlers ?? []), ...subscribers];
+
+  const runtime: Runtime = {
+    ...dependencies,
+    database: createDatabase(queryPool),
+    socketServer: createSocketServer(auxiliaryPool, logger),
+    rateLimiter: new RateLimiter(auxiliaryPool),
+    listSubscriberNames: (eventType) =>
+      subscribers.filter(({ eventTypes }) => eventTypes.includes(eventType)).map(({ name }) => name),
+  };
+
+  const httpServer = createServer(createHttpApp(runtime, modules));
+  runtime.socketServer.attach(httpServer);
+  for (const module of modules) module.attachSockets?.(runtime);
+
+  let stopJobWorker: (() => Promise<void>) | undefined;
+
+  return {
+    runtime,
+    jobHandlers,
+    startListening: async () => {
+      await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+      return (httpServer.address() as AddressInfo).port;
+    },
+    startJobs: async () => {
+      stopJobWorker = await startJobWorker(runtime, jobHandlers);
+    },
+    shutDown: async () => {
+      await stopJobWorker?.();
+      // This also closes the HTTP server and waits for its open requests.
+      await runtime.socketServer.close();
+      await queryPool.end();
+      // Not awaited: an adapter that is closed while it is still connecting never releases its client.
+      void auxiliaryPool.end();
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { z } from 'zod';
+import { StartupError } from './startup-error.ts';
+
+export const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+
+const rateLimitSchema = z.coerce.number().int().positive();
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+  TOKEN_SECRET: z.string().min(32),
+  HOST: z.string().default('localhost'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  LOGIN_ATTEMPTS_PER_ACCOUNT: rateLimitSchema.default(10),
+  LOGIN_ATTEMPTS_PER_ADDRESS: rateLimitSchema.default(1000),
+  WEBCHAT_SESSIONS_PER_ADDRESS: rateLimitSchema.default(300),
+  WEBCHAT_MESSAGES_PER_VISITOR: rateLimitSchema.default(60),
+  WEBCHAT_MESSAGES_PER_ADDRESS: rateLimitSchema.default(1200),
+});
+
+export type Config = z.infer<typeof configSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** Returns the process environment, with `server/.env` filling the variables that it lacks. */
+export function loadEnvironment(): Environment {
+  const environmentFilePath = path.join(SERVER_DIRECTORY, '.env');
+  if (existsSync(environmentFilePath)) process.loadEnvFile(environmentFilePath);
+  return process.env;
+}
+
+export function parseConfig(environment: Environment): Config {
+  const result = configSchema.safeParse(environment);
+  if (!result.success) throw new StartupError(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}

@@ -1,0 +1,67 @@
+import type { Insertable } from 'kysely';
+import type { DomainEvents, MemberRole } from './database/schema.generated.ts';
+import type { Runtime } from './runtime.ts';
+
+export interface MemberActor {
+  type: 'member';
+  id: string;
+  name: string;
+  role: MemberRole;
+}
+
+export type Actor = MemberActor | { type: 'contact' | 'automation'; id: string } | { type: 'system'; id: null };
+
+export const SYSTEM_ACTOR: Actor = { type: 'system', id: null };
+
+/** Whose data a service call works on, and who is acting. */
+export interface Scope {
+  companyId: string;
+  actor: Actor;
+}
+
+export interface MemberScope extends Scope {
+  actor: MemberActor;
+  userId: string;
+  sessionId: string;
+}
+
+export interface PendingJob {
+  name: string;
+  payload: unknown;
+  runAt: Date;
+  jobKey?: string;
+  maxAttempts?: number;
+}
+
+/** What a transaction has produced besides row changes. A rollback discards all of it. */
+export interface PendingEffects {
+  domainEvents: Insertable<DomainEvents>[];
+  jobs: PendingJob[];
+  afterCommitCallbacks: (() => void)[];
+}
+
+/** The first parameter of every service and repository function. In a write, `database` is the transaction. */
+export type Context<TScope extends Scope = Scope> = Runtime & TScope & { effects: PendingEffects | null };
+
+/** The context of a request from a signed-in member. */
+export type RequestContext = Context<MemberScope>;
+
+/** The context of the few queries that run before a company is known. */
+export type UnscopedContext = Pick<Runtime, 'database' | 'clock'>;
+
+export function createReadContext<TScope extends Scope>(runtime: Runtime, scope: TScope): Context<TScope> {
+  return { ...runtime, ...scope, effects: null };
+}
+
+export function getPendingEffects(context: Context): PendingEffects {
+  if (!context.effects) throw new Error('Domain events, jobs and socket events require runInTransaction().');
+  return context.effects;
+}
+
+export function getActorMemberId({ actor }: Context): string | null {
+  return actor.type === 'member' ? actor.id : null;
+}
+
+export function runAfterCommit(context: Context, callback: () => void): void {
+  getPendingEffects(context).afterCommitCallbacks.push(callback);
+}

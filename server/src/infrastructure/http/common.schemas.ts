@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+const MAX_TEXT_LENGTH = 10_000;
+
+/** A Date in a response, which JSON serializes as ISO 8601 in UTC. */
+export const timestampSchema = z.date().meta({ format: 'date-time' });
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+
+export const nameSchema = z.string().trim().min(1).max(120);
+
+/** The text of a typed message, note or comment. */
+export const typedTextSchema = z.string().trim().max(MAX_TEXT_LENGTH);

@@ -1,0 +1,56 @@
+import type { z } from 'zod';
+import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
+import { resourceChangedEvent } from '../realtime/resource-changed.ts';
+import { createEventMapSchema } from '../realtime/socket-event.ts';
+import type { ServerModule } from '../server-module.ts';
+import { errorResponseSchema } from './api-error.ts';
+import type { Route } from './route.ts';
+
+function describeOperation(route: Route): ZodOpenApiOperationObject {
+  const successResponse = route.response
+    ? { 200: { description: 'Success', content: { 'application/json': { schema: route.response } } } }
+    : { 204: { description: 'Success' } };
+
+  return {
+    operationId: route.operationId,
+    description: `Access: ${route.access}.`,
+    security: route.access === 'public' ? [] : [{ bearerToken: [] }],
+    requestParams: {
+      ...(route.params && { path: route.params as z.ZodObject }),
+      ...(route.query && { query: route.query as z.ZodObject }),
+    },
+    requestBody: route.body && { required: true, content: { 'application/json': { schema: route.body } } },
+    responses: {
+      ...(successResponse as ZodOpenApiOperationObject['responses']),
+      default: { description: 'Error', content: { 'application/json': { schema: errorResponseSchema } } },
+    },
+  };
+}
+
+export function createOpenApiDocument(modules: ServerModule[]): ReturnType<typeof createDocument> {
+  const paths: ZodOpenApiPathsObject = {};
+  for (const route of modules.flatMap((module) => module.routes ?? [])) {
+    const templatePath = route.path.replace(/:(\w+)/g, '{$1}');
+    paths[templatePath] = { ...paths[templatePath], [route.method]: describeOperation(route) };
+  }
+
+  const socketEvents = [resourceChangedEvent, ...modules.flatMap((module) => module.socketEvents ?? [])];
+  const socketEventsSchema = createEventMapSchema(socketEvents).meta({ id: 'ServerSocketEvents' });
+
+  return createDocument({
+    openapi: '3.1.0',
+    info: { title: 'Kontor API', version: '1.0.0' },
+    paths,
+    components: {
+      securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } },
+      responses: {
+        SocketEvents: { description: 'The payload of each Socket.IO event, by event name.', content: { 'application/json': { schema: socketEventsSchema } } },
+      },
+    },
+  }, {
+    // `format` says the same as zod's long patterns, which the generated clients would repeat for every field.
+    override: ({ jsonSchema }) => {
+      if (jsonSchema.format) delete jsonSchema.pattern;
+    },
+  });
+}

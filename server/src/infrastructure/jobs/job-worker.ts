@@ -1,0 +1,66 @@
+import { EventEmitter } from 'node:events';
+import { Logger as WorkerLogger, run as runWorker, type TaskList, type WorkerEvents } from 'graphile-worker';
+import { createReadContext, SYSTEM_ACTOR } from '../context.ts';
+import { createPool } from '../database/connection.ts';
+import { runInTransaction } from '../database/transaction.ts';
+import type { Runtime } from '../runtime.ts';
+import type { JobHandler, JobPayload } from './job.ts';
+import { unlockJobsOfExpiredWorkers, upsertHeartbeat } from './jobs.repository.ts';
+
+const CONCURRENCY = 5;
+const POLL_INTERVAL_MS = 500;
+const HEARTBEAT_INTERVAL_MS = 5000;
+const HEARTBEAT_TIMEOUT_SECONDS = 30;
+
+export function executeJob(runtime: Runtime, handler: JobHandler, { companyId, data }: JobPayload): Promise<void> {
+  const scope = { companyId, actor: SYSTEM_ACTOR };
+  return handler.isTransactional
+    ? runInTransaction(runtime, scope, (context) => handler.run(context, data))
+    : handler.run(createReadContext(runtime, scope), data);
+}
+
+// graphile-worker keeps a killed process's jobs locked for four hours, so the survivors release them.
+async function sendHeartbeat(runtime: Runtime, workerPoolId: string): Promise<void> {
+  try {
+    await upsertHeartbeat(runtime, workerPoolId);
+    await unlockJobsOfExpiredWorkers(runtime, HEARTBEAT_TIMEOUT_SECONDS);
+  } catch (error) {
+    runtime.logger.warn({ err: error }, 'Worker heartbeat failed');
+  }
+}
+
+/** Starts processing jobs and returns the function that stops it. */
+export async function startJobWorker(runtime: Runtime, handlers: JobHandler[]): Promise<() => Promise<void>> {
+  const taskList: TaskList = {};
+  for (const handler of handlers) {
+    taskList[handler.name] = (payload): Promise<void> => executeJob(runtime, handler, payload as JobPayload);
+  }
+
+  let heartbeatTimer: NodeJS.Timeout | undefined;
+  const events: WorkerEvents = new EventEmitter();
+  events.once('pool:create', ({ workerPool }) => {
+    void sendHeartbeat(runtime, workerPool.id);
+    heartbeatTimer = setInterval(() => void sendHeartbeat(runtime, workerPool.id), HEARTBEAT_INTERVAL_MS);
+  });
+
+  const pgPool = createPool(runtime.config.DATABASE_URL, CONCURRENCY + 1, runtime.logger);
+  const runner = await runWorker({
+    pgPool,
+    taskList,
+    events,
+    concurrency: CONCURRENCY,
+    pollInterval: POLL_INTERVAL_MS,
+    noHandleSignals: true,
+    // Compares run_at with this process's time, so that a timer never runs early by the Clock.
+    useNodeTime: true,
+    logger: new WorkerLogger(() => (level: string, message) => {
+      runtime.logger[level === 'error' ? 'error' : 'debug'](message);
+    }),
+  });
+
+  return async () => {
+    await runner.stop();
+    clearInterval(heartbeatTimer);
+    await pgPool.end();
+  };
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { type Context, runAfterCommit } from '../context.ts';
+
+export interface SocketEvent<TPayload> {
+  name: string;
+  payloadSchema: z.ZodType<TPayload>;
+  namespace: string;
+}
+
+export function defineSocketEvent<TPayload>(
+  name: string,
+  payloadSchema: z.ZodType<TPayload>,
+  namespace = '/',
+): SocketEvent<TPayload> {
+  return { name, payloadSchema, namespace };
+}
+
+/** Builds the schema that maps each event's name to its payload. */
+export function createEventMapSchema(events: SocketEvent<unknown>[]): z.ZodObject {
+  return z.object(Object.fromEntries(events.map((event) => [event.name, event.payloadSchema])));
+}
+
+/** Emits the event to the rooms, on every instance, after the transaction commits. */
+export function emitSocketEvent<TPayload>(
+  context: Context,
+  event: SocketEvent<TPayload>,
+  rooms: string | string[],
+  payload: NoInfer<TPayload>,
+): void {
+  // Socket.IO treats an empty room list as "every socket".
+  if (rooms.length === 0) return;
+  const declaredPayload = event.payloadSchema.parse(payload);
+  runAfterCommit(context, () => context.socketServer.of(event.namespace).to(rooms).emit(event.name, declaredPayload));
+}

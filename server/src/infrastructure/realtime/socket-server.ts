@@ -1,0 +1,36 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import { type ExtendedError, Server, type Socket } from 'socket.io';
+import { ApiError } from '../http/api-error.ts';
+
+const MAX_CLIENT_PACKET_BYTES = 100_000;
+
+export function createSocketServer(pool: pg.Pool, logger: Logger): Server {
+  return new Server({
+    // Long polling would need sticky sessions across instances.
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_CLIENT_PACKET_BYTES,
+    adapter: createAdapter(pool, {
+      errorHandler: (error) => logger.warn({ err: error }, 'Socket.IO adapter failed'),
+    }),
+  });
+}
+
+/** Passes the handshake's token to `authenticate`. A refused client reads the error code from `connect_error`. */
+export function createHandshakeMiddleware(
+  logger: Logger,
+  authenticate: (socket: Socket, token: string) => Promise<void>,
+): (socket: Socket, next: (error?: ExtendedError) => void) => void {
+  return (socket, next) => {
+    const token: unknown = socket.handshake.auth.token;
+    authenticate(socket, typeof token === 'string' ? token : '').then(
+      () => next(),
+      (error: unknown) => {
+        if (!(error instanceof ApiError)) logger.error({ err: error }, 'Socket handshake failed');
+        next(new Error(error instanceof ApiError ? error.code : 'internal_error'));
+      },
+    );
+  };
+}

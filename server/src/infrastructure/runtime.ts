@@ -1,0 +1,22 @@
+import type { Kysely } from 'kysely';
+import type { Logger } from 'pino';
+import type { Server as SocketServer } from 'socket.io';
+import type { Clock } from './clock.ts';
+import type { Config } from './config.ts';
+import type { DB } from './database/schema.generated.ts';
+import type { RateLimiter } from './http/rate-limiter.ts';
+
+/** What an entry point hands in: the real implementations in production, fakes in dev and tests. */
+export interface Dependencies {
+  config: Config;
+  clock: Clock;
+  logger: Logger;
+}
+
+/** The dependencies and the connections of one running instance. */
+export interface Runtime extends Dependencies {
+  database: Kysely<DB>;
+  socketServer: SocketServer;
+  rateLimiter: RateLimiter;
+  listSubscriberNames: (eventType: string) => string[];
+}

@@ -1,0 +1,18 @@
+import type { Express } from 'express';
+import type { Subscriber } from './events/subscriber.ts';
+import type { Route } from './http/route.ts';
+import type { JobHandler } from './jobs/job.ts';
+import type { SocketEvent } from './realtime/socket-event.ts';
+import type { Runtime } from './runtime.ts';
+
+/** Everything that a module contributes to the server. `server-modules.ts` lists the modules. */
+export interface ServerModule {
+  routes?: Route[];
+  /** Adds handlers that are not JSON routes: static files, byte streams and webhooks. */
+  mountHandlers?: (app: Express, runtime: Runtime) => void;
+  /** The events that the module emits to members' sockets; they become OpenAPI components. */
+  socketEvents?: SocketEvent<unknown>[];
+  attachSockets?: (runtime: Runtime) => void;
+  jobHandlers?: JobHandler[];
+  subscribers?: Subscriber[];
+}

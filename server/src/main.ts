@@ -1,0 +1,22 @@
+import { createApp } from './app.ts';
+import { systemClock } from './infrastructure/clock.ts';
+import { loadEnvironment, parseConfig } from './infrastructure/config.ts';
+import { assertDatabaseReachable } from './infrastructure/database/connection.ts';
+import { createLogger } from './infrastructure/logger.ts';
+import { registerShutdownHandler, runEntryPoint } from './infrastructure/process-lifecycle.ts';
+
+await runEntryPoint(async () => {
+  const config = parseConfig(loadEnvironment());
+  const logger = createLogger(config);
+  await assertDatabaseReachable(config.DATABASE_URL);
+
+  const app = createApp({
+    config,
+    logger,
+    clock: systemClock,
+  });
+  await app.startJobs();
+  const port = await app.startListening();
+  registerShutdownHandler(app.shutDown);
+  logger.info({ host: config.HOST, port }, 'Server listening');
+});

@@ -1,0 +1,66 @@
+import { type Expression, type ExpressionBuilder, type Insertable, sql, type SqlBool } from 'kysely';
+import type { UnscopedContext } from '../../infrastructure/context.ts';
+import type { AuthSessions, DB, MemberRole, MemberStatus } from '../../infrastructure/database/schema.generated.ts';
+
+export interface Session {
+  id: string;
+  userId: string;
+  member: { id: string; companyId: string; name: string; role: MemberRole; status: MemberStatus } | null;
+}
+
+type SessionFilter = (builder: ExpressionBuilder<DB, 'authSessions'>) => Expression<SqlBool>;
+
+const sessionMember = sql<Session['member']>`(
+  select json_build_object('id', id, 'companyId', company_id, 'name', name, 'role', role, 'status', status)
+  from members where members.id = auth_sessions.member_id
+)`;
+
+function matchRefreshToken(tokenHash: string): SessionFilter {
+  return (builder) => builder('refreshTokenHash', '=', tokenHash).or('previousRefreshTokenHash', '=', tokenHash);
+}
+
+function findUnexpiredSession(context: UnscopedContext, filter: SessionFilter): Promise<Session | undefined> {
+  return context.database
+    .selectFrom('authSessions')
+    .select(['id', 'userId', sessionMember.as('member')])
+    .where(filter)
+    .where('expiresAt', '>', context.clock.now())
+    .executeTakeFirst();
+}
+
+export function findSessionById(context: UnscopedContext, sessionId: string): Promise<Session | undefined> {
+  return findUnexpiredSession(context, (builder) => builder('id', '=', sessionId));
+}
+
+export function findSessionByRefreshToken(context: UnscopedContext, tokenHash: string): Promise<Session | undefined> {
+  return findUnexpiredSession(context, matchRefreshToken(tokenHash));
+}
+
+export function insertSession(context: UnscopedContext, values: Insertable<AuthSessions>): Promise<{ id: string }> {
+  return context.database.insertInto('authSessions').values(values).returning('id').executeTakeFirstOrThrow();
+}
+
+/** Returns false when `presentedTokenHash` has been superseded since the session was read. */
+export async function rotateRefreshToken(
+  context: UnscopedContext,
+  presentedTokenHash: string,
+  values: { refreshTokenHash: string; expiresAt: Date },
+): Promise<boolean> {
+  const { numUpdatedRows } = await context.database
+    .updateTable('authSessions')
+    .set({ ...values, previousRefreshTokenHash: presentedTokenHash, refreshedAt: context.clock.now() })
+    .where(matchRefreshToken(presentedTokenHash))
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+export function deleteSessionByRefreshToken(
+  context: UnscopedContext,
+  tokenHash: string,
+): Promise<{ id: string } | undefined> {
+  return context.database
+    .deleteFrom('authSessions')
+    .where(matchRefreshToken(tokenHash))
+    .returning('id')
+    .executeTakeFirst();
+}

@@ -1,0 +1,32 @@
+import type { Insertable, Selectable } from 'kysely';
+import type { UnscopedContext } from '../../infrastructure/context.ts';
+import type { MemberRole, MemberStatus, Users } from '../../infrastructure/database/schema.generated.ts';
+
+export type UserRow = Selectable<Users>;
+
+export interface Membership {
+  id: string;
+  name: string;
+  memberId: string;
+  role: MemberRole;
+  status: MemberStatus;
+}
+
+export function insertUser(context: UnscopedContext, values: Insertable<Users>): Promise<UserRow> {
+  return context.database.insertInto('users').values(values).returningAll().executeTakeFirstOrThrow();
+}
+
+export function findUserByEmail(context: UnscopedContext, email: string): Promise<UserRow | undefined> {
+  return context.database.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+/** Lists the user's companies, each with the user's member record in it. */
+export function selectMemberships(context: UnscopedContext, userId: string): Promise<Membership[]> {
+  return context.database
+    .selectFrom('members')
+    .innerJoin('companies', 'companies.id', 'members.companyId')
+    .select(['companies.id', 'companies.name', 'members.id as memberId', 'members.role', 'members.status'])
+    .where('members.authUserId', '=', userId)
+    .orderBy('companies.name')
+    .execute();
+}

@@ -1,0 +1,72 @@
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { RequestContext } from '../../infrastructure/context.ts';
+import { hideJoinedTables } from '../../infrastructure/database/hide-joined-tables.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import type { Conversation, ConversationDetail } from './conversations.schemas.ts';
+
+const lastMessagePreview = sql<string>`left(last_message.body, 140)`;
+
+const lastReadSequence = sql<number>`coalesce(conversation_reads.last_read_sequence, 0)`;
+
+const unreadCount = sql<number>`case when conversations.last_inbound_sequence <= ${lastReadSequence} then 0 else (
+  select count(*)::integer from customer_messages
+  where conversation_id = conversations.id and sequence > ${lastReadSequence} and direction = 'in'
+) end`;
+
+const unreadBy = sql<string[]>`array(
+  select reader.id from members reader
+  left join conversation_reads state on state.conversation_id = conversations.id and state.member_id = reader.id
+  where reader.company_id = conversations.company_id and reader.status = 'active' and reader.role >= 'agent'
+    and coalesce(state.last_read_sequence, 0) < conversations.last_inbound_sequence
+)`;
+
+/** Selects the company's conversations as the actor sees them, with the actor's own read state. */
+export function buildConversationViewQuery(
+  context: RequestContext,
+): SelectQueryBuilder<DB, 'conversations', Conversation> {
+  const query = context.database
+    .selectFrom('conversations')
+    .innerJoin('contacts', 'contacts.id', 'conversations.contactId')
+    .innerJoin('customerMessages as lastMessage', (join) =>
+      join
+        .onRef('lastMessage.conversationId', '=', 'conversations.id')
+        .onRef('lastMessage.sequence', '=', 'conversations.lastSequence'),
+    )
+    .leftJoin('members as assignee', 'assignee.id', 'conversations.assigneeId')
+    .leftJoin('conversationReads', (join) =>
+      join
+        .onRef('conversationReads.conversationId', '=', 'conversations.id')
+        .on('conversationReads.memberId', '=', context.actor.id),
+    )
+    .select([
+      'conversations.id',
+      'conversations.channel',
+      'conversations.status',
+      'conversations.contactId',
+      'contacts.name as contactName',
+      'contacts.org as contactOrg',
+      'conversations.assigneeId',
+      'assignee.name as assigneeName',
+      'conversations.followUpAt',
+      'conversations.lastMessageAt',
+      lastMessagePreview.as('lastMessagePreview'),
+      'lastMessage.direction as lastMessageDirection',
+      'lastMessage.authorId as lastMessageAuthorId',
+      'conversations.lastSequence',
+      lastReadSequence.as('lastReadSequence'),
+      unreadCount.as('unreadCount'),
+    ])
+    .where('conversations.companyId', '=', context.companyId);
+  return hideJoinedTables<'conversations', Conversation>(query);
+}
+
+export function findConversationDetail(
+  context: RequestContext,
+  conversationId: string,
+): Promise<ConversationDetail | undefined> {
+  return buildConversationViewQuery(context)
+    .innerJoin('contactIdentities', 'contactIdentities.id', 'conversations.identityId')
+    .select(['contactIdentities.unverifiedEmail', unreadBy.as('unreadBy')])
+    .where('conversations.id', '=', conversationId)
+    .executeTakeFirst();
+}

@@ -1,0 +1,102 @@
+import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import type { Conversations, DB } from '../../infrastructure/database/schema.generated.ts';
+
+/** A stored conversation, with the address of the one identity that receives its replies. */
+export type ConversationRow = Selectable<Conversations> & { identityExternalId: string };
+
+const identityExternalId = sql<string>`(
+  select external_id from contact_identities where contact_identities.id = conversations.identity_id
+)`.as('identityExternalId');
+
+function buildRowQuery(context: Context): SelectQueryBuilder<DB, 'conversations', ConversationRow> {
+  return context.database
+    .selectFrom('conversations')
+    .selectAll()
+    .select(identityExternalId)
+    .where('companyId', '=', context.companyId);
+}
+
+export function findConversationRow(context: Context, conversationId: string): Promise<ConversationRow | undefined> {
+  return buildRowQuery(context).where('id', '=', conversationId).executeTakeFirst();
+}
+
+export function findConversationForUpdate(
+  context: Context,
+  conversationId: string,
+): Promise<ConversationRow | undefined> {
+  return buildRowQuery(context).where('id', '=', conversationId).forNoKeyUpdate().executeTakeFirst();
+}
+
+export function findLatestConversationForUpdate(
+  context: Context,
+  channelId: string,
+  identityId: string,
+): Promise<ConversationRow | undefined> {
+  return buildRowQuery(context)
+    .where('identityId', '=', identityId)
+    .where('channelId', '=', channelId)
+    .orderBy('lastMessageAt', 'desc')
+    .limit(1)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export function selectUnfinishedConversationsForUpdate(
+  context: Context,
+  assigneeId: string,
+): Promise<ConversationRow[]> {
+  return buildRowQuery(context)
+    .where('assigneeId', '=', assigneeId)
+    .where('status', 'in', ['open', 'snoozed'])
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export function insertConversation(
+  context: Context,
+  values: Omit<Insertable<Conversations>, 'companyId' | 'createdAt' | 'lastMessageAt'>,
+): Promise<ConversationRow> {
+  const now = context.clock.now();
+  return context.database
+    .insertInto('conversations')
+    .values({ ...values, companyId: context.companyId, createdAt: now, lastMessageAt: now })
+    .returningAll()
+    .returning(identityExternalId)
+    .executeTakeFirstOrThrow();
+}
+
+export function updateConversationRow(
+  context: Context,
+  conversationId: string,
+  values: Updateable<Conversations>,
+): Promise<ConversationRow> {
+  return context.database
+    .updateTable('conversations')
+    .set(values)
+    .where('companyId', '=', context.companyId)
+    .where('id', '=', conversationId)
+    .returningAll()
+    .returning(identityExternalId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns false when the actor had already read that far. */
+export async function advanceLastReadSequence(
+  context: RequestContext,
+  conversationId: string,
+  lastReadSequence: number,
+): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await context.database
+    .insertInto('conversationReads')
+    .values({ companyId: context.companyId, conversationId, memberId: context.actor.id, lastReadSequence })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['conversationId', 'memberId'])
+        .doUpdateSet({ lastReadSequence })
+        .where('conversationReads.lastReadSequence', '<', lastReadSequence),
+    )
+    .executeTakeFirst();
+  return numInsertedOrUpdatedRows === 1n;
+}

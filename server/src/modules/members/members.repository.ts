@@ -1,0 +1,57 @@
+import { type Insertable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import type { Context } from '../../infrastructure/context.ts';
+import type { DB, Members } from '../../infrastructure/database/schema.generated.ts';
+import {
+  createPage,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+  textCursorSchema,
+} from '../../infrastructure/http/pagination.ts';
+import type { Member } from './members.schemas.ts';
+
+function buildMemberQuery(context: Context): SelectQueryBuilder<DB, 'members', Member> {
+  return context.database
+    .selectFrom('members')
+    .select(['id', 'companyId', 'name', 'email', 'role', 'status'])
+    .select(sql<string[]>`array(select team_id from team_members where member_id = members.id)`.as('teamIds'))
+    .where('companyId', '=', context.companyId);
+}
+
+export function findMember(context: Context, memberId: string): Promise<Member | undefined> {
+  return buildMemberQuery(context).where('id', '=', memberId).executeTakeFirst();
+}
+
+export async function selectMemberPage(context: Context, { cursor, limit }: PageQuery): Promise<Page<Member>> {
+  let query = buildMemberQuery(context).orderBy('name').orderBy('id');
+  if (cursor) {
+    const [name, id] = decodeCursor(cursor, textCursorSchema);
+    query = query.where(sql<boolean>`(name, id) > (${name}, ${id})`);
+  }
+  return createPage(await query.limit(limit + 1).execute(), limit, ({ name, id }) => [name, id]);
+}
+
+export async function hasActiveAdmin(context: Context): Promise<boolean> {
+  const query = buildMemberQuery(context).where('role', '=', 'admin').where('status', '=', 'active');
+  return (await query.limit(1).executeTakeFirst()) !== undefined;
+}
+
+export function insertMember(
+  context: Context,
+  values: Omit<Insertable<Members>, 'companyId' | 'createdAt'>,
+): Promise<{ id: string }> {
+  return context.database
+    .insertInto('members')
+    .values({ ...values, companyId: context.companyId, createdAt: context.clock.now() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateMemberRow(context: Context, memberId: string, values: Updateable<Members>): Promise<void> {
+  await context.database
+    .updateTable('members')
+    .set(values)
+    .where('companyId', '=', context.companyId)
+    .where('id', '=', memberId)
+    .execute();
+}

@@ -1,0 +1,8 @@
+import type { ServerModule } from '../../infrastructure/server-module.ts';
+import { inboxNewEvent, messageUpdatedEvent } from './messages.events.ts';
+import * as routes from './messages.routes.ts';
+
+export const messagesModule: ServerModule = {
+  routes: Object.values(routes),
+  socketEvents: [inboxNewEvent, messageUpdatedEvent],
+};

@@ -1,0 +1,40 @@
+import type { Context } from '../../infrastructure/context.ts';
+import type { Page, PageQuery } from '../../infrastructure/http/pagination.ts';
+import { type ConversationRow, updateConversationRow } from '../conversations/conversations.repository.ts';
+import { getConversationRow } from '../conversations/conversations.service.ts';
+import { emitNewMessage } from './messages.events.ts';
+import { insertMessage, type NewMessageRow, selectMessagePage } from './messages.repository.ts';
+import type { CustomerMessage } from './messages.schemas.ts';
+
+export async function listMessages(
+  context: Context,
+  conversationId: string,
+  query: PageQuery,
+): Promise<Page<CustomerMessage>> {
+  const page = await selectMessagePage(context, conversationId, query);
+  // Rows prove that the conversation is in the company; only an empty page needs the extra query for its 404.
+  if (page.items.length === 0) await getConversationRow(context, conversationId);
+  return page;
+}
+
+/** `conversation` must be locked: the lock makes its sequence numbers gapless and ordered by commit. */
+export async function appendMessage(
+  context: Context,
+  conversation: ConversationRow,
+  values: Omit<NewMessageRow, 'conversationId' | 'channelId' | 'sequence'>,
+): Promise<CustomerMessage> {
+  const sequence = conversation.lastSequence + 1;
+  const message = await insertMessage(context, {
+    ...values,
+    conversationId: conversation.id,
+    channelId: conversation.channelId,
+    sequence,
+  });
+  await updateConversationRow(context, conversation.id, {
+    lastSequence: sequence,
+    lastInboundSequence: message.direction === 'in' ? sequence : conversation.lastInboundSequence,
+    lastMessageAt: context.clock.now(),
+  });
+  emitNewMessage(context, conversation, message);
+  return message;
+}

@@ -1,0 +1,42 @@
+import type { Insertable } from 'kysely';
+import type { Context, UnscopedContext } from '../../infrastructure/context.ts';
+import type { WebchatSessions } from '../../infrastructure/database/schema.generated.ts';
+
+export interface Visitor {
+  id: string;
+  companyId: string;
+  channelId: string;
+  name: string;
+  email: string | null;
+}
+
+export async function insertWebchatSession(
+  context: UnscopedContext,
+  values: Omit<Insertable<WebchatSessions>, 'createdAt'>,
+): Promise<void> {
+  await context.database
+    .insertInto('webchatSessions')
+    .values({ ...values, createdAt: context.clock.now() })
+    .execute();
+}
+
+export function findVisitorByToken(context: UnscopedContext, tokenHash: string): Promise<Visitor | undefined> {
+  return context.database
+    .selectFrom('webchatSessions')
+    .select(['id', 'companyId', 'channelId', 'name', 'email'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+}
+
+/** Looks up by identity, never by contact, so that merging contacts reveals no other conversation. */
+export async function findVisitorConversationId(context: Context, visitorId: string): Promise<string | undefined> {
+  const conversation = await context.database
+    .selectFrom('contactIdentities')
+    .innerJoin('conversations', 'conversations.identityId', 'contactIdentities.id')
+    .select('conversations.id')
+    .where('contactIdentities.companyId', '=', context.companyId)
+    .where('contactIdentities.channel', '=', 'webchat')
+    .where('contactIdentities.externalId', '=', visitorId)
+    .executeTakeFirst();
+  return conversation?.id;
+}

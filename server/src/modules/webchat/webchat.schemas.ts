@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { emailSchema, nameSchema, typedTextSchema } from '../../infrastructure/http/common.schemas.ts';
+import { type CustomerMessage, customerMessageSchema } from '../messages/messages.schemas.ts';
+
+export const newWebchatSessionSchema = z.object({
+  widgetKey: z.string().max(100),
+  name: nameSchema,
+  email: emailSchema.optional(),
+});
+
+export const newVisitorMessageSchema = z.object({ id: z.uuid(), body: typedTextSchema.min(1) });
+
+export const visitorMessageSchema = customerMessageSchema
+  .pick({ id: true, sequence: true, version: true, direction: true, authorName: true, body: true, sentAt: true })
+  .meta({ id: 'VisitorMessage' });
+
+export type NewWebchatSession = z.infer<typeof newWebchatSessionSchema>;
+export type NewVisitorMessage = z.infer<typeof newVisitorMessageSchema>;
+export type VisitorMessage = z.infer<typeof visitorMessageSchema>;
+
+/** Visitors see only an agent's first name. */
+export function convertToVisitorMessage(message: CustomerMessage): VisitorMessage {
+  return { ...message, authorName: message.authorName?.split(' ')[0] ?? null };
+}

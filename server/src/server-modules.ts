@@ -1,0 +1,20 @@
+import type { ServerModule } from './infrastructure/server-module.ts';
+import { authModule } from './modules/auth/auth.module.ts';
+import { channelsModule } from './modules/channels/channels.module.ts';
+import { conversationsModule } from './modules/conversations/conversations.module.ts';
+import { healthModule } from './modules/health/health.module.ts';
+import { membersModule } from './modules/members/members.module.ts';
+import { messagesModule } from './modules/messages/messages.module.ts';
+import { teamsModule } from './modules/teams/teams.module.ts';
+import { webchatModule } from './modules/webchat/webchat.module.ts';
+
+export const serverModules: ServerModule[] = [
+  healthModule,
+  authModule,
+  membersModule,
+  teamsModule,
+  channelsModule,
+  conversationsModule,
+  messagesModule,
+  webchatModule,
+];

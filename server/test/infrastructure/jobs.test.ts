@@ -1,0 +1,81 @@
+import { sql } from 'kysely';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { recordDomainEvent } from '../../src/infrastructure/events/domain-event.ts';
+import { defineJob, enqueueJob, handleJob } from '../../src/infrastructure/jobs/job.ts';
+import { startJobWorker } from '../../src/infrastructure/jobs/job-worker.ts';
+import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
+import { listDomainEvents } from '../support/domain-events.ts';
+import { server } from '../support/test-server.ts';
+
+const sampleJob = defineJob('test.sample');
+const PAST_TIME = new Date('2020-01-01T00:00:00Z');
+
+async function countSampleJobs() {
+  const query = sql`select id from graphile_worker.jobs where task_identifier = ${sampleJob.name}`;
+  return (await query.execute(server.runtime.database)).rows.length;
+}
+
+async function startSampleWorker() {
+  const receivedData = [];
+  const handler = handleJob(sampleJob, async (_context, data) => void receivedData.push(data));
+  onTestFinished(await startJobWorker(server.runtime, [handler]));
+  return receivedData;
+}
+
+async function rollBackAfter(company, operation) {
+  const transaction = runAsSystem(company, (context) => {
+    operation(context);
+    throw new Error('rollback');
+  });
+  await expect(transaction).rejects.toThrow('rollback');
+}
+
+describe('a transaction that rolls back', () => {
+  it('enqueues no job', async () => {
+    await rollBackAfter(await createTestCompany(), (context) => enqueueJob(context, sampleJob, {}));
+
+    expect(await countSampleJobs()).toBe(0);
+  });
+
+  it('records no domain event', async () => {
+    const company = await createTestCompany();
+    const event = { type: 'company.created', entityId: company.webchatChannel.id, data: {} };
+
+    await rollBackAfter(company, (context) => recordDomainEvent(context, event));
+
+    expect(await listDomainEvents(event.entityId)).not.toContainEqual(expect.objectContaining({ type: event.type }));
+  });
+});
+
+describe('job queue', () => {
+  it('replaces a job that has the same key', async () => {
+    const company = await createTestCompany();
+    const enqueueKeyedJob = (context) => enqueueJob(context, sampleJob, {}, { jobKey: company.id });
+    await runAsSystem(company, enqueueKeyedJob);
+
+    await runAsSystem(company, enqueueKeyedJob);
+
+    expect(await countSampleJobs()).toBe(1);
+  });
+
+  it('runs a job that became due before the worker started', async () => {
+    const company = await createTestCompany();
+    await runAsSystem(company, (context) => enqueueJob(context, sampleJob, { count: 1 }, { runAt: PAST_TIME }));
+
+    const receivedData = await startSampleWorker();
+
+    await vi.waitFor(() => expect(receivedData).toEqual([{ count: 1 }]), { timeout: 15_000 });
+  });
+
+  it('runs a job that is locked by a worker whose heartbeat expired', async () => {
+    const company = await createTestCompany();
+    await runAsSystem(company, (context) => enqueueJob(context, sampleJob, { count: 2 }, { runAt: PAST_TIME }));
+    await sql`
+      update graphile_worker._private_jobs set locked_by = 'killed', locked_at = now();
+      insert into worker_heartbeats values ('killed', now() - interval '31 seconds')`.execute(server.runtime.database);
+
+    const receivedData = await startSampleWorker();
+
+    await vi.waitFor(() => expect(receivedData).toEqual([{ count: 2 }]), { timeout: 15_000 });
+  });
+});

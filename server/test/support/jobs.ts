@@ -1,0 +1,27 @@
+import { sql } from 'kysely';
+import { executeJob } from '../../src/infrastructure/jobs/job-worker.ts';
+import { clock, server } from './test-server.ts';
+
+async function dequeueDueJob() {
+  const { rows } = await sql`
+    with due as (
+      select id, task_identifier from graphile_worker.jobs where run_at <= ${clock.now()} order by run_at, id limit 1
+    )
+    select due.task_identifier as name, job.payload from due, graphile_worker.complete_jobs(array[due.id]) job
+  `.execute(server.runtime.database);
+  return rows[0];
+}
+
+/** Runs every job that is due by the fake clock, and those that they enqueue. A job's error fails the test. */
+export async function runDueJobs() {
+  for (let job = await dequeueDueJob(); job; job = await dequeueDueJob()) {
+    const handler = server.jobHandlers.find(({ name }) => name === job.name);
+    await executeJob(server.runtime, handler, job.payload);
+  }
+}
+
+export async function deletePendingJobs() {
+  await sql`select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
+    server.runtime.database,
+  );
+}

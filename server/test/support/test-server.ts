@@ -1,0 +1,49 @@
+import { inject, onTestFinished } from 'vitest';
+import { createDatabaseIfMissing, createTemporaryDatabaseUrl, dropDatabase } from '../../dev/database-admin.ts';
+import { loadDevConfig } from '../../dev/dev-config.ts';
+import { createApp } from '../../src/app.ts';
+import { createLogger } from '../../src/infrastructure/logger.ts';
+import { createFakeClock } from './fake-clock.ts';
+
+/** A Tuesday. Every test starts at this time. */
+export const START_TIME = '2027-01-12T09:00:00.000Z';
+
+export const clock = createFakeClock(START_TIME);
+export const logLines = [];
+
+/** The current test file's instance, on its own database: `{ url, runtime, jobHandlers }`. */
+export let server;
+
+async function startInstance(environment) {
+  const config = loadDevConfig({ HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', ...environment });
+  const app = createApp({
+    config,
+    clock,
+    logger: createLogger(config, { write: recordLogLine }),
+  });
+  return { ...app, url: `http://127.0.0.1:${await app.startListening()}` };
+}
+
+function recordLogLine(line) {
+  logLines.push(line);
+  if (line.includes('"msg":"Request failed"')) console.error(JSON.parse(line).err.stack);
+}
+
+export async function startTestServer() {
+  const templateUrl = inject('templateUrl');
+  const databaseUrl = createTemporaryDatabaseUrl(templateUrl);
+  await createDatabaseIfMissing(databaseUrl, templateUrl);
+  server = await startInstance({ DATABASE_URL: databaseUrl });
+}
+
+export async function stopTestServer() {
+  await server.shutDown();
+  await dropDatabase(server.runtime.config.DATABASE_URL);
+}
+
+/** Starts another instance on the same database for the current test, with `environment` overriding its config. */
+export async function startSecondInstance(environment = {}) {
+  const instance = await startInstance({ DATABASE_URL: server.runtime.config.DATABASE_URL, ...environment });
+  onTestFinished(instance.shutDown);
+  return instance;
+}
