@@ -1,9 +1,13 @@
 import type { Runtime } from '../../src/infrastructure/runtime.ts';
 import { seedAccounts } from './accounts.seed.ts';
+import { seedConversations } from './conversations.seed.ts';
 import type { Seed } from './seed-context.ts';
 
 /** Each step calls the real services, and may use what the steps before it created. */
-const contentSteps: ((seed: Seed) => Promise<void>)[] = [];
+const contentSteps: ((seed: Seed) => Promise<void>)[] = [
+  // One step per line, in the order in which they run.
+  seedConversations,
+];
 
 export async function seedContent(seed: Seed): Promise<void> {
   for (const runStep of contentSteps) await runStep(seed);

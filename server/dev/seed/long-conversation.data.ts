@@ -1,0 +1,131 @@
+import type { SampleConversation } from './sample-conversation.ts';
+
+/** Spans three pages of messages. */
+export const LONG_CONVERSATION: SampleConversation = {
+  contact: {
+    name: 'Margaret Ashworth',
+    org: 'The Old Mill Restaurant',
+    phone: '+441174960808',
+    email: 'margaret@oldmill.example',
+  },
+  exchanges: [
+    {
+      age: { days: 42, hours: 2 },
+      messages: [
+        ['customer', 'Hello. We are turning a water mill into a restaurant and need all the furniture.'],
+        ['maya', 'What a lovely project. How many covers are you planning?'],
+        ['customer', 'Forty downstairs, and a private room for twelve.'],
+        ['maya', 'And when do you open?'],
+        ['customer', 'In about two months, if the builders are to be believed.'],
+        ['maya', 'Tight, but possible. Could I come and see it?'],
+        ['customer', 'Tomorrow at ten? Bring boots.'],
+        ['maya', 'I’ll be there.'],
+      ],
+    },
+    {
+      age: { days: 39, hours: 3 },
+      messages: [
+        ['maya', 'Thank you for the tour. I suggest six tables for four and eight for two.'],
+        ['customer', 'Can the small ones be pushed together?'],
+        ['maya', 'Yes, they’ll all be 75 cm deep and the same height.'],
+        ['customer', 'The flagstones are very uneven.'],
+        ['maya', 'We’ll fit adjustable brass feet.'],
+        ['customer', 'And the private room?'],
+        ['maya', 'One table, 340 cm long, from a single oak.'],
+        ['customer', 'My husband will want to see the tree.'],
+        ['maya', 'He’s welcome to choose the boards.'],
+      ],
+    },
+    {
+      age: { days: 35, hours: 1 },
+      messages: [
+        ['maya', 'The quote comes to £24,800 with 52 chairs.'],
+        ['customer', 'That’s a little over our budget.'],
+        ['maya', 'Benches along the wheel wall would replace ten chairs and save £1,500.'],
+        ['customer', 'With backs?'],
+        ['maya', 'With backs and loose cushions.'],
+        ['customer', 'Then let’s do that.'],
+        ['maya', 'I’ll send the deposit invoice this afternoon.'],
+        ['customer', 'Paid. No turning back now!'],
+      ],
+    },
+    {
+      age: { days: 29, hours: 4 },
+      messages: [
+        ['customer', 'The samples are here. We can’t decide between natural and smoked.'],
+        ['maya', 'Try them in the evening, under your own lights.'],
+        ['customer', 'Good idea. Which hides stains better?'],
+        ['maya', 'Smoked, by a long way.'],
+        ['customer', 'Smoked it is.'],
+        ['maya', 'And for the cushions?'],
+        ['customer', 'The moss green wool.'],
+        ['maya', 'Ordered. It takes ten days.'],
+      ],
+    },
+    {
+      age: { days: 22, hours: 2 },
+      messages: [
+        ['customer', 'The builders have found four old elm beams. Any use?'],
+        ['daniel', 'Hello Margaret, Daniel from the workshop here. How long are they?'],
+        ['customer', 'About three metres. A few nails.'],
+        ['daniel', 'They would make a fine bar top, if they’re dry.'],
+        ['customer', 'They’ve been in the loft since 1920.'],
+        ['daniel', 'Dry enough! We’ll collect them on Thursday.'],
+        ['customer', 'What would that add?'],
+        ['maya', '£900, as the timber is yours.'],
+        ['customer', 'Go ahead.'],
+      ],
+    },
+    {
+      age: { days: 15, hours: 5 },
+      messages: [
+        ['maya', 'The first chair is ready, if you’d like to try it.'],
+        ['customer', 'We’ll come at three.'],
+        ['maya', 'See you then.'],
+      ],
+    },
+    {
+      age: { days: 14, hours: 3 },
+      messages: [
+        ['customer', 'Very comfortable. Could the back be a touch lower?'],
+        ['maya', 'By 3 cm? Any more and it loses support.'],
+        ['customer', 'Yes. It’s only to keep them below the window sills.'],
+        ['maya', 'Done. It won’t affect the date.'],
+        ['customer', 'Do they stack?'],
+        ['maya', 'Four high.'],
+        ['customer', 'The staff will love you.'],
+      ],
+    },
+    {
+      age: { days: 8, hours: 1 },
+      messages: [
+        ['daniel', 'The elm has cleaned up beautifully. We found a miller’s mark on one beam.'],
+        ['customer', 'Oh, please keep it!'],
+        ['daniel', 'It will be right by the till.'],
+        ['customer', 'How are the tables coming along?'],
+        ['maya', 'Ten of the fourteen are oiled.'],
+        ['customer', 'And the big one?'],
+        ['maya', 'It’s being glued up today.'],
+        ['customer', 'Will it go up the stairs?'],
+        ['maya', 'The top goes in through the hoist door.'],
+        ['customer', 'Just like the flour used to.'],
+      ],
+    },
+    {
+      age: { days: 3, hours: 7 },
+      messages: [
+        ['customer', 'The floor is sealed, so we can take delivery from the 25th.'],
+        ['maya', 'Shall we say the 26th, at eight?'],
+        ['customer', 'Yes. How many vans?'],
+        ['maya', 'Two. Will the bridge take them?'],
+        ['customer', 'Up to seven and a half tonnes.'],
+        ['maya', 'Then we’re fine. It will take about four hours.'],
+        ['customer', 'We’ll feed everyone afterwards.'],
+        ['maya', 'You’ll have no shortage of volunteers.'],
+        ['customer', 'And you must all come to the opening.'],
+        ['maya', 'We wouldn’t miss it.'],
+        ['customer', 'I’ll save you the big table.'],
+      ],
+    },
+  ],
+};
