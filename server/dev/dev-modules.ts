@@ -1,8 +1,11 @@
 import type { ServerModule } from '../src/infrastructure/server-module.ts';
+import { shopModule } from './shop/shop.module.ts';
 import { testCompaniesModule } from './test-companies.module.ts';
 
 /** Pages and routes under /dev/, which only the dev entry serves. */
 export const devModules: ServerModule[] = [
   // Used by the browser tests.
   testCompaniesModule,
+  // The sample shop page with the web chat widget.
+  shopModule,
 ];

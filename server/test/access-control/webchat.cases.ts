@@ -1,6 +1,7 @@
 import { createTestConversation } from '../factories/conversation.factory.ts';
 
 export const accessCases = {
+  getWidgetConfig: 'public',
   createWebchatSession: 'public',
   sendVisitorMessage: 'no_record_id',
   markRepliesRead: 'no_record_id',

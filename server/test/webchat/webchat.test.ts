@@ -16,6 +16,22 @@ async function countRows(table, company) {
   return (await query.execute()).length;
 }
 
+describe('GET /webchat/widgets/:widgetKey', () => {
+  it("returns the company's name", async () => {
+    const company = await createTestCompany({ name: 'Harbour Ceramics' });
+
+    const response = await createClient().get(`/webchat/widgets/${company.webchatChannel.widgetKey}`);
+
+    expect(response.body).toEqual({ companyName: 'Harbour Ceramics' });
+  });
+
+  it('returns 404 for an unknown widget key', async () => {
+    const response = await createClient().get('/webchat/widgets/unknown');
+
+    expect(response.status).toBe(404);
+  });
+});
+
 describe('POST /webchat/sessions', () => {
   it('returns 404 for an unknown widget key', async () => {
     const response = await createClient().post('/webchat/sessions', { widgetKey: 'unknown', name: 'Tom' });

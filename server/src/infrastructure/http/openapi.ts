@@ -37,20 +37,26 @@ export function createOpenApiDocument(modules: ServerModule[]): ReturnType<typeo
   const socketEvents = [resourceChangedEvent, ...modules.flatMap((module) => module.socketEvents ?? [])];
   const socketEventsSchema = createEventMapSchema(socketEvents).meta({ id: 'ServerSocketEvents' });
 
-  return createDocument({
-    openapi: '3.1.0',
-    info: { title: 'Kontor API', version: '1.0.0' },
-    paths,
-    components: {
-      securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } },
-      responses: {
-        SocketEvents: { description: 'The payload of each Socket.IO event, by event name.', content: { 'application/json': { schema: socketEventsSchema } } },
+  return createDocument(
+    {
+      openapi: '3.1.0',
+      info: { title: 'Kontor API', version: '1.0.0' },
+      paths,
+      components: {
+        securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } },
+        responses: {
+          SocketEvents: {
+            description: 'The payload of each Socket.IO event, by event name.',
+            content: { 'application/json': { schema: socketEventsSchema } },
+          },
+        },
       },
     },
-  }, {
-    // `format` says the same as zod's long patterns, which the generated clients would repeat for every field.
-    override: ({ jsonSchema }) => {
-      if (jsonSchema.format) delete jsonSchema.pattern;
+    {
+      // `format` says the same as zod's long patterns, which the generated clients would repeat for every field.
+      override: ({ jsonSchema }) => {
+        if (jsonSchema.format) delete jsonSchema.pattern;
+      },
     },
-  });
+  );
 }

@@ -1,5 +1,14 @@
+import path from 'node:path';
+import express from 'express';
+import { SERVER_DIRECTORY } from '../../infrastructure/config.ts';
 import type { ServerModule } from '../../infrastructure/server-module.ts';
 import * as routes from './webchat.routes.ts';
 import { attachVisitorSockets } from './webchat.sockets.ts';
 
-export const webchatModule: ServerModule = { routes: Object.values(routes), attachSockets: attachVisitorSockets };
+const WIDGET_BUILD_DIRECTORY = path.join(SERVER_DIRECTORY, 'build/widget');
+
+export const webchatModule: ServerModule = {
+  routes: Object.values(routes),
+  mountHandlers: (app) => app.get('/widget.js', express.static(WIDGET_BUILD_DIRECTORY)),
+  attachSockets: attachVisitorSockets,
+};

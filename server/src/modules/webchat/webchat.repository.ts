@@ -1,6 +1,7 @@
 import type { Insertable } from 'kysely';
 import type { Context, UnscopedContext } from '../../infrastructure/context.ts';
 import type { WebchatSessions } from '../../infrastructure/database/schema.generated.ts';
+import type { WidgetConfig } from './webchat.schemas.ts';
 
 export interface Visitor {
   id: string;
@@ -8,6 +9,15 @@ export interface Visitor {
   channelId: string;
   name: string;
   email: string | null;
+}
+
+export function findWidgetConfig(context: UnscopedContext, widgetKey: string): Promise<WidgetConfig | undefined> {
+  return context.database
+    .selectFrom('channels')
+    .innerJoin('companies', 'companies.id', 'channels.companyId')
+    .select('companies.name as companyName')
+    .where('channels.widgetKey', '=', widgetKey)
+    .executeTakeFirst();
 }
 
 export async function insertWebchatSession(

@@ -3,9 +3,25 @@ import { createPageSchema, pageQuerySchema } from '../../infrastructure/http/pag
 import { definePublicRoute } from '../../infrastructure/http/route.ts';
 import { readStateSchema } from '../conversations/conversations.schemas.ts';
 import { defineVisitorRoute } from './define-visitor-route.ts';
-import { newVisitorMessageSchema, newWebchatSessionSchema, visitorMessageSchema } from './webchat.schemas.ts';
+import {
+  newVisitorMessageSchema,
+  newWebchatSessionSchema,
+  visitorMessageSchema,
+  widgetConfigSchema,
+  widgetParamsSchema,
+} from './webchat.schemas.ts';
 import { listVisitorMessages, markRepliesRead, sendVisitorMessage } from './webchat-messages.service.ts';
 import { createWebchatSession } from './webchat-sessions.service.ts';
+import { getWidgetConfig } from './widget-config.service.ts';
+
+export const getWidgetConfigRoute = definePublicRoute({
+  operationId: 'getWidgetConfig',
+  method: 'get',
+  path: '/webchat/widgets/:widgetKey',
+  params: widgetParamsSchema,
+  response: widgetConfigSchema,
+  handler: (context, { params }) => getWidgetConfig(context, params.widgetKey),
+});
 
 export const createWebchatSessionRoute = definePublicRoute({
   operationId: 'createWebchatSession',

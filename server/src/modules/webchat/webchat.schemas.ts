@@ -2,8 +2,11 @@ import { z } from 'zod';
 import { emailSchema, nameSchema, typedTextSchema } from '../../infrastructure/http/common.schemas.ts';
 import { type CustomerMessage, customerMessageSchema } from '../messages/messages.schemas.ts';
 
-export const newWebchatSessionSchema = z.object({
-  widgetKey: z.string().max(100),
+export const widgetParamsSchema = z.object({ widgetKey: z.string().max(100) });
+
+export const widgetConfigSchema = z.object({ companyName: z.string() }).meta({ id: 'WidgetConfig' });
+
+export const newWebchatSessionSchema = widgetParamsSchema.extend({
   name: nameSchema,
   email: emailSchema.optional(),
 });
@@ -11,9 +14,19 @@ export const newWebchatSessionSchema = z.object({
 export const newVisitorMessageSchema = z.object({ id: z.uuid(), body: typedTextSchema.min(1) });
 
 export const visitorMessageSchema = customerMessageSchema
-  .pick({ id: true, sequence: true, version: true, direction: true, authorName: true, body: true, sentAt: true })
+  .pick({
+    id: true,
+    sequence: true,
+    version: true,
+    direction: true,
+    authorName: true,
+    body: true,
+    sentAt: true,
+    readAt: true,
+  })
   .meta({ id: 'VisitorMessage' });
 
+export type WidgetConfig = z.infer<typeof widgetConfigSchema>;
 export type NewWebchatSession = z.infer<typeof newWebchatSessionSchema>;
 export type NewVisitorMessage = z.infer<typeof newVisitorMessageSchema>;
 export type VisitorMessage = z.infer<typeof visitorMessageSchema>;

@@ -1,0 +1,48 @@
+import type { VNode } from 'preact';
+import { useEffect, useRef } from 'preact/hooks';
+import { useOutbox } from '../hooks/use-outbox.hook.ts';
+import { useReadState } from '../hooks/use-read-state.hook.ts';
+import { useThread } from '../hooks/use-thread.hook.ts';
+import { texts } from '../translations/locale.ts';
+import { Composer } from './composer.tsx';
+import { ConnectionBanner } from './connection-banner.tsx';
+import { MessageList } from './message-list.tsx';
+
+interface ConversationProps {
+  widgetKey: string;
+  token: string;
+  isOpen: boolean;
+  onInvalidToken: () => void;
+  onUnreadCountChange: (unreadCount: number) => void;
+}
+
+export function Conversation({
+  widgetKey,
+  token,
+  isOpen,
+  onInvalidToken,
+  onUnreadCountChange,
+}: ConversationProps): VNode {
+  const scrollAreaRef = useRef<HTMLDivElement>(null);
+  const thread = useThread(token, onInvalidToken);
+  const outbox = useOutbox(widgetKey, token, thread, onInvalidToken);
+  const unreadCount = useReadState(token, thread, isOpen);
+
+  useEffect(() => onUnreadCountChange(unreadCount), [unreadCount, onUnreadCountChange]);
+
+  function sendMessage(body: string): void {
+    outbox.sendMessage(body);
+    // In a reversed column, offset 0 is the end of the thread.
+    scrollAreaRef.current?.scrollTo({ top: 0 });
+  }
+
+  return (
+    <>
+      <ConnectionBanner thread={thread} />
+      <div ref={scrollAreaRef} class="scroll-area" role="log" aria-label={texts.messages} tabIndex={0}>
+        <MessageList thread={thread} outbox={outbox} />
+      </div>
+      <Composer widgetKey={widgetKey} onSend={sendMessage} />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import type { VNode } from 'preact';
+
+const ICON_PATHS = {
+  chat: 'M12 3.5a8.5 8.5 0 0 0-7.4 12.7L3.5 20.5l4.3-1.1A8.5 8.5 0 1 0 12 3.5Z',
+  chevronDown: 'm5 9 7 7 7-7',
+  arrowUp: 'M12 19V5m-6.5 6.5L12 5l6.5 6.5',
+  checkmark: 'm4.5 13 5 5 10-12',
+};
+
+export function Icon({ name }: { name: keyof typeof ICON_PATHS }): VNode {
+  return (
+    <svg class="icon" viewBox="0 0 24 24" aria-hidden="true">
+      <path d={ICON_PATHS[name]} />
+    </svg>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ComponentChildren, VNode } from 'preact';
+import { useLayoutEffect, useRef } from 'preact/hooks';
+import { texts } from '../translations/locale.ts';
+import { Icon } from './icon.tsx';
+
+// Matches the media query in panel.css.
+const FULL_SCREEN_QUERY = '(max-width: 520px), (max-height: 480px)';
+
+interface PanelProps {
+  companyName: string;
+  isOpen: boolean;
+  onClose: () => void;
+  children: ComponentChildren;
+}
+
+function getInitials(name: string): string {
+  const initials = name.split(' ').flatMap((word) => /^[\p{L}\p{N}]/u.exec(word) ?? []);
+  return initials.slice(0, 2).join('').toUpperCase();
+}
+
+/** Stays mounted while closed, so that typed text and the connection are kept. */
+export function Panel({ companyName, isOpen, onClose, children }: PanelProps): VNode {
+  const dialogRef = useRef<HTMLDialogElement>(null);
+
+  useLayoutEffect(() => {
+    if (!isOpen) dialogRef.current?.close();
+    else if (matchMedia(FULL_SCREEN_QUERY).matches) dialogRef.current?.showModal();
+    else dialogRef.current?.show();
+  }, [isOpen]);
+
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key === 'Escape' && !event.isComposing) onClose();
+  }
+
+  return (
+    <dialog ref={dialogRef} class="panel" aria-labelledby="panel-title" onCancel={onClose} onKeyDown={handleKeyDown}>
+      <header class="panel-header">
+        <span class="avatar" aria-hidden="true">
+          {getInitials(companyName)}
+        </span>
+        <div class="panel-heading">
+          <h2 id="panel-title">{companyName}</h2>
+          <p>{texts.subtitle}</p>
+        </div>
+        <button type="button" class="icon-button" aria-label={texts.closeChat} onClick={onClose}>
+          <Icon name="chevronDown" />
+        </button>
+      </header>
+      {children}
+    </dialog>
+  );
+}

@@ -1,0 +1,65 @@
+import { useEffect, useRef, useState } from 'preact/hooks';
+import { v4 as createUuid } from 'uuid';
+import * as z from 'zod/mini';
+import { getErrorCode } from '../api-client.ts';
+import { sendVisitorMessage } from '../generated/index.ts';
+import { zSendVisitorMessageBody } from '../generated/zod.gen.ts';
+import { useStoredState } from './use-stored-state.hook.ts';
+import type { LiveThread } from './use-thread.hook.ts';
+
+const entriesSchema = z.array(zSendVisitorMessageBody);
+
+type OutboxEntry = z.infer<typeof zSendVisitorMessageBody>;
+
+export interface Outbox {
+  /** Messages that the server has not confirmed. One that is not in `sendingIds` has failed. */
+  entries: OutboxEntry[];
+  sendingIds: string[];
+  sendMessage: (body: string) => void;
+  retryEntry: (entry: OutboxEntry) => void;
+  discardEntry: (entry: OutboxEntry) => void;
+}
+
+export function useOutbox(widgetKey: string, token: string, thread: LiveThread, onInvalidToken: () => void): Outbox {
+  const { messages, addMessage } = thread;
+  const [entries, setEntries] = useStoredState(`${widgetKey}:outbox`, entriesSchema, []);
+  const [sendingIds, setSendingIds] = useState<string[]>([]);
+  const lastRequest = useRef(Promise.resolve());
+
+  // A socket event or a page also confirms an entry, whose own response may have been lost.
+  useEffect(() => setEntries((current) => omitConfirmedEntries(current, messages)), [messages, setEntries]);
+
+  async function postEntry(entry: OutboxEntry): Promise<void> {
+    try {
+      const { data: message } = await sendVisitorMessage({ auth: token, body: entry });
+      addMessage(message);
+    } catch (error) {
+      if (getErrorCode(error) === 'unauthenticated') onInvalidToken();
+    } finally {
+      setSendingIds((current) => current.filter((id) => id !== entry.id));
+    }
+  }
+
+  function enqueueEntry(entry: OutboxEntry): void {
+    setSendingIds((current) => [...current, entry.id]);
+    // Serial requests keep the messages in the order in which they were typed.
+    lastRequest.current = lastRequest.current.then(() => postEntry(entry));
+  }
+
+  return {
+    entries: omitConfirmedEntries(entries, messages),
+    sendingIds,
+    sendMessage: (body) => {
+      // crypto.randomUUID is undefined on a page that is served over plain HTTP.
+      const entry = { id: createUuid(), body };
+      setEntries((current) => [...current, entry]);
+      enqueueEntry(entry);
+    },
+    retryEntry: enqueueEntry,
+    discardEntry: (entry) => setEntries((current) => current.filter(({ id }) => id !== entry.id)),
+  };
+}
+
+function omitConfirmedEntries(entries: OutboxEntry[], messages: LiveThread['messages']): OutboxEntry[] {
+  return entries.filter((entry) => !messages.some(({ id }) => id === entry.id));
+}

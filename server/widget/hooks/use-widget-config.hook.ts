@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'preact/hooks';
+import { getErrorCode } from '../api-client.ts';
+import { getWidgetConfig, type WidgetConfig } from '../generated/index.ts';
+import { texts } from '../translations/locale.ts';
+
+const FALLBACK_CONFIG: WidgetConfig = { companyName: texts.defaultTitle };
+
+/** Returns null while loading, and for an unknown `widgetKey`. */
+export function useWidgetConfig(widgetKey: string): WidgetConfig | null {
+  const [config, setConfig] = useState<WidgetConfig | null>(null);
+
+  useEffect(() => {
+    getWidgetConfig({ path: { widgetKey } }).then(
+      ({ data }) => setConfig(data),
+      (error: unknown) => {
+        if (getErrorCode(error) === 'not_found') console.error(`Kontor: unknown data-widget-key "${widgetKey}".`);
+        else setConfig(FALLBACK_CONFIG);
+      },
+    );
+  }, [widgetKey]);
+
+  return config;
+}
