@@ -5,7 +5,7 @@ export const es: typeof en = {
   closeChat: 'Cerrar el chat',
   minimizeChat: 'Minimizar el chat',
   defaultTitle: 'Habla con nosotros',
-  subtitle: 'Pregúntanos. Te respondemos aquí.',
+  subtitle: 'Pregúntanos lo que quieras.',
   greeting: '¡Hola! ¿En qué podemos ayudarte?',
   introduction: 'Dinos quién eres y alguien de nuestro equipo te atenderá.',
   nameLabel: 'Tu nombre',
