@@ -78,7 +78,8 @@ create table conversations (
 create index on conversations (company_id, status, last_message_at desc, id desc);
 create index on conversations (company_id, assignee_id, last_message_at desc, id desc) where status = 'open';
 create index on conversations (company_id, last_message_at desc, id desc) where status = 'open' and assignee_id is null;
-create index on conversations (company_id, follow_up_at) where follow_up_at is not null;
+create index on conversations (company_id, last_message_at desc, id desc, follow_up_at)
+  where follow_up_at is not null and status <> 'closed';
 create index on conversations (identity_id, last_message_at desc);
 create index on conversations (contact_id);
 

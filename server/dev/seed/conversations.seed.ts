@@ -9,6 +9,7 @@ import { receiveCustomerMessage } from '../../src/modules/messages/inbound-messa
 import { updateRepliesAsRead } from '../../src/modules/messages/messages.repository.ts';
 import { sendReply } from '../../src/modules/messages/replies.service.ts';
 import { CLOSED_CONVERSATIONS } from './closed-conversations.data.ts';
+import { FEATURED_CONVERSATIONS } from './featured-conversations.data.ts';
 import { LONG_CONVERSATION } from './long-conversation.data.ts';
 import { OPEN_CONVERSATIONS } from './open-conversations.data.ts';
 import type { SampleAuthor, SampleConversation } from './sample-conversation.ts';
@@ -95,7 +96,7 @@ async function seedConversation(seed: Seed, channel: ChannelRow, sample: SampleC
 }
 
 export async function seedConversations(seed: Seed): Promise<void> {
-  const samples = [LONG_CONVERSATION, ...OPEN_CONVERSATIONS, ...CLOSED_CONVERSATIONS];
+  const samples = [LONG_CONVERSATION, ...FEATURED_CONVERSATIONS, ...OPEN_CONVERSATIONS, ...CLOSED_CONVERSATIONS];
   // Priya has a separate member record in the second company.
   const secondCompanySeed = { ...seed, members: { ...seed.members, priya: seed.secondCompany.admin } };
   await Promise.all([
