@@ -26,16 +26,26 @@ export async function selectConversationPage(
   context: RequestContext,
   { cursor, limit, ...listFilter }: ConversationQuery,
 ): Promise<Page<Conversation>> {
-  let query = buildConversationViewQuery(context)
+  // The page is selected before the joins: the planner underestimates some filters and would join every match.
+  let idQuery = context.database
+    .selectFrom('conversations')
+    .select('conversations.id')
+    .where('conversations.companyId', '=', context.companyId)
     .where(buildFilterCondition(context, listFilter))
     .orderBy('conversations.lastMessageAt', 'desc')
     .orderBy('conversations.id', 'desc');
   if (cursor) {
     const [lastMessageAt, id] = decodeCursor(cursor, timeCursorSchema);
-    query = query.where(sql<boolean>`(conversations.last_message_at, conversations.id) < (${lastMessageAt}, ${id})`);
+    idQuery = idQuery.where(
+      sql<boolean>`(conversations.last_message_at, conversations.id) < (${lastMessageAt}, ${id})`,
+    );
   }
   // With LIMIT as a parameter, PostgreSQL replans this five-table join on every execution.
-  const rows = await query.limit(sql.lit(limit + 1)).execute();
+  const rows = await buildConversationViewQuery(context)
+    .where('conversations.id', 'in', idQuery.limit(sql.lit(limit + 1)))
+    .orderBy('conversations.lastMessageAt', 'desc')
+    .orderBy('conversations.id', 'desc')
+    .execute();
   return createPage(rows, limit, ({ lastMessageAt, id }) => [lastMessageAt, id]);
 }
 
