@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
+import { test } from '../support/fixtures';
+import { sendReply } from '../support/inbox';
+import { captureScreen } from '../support/screenshots';
+
+test('inbox and conversation', async ({ page, seededCompany }) => {
+  await signIn(page, seededCompany, 'maya');
+  await openTab(page, 'Inbox');
+  const conversationRow = page.getByRole('button', { name: 'Lucía Fernández' }).first();
+  await conversationRow.waitFor();
+  await captureScreen(page, 'inbox');
+
+  await conversationRow.click();
+  await getVisibleText(page, 'Is the order ready?').waitFor();
+  await captureScreen(page, 'conversation');
+
+  await page.getByRole('button', { name: /^Assigned to/ }).click();
+  await captureScreen(page, 'conversation-assign');
+  await page.getByRole('radio', { name: 'Maya Ortiz' }).click();
+
+  await getButton(page, 'Status: Open').click();
+  await captureScreen(page, 'conversation-status');
+  await page.getByRole('radio', { name: /^Open/ }).click();
+
+  await interceptApi(page, '/conversations/', 'failure');
+  await sendReply(page, 'Let me check with the workshop.');
+  await getButton(page, 'Discard').waitFor();
+  await goOffline(page);
+  await sendReply(page, 'All six arrive Friday before 11:00.');
+  await captureScreen(page, 'conversation-offline');
+});
+
+test('inbox states', async ({ page, company }) => {
+  await signIn(page, company, 'maya');
+  await openTab(page, 'Inbox');
+  await page.getByText('No customer conversations yet').waitFor();
+  await captureScreen(page, 'inbox-empty');
+
+  await interceptApi(page, '/conversations?', 'no_response');
+  await page.getByRole('radio', { name: 'Mine' }).click();
+  await captureScreen(page, 'inbox-loading');
+
+  await interceptApi(page, '/conversations?', 'failure');
+  await page.getByRole('radio', { name: 'Unassigned' }).click();
+  await captureScreen(page, 'inbox-error');
+
+  await page.getByRole('radio', { name: 'All' }).click();
+  await captureScreen(page, 'inbox-refresh-failed');
+
+  await openPath(page, `/conversations/${randomUUID()}`);
+  await getButton(page, 'Go back').waitFor();
+  await captureScreen(page, 'conversation-unavailable');
+
+  await interceptApi(page, '/conversations/', 'no_response');
+  await page.reload();
+  await getButton(page, 'Back').waitFor();
+  await captureScreen(page, 'conversation-loading');
+});

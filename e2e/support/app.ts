@@ -1,0 +1,54 @@
+import { expect } from '@playwright/test';
+
+/** Loads the app at a deep link's path, as after a restart. */
+export function openPath(page, path) {
+  return page.goto(process.env.E2E_APP_URL + path);
+}
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Ignores the screens that lie under the current one. */
+export function getVisibleText(page, text) {
+  return page.getByText(text).filter({ visible: true });
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+export async function submitSignInForm(page, email, password) {
+  await page.getByLabel('Work email').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await getButton(page, 'Sign in').click();
+}
+
+export async function signIn(page, company, memberKey) {
+  await openPath(page, '/');
+  await submitSignInForm(page, company.members[memberKey].email, company.password);
+  // Priya also belongs to a second company.
+  if (memberKey === 'priya') await page.getByRole('button', { name: 'Alder & Oak' }).click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+}
+
+/** Cuts the connection but keeps serving the app's own files, which a phone has installed, so that it can restart. */
+export async function goOffline(page) {
+  await page.route(`${process.env.E2E_APP_URL}/**`, async (route) => {
+    const response = await fetch(route.request().url());
+    const body = Buffer.from(await response.arrayBuffer());
+    await route.fulfill({ body, contentType: response.headers.get('content-type') ?? undefined });
+  });
+  await page.context().setOffline(true);
+}
+
+export function goOnline(page) {
+  return page.context().setOffline(false);
+}
+
+/** Makes the API requests whose path starts with `pathPrefix` fail, or never answer. Returns the undo function. */
+export async function interceptApi(page, pathPrefix, outcome: 'failure' | 'no_response') {
+  const matchesUrl = (url) => url.href.startsWith(process.env.E2E_API_URL + pathPrefix);
+  await page.route(matchesUrl, (route) => (outcome === 'failure' ? route.abort() : undefined));
+  return () => page.unroute(matchesUrl);
+}

@@ -1,0 +1,34 @@
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+const LARGE_FONT_SCALE = 1.3;
+const SETTLE_DELAY_MS = 350;
+
+async function saveScreenshot(page, fileName) {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({ path: `screenshots/${fileName}.png` });
+}
+
+function setLanguage(page, language) {
+  return page.evaluate((changes) => window.updateKontorPreferences(changes), { language });
+}
+
+/** Saves the current screen four times: light, dark, Spanish at 360 × 640, and with 130% text. */
+export async function captureScreen(page, name) {
+  const viewport = page.viewportSize();
+  await saveScreenshot(page, `${name}.light`);
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await saveScreenshot(page, `${name}.dark`);
+  await page.emulateMedia({ colorScheme: 'light' });
+
+  // Browsers have no font scale. React Native for Web gives every outermost text and input dir="auto".
+  const textSelector = '[dir=auto]:not([style*=ionicons], [aria-hidden] *)';
+  const largeTextStyle = await page.addStyleTag({ content: `${textSelector} { zoom: ${LARGE_FONT_SCALE} }` });
+  await saveScreenshot(page, `${name}.large-text`);
+  await largeTextStyle.evaluate((element) => element.remove());
+
+  await setLanguage(page, 'es');
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await saveScreenshot(page, `${name}.spanish-small`);
+  await setLanguage(page, 'system');
+  await page.setViewportSize(viewport);
+}

@@ -1,0 +1,10 @@
+/** Returns the first letter of the first and the last word: "Lucía de la Vega" gives "LV". */
+export function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/);
+  const outerWords = words.filter((_word, index) => index === 0 || index === words.length - 1);
+  // Array.from iterates by code point, so a surrogate pair stays whole.
+  return outerWords
+    .map((word) => Array.from(word)[0] ?? '')
+    .join('')
+    .toUpperCase();
+}

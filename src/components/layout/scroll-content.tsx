@@ -1,0 +1,26 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useRefreshControl } from '../lists/use-refresh-control.hook';
+import { useStyles } from './scroll-content.styles';
+
+// Leaves room for the field's error text and for a screen footer.
+const FOCUSED_FIELD_OFFSET = 110;
+
+interface ScrollContentProps extends PropsWithChildren {
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** A screen's scrolling body, with gutters. It scrolls the focused field above the keyboard. */
+export function ScrollContent({ onRefresh, children }: ScrollContentProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FOCUSED_FIELD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}

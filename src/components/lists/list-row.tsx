@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Touchable } from '../controls/touchable';
+import { AppText } from '../display/app-text';
+import { Icon, type IconName } from '../display/icon';
+import { Column } from '../layout/stack';
+import { useStyles } from './list-row.styles';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** Muted text at the end of the row. */
+  value?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  /** Setting it makes the row one choice of a group. */
+  isSelected?: boolean;
+  isDestructive?: boolean;
+  onPress?: () => void;
+}
+
+/** A row of a card: a setting, a menu item or a choice. */
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  hasChevron,
+  isSelected,
+  isDestructive,
+  onPress,
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const selectionColor = isSelected ? 'primary' : undefined;
+  const emphasisColor = isDestructive ? 'danger' : selectionColor;
+
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={emphasisColor} /> : leading}
+      <Column isFlexible>
+        <AppText weight="semibold" color={emphasisColor} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="bodySmall" color="textMuted" numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        )}
+      </Column>
+      {value !== undefined && (
+        <AppText variant="bodySmall" color={selectionColor ?? 'textMuted'} numberOfLines={2} style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+      {isSelected && <Icon name="checkmark-circle" color="primary" />}
+      {hasChevron && <Icon name="chevron-forward" size={17} />}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      feedback="highlight"
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}

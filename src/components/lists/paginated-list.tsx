@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { View } from 'react-native';
+import type { PaginatedQueryResult } from '@/infrastructure/cache/use-paginated-query.hook';
+import { ConnectionBanner } from '../states/connection-banner';
+import { ListSkeleton } from '../states/list-skeleton';
+import { QueryView } from '../states/query-view';
+import { Spinner } from '../states/spinner';
+import { useStyles } from './paginated-list.styles';
+import { useRefreshControl } from './use-refresh-control.hook';
+
+type ForwardedProps =
+  'renderItem' | 'extraData' | 'ListHeaderComponent' | 'ItemSeparatorComponent' | 'contentContainerStyle';
+
+interface PaginatedListProps<TItem> extends Pick<FlashListProps<TItem>, ForwardedProps> {
+  query: PaginatedQueryResult<TItem>;
+  emptyState: ReactElement;
+  errorTitle: string;
+  skeleton?: ReactElement;
+}
+
+// FlashList's default keeps the visible rows still, which would hide a new first row above the viewport.
+const SHOW_NEW_TOP_ROWS = { disabled: true };
+
+function getItemId({ id }: { id: string }): string {
+  return id;
+}
+
+/** A virtualized list with its loading, empty, error and offline states, pull to refresh and further pages. */
+export function PaginatedList<TItem extends { id: string }>({
+  query,
+  emptyState,
+  errorTitle,
+  skeleton = <ListSkeleton />,
+  ...listProps
+}: PaginatedListProps<TItem>): ReactElement {
+  const styles = useStyles();
+  const refreshControl = useRefreshControl(query.refetch);
+
+  return (
+    <QueryView query={query} skeleton={skeleton} errorTitle={errorTitle}>
+      {({ items, nextCursor }) => (
+        <>
+          <ConnectionBanner query={query} />
+          <FlashList
+            {...listProps}
+            key={query.key}
+            data={items}
+            keyExtractor={getItemId}
+            maintainVisibleContentPosition={SHOW_NEW_TOP_ROWS}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            refreshControl={refreshControl}
+            onEndReached={() => void query.loadNextPage()}
+            ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
+            ListFooterComponent={
+              <View style={styles.footer}>{nextCursor !== null && !query.error && <Spinner />}</View>
+            }
+          />
+        </>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,9 @@
+import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
+import { radii, sizes, spacing } from '@/styles/tokens';
+
+export const useStyles = createStyleHook(() => ({
+  banner: { paddingHorizontal: spacing.lg },
+  rounded: { borderRadius: radii.card },
+  message: { paddingVertical: 10 },
+  action: { justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+}));

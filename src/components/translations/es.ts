@@ -1,0 +1,33 @@
+import type { TranslationOf } from '@/infrastructure/i18n/i18n';
+import type { en } from './en';
+
+export const es: TranslationOf<typeof en> = {
+  back: 'Atrás',
+  goBack: 'Volver',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  clear: 'Borrar',
+  save: 'Guardar',
+  edit: 'Editar',
+  delete: 'Eliminar',
+  done: 'Listo',
+  discard: 'Descartar',
+  undo: 'Deshacer',
+  retry: 'Reintentar',
+  tryAgain: 'Intentar de nuevo',
+  seeAll: 'Ver todo',
+  moreActions: 'Más acciones',
+  loading: 'Cargando',
+  withUnreadCount: '{{label}}, {{count}} sin leer',
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  tomorrow: 'Mañana',
+  showPassword: 'Mostrar contraseña',
+  hidePassword: 'Ocultar contraseña',
+  offline: 'Sin conexión. Ves lo último que se cargó.',
+  refreshFailed: 'No se pudo actualizar. Puede haber cambios.',
+  checkConnection: 'Revisa tu conexión e inténtalo de nuevo.',
+  unavailable: { title: 'Esto no está disponible', message: 'Puede que se haya eliminado o que ya no tengas acceso.' },
+  discardChanges: { title: '¿Descartar los cambios?', message: 'Lo que has escrito aquí no se ha guardado.' },
+  crash: { title: 'Algo salió mal', message: 'Tus borradores y mensajes sin enviar están a salvo.' },
+};

@@ -1,0 +1,3 @@
+export function getFirstName(fullName: string): string {
+  return fullName.replace(/\s.*/s, '');
+}

@@ -1,0 +1,30 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameDay } from 'date-fns/isSameDay';
+
+const GROUPING_WINDOW_MINUTES = 5;
+
+/** Anything that a thread shows in time order: a message, an outbox entry or an activity line. */
+export interface ThreadItem {
+  id: string;
+  occurredAt: string;
+  /** Consecutive items with the same key are grouped. */
+  authorKey: string;
+}
+
+export interface ThreadRow<TItem> {
+  item: TItem;
+  startsDay: boolean;
+  isGrouped: boolean;
+}
+
+/** `items` and the result are newest first. */
+export function buildThreadRows<TItem extends ThreadItem>(items: TItem[]): ThreadRow<TItem>[] {
+  return items.map((item, index) => {
+    const olderItem = items[index + 1];
+    if (!olderItem || !isSameDay(olderItem.occurredAt, item.occurredAt))
+      return { item, startsDay: true, isGrouped: false };
+
+    const isRecent = differenceInMinutes(item.occurredAt, olderItem.occurredAt) < GROUPING_WINDOW_MINUTES;
+    return { item, startsDay: false, isGrouped: isRecent && olderItem.authorKey === item.authorKey };
+  });
+}

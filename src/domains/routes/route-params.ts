@@ -1,0 +1,19 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ConversationFilter } from '@/infrastructure/api/generated';
+
+export type TabParams = {
+  Home: undefined;
+  Inbox: { filter?: ConversationFilter } | undefined;
+  More: undefined;
+};
+
+export type StackParams = {
+  SignIn: undefined;
+  CompanyPicker: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Conversation: { conversationId: string };
+  Settings: undefined;
+};
+
+export type ScreenProps<TName extends keyof StackParams> = NativeStackScreenProps<StackParams, TName>;

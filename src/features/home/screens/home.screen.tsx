@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/screen';
+import { TabHeader } from '@/components/layout/screen-header';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { Row } from '@/components/layout/stack';
+import { ConnectionBanner } from '@/components/states/connection-banner';
+import { EmptyState } from '@/components/states/empty-state';
+import { conversationCountsQuery } from '@/domains/conversations/conversation-queries';
+import { getFirstName } from '@/domains/members/first-name';
+import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
+import { useHasRole, useProfile } from '@/domains/session/session.store';
+import { useQuery } from '@/infrastructure/cache/use-query.hook';
+import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
+import { useCurrentTime } from '@/infrastructure/use-current-time.hook';
+import { UnreadTile } from '../components/unread-tile';
+
+function getDayPeriod(time: Date): 'morning' | 'afternoon' | 'evening' {
+  if (time.getHours() < 12) return 'morning';
+  return time.getHours() < 19 ? 'afternoon' : 'evening';
+}
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { member, company } = useProfile();
+  const { formatWeekdayDate } = useFormatters();
+  const now = useCurrentTime();
+  const hasInbox = useHasRole('agent');
+  const countsQuery = useQuery(conversationCountsQuery, { isEnabled: hasInbox });
+  const greeting = t(`home.greetings.${getDayPeriod(now)}`, { name: getFirstName(member.name) });
+
+  return (
+    <Screen header={<TabHeader overline={`${company.name} · ${formatWeekdayDate(now)}`} title={greeting} />}>
+      <ConnectionBanner query={countsQuery} />
+      <ScrollContent onRefresh={hasInbox ? countsQuery.refetch : undefined}>
+        {hasInbox ? (
+          <Row align="stretch">
+            <UnreadTile
+              icon="file-tray"
+              tone="primary"
+              label={t('inbox.title')}
+              count={countsQuery.data?.unread}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Inbox' })}
+            />
+          </Row>
+        ) : (
+          <EmptyState icon="sunny-outline" title={t('home.empty.title')} message={t('home.empty.message')} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

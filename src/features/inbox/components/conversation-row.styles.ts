@@ -1,0 +1,21 @@
+import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
+import { spacing } from '@/styles/tokens';
+
+export const useStyles = createStyleHook(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingLeft: spacing.lg,
+    backgroundColor: colors.surface,
+  },
+  content: {
+    gap: 2,
+    paddingRight: spacing.lg,
+    paddingBottom: 10,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  footer: { minHeight: 24, marginTop: 2 },
+}));

@@ -1,0 +1,19 @@
+import { type NewReply, sendReply } from '@/infrastructure/api/generated';
+import { zNewReply } from '@/infrastructure/api/generated/zod.gen';
+import type { OutboxKind } from '@/infrastructure/outbox/outbox-entry';
+import { applyCustomerMessage } from './messages.service';
+
+export type ReplyPayload = Omit<NewReply, 'id'>;
+
+export const replyOutboxKind: OutboxKind<ReplyPayload> = {
+  name: 'reply',
+  payloadSchema: zNewReply.omit({ id: true }),
+  sendEntry: async ({ id, threadId: conversationId, payload }) => {
+    const { data: message } = await sendReply({ path: { conversationId }, body: { ...payload, id } });
+    applyCustomerMessage(message);
+  },
+};
+
+export function getReplyDraftKey(conversationId: string): string {
+  return `reply:${conversationId}`;
+}

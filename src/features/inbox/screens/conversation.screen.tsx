@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/screen';
+import { DetailHeader } from '@/components/layout/screen-header';
+import { QueryView } from '@/components/states/query-view';
+import { HiddenWhileTyping } from '@/domains/messaging/components/hidden-while-typing';
+import { ThreadSkeleton } from '@/domains/messaging/components/thread-skeleton';
+import type { ScreenProps } from '@/domains/routes/route-params';
+import { ChipRow } from '@/components/controls/chip-row';
+import { AssigneeChip } from '../components/assignee-chip';
+import { ContactHeading } from '../components/contact-heading';
+import { ConversationThread } from '../components/conversation-thread';
+import { StatusChip } from '../components/status-chip';
+import { useConversation } from '../hooks/use-conversation.hook';
+
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useConversation(route.params.conversationId);
+
+  return (
+    <Screen
+      background="surface"
+      header={<DetailHeader title={query.data && <ContactHeading conversation={query.data} />} />}
+    >
+      <QueryView query={query} skeleton={<ThreadSkeleton />} errorTitle={t('inbox.conversationLoadError')}>
+        {(conversation) => (
+          <>
+            <HiddenWhileTyping>
+              <ChipRow>
+                <StatusChip conversation={conversation} />
+                <AssigneeChip conversation={conversation} />
+              </ChipRow>
+            </HiddenWhileTyping>
+            <ConversationThread key={conversation.id} conversation={conversation} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { TranslationOf } from '@/infrastructure/i18n/i18n';
+import type { en } from './en';
+
+export const es: TranslationOf<typeof en> = {
+  title: 'Bandeja',
+  loadError: 'No se pudo cargar tu bandeja',
+  conversationLoadError: 'No se pudo cargar esta conversación',
+  showAll: 'Ver todas las conversaciones',
+  filters: { all: 'Todas', mine: 'Mías', unassigned: 'Sin asignar', follow_up_due: 'Seguimiento pendiente' },
+  empty: {
+    all: {
+      title: 'Aún no hay conversaciones con clientes',
+      message: 'Aquí aparecen los mensajes de tu chat web, correo y WhatsApp.',
+    },
+    mine: { title: 'No tienes nada asignado', message: 'Aquí aparecen las conversaciones que tomas o te asignan.' },
+    unassigned: {
+      title: 'Todos están atendidos',
+      message: 'Las conversaciones nuevas esperan aquí hasta que alguien las toma.',
+    },
+    follow_up_due: {
+      title: 'No hay seguimientos pendientes',
+      message: 'Una conversación aparece aquí cuando toca hacer el seguimiento.',
+    },
+  },
+  channels: { webchat: 'Chat web', email: 'Correo', whatsapp: 'WhatsApp' },
+  replyPlaceholders: {
+    webchat: 'Responder por chat',
+    email: 'Responder por correo',
+    whatsapp: 'Responder por WhatsApp',
+  },
+  ownPreview: 'Tú: {{text}}',
+  unreadCount_one: '{{count}} mensaje sin leer',
+  unreadCount_other: '{{count}} mensajes sin leer',
+  unverifiedEmail: 'Sin verificar · {{email}}',
+  offlineReplies: 'Sin conexión. Las respuestas se enviarán al reconectar.',
+  assign: 'Asignar',
+  assignTitle: 'Asignar a',
+  assignedTo: 'Asignada a {{name}}',
+  unassigned: 'Sin asignar',
+  status: {
+    title: 'Estado',
+    current: 'Estado: {{status}}',
+    open: 'Abierta',
+    openHint: 'Permanece en la bandeja',
+    snoozed: 'Pospuesta',
+    closed: 'Cerrada',
+    closedHint: 'Se reabre si el cliente vuelve a escribir',
+    closedToast: 'Conversación cerrada',
+  },
+};

@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildProfile } from '@test/factories/member.factory';
+import { renderScreen } from '@test/render-screen';
+import { MoreScreen } from './more.screen';
+
+describe('MoreScreen', () => {
+  it('hides Switch company for an account with one company', async () => {
+    await renderScreen(MoreScreen);
+
+    await screen.findByText('Manager · Alder & Oak');
+    expect(screen.queryByText('Switch company')).toBeNull();
+  });
+
+  it("lists the account's other companies under Switch company", async () => {
+    const profile = buildProfile();
+    profile.companies.push({ id: randomUUID(), memberId: randomUUID(), name: 'Harbour Ceramics', role: 'admin' });
+    await renderScreen(MoreScreen, { profile });
+
+    fireEvent.press(screen.getByText('Switch company'));
+
+    expect(await screen.findByText('Harbour Ceramics')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/layout/card';
+import { Screen } from '@/components/layout/screen';
+import { TabHeader } from '@/components/layout/screen-header';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { ListRow } from '@/components/lists/list-row';
+import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
+import { ProfileCard } from '@/domains/session/components/profile-card';
+import { useProfile } from '@/domains/session/session.store';
+import { SwitchCompanyRow } from '../components/switch-company-row';
+
+export function MoreScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { member, company, companies } = useProfile();
+  const openSettings = (): void => navigation.navigate('Settings');
+
+  return (
+    <Screen header={<TabHeader title={t('more.title')} />}>
+      <ScrollContent>
+        <ProfileCard subtitle={`${t(`members.roles.${member.role}`)} · ${company.name}`} onPress={openSettings} />
+        <Card hasDividers>
+          {companies.length > 1 && <SwitchCompanyRow />}
+          <ListRow icon="settings-outline" title={t('settings.title')} hasChevron onPress={openSettings} />
+        </Card>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { z } from 'zod';
+import { renderScreen } from '@test/render-screen';
+import { setOnline } from '@test/test-session';
+import { createOutboxService, enqueueOutboxEntry } from '@/infrastructure/outbox/outbox.service';
+import { SettingsScreen } from './settings.screen';
+
+describe('SettingsScreen', () => {
+  it('changes the language', async () => {
+    await renderScreen(SettingsScreen);
+    fireEvent.press(screen.getByText('Language'));
+
+    fireEvent.press(await screen.findByText('Español'));
+
+    expect(await screen.findByText('Ajustes')).toBeOnTheScreen();
+  });
+
+  it('changes the theme', async () => {
+    await renderScreen(SettingsScreen);
+    fireEvent.press(screen.getByText('Theme'));
+
+    fireEvent.press(await screen.findByText('Dark'));
+
+    expect(screen.getByText('Settings')).toHaveStyle({ color: '#F2F5FC' });
+  });
+
+  it('warns about unsent messages before a sign-out', async () => {
+    const kind = { name: 'sample', payloadSchema: z.string(), sendEntry: jest.fn() };
+    await renderScreen(SettingsScreen, { services: [createOutboxService([kind])] });
+    setOnline(false);
+    await enqueueOutboxEntry(kind, 'thread', 'Hello');
+
+    fireEvent.press(screen.getByText('Sign out'));
+
+    expect(await screen.findByText(/1 message hasn’t been sent/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,21 @@
+import type { ComponentType } from 'react';
+import type { TextInputProps } from 'react-native';
+import type { SecureStorage } from './secure-storage';
+
+/** The libraries that run only on a phone. The entry point hands in their implementations. */
+export interface Adapters {
+  secureStorage: SecureStorage;
+  /** The text input that moves a bottom sheet above the keyboard. */
+  SheetTextInput: ComponentType<TextInputProps>;
+}
+
+let currentAdapters: Adapters | undefined;
+
+export function setAdapters(adapters: Adapters): void {
+  currentAdapters = adapters;
+}
+
+export function getAdapters(): Adapters {
+  if (!currentAdapters) throw new Error('getAdapters() was called before setAdapters().');
+  return currentAdapters;
+}

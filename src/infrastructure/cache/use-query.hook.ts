@@ -1,0 +1,27 @@
+import { useEffectEvent, useLayoutEffect } from 'react';
+import type { RequestError } from '../api/request-error';
+import { useCacheStore } from './cache.store';
+import type { Query } from './query';
+import { getQueryController, observeQuery } from './query-registry';
+
+/** With neither `data` nor `error`, the first request is in flight. With both, a refresh failed. */
+export interface QueryResult<TData> {
+  data: TData | undefined;
+  error: RequestError | undefined;
+  refetch: () => Promise<void>;
+}
+
+/** Returns cached data at once, refreshes it, and keeps it current while the component is mounted. */
+export function useQuery<TData>(query: Query<TData>, { isEnabled = true } = {}): QueryResult<TData> {
+  const entry = useCacheStore((entries) => (isEnabled ? entries[query.key] : undefined));
+  const startObserving = useEffectEvent(() => observeQuery(query));
+
+  // A layout effect puts persisted data on screen before the first paint.
+  useLayoutEffect(() => (isEnabled ? startObserving() : undefined), [query.key, isEnabled]);
+
+  return {
+    data: entry?.data as TData | undefined,
+    error: entry?.error,
+    refetch: () => getQueryController(query).refetch(),
+  };
+}

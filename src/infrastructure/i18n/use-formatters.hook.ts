@@ -1,0 +1,6 @@
+import { useTranslation } from 'react-i18next';
+import { type Formatters, getFormatters } from './formatters';
+
+export function useFormatters(): Formatters {
+  return getFormatters(useTranslation().i18n.language);
+}

@@ -1,0 +1,28 @@
+import { type ReactElement, useState } from 'react';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { ConfirmationHost } from '@/components/overlays/confirmation-host';
+import { ToastHost } from '@/components/overlays/toast-host';
+import { useSessionStore } from '@/domains/session/session.store';
+import { createLinkingOptions } from './linking';
+import { StackNavigator } from './stack-navigator';
+import { useNavigationTheme } from './use-navigation-theme.hook';
+
+export function AppNavigation(): ReactElement {
+  const theme = useNavigationTheme();
+  const [linking] = useState(createLinkingOptions);
+  const companySwitchCount = useSessionStore((session) => session.companySwitchCount);
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      {/* The key unmounts every screen and sheet of the previous company. */}
+      <BottomSheetModalProvider key={companySwitchCount}>
+        <StackNavigator />
+        <ConfirmationHost />
+      </BottomSheetModalProvider>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ScreenRoute } from '@/domains/routes/screen-route';
+import { authRoutes } from '@/features/auth/auth.routes';
+import { inboxRoutes } from '@/features/inbox/inbox.routes';
+import { settingsRoutes } from '@/features/settings/settings.routes';
+import { TabNavigator } from './tab-navigator';
+
+export const screenRoutes: ScreenRoute[] = [
+  // The stack starts at the first route that the user has access to.
+  { name: 'Tabs', component: TabNavigator, access: 'member' },
+  ...authRoutes,
+  ...inboxRoutes,
+  ...settingsRoutes,
+];

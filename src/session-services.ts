@@ -1,0 +1,25 @@
+import { draftsService } from '@/domains/messaging/drafts.store';
+import { profileSyncService } from '@/domains/session/profile-sync.service';
+import { inboxRealtimeService } from '@/features/inbox/inbox-realtime.service';
+import { replyOutboxKind } from '@/features/inbox/replies.service';
+import { cacheService } from '@/infrastructure/cache/cache.service';
+import { createOutboxService } from '@/infrastructure/outbox/outbox.service';
+import type { OutboxKind } from '@/infrastructure/outbox/outbox-entry';
+import { socketService } from '@/infrastructure/realtime/socket.service';
+import type { SessionService } from '@/infrastructure/session-service';
+
+const outboxKinds: OutboxKind[] = [
+  // Each kind of write that can be queued offline.
+  replyOutboxKind,
+];
+
+/** Started in this order when a member signs in, and stopped when the session ends. */
+export const sessionServices: SessionService[] = [
+  cacheService,
+  draftsService,
+  createOutboxService(outboxKinds),
+  profileSyncService,
+  inboxRealtimeService,
+  // Last, so that every listener is registered before the first event.
+  socketService,
+];

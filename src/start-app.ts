@@ -1,0 +1,23 @@
+import { restoreSession } from '@/domains/session/session-lifecycle';
+import { type Adapters, setAdapters } from '@/infrastructure/adapters/adapters';
+import { configureApiClient } from '@/infrastructure/api/api-client';
+import { initializeI18n } from '@/infrastructure/i18n/i18n';
+import { startNetworkMonitor } from '@/infrastructure/network/network.store';
+import { loadPreferences } from '@/infrastructure/preferences/preferences.store';
+import { sessionServices } from '@/session-services';
+import { translations } from '@/translations';
+
+export interface AppOptions {
+  adapters: Adapters;
+  apiUrl: string;
+}
+
+/** Reads only local storage, so the app starts without a connection. */
+export async function startApp({ adapters, apiUrl }: AppOptions): Promise<void> {
+  setAdapters(adapters);
+  configureApiClient(apiUrl);
+  startNetworkMonitor();
+  await loadPreferences();
+  await initializeI18n(translations);
+  await restoreSession(sessionServices);
+}

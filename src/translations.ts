@@ -1,0 +1,28 @@
+import { commonTranslations } from '@/components/translations';
+import { membersTranslations } from '@/domains/members/translations';
+import { messagingTranslations } from '@/domains/messaging/translations';
+import { authTranslations } from '@/features/auth/translations';
+import { homeTranslations } from '@/features/home/translations';
+import { inboxTranslations } from '@/features/inbox/translations';
+import { moreTranslations } from '@/features/more/translations';
+import { settingsTranslations } from '@/features/settings/translations';
+import { errorsTranslations } from '@/infrastructure/api/translations';
+
+/** Each key is the first segment of its texts' keys: `t('inbox.title')`. */
+export const translations = {
+  common: commonTranslations,
+  errors: errorsTranslations,
+  members: membersTranslations,
+  messaging: messagingTranslations,
+  auth: authTranslations,
+  home: homeTranslations,
+  inbox: inboxTranslations,
+  more: moreTranslations,
+  settings: settingsTranslations,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: { [Prefix in keyof typeof translations]: (typeof translations)[Prefix]['en'] } };
+  }
+}

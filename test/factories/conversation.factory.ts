@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+
+export function buildConversation(overrides = {}) {
+  return {
+    id: randomUUID(),
+    channel: 'webchat',
+    status: 'open',
+    contactId: randomUUID(),
+    contactName: 'Tom Becker',
+    contactOrg: null,
+    assigneeId: null,
+    assigneeName: null,
+    followUpAt: null,
+    lastMessageAt: new Date().toISOString(),
+    lastMessagePreview: 'Is the order ready?',
+    lastMessageDirection: 'in',
+    lastMessageAuthorId: null,
+    lastSequence: 1,
+    lastReadSequence: 1,
+    unreadCount: 0,
+    unreadBy: [],
+    unverifiedEmail: null,
+    ...overrides,
+  };
+}
+
+export function buildCustomerMessage(overrides = {}) {
+  return {
+    id: randomUUID(),
+    conversationId: randomUUID(),
+    sequence: 1,
+    version: 1,
+    direction: 'in',
+    authorId: null,
+    authorName: null,
+    body: 'Is the order ready?',
+    deliveryState: 'sent',
+    sentAt: new Date().toISOString(),
+    deliveredAt: null,
+    readAt: null,
+    ...overrides,
+  };
+}
+
+export function buildConversationCounts(overrides = {}) {
+  return {
+    all: 0,
+    mine: 0,
+    unassigned: 0,
+    followUpDue: 0,
+    unread: 0,
+    ...overrides,
+  };
+}

@@ -1,0 +1,3 @@
+export function buildPage(items = [], nextCursor = null) {
+  return { items, nextCursor };
+}
