@@ -13,6 +13,8 @@ module.exports = defineConfig(
       ),
     ),
   },
+  // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['index.ts', 'app.config.ts', '{src,dev}/**/*.{ts,tsx}'],

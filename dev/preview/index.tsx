@@ -1,3 +1,4 @@
+import NetInfo from '@react-native-community/netinfo';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { App } from '@/app';
@@ -23,6 +24,10 @@ function Preview(): ReactElement {
   const app = <App adapters={previewAdapters} apiUrl={apiUrl} />;
   return isWideWindow ? <PhoneFrame>{app}</PhoneFrame> : app;
 }
+
+// In Chromium, NetInfo listens only to navigator.connection, which misses some changes.
+window.addEventListener('online', () => void NetInfo.refresh());
+window.addEventListener('offline', () => void NetInfo.refresh());
 
 window.updateKontorPreferences = updatePreferences;
 registerRootComponent(Preview);

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode, use } from 'react';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/infrastructure/theme/use-theme.hook';
@@ -19,7 +19,7 @@ export function Screen({ header, background = 'screenBackground', footer, childr
   const styles = useStyles();
   const backgroundColor = useTheme().colors[background];
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
   return (
