@@ -32,6 +32,14 @@ export async function signIn(page, company, memberKey) {
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 }
 
+async function setOffline(page, isOffline) {
+  await page.context().setOffline(isOffline);
+  await page.evaluate((isOffline) => {
+    sessionStorage.isOffline = isOffline ? 'true' : '';
+    window.dispatchEvent(new Event(isOffline ? 'offline' : 'online'));
+  }, isOffline);
+}
+
 /** Cuts the connection but keeps serving the app's own files, which a phone has installed, so that it can restart. */
 export async function goOffline(page) {
   await page.route(`${process.env.E2E_APP_URL}/**`, async (route) => {
@@ -39,11 +47,15 @@ export async function goOffline(page) {
     const body = Buffer.from(await response.arrayBuffer());
     await route.fulfill({ body, contentType: response.headers.get('content-type') ?? undefined });
   });
-  await page.context().setOffline(true);
+  // Chromium reports navigator.onLine as true in a document that was loaded during offline emulation.
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, 'onLine', { configurable: true, get: () => !sessionStorage.isOffline }),
+  );
+  await setOffline(page, true);
 }
 
 export function goOnline(page) {
-  return page.context().setOffline(false);
+  return setOffline(page, false);
 }
 
 /** Makes the API requests whose path starts with `pathPrefix` fail, or never answer. Returns the undo function. */
