@@ -5,6 +5,7 @@ import { conversationsModule } from './modules/conversations/conversations.modul
 import { healthModule } from './modules/health/health.module.ts';
 import { membersModule } from './modules/members/members.module.ts';
 import { messagesModule } from './modules/messages/messages.module.ts';
+import { notesModule } from './modules/notes/notes.module.ts';
 import { teamsModule } from './modules/teams/teams.module.ts';
 import { webchatModule } from './modules/webchat/webchat.module.ts';
 
@@ -17,4 +18,5 @@ export const serverModules: ServerModule[] = [
   conversationsModule,
   messagesModule,
   webchatModule,
+  notesModule,
 ];

@@ -1,0 +1,10 @@
+import { type Expression, type RawBuilder, sql } from 'kysely';
+
+/** Whether `searchText`, a result of `normalize_search_text()` or the name of a column of them, contains `term`. */
+export function buildTextMatch(searchText: string | Expression<string>, term: string): RawBuilder<boolean> {
+  // Escaping follows normalization, which can itself produce a wildcard: "％" becomes "%".
+  const escapedTerm = sql`regexp_replace(normalize_search_text(${term}), '[\\\\%_]', '\\\\\\&', 'g')`;
+  const operand = typeof searchText === 'string' ? sql.ref(searchText) : searchText;
+  // The subquery computes the pattern once. A prepared statement's generic plan would compute it for every row.
+  return sql<boolean>`${operand} like (select '%' || ${escapedTerm} || '%')`;
+}
