@@ -38,6 +38,8 @@ export function buildCustomerMessage(overrides = {}) {
     sentAt: new Date().toISOString(),
     deliveredAt: null,
     readAt: null,
+    quote: null,
+    deletedAt: null,
     ...overrides,
   };
 }

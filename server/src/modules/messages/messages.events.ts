@@ -9,6 +9,7 @@ declare module '../../infrastructure/events/domain-event.ts' {
   interface DomainEventData {
     'conversation.message_received': { messageId: string };
     'conversation.reply_sent': { messageId: string };
+    'conversation.reply_deleted': { messageId: string };
   }
 }
 

@@ -1,16 +1,24 @@
 import { type Insertable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import type { CustomerMessages, DB } from '../../infrastructure/database/schema.generated.ts';
-import {
-  createPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  sequenceCursorSchema,
-} from '../../infrastructure/http/pagination.ts';
-import type { CustomerMessage } from './messages.schemas.ts';
+import { createPage, decodeCursor, type Page, sequenceCursorSchema } from '../../infrastructure/http/pagination.ts';
+import type { CustomerMessage, MessagePageQuery } from './messages.schemas.ts';
 
 export type NewMessageRow = Omit<Insertable<CustomerMessages>, 'companyId'>;
+
+// A quote is read from the quoted row, so deleting a message leaves no copy of its text.
+const quote = sql<CustomerMessage['quote']>`case when customer_messages.quoted_sequence is not null then (
+  select json_build_object(
+    'sequence', quoted.sequence,
+    'direction', quoted.direction,
+    'authorName', (select name from members where members.id = quoted.author_id),
+    'preview', left(quoted.body, 140),
+    'isDeleted', quoted.deleted_at is not null
+  )
+  from customer_messages quoted
+  where quoted.conversation_id = customer_messages.conversation_id
+    and quoted.sequence = customer_messages.quoted_sequence
+) end`;
 
 const messageColumns = [
   'id',
@@ -21,10 +29,12 @@ const messageColumns = [
   'authorId',
   sql<string | null>`(select name from members where members.id = customer_messages.author_id)`.as('authorName'),
   'body',
+  quote.as('quote'),
   'deliveryState',
   'sentAt',
   'deliveredAt',
   'readAt',
+  'deletedAt',
 ] as const;
 
 function buildMessageQuery(context: Context): SelectQueryBuilder<DB, 'customerMessages', CustomerMessage> {
@@ -49,14 +59,32 @@ export function findMessageByExternalId(
     .executeTakeFirst();
 }
 
+/** Returns the newest reply after `afterSequence` that another member wrote and the customer can receive. */
+export function findColleagueReply(
+  context: Context,
+  conversationId: string,
+  afterSequence: number,
+): Promise<CustomerMessage | undefined> {
+  return buildMessageQuery(context)
+    .where('conversationId', '=', conversationId)
+    .where('sequence', '>', afterSequence)
+    .where('authorId', '<>', context.actor.id)
+    .where('deliveryState', '<>', 'failed')
+    .where('deletedAt', 'is', null)
+    .orderBy('sequence', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
 /** Newest first; each further page goes back in time. */
 export async function selectMessagePage(
   context: Context,
   conversationId: string,
-  { cursor, limit }: PageQuery,
+  { cursor, limit, maxSequence }: MessagePageQuery,
 ): Promise<Page<CustomerMessage>> {
   let query = buildMessageQuery(context).where('conversationId', '=', conversationId).orderBy('sequence', 'desc');
   if (cursor) query = query.where('sequence', '<', decodeCursor(cursor, sequenceCursorSchema)[0]);
+  if (maxSequence) query = query.where('sequence', '<=', maxSequence);
   return createPage(await query.limit(limit + 1).execute(), limit, ({ sequence }) => [sequence]);
 }
 
@@ -83,6 +111,31 @@ export function updateRepliesAsRead(
     .where('direction', '=', 'out')
     .where('sequence', '<=', lastReadSequence)
     .where('readAt', 'is', null)
+    .returning(messageColumns)
+    .execute();
+}
+
+export function updateMessageAsDeleted(context: Context, messageId: string): Promise<CustomerMessage> {
+  return context.database
+    .updateTable('customerMessages')
+    .set({ body: '', quotedSequence: null, deletedAt: context.clock.now(), version: sql`version + 1` })
+    .where('companyId', '=', context.companyId)
+    .where('id', '=', messageId)
+    .returning(messageColumns)
+    .executeTakeFirstOrThrow();
+}
+
+/** The new version makes clients replace their cached copy of the quote. */
+export function incrementQuotingMessageVersions(
+  context: Context,
+  quotedMessage: CustomerMessage,
+): Promise<CustomerMessage[]> {
+  return context.database
+    .updateTable('customerMessages')
+    .set({ version: sql`version + 1` })
+    .where('companyId', '=', context.companyId)
+    .where('conversationId', '=', quotedMessage.conversationId)
+    .where('quotedSequence', '=', quotedMessage.sequence)
     .returning(messageColumns)
     .execute();
 }

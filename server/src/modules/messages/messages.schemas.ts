@@ -1,6 +1,27 @@
 import { z } from 'zod';
 import { timestampSchema, typedTextSchema } from '../../infrastructure/http/common.schemas.ts';
-import { messageDirectionSchema } from '../conversations/conversations.schemas.ts';
+import { pageQuerySchema } from '../../infrastructure/http/pagination.ts';
+import { conversationParamsSchema, messageDirectionSchema } from '../conversations/conversations.schemas.ts';
+
+export const messageParamsSchema = conversationParamsSchema.extend({ messageId: z.uuid() });
+
+export const messagePageQuerySchema = pageQuerySchema.extend({
+  maxSequence: z.coerce
+    .number()
+    .pipe(z.int32().min(1))
+    .optional()
+    .meta({ description: 'Starts the page at this sequence instead of the newest message.' }),
+});
+
+const messageQuoteSchema = z
+  .object({
+    sequence: z.int32(),
+    direction: messageDirectionSchema,
+    authorName: z.string().nullable(),
+    preview: z.string(),
+    isDeleted: z.boolean(),
+  })
+  .meta({ id: 'MessageQuote' });
 
 export const customerMessageSchema = z
   .object({
@@ -12,14 +33,28 @@ export const customerMessageSchema = z
     authorId: z.uuid().nullable(),
     authorName: z.string().nullable(),
     body: z.string(),
+    quote: messageQuoteSchema.nullable(),
     deliveryState: z.enum(['pending', 'sent', 'failed']),
     sentAt: timestampSchema,
     deliveredAt: timestampSchema.nullable(),
     readAt: timestampSchema.nullable(),
+    deletedAt: timestampSchema.nullable(),
   })
   .meta({ id: 'CustomerMessage' });
 
-export const newReplySchema = z.object({ id: z.uuid(), body: typedTextSchema.min(1) }).meta({ id: 'NewReply' });
+export const newReplySchema = z
+  .object({
+    id: z.uuid(),
+    body: typedTextSchema.min(1),
+    quotedSequence: z.int32().min(1).optional(),
+    lastSeenSequence: z
+      .int32()
+      .min(0)
+      .optional()
+      .meta({ description: "A colleague's reply after this sequence gives 409 reply_conflict." }),
+  })
+  .meta({ id: 'NewReply' });
 
 export type CustomerMessage = z.infer<typeof customerMessageSchema>;
+export type MessagePageQuery = z.infer<typeof messagePageQuerySchema>;
 export type NewReply = z.infer<typeof newReplySchema>;

@@ -1,15 +1,15 @@
 import type { Context } from '../../infrastructure/context.ts';
-import type { Page, PageQuery } from '../../infrastructure/http/pagination.ts';
+import type { Page } from '../../infrastructure/http/pagination.ts';
 import { type ConversationRow, updateConversationRow } from '../conversations/conversations.repository.ts';
 import { getConversationRow } from '../conversations/conversations.service.ts';
 import { emitNewMessage } from './messages.events.ts';
 import { insertMessage, type NewMessageRow, selectMessagePage } from './messages.repository.ts';
-import type { CustomerMessage } from './messages.schemas.ts';
+import type { CustomerMessage, MessagePageQuery } from './messages.schemas.ts';
 
 export async function listMessages(
   context: Context,
   conversationId: string,
-  query: PageQuery,
+  query: MessagePageQuery,
 ): Promise<Page<CustomerMessage>> {
   const page = await selectMessagePage(context, conversationId, query);
   // Rows prove that the conversation is in the company; only an empty page needs the extra query for its 404.

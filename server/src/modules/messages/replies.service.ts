@@ -2,10 +2,32 @@ import { type Context, getActorMemberId } from '../../infrastructure/context.ts'
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
 import { assignConversation } from '../conversations/conversation-assignment.service.ts';
+import type { ConversationRow } from '../conversations/conversations.repository.ts';
 import { getConversationForUpdate } from '../conversations/conversations.service.ts';
-import { findMessage } from './messages.repository.ts';
+import { findColleagueReply, findMessage } from './messages.repository.ts';
 import type { CustomerMessage, NewReply } from './messages.schemas.ts';
 import { appendMessage } from './messages.service.ts';
+
+function assertQuoteExists({ lastSequence }: ConversationRow, { quotedSequence = 0 }: NewReply): void {
+  if (quotedSequence > lastSequence) {
+    throw new ApiError(
+      'invalid_input',
+      `quotedSequence: expected at most ${lastSequence}, received ${quotedSequence}.`,
+    );
+  }
+}
+
+async function assertNoUnseenReply(context: Context, conversation: ConversationRow, reply: NewReply): Promise<void> {
+  const { lastSeenSequence = conversation.lastSequence } = reply;
+  if (lastSeenSequence >= conversation.lastSequence) return;
+
+  const colleagueReply = await findColleagueReply(context, conversation.id, lastSeenSequence);
+  if (colleagueReply) {
+    throw new ApiError('reply_conflict', `A colleague replied after lastSeenSequence ${lastSeenSequence}.`, {
+      sequence: colleagueReply.sequence,
+    });
+  }
+}
 
 export async function sendReply(context: Context, conversationId: string, reply: NewReply): Promise<CustomerMessage> {
   const conversation = await getConversationForUpdate(context, conversationId);
@@ -18,6 +40,9 @@ export async function sendReply(context: Context, conversationId: string, reply:
     return existingMessage;
   }
 
+  assertQuoteExists(conversation, reply);
+  await assertNoUnseenReply(context, conversation, reply);
+
   if (conversation.assigneeId === null) await assignConversation(context, conversation, authorId);
   recordDomainEvent(context, {
     type: 'conversation.reply_sent',
@@ -27,6 +52,7 @@ export async function sendReply(context: Context, conversationId: string, reply:
   return appendMessage(context, conversation, {
     id: reply.id,
     body: reply.body,
+    quotedSequence: reply.quotedSequence ?? null,
     direction: 'out',
     authorId,
     deliveryState: 'sent',

@@ -6,6 +6,7 @@ import { convertToVisitorMessage, visitorMessageSchema } from './webchat.schemas
 export const WEBCHAT_NAMESPACE = '/webchat';
 
 const visitorMessageEvent = defineSocketEvent('message:new', visitorMessageSchema, WEBCHAT_NAMESPACE);
+const visitorMessageUpdateEvent = defineSocketEvent('message:updated', visitorMessageSchema, WEBCHAT_NAMESPACE);
 
 export function getVisitorRoom(visitorId: string): string {
   return `visitor:${visitorId}`;
@@ -13,4 +14,8 @@ export function getVisitorRoom(visitorId: string): string {
 
 export function emitVisitorMessage(context: Context, visitorId: string, message: CustomerMessage): void {
   emitSocketEvent(context, visitorMessageEvent, getVisitorRoom(visitorId), convertToVisitorMessage(message));
+}
+
+export function emitVisitorMessageUpdate(context: Context, visitorId: string, message: CustomerMessage): void {
+  emitSocketEvent(context, visitorMessageUpdateEvent, getVisitorRoom(visitorId), convertToVisitorMessage(message));
 }

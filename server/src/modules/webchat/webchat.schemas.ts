@@ -21,8 +21,10 @@ export const visitorMessageSchema = customerMessageSchema
     direction: true,
     authorName: true,
     body: true,
+    quote: true,
     sentAt: true,
     readAt: true,
+    deletedAt: true,
   })
   .meta({ id: 'VisitorMessage' });
 
@@ -32,6 +34,11 @@ export type NewVisitorMessage = z.infer<typeof newVisitorMessageSchema>;
 export type VisitorMessage = z.infer<typeof visitorMessageSchema>;
 
 /** Visitors see only an agent's first name. */
+function getPublicName(memberName: string | null): string | null {
+  return memberName?.split(' ')[0] ?? null;
+}
+
 export function convertToVisitorMessage(message: CustomerMessage): VisitorMessage {
-  return { ...message, authorName: message.authorName?.split(' ')[0] ?? null };
+  const quote = message.quote && { ...message.quote, authorName: getPublicName(message.quote.authorName) };
+  return { ...message, quote, authorName: getPublicName(message.authorName) };
 }
