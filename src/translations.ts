@@ -1,6 +1,7 @@
 import { commonTranslations } from '@/components/translations';
 import { membersTranslations } from '@/domains/members/translations';
 import { messagingTranslations } from '@/domains/messaging/translations';
+import { permissionsTranslations } from '@/domains/permissions/translations';
 import { authTranslations } from '@/features/auth/translations';
 import { homeTranslations } from '@/features/home/translations';
 import { inboxTranslations } from '@/features/inbox/translations';
@@ -14,6 +15,7 @@ export const translations = {
   errors: errorsTranslations,
   members: membersTranslations,
   messaging: messagingTranslations,
+  permissions: permissionsTranslations,
   auth: authTranslations,
   home: homeTranslations,
   inbox: inboxTranslations,

@@ -2,12 +2,12 @@ import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
 import { sizes, spacing } from '@/styles/tokens';
 
 export const useStyles = createStyleHook(({ colors }) => ({
-  bar: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  inputBox: { paddingHorizontal: 14, borderRadius: sizes.touchTarget / 2, backgroundColor: colors.inputBackground },
+  container: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  bar: { paddingHorizontal: 10, paddingVertical: spacing.sm },
+  inputBox: { paddingHorizontal: 14, borderRadius: sizes.touchTarget / 2 },
+  message: { backgroundColor: colors.inputBackground },
+  note: { backgroundColor: colors.noteBackground },
+  noteIcon: { height: sizes.touchTarget },
+  inputActions: { flexDirection: 'row', marginLeft: -spacing.sm, marginRight: -spacing.md },
+  hint: { justifyContent: 'center', paddingHorizontal: spacing.sm },
 }));

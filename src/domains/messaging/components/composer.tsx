@@ -1,31 +1,56 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconButton } from '@/components/controls/icon-button';
+import { Icon } from '@/components/display/icon';
 import { FieldError } from '@/components/forms/field-error';
 import { Column, Row } from '@/components/layout/stack';
 import { showErrorToast } from '@/components/overlays/toast.store';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
-import { getDraft, saveDraft, useDraft } from '../drafts.store';
+import { getDraft, saveDraft } from '../drafts.store';
+import { type ComposerInput, useComposerInput } from '../hooks/use-composer-input.hook';
 import { useStyles } from './composer.styles';
 import { GrowingTextInput } from './growing-text-input';
 
-const MAX_TEXT_LENGTH = 10_000;
+const DEFAULT_MAX_LENGTH = 10_000;
 
 interface ComposerProps {
   draftKey: string;
   placeholder: string;
   /** Resolves once the text is stored; the composer keeps it until then. */
   onSend: (text: string) => Promise<void>;
+  /** `note` marks text that only the team sees. */
+  variant?: 'message' | 'note';
+  maxLength?: number;
+  /** Called on each keystroke. */
+  onTyping?: () => void;
+  /** Full-width content above the input, such as a quote or a suggestion list. */
+  renderHeader?: (input: ComposerInput) => ReactNode;
+  /** Buttons at the end of the input. */
+  renderInputActions?: (input: ComposerInput) => ReactNode;
+  /** Goes under the input; usually a `ComposerHint`. */
+  footer?: ReactNode;
 }
 
 /** Holds its text in the drafts store, so a keystroke renders nothing else on the screen. */
-export function Composer({ draftKey, placeholder, onSend }: ComposerProps): ReactElement {
+export function Composer({
+  draftKey,
+  placeholder,
+  onSend,
+  variant = 'message',
+  maxLength = DEFAULT_MAX_LENGTH,
+  onTyping,
+  renderHeader,
+  renderInputActions,
+  footer,
+}: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const draft = useDraft(draftKey);
+  const { input, inputProps } = useComposerInput(draftKey, onTyping);
   const isSendingRef = useRef(false);
-  const text = draft.trim();
-  const isTooLong = text.length > MAX_TEXT_LENGTH;
+  const text = input.text.trim();
+  const isTooLong = text.length > maxLength;
+  const inputActions = renderInputActions?.(input);
 
   async function sendDraft(): Promise<void> {
     if (isSendingRef.current) return;
@@ -34,7 +59,7 @@ export function Composer({ draftKey, placeholder, onSend }: ComposerProps): Reac
     try {
       await onSend(text);
       // Keeps whatever was typed while the entry was being stored.
-      saveDraft(draftKey, getDraft(draftKey).replace(draft, ''));
+      saveDraft(draftKey, getDraft(draftKey).replace(input.text, ''));
     } catch (error) {
       showErrorToast(error);
     }
@@ -42,27 +67,29 @@ export function Composer({ draftKey, placeholder, onSend }: ComposerProps): Reac
   }
 
   return (
-    <Column gap="xs" style={styles.bar}>
-      <Row gap="xs" align="flex-end">
-        <Row isFlexible style={styles.inputBox}>
-          <GrowingTextInput
-            placeholder={placeholder}
-            aria-label={placeholder}
-            value={draft}
-            onChangeText={(changedText) => saveDraft(draftKey, changedText)}
+    <View style={styles.container}>
+      {renderHeader?.(input)}
+      <Column gap="xs" style={styles.bar}>
+        <Row gap="xs" align="flex-end">
+          <Row isFlexible align="flex-end" style={[styles.inputBox, styles[variant]]}>
+            {variant === 'note' && (
+              <Row style={styles.noteIcon}>
+                <Icon name="lock-closed" size={16} />
+              </Row>
+            )}
+            <GrowingTextInput {...inputProps} placeholder={placeholder} aria-label={placeholder} />
+            {Boolean(inputActions) && <View style={styles.inputActions}>{inputActions}</View>}
+          </Row>
+          <IconButton
+            variant="filled"
+            icon="arrow-up"
+            label={t('messaging.send')}
+            isDisabled={text === '' || isTooLong}
+            onPress={() => void sendDraft()}
           />
         </Row>
-        <IconButton
-          variant="filled"
-          icon="arrow-up"
-          label={t('messaging.send')}
-          isDisabled={text === '' || isTooLong}
-          onPress={() => void sendDraft()}
-        />
-      </Row>
-      {isTooLong && (
-        <FieldError message={t('messaging.tooLong', { maxLength: MAX_TEXT_LENGTH, length: text.length })} />
-      )}
-    </Column>
+        {isTooLong ? <FieldError message={t('messaging.tooLong', { maxLength, length: text.length })} /> : footer}
+      </Column>
+    </View>
   );
 }
