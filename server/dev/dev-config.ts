@@ -7,6 +7,9 @@ export function getDevEnvironment(overrides: Environment = {}): Environment {
     DATABASE_URL: 'postgres://postgres:postgres@localhost:5432/kontor_dev',
     PUBLIC_URL: `http://${environment.HOST ?? 'localhost'}:${environment.PORT ?? '4000'}`,
     TOKEN_SECRET: 'development-token-secret-not-for-production',
+    ENCRYPTION_SECRET: 'development-encryption-secret-not-for-production',
+    ALLOW_PRIVATE_ADDRESSES: 'true',
+    WHATSAPP_API_URL: `http://${environment.HOST ?? 'localhost'}:${environment.PORT ?? '4000'}/dev/cloud-api`,
     LOG_LEVEL: 'warn',
     ...environment,
   };

@@ -1,4 +1,5 @@
 import { createApp } from '../src/app.ts';
+import { channelClients } from '../src/channel-clients.ts';
 import { systemClock } from '../src/infrastructure/clock.ts';
 import { migrateDatabase } from '../src/infrastructure/database/migrator.ts';
 import { createLogger } from '../src/infrastructure/logger.ts';
@@ -28,6 +29,7 @@ await runEntryPoint(async () => {
 
   const dependencies = {
     config,
+    channelClients,
     logger,
     clock: systemClock,
   };

@@ -1,4 +1,5 @@
 import { createApp } from './app.ts';
+import { channelClients } from './channel-clients.ts';
 import { systemClock } from './infrastructure/clock.ts';
 import { loadEnvironment, parseConfig } from './infrastructure/config.ts';
 import { assertDatabaseReachable } from './infrastructure/database/connection.ts';
@@ -12,6 +13,7 @@ await runEntryPoint(async () => {
 
   const app = createApp({
     config,
+    channelClients,
     logger,
     clock: systemClock,
   });

@@ -2,6 +2,7 @@ import type { ServerModule } from './infrastructure/server-module.ts';
 import { authModule } from './modules/auth/auth.module.ts';
 import { channelsModule } from './modules/channels/channels.module.ts';
 import { conversationsModule } from './modules/conversations/conversations.module.ts';
+import { deliveryModule } from './modules/delivery/delivery.module.ts';
 import { healthModule } from './modules/health/health.module.ts';
 import { membersModule } from './modules/members/members.module.ts';
 import { messagesModule } from './modules/messages/messages.module.ts';
@@ -17,6 +18,7 @@ export const serverModules: ServerModule[] = [
   channelsModule,
   conversationsModule,
   messagesModule,
+  deliveryModule,
   webchatModule,
   notesModule,
 ];

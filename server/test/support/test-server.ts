@@ -2,6 +2,7 @@ import { inject, onTestFinished } from 'vitest';
 import { createDatabaseIfMissing, createTemporaryDatabaseUrl, dropDatabase } from '../../dev/database-admin.ts';
 import { loadDevConfig } from '../../dev/dev-config.ts';
 import { createApp } from '../../src/app.ts';
+import { channelClients } from '../../src/channel-clients.ts';
 import { createLogger } from '../../src/infrastructure/logger.ts';
 import { createFakeClock } from './fake-clock.ts';
 
@@ -18,6 +19,7 @@ async function startInstance(environment) {
   const config = loadDevConfig({ HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', ...environment });
   const app = createApp({
     config,
+    channelClients,
     clock,
     logger: createLogger(config, { write: recordLogLine }),
   });

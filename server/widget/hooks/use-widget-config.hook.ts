@@ -5,7 +5,7 @@ import { texts } from '../translations/locale.ts';
 
 const FALLBACK_CONFIG: WidgetConfig = { companyName: texts.defaultTitle };
 
-/** Returns null while loading, and for an unknown `widgetKey`. */
+/** Returns null while loading, for an unknown `widgetKey`, and on a site that the channel does not allow. */
 export function useWidgetConfig(widgetKey: string): WidgetConfig | null {
   const [config, setConfig] = useState<WidgetConfig | null>(null);
 
@@ -13,7 +13,9 @@ export function useWidgetConfig(widgetKey: string): WidgetConfig | null {
     getWidgetConfig({ path: { widgetKey } }).then(
       ({ data }) => setConfig(data),
       (error: unknown) => {
-        if (getErrorCode(error) === 'not_found') console.error(`Kontor: unknown data-widget-key "${widgetKey}".`);
+        const code = getErrorCode(error);
+        if (code === 'not_found') console.error(`Kontor: unknown data-widget-key "${widgetKey}".`);
+        else if (code === 'forbidden') console.error(`Kontor: ${location.origin} is not an allowed site.`);
         else setConfig(FALLBACK_CONFIG);
       },
     );

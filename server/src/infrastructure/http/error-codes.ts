@@ -14,6 +14,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   deletion_window_expired: 409,
   rating_not_requested: 409,
   assignee_unavailable: 409,
+  channel_disconnected: 409,
   payload_too_large: 413,
   rate_limited: 429,
   internal_error: 500,

@@ -2,6 +2,7 @@
 export const RESOURCES = [
   // One per line; the app names them in its queries.
   'contact_notes',
+  'channel',
   'conversation',
   'member',
 ] as const;

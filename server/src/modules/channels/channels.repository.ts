@@ -1,6 +1,6 @@
-import { type Insertable, type Selectable, sql } from 'kysely';
+import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context, UnscopedContext } from '../../infrastructure/context.ts';
-import type { Channels } from '../../infrastructure/database/schema.generated.ts';
+import type { Channels, ChannelType, DB } from '../../infrastructure/database/schema.generated.ts';
 import {
   createPage,
   decodeCursor,
@@ -10,6 +10,14 @@ import {
 } from '../../infrastructure/http/pagination.ts';
 
 export type ChannelRow = Selectable<Channels>;
+
+function buildChannelQuery(context: Context): SelectQueryBuilder<DB, 'channels', ChannelRow> {
+  return context.database.selectFrom('channels').selectAll().where('companyId', '=', context.companyId);
+}
+
+function buildActiveChannelQuery(context: UnscopedContext): SelectQueryBuilder<DB, 'channels', ChannelRow> {
+  return context.database.selectFrom('channels').selectAll().where('disconnectedAt', 'is', null);
+}
 
 export function insertChannel(
   context: Context,
@@ -23,16 +31,42 @@ export function insertChannel(
 }
 
 export function findChannelByWidgetKey(context: UnscopedContext, widgetKey: string): Promise<ChannelRow | undefined> {
-  return context.database.selectFrom('channels').selectAll().where('widgetKey', '=', widgetKey).executeTakeFirst();
+  return buildActiveChannelQuery(context).where('widgetKey', '=', widgetKey).executeTakeFirst();
+}
+
+/** For a webhook, whose caller is authenticated with the returned channel's credentials. */
+export function findActiveChannel(
+  context: UnscopedContext,
+  type: ChannelType,
+  channelId: string,
+): Promise<ChannelRow | undefined> {
+  return buildActiveChannelQuery(context).where('type', '=', type).where('id', '=', channelId).executeTakeFirst();
+}
+
+export function findChannelRow(context: Context, channelId: string): Promise<ChannelRow | undefined> {
+  return buildChannelQuery(context).where('id', '=', channelId).executeTakeFirst();
+}
+
+export function findChannelForUpdate(context: Context, channelId: string): Promise<ChannelRow | undefined> {
+  return buildChannelQuery(context).where('id', '=', channelId).forNoKeyUpdate().executeTakeFirst();
+}
+
+export function updateChannelRow(
+  context: Context,
+  channelId: string,
+  values: Updateable<Channels>,
+): Promise<ChannelRow> {
+  return context.database
+    .updateTable('channels')
+    .set(values)
+    .where('companyId', '=', context.companyId)
+    .where('id', '=', channelId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 export async function selectChannelPage(context: Context, { cursor, limit }: PageQuery): Promise<Page<ChannelRow>> {
-  let query = context.database
-    .selectFrom('channels')
-    .selectAll()
-    .where('companyId', '=', context.companyId)
-    .orderBy('createdAt')
-    .orderBy('id');
+  let query = buildChannelQuery(context).orderBy('createdAt').orderBy('id');
   if (cursor) {
     const [createdAt, id] = decodeCursor(cursor, timeCursorSchema);
     query = query.where(sql<boolean>`(created_at, id) > (${createdAt}, ${id})`);

@@ -1,9 +1,58 @@
 import { z } from 'zod';
+import { webchatSettingsSchema } from '../webchat/webchat-settings.schemas.ts';
+import { whatsappCredentialsSchema, whatsappSettingsSchema } from '../whatsapp/whatsapp-channel.schemas.ts';
+import { nameSchema } from '../../infrastructure/http/common.schemas.ts';
 
 export const channelTypeSchema = z.enum(['webchat', 'email', 'whatsapp']).meta({ id: 'ChannelType' });
 
+export const channelParamsSchema = z.object({ channelId: z.uuid() });
+
+const channelFaultSchema = z
+  .enum([
+    'credentials_rejected',
+    'invalid_settings',
+    'host_unreachable',
+    'private_address',
+    'insecure_connection',
+    'account_restricted',
+    'payment_required',
+  ])
+  .meta({ id: 'ChannelFault' });
+
+/** What every agent may know about a channel. */
+export const channelSummarySchema = z
+  .object({
+    id: z.uuid(),
+    type: channelTypeSchema,
+    name: z.string(),
+    status: z.enum(['connected', 'broken', 'disconnected']),
+    fault: channelFaultSchema.nullable(),
+  })
+  .meta({ id: 'ChannelSummary' });
+
 export const channelSchema = z
-  .object({ id: z.uuid(), type: channelTypeSchema, name: z.string(), widgetKey: z.string().nullable() })
+  .discriminatedUnion('type', [
+    channelSummarySchema.extend({ type: z.literal('webchat'), settings: webchatSettingsSchema, widgetKey: z.string() }),
+    channelSummarySchema.extend({ type: z.literal('whatsapp'), settings: whatsappSettingsSchema }),
+  ])
   .meta({ id: 'Channel' });
 
-export type Channel = z.infer<typeof channelSchema>;
+/** Absent `credentials` keep the stored ones; a new or disconnected channel has none to keep. */
+export const channelInputSchema = z
+  .discriminatedUnion('type', [
+    z.object({ type: z.literal('webchat'), name: nameSchema, settings: webchatSettingsSchema }),
+    z.object({
+      type: z.literal('whatsapp'),
+      name: nameSchema,
+      settings: whatsappSettingsSchema,
+      credentials: whatsappCredentialsSchema.optional(),
+    }),
+  ])
+  .meta({ id: 'ChannelInput' });
+
+export const newChannelSchema = z.object({ id: z.uuid() }).and(channelInputSchema);
+
+export type Channel = z.infer<typeof channelSummarySchema>;
+export type ChannelDetail = z.infer<typeof channelSchema>;
+export type ChannelInput = z.infer<typeof channelInputSchema>;
+export type NewChannel = z.infer<typeof newChannelSchema>;

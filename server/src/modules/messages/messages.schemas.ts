@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { timestampSchema, typedTextSchema } from '../../infrastructure/http/common.schemas.ts';
 import { pageQuerySchema } from '../../infrastructure/http/pagination.ts';
+import { messageDetailsSchema } from '../channels/message-details.schemas.ts';
 import { conversationParamsSchema, messageDirectionSchema } from '../conversations/conversations.schemas.ts';
+import { deliveryFailureReasonSchema } from '../delivery/delivery.schemas.ts';
 
 export const messageParamsSchema = conversationParamsSchema.extend({ messageId: z.uuid() });
 
@@ -35,6 +37,9 @@ export const customerMessageSchema = z
     body: z.string(),
     quote: messageQuoteSchema.nullable(),
     deliveryState: z.enum(['pending', 'sent', 'failed']),
+    failureReason: deliveryFailureReasonSchema.nullable(),
+    details: messageDetailsSchema,
+    isAutomatic: z.boolean().meta({ description: 'A machine sent the message, so automations never answer it.' }),
     sentAt: timestampSchema,
     deliveredAt: timestampSchema.nullable(),
     readAt: timestampSchema.nullable(),

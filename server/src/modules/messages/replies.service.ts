@@ -1,9 +1,11 @@
 import { type Context, getActorMemberId } from '../../infrastructure/context.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
+import type { MessageDetails } from '../channels/message-details.schemas.ts';
 import { assignConversation } from '../conversations/conversation-assignment.service.ts';
 import type { ConversationRow } from '../conversations/conversations.repository.ts';
 import { getConversationForUpdate } from '../conversations/conversations.service.ts';
+import { getInitialDeliveryState, submitReply } from '../delivery/delivery-queue.service.ts';
 import { findColleagueReply, findMessage } from './messages.repository.ts';
 import type { CustomerMessage, NewReply } from './messages.schemas.ts';
 import { appendMessage } from './messages.service.ts';
@@ -29,7 +31,11 @@ async function assertNoUnseenReply(context: Context, conversation: ConversationR
   }
 }
 
-export async function sendReply(context: Context, conversationId: string, reply: NewReply): Promise<CustomerMessage> {
+export async function sendReply(
+  context: Context,
+  conversationId: string,
+  reply: NewReply & { details?: MessageDetails },
+): Promise<CustomerMessage> {
   const conversation = await getConversationForUpdate(context, conversationId);
   const authorId = getActorMemberId(context);
 
@@ -49,13 +55,16 @@ export async function sendReply(context: Context, conversationId: string, reply:
     entityId: conversation.id,
     data: { messageId: reply.id },
   });
-  return appendMessage(context, conversation, {
+  const message = await appendMessage(context, conversation, {
     id: reply.id,
     body: reply.body,
     quotedSequence: reply.quotedSequence ?? null,
     direction: 'out',
     authorId,
-    deliveryState: 'sent',
+    deliveryState: getInitialDeliveryState(conversation),
+    details: reply.details,
     sentAt: context.clock.now(),
   });
+  await submitReply(context, conversation, message);
+  return message;
 }

@@ -8,7 +8,7 @@ export function defineVisitorRoute<TParams, TQuery, TBody, TResponse>({
   ...definition
 }: ScopedRouteDefinition<VisitorScope, TParams, TQuery, TBody, TResponse> & { isRateLimited?: boolean }): Route {
   return createScopedRoute(definition, 'visitor', async (context) => {
-    const scope = await authenticateVisitor(context, getBearerToken(context.request));
+    const scope = await authenticateVisitor(context, getBearerToken(context.request), context.request.headers.origin);
     if (isRateLimited) await consumeVisitorQuota(context, scope.visitor.id, getClientAddress(context.request));
     return scope;
   });

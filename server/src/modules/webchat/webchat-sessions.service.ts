@@ -5,6 +5,7 @@ import type { PublicContext } from '../../infrastructure/http/route.ts';
 import type { Runtime } from '../../infrastructure/runtime.ts';
 import { createSecretToken, hashSecretToken } from '../../infrastructure/secret-token.ts';
 import { findChannelByWidgetKey } from '../channels/channels.repository.ts';
+import { assertOriginAllowed } from './webchat.policy.ts';
 import { findVisitorByToken, insertWebchatSession, type Visitor } from './webchat.repository.ts';
 import type { NewWebchatSession } from './webchat.schemas.ts';
 
@@ -23,16 +24,22 @@ export async function createWebchatSession(
     { name: 'webchat_session', maxCount: context.config.WEBCHAT_SESSIONS_PER_ADDRESS, windowSeconds: 3600 },
     getClientAddress(context.request),
   );
-  const { id: channelId, companyId } = requireRecord(await findChannelByWidgetKey(context, widgetKey), 'Channel');
+  const {
+    id: channelId,
+    companyId,
+    settings,
+  } = requireRecord(await findChannelByWidgetKey(context, widgetKey), 'Channel');
+  assertOriginAllowed(settings, context.request.headers.origin);
 
   const token = createSecretToken();
   await insertWebchatSession(context, { companyId, channelId, name, email, tokenHash: hashSecretToken(token) });
   return { token };
 }
 
-export async function authenticateVisitor(runtime: Runtime, token: string): Promise<VisitorScope> {
+export async function authenticateVisitor(runtime: Runtime, token: string, origin?: string): Promise<VisitorScope> {
   const visitor = await findVisitorByToken(runtime, hashSecretToken(token));
   if (!visitor) throw new ApiError('unauthenticated', 'The web chat token is invalid.');
+  assertOriginAllowed(visitor.channelSettings, origin);
   return { companyId: visitor.companyId, actor: SYSTEM_ACTOR, visitor };
 }
 

@@ -1,7 +1,6 @@
 import type { Insertable } from 'kysely';
 import type { Context, UnscopedContext } from '../../infrastructure/context.ts';
 import type { WebchatSessions } from '../../infrastructure/database/schema.generated.ts';
-import type { WidgetConfig } from './webchat.schemas.ts';
 
 export interface Visitor {
   id: string;
@@ -9,13 +8,18 @@ export interface Visitor {
   channelId: string;
   name: string;
   email: string | null;
+  channelSettings: unknown;
 }
 
-export function findWidgetConfig(context: UnscopedContext, widgetKey: string): Promise<WidgetConfig | undefined> {
+export function findWidgetChannel(
+  context: UnscopedContext,
+  widgetKey: string,
+): Promise<{ companyName: string; settings: unknown } | undefined> {
   return context.database
     .selectFrom('channels')
     .innerJoin('companies', 'companies.id', 'channels.companyId')
-    .select('companies.name as companyName')
+    .select(['companies.name as companyName', 'channels.settings'])
+    .where('channels.disconnectedAt', 'is', null)
     .where('channels.widgetKey', '=', widgetKey)
     .executeTakeFirst();
 }
@@ -32,8 +36,11 @@ export async function insertWebchatSession(
 
 export function findVisitorByToken(context: UnscopedContext, tokenHash: string): Promise<Visitor | undefined> {
   return context.database
-    .selectFrom('webchatSessions')
-    .select(['id', 'companyId', 'channelId', 'name', 'email'])
+    .selectFrom('webchatSessions as session')
+    .innerJoin('channels', 'channels.id', 'session.channelId')
+    .select(['session.id', 'session.companyId', 'session.channelId', 'session.name', 'session.email'])
+    .select('channels.settings as channelSettings')
+    .where('channels.disconnectedAt', 'is', null)
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
 }

@@ -7,7 +7,7 @@ export function attachVisitorSockets(runtime: Runtime): void {
   const namespace = runtime.socketServer.of(WEBCHAT_NAMESPACE);
   namespace.use(
     createHandshakeMiddleware(runtime.logger, async (socket, token) => {
-      socket.data = await authenticateVisitor(runtime, token);
+      socket.data = await authenticateVisitor(runtime, token, socket.handshake.headers.origin);
     }),
   );
   namespace.on('connection', (socket) => {

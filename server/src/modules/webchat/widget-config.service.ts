@@ -1,9 +1,12 @@
-import type { UnscopedContext } from '../../infrastructure/context.ts';
 import { requireRecord } from '../../infrastructure/http/api-error.ts';
-import { findWidgetConfig } from './webchat.repository.ts';
+import type { PublicContext } from '../../infrastructure/http/route.ts';
+import { assertOriginAllowed } from './webchat.policy.ts';
+import { findWidgetChannel } from './webchat.repository.ts';
 import type { WidgetConfig } from './webchat.schemas.ts';
 
 /** Anyone who visits the company's site can read the result. */
-export async function getWidgetConfig(context: UnscopedContext, widgetKey: string): Promise<WidgetConfig> {
-  return requireRecord(await findWidgetConfig(context, widgetKey), 'Channel');
+export async function getWidgetConfig(context: PublicContext, widgetKey: string): Promise<WidgetConfig> {
+  const { companyName, settings } = requireRecord(await findWidgetChannel(context, widgetKey), 'Channel');
+  assertOriginAllowed(settings, context.request.headers.origin);
+  return { companyName };
 }

@@ -17,6 +17,7 @@ export const en = {
   deletion_window_expired: 'A message can only be deleted within 24 hours.',
   rating_not_requested: 'This conversation can’t be rated now.',
   assignee_unavailable: 'That person can’t be assigned. Choose someone else.',
+  channel_disconnected: 'This channel is disconnected. Ask your admin to connect it again.',
   payload_too_large: 'That’s too large to send.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   internal_error: 'Something went wrong on our side. Please try again.',

@@ -18,6 +18,7 @@ export const es: TranslationOf<typeof en> = {
   deletion_window_expired: 'Un mensaje solo se puede eliminar durante 24 horas.',
   rating_not_requested: 'Esta conversación no se puede valorar ahora.',
   assignee_unavailable: 'No se puede asignar a esa persona. Elige a otra.',
+  channel_disconnected: 'Este canal está desconectado. Pide a tu administrador que vuelva a conectarlo.',
   payload_too_large: 'Es demasiado grande para enviarlo.',
   rate_limited: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
   internal_error: 'Algo falló de nuestro lado. Inténtalo de nuevo.',

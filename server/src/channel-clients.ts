@@ -1,0 +1,6 @@
+import type { ChannelClients } from './modules/channels/channel-client.ts';
+
+/** The real clients. Dev and tests use them too, against local servers. */
+export const channelClients: ChannelClients = {
+  // One per line.
+};

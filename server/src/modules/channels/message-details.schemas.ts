@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+/** Tells the agent that the customer sent something which the message does not show. */
+const messageNoticeSchema = z
+  .object({
+    type: z.enum(['unparsed_content', 'attachment_too_large', 'attachment_unavailable']),
+    fileName: z.string().optional(),
+    sizeBytes: z.number().optional(),
+  })
+  .meta({ id: 'MessageNotice' });
+
+/** What a channel knows about a message besides its text and attachments. Each channel has its own property. */
+export const messageDetailsSchema = z
+  .object({
+    notices: z.array(messageNoticeSchema).optional(),
+  })
+  .meta({ id: 'MessageDetails' });
+
+export type MessageNotice = z.infer<typeof messageNoticeSchema>;
+export type MessageDetails = z.infer<typeof messageDetailsSchema>;

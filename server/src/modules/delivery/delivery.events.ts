@@ -1,0 +1,7 @@
+import type { DeliveryFailureReason } from '../../infrastructure/database/schema.generated.ts';
+
+declare module '../../infrastructure/events/domain-event.ts' {
+  interface DomainEventData {
+    'conversation.delivery_failed': { messageId: string; reason: DeliveryFailureReason };
+  }
+}
