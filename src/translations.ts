@@ -1,7 +1,9 @@
+import { dateTimeTranslations } from '@/components/date-time/translations';
 import { commonTranslations } from '@/components/translations';
 import { membersTranslations } from '@/domains/members/translations';
 import { messagingTranslations } from '@/domains/messaging/translations';
 import { permissionsTranslations } from '@/domains/permissions/translations';
+import { tagsTranslations } from '@/domains/tags/translations';
 import { authTranslations } from '@/features/auth/translations';
 import { homeTranslations } from '@/features/home/translations';
 import { inboxTranslations } from '@/features/inbox/translations';
@@ -12,10 +14,12 @@ import { errorsTranslations } from '@/infrastructure/api/translations';
 /** Each key is the first segment of its texts' keys: `t('inbox.title')`. */
 export const translations = {
   common: commonTranslations,
+  dateTime: dateTimeTranslations,
   errors: errorsTranslations,
   members: membersTranslations,
   messaging: messagingTranslations,
   permissions: permissionsTranslations,
+  tags: tagsTranslations,
   auth: authTranslations,
   home: homeTranslations,
   inbox: inboxTranslations,

@@ -7,6 +7,7 @@ import { healthModule } from './modules/health/health.module.ts';
 import { membersModule } from './modules/members/members.module.ts';
 import { messagesModule } from './modules/messages/messages.module.ts';
 import { notesModule } from './modules/notes/notes.module.ts';
+import { tagsModule } from './modules/tags/tags.module.ts';
 import { teamsModule } from './modules/teams/teams.module.ts';
 import { webchatModule } from './modules/webchat/webchat.module.ts';
 
@@ -16,6 +17,7 @@ export const serverModules: ServerModule[] = [
   membersModule,
   teamsModule,
   channelsModule,
+  tagsModule,
   conversationsModule,
   messagesModule,
   deliveryModule,

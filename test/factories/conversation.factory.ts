@@ -10,7 +10,10 @@ export function buildConversation(overrides = {}) {
     contactOrg: null,
     assigneeId: null,
     assigneeName: null,
+    tagIds: [],
     followUpAt: null,
+    isFollowUpConditional: false,
+    waitingSince: null,
     lastMessageAt: new Date().toISOString(),
     lastMessagePreview: 'Is the order ready?',
     lastMessageDirection: 'in',
@@ -18,6 +21,7 @@ export function buildConversation(overrides = {}) {
     lastSequence: 1,
     lastReadSequence: 1,
     unreadCount: 0,
+    isMarkedUnread: false,
     unreadBy: [],
     unverifiedEmail: null,
     ...overrides,
@@ -54,6 +58,7 @@ export function buildConversationCounts(overrides = {}) {
     unassigned: 0,
     followUpDue: 0,
     unread: 0,
+    hasConversations: false,
     ...overrides,
   };
 }

@@ -17,6 +17,8 @@ interface ChipProps {
   iconColor?: ColorName;
   /** Setting it makes the chip one choice of a group. */
   isSelected?: boolean;
+  /** `checkbox` for a group in which several chips can be selected. */
+  selectionRole?: 'radio' | 'checkbox';
   /** Shows that the chip opens a sheet. */
   hasCaret?: boolean;
   /** For a chip that lies on `screenBackground`. */
@@ -31,13 +33,14 @@ export function Chip({
   icon,
   iconColor = 'text',
   isSelected,
+  selectionRole = 'radio',
   hasCaret,
   isOutlined,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isSelected === undefined ? 'button' : selectionRole}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}

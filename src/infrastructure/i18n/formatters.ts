@@ -11,6 +11,10 @@ export interface Formatters {
   locale: string;
   /** "9:38" */
   formatTime: DateFormatter;
+  /** "Tue" */
+  formatShortWeekday: DateFormatter;
+  /** "January 2027" */
+  formatMonth: DateFormatter;
   /** "Tue 12 Jan" */
   formatWeekdayDate: DateFormatter;
   /** "Today", "Yesterday", "Tomorrow", "Sunday" within the past week, "4 Jan" or "18 Dec 2026" */
@@ -51,6 +55,8 @@ function createFormatters(language: string): Formatters {
     locale,
     formatTime,
     formatDay,
+    formatShortWeekday: createDateFormatter({ weekday: 'short' }),
+    formatMonth: createDateFormatter({ month: 'long', year: 'numeric' }),
     formatWeekdayDate: createDateFormatter({ weekday: 'short', day: 'numeric', month: 'short' }),
     formatTimeOrDay: (date) => (differenceInCalendarDays(new Date(), date) === 0 ? formatTime(date) : formatDay(date)),
     formatNumber: (value) => numberFormat.format(value),

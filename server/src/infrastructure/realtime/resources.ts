@@ -5,4 +5,5 @@ export const RESOURCES = [
   'channel',
   'conversation',
   'member',
+  'tag',
 ] as const;

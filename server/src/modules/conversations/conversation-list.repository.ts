@@ -6,10 +6,16 @@ import type { Conversation, ConversationCounts, ConversationQuery } from './conv
 
 type ListFilter = Pick<ConversationQuery, 'filter' | 'status'>;
 
+const SORT_ORDERS = {
+  last_activity: { field: 'lastMessageAt', direction: 'desc', cursorOperator: '<' },
+  longest_waiting: { field: 'waitingSince', direction: 'asc', cursorOperator: '>' },
+} as const;
+
 /** The lists and their counts share this condition, so that they cannot disagree. */
 function buildFilterCondition(context: RequestContext, { filter, status }: ListFilter): RawBuilder<boolean> {
   // A literal, unlike a parameter, lets a prepared statement use the partial indexes.
   const hasStatus = sql<boolean>`conversations.status = ${sql.lit(status ?? 'open')}`;
+  const isDue = sql<boolean>`conversations.follow_up_at <= ${context.clock.now()} and conversations.status <> 'closed'`;
   switch (filter) {
     case 'all':
       return hasStatus;
@@ -18,35 +24,58 @@ function buildFilterCondition(context: RequestContext, { filter, status }: ListF
     case 'unassigned':
       return sql`${hasStatus} and conversations.assignee_id is null`;
     case 'follow_up_due':
-      return sql`conversations.follow_up_at <= ${context.clock.now()} and conversations.status <> 'closed'`;
+      return status ? sql`${isDue} and ${hasStatus}` : isDue;
   }
+}
+
+function buildUnreadCondition(context: RequestContext): RawBuilder<boolean> {
+  return sql`coalesce((
+    select is_marked_unread or last_read_sequence < conversations.last_inbound_sequence from conversation_reads
+    where conversation_id = conversations.id and member_id = ${context.actor.id}
+  ), conversations.last_inbound_sequence > 0)`;
+}
+
+function buildListCondition(context: RequestContext, query: ConversationQuery): RawBuilder<boolean> {
+  const { channel, tagId, assigneeId, readState, sort } = query;
+  const conditions = [buildFilterCondition(context, query)];
+  if (channel) conditions.push(sql`conversations.channel = ${sql.lit(channel)}`);
+  if (assigneeId) conditions.push(sql`conversations.assignee_id = ${assigneeId}`);
+  if (readState === 'unread') conditions.push(buildUnreadCondition(context));
+  if (tagId) {
+    conditions.push(sql`conversations.id in (select conversation_id from conversation_tags where tag_id = ${tagId})`);
+  }
+  if (sort === 'longest_waiting') {
+    conditions.push(sql`conversations.waiting_since is not null and conversations.status <> 'closed'`);
+  }
+  return sql`${sql.join(conditions, sql` and `)}`;
 }
 
 export async function selectConversationPage(
   context: RequestContext,
-  { cursor, limit, ...listFilter }: ConversationQuery,
+  query: ConversationQuery,
 ): Promise<Page<Conversation>> {
+  const { field, direction, cursorOperator } = SORT_ORDERS[query.sort ?? 'last_activity'];
+  const sortColumn = `conversations.${field}` as const;
+
   // The page is selected before the joins: the planner underestimates some filters and would join every match.
   let idQuery = context.database
     .selectFrom('conversations')
     .select('conversations.id')
     .where('conversations.companyId', '=', context.companyId)
-    .where(buildFilterCondition(context, listFilter))
-    .orderBy('conversations.lastMessageAt', 'desc')
-    .orderBy('conversations.id', 'desc');
-  if (cursor) {
-    const [lastMessageAt, id] = decodeCursor(cursor, timeCursorSchema);
-    idQuery = idQuery.where(
-      sql<boolean>`(conversations.last_message_at, conversations.id) < (${lastMessageAt}, ${id})`,
-    );
+    .where(buildListCondition(context, query))
+    .orderBy(sortColumn, direction)
+    .orderBy('conversations.id', direction);
+  if (query.cursor) {
+    const [time, id] = decodeCursor(query.cursor, timeCursorSchema);
+    idQuery = idQuery.where(sql`(${sql.ref(sortColumn)}, conversations.id)`, cursorOperator, sql`(${time}, ${id})`);
   }
   // With LIMIT as a parameter, PostgreSQL replans this five-table join on every execution.
   const rows = await buildConversationViewQuery(context)
-    .where('conversations.id', 'in', idQuery.limit(sql.lit(limit + 1)))
-    .orderBy('conversations.lastMessageAt', 'desc')
-    .orderBy('conversations.id', 'desc')
+    .where('conversations.id', 'in', idQuery.limit(sql.lit(query.limit + 1)))
+    .orderBy(sortColumn, direction)
+    .orderBy('conversations.id', direction)
     .execute();
-  return createPage(rows, limit, ({ lastMessageAt, id }) => [lastMessageAt, id]);
+  return createPage(rows, query.limit, (conversation) => [conversation[field], conversation.id]);
 }
 
 export function selectConversationCounts(context: RequestContext): Promise<ConversationCounts> {
@@ -56,10 +85,8 @@ export function selectConversationCounts(context: RequestContext): Promise<Conve
 
   const isMine = buildFilterCondition(context, { filter: 'mine' });
   const isUnassigned = buildFilterCondition(context, { filter: 'unassigned' });
-  const isUnread = sql<boolean>`last_inbound_sequence > coalesce((
-    select last_read_sequence from conversation_reads
-    where conversation_id = conversations.id and member_id = ${context.actor.id}
-  ), 0)`;
+  const isUnread = buildUnreadCondition(context);
+  const hasConversations = sql<boolean>`exists (select from conversations where company_id = ${context.companyId})`;
 
   return context.database
     .selectNoFrom([
@@ -68,6 +95,7 @@ export function selectConversationCounts(context: RequestContext): Promise<Conve
       countWhere(isUnassigned).as('unassigned'),
       countWhere(buildFilterCondition(context, { filter: 'follow_up_due' })).as('followUpDue'),
       countWhere(sql`((${isMine}) or (${isUnassigned})) and ${isUnread}`).as('unread'),
+      hasConversations.as('hasConversations'),
     ])
     .executeTakeFirstOrThrow();
 }

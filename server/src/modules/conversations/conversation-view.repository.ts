@@ -13,11 +13,17 @@ const unreadCount = sql<number>`case when conversations.last_inbound_sequence <=
   where conversation_id = conversations.id and sequence > ${lastReadSequence} and direction = 'in'
 ) end`;
 
+const isMarkedUnread = sql<boolean>`coalesce(conversation_reads.is_marked_unread, false)`;
+
+const waitingSince = sql<Date | null>`case when conversations.status <> 'closed' then conversations.waiting_since end`;
+
+const tagIds = sql<string[]>`array(select tag_id from conversation_tags where conversation_id = conversations.id)`;
+
 const unreadBy = sql<string[]>`array(
   select reader.id from members reader
   left join conversation_reads state on state.conversation_id = conversations.id and state.member_id = reader.id
   where reader.company_id = conversations.company_id and reader.status = 'active' and reader.role >= 'agent'
-    and coalesce(state.last_read_sequence, 0) < conversations.last_inbound_sequence
+    and (coalesce(state.last_read_sequence, 0) < conversations.last_inbound_sequence or state.is_marked_unread)
 )`;
 
 /** Selects the company's conversations as the actor sees them, with the actor's own read state. */
@@ -47,7 +53,10 @@ export function buildConversationViewQuery(
       'contacts.org as contactOrg',
       'conversations.assigneeId',
       'assignee.name as assigneeName',
+      tagIds.as('tagIds'),
       'conversations.followUpAt',
+      'conversations.isFollowUpConditional',
+      waitingSince.as('waitingSince'),
       'conversations.lastMessageAt',
       lastMessagePreview.as('lastMessagePreview'),
       'lastMessage.direction as lastMessageDirection',
@@ -55,6 +64,7 @@ export function buildConversationViewQuery(
       'conversations.lastSequence',
       lastReadSequence.as('lastReadSequence'),
       unreadCount.as('unreadCount'),
+      isMarkedUnread.as('isMarkedUnread'),
     ])
     .where('conversations.companyId', '=', context.companyId);
   return hideJoinedTables<'conversations', Conversation>(query);

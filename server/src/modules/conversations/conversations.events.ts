@@ -8,6 +8,13 @@ declare module '../../infrastructure/events/domain-event.ts' {
     'conversation.created': { channel: ChannelType };
     'conversation.assigned': { assigneeId: string | null; previousAssigneeId: string | null };
     'conversation.status_changed': { status: ConversationStatus; previousStatus: ConversationStatus };
+    'conversation.tag_added': { tagId: string };
+    'conversation.tag_removed': { tagId: string };
+    'conversation.follow_up_set': { followUpAt: string };
+    /** `recipientId` is the assignee, or else the member who set the follow-up; null when neither has inbox access. */
+    'conversation.follow_up_due': { followUpAt: string; recipientId: string | null };
+    'conversation.follow_up_cancelled': { followUpAt: string };
+    'conversation.follow_up_completed': { followUpAt: string };
   }
 }
 

@@ -1,5 +1,5 @@
 import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
-import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import type { Context } from '../../infrastructure/context.ts';
 import type { Conversations, DB } from '../../infrastructure/database/schema.generated.ts';
 
 /** A stored conversation, with the address of the one identity that receives its replies. */
@@ -80,23 +80,4 @@ export function updateConversationRow(
     .returningAll()
     .returning(identityExternalId)
     .executeTakeFirstOrThrow();
-}
-
-/** Returns false when the actor had already read that far. */
-export async function advanceLastReadSequence(
-  context: RequestContext,
-  conversationId: string,
-  lastReadSequence: number,
-): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await context.database
-    .insertInto('conversationReads')
-    .values({ companyId: context.companyId, conversationId, memberId: context.actor.id, lastReadSequence })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['conversationId', 'memberId'])
-        .doUpdateSet({ lastReadSequence })
-        .where('conversationReads.lastReadSequence', '<', lastReadSequence),
-    )
-    .executeTakeFirst();
-  return numInsertedOrUpdatedRows === 1n;
 }

@@ -1,8 +1,12 @@
-import { createPageSchema } from '../../infrastructure/http/pagination.ts';
+import { createPageSchema, pageQuerySchema } from '../../infrastructure/http/pagination.ts';
 import { defineRoute } from '../auth/define-route.ts';
+import { conversationActivitySchema } from './conversation-activity.schemas.ts';
+import { listConversationActivity } from './conversation-activity.service.ts';
 import { selectConversationCounts, selectConversationPage } from './conversation-list.repository.ts';
-import { updateConversation } from './conversation-update.service.ts';
+import { updateConversation, updateConversations } from './conversation-update.service.ts';
 import {
+  bulkUpdateResultSchema,
+  bulkUpdateSchema,
   conversationChangesSchema,
   conversationCountsSchema,
   conversationDetailSchema,
@@ -11,7 +15,7 @@ import {
   conversationSchema,
   readStateSchema,
 } from './conversations.schemas.ts';
-import { getConversation, markConversationRead } from './conversations.service.ts';
+import { getConversation, markConversationRead, markConversationUnread } from './conversations.service.ts';
 
 export const listConversationsRoute = defineRoute({
   operationId: 'listConversations',
@@ -53,6 +57,16 @@ export const updateConversationRoute = defineRoute({
   handler: (context, { params, body }) => updateConversation(context, params.conversationId, body),
 });
 
+export const updateConversationsRoute = defineRoute({
+  operationId: 'updateConversations',
+  method: 'patch',
+  path: '/conversations',
+  minimumRole: 'agent',
+  body: bulkUpdateSchema,
+  response: bulkUpdateResultSchema,
+  handler: (context, { body }) => updateConversations(context, body.updates),
+});
+
 export const markConversationReadRoute = defineRoute({
   operationId: 'markConversationRead',
   method: 'post',
@@ -61,4 +75,24 @@ export const markConversationReadRoute = defineRoute({
   params: conversationParamsSchema,
   body: readStateSchema,
   handler: (context, { params, body }) => markConversationRead(context, params.conversationId, body.lastReadSequence),
+});
+
+export const markConversationUnreadRoute = defineRoute({
+  operationId: 'markConversationUnread',
+  method: 'post',
+  path: '/conversations/:conversationId/unread',
+  minimumRole: 'agent',
+  params: conversationParamsSchema,
+  handler: (context, { params }) => markConversationUnread(context, params.conversationId),
+});
+
+export const listConversationActivityRoute = defineRoute({
+  operationId: 'listConversationActivity',
+  method: 'get',
+  path: '/conversations/:conversationId/activity',
+  minimumRole: 'agent',
+  params: conversationParamsSchema,
+  query: pageQuerySchema,
+  response: createPageSchema(conversationActivitySchema),
+  handler: (context, { params, query }) => listConversationActivity(context, params.conversationId, query),
 });

@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 import { pageQuerySchema } from '../../infrastructure/http/pagination.ts';
 import { channelTypeSchema } from '../channels/channels.schemas.ts';
+import { tagIdsSchema } from '../tags/tags.schemas.ts';
+
+const MAX_BULK_UPDATE_COUNT = 100;
 
 export const conversationParamsSchema = z.object({ conversationId: z.uuid() });
 
@@ -16,6 +19,14 @@ const conversationFilterSchema = z
 export const conversationQuerySchema = pageQuerySchema.extend({
   filter: conversationFilterSchema.default('all'),
   status: conversationStatusSchema.optional().meta({ description: 'Defaults to open, except for follow_up_due.' }),
+  channel: channelTypeSchema.optional(),
+  tagId: z.uuid().optional(),
+  assigneeId: z.uuid().optional(),
+  readState: z.enum(['unread']).optional(),
+  sort: z
+    .enum(['longest_waiting'])
+    .optional()
+    .meta({ description: 'longest_waiting lists only conversations that await a reply. Defaults to last activity.' }),
 });
 
 export const conversationSchema = z
@@ -28,7 +39,12 @@ export const conversationSchema = z
     contactOrg: z.string().nullable(),
     assigneeId: z.uuid().nullable(),
     assigneeName: z.string().nullable(),
+    tagIds: z.array(z.uuid()),
     followUpAt: timestampSchema.nullable(),
+    isFollowUpConditional: z.boolean(),
+    waitingSince: timestampSchema
+      .nullable()
+      .meta({ description: "When the first customer message without a member's reply arrived. Null once closed." }),
     lastMessageAt: timestampSchema,
     lastMessagePreview: z.string(),
     lastMessageDirection: messageDirectionSchema,
@@ -36,6 +52,7 @@ export const conversationSchema = z
     lastSequence: z.int32(),
     lastReadSequence: z.int32(),
     unreadCount: z.int32(),
+    isMarkedUnread: z.boolean(),
   })
   .meta({ id: 'Conversation' });
 
@@ -46,10 +63,44 @@ export const conversationDetailSchema = conversationSchema
   })
   .meta({ id: 'ConversationDetail' });
 
+const followUpSchema = z.object({
+  dueAt: z.iso
+    .datetime()
+    .transform((time) => new Date(time))
+    .pipe(z.date().min(new Date(0))),
+  isConditional: z.boolean().meta({ description: 'Whether a customer message cancels the follow-up.' }),
+});
+
 export const conversationChangesSchema = z
-  .object({ assigneeId: z.uuid().nullable(), status: z.enum(['open', 'closed']) })
+  .object({
+    assigneeId: z.uuid().nullable(),
+    status: conversationStatusSchema,
+    followUp: followUpSchema.nullable(),
+    addTagIds: tagIdsSchema,
+    removeTagIds: tagIdsSchema,
+    lastSeenSequence: z
+      .int32()
+      .min(0)
+      .meta({ description: 'Closing or snoozing is refused when the customer wrote after this sequence.' }),
+  })
   .partial()
   .meta({ id: 'ConversationChanges' });
+
+const conversationUpdateSchema = z
+  .object({ id: z.uuid(), changes: conversationChangesSchema })
+  .meta({ id: 'ConversationUpdate' });
+
+export const bulkUpdateSchema = z.object({
+  updates: z.array(conversationUpdateSchema).min(1).max(MAX_BULK_UPDATE_COUNT),
+});
+
+const conversationConflictSchema = z.enum(['unseen_customer_message', 'follow_up_pending']);
+
+export const bulkUpdateResultSchema = z.object({
+  skipped: z.array(
+    z.object({ id: z.uuid(), conflict: conversationConflictSchema }).meta({ id: 'SkippedConversation' }),
+  ),
+});
 
 export const readStateSchema = z.object({ lastReadSequence: z.int32().min(0) });
 
@@ -59,6 +110,7 @@ export const conversationCountsSchema = z
     mine: z.int32(),
     unassigned: z.int32(),
     followUpDue: z.int32(),
+    hasConversations: z.boolean().meta({ description: 'Whether the company has a conversation of any status.' }),
     unread: z
       .int32()
       .meta({ description: "Open conversations, the caller's or unassigned, that the caller has not read." }),
@@ -69,4 +121,8 @@ export type Conversation = z.infer<typeof conversationSchema>;
 export type ConversationDetail = z.infer<typeof conversationDetailSchema>;
 export type ConversationQuery = z.infer<typeof conversationQuerySchema>;
 export type ConversationChanges = z.infer<typeof conversationChangesSchema>;
+export type FollowUp = z.infer<typeof followUpSchema>;
+export type ConversationUpdate = z.infer<typeof conversationUpdateSchema>;
+export type ConversationConflict = z.infer<typeof conversationConflictSchema>;
+export type BulkUpdateResult = z.infer<typeof bulkUpdateResultSchema>;
 export type ConversationCounts = z.infer<typeof conversationCountsSchema>;

@@ -4,9 +4,9 @@ import { requireRecord } from '../../infrastructure/http/api-error.ts';
 import { emitResourceChanged } from '../../infrastructure/realtime/resource-changed.ts';
 import { getMemberRoom } from '../../infrastructure/realtime/rooms.ts';
 import type { IdentityRow } from '../contacts/identities.repository.ts';
+import { advanceLastReadSequence, upsertUnreadMark } from './conversation-reads.repository.ts';
 import { findConversationDetail } from './conversation-view.repository.ts';
 import {
-  advanceLastReadSequence,
   type ConversationRow,
   findConversationForUpdate,
   findConversationRow,
@@ -39,6 +39,10 @@ export async function createConversation(
   return conversation;
 }
 
+function emitReadStateChanged(context: RequestContext, conversationId: string): void {
+  emitResourceChanged(context, getMemberRoom(context.actor.id), { resource: 'conversation', id: conversationId });
+}
+
 export async function markConversationRead(
   context: RequestContext,
   conversationId: string,
@@ -46,7 +50,12 @@ export async function markConversationRead(
 ): Promise<void> {
   const { lastSequence } = await getConversationRow(context, conversationId);
   const hasAdvanced = await advanceLastReadSequence(context, conversationId, Math.min(lastReadSequence, lastSequence));
-  if (hasAdvanced) {
-    emitResourceChanged(context, getMemberRoom(context.actor.id), { resource: 'conversation', id: conversationId });
-  }
+  if (hasAdvanced) emitReadStateChanged(context, conversationId);
+}
+
+/** The mark is the actor's own, and lasts until they next read the conversation. */
+export async function markConversationUnread(context: RequestContext, conversationId: string): Promise<void> {
+  const { id } = await getConversationRow(context, conversationId);
+  await upsertUnreadMark(context, id);
+  emitReadStateChanged(context, id);
 }

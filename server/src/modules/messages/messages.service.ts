@@ -1,6 +1,7 @@
 import type { Context } from '../../infrastructure/context.ts';
 import type { Page } from '../../infrastructure/http/pagination.ts';
-import { type ConversationRow, updateConversationRow } from '../conversations/conversations.repository.ts';
+import { applyMessageToConversation } from '../conversations/conversation-message.service.ts';
+import type { ConversationRow } from '../conversations/conversations.repository.ts';
 import { getConversationRow } from '../conversations/conversations.service.ts';
 import { emitNewMessage } from './messages.events.ts';
 import { insertMessage, type NewMessageRow, selectMessagePage } from './messages.repository.ts';
@@ -30,11 +31,7 @@ export async function appendMessage(
     channelId: conversation.channelId,
     sequence,
   });
-  await updateConversationRow(context, conversation.id, {
-    lastSequence: sequence,
-    lastInboundSequence: message.direction === 'in' ? sequence : conversation.lastInboundSequence,
-    lastMessageAt: context.clock.now(),
-  });
+  await applyMessageToConversation(context, conversation, message);
   emitNewMessage(context, conversation, message);
   return message;
 }

@@ -1,0 +1,34 @@
+import type { Context } from '../../infrastructure/context.ts';
+import type { MessageDirection } from '../../infrastructure/database/schema.generated.ts';
+import { type ConversationRow, updateConversationRow } from './conversations.repository.ts';
+import { clearFollowUp, hasPendingFollowUp } from './follow-up.service.ts';
+
+interface AppendedMessage {
+  sequence: number;
+  direction: MessageDirection;
+  authorId: string | null;
+}
+
+/**
+ * Updates the sequences, the waiting time and the follow-up for a new message. `conversation` must be locked.
+ * An automatic reply has no author: it neither ends the customer's wait nor completes a follow-up.
+ */
+export async function applyMessageToConversation(
+  context: Context,
+  conversation: ConversationRow,
+  { sequence, direction, authorId }: AppendedMessage,
+): Promise<void> {
+  const now = context.clock.now();
+  const values = { lastSequence: sequence, lastMessageAt: now };
+
+  if (direction === 'in') {
+    const waitingSince = conversation.waitingSince ?? now;
+    await updateConversationRow(context, conversation.id, { ...values, lastInboundSequence: sequence, waitingSince });
+    if (conversation.isFollowUpConditional) await clearFollowUp(context, conversation);
+  } else if (authorId === null) {
+    await updateConversationRow(context, conversation.id, values);
+  } else {
+    await updateConversationRow(context, conversation.id, { ...values, waitingSince: null });
+    if (!hasPendingFollowUp(context, conversation)) await clearFollowUp(context, conversation);
+  }
+}

@@ -1,0 +1,21 @@
+export const en = {
+  title: 'Tags',
+  search: 'Search tags',
+  searchOrCreate: 'Search or create a tag',
+  searchForMore: 'Search to find more tags.',
+  create: 'Create “{{name}}”',
+  nameTooLong: 'A tag can have up to {{maxLength}} characters.',
+  empty: 'Your company has no tags yet.',
+  noMatches: 'No tag has that name.',
+  loadError: 'Couldn’t load your tags',
+  colour: 'Colour',
+  tones: {
+    neutral: 'Grey',
+    primary: 'Blue',
+    teal: 'Teal',
+    success: 'Green',
+    warning: 'Amber',
+    danger: 'Red',
+    violet: 'Violet',
+  },
+} as const;
