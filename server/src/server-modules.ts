@@ -1,6 +1,8 @@
 import type { ServerModule } from './infrastructure/server-module.ts';
 import { authModule } from './modules/auth/auth.module.ts';
 import { channelsModule } from './modules/channels/channels.module.ts';
+import { contactFieldsModule } from './modules/contact-fields/contact-fields.module.ts';
+import { contactsModule } from './modules/contacts/contacts.module.ts';
 import { conversationsModule } from './modules/conversations/conversations.module.ts';
 import { deliveryModule } from './modules/delivery/delivery.module.ts';
 import { healthModule } from './modules/health/health.module.ts';
@@ -18,6 +20,8 @@ export const serverModules: ServerModule[] = [
   teamsModule,
   channelsModule,
   tagsModule,
+  contactsModule,
+  contactFieldsModule,
   conversationsModule,
   messagesModule,
   deliveryModule,

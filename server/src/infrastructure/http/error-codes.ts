@@ -2,6 +2,7 @@
 export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_input: 400,
   snooze_time_not_in_future: 400,
+  invalid_phone: 400,
   unauthenticated: 401,
   invalid_credentials: 401,
   session_revoked: 401,
@@ -14,6 +15,10 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   reply_conflict: 409,
   deletion_window_expired: 409,
   rating_not_requested: 409,
+  contact_address_conflict: 409,
+  contact_version_conflict: 409,
+  contact_field_name_conflict: 409,
+  contact_field_limit_reached: 409,
   assignee_unavailable: 409,
   channel_disconnected: 409,
   unseen_customer_message: 409,

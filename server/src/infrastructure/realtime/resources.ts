@@ -3,6 +3,8 @@ export const RESOURCES = [
   // One per line; the app names them in its queries.
   'contact_notes',
   'channel',
+  'contact',
+  'contact_field',
   'conversation',
   'member',
   'tag',

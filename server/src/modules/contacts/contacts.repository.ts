@@ -1,15 +1,105 @@
-import type { Insertable } from 'kysely';
-import type { Context } from '../../infrastructure/context.ts';
-import type { Contacts } from '../../infrastructure/database/schema.generated.ts';
+import { type RawBuilder, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import { type Context, getActorMemberId } from '../../infrastructure/context.ts';
+import type { ContactAddressType, Contacts, DB } from '../../infrastructure/database/schema.generated.ts';
+import type { Contact, ContactAddress, ContactDetail, ContactValues } from './contacts.schemas.ts';
 
-export function insertContact(
-  context: Context,
-  values: Omit<Insertable<Contacts>, 'companyId' | 'createdAt' | 'updatedAt'>,
-): Promise<{ id: string }> {
-  const now = context.clock.now();
+type ContactColumns = Pick<Contact, 'name' | 'org' | 'phone' | 'email' | 'stage' | 'ownerId'> & {
+  secondaryAddresses: string;
+  customFields: string;
+};
+
+/** The caller also writes `values.phones` and `values.emails` to contact_addresses. */
+export function buildContactColumns(values: ContactValues): ContactColumns {
+  const { name, org, stage, ownerId, phones, emails, customFields } = values;
+  return {
+    name,
+    org,
+    stage,
+    ownerId,
+    phone: phones[0]?.value ?? null,
+    email: emails[0]?.value ?? null,
+    secondaryAddresses: [...phones.slice(1), ...emails.slice(1)].map(({ value }) => value).join(' '),
+    customFields: JSON.stringify(customFields),
+  };
+}
+
+/** Selects the company's contacts, including deleted ones. */
+export function buildContactQuery(context: Context): SelectQueryBuilder<DB, 'contacts', Contact> {
   return context.database
+    .selectFrom('contacts')
+    .select(['id', 'name', 'sortName', 'org', 'phone', 'email', 'stage', 'ownerId'])
+    .select(['lastActivityAt', 'blockedAt', 'deletedAt'])
+    .where('companyId', '=', context.companyId)
+    .where('mergedIntoId', 'is', null);
+}
+
+function buildAddressList(type: ContactAddressType): RawBuilder<ContactAddress[]> {
+  return sql`(
+    select coalesce(json_agg(json_build_object('value', value, 'label', label) order by sort_index), '[]')
+    from contact_addresses where contact_id = contacts.id and type = ${sql.lit(type)}
+  )`;
+}
+
+export function findContactDetail(context: Context, contactId: string): Promise<ContactDetail | undefined> {
+  return buildContactQuery(context)
+    .select([
+      'version',
+      'createdBy',
+      'updatedAt',
+      buildAddressList('phone').as('phones'),
+      buildAddressList('email').as('emails'),
+      sql<ContactDetail['customFields']>`custom_fields`.as('customFields'),
+      sql<string | null>`(select name from members where id = contacts.owner_id)`.as('ownerName'),
+    ])
+    .where('id', '=', contactId)
+    .executeTakeFirst();
+}
+
+/** Serializes edits of the contact. Inbound messages and new notes do not wait for this lock. */
+export async function lockContactForEdit(context: Context, contactId: string): Promise<void> {
+  await context.database
+    .selectFrom('contacts')
+    .select('id')
+    .where('companyId', '=', context.companyId)
+    .where('id', '=', contactId)
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export async function insertContact(context: Context, contactId: string, values: ContactValues): Promise<void> {
+  const now = context.clock.now();
+  await context.database
     .insertInto('contacts')
-    .values({ ...values, companyId: context.companyId, createdAt: now, updatedAt: now })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+    .values({
+      ...buildContactColumns(values),
+      id: contactId,
+      companyId: context.companyId,
+      createdBy: getActorMemberId(context),
+      createdAt: now,
+      updatedAt: now,
+      lastActivityAt: now,
+    })
+    .execute();
+}
+
+export async function updateContactRow(
+  context: Context,
+  contactId: string,
+  columns: Updateable<Contacts>,
+): Promise<void> {
+  const now = context.clock.now();
+  await context.database
+    .updateTable('contacts')
+    .set({ ...columns, version: sql`version + 1`, updatedAt: now, lastActivityAt: now })
+    .where('companyId', '=', context.companyId)
+    .where('id', '=', contactId)
+    .execute();
+}
+
+export async function deleteContactRow(context: Context, contactId: string): Promise<void> {
+  await context.database
+    .deleteFrom('contacts')
+    .where('companyId', '=', context.companyId)
+    .where('id', '=', contactId)
+    .execute();
 }

@@ -1,31 +1,47 @@
-import type { Insertable, Selectable } from 'kysely';
+import { type Insertable, type Selectable, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import type { ChannelType, ContactIdentities } from '../../infrastructure/database/schema.generated.ts';
 
 export type IdentityRow = Selectable<ContactIdentities>;
 
+export type ResolvedIdentity = IdentityRow & { isContactBlocked: boolean; isContactDeleted: boolean };
+
+/**
+ * Locks the identity, and keeps its contact from being merged, blocked or deleted until the commit.
+ * Returns undefined when a merge moved the identity while this query waited; a second call finds it.
+ */
 export function findIdentityForUpdate(
   context: Context,
   channel: ChannelType,
   externalId: string,
-): Promise<IdentityRow | undefined> {
+): Promise<ResolvedIdentity | undefined> {
   return context.database
-    .selectFrom('contactIdentities')
-    .selectAll()
-    .where('companyId', '=', context.companyId)
+    .selectFrom('contacts')
+    .innerJoin('contactIdentities', 'contactIdentities.contactId', 'contacts.id')
+    .selectAll('contactIdentities')
+    .select([
+      sql<boolean>`contacts.blocked_at is not null`.as('isContactBlocked'),
+      sql<boolean>`contacts.deleted_at is not null`.as('isContactDeleted'),
+    ])
+    .where('contactIdentities.companyId', '=', context.companyId)
     .where('channel', '=', channel)
     .where('externalId', '=', externalId)
-    .forNoKeyUpdate()
+    .forKeyShare('contacts')
+    .forNoKeyUpdate('contactIdentities')
     .executeTakeFirst();
 }
 
 export function insertIdentity(
   context: Context,
   values: Omit<Insertable<ContactIdentities>, 'companyId' | 'createdAt'>,
-): Promise<IdentityRow> {
+): Promise<ResolvedIdentity> {
   return context.database
     .insertInto('contactIdentities')
     .values({ ...values, companyId: context.companyId, createdAt: context.clock.now() })
     .returningAll()
+    .returning([
+      sql<boolean>`(select blocked_at is not null from contacts where id = contact_id)`.as('isContactBlocked'),
+      sql<boolean>`(select deleted_at is not null from contacts where id = contact_id)`.as('isContactDeleted'),
+    ])
     .executeTakeFirstOrThrow();
 }

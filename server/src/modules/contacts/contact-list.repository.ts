@@ -1,0 +1,83 @@
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import {
+  createPage,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+  textCursorSchema,
+  timeCursorSchema,
+} from '../../infrastructure/http/pagination.ts';
+import { selectCurrentCompany } from '../companies/companies.repository.ts';
+import { buildContactQuery } from './contacts.repository.ts';
+import type { Contact, ContactCounts, ContactQuery } from './contacts.schemas.ts';
+import { getPhoneSearchDigits, isPhoneSearch } from './phone-number.ts';
+
+const MAX_SEARCH_WORD_COUNT = 5;
+
+type ContactQueryBuilder = SelectQueryBuilder<DB, 'contacts', Contact>;
+
+function buildTermCondition(term: string): RawBuilder<boolean> {
+  return sql`search_text like normalize_search_text(${`%${term.replace(/[\\%_]/g, '\\$&')}%`})`;
+}
+
+async function buildSearchCondition(context: Context, search: string): Promise<{ condition: RawBuilder<boolean> }> {
+  const words = search.split(/\s+/).slice(0, MAX_SEARCH_WORD_COUNT);
+  if (!isPhoneSearch(search)) return { condition: sql`${sql.join(words.map(buildTermCondition), sql` and `)}` };
+
+  const { country } = await selectCurrentCompany(context);
+  const terms = [search, ...getPhoneSearchDigits(search, country)];
+  return { condition: sql`(${sql.join(terms.map(buildTermCondition), sql` or `)})` };
+}
+
+function buildFilteredQuery(context: Context, { status, stage, ownerId, org }: ContactQuery): ContactQueryBuilder {
+  let query = buildContactQuery(context).where('deletedAt', status === 'deleted' ? 'is not' : 'is', null);
+  if (status === 'blocked') query = query.where('blockedAt', 'is not', null);
+  if (stage) query = query.where('stage', '=', stage);
+  if (ownerId) query = query.where('ownerId', '=', ownerId);
+  if (org) query = query.where(sql<boolean>`normalize_search_text(org) = normalize_search_text(${org})`);
+  return query;
+}
+
+async function selectPageByName(query: ContactQueryBuilder, { cursor, limit }: PageQuery): Promise<Page<Contact>> {
+  let pageQuery = query.orderBy('sortName').orderBy('id');
+  if (cursor) {
+    const [sortName, id] = decodeCursor(cursor, textCursorSchema);
+    pageQuery = pageQuery.where(sql<boolean>`(sort_name, id) > (${sortName}, ${id})`);
+  }
+  const rows = await pageQuery.limit(sql.lit(limit + 1)).execute();
+  return createPage(rows, limit, ({ sortName, id }) => [sortName, id]);
+}
+
+async function selectPageByActivity(query: ContactQueryBuilder, { cursor, limit }: PageQuery): Promise<Page<Contact>> {
+  let pageQuery = query.orderBy('lastActivityAt', 'desc').orderBy('id', 'desc');
+  if (cursor) {
+    const [lastActivityAt, id] = decodeCursor(cursor, timeCursorSchema);
+    pageQuery = pageQuery.where(sql<boolean>`(last_activity_at, id) < (${lastActivityAt}, ${id})`);
+  }
+  const rows = await pageQuery.limit(sql.lit(limit + 1)).execute();
+  return createPage(rows, limit, ({ lastActivityAt, id }) => [lastActivityAt, id]);
+}
+
+export async function selectContactPage(context: Context, contactQuery: ContactQuery): Promise<Page<Contact>> {
+  let query = buildFilteredQuery(context, contactQuery);
+  if (contactQuery.search) query = query.where((await buildSearchCondition(context, contactQuery.search)).condition);
+  return contactQuery.sort === 'name'
+    ? selectPageByName(query, contactQuery)
+    : selectPageByActivity(query, contactQuery);
+}
+
+export function selectContactCounts(context: RequestContext): Promise<ContactCounts> {
+  return context.database
+    .selectFrom('contacts')
+    .select([
+      sql<number>`count(*)::integer`.as('all'),
+      sql<number>`count(*) filter (where stage = 'lead')::integer`.as('lead'),
+      sql<number>`count(*) filter (where stage = 'customer')::integer`.as('customer'),
+      sql<number>`count(*) filter (where owner_id = ${context.actor.id})::integer`.as('mine'),
+    ])
+    .where('companyId', '=', context.companyId)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+}
