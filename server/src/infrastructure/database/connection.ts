@@ -1,8 +1,9 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../startup-error.ts';
-import { enablePreparedStatements } from './prepared-statements.ts';
+import { SnakeCaseDialect } from './identifier-case.ts';
+import { adaptPoolForKysely } from './pool-adapter.ts';
 import type { DB } from './schema.generated.ts';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -28,10 +29,7 @@ export function createPool(databaseUrl: string, maxConnections: number, logger: 
 }
 
 export function createDatabase(pool: pg.Pool): Kysely<DB> {
-  return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  return new Kysely<DB>({ dialect: new SnakeCaseDialect({ pool: adaptPoolForKysely(pool) }) });
 }
 
 export async function assertDatabaseReachable(databaseUrl: string): Promise<void> {

@@ -1,32 +1,14 @@
 import cors from 'cors';
-import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
-import { pinoHttp } from 'pino-http';
-import { serializeError } from '../logger.ts';
 import type { Runtime } from '../runtime.ts';
 import type { ServerModule } from '../server-module.ts';
 import { ApiError } from './api-error.ts';
 import { createErrorHandler } from './error-handler.ts';
+import { createRequestLogger } from './request-logger.ts';
 import type { Route } from './route.ts';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
-
-function createRequestLogger({ logger }: Runtime): RequestHandler {
-  return pinoHttp<Request, Response>({
-    logger,
-    wrapSerializers: false,
-    serializers: { req: () => undefined, res: () => undefined, err: serializeError },
-    // The route pattern replaces the URL, whose path and query can hold tokens and search terms.
-    customProps: (request, response) =>
-      response.headersSent
-        ? {
-            method: request.method,
-            route: (request.route as { path: string } | undefined)?.path,
-            status: response.statusCode,
-          }
-        : {},
-  });
-}
 
 function createRouteHandler(runtime: Runtime, route: Route): RequestHandler {
   return async (request, response) => {
@@ -47,7 +29,7 @@ export function createHttpApp(runtime: Runtime, modules: ServerModule[]): Expres
   app.set('trust proxy', runtime.config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
 
-  app.use(createRequestLogger(runtime));
+  app.use(createRequestLogger(runtime.logger));
   // The widget runs on customers' sites. Any origin is safe because cross-origin requests carry no cookie.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(cors({ maxAge: PREFLIGHT_MAX_AGE_SECONDS }));

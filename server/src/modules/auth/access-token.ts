@@ -1,6 +1,6 @@
-import { webcrypto } from 'node:crypto';
-import { addMinutes } from 'date-fns';
+import { addMinutes, getUnixTime } from 'date-fns';
 import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
 import type { Dependencies } from '../../infrastructure/runtime.ts';
 
@@ -8,36 +8,38 @@ const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
 const ALGORITHM = 'HS256';
 const AUDIENCE = 'kontor:session';
 
-// Importing the key costs more than verifying a token, so it is done once per secret.
-const signingKeys = new Map<string, Promise<webcrypto.CryptoKey>>();
-
-function getSigningKey(secret: string): Promise<webcrypto.CryptoKey> {
-  const signingKey =
-    signingKeys.get(secret) ??
-    webcrypto.subtle.importKey('raw', Buffer.from(secret), { name: 'HMAC', hash: 'SHA-256' }, false, [
-      'sign',
-      'verify',
-    ]);
-  signingKeys.set(secret, signingKey);
-  return signingKey;
+interface Claims {
+  sessionId: string;
+  exp: number;
 }
 
-export async function signAccessToken({ config, clock }: Dependencies, sessionId: string): Promise<string> {
+// Only the signature check is cached. Expiry, the session and the member are checked on every request.
+const verifiedClaims = new LRUCache<string, Claims>({ max: 20_000 });
+
+export function signAccessToken({ config, clock }: Dependencies, sessionId: string): Promise<string> {
   return new SignJWT({ sessionId })
     .setProtectedHeader({ alg: ALGORITHM })
     .setAudience(AUDIENCE)
     .setExpirationTime(addMinutes(clock.now(), ACCESS_TOKEN_LIFETIME_MINUTES))
-    .sign(await getSigningKey(config.TOKEN_SECRET));
+    .sign(Buffer.from(config.TOKEN_SECRET));
+}
+
+async function verifySignature({ config, clock }: Dependencies, accessToken: string): Promise<Claims | undefined> {
+  try {
+    const options = { algorithms: [ALGORITHM], audience: AUDIENCE, currentDate: clock.now() };
+    const { payload } = await jwtVerify<Claims>(accessToken, Buffer.from(config.TOKEN_SECRET), options);
+    verifiedClaims.set(accessToken, payload);
+    return payload;
+  } catch {
+    return undefined;
+  }
 }
 
 /** Returns the id of the session that the token was issued for. */
-export async function verifyAccessToken({ config, clock }: Dependencies, accessToken: string): Promise<string> {
-  const signingKey = await getSigningKey(config.TOKEN_SECRET);
-  try {
-    const options = { algorithms: [ALGORITHM], audience: AUDIENCE, currentDate: clock.now() };
-    const { payload } = await jwtVerify<{ sessionId: string }>(accessToken, signingKey, options);
-    return payload.sessionId;
-  } catch {
+export async function verifyAccessToken(dependencies: Dependencies, accessToken: string): Promise<string> {
+  const claims = verifiedClaims.get(accessToken) ?? (await verifySignature(dependencies, accessToken));
+  if (!claims || claims.exp <= getUnixTime(dependencies.clock.now())) {
     throw new ApiError('unauthenticated', 'The access token is invalid or has expired.');
   }
+  return claims.sessionId;
 }

@@ -1,13 +1,14 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
+import { buildCamelCaseRows } from './identifier-case.ts';
 
 // Bounds PostgreSQL's memory per connection. Statements past the limit run unprepared.
 const MAX_STATEMENT_COUNT = 1000;
 // A longer parameter list is a bulk write, whose text differs on every call.
 const MAX_PARAMETER_COUNT = 40;
 
-/** Names each statement, so that PostgreSQL parses and plans it once per connection. Kysely sends them unnamed. */
-export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
+/** Runs Kysely's statements as named ones, which PostgreSQL plans once per connection, and returns camelCase rows. */
+export function adaptPoolForKysely(pool: pg.Pool): PostgresPool {
   const statementNames = new Map<string, string>();
 
   function getStatementName(text: string, parameterCount: number): string | undefined {
@@ -23,8 +24,12 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
     connect: async () => {
       const client = await pool.connect();
 
-      function executeQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
-        return client.query({ name: getStatementName(text, values.length), text, values });
+      async function executeQuery(text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> {
+        const name = getStatementName(text, values.length);
+        const result = await client.query<unknown[]>({ name, text, values, rowMode: 'array' });
+        // A text with several statements gives an array of results, which has no rows.
+        if (Array.isArray(result)) return { rows: [] };
+        return { command: result.command, rowCount: result.rowCount, rows: buildCamelCaseRows(result) };
       }
 
       return {
