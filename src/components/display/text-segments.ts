@@ -1,24 +1,30 @@
+/** UTF-16 indexes; `end` is exclusive. */
 export interface TextRange {
   start: number;
   end: number;
 }
 
-interface TextSegment {
+interface TextSegment<TRange> {
   start: number;
   text: string;
+  /** The ranges that contain the segment. */
+  ranges: TRange[];
   isInRange: boolean;
 }
 
-/** Splits `text` at the edges of `ranges`, which are in ascending order. A range that overlaps the last is skipped. */
-export function splitTextByRanges(text: string, ranges: TextRange[]): TextSegment[] {
-  const segments: TextSegment[] = [];
-  let offset = 0;
-  for (const { start, end } of ranges) {
-    if (start < offset) continue;
-    segments.push({ start: offset, text: text.slice(offset, start), isInRange: false });
-    segments.push({ start, text: text.slice(start, end), isInRange: true });
-    offset = end;
-  }
-  segments.push({ start: offset, text: text.slice(offset), isInRange: false });
-  return segments.filter((segment) => segment.text !== '');
+/** Splits `text` at the edges of `ranges`, which may overlap. */
+export function splitTextByRanges<TRange extends TextRange>(text: string, ranges: TRange[]): TextSegment<TRange>[] {
+  const startIndexes = [...new Set([0, ...ranges.flatMap(({ start, end }) => [start, end])])]
+    .filter((index) => index < text.length)
+    .sort((first, second) => first - second);
+
+  return startIndexes.map((start, index) => {
+    const containingRanges = ranges.filter((range) => range.start <= start && start < range.end);
+    return {
+      start,
+      text: text.slice(start, startIndexes[index + 1]),
+      ranges: containingRanges,
+      isInRange: containingRanges.length > 0,
+    };
+  });
 }

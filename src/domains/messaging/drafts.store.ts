@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { create } from 'zustand';
-import type { SessionService } from '@/infrastructure/session-service';
+import type { Cleanup, SessionService } from '@/infrastructure/session-service';
 import {
   getMemberKeyPrefix,
   readStoredValues,
@@ -18,6 +18,13 @@ export function useDraft(draftKey: string): string {
 
 export function getDraft(draftKey: string): string {
   return useDraftsStore.getState()[draftKey] ?? '';
+}
+
+/** Reports changes of the text without rendering anything. */
+export function subscribeToDraft(draftKey: string, listener: (text: string) => void): Cleanup {
+  return useDraftsStore.subscribe((drafts, previousDrafts) => {
+    if (drafts[draftKey] !== previousDrafts[draftKey]) listener(drafts[draftKey] ?? '');
+  });
 }
 
 export function saveDraft(draftKey: string, text: string): void {

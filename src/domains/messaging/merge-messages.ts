@@ -18,9 +18,17 @@ export function mergeMessages<TMessage extends SequencedMessage>(
   return [...messagesById.values()].sort((first, second) => second.sequence - first.sequence);
 }
 
+export function getNewestSequence(messages: SequencedMessage[]): number {
+  return messages[0]?.sequence ?? 0;
+}
+
+export function getOldestSequence(messages: SequencedMessage[]): number {
+  return messages.at(-1)?.sequence ?? 0;
+}
+
 /** Returns the highest sequence up to which `messages` (newest first) has no gap, or 0 when it is empty. */
 export function getLastContiguousSequence(messages: SequencedMessage[]): number {
-  const oldestSequence = messages.at(-1)?.sequence ?? 0;
+  const oldestSequence = getOldestSequence(messages);
   return (
     messages.find(({ sequence }, index) => sequence - oldestSequence === messages.length - 1 - index)?.sequence ?? 0
   );

@@ -5,14 +5,49 @@ import {
   type PaginatedQuery,
   type PaginatedQueryOptions,
 } from '@/infrastructure/cache/paginated-query';
-import { findQueryController } from '@/infrastructure/cache/query-registry';
-import { getLastContiguousSequence, mergeMessages, type SequencedMessage } from './merge-messages';
+import type { QueryController } from '@/infrastructure/cache/query-controller';
+import { findQueryController, getQueryController, listQueryControllers } from '@/infrastructure/cache/query-registry';
+import {
+  getLastContiguousSequence,
+  getNewestSequence,
+  getOldestSequence,
+  mergeMessages,
+  type SequencedMessage,
+} from './merge-messages';
 
 // Bounds the refresh of a thread that received many messages since it was cached.
 const MAX_CATCH_UP_COUNT = 200;
+const COUNT_AFTER_ANCHOR = 10;
+const NEWER_PAGE_SIZE = 30;
 
-function getOldestSequence(messages: SequencedMessage[]): number {
-  return messages.at(-1)?.sequence ?? 0;
+type ThreadPageFetcher<TMessage> = (pageQuery: {
+  cursor?: string;
+  limit?: number;
+  maxSequence?: number;
+}) => Promise<{ data: Page<TMessage> }>;
+
+interface ThreadQueryOptions<TMessage> extends PaginatedQueryOptions<TMessage> {
+  fetchPage: ThreadPageFetcher<TMessage>;
+  /** Makes it a history query, which holds the messages around this sequence instead of the latest ones. */
+  anchorSequence?: number;
+}
+
+export interface ThreadQuery<TMessage> extends PaginatedQuery<TMessage> {
+  fetchPage: ThreadPageFetcher<TMessage>;
+}
+
+export type ThreadQueryFactory<TMessage> = (anchorSequence?: number) => ThreadQuery<TMessage>;
+
+function getHistoryKeyPrefix(threadKey: string): string {
+  return `${threadKey}@`;
+}
+
+/** Returns `sequence` when reaching it needs a history query. */
+export function getAnchorSequence(
+  latestMessages: SequencedMessage[],
+  sequence: number | undefined,
+): number | undefined {
+  return sequence !== undefined && sequence < getOldestSequence(latestMessages) ? sequence : undefined;
 }
 
 // Socket events that arrived during the request stay. Messages older than the response are dropped: they may be stale.
@@ -24,22 +59,64 @@ function mergeThreadPages<TMessage extends SequencedMessage>(
   return { items: mergeMessages(recentMessages, page.items), nextCursor: page.nextCursor };
 }
 
+async function fetchCachedRange<TMessage extends SequencedMessage>(
+  fetchPage: ThreadPageFetcher<TMessage>,
+  cachedMessages: TMessage[],
+): Promise<{ data: Page<TMessage> }> {
+  const coversCachedRange = (messages: TMessage[]): boolean =>
+    cachedMessages.length === 0 ||
+    getOldestSequence(messages) <= getOldestSequence(cachedMessages) ||
+    messages.length >= cachedMessages.length + MAX_CATCH_UP_COUNT;
+  return { data: await fetchPagesUntil(fetchPage, coversCachedRange) };
+}
+
 /** A thread's messages, newest first. A refresh reloads back to the oldest loaded message. */
-export function defineThreadQuery<TMessage extends SequencedMessage>(
-  options: PaginatedQueryOptions<TMessage>,
-): PaginatedQuery<TMessage> {
+export function defineThreadQuery<TMessage extends SequencedMessage>({
+  anchorSequence,
+  ...options
+}: ThreadQueryOptions<TMessage>): ThreadQuery<TMessage> {
+  const { key, dependsOn, fetchPage } = options;
+  if (anchorSequence === undefined) {
+    return {
+      ...definePaginatedQuery(options),
+      fetchPage,
+      mergeData: mergeThreadPages,
+      fetchData: (cachedPage) => fetchCachedRange(fetchPage, cachedPage?.items ?? []),
+    };
+  }
+
   return {
-    ...definePaginatedQuery(options),
+    key: `${getHistoryKeyPrefix(key)}${anchorSequence}`,
+    dependsOn,
+    fetchPage,
     mergeData: mergeThreadPages,
-    fetchData: async (cachedPage) => {
+    fetchData: (cachedPage) => {
       const cachedMessages = cachedPage?.items ?? [];
-      const coversCachedRange = (messages: TMessage[]): boolean =>
-        cachedMessages.length === 0 ||
-        getOldestSequence(messages) <= getOldestSequence(cachedMessages) ||
-        messages.length >= cachedMessages.length + MAX_CATCH_UP_COUNT;
-      return { data: await fetchPagesUntil(options.fetchPage, coversCachedRange) };
+      const maxSequence = Math.max(anchorSequence + COUNT_AFTER_ANCHOR, getNewestSequence(cachedMessages));
+      return fetchCachedRange((pageQuery) => fetchPage({ ...pageQuery, maxSequence }), cachedMessages);
     },
   };
+}
+
+/** Extends a history query by one page towards the present. */
+export function loadNewerMessages<TMessage extends SequencedMessage>(query: ThreadQuery<TMessage>): Promise<void> {
+  return getQueryController(query).enqueueRequest(async (page) => {
+    if (!page) return null;
+    const maxSequence = getNewestSequence(page.items) + NEWER_PAGE_SIZE;
+    const { data: newerPage } = await query.fetchPage({ maxSequence, limit: NEWER_PAGE_SIZE });
+    const newerMessages = newerPage.items.filter(({ sequence }) => sequence > getNewestSequence(page.items));
+    return { data: { ...page, items: [...newerMessages, ...page.items] } };
+  });
+}
+
+function mergeIntoCache<TMessage extends SequencedMessage>(
+  controller: QueryController<Page<TMessage>>,
+  message: TMessage,
+  isInRange: (cachedMessages: TMessage[]) => boolean,
+): void {
+  controller.updateData((page) =>
+    isInRange(page.items) ? { ...page, items: mergeMessages(page.items, [message]) } : page,
+  );
 }
 
 /** Puts a send response or a socket event in the cached thread. A skipped sequence triggers a refetch. */
@@ -50,9 +127,11 @@ export function applyThreadMessage<TMessage extends SequencedMessage>(
   const controller = findQueryController(query);
   if (!controller) return;
 
-  controller.updateData((page) =>
-    message.sequence < getOldestSequence(page.items) ? page : { ...page, items: mergeMessages(page.items, [message]) },
-  );
+  mergeIntoCache(controller, message, (cachedMessages) => message.sequence >= getOldestSequence(cachedMessages));
+  for (const historyController of listQueryControllers<Page<TMessage>>(getHistoryKeyPrefix(query.key))) {
+    mergeIntoCache(historyController, message, (cachedMessages) => cachedMessages.some(({ id }) => id === message.id));
+  }
+
   const hasGap = getLastContiguousSequence(controller.getData()?.items ?? []) < message.sequence;
   if (hasGap && controller.observerCount > 0) void controller.refetch();
 }

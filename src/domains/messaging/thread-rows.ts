@@ -11,6 +11,19 @@ export interface ThreadItem {
   authorKey: string;
 }
 
+/** Which part of a thread is loaded, and how to load the rest. */
+export interface ThreadWindowProps {
+  /** Changes when the items are replaced by another part of the thread. */
+  windowKey?: string;
+  /** The item to scroll to and highlight. A new `jumpCount` does so again. */
+  target?: { id: string; jumpCount: number };
+  hasOlderItems: boolean;
+  onLoadOlderItems: () => void;
+  hasNewerItems?: boolean;
+  onLoadNewerItems?: () => void;
+  onShowLatestItems?: () => void;
+}
+
 export interface ThreadRow<TItem> {
   item: TItem;
   startsDay: boolean;

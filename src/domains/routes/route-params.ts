@@ -12,7 +12,7 @@ export type StackParams = {
   SignIn: undefined;
   CompanyPicker: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Conversation: { conversationId: string };
+  Conversation: { conversationId: string; messageSequence?: number };
   Settings: undefined;
 };
 

@@ -1,12 +1,12 @@
-import { applyThreadMessage, defineThreadQuery } from '@/domains/messaging/thread-query';
-import { type CustomerMessage, listMessages } from '@/infrastructure/api/generated';
+import { applyThreadMessage, defineThreadQuery, type ThreadQuery } from '@/domains/messaging/thread-query';
+import { type CustomerMessage, deleteReply, listMessages } from '@/infrastructure/api/generated';
 import { zCustomerMessage } from '@/infrastructure/api/generated/zod.gen';
-import type { PaginatedQuery } from '@/infrastructure/cache/paginated-query';
 import { invalidateQueries } from '@/infrastructure/cache/query-registry';
 
-export function createMessagesQuery(conversationId: string): PaginatedQuery<CustomerMessage> {
+export function createMessagesQuery(conversationId: string, anchorSequence?: number): ThreadQuery<CustomerMessage> {
   return defineThreadQuery({
     key: `messages:${conversationId}`,
+    anchorSequence,
     // Messages arrive whole over the socket.
     dependsOn: [],
     fetchPage: (query) => listMessages({ path: { conversationId }, query }),
@@ -17,4 +17,9 @@ export function createMessagesQuery(conversationId: string): PaginatedQuery<Cust
 export function applyCustomerMessage(message: CustomerMessage): void {
   applyThreadMessage(createMessagesQuery(message.conversationId), message);
   invalidateQueries({ resource: 'conversation', id: message.conversationId });
+}
+
+export async function deleteCustomerMessage({ id: messageId, conversationId }: CustomerMessage): Promise<void> {
+  const { data: deletedMessage } = await deleteReply({ path: { conversationId, messageId } });
+  applyCustomerMessage(deletedMessage);
 }

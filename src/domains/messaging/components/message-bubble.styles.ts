@@ -21,8 +21,9 @@ export const useStyles = createStyleHook(({ colors }) => ({
   outgoing: { borderBottomRightRadius: spacing.xs, backgroundColor: colors.primaryFill },
   unsent: { borderBottomRightRadius: spacing.xs, backgroundColor: colors.primaryTint },
   failed: { borderBottomRightRadius: spacing.xs, backgroundColor: colors.dangerTint },
-  // Aligns right-to-left text by its own direction.
-  body: { textAlign: 'auto' },
+  deleted: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong },
+  pressed: { opacity: 0.85 },
+  quote: { marginTop: spacing.xs, marginBottom: 6 },
   caption: { justifyContent: 'flex-end' },
   captionText: { fontSize: 11 },
 }));

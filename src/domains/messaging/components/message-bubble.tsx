@@ -1,11 +1,16 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
 import { Icon, type IconName } from '@/components/display/icon';
 import { Row } from '@/components/layout/stack';
+import { playSelectionHaptic } from '@/infrastructure/haptics';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
+import type { FormattedRange } from '../formatted-range';
 import { useStyles } from './message-bubble.styles';
+import { MessageText } from './message-text';
+import { type Quote, QuotePreview } from './quote-preview';
 
 export type DeliveryStatus = 'queued' | 'sending' | 'sent' | 'delivered' | 'read' | 'failed';
 
@@ -18,43 +23,107 @@ const STATUS_APPEARANCE = {
   failed: { variant: 'failed', icon: 'alert-circle-outline' },
 } as const satisfies Record<DeliveryStatus, { variant: string; icon: IconName }>;
 
+export interface BubbleQuote extends Quote {
+  onPress: () => void;
+}
+
 interface MessageBubbleProps extends PropsWithChildren {
   body: string;
+  bodyRanges?: FormattedRange[];
+  quote?: BubbleQuote;
+  /** Goes inside the bubble, above the text. */
+  content?: ReactNode;
   sentAt: string;
   authorName?: string;
   /** Set for an outgoing message, which is drawn on the right. */
   deliveryStatus?: DeliveryStatus;
   /** Draws the bubble close to the one above it. */
   isGrouped?: boolean;
+  isDeleted?: boolean;
+  /** Called on a long press, and by the equivalent screen reader action. */
+  onOpenMenu?: () => void;
 }
 
 /** `children` go under the bubble. */
 export function MessageBubble({
   body,
+  bodyRanges,
+  quote,
+  content,
   sentAt,
   authorName,
   deliveryStatus,
   isGrouped,
+  isDeleted,
+  onOpenMenu,
   children,
 }: MessageBubbleProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime } = useFormatters();
-  const variant = deliveryStatus ? STATUS_APPEARANCE[deliveryStatus].variant : 'incoming';
-  const captionColor = variant === 'outgoing' ? 'onFillMuted' : 'textMuted';
+  const statusVariant = deliveryStatus ? STATUS_APPEARANCE[deliveryStatus].variant : 'incoming';
+  const variant = isDeleted ? 'deleted' : statusVariant;
+  const isOnFill = variant === 'outgoing';
+  const captionColor = isOnFill ? 'onFillMuted' : 'textMuted';
   const caption =
     deliveryStatus === 'queued'
       ? t('messaging.status.queued')
       : [authorName, formatTime(sentAt)].filter(Boolean).join(' · ');
 
+  const hasMenu = onOpenMenu !== undefined && !isDeleted;
+  const menuActionProps = hasMenu && {
+    accessibilityActions: [{ name: 'longpress', label: t('messaging.menu.title') }],
+    onAccessibilityAction: () => onOpenMenu(),
+  };
+
+  function handleLongPress(): void {
+    if (!hasMenu) return;
+    playSelectionHaptic();
+    onOpenMenu();
+  }
+
   return (
     <View style={[styles.row, deliveryStatus && styles.outgoingRow, isGrouped && styles.groupedRow]}>
-      <View style={[styles.bubble, styles[variant]]}>
-        <AppText color={variant === 'outgoing' ? 'onFill' : 'text'} style={styles.body}>
-          {body}
-        </AppText>
+      <Pressable
+        // An accessible container would hide its links, quote and attachments from VoiceOver.
+        accessible={false}
+        onLongPress={handleLongPress}
+        style={({ pressed }) => [styles.bubble, styles[variant], pressed && hasMenu && styles.pressed]}
+      >
+        {quote && (
+          <Touchable
+            accessibilityHint={t('messaging.quote.jumpHint')}
+            onPress={quote.onPress}
+            onLongPress={handleLongPress}
+            style={styles.quote}
+          >
+            <QuotePreview quote={quote} isOnFill={isOnFill} />
+          </Touchable>
+        )}
+        {content}
+        {isDeleted && (
+          <Row gap="xs">
+            <Icon name="ban-outline" size={15} />
+            <AppText color="textMuted">{t('messaging.deleted')}</AppText>
+          </Row>
+        )}
+        {body !== '' && (
+          <MessageText
+            {...menuActionProps}
+            text={body}
+            ranges={bodyRanges}
+            isOnFill={isOnFill}
+            onLongPressLink={handleLongPress}
+          />
+        )}
         <Row gap="xs" style={styles.caption}>
-          <AppText variant="caption" color={captionColor} numberOfLines={1} style={styles.captionText}>
+          <AppText
+            {...menuActionProps}
+            variant="caption"
+            color={captionColor}
+            numberOfLines={1}
+            style={styles.captionText}
+          >
             {caption}
           </AppText>
           {deliveryStatus && (
@@ -63,7 +132,7 @@ export function MessageBubble({
             </View>
           )}
         </Row>
-      </View>
+      </Pressable>
       {children}
     </View>
   );

@@ -9,14 +9,15 @@ interface ThreadScroll<TRow> {
   listRef: RefObject<FlatList<TRow> | null>;
   listProps: Pick<FlatListProps<TRow>, 'onScroll' | 'onScrollToIndexFailed'>;
   isScrolledAway: boolean;
-  scrollToLatest: () => void;
+  scrollToStart: () => void;
 }
 
 /** Scrolls an inverted list to `target` once per target id. `target.index` is -1 until that row is loaded. */
 export function useThreadScroll<TRow>(target: { id: string | undefined; index: number }): ThreadScroll<TRow> {
   const listRef = useRef<FlatList<TRow>>(null);
   const reachedTargetIdRef = useRef<string>(undefined);
-  const [failureCount, setFailureCount] = useState(0);
+  const [failures, setFailures] = useState({ targetId: target.id, count: 0 });
+  const failureCount = failures.targetId === target.id ? failures.count : 0;
   const [isScrolledAway, setIsScrolledAway] = useState(false);
 
   useEffect(() => {
@@ -31,7 +32,10 @@ export function useThreadScroll<TRow>(target: { id: string | undefined; index: n
   return {
     listRef,
     isScrolledAway,
-    scrollToLatest: () => listRef.current?.scrollToOffset({ offset: 0 }),
+    scrollToStart: () => {
+      listRef.current?.scrollToOffset({ offset: 0 });
+      setIsScrolledAway(false);
+    },
     listProps: {
       onScroll: ({ nativeEvent }) => setIsScrolledAway(nativeEvent.contentOffset.y > SCROLLED_AWAY_OFFSET),
       // The row has not been measured. Scrolling to its estimated offset renders it for the next attempt.
@@ -39,7 +43,7 @@ export function useThreadScroll<TRow>(target: { id: string | undefined; index: n
         if (failureCount >= MAX_SCROLL_FAILURE_COUNT) return;
         listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
         reachedTargetIdRef.current = undefined;
-        setFailureCount(failureCount + 1);
+        setFailures({ targetId: target.id, count: failureCount + 1 });
       },
     },
   };

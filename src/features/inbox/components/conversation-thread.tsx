@@ -7,12 +7,15 @@ import { Composer } from '@/domains/messaging/components/composer';
 import { ThreadList, type ThreadListHandle } from '@/domains/messaging/components/thread-list';
 import { ThreadSkeleton } from '@/domains/messaging/components/thread-skeleton';
 import type { Conversation } from '@/infrastructure/api/generated';
-import { enqueueOutboxEntry } from '@/infrastructure/outbox/outbox.service';
 import type { ConversationItem } from '../conversation-items';
 import { useConversationThread } from '../hooks/use-conversation-thread.hook';
-import { getReplyDraftKey, replyOutboxKind } from '../replies.service';
+import { useReplyQueue } from '../hooks/use-reply-queue.hook';
+import { getReplyDraftKey } from '../replies.service';
 import { useStyles } from './conversation-thread.styles';
 import { CustomerMessageBubble } from './customer-message-bubble';
+import { MessageActionsProvider } from './message-actions-provider';
+import { ReplyConflictNotice } from './reply-conflict-notice';
+import { ReplyQuote } from './reply-quote';
 import { UnsentReplyBubble } from './unsent-reply-bubble';
 
 function renderConversationItem(item: ConversationItem, isGrouped: boolean): ReactElement {
@@ -24,41 +27,50 @@ function renderConversationItem(item: ConversationItem, isGrouped: boolean): Rea
   }
 }
 
-export function ConversationThread({ conversation }: { conversation: Conversation }): ReactElement {
+interface ConversationThreadProps {
+  conversation: Conversation;
+  /** Opens the thread at this message and highlights it. */
+  messageSequence?: number;
+}
+
+export function ConversationThread({ conversation, messageSequence }: ConversationThreadProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<ThreadListHandle>(null);
-  const { query, items, firstUnreadId } = useConversationThread(conversation);
+  const thread = useConversationThread(conversation, messageSequence);
+  const { query, items, firstUnreadId, displayedSequence } = thread;
+  const enqueueReply = useReplyQueue(conversation.id, Math.max(displayedSequence, conversation.lastReadSequence));
   // Unsent replies show even when the history could not be loaded.
   const itemsQuery = { ...query, data: items.length > 0 ? items : undefined };
 
   async function queueReply(body: string): Promise<void> {
-    await enqueueOutboxEntry(replyOutboxKind, conversation.id, { body });
+    await enqueueReply({ body });
     listRef.current?.scrollToLatest();
   }
 
   return (
-    <>
+    <MessageActionsProvider conversation={conversation} onJumpToMessage={thread.jumpToMessage}>
       <Column isFlexible style={styles.thread}>
         <ConnectionBanner query={query} offlineMessage={t('inbox.offlineReplies')} />
         <QueryView query={itemsQuery} skeleton={<ThreadSkeleton />} errorTitle={t('inbox.conversationLoadError')}>
           {() => (
             <ThreadList
+              {...thread.listProps}
               ref={listRef}
               items={items}
               renderItem={renderConversationItem}
               firstUnreadId={firstUnreadId}
-              hasOlderItems={Boolean(query.data?.nextCursor) && !query.error}
-              onLoadOlderItems={() => void query.loadNextPage()}
             />
           )}
         </QueryView>
       </Column>
+      <ReplyConflictNotice conversationId={conversation.id} />
+      <ReplyQuote conversationId={conversation.id} />
       <Composer
         draftKey={getReplyDraftKey(conversation.id)}
         placeholder={t(`inbox.replyPlaceholders.${conversation.channel}`)}
         onSend={queueReply}
       />
-    </>
+    </MessageActionsProvider>
   );
 }

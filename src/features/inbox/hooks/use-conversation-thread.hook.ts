@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useReadMarker } from '@/domains/messaging/hooks/use-read-marker.hook';
-import { getLastContiguousSequence } from '@/domains/messaging/merge-messages';
+import { type ThreadWindow, useThreadWindow } from '@/domains/messaging/hooks/use-thread-window.hook';
+import { getOldestSequence } from '@/domains/messaging/merge-messages';
 import { useProfile } from '@/domains/session/session.store';
 import type { Conversation, CustomerMessage } from '@/infrastructure/api/generated';
-import { type PaginatedQueryResult, usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
 import { useOutboxEntries } from '@/infrastructure/outbox/outbox.store';
 import { buildConversationItems, type ConversationItem } from '../conversation-items';
 import { saveReadState } from '../conversations.service';
@@ -12,20 +12,22 @@ import { replyOutboxKind } from '../replies.service';
 
 const MAX_PRELOADED_MESSAGE_COUNT = 300;
 
-interface ConversationThread {
-  query: PaginatedQueryResult<CustomerMessage>;
+interface ConversationThread extends ThreadWindow<CustomerMessage> {
   items: ConversationItem[];
   firstUnreadId: string | undefined;
 }
 
-export function useConversationThread(conversation: Conversation): ConversationThread {
-  const query = usePaginatedQuery(createMessagesQuery(conversation.id));
+export function useConversationThread(conversation: Conversation, messageSequence?: number): ConversationThread {
+  const threadWindow = useThreadWindow(
+    (anchorSequence) => createMessagesQuery(conversation.id, anchorSequence),
+    messageSequence,
+  );
+  const { query, messages, displayedSequence, hasJumped } = threadWindow;
   const outboxEntries = useOutboxEntries(replyOutboxKind, conversation.id);
   const memberId = useProfile().member.id;
-  const messages = query.data?.items ?? [];
 
   useReadMarker({
-    displayedSequence: getLastContiguousSequence(messages),
+    displayedSequence,
     lastReadSequence: conversation.lastReadSequence,
     markRead: (sequence) => saveReadState(conversation.id, sequence),
   });
@@ -33,7 +35,7 @@ export function useConversationThread(conversation: Conversation): ConversationT
   // Opening the thread marks it as read, so the unread range is taken from the first render.
   const [{ lastReadSequence, lastSequence }] = useState(conversation);
   const hasUnloadedUnread =
-    (messages.at(-1)?.sequence ?? 0) > lastReadSequence + 1 && messages.length < MAX_PRELOADED_MESSAGE_COUNT;
+    !hasJumped && getOldestSequence(messages) > lastReadSequence + 1 && messages.length < MAX_PRELOADED_MESSAGE_COUNT;
   const loadOlderMessages = useEffectEvent(() => void query.loadNextPage());
   useEffect(() => {
     if (hasUnloadedUnread) loadOlderMessages();
@@ -43,8 +45,8 @@ export function useConversationThread(conversation: Conversation): ConversationT
     ({ direction, sequence }) => direction === 'in' && sequence > lastReadSequence && sequence <= lastSequence,
   );
   return {
-    query,
-    items: buildConversationItems(messages, outboxEntries, memberId),
-    firstUnreadId: hasUnloadedUnread ? undefined : unreadMessages.at(-1)?.id,
+    ...threadWindow,
+    items: buildConversationItems(messages, threadWindow.listProps.hasNewerItems ? [] : outboxEntries, memberId),
+    firstUnreadId: hasJumped || hasUnloadedUnread ? undefined : unreadMessages.at(-1)?.id,
   };
 }

@@ -16,6 +16,8 @@ import { useConversation } from '../hooks/use-conversation.hook';
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
   const { t } = useTranslation();
   const query = useConversation(route.params.conversationId);
+  // A deep link's parameters are strings.
+  const messageSequence = Math.max(0, Math.trunc(Number(route.params.messageSequence))) || undefined;
 
   return (
     <Screen
@@ -31,7 +33,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
                 <AssigneeChip conversation={conversation} />
               </ChipRow>
             </HiddenWhileTyping>
-            <ConversationThread key={conversation.id} conversation={conversation} />
+            <ConversationThread key={conversation.id} conversation={conversation} messageSequence={messageSequence} />
           </>
         )}
       </QueryView>

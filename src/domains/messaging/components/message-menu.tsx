@@ -1,0 +1,56 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { requestConfirmation } from '@/components/overlays/confirmation.store';
+import { OptionSheet } from '@/components/overlays/option-sheet';
+import type { SheetControlProps } from '@/components/overlays/sheet';
+import { showErrorToast, showToast } from '@/components/overlays/toast.store';
+import { useCurrentTime } from '@/infrastructure/use-current-time.hook';
+
+const DELETION_WINDOW_HOURS = 24;
+
+type MessageAction = 'quote' | 'copy' | 'delete';
+
+interface MessageMenuProps extends SheetControlProps {
+  body: string;
+  sentAt: string;
+  onQuote?: () => void;
+  /** Set it for the member's own message. The menu offers it for 24 hours, and asks before calling it. */
+  onDelete?: () => Promise<void>;
+}
+
+export function MessageMenu({ body, sentAt, onQuote, onDelete, ...controlProps }: MessageMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const isWithinDeletionWindow = differenceInHours(useCurrentTime(), sentAt) < DELETION_WINDOW_HOURS;
+
+  const options: ComponentProps<typeof OptionSheet<MessageAction>>['options'] = [];
+  if (onQuote) options.push({ value: 'quote', icon: 'arrow-undo-outline', label: t('messaging.menu.quote') });
+  if (body !== '') options.push({ value: 'copy', icon: 'copy-outline', label: t('messaging.menu.copy') });
+  if (onDelete && isWithinDeletionWindow) {
+    options.push({ value: 'delete', icon: 'trash-outline', label: t('common.delete'), isDestructive: true });
+  }
+
+  async function copyText(): Promise<void> {
+    await setStringAsync(body);
+    showToast({ message: t('messaging.menu.copied') });
+  }
+
+  async function deleteMessage(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('messaging.delete.title'),
+      message: t('messaging.delete.message'),
+      confirmLabel: t('messaging.delete.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await onDelete?.();
+  }
+
+  function runAction(action: MessageAction): void {
+    if (action === 'quote') onQuote?.();
+    if (action === 'copy') copyText().catch(showErrorToast);
+    if (action === 'delete') deleteMessage().catch(showErrorToast);
+  }
+
+  return <OptionSheet {...controlProps} title={t('messaging.menu.title')} options={options} onSelect={runAction} />;
+}

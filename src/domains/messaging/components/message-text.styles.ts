@@ -1,0 +1,14 @@
+import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
+import { fontFamilies } from '@/styles/fonts';
+
+export const useStyles = createStyleHook(({ colors }) => ({
+  // Aligns right-to-left text by its own direction.
+  text: { textAlign: 'auto' },
+  accent: { color: colors.primary },
+  link: { textDecorationLine: 'underline' },
+  bold: { fontFamily: fontFamilies.bold },
+  italic: { fontStyle: 'italic' },
+  strikethrough: { textDecorationLine: 'line-through' },
+  mention: { fontFamily: fontFamilies.semibold },
+  highlight: { fontFamily: fontFamilies.semibold, color: colors.text, backgroundColor: colors.warningTint },
+}));
