@@ -1,5 +1,6 @@
 import type { ServerModule } from './infrastructure/server-module.ts';
 import { authModule } from './modules/auth/auth.module.ts';
+import { cannedResponsesModule } from './modules/canned-responses/canned-responses.module.ts';
 import { channelsModule } from './modules/channels/channels.module.ts';
 import { contactFieldsModule } from './modules/contact-fields/contact-fields.module.ts';
 import { contactsModule } from './modules/contacts/contacts.module.ts';
@@ -10,6 +11,7 @@ import { membersModule } from './modules/members/members.module.ts';
 import { messagesModule } from './modules/messages/messages.module.ts';
 import { notesModule } from './modules/notes/notes.module.ts';
 import { tagsModule } from './modules/tags/tags.module.ts';
+import { searchModule } from './modules/search/search.module.ts';
 import { teamsModule } from './modules/teams/teams.module.ts';
 import { webchatModule } from './modules/webchat/webchat.module.ts';
 
@@ -27,4 +29,6 @@ export const serverModules: ServerModule[] = [
   deliveryModule,
   webchatModule,
   notesModule,
+  cannedResponsesModule,
+  searchModule,
 ];

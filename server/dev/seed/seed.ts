@@ -1,12 +1,16 @@
 import type { Runtime } from '../../src/infrastructure/runtime.ts';
 import { seedAccounts } from './accounts.seed.ts';
+import { seedCannedResponses } from './canned-responses.seed.ts';
 import { seedConversations } from './conversations.seed.ts';
+import { seedNotes } from './notes.seed.ts';
 import type { Seed } from './seed-context.ts';
 
 /** Each step calls the real services, and may use what the steps before it created. */
 const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   // One step per line, in the order in which they run.
   seedConversations,
+  seedNotes,
+  seedCannedResponses,
 ];
 
 export async function seedContent(seed: Seed): Promise<void> {

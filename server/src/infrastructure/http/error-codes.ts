@@ -23,6 +23,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   channel_disconnected: 409,
   unseen_customer_message: 409,
   follow_up_pending: 409,
+  shortcut_taken: 409,
   payload_too_large: 413,
   rate_limited: 429,
   internal_error: 500,

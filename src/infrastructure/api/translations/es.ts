@@ -22,6 +22,7 @@ export const es: TranslationOf<typeof en> = {
   reply_conflict: 'Alguien del equipo respondió antes.',
   deletion_window_expired: 'Un mensaje solo se puede eliminar durante 24 horas.',
   rating_not_requested: 'Esta conversación no se puede valorar ahora.',
+  shortcut_taken: 'Otra respuesta guardada ya tiene este atajo.',
   assignee_unavailable: 'No se puede asignar a esa persona. Elige a otra.',
   channel_disconnected: 'Este canal está desconectado. Pide a tu administrador que vuelva a conectarlo.',
   snooze_time_not_in_future: 'Para posponer, elige una hora futura.',

@@ -1,0 +1,69 @@
+import { type RawBuilder, sql } from 'kysely';
+import type { Context } from '../context.ts';
+import type { DB } from '../database/schema.generated.ts';
+import { createPage, decodeCursor, type Page, type PageQuery, timeCursorSchema } from '../http/pagination.ts';
+import { buildTextMatch } from './text-match.repository.ts';
+
+// A term that does not fill a page within this many rows is rare enough for the trigram index.
+const SCANNED_ROW_COUNT = 20_000;
+
+// A term without such a sequence has no selective trigram, so the index would return nearly every row.
+const TRIGRAM_PATTERN = /[\p{L}\p{N}]{2}.|.[\p{L}\p{N}]{2}/u;
+
+interface TableSearch extends PageQuery {
+  /** Needs `search_text`, with indexes on (company_id, timeColumn, id) and (company_id, search_text gin_trgm_ops). */
+  table: keyof DB;
+  timeColumn: string;
+  term: string;
+  /** Applied to the rows that match the term. */
+  filter: RawBuilder<boolean>;
+}
+
+interface Match {
+  id: string;
+  time: Date;
+}
+
+function buildRowFilter(context: Context, { timeColumn, cursor }: TableSearch): RawBuilder<boolean> {
+  if (!cursor) return sql`company_id = ${context.companyId}`;
+  const [time, id] = decodeCursor(cursor, timeCursorSchema);
+  return sql`company_id = ${context.companyId} and (${sql.ref(timeColumn)}, id) < (${time}, ${id})`;
+}
+
+/** Reads the newest rows in order and stops when the page is full: the plan for a common term. */
+async function scanNewestRows(context: Context, search: TableSearch): Promise<Match[]> {
+  const table = sql.table(search.table);
+  const time = sql.ref(search.timeColumn);
+  const { rows } = await sql<Match>`
+    select id, ${time} as time
+    from (
+      select * from ${table} where ${buildRowFilter(context, search)}
+      order by ${time} desc, id desc limit ${sql.lit(SCANNED_ROW_COUNT)}
+    ) ${table}
+    where ${buildTextMatch('searchText', search.term)} and ${search.filter}
+    order by ${time} desc, id desc limit ${search.limit + 1}
+  `.execute(context.database);
+  return rows;
+}
+
+/** Sorts every match of the trigram index: the plan for a rare term. */
+async function searchTrigramIndex(context: Context, search: TableSearch): Promise<Match[]> {
+  // MATERIALIZED hides the order and the limit from the planner, which would otherwise walk the time index.
+  const { rows } = await sql<Match>`
+    with matches as materialized (
+      select id, ${sql.ref(search.timeColumn)} as time from ${sql.table(search.table)}
+      where ${buildRowFilter(context, search)} and ${buildTextMatch('searchText', search.term)} and ${search.filter}
+    )
+    select id, time from matches order by time desc, id desc limit ${search.limit + 1}
+  `.execute(context.database);
+  return rows;
+}
+
+/** Returns the ids of a large table's newest rows that contain the term. Each statement has one plan for any term. */
+export async function selectNewestMatchIds(context: Context, search: TableSearch): Promise<Page<string>> {
+  const newestMatches = await scanNewestRows(context, search);
+  const needsIndex = newestMatches.length <= search.limit && TRIGRAM_PATTERN.test(search.term);
+  const matches = needsIndex ? await searchTrigramIndex(context, search) : newestMatches;
+  const { items, nextCursor } = createPage(matches, search.limit, ({ time, id }) => [time, id]);
+  return { items: items.map(({ id }) => id), nextCursor };
+}
