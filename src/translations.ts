@@ -1,5 +1,6 @@
 import { dateTimeTranslations } from '@/components/date-time/translations';
 import { commonTranslations } from '@/components/translations';
+import { contactsTranslations } from '@/domains/contacts/translations';
 import { membersTranslations } from '@/domains/members/translations';
 import { messagingTranslations } from '@/domains/messaging/translations';
 import { permissionsTranslations } from '@/domains/permissions/translations';
@@ -16,6 +17,7 @@ export const translations = {
   common: commonTranslations,
   dateTime: dateTimeTranslations,
   errors: errorsTranslations,
+  contacts: contactsTranslations,
   members: membersTranslations,
   messaging: messagingTranslations,
   permissions: permissionsTranslations,

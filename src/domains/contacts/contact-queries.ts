@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import {
+  type Contact,
+  type ContactDetail,
+  type ContactField,
+  getContact,
+  listContactFields,
+  listContacts,
+  type ListContactsData,
+} from '@/infrastructure/api/generated';
+import { zContact, zContactDetail, zContactField } from '@/infrastructure/api/generated/zod.gen';
+import { definePaginatedQuery, fetchAllItems, type PaginatedQuery } from '@/infrastructure/cache/paginated-query';
+import type { Query } from '@/infrastructure/cache/query';
+
+export type ContactListFilter = Omit<NonNullable<ListContactsData['query']>, 'cursor' | 'limit'>;
+
+export function createContactListQuery(listFilter: ContactListFilter): PaginatedQuery<Contact> {
+  return definePaginatedQuery({
+    key: `contacts:${JSON.stringify(listFilter)}`,
+    dependsOn: [{ resource: 'contact' }],
+    fetchPage: (pageQuery) => listContacts({ query: { ...listFilter, ...pageQuery } }),
+    persistItemSchema: listFilter.search ? undefined : zContact,
+  });
+}
+
+export function createContactQuery(contactId: string): Query<ContactDetail> {
+  return {
+    key: `contact:${contactId}`,
+    dependsOn: [{ resource: 'contact', id: contactId }],
+    fetchData: () => getContact({ path: { contactId } }),
+    persistSchema: zContactDetail,
+  };
+}
+
+/** The company's custom fields, in the order of their creation. */
+export const contactFieldsQuery: Query<ContactField[]> = {
+  key: 'contact-fields',
+  dependsOn: [{ resource: 'contact_field' }],
+  fetchData: () => fetchAllItems(() => listContactFields()),
+  persistSchema: z.array(zContactField),
+};
