@@ -13,6 +13,8 @@ import { serverModules } from './server-modules.ts';
 
 const QUERY_POOL_SIZE = 15;
 const AUXILIARY_POOL_SIZE = 5;
+// Node's default of five minutes would cut off a 50 MB upload on a slow mobile connection.
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
 export interface App {
   runtime: Runtime;
@@ -39,11 +41,12 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
     database: createDatabase(queryPool),
     socketServer: createSocketServer(auxiliaryPool, logger),
     rateLimiter: new RateLimiter(auxiliaryPool),
+    downloadPolicies: modules.flatMap((module) => module.downloadPolicies ?? []),
     listSubscriberNames: (eventType) =>
       subscribers.filter(({ eventTypes }) => eventTypes.includes(eventType)).map(({ name }) => name),
   };
 
-  const httpServer = createServer(createHttpApp(runtime, modules));
+  const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, createHttpApp(runtime, modules));
   runtime.socketServer.attach(httpServer);
   for (const module of modules) module.attachSockets?.(runtime);
 

@@ -5,6 +5,7 @@ import { loadEnvironment, parseConfig } from './infrastructure/config.ts';
 import { assertDatabaseReachable } from './infrastructure/database/connection.ts';
 import { createLogger } from './infrastructure/logger.ts';
 import { registerShutdownHandler, runEntryPoint } from './infrastructure/process-lifecycle.ts';
+import { createLocalFileStorage } from './infrastructure/storage/local-file-storage.ts';
 
 await runEntryPoint(async () => {
   const config = parseConfig(loadEnvironment());
@@ -16,6 +17,7 @@ await runEntryPoint(async () => {
     channelClients,
     logger,
     clock: systemClock,
+    fileStorage: createLocalFileStorage(config.STORAGE_DIRECTORY),
   });
   await app.startJobs();
   const port = await app.startListening();

@@ -6,6 +6,7 @@ import { contactFieldsModule } from './modules/contact-fields/contact-fields.mod
 import { contactsModule } from './modules/contacts/contacts.module.ts';
 import { conversationsModule } from './modules/conversations/conversations.module.ts';
 import { deliveryModule } from './modules/delivery/delivery.module.ts';
+import { filesModule } from './modules/files/files.module.ts';
 import { healthModule } from './modules/health/health.module.ts';
 import { membersModule } from './modules/members/members.module.ts';
 import { messagesModule } from './modules/messages/messages.module.ts';
@@ -20,6 +21,7 @@ export const serverModules: ServerModule[] = [
   authModule,
   membersModule,
   teamsModule,
+  filesModule,
   channelsModule,
   tagsModule,
   contactsModule,

@@ -18,11 +18,14 @@ const configSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  STORAGE_DIRECTORY: z.string().min(1).default(path.join(SERVER_DIRECTORY, 'storage')),
   LOGIN_ATTEMPTS_PER_ACCOUNT: rateLimitSchema.default(10),
   LOGIN_ATTEMPTS_PER_ADDRESS: rateLimitSchema.default(1000),
   WEBCHAT_SESSIONS_PER_ADDRESS: rateLimitSchema.default(300),
   WEBCHAT_MESSAGES_PER_VISITOR: rateLimitSchema.default(60),
   WEBCHAT_MESSAGES_PER_ADDRESS: rateLimitSchema.default(1200),
+  WEBCHAT_UPLOADS_PER_VISITOR: rateLimitSchema.default(30),
+  WEBCHAT_UPLOADS_PER_CHANNEL: rateLimitSchema.default(300),
 });
 
 export type Config = z.infer<typeof configSchema>;

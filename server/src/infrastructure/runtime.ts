@@ -5,10 +5,13 @@ import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
 import type { DB } from './database/schema.generated.ts';
 import type { RateLimiter } from './http/rate-limiter.ts';
+import type { DownloadPolicy } from './storage/download-policy.ts';
+import type { FileStorage } from './storage/file-storage.ts';
 
 /** What an entry point hands in: the real implementations in production, fakes in dev and tests. */
 export interface Dependencies {
   config: Config;
+  fileStorage: FileStorage;
   clock: Clock;
   logger: Logger;
 }
@@ -18,5 +21,6 @@ export interface Runtime extends Dependencies {
   database: Kysely<DB>;
   socketServer: SocketServer;
   rateLimiter: RateLimiter;
+  downloadPolicies: DownloadPolicy[];
   listSubscriberNames: (eventType: string) => string[];
 }

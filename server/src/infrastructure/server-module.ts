@@ -4,10 +4,13 @@ import type { Route } from './http/route.ts';
 import type { JobHandler } from './jobs/job.ts';
 import type { SocketEvent } from './realtime/socket-event.ts';
 import type { Runtime } from './runtime.ts';
+import type { DownloadPolicy } from './storage/download-policy.ts';
 
 /** Everything that a module contributes to the server. `server-modules.ts` lists the modules. */
 export interface ServerModule {
   routes?: Route[];
+  /** One for each type of record in the module that holds files. */
+  downloadPolicies?: DownloadPolicy[];
   /** Adds handlers that are not JSON routes: static files, byte streams and webhooks. */
   mountHandlers?: (app: Express, runtime: Runtime) => void;
   /** The events that the module emits to members' sockets; they become OpenAPI components. */

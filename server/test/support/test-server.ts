@@ -1,9 +1,13 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { inject, onTestFinished } from 'vitest';
 import { createDatabaseIfMissing, createTemporaryDatabaseUrl, dropDatabase } from '../../dev/database-admin.ts';
 import { loadDevConfig } from '../../dev/dev-config.ts';
 import { createApp } from '../../src/app.ts';
 import { channelClients } from '../../src/channel-clients.ts';
 import { createLogger } from '../../src/infrastructure/logger.ts';
+import { createLocalFileStorage } from '../../src/infrastructure/storage/local-file-storage.ts';
 import { createFakeClock } from './fake-clock.ts';
 
 /** A Tuesday. Every test starts at this time. */
@@ -21,6 +25,7 @@ async function startInstance(environment) {
     config,
     channelClients,
     clock,
+    fileStorage: createLocalFileStorage(config.STORAGE_DIRECTORY),
     logger: createLogger(config, { write: recordLogLine }),
   });
   return { ...app, url: `http://127.0.0.1:${await app.startListening()}` };
@@ -35,17 +40,20 @@ export async function startTestServer() {
   const templateUrl = inject('templateUrl');
   const databaseUrl = createTemporaryDatabaseUrl(templateUrl);
   await createDatabaseIfMissing(databaseUrl, templateUrl);
-  server = await startInstance({ DATABASE_URL: databaseUrl });
+  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'kontor-storage-'));
+  server = await startInstance({ DATABASE_URL: databaseUrl, STORAGE_DIRECTORY: storageDirectory });
 }
 
 export async function stopTestServer() {
   await server.shutDown();
   await dropDatabase(server.runtime.config.DATABASE_URL);
+  await rm(server.runtime.config.STORAGE_DIRECTORY, { recursive: true });
 }
 
 /** Starts another instance on the same database for the current test, with `environment` overriding its config. */
 export async function startSecondInstance(environment = {}) {
-  const instance = await startInstance({ DATABASE_URL: server.runtime.config.DATABASE_URL, ...environment });
+  const { DATABASE_URL, STORAGE_DIRECTORY } = server.runtime.config;
+  const instance = await startInstance({ DATABASE_URL, STORAGE_DIRECTORY, ...environment });
   onTestFinished(instance.shutDown);
   return instance;
 }

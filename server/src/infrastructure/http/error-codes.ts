@@ -24,7 +24,9 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   unseen_customer_message: 409,
   follow_up_pending: 409,
   shortcut_taken: 409,
+  upload_not_found: 409,
   payload_too_large: 413,
+  file_too_large: 413,
   rate_limited: 429,
   internal_error: 500,
 } as const;

@@ -2,7 +2,10 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
 import { hideJoinedTables } from '../../infrastructure/database/hide-joined-tables.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import type { AttachmentKind } from '../files/files.schemas.ts';
 import type { Conversation, ConversationDetail } from './conversations.schemas.ts';
+
+const lastMessageAttachmentKind = sql<AttachmentKind | null>`last_message.attachments -> 0 ->> 'kind'`;
 
 const lastMessagePreview = sql<string>`left(last_message.body, 140)`;
 
@@ -59,6 +62,7 @@ export function buildConversationViewQuery(
       waitingSince.as('waitingSince'),
       'conversations.lastMessageAt',
       lastMessagePreview.as('lastMessagePreview'),
+      lastMessageAttachmentKind.as('lastMessageAttachmentKind'),
       'lastMessage.direction as lastMessageDirection',
       'lastMessage.authorId as lastMessageAuthorId',
       'conversations.lastSequence',

@@ -3,6 +3,7 @@ import { timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 import { pageQuerySchema } from '../../infrastructure/http/pagination.ts';
 import { channelTypeSchema } from '../channels/channels.schemas.ts';
 import { tagIdsSchema } from '../tags/tags.schemas.ts';
+import { attachmentKindSchema } from '../files/files.schemas.ts';
 
 const MAX_BULK_UPDATE_COUNT = 100;
 
@@ -47,6 +48,7 @@ export const conversationSchema = z
       .meta({ description: "When the first customer message without a member's reply arrived. Null once closed." }),
     lastMessageAt: timestampSchema,
     lastMessagePreview: z.string(),
+    lastMessageAttachmentKind: attachmentKindSchema.nullable(),
     lastMessageDirection: messageDirectionSchema,
     lastMessageAuthorId: z.uuid().nullable(),
     lastSequence: z.int32(),

@@ -7,6 +7,7 @@ import { resolveIdentity, type Sender } from '../contacts/identities.service.ts'
 import { setConversationStatus } from '../conversations/conversation-status.service.ts';
 import { type ConversationRow, findLatestConversationForUpdate } from '../conversations/conversations.repository.ts';
 import { createConversation, getConversationRow } from '../conversations/conversations.service.ts';
+import { attachMessageFiles } from './message-attachments.service.ts';
 import { findMessageByExternalId } from './messages.repository.ts';
 import type { CustomerMessage } from './messages.schemas.ts';
 import { appendMessage } from './messages.service.ts';
@@ -18,6 +19,9 @@ export interface InboundMessage {
   channel: Pick<Channel, 'id' | 'type'>;
   sender: Sender;
   body: string;
+  /** Files from `storeFile`, or the uploads of the web chat session `uploaderId`. */
+  storageKeys?: string[];
+  uploaderId?: string;
   sentAt: Date;
 }
 
@@ -30,7 +34,7 @@ async function openConversation(context: Context, channelId: string, identity: I
 
 /** The one entry point for a customer's message, whatever the channel. */
 export async function receiveCustomerMessage(context: Context, inbound: InboundMessage): Promise<CustomerMessage> {
-  const { channel, sender, ...messageValues } = inbound;
+  const { channel, sender, storageKeys, uploaderId = null, ...messageValues } = inbound;
   // The identity's lock serializes one sender's messages, repeats included.
   const identity = await resolveIdentity(context, channel.type, sender);
 
@@ -48,5 +52,10 @@ export async function receiveCustomerMessage(context: Context, inbound: InboundM
     entityId: conversation.id,
     data: { messageId: inbound.id },
   });
-  return appendMessage(contactContext, conversation, { ...messageValues, direction: 'in', deliveryState: 'sent' });
+  return appendMessage(contactContext, conversation, {
+    ...messageValues,
+    attachments: await attachMessageFiles(context, { id: inbound.id, storageKeys }, uploaderId),
+    direction: 'in',
+    deliveryState: 'sent',
+  });
 }

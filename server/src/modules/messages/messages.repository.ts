@@ -2,6 +2,7 @@ import { type Insertable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import type { CustomerMessages, DB } from '../../infrastructure/database/schema.generated.ts';
 import { createPage, decodeCursor, type Page, sequenceCursorSchema } from '../../infrastructure/http/pagination.ts';
+import { attachmentsColumn } from '../files/files.repository.ts';
 import type { CustomerMessage, MessagePageQuery } from './messages.schemas.ts';
 
 export type NewMessageRow = Omit<Insertable<CustomerMessages>, 'companyId'>;
@@ -29,6 +30,7 @@ const messageColumns = [
   'authorId',
   sql<string | null>`(select name from members where members.id = customer_messages.author_id)`.as('authorName'),
   'body',
+  attachmentsColumn,
   quote.as('quote'),
   'deliveryState',
   'failureReason',
@@ -121,7 +123,13 @@ export function updateRepliesAsRead(
 export function updateMessageAsDeleted(context: Context, messageId: string): Promise<CustomerMessage> {
   return context.database
     .updateTable('customerMessages')
-    .set({ body: '', quotedSequence: null, deletedAt: context.clock.now(), version: sql`version + 1` })
+    .set({
+      body: '',
+      attachments: '[]',
+      quotedSequence: null,
+      deletedAt: context.clock.now(),
+      version: sql`version + 1`,
+    })
     .where('companyId', '=', context.companyId)
     .where('id', '=', messageId)
     .returning(messageColumns)

@@ -4,6 +4,7 @@ import { pageQuerySchema } from '../../infrastructure/http/pagination.ts';
 import { messageDetailsSchema } from '../channels/message-details.schemas.ts';
 import { conversationParamsSchema, messageDirectionSchema } from '../conversations/conversations.schemas.ts';
 import { deliveryFailureReasonSchema } from '../delivery/delivery.schemas.ts';
+import { attachmentSchema, storageKeysSchema, textOrFileCheck } from '../files/files.schemas.ts';
 
 export const messageParamsSchema = conversationParamsSchema.extend({ messageId: z.uuid() });
 
@@ -35,6 +36,7 @@ export const customerMessageSchema = z
     authorId: z.uuid().nullable(),
     authorName: z.string().nullable(),
     body: z.string(),
+    attachments: z.array(attachmentSchema),
     quote: messageQuoteSchema.nullable(),
     deliveryState: z.enum(['pending', 'sent', 'failed']),
     failureReason: deliveryFailureReasonSchema.nullable(),
@@ -50,7 +52,8 @@ export const customerMessageSchema = z
 export const newReplySchema = z
   .object({
     id: z.uuid(),
-    body: typedTextSchema.min(1),
+    body: typedTextSchema,
+    storageKeys: storageKeysSchema.optional(),
     quotedSequence: z.int32().min(1).optional(),
     lastSeenSequence: z
       .int32()
@@ -58,6 +61,7 @@ export const newReplySchema = z
       .optional()
       .meta({ description: "A colleague's reply after this sequence gives 409 reply_conflict." }),
   })
+  .check(textOrFileCheck)
   .meta({ id: 'NewReply' });
 
 export type CustomerMessage = z.infer<typeof customerMessageSchema>;

@@ -6,6 +6,7 @@ import { assignConversation } from '../conversations/conversation-assignment.ser
 import type { ConversationRow } from '../conversations/conversations.repository.ts';
 import { getConversationForUpdate } from '../conversations/conversations.service.ts';
 import { getInitialDeliveryState, submitReply } from '../delivery/delivery-queue.service.ts';
+import { attachMessageFiles } from './message-attachments.service.ts';
 import { findColleagueReply, findMessage } from './messages.repository.ts';
 import type { CustomerMessage, NewReply } from './messages.schemas.ts';
 import { appendMessage } from './messages.service.ts';
@@ -58,6 +59,7 @@ export async function sendReply(
   const message = await appendMessage(context, conversation, {
     id: reply.id,
     body: reply.body,
+    attachments: await attachMessageFiles(context, reply, authorId),
     quotedSequence: reply.quotedSequence ?? null,
     direction: 'out',
     authorId,

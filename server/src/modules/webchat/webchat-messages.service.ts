@@ -16,7 +16,7 @@ export async function listVisitorMessages(context: VisitorContext, query: PageQu
 
 export async function sendVisitorMessage(
   context: VisitorContext,
-  { id, body }: NewVisitorMessage,
+  { id, body, storageKeys }: NewVisitorMessage,
 ): Promise<VisitorMessage> {
   const { visitor } = context;
   const message = await receiveCustomerMessage(context, {
@@ -25,6 +25,8 @@ export async function sendVisitorMessage(
     channel: { id: visitor.channelId, type: 'webchat' },
     sender: { externalId: visitor.id, name: visitor.name, unverifiedEmail: visitor.email },
     body,
+    storageKeys,
+    uploaderId: visitor.id,
     sentAt: context.clock.now(),
   });
   return convertToVisitorMessage(message);

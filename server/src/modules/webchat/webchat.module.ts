@@ -4,11 +4,12 @@ import { SERVER_DIRECTORY } from '../../infrastructure/config.ts';
 import type { ServerModule } from '../../infrastructure/server-module.ts';
 import * as routes from './webchat.routes.ts';
 import { attachVisitorSockets } from './webchat.sockets.ts';
+import * as fileRoutes from './webchat-files.routes.ts';
 
 const WIDGET_BUILD_DIRECTORY = path.join(SERVER_DIRECTORY, 'build/widget');
 
 export const webchatModule: ServerModule = {
-  routes: Object.values(routes),
+  routes: [...Object.values(routes), ...Object.values(fileRoutes)],
   mountHandlers: (app) => app.get('/widget.js', express.static(WIDGET_BUILD_DIRECTORY)),
   attachSockets: attachVisitorSockets,
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { emailSchema, nameSchema, typedTextSchema } from '../../infrastructure/http/common.schemas.ts';
+import { storageKeysSchema, textOrFileCheck } from '../files/files.schemas.ts';
 import { type CustomerMessage, customerMessageSchema } from '../messages/messages.schemas.ts';
 
 export const widgetParamsSchema = z.object({ widgetKey: z.string().max(100) });
@@ -11,7 +12,9 @@ export const newWebchatSessionSchema = widgetParamsSchema.extend({
   email: emailSchema.optional(),
 });
 
-export const newVisitorMessageSchema = z.object({ id: z.uuid(), body: typedTextSchema.min(1) });
+export const newVisitorMessageSchema = z
+  .object({ id: z.uuid(), body: typedTextSchema, storageKeys: storageKeysSchema.optional() })
+  .check(textOrFileCheck);
 
 export const visitorMessageSchema = customerMessageSchema
   .pick({
@@ -21,6 +24,7 @@ export const visitorMessageSchema = customerMessageSchema
     direction: true,
     authorName: true,
     body: true,
+    attachments: true,
     quote: true,
     sentAt: true,
     readAt: true,

@@ -28,6 +28,8 @@ export const en = {
   unseen_customer_message: 'The customer has just written. Read their message first.',
   follow_up_pending: 'A follow-up has just been set, so this wasn’t closed.',
   payload_too_large: 'That’s too large to send.',
+  file_too_large: 'Files can be up to 50 MB.',
+  upload_not_found: 'The file didn’t finish uploading. Please try again.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   internal_error: 'Something went wrong on our side. Please try again.',
 } as const satisfies Record<RequestErrorCode, string>;

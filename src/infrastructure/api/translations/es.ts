@@ -29,6 +29,8 @@ export const es: TranslationOf<typeof en> = {
   unseen_customer_message: 'El cliente acaba de escribir. Lee primero su mensaje.',
   follow_up_pending: 'Se acaba de programar un seguimiento, así que no se cerró.',
   payload_too_large: 'Es demasiado grande para enviarlo.',
+  file_too_large: 'Los archivos pueden ocupar hasta 50 MB.',
+  upload_not_found: 'El archivo no terminó de subirse. Inténtalo de nuevo.',
   rate_limited: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
   internal_error: 'Algo falló de nuestro lado. Inténtalo de nuevo.',
 };

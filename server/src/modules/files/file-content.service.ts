@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { buffer as readBuffer } from 'node:stream/consumers';
+import { fileTypeFromStream } from 'file-type';
+import type { Context } from '../../infrastructure/context.ts';
+import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
+import { resolveMime } from './file-types.ts';
+import { type FileRow, findFile, updatePendingFile } from './files.repository.ts';
+import { MAX_FILE_SIZE_BYTES } from './files.schemas.ts';
+import { decodeImage, THUMBNAIL_SOURCE_MIMES } from './thumbnail.ts';
+
+export function getThumbnailKey(objectKey: string): string {
+  return `${objectKey}-thumbnail`;
+}
+
+export function assertFileSizeAllowed(sizeBytes: number): void {
+  if (sizeBytes <= MAX_FILE_SIZE_BYTES) return;
+  throw new ApiError('file_too_large', `The file exceeds ${MAX_FILE_SIZE_BYTES} bytes.`, {
+    maxSizeBytes: MAX_FILE_SIZE_BYTES,
+  });
+}
+
+export async function deleteObjects({ fileStorage }: Context, objectKey: string): Promise<void> {
+  await fileStorage.deleteObject(objectKey);
+  await fileStorage.deleteObject(getThumbnailKey(objectKey));
+}
+
+/** Returns the number of bytes written. Stops reading as soon as they exceed the limit. */
+async function writeCountedObject(context: Context, key: string, content: AsyncIterable<Uint8Array>): Promise<number> {
+  let sizeBytes = 0;
+
+  async function* countBytes(): AsyncGenerator<Uint8Array> {
+    for await (const chunk of content) {
+      sizeBytes += chunk.length;
+      assertFileSizeAllowed(sizeBytes);
+      yield chunk;
+    }
+  }
+
+  await context.fileStorage.writeObject(key, countBytes());
+  return sizeBytes;
+}
+
+async function detectMime({ fileStorage }: Context, objectKey: string): Promise<string | undefined> {
+  const content = await fileStorage.readObject(objectKey);
+  // A malformed container has no detectable type.
+  const fileType = await fileTypeFromStream(content).catch(() => undefined);
+  content.destroy();
+  return fileType?.mime;
+}
+
+async function writeThumbnail({ fileStorage }: Context, objectKey: string): Promise<Pick<FileRow, 'width' | 'height'>> {
+  const image = await decodeImage(await readBuffer(await fileStorage.readObject(objectKey)));
+  if (!image) return { width: null, height: null };
+
+  await fileStorage.writeObject(getThumbnailKey(objectKey), Readable.from(image.thumbnail));
+  return { width: image.width, height: image.height };
+}
+
+/** Each attempt writes its own object and the first to finish wins, so a file's content never changes. */
+export async function saveFileContent(
+  context: Context,
+  pendingFile: FileRow,
+  content: AsyncIterable<Uint8Array>,
+): Promise<FileRow> {
+  const objectKey = `${context.companyId}/${randomUUID()}`;
+  let savedFile: FileRow | undefined;
+  try {
+    const sizeBytes = await writeCountedObject(context, objectKey, content);
+    const mime = resolveMime(await detectMime(context, objectKey), pendingFile.mime);
+    const dimensions = THUMBNAIL_SOURCE_MIMES.has(mime) ? await writeThumbnail(context, objectKey) : {};
+    savedFile = await updatePendingFile(context, pendingFile.storageKey, { objectKey, sizeBytes, mime, ...dimensions });
+  } finally {
+    if (!savedFile) await deleteObjects(context, objectKey);
+  }
+  return savedFile ?? requireRecord(await findFile(context, pendingFile.storageKey), 'File');
+}

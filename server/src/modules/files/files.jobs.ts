@@ -1,0 +1,15 @@
+import { defineJob, handleJob } from '../../infrastructure/jobs/job.ts';
+import { deleteObjects } from './file-content.service.ts';
+import { deleteUnattachedFile } from './files.repository.ts';
+
+export const deleteAbandonedUploadJob = defineJob<{ storageKey: string }>('files.delete_abandoned_upload');
+
+// Enqueued by the trigger `enqueue_object_deletion` on the files table.
+const deleteObjectsJob = defineJob<{ objectKey: string }>('files.delete_objects');
+
+export const fileJobHandlers = [
+  handleJob(deleteAbandonedUploadJob, (context, { storageKey }) => deleteUnattachedFile(context, storageKey)),
+  handleJob(deleteObjectsJob, (context, { objectKey }) => deleteObjects(context, objectKey), {
+    isTransactional: false,
+  }),
+];
