@@ -1,6 +1,7 @@
 import type { ServerModule } from './infrastructure/server-module.ts';
 import { authModule } from './modules/auth/auth.module.ts';
 import { cannedResponsesModule } from './modules/canned-responses/canned-responses.module.ts';
+import { businessHoursModule } from './modules/business-hours/business-hours.module.ts';
 import { channelsModule } from './modules/channels/channels.module.ts';
 import { contactFieldsModule } from './modules/contact-fields/contact-fields.module.ts';
 import { contactsModule } from './modules/contacts/contacts.module.ts';
@@ -13,6 +14,7 @@ import { messagesModule } from './modules/messages/messages.module.ts';
 import { notesModule } from './modules/notes/notes.module.ts';
 import { tagsModule } from './modules/tags/tags.module.ts';
 import { searchModule } from './modules/search/search.module.ts';
+import { notificationsModule } from './modules/notifications/notifications.module.ts';
 import { teamsModule } from './modules/teams/teams.module.ts';
 import { webchatModule } from './modules/webchat/webchat.module.ts';
 
@@ -22,6 +24,8 @@ export const serverModules: ServerModule[] = [
   membersModule,
   teamsModule,
   filesModule,
+  notificationsModule,
+  businessHoursModule,
   channelsModule,
   tagsModule,
   contactsModule,

@@ -9,4 +9,7 @@ export const RESOURCES = [
   'conversation',
   'member',
   'tag',
+  'notification',
+  'notification_prefs',
+  'business_hours',
 ] as const;

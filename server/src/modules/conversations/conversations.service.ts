@@ -4,6 +4,7 @@ import { requireRecord } from '../../infrastructure/http/api-error.ts';
 import { emitResourceChanged } from '../../infrastructure/realtime/resource-changed.ts';
 import { getMemberRoom } from '../../infrastructure/realtime/rooms.ts';
 import type { IdentityRow } from '../contacts/identities.repository.ts';
+import { markNotificationsRead } from '../notifications/notifications.service.ts';
 import { advanceLastReadSequence, upsertUnreadMark } from './conversation-reads.repository.ts';
 import { findConversationDetail } from './conversation-view.repository.ts';
 import {
@@ -50,7 +51,9 @@ export async function markConversationRead(
 ): Promise<void> {
   const { lastSequence } = await getConversationRow(context, conversationId);
   const hasAdvanced = await advanceLastReadSequence(context, conversationId, Math.min(lastReadSequence, lastSequence));
-  if (hasAdvanced) emitReadStateChanged(context, conversationId);
+  if (!hasAdvanced) return;
+  emitReadStateChanged(context, conversationId);
+  await markNotificationsRead(context, { entityId: conversationId, type: 'customer_message' });
 }
 
 /** The mark is the actor's own, and lasts until they next read the conversation. */

@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+import type { Context } from '../../infrastructure/context.ts';
+import type { NotificationReference } from './notifications.repository.ts';
+
+const recipientIds = sql<string[]>`array(
+  select members.id from members
+  where members.company_id = conversations.company_id and members.role >= 'agent'
+    and (conversations.assignee_id is null or members.id = conversations.assignee_id)
+    and not exists (
+      select from conversation_reads
+      where conversation_id = conversations.id and member_id = members.id
+        and last_read_sequence >= customer_messages.sequence
+    )
+)`;
+
+/** The recipients are the assignee, or every agent if there is none, without those who have read the message. */
+export function findMessageWithRecipients(
+  context: Context,
+  messageId: string,
+): Promise<{ body: string; recipientIds: string[] } | undefined> {
+  return context.database
+    .selectFrom('customerMessages')
+    .innerJoin('conversations', 'conversations.id', 'customerMessages.conversationId')
+    .select(['customerMessages.body', recipientIds.as('recipientIds')])
+    .where('customerMessages.companyId', '=', context.companyId)
+    .where('customerMessages.id', '=', messageId)
+    .where('conversations.status', '<>', 'closed')
+    .executeTakeFirst();
+}
+
+/** Deletes the unread notifications that asked members other than `assigneeId` to handle the conversation. */
+export function deleteSupersededNotifications(
+  context: Context,
+  conversationId: string,
+  assigneeId: string,
+): Promise<NotificationReference[]> {
+  return context.database
+    .deleteFrom('notifications')
+    .where('companyId', '=', context.companyId)
+    .where('conversationId', '=', conversationId)
+    .where('memberId', '<>', assigneeId)
+    .where('type', 'in', ['customer_message', 'conversation_assigned'])
+    .where('readAt', 'is', null)
+    .returning(['id', 'memberId'])
+    .execute();
+}

@@ -1,0 +1,65 @@
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import {
+  createPage,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+  timeCursorSchema,
+} from '../../infrastructure/http/pagination.ts';
+import { listVisibleTypes, type NotificationType } from './notification-types.ts';
+import type { MemberNotification } from './notifications.schemas.ts';
+
+// Badges show "99+" from here on.
+const MAX_UNREAD_COUNT = 100;
+
+// A contact's name is read rather than copied, so that it follows a rename or a merge.
+const subject = sql<string | null>`coalesce((
+  select name from contacts where contacts.id = coalesce(
+    notifications.contact_id,
+    (select contact_id from conversations where conversations.id = notifications.conversation_id)
+  )
+), notifications.subject)`;
+
+const actorName = sql<string | null>`(select name from members where members.id = notifications.actor_id)`;
+
+function buildViewQuery(context: Context): SelectQueryBuilder<DB, 'notifications', MemberNotification> {
+  return context.database
+    .selectFrom('notifications')
+    .select(['id', 'type', 'entityId', 'preview', 'eventCount', 'createdAt', 'readAt'])
+    .select([subject.as('subject'), actorName.as('actorName')])
+    .where('companyId', '=', context.companyId)
+    .$narrowType<{ type: NotificationType }>();
+}
+
+function buildOwnViewQuery(context: RequestContext): SelectQueryBuilder<DB, 'notifications', MemberNotification> {
+  return buildViewQuery(context)
+    .where('memberId', '=', context.actor.id)
+    .where(sql<boolean>`type = any(${listVisibleTypes(context.actor)})`);
+}
+
+export function selectNotification(context: Context, notificationId: string): Promise<MemberNotification> {
+  return buildViewQuery(context).where('id', '=', notificationId).executeTakeFirstOrThrow();
+}
+
+export async function selectNotificationPage(
+  context: RequestContext,
+  { cursor, limit }: PageQuery,
+): Promise<Page<MemberNotification>> {
+  let query = buildOwnViewQuery(context).orderBy('createdAt', 'desc').orderBy('id', 'desc');
+  if (cursor) {
+    const [createdAt, id] = decodeCursor(cursor, timeCursorSchema);
+    query = query.where(sql<boolean>`(created_at, id) < (${createdAt}, ${id})`);
+  }
+  const rows = await query.limit(sql.lit(limit + 1)).execute();
+  return createPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
+}
+
+export function selectNotificationCounts(context: RequestContext): Promise<{ unread: number }> {
+  const unreadRows = buildOwnViewQuery(context).clearSelect().select('id').where('readAt', 'is', null);
+  return context.database
+    .selectFrom(unreadRows.limit(sql.lit(MAX_UNREAD_COUNT)).as('unreadRows'))
+    .select(sql<number>`count(*)::integer`.as('unread'))
+    .executeTakeFirstOrThrow();
+}

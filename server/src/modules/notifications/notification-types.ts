@@ -1,0 +1,46 @@
+import type { MemberRole } from '../../infrastructure/database/schema.generated.ts';
+import { hasRole } from '../members/members.policy.ts';
+
+export const NOTIFICATION_CATEGORIES = [
+  'inbox',
+  'chat',
+  'calls',
+  'attendance',
+  'learning',
+  'helpdesk',
+  'calendar',
+] as const;
+
+export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
+
+interface NotificationDefinition {
+  /** The preference that turns its push on and off. */
+  category: NotificationCategory;
+  /** Members below this role neither receive it nor see those that they received earlier. */
+  minimumRole: MemberRole;
+  /** Set when `entityId` is a customer record: the subject is the contact's name, and erasure cascades. */
+  entity?: 'conversation' | 'contact';
+  /** Repeats for one record update the member's unread notification instead of adding another. */
+  isCollapsible?: boolean;
+}
+
+const DEFINITIONS = {
+  customer_message: { category: 'inbox', minimumRole: 'agent', entity: 'conversation', isCollapsible: true },
+  conversation_assigned: { category: 'inbox', minimumRole: 'agent', entity: 'conversation' },
+  follow_up_due: { category: 'inbox', minimumRole: 'agent', entity: 'conversation' },
+  conversation_mention: { category: 'inbox', minimumRole: 'agent', entity: 'conversation' },
+  contact_mention: { category: 'inbox', minimumRole: 'agent', entity: 'contact' },
+  delivery_failed: { category: 'inbox', minimumRole: 'agent', entity: 'conversation' },
+} satisfies Record<string, NotificationDefinition>;
+
+export type NotificationType = keyof typeof DEFINITIONS;
+
+export const NOTIFICATION_TYPES = Object.keys(DEFINITIONS) as NotificationType[];
+
+export function getNotificationDefinition(type: NotificationType): NotificationDefinition {
+  return DEFINITIONS[type];
+}
+
+export function listVisibleTypes(member: { role: MemberRole }): NotificationType[] {
+  return NOTIFICATION_TYPES.filter((type) => hasRole(member, DEFINITIONS[type].minimumRole));
+}

@@ -1,0 +1,70 @@
+import { type Context, type RequestContext } from '../../infrastructure/context.ts';
+import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock.repository.ts';
+import { type NotificationType } from './notification-types.ts';
+import { emitNotificationsChanged } from './notifications.events.ts';
+import {
+  deleteNotificationRows,
+  type DeletionFilter,
+  insertIdempotencyKey,
+  updateUnreadNotifications,
+  upsertNotifications,
+} from './notifications.repository.ts';
+import { type NotificationFilter } from './notifications.schemas.ts';
+
+interface NewNotification {
+  type: NotificationType;
+  /** The record that a tap opens. */
+  entityId: string;
+  /** Members who may see the record. Nulls and repeats are ignored. */
+  memberIds: (string | null)[];
+  /** Usually the domain event's id. A second call with the same key, type and record does nothing. */
+  idempotencyKey: string;
+  /** Who caused it: in a subscriber, `event.actorId`. */
+  actorId: string | null;
+  /** The record's name or title. Omitted for a conversation or a contact. */
+  subject?: string;
+  preview?: string;
+  /** The message, note or comment that `preview` is copied from. */
+  sourceId?: string;
+}
+
+/**
+ * Stores a notification for each member, and pushes it to those who have its category on.
+ * Skips the actor, members who are not active, and members below the type's minimum role.
+ */
+export async function notifyMembers(context: Context, notification: NewNotification): Promise<void> {
+  const { type, entityId, actorId, subject = null, preview = null, sourceId = null } = notification;
+  const memberIds = notification.memberIds.filter((id) => id !== null).filter((id) => id !== actorId);
+  if (memberIds.length === 0) return;
+
+  const isFirstCall = await insertIdempotencyKey(context, `${type}:${entityId}:${notification.idempotencyKey}`);
+  if (!isFirstCall) return;
+
+  const values = { type, entityId, actorId, subject, preview, sourceId };
+  const notifications = await upsertNotifications(context, memberIds, values);
+  emitNotificationsChanged(context, notifications);
+}
+
+/**
+ * Serializes with `markNotificationsRead` for one record. A subscriber that selects its recipients by read state
+ * takes it first; otherwise a concurrent read could miss the new row and leave it unread.
+ */
+export function lockEntityNotifications(context: Context, entityId: string): Promise<void> {
+  return acquireAdvisoryLock(context, `notifications:${entityId}`);
+}
+
+/** Marks the actor's matching notifications as read. */
+export async function markNotificationsRead(
+  context: RequestContext,
+  filter: NotificationFilter,
+): Promise<{ readCount: number }> {
+  if (filter.entityId) await lockEntityNotifications(context, filter.entityId);
+  const notifications = await updateUnreadNotifications(context, filter);
+  emitNotificationsChanged(context, notifications);
+  return { readCount: notifications.length };
+}
+
+/** For a deleted message (`sourceId`), a deleted record (`entityId`), or a member who lost access to a record. */
+export async function deleteNotifications(context: Context, filter: DeletionFilter): Promise<void> {
+  emitNotificationsChanged(context, await deleteNotificationRows(context, filter));
+}
