@@ -1,4 +1,5 @@
 import { draftsService } from '@/domains/messaging/drafts.store';
+import { noteOutboxKind } from '@/domains/notes/notes.service';
 import { profileSyncService } from '@/domains/session/profile-sync.service';
 import { inboxRealtimeService } from '@/features/inbox/inbox-realtime.service';
 import { replyOutboxKind } from '@/features/inbox/replies.service';
@@ -11,6 +12,7 @@ import type { SessionService } from '@/infrastructure/session-service';
 const outboxKinds: OutboxKind[] = [
   // Each kind of write that can be queued offline.
   replyOutboxKind,
+  noteOutboxKind,
 ];
 
 /** Started in this order when a member signs in, and stopped when the session ends. */

@@ -1,14 +1,18 @@
 import { dateTimeTranslations } from '@/components/date-time/translations';
 import { commonTranslations } from '@/components/translations';
 import { contactsTranslations } from '@/domains/contacts/translations';
+import { cannedResponsesTranslations } from '@/domains/canned-responses/translations';
 import { membersTranslations } from '@/domains/members/translations';
+import { mentionsTranslations } from '@/domains/mentions/translations';
 import { messagingTranslations } from '@/domains/messaging/translations';
 import { permissionsTranslations } from '@/domains/permissions/translations';
 import { tagsTranslations } from '@/domains/tags/translations';
+import { notesTranslations } from '@/domains/notes/translations';
 import { authTranslations } from '@/features/auth/translations';
 import { homeTranslations } from '@/features/home/translations';
 import { inboxTranslations } from '@/features/inbox/translations';
 import { moreTranslations } from '@/features/more/translations';
+import { searchTranslations } from '@/features/search/translations';
 import { settingsTranslations } from '@/features/settings/translations';
 import { errorsTranslations } from '@/infrastructure/api/translations';
 
@@ -22,6 +26,10 @@ export const translations = {
   messaging: messagingTranslations,
   permissions: permissionsTranslations,
   tags: tagsTranslations,
+  mentions: mentionsTranslations,
+  notes: notesTranslations,
+  cannedResponses: cannedResponsesTranslations,
+  search: searchTranslations,
   auth: authTranslations,
   home: homeTranslations,
   inbox: inboxTranslations,

@@ -1,6 +1,8 @@
 import type { ScreenRoute } from '@/domains/routes/screen-route';
 import { authRoutes } from '@/features/auth/auth.routes';
+import { cannedResponsesRoutes } from '@/features/canned-responses/canned-responses.routes';
 import { inboxRoutes } from '@/features/inbox/inbox.routes';
+import { searchRoutes } from '@/features/search/search.routes';
 import { settingsRoutes } from '@/features/settings/settings.routes';
 import { TabNavigator } from './tab-navigator';
 
@@ -9,5 +11,7 @@ export const screenRoutes: ScreenRoute[] = [
   { name: 'Tabs', component: TabNavigator, access: 'member' },
   ...authRoutes,
   ...inboxRoutes,
+  ...searchRoutes,
+  ...cannedResponsesRoutes,
   ...settingsRoutes,
 ];

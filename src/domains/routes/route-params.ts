@@ -12,7 +12,12 @@ export type StackParams = {
   SignIn: undefined;
   CompanyPicker: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Conversation: { conversationId: string; messageSequence?: number };
+  Conversation: { conversationId: string; messageSequence?: number; tab?: 'messages' | 'notes' };
+  Search: undefined;
+  SearchResults: { section: 'contacts' | 'messages' | 'notes'; term: string };
+  ThreadSearch: { conversationId: string };
+  CannedResponses: undefined;
+  CannedResponseForm: { cannedResponseId?: string } | undefined;
   Settings: undefined;
 };
 

@@ -1,0 +1,3 @@
+export const en = {
+  insert: 'Mention a colleague',
+} as const;

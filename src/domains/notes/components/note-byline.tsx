@@ -1,0 +1,30 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/display/app-text';
+import { Avatar } from '@/components/display/avatar';
+import { IconTile } from '@/components/display/icon-tile';
+import { Row } from '@/components/layout/stack';
+import type { Note } from '@/infrastructure/api/generated';
+
+interface NoteBylineProps extends PropsWithChildren, Pick<Note, 'authorId' | 'authorName'> {
+  detail: string;
+}
+
+export function NoteByline({ authorId, authorName, detail, children }: NoteBylineProps): ReactElement {
+  const { t } = useTranslation();
+  const name = authorName ?? t('notes.automationAuthor');
+  return (
+    <Row>
+      {authorId ? <Avatar id={authorId} name={name} size={24} /> : <IconTile icon="flash" tone="violet" size={24} />}
+      <Row isFlexible>
+        <AppText variant="bodySmall" weight="semibold" numberOfLines={1}>
+          {name}
+        </AppText>
+        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          {detail}
+        </AppText>
+      </Row>
+      {children}
+    </Row>
+  );
+}

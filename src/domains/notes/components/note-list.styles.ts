@@ -1,0 +1,10 @@
+import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
+import { spacing } from '@/styles/tokens';
+
+export const useStyles = createStyleHook(() => ({
+  privacyNotice: { justifyContent: 'center', padding: spacing.md, paddingBottom: spacing.sm },
+  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  heading: { paddingTop: spacing.xs, marginBottom: -spacing.xs },
+  emptyState: { minHeight: 300 },
+  skeleton: { gap: spacing.md, padding: spacing.lg },
+}));

@@ -1,0 +1,32 @@
+export const en = {
+  tabs: { messages: 'Messages', notes: 'Notes', notesWithCount: 'Notes · {{noteCount}}' },
+  privacy: 'Only your team sees notes',
+  placeholder: 'Add a note for your team',
+  headings: { pinned: 'Pinned on this contact', conversation: 'This conversation', contact: 'All notes' },
+  showEarlier: 'Show earlier notes',
+  automationAuthor: 'Automation',
+  editedTime: '{{time}} · edited',
+  pinnedNote: 'Pinned note: {{text}}',
+  editing: 'Editing your note',
+  editPlaceholder: 'Edit your note',
+  actions: {
+    open: 'Note actions',
+    pin: 'Pin to this contact',
+    pinDescription: 'Shows above every conversation with them',
+    unpin: 'Unpin',
+    copy: 'Copy text',
+    openConversation: 'Open the conversation',
+  },
+  copied: 'Copied',
+  deletion: {
+    title: 'Delete this note?',
+    message: 'It disappears for your whole team and can’t be brought back.',
+    confirm: 'Delete note',
+  },
+  empty: {
+    title: 'No notes yet',
+    message: 'Write down what your team should know, and type @ to bring in a colleague.',
+  },
+  offline: 'Offline. Your notes will be saved when you’re back online.',
+  loadError: 'Couldn’t load the notes',
+} as const;

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/screen';
+import { DetailHeader } from '@/components/layout/screen-header';
+import type { ScreenProps } from '@/domains/routes/route-params';
+import { MatchList } from '../components/match-list';
+import { ContactMatchRow, MessageMatchRow, NoteMatchCard } from '../components/match-rows';
+import { createContactSearchQuery, createMessageSearchQuery, createNoteSearchQuery } from '../search.service';
+
+export function SearchResultsScreen({ route }: ScreenProps<'SearchResults'>): ReactElement {
+  const { t } = useTranslation();
+  const { section, term } = route.params;
+  const title = t('search.sectionTitle', { section: t(`search.sections.${section}`), term });
+
+  return (
+    <Screen background="surface" header={<DetailHeader title={title} />}>
+      {section === 'contacts' && (
+        <MatchList
+          term={term}
+          createQuery={createContactSearchQuery}
+          renderMatch={(contact) => <ContactMatchRow contact={contact} term={term} />}
+        />
+      )}
+      {section === 'messages' && (
+        <MatchList
+          term={term}
+          createQuery={createMessageSearchQuery}
+          renderMatch={(match) => <MessageMatchRow match={match} />}
+        />
+      )}
+      {section === 'notes' && (
+        <MatchList
+          term={term}
+          createQuery={createNoteSearchQuery}
+          renderMatch={(match) => <NoteMatchCard match={match} />}
+        />
+      )}
+    </Screen>
+  );
+}
