@@ -3,6 +3,10 @@ import type { ExpoConfig } from 'expo/config';
 // Only a development build may talk to a plain http server on the local network.
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 
+const cameraPermission = 'Kontor uses the camera to take photos and make video calls.';
+const microphonePermission = 'Kontor uses the microphone to record your voice and make calls.';
+const photosPermission = 'Kontor opens your photos so that you can choose which ones to send.';
+
 const config: ExpoConfig = {
   name: 'Kontor',
   slug: 'kontor',
@@ -26,7 +30,21 @@ const config: ExpoConfig = {
       backgroundColor: '#00338D',
     },
   },
+  locales: {
+    es: {
+      ios: {
+        NSCameraUsageDescription: 'Kontor usa la cámara para hacer fotos y videollamadas.',
+        NSMicrophoneUsageDescription: 'Kontor usa el micrófono para grabar tu voz y hacer llamadas.',
+        NSPhotoLibraryUsageDescription: 'Kontor abre tus fotos para que elijas cuáles enviar.',
+      },
+    },
+  },
   plugins: [
+    ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
+    '@config-plugins/react-native-blob-util',
+    '@config-plugins/react-native-pdf',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-secure-store', { configureAndroidBackup: false }],
     [

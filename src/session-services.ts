@@ -1,3 +1,4 @@
+import { attachmentsService } from '@/domains/attachments/attachments-session.service';
 import { draftsService } from '@/domains/messaging/drafts.store';
 import { noteOutboxKind } from '@/domains/notes/notes.service';
 import { profileSyncService } from '@/domains/session/profile-sync.service';
@@ -20,6 +21,7 @@ export const sessionServices: SessionService[] = [
   cacheService,
   draftsService,
   createOutboxService(outboxKinds),
+  attachmentsService,
   profileSyncService,
   inboxRealtimeService,
   // Last, so that every listener is registered before the first event.

@@ -1,5 +1,6 @@
 import { dateTimeTranslations } from '@/components/date-time/translations';
 import { commonTranslations } from '@/components/translations';
+import { attachmentsTranslations } from '@/domains/attachments/translations';
 import { contactsTranslations } from '@/domains/contacts/translations';
 import { cannedResponsesTranslations } from '@/domains/canned-responses/translations';
 import { membersTranslations } from '@/domains/members/translations';
@@ -21,6 +22,7 @@ export const translations = {
   common: commonTranslations,
   dateTime: dateTimeTranslations,
   errors: errorsTranslations,
+  attachments: attachmentsTranslations,
   contacts: contactsTranslations,
   members: membersTranslations,
   messaging: messagingTranslations,

@@ -3,6 +3,7 @@ import { act, cleanup, configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { restoreSession, stopSessionServices } from '@/domains/session/session-lifecycle';
 import { saveProfile, saveRefreshToken } from '@/domains/session/session-storage';
+import { attachmentsService } from '@/domains/attachments/attachments-session.service';
 import { draftsService } from '@/domains/messaging/drafts.store';
 import { setAdapters } from '@/infrastructure/adapters/adapters';
 import { configureApiClient } from '@/infrastructure/api/api-client';
@@ -46,10 +47,10 @@ export async function storeSession(profile = buildProfile()) {
   await saveProfile(profile);
 }
 
-/** Signs in with the cache, drafts and socket, plus `services`. Calling it again simulates a restart. */
+/** Signs in with the cache, drafts, attachments and socket, plus `services`. Calling it again simulates a restart. */
 export async function startTestSession({ profile = buildProfile(), services = [] } = {}) {
   await storeSession(profile);
-  await restoreSession([cacheService, draftsService, ...services, socketService]);
+  await restoreSession([cacheService, draftsService, ...services, attachmentsService, socketService]);
 }
 
 export function setOnline(isOnline) {

@@ -1,4 +1,5 @@
 import type { ScreenRoute } from '@/domains/routes/screen-route';
+import { attachmentsRoutes } from '@/features/attachments/attachments.routes';
 import { authRoutes } from '@/features/auth/auth.routes';
 import { cannedResponsesRoutes } from '@/features/canned-responses/canned-responses.routes';
 import { inboxRoutes } from '@/features/inbox/inbox.routes';
@@ -13,5 +14,6 @@ export const screenRoutes: ScreenRoute[] = [
   ...inboxRoutes,
   ...searchRoutes,
   ...cannedResponsesRoutes,
+  ...attachmentsRoutes,
   ...settingsRoutes,
 ];

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ConversationFilter } from '@/infrastructure/api/generated';
+import type { AttachmentFile } from '../attachments/attachment-file';
 
 export type TabParams = {
   Home: undefined;
@@ -11,6 +12,8 @@ export type TabParams = {
 export type StackParams = {
   SignIn: undefined;
   CompanyPicker: undefined;
+  AttachmentViewer: { file: AttachmentFile };
+  Camera: { draftKey: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Conversation: { conversationId: string; messageSequence?: number; tab?: 'messages' | 'notes' };
   Search: undefined;

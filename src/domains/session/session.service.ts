@@ -2,6 +2,7 @@ import { getProfile, logOut, selectCompany, type TokenPair } from '@/infrastruct
 import { getTokenSession } from '@/infrastructure/api/token-session';
 import { readStoredEntries } from '@/infrastructure/outbox/outbox.store';
 import { getMemberKeyPrefix, removeStoredValues } from '@/infrastructure/storage/device-storage';
+import { eraseLocalFiles } from '../attachments/local-files.service';
 import { getCurrentProfile } from './session.store';
 import { activateSession, deactivateSession, removeSessionData } from './session-lifecycle';
 import { saveProfile, saveRefreshToken } from './session-storage';
@@ -45,4 +46,5 @@ export async function signOut(): Promise<void> {
   revokeRefreshToken(getTokenSession()?.refreshToken);
   await deactivateSession(null);
   await Promise.all(memberIds.map((memberId) => removeStoredValues(getMemberKeyPrefix(memberId))));
+  await eraseLocalFiles(memberIds);
 }

@@ -1,5 +1,5 @@
-import { getDraft, saveDraft } from '@/domains/messaging/drafts.store';
 import { saveQuotedSequence } from '@/domains/messaging/quote-draft';
+import { moveEntriesToDraft } from '@/domains/messaging/restore-draft';
 import { retryOutboxEntry } from '@/infrastructure/outbox/outbox.service';
 import { removeOutboxEntry } from '@/infrastructure/outbox/outbox.store';
 import type { OutboxEntry } from '@/infrastructure/outbox/outbox-entry';
@@ -28,9 +28,7 @@ export async function discardReplies(entries: OutboxEntry[]): Promise<void> {
 export async function moveRepliesToDraft(conversationId: string, entries: OutboxEntry<ReplyPayload>[]): Promise<void> {
   const draftKey = getReplyDraftKey(conversationId);
   const payloads = entries.map(({ payload }) => payload);
-  saveDraft(draftKey, [...payloads.map(({ body }) => body), getDraft(draftKey)].filter(Boolean).join('\n\n'));
-
   const quotingPayload = payloads.find(({ quotedSequence }) => quotedSequence !== undefined);
   if (quotingPayload) saveQuotedSequence(draftKey, quotingPayload.quotedSequence);
-  await discardReplies(entries);
+  await moveEntriesToDraft(draftKey, entries);
 }

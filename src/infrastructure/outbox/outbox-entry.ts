@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { zErrorCode } from '../api/generated/zod.gen';
+import { localFileSchema } from './local-file';
 
 export const outboxEntrySchema = z.object({
   /** Also the id of the record that the entry creates, which makes a repeated send harmless. */
@@ -8,6 +9,8 @@ export const outboxEntrySchema = z.object({
   /** Entries of one kind and thread are sent in order, one at a time. */
   threadId: z.string(),
   payload: z.unknown(),
+  /** `sendEntry` uploads them before it creates the record. */
+  files: z.array(localFileSchema),
   position: z.number(),
   createdAt: z.string(),
   failureCount: z.number(),

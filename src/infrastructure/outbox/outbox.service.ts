@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { combineCleanups, type SessionService } from '../session-service';
+import type { LocalFile } from './local-file';
 import { readStoredEntries, saveOutboxEntry, useOutboxStore } from './outbox.store';
 import type { OutboxEntry, OutboxKind } from './outbox-entry';
 import { startOutboxSender } from './outbox-sender';
@@ -9,6 +10,7 @@ export function enqueueOutboxEntry<TPayload>(
   kind: OutboxKind<TPayload>,
   threadId: string,
   payload: NoInfer<TPayload>,
+  files: LocalFile[] = [],
 ): Promise<void> {
   const lastPosition = useOutboxStore.getState().entries.at(-1)?.position ?? 0;
   return saveOutboxEntry({
@@ -16,6 +18,7 @@ export function enqueueOutboxEntry<TPayload>(
     kind: kind.name,
     threadId,
     payload,
+    files,
     position: lastPosition + 1,
     createdAt: new Date().toISOString(),
     failureCount: 0,

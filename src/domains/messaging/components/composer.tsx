@@ -7,6 +7,12 @@ import { FieldError } from '@/components/forms/field-error';
 import { Column, Row } from '@/components/layout/stack';
 import { showErrorToast } from '@/components/overlays/toast.store';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
+import type { LocalFile } from '@/infrastructure/outbox/local-file';
+import { MAX_FILE_COUNT } from '../../attachments/attachment-file';
+import { AttachButton } from '../../attachments/components/attach-button';
+import { DraftFileTray } from '../../attachments/components/draft-file-tray';
+import { VoiceNoteControl } from '../../attachments/components/voice-note-control';
+import { removeDraftFiles, useDraftFiles } from '../../attachments/draft-files.store';
 import { getDraft, saveDraft } from '../drafts.store';
 import { type ComposerInput, useComposerInput } from '../hooks/use-composer-input.hook';
 import { useStyles } from './composer.styles';
@@ -17,11 +23,15 @@ const DEFAULT_MAX_LENGTH = 10_000;
 interface ComposerProps {
   draftKey: string;
   placeholder: string;
-  /** Resolves once the text is stored; the composer keeps it until then. */
-  onSend: (text: string) => Promise<void>;
+  /** Resolves once the text and files are in the outbox; the composer keeps them until then. */
+  onSend: (text: string, files: LocalFile[]) => Promise<void>;
   /** `note` marks text that only the team sees. */
   variant?: 'message' | 'note';
   maxLength?: number;
+  /** Offers the camera, photos and files. */
+  canAttach?: boolean;
+  /** Offers voice notes while the draft is empty. */
+  canRecord?: boolean;
   /** Called on each keystroke. */
   onTyping?: () => void;
   /** Full-width content above the input, such as a quote or a suggestion list. */
@@ -39,6 +49,8 @@ export function Composer({
   onSend,
   variant = 'message',
   maxLength = DEFAULT_MAX_LENGTH,
+  canAttach,
+  canRecord,
   onTyping,
   renderHeader,
   renderInputActions,
@@ -47,48 +59,80 @@ export function Composer({
   const { t } = useTranslation();
   const styles = useStyles();
   const { input, inputProps } = useComposerInput(draftKey, onTyping);
+  const files = useDraftFiles(draftKey);
   const isSendingRef = useRef(false);
   const text = input.text.trim();
-  const isTooLong = text.length > maxLength;
+  const isEmpty = text === '' && files.length === 0;
+  const limitError = getLimitError();
   const inputActions = renderInputActions?.(input);
+
+  function getLimitError(): string | null {
+    if (text.length > maxLength) return t('messaging.tooLong', { maxLength, length: text.length });
+    // Moving a cancelled message back into a draft can exceed the count.
+    return files.length > MAX_FILE_COUNT ? t('attachments.tooMany', { maxCount: MAX_FILE_COUNT }) : null;
+  }
 
   async function sendDraft(): Promise<void> {
     if (isSendingRef.current) return;
     isSendingRef.current = true;
     playSelectionHaptic();
     try {
-      await onSend(text);
+      await onSend(text, files);
       // Keeps whatever was typed while the entry was being stored.
       saveDraft(draftKey, getDraft(draftKey).replace(input.text, ''));
+      removeDraftFiles(draftKey, files);
     } catch (error) {
       showErrorToast(error);
     }
     isSendingRef.current = false;
   }
 
+  const inputControls = (
+    <>
+      {canAttach && <AttachButton draftKey={draftKey} />}
+      <Row isFlexible align="flex-end" style={[styles.inputBox, styles[variant]]}>
+        {variant === 'note' && (
+          <Row style={styles.noteIcon}>
+            <Icon name="lock-closed" size={16} />
+          </Row>
+        )}
+        <GrowingTextInput {...inputProps} placeholder={placeholder} aria-label={placeholder} />
+        {Boolean(inputActions) && <View style={styles.inputActions}>{inputActions}</View>}
+      </Row>
+    </>
+  );
+  const sendButton = (
+    <IconButton
+      variant="filled"
+      icon="arrow-up"
+      label={t('messaging.send')}
+      isDisabled={isEmpty || limitError !== null}
+      onPress={() => void sendDraft()}
+    />
+  );
+
   return (
     <View style={styles.container}>
       {renderHeader?.(input)}
+      <DraftFileTray draftKey={draftKey} />
       <Column gap="xs" style={styles.bar}>
         <Row gap="xs" align="flex-end">
-          <Row isFlexible align="flex-end" style={[styles.inputBox, styles[variant]]}>
-            {variant === 'note' && (
-              <Row style={styles.noteIcon}>
-                <Icon name="lock-closed" size={16} />
-              </Row>
-            )}
-            <GrowingTextInput {...inputProps} placeholder={placeholder} aria-label={placeholder} />
-            {Boolean(inputActions) && <View style={styles.inputActions}>{inputActions}</View>}
-          </Row>
-          <IconButton
-            variant="filled"
-            icon="arrow-up"
-            label={t('messaging.send')}
-            isDisabled={text === '' || isTooLong}
-            onPress={() => void sendDraft()}
-          />
+          {canRecord ? (
+            <VoiceNoteControl
+              draftKey={draftKey}
+              sendButton={isEmpty ? null : sendButton}
+              onSend={(voiceNote) => onSend('', [voiceNote])}
+            >
+              {inputControls}
+            </VoiceNoteControl>
+          ) : (
+            <>
+              {inputControls}
+              {sendButton}
+            </>
+          )}
         </Row>
-        {isTooLong ? <FieldError message={t('messaging.tooLong', { maxLength, length: text.length })} /> : footer}
+        {limitError ? <FieldError message={limitError} /> : footer}
       </Column>
     </View>
   );

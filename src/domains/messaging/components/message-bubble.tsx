@@ -7,6 +7,9 @@ import { Icon, type IconName } from '@/components/display/icon';
 import { Row } from '@/components/layout/stack';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
+import type { AttachmentFile } from '../../attachments/attachment-file';
+import { AttachmentList } from '../../attachments/components/attachment-list';
+import { UploadProgress } from '../../attachments/components/upload-progress';
 import type { FormattedRange } from '../formatted-range';
 import { useStyles } from './message-bubble.styles';
 import { MessageText } from './message-text';
@@ -33,6 +36,9 @@ interface MessageBubbleProps extends PropsWithChildren {
   quote?: BubbleQuote;
   /** Goes inside the bubble, above the text. */
   content?: ReactNode;
+  attachments?: AttachmentFile[];
+  /** Set for a queued message, which then shows the progress of its attachments. */
+  onCancelUpload?: () => void;
   sentAt: string;
   authorName?: string;
   /** Set for an outgoing message, which is drawn on the right. */
@@ -50,6 +56,8 @@ export function MessageBubble({
   bodyRanges,
   quote,
   content,
+  attachments = [],
+  onCancelUpload,
   sentAt,
   authorName,
   deliveryStatus,
@@ -101,6 +109,8 @@ export function MessageBubble({
           </Touchable>
         )}
         {content}
+        <AttachmentList files={attachments} isOnFill={isOnFill} onLongPress={handleLongPress} />
+        {onCancelUpload && <UploadProgress files={attachments} isOnFill={isOnFill} onCancel={onCancelUpload} />}
         {isDeleted && (
           <Row gap="xs">
             <Icon name="ban-outline" size={15} />

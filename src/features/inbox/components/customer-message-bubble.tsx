@@ -27,6 +27,7 @@ export const CustomerMessageBubble = memo(function CustomerMessageBubble({
     <MessageBubble
       body={message.body}
       quote={quote}
+      attachments={message.attachments}
       sentAt={message.sentAt}
       authorName={message.authorName ? getFirstName(message.authorName) : undefined}
       deliveryStatus={message.direction === 'out' ? getDeliveryStatus(message) : undefined}

@@ -5,7 +5,7 @@ import { useIsOnline } from '@/infrastructure/network/network.store';
 import type { OutboxEntry } from '@/infrastructure/outbox/outbox-entry';
 import { useUnsentQuote } from '../hooks/use-quote.hook';
 import type { ReplyPayload } from '../replies.service';
-import { hasReplyConflict } from '../reply-conflict.service';
+import { hasReplyConflict, moveRepliesToDraft } from '../reply-conflict.service';
 
 interface UnsentReplyBubbleProps {
   entry: OutboxEntry<ReplyPayload>;
@@ -23,6 +23,8 @@ export const UnsentReplyBubble = memo(function UnsentReplyBubble({
     <MessageBubble
       body={entry.payload.body}
       quote={quote}
+      attachments={entry.files}
+      onCancelUpload={hasFailed ? undefined : () => void moveRepliesToDraft(entry.threadId, [entry])}
       sentAt={entry.createdAt}
       deliveryStatus={hasFailed ? 'failed' : pendingStatus}
       isGrouped={isGrouped}

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { subscribeToDraft } from '@/domains/messaging/drafts.store';
 import { getQuotedSequence, saveQuotedSequence } from '@/domains/messaging/quote-draft';
+import type { LocalFile } from '@/infrastructure/outbox/local-file';
 import { enqueueOutboxEntry } from '@/infrastructure/outbox/outbox.service';
 import { getReplyDraftKey, replyOutboxKind, type ReplyPayload } from '../replies.service';
 
@@ -8,7 +9,10 @@ import { getReplyDraftKey, replyOutboxKind, type ReplyPayload } from '../replies
  * Returns the function that queues a reply with the draft's quote and `lastSeenSequence`. That sequence is the one at
  * the first keystroke: an agent who is looking at the keyboard may not notice a reply that arrives later.
  */
-export function useReplyQueue(conversationId: string, seenSequence: number): (content: ReplyPayload) => Promise<void> {
+export function useReplyQueue(
+  conversationId: string,
+  seenSequence: number,
+): (content: ReplyPayload, files?: LocalFile[]) => Promise<void> {
   const draftKey = getReplyDraftKey(conversationId);
   const sequenceAtDraftStartRef = useRef<number>(undefined);
 
@@ -22,12 +26,13 @@ export function useReplyQueue(conversationId: string, seenSequence: number): (co
     [draftKey, seenSequence],
   );
 
-  return async (content) => {
-    await enqueueOutboxEntry(replyOutboxKind, conversationId, {
+  return async (content, files) => {
+    const payload = {
       ...content,
       quotedSequence: getQuotedSequence(draftKey),
       lastSeenSequence: sequenceAtDraftStartRef.current ?? seenSequence,
-    });
+    };
+    await enqueueOutboxEntry(replyOutboxKind, conversationId, payload, files);
     saveQuotedSequence(draftKey, undefined);
   };
 }

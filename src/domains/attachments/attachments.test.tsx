@@ -1,0 +1,196 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { buildAttachment, buildFileDownload, buildUpload } from '@test/factories/attachment.factory';
+import { players, recorder, requestRecordingPermissionsAsync } from '@test/fake-expo-audio';
+import { renderScreen } from '@test/render-screen';
+import { adapters, server } from '@test/test-session';
+import { Composer } from '../messaging/components/composer';
+import { signOut } from '../session/session.service';
+import { AttachmentField } from './components/attachment-field';
+import { AttachmentList } from './components/attachment-list';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const MEGABYTE = 1024 * 1024;
+const QUOTE = { uri: 'file:///picked', name: 'Quote.pdf', mimeType: 'application/pdf', size: 2048 };
+
+async function renderComposer() {
+  const onSend = jest.fn(async () => undefined);
+  await renderScreen(() => <Composer canAttach canRecord draftKey="test" placeholder="Message" onSend={onSend} />);
+  return onSend;
+}
+
+async function pickFiles(assets = [QUOTE]) {
+  getDocumentAsync.mockResolvedValue({ assets });
+  fireEvent.press(screen.getByRole('button', { name: 'Add a photo or file' }));
+  const fileOption = await screen.findByText('File');
+  await act(async () => fireEvent.press(fileOption));
+}
+
+describe('draft files', () => {
+  it('refuses a file over 50 MB without copying it', async () => {
+    await renderComposer();
+
+    await pickFiles([{ ...QUOTE, size: 50 * MEGABYTE + 1 }]);
+
+    expect(await screen.findByText('Files can be up to 50 MB. “Quote.pdf” is 50.1 MB.')).toBeOnTheScreen();
+    expect(adapters.fileTransfer.copyToDocuments).not.toHaveBeenCalled();
+  });
+
+  it('deletes the copy of an oversized file whose size the picker did not report', async () => {
+    await renderComposer();
+    adapters.fileTransfer.copyToDocuments.mockImplementation(async (_uri, documentPath) => {
+      adapters.fileTransfer.documentPaths.add(documentPath);
+      return 60 * MEGABYTE;
+    });
+
+    await pickFiles([{ ...QUOTE, size: undefined }]);
+
+    await screen.findByText(/is 60 MB/);
+    expect(adapters.fileTransfer.documentPaths.size).toBe(0);
+  });
+
+  it('keeps the first ten of eleven files', async () => {
+    await renderComposer();
+
+    await pickFiles(new Array(11).fill(QUOTE));
+
+    await screen.findByText('You can attach up to 10 files at a time.');
+    expect(screen.getAllByText('Quote.pdf')).toHaveLength(10);
+  });
+
+  it('restores a file after a restart', async () => {
+    await renderComposer();
+    await pickFiles();
+    await screen.findByText('Quote.pdf');
+    screen.unmount();
+
+    await renderComposer();
+
+    expect(screen.getByText('Quote.pdf')).toBeOnTheScreen();
+  });
+
+  it('deletes the copy of a removed file', async () => {
+    await renderComposer();
+    await pickFiles();
+
+    fireEvent.press(await screen.findByLabelText('Remove Quote.pdf'));
+
+    expect(adapters.fileTransfer.documentPaths.size).toBe(0);
+  });
+
+  it('deletes the copies on sign-out', async () => {
+    await renderComposer();
+    await pickFiles();
+    await screen.findByText('Quote.pdf');
+
+    await act(signOut);
+
+    expect(adapters.fileTransfer.documentPaths.size).toBe(0);
+  });
+});
+
+describe('the attachment field', () => {
+  it('uploads again on Retry', async () => {
+    server.respondTo('POST /uploads', buildUpload);
+    await renderScreen(() => <AttachmentField draftKey="form" />);
+    adapters.fileTransfer.uploadDocument.mockResolvedValueOnce({ status: 500 });
+    await pickFiles();
+
+    fireEvent.press(await screen.findByLabelText('Retry'));
+
+    await waitFor(() => expect(adapters.fileTransfer.uploadDocument).toHaveBeenCalledTimes(2));
+    expect(screen.queryByText('Couldn’t upload this file.')).toBeNull();
+  });
+});
+
+describe('recording a voice note', () => {
+  function fireTouchEvent(eventName, nativeEvent) {
+    return act(async () => fireEvent(screen.getByLabelText('Record a voice note'), eventName, { nativeEvent }));
+  }
+
+  async function holdMicrophone(durationMs) {
+    await fireTouchEvent('responderGrant', { pageX: 350, timestamp: 0 });
+    recorder.durationMillis = durationMs;
+  }
+
+  it('sends on release', async () => {
+    const onSend = await renderComposer();
+    await holdMicrophone(3000);
+
+    await fireTouchEvent('responderRelease', { timestamp: 3000 });
+
+    await waitFor(() =>
+      expect(onSend).toHaveBeenCalledWith('', [expect.objectContaining({ kind: 'audio', durationSec: 3 })]),
+    );
+  });
+
+  it('discards on a slide to the left', async () => {
+    await renderComposer();
+    await holdMicrophone(3000);
+
+    await fireTouchEvent('responderMove', { pageX: 200 });
+    await fireTouchEvent('responderRelease', { timestamp: 3000 });
+
+    expect(recorder.isRecording).toBe(false);
+    expect(adapters.fileTransfer.copyToDocuments).not.toHaveBeenCalled();
+  });
+
+  it('moves the recording to the draft at five minutes', async () => {
+    const onSend = await renderComposer();
+
+    await holdMicrophone(300_000);
+
+    expect(await screen.findByLabelText('Remove Voice note.m4a')).toBeOnTheScreen();
+    expect(onSend).not.toHaveBeenCalled();
+  });
+
+  it("offers buttons after a screen reader's activation", async () => {
+    await renderComposer();
+
+    await fireTouchEvent('accessibilityAction', { actionName: 'activate' });
+
+    expect(screen.getByLabelText('Send voice note')).toBeOnTheScreen();
+  });
+
+  it('offers Open Settings when the microphone is refused', async () => {
+    await renderComposer();
+    requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
+
+    await holdMicrophone(0);
+
+    expect(await screen.findByText('Open Settings')).toBeOnTheScreen();
+  });
+});
+
+describe('playing a voice note', () => {
+  beforeEach(async () => {
+    const files = [24, 8].map((durationSec) => buildAttachment({ kind: 'audio', durationSec }));
+    for (const { storageKey } of files) server.respondTo(`GET /files/${storageKey}`, buildFileDownload());
+    await renderScreen(() => <AttachmentList files={files} />);
+    players.length = 0;
+    fireEvent.press(screen.getAllByLabelText('Play')[0]);
+    await screen.findByLabelText('Pause');
+  });
+
+  it('stops when another starts', async () => {
+    fireEvent.press(screen.getByLabelText('Play'));
+
+    await waitFor(() => expect(players.map(({ status }) => status.playing)).toEqual([false, true]));
+  });
+
+  it('seeks to the touched part of the waveform', () => {
+    const [seekBar] = screen.getAllByRole('slider');
+    fireEvent(seekBar, 'layout', { nativeEvent: { layout: { width: 100 } } });
+
+    fireEvent(seekBar, 'responderRelease', { nativeEvent: { locationX: 75 } });
+
+    expect(screen.getByText('0:18')).toBeOnTheScreen();
+  });
+
+  it('changes speed', () => {
+    fireEvent.press(screen.getAllByLabelText('Playback speed: 1×')[0]);
+
+    expect(players[0].status.playbackRate).toBe(1.5);
+  });
+});

@@ -1,0 +1,117 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { t } from 'i18next';
+import { AppState } from 'react-native';
+import { showToast } from '@/components/overlays/toast.store';
+import { ensurePermission } from '../../permissions/permissions.service';
+import type { PickedFile } from '../attachment-file';
+import { stopPlayback } from '../playback.store';
+import { convertToLevel, resampleLevels } from '../waveform';
+
+// The low-quality preset records AMR on Android, which browsers and iPhones cannot play.
+const RECORDING_OPTIONS = {
+  ...RecordingPresets.HIGH_QUALITY,
+  numberOfChannels: 1,
+  bitRate: 64_000,
+  isMeteringEnabled: true,
+};
+const METERING_INTERVAL_MS = 100;
+const MIN_DURATION_MS = 500;
+
+interface VoiceRecorderOptions {
+  maxDurationSec: number;
+  /** Receives a recording that stopped by itself: at the limit, or because the app left the foreground. */
+  onInterrupted: (recording: PickedFile) => void;
+}
+
+interface VoiceRecorder {
+  isActive: boolean;
+  durationSec: number;
+  /** The loudness so far, oldest first. */
+  levels: number[];
+  /** Asks for the microphone at first use. */
+  startRecording: () => void;
+  /** Resolves to null when nothing worth keeping was recorded. */
+  stopRecording: () => Promise<PickedFile | null>;
+}
+
+function showRecordingFailure(): null {
+  showToast({ message: t('attachments.voice.recordingFailed'), isError: true });
+  return null;
+}
+
+export function useVoiceRecorder({ maxDurationSec, onInterrupted }: VoiceRecorderOptions): VoiceRecorder {
+  const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  const [phase, setPhase] = useState<'idle' | 'starting' | 'recording'>('idle');
+  const [meter, setMeter] = useState({ durationSec: 0, levels: [] as number[] });
+  // A stop can be requested while the start is still pending, and must wait for it.
+  const pendingStartRef = useRef<Promise<boolean>>(null);
+
+  async function openMicrophone(): Promise<boolean> {
+    if (!(await ensurePermission('microphone', requestRecordingPermissionsAsync))) return false;
+    stopPlayback();
+    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+    await recorder.prepareToRecordAsync();
+    recorder.record();
+    return true;
+  }
+
+  async function closeMicrophone(): Promise<PickedFile | null> {
+    const { durationMillis } = recorder.getStatus();
+    await recorder.stop();
+    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+    if (!recorder.uri || durationMillis < MIN_DURATION_MS) return null;
+    return {
+      uri: recorder.uri,
+      name: t('attachments.kinds.audio') + RECORDING_OPTIONS.extension,
+      mime: 'audio/mp4',
+      kind: 'audio',
+      durationSec: Math.min(Math.round(durationMillis / 1000), maxDurationSec),
+      waveform: resampleLevels(meter.levels),
+    };
+  }
+
+  function startRecording(): void {
+    if (phase !== 'idle') return;
+    setPhase('starting');
+    setMeter({ durationSec: 0, levels: [] });
+    pendingStartRef.current = openMicrophone()
+      .catch(showRecordingFailure)
+      .then((hasStarted) => {
+        setPhase(hasStarted ? 'recording' : 'idle');
+        return hasStarted === true;
+      });
+  }
+
+  async function stopRecording(): Promise<PickedFile | null> {
+    const pendingStart = pendingStartRef.current;
+    pendingStartRef.current = null;
+    if (!(await pendingStart)) return null;
+
+    const recording = await closeMicrophone().catch(showRecordingFailure);
+    setPhase('idle');
+    return recording;
+  }
+
+  const pollRecorder = useEffectEvent(async () => {
+    const { durationMillis, metering } = recorder.getStatus();
+    setMeter(({ levels }) => ({ durationSec: durationMillis / 1000, levels: [...levels, convertToLevel(metering)] }));
+    if (durationMillis < maxDurationSec * 1000 && AppState.currentState !== 'background') return;
+
+    const recording = await stopRecording();
+    if (recording) onInterrupted(recording);
+  });
+
+  useEffect(() => {
+    if (phase !== 'recording') return;
+    const meteringTimer = setInterval(() => void pollRecorder(), METERING_INTERVAL_MS);
+    // Timers stop in the background.
+    const appStateSubscription = AppState.addEventListener('change', () => void pollRecorder());
+    return () => {
+      clearInterval(meteringTimer);
+      appStateSubscription.remove();
+    };
+  }, [phase]);
+
+  return { ...meter, isActive: phase !== 'idle', startRecording, stopRecording };
+}

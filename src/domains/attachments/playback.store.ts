@@ -1,0 +1,107 @@
+import { type AudioPlayer, type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { t } from 'i18next';
+import { create } from 'zustand';
+import { showErrorToast, showToast } from '@/components/overlays/toast.store';
+import type { AttachmentFile } from './attachment-file';
+import { loadFileUri, shareAttachment } from './downloads.service';
+
+const PLAYBACK_RATES = [1, 1.5, 2];
+const STATUS_INTERVAL_MS = 100;
+
+interface Playback {
+  storageKey: string;
+  state: 'loading' | 'playing' | 'paused';
+  positionSec: number;
+  durationSec: number;
+}
+
+/** There is one playback in the whole app, so starting a voice note stops the previous one. */
+export const usePlaybackStore = create<{ playback: Playback | null; rate: number }>(() => ({
+  playback: null,
+  rate: 1,
+}));
+
+let player: AudioPlayer | null = null;
+
+function findPlayback(storageKey: string): Playback | null {
+  const { playback } = usePlaybackStore.getState();
+  return playback?.storageKey === storageKey ? playback : null;
+}
+
+export function stopPlayback(): void {
+  player?.removeAllListeners('playbackStatusUpdate');
+  player?.pause();
+  player?.remove();
+  player?.release();
+  player = null;
+  usePlaybackStore.setState({ playback: null });
+}
+
+export function stopFilePlayback(storageKey: string): void {
+  if (findPlayback(storageKey)) stopPlayback();
+}
+
+function handlePlayerStatus(file: AttachmentFile, status: AudioStatus): void {
+  if (status.error) {
+    const action = { label: t('attachments.share'), onPress: (): void => void shareAttachment(file) };
+    showToast({ message: t('attachments.audio.playbackFailed'), isError: true, action });
+  }
+  if (status.error || status.didJustFinish) return stopPlayback();
+  if (!status.isLoaded) return;
+
+  const playback: Playback = {
+    storageKey: file.storageKey,
+    state: status.playing ? 'playing' : 'paused',
+    positionSec: status.currentTime,
+    // A container without an index reports a duration of 0.
+    durationSec: status.duration || (file.durationSec ?? 0),
+  };
+  usePlaybackStore.setState({ playback });
+}
+
+async function startPlayback(file: AttachmentFile, positionSec: number): Promise<void> {
+  stopPlayback();
+  const { storageKey, durationSec } = file;
+  const playback: Playback = { storageKey, state: 'loading', positionSec, durationSec: durationSec ?? 0 };
+  usePlaybackStore.setState({ playback });
+  try {
+    const uri = await loadFileUri(file, 'original');
+    // Another playback or a recording started during the download.
+    if (findPlayback(storageKey) !== playback) return;
+
+    const createdPlayer = createAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS });
+    player = createdPlayer;
+    createdPlayer.addListener('playbackStatusUpdate', (status) => handlePlayerStatus(file, status));
+    await Promise.all([setAudioModeAsync({ playsInSilentMode: true }), createdPlayer.seekTo(positionSec)]);
+    if (player === createdPlayer) resumePlayer(createdPlayer);
+  } catch (error) {
+    stopFilePlayback(storageKey);
+    showErrorToast(error);
+  }
+}
+
+function resumePlayer(pausedPlayer: AudioPlayer): void {
+  pausedPlayer.setPlaybackRate(usePlaybackStore.getState().rate, 'high');
+  pausedPlayer.play();
+}
+
+export function togglePlayback(file: AttachmentFile): void {
+  const playback = findPlayback(file.storageKey);
+  if (!playback) void startPlayback(file, 0);
+  else if (!player) stopPlayback();
+  else if (playback.state === 'playing') player.pause();
+  else resumePlayer(player);
+}
+
+/** `fraction` runs from 0 to 1. Seeking in a file that is not playing starts it there. */
+export function seekPlayback(file: AttachmentFile, fraction: number): void {
+  const playback = findPlayback(file.storageKey);
+  if (playback && player) void player.seekTo(fraction * playback.durationSec);
+  else void startPlayback(file, fraction * (file.durationSec ?? 0));
+}
+
+export function cyclePlaybackRate(): void {
+  const rate = PLAYBACK_RATES.find((candidate) => candidate > usePlaybackStore.getState().rate) ?? 1;
+  usePlaybackStore.setState({ rate });
+  player?.setPlaybackRate(rate, 'high');
+}

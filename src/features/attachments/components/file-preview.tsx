@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+import { useEventListener } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/states/empty-state';
+import { type AttachmentFile, KIND_APPEARANCE } from '@/domains/attachments/attachment-file';
+import { formatFileSize } from '@/domains/attachments/attachment-format';
+import { shareAttachment } from '@/domains/attachments/downloads.service';
+import { getAdapters } from '@/infrastructure/adapters/adapters';
+import { useStyles } from './file-preview.styles';
+import { ZoomableImage } from './zoomable-image';
+
+function VideoPreview({ uri, onError }: { uri: string; onError: () => void }): ReactElement {
+  const styles = useStyles();
+  const player = useVideoPlayer(uri, (createdPlayer) => createdPlayer.play());
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status === 'error') onError();
+  });
+  return <VideoView player={player} nativeControls style={styles.media} />;
+}
+
+/** Shows a downloaded file. One that cannot be shown is offered to other apps. */
+export function FilePreview({ file, uri }: { file: AttachmentFile; uri: string }): ReactElement {
+  const { t } = useTranslation();
+  const [hasFailed, setHasFailed] = useState(false);
+  const { PdfViewer } = getAdapters();
+  const viewerProps = { uri, onError: (): void => setHasFailed(true) };
+  const aspectRatio = file.width && file.height ? file.width / file.height : undefined;
+
+  switch (hasFailed ? 'file' : file.kind) {
+    case 'image':
+      return <ZoomableImage {...viewerProps} label={file.name} aspectRatio={aspectRatio} />;
+    case 'pdf':
+      return <PdfViewer {...viewerProps} />;
+    case 'video':
+    case 'audio':
+      return <VideoPreview {...viewerProps} />;
+    case 'file':
+      return (
+        <EmptyState
+          {...KIND_APPEARANCE[file.kind]}
+          title={t('attachments.viewer.noPreview')}
+          message={`${file.name} · ${formatFileSize(t, file.sizeBytes)}`}
+          action={{
+            label: t('attachments.viewer.openElsewhere'),
+            icon: 'share-outline',
+            onPress: () => void shareAttachment(file),
+          }}
+        />
+      );
+  }
+}

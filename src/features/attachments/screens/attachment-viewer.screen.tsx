@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/controls/icon-button';
+import { Screen } from '@/components/layout/screen';
+import { DetailHeader } from '@/components/layout/screen-header';
+import { ErrorView } from '@/components/states/error-view';
+import { shareAttachment } from '@/domains/attachments/downloads.service';
+import { useFileUri } from '@/domains/attachments/hooks/use-file-uri.hook';
+import type { ScreenProps } from '@/domains/routes/route-params';
+import { DownloadProgress } from '../components/download-progress';
+import { FilePreview } from '../components/file-preview';
+
+export function AttachmentViewerScreen({ route }: ScreenProps<'AttachmentViewer'>): ReactElement {
+  const { file } = route.params;
+  const { t } = useTranslation();
+  const { uri, error, percent, retryDownload } = useFileUri(file, 'original');
+
+  const shareButton = (
+    <IconButton
+      icon="share-outline"
+      label={t('attachments.share')}
+      isDisabled={!uri}
+      onPress={() => void shareAttachment(file)}
+    />
+  );
+
+  return (
+    <Screen header={<DetailHeader title={file.name} actions={shareButton} />}>
+      {uri !== undefined && <FilePreview file={file} uri={uri} />}
+      {error && (
+        <ErrorView
+          title={t('attachments.viewer.downloadFailed')}
+          error={error}
+          onRetry={() => Promise.resolve(retryDownload())}
+        />
+      )}
+      {!uri && !error && <DownloadProgress file={file} percent={percent} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+export interface TransferOptions {
+  /** Receives the transferred fraction, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
+}
+
+/**
+ * A `documentPath` is relative to the app's document directory, which the system never clears. A `cachePath`
+ * is relative to the download cache, which it may. Their absolute locations can change with an app update.
+ */
+export interface FileTransfer {
+  /** Copies a picked or recorded file, and returns its size in bytes. */
+  copyToDocuments: (sourceUri: string, documentPath: string) => Promise<number>;
+  getDocumentUri: (documentPath: string) => Promise<string>;
+  /** Deletes a file or a directory, if it exists. */
+  deleteDocument: (documentPath: string) => Promise<void>;
+  /** Sends the file as the body of a PUT request. Rejects only when there is no response. */
+  uploadDocument: (documentPath: string, url: string, options: TransferOptions) => Promise<{ status: number }>;
+  /** Returns the URI of a complete download, or null. */
+  findDownload: (cachePath: string) => Promise<string | null>;
+  /** Returns the URI of the downloaded file. */
+  downloadFile: (url: string, cachePath: string, options: TransferOptions) => Promise<string>;
+  clearDownloads: () => Promise<void>;
+  /** Opens the system's share sheet. */
+  shareFile: (uri: string, file: { name: string; mime: string }) => Promise<void>;
+}

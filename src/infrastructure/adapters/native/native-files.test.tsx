@@ -1,0 +1,68 @@
+import { render, screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { nativeFileTransfer } from './native-file-transfer';
+import { NativePdfViewer } from './native-pdf-viewer';
+
+jest.mock('react-native-pdf', () => 'Pdf');
+
+const FILE_URL = 'https://kontor.test/file';
+
+function copyTestFile(documentPath) {
+  const pickedFile = new File(Paths.cache, 'picked.txt');
+  pickedFile.write('hello');
+  return nativeFileTransfer.copyToDocuments(pickedFile.uri, documentPath);
+}
+
+function mockDownload({ isInterrupted }) {
+  jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (_url, destination) => {
+    destination.write('content');
+    if (isInterrupted) throw new Error('Connection lost');
+    return destination;
+  });
+}
+
+describe('nativeFileTransfer', () => {
+  it('copies a file into a new directory', async () => {
+    expect(await copyTestFile('attachments/first/note.txt')).toBe(5);
+  });
+
+  it('deletes a directory with its files', async () => {
+    await copyTestFile('attachments/second/note.txt');
+
+    await nativeFileTransfer.deleteDocument('attachments/second');
+
+    expect(new File(Paths.document, 'attachments/second/note.txt').exists).toBe(false);
+  });
+
+  it('uploads with PUT', async () => {
+    const upload = jest.spyOn(File.prototype, 'upload').mockResolvedValueOnce({ status: 204 });
+
+    await nativeFileTransfer.uploadDocument('note.txt', FILE_URL, {});
+
+    expect(upload).toHaveBeenCalledWith(FILE_URL, expect.objectContaining({ httpMethod: 'PUT' }));
+  });
+
+  it('finds a complete download', async () => {
+    mockDownload({ isInterrupted: false });
+
+    const uri = await nativeFileTransfer.downloadFile(FILE_URL, 'complete/Plan #2.pdf', {});
+
+    expect(await nativeFileTransfer.findDownload('complete/Plan #2.pdf')).toBe(uri);
+  });
+
+  it('does not find an interrupted download', async () => {
+    mockDownload({ isInterrupted: true });
+
+    await expect(nativeFileTransfer.downloadFile(FILE_URL, 'partial/Plan.pdf', {})).rejects.toThrow('Connection lost');
+
+    expect(await nativeFileTransfer.findDownload('partial/Plan.pdf')).toBeNull();
+  });
+});
+
+describe('NativePdfViewer', () => {
+  it('keeps TLS certificate checks on', () => {
+    render(<NativePdfViewer uri="file:///plan.pdf" onError={jest.fn()} />);
+
+    expect(screen.root.props).toMatchObject({ source: { uri: 'file:///plan.pdf' }, trustAllCerts: false });
+  });
+});

@@ -1,0 +1,25 @@
+/** Tracks paths instead of bytes. Every copied file is 2,048 bytes. */
+export function createFakeFileTransfer() {
+  const documentPaths = new Set();
+  const downloadUris = new Map();
+
+  return {
+    documentPaths,
+    copyToDocuments: jest.fn(async (_sourceUri, documentPath) => {
+      documentPaths.add(documentPath);
+      return 2048;
+    }),
+    getDocumentUri: async (documentPath) => `file:///documents/${documentPath}`,
+    deleteDocument: async (pathPrefix) => {
+      for (const path of documentPaths) if (path.startsWith(pathPrefix)) documentPaths.delete(path);
+    },
+    uploadDocument: jest.fn(async () => ({ status: 204 })),
+    findDownload: async (cachePath) => downloadUris.get(cachePath) ?? null,
+    downloadFile: jest.fn(async (_url, cachePath) => {
+      downloadUris.set(cachePath, `file:///cache/${cachePath}`);
+      return downloadUris.get(cachePath);
+    }),
+    clearDownloads: async () => downloadUris.clear(),
+    shareFile: jest.fn(async () => undefined),
+  };
+}
