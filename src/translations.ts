@@ -1,8 +1,10 @@
 import { dateTimeTranslations } from '@/components/date-time/translations';
+import { selectionTranslations } from '@/components/lists/translations';
 import { commonTranslations } from '@/components/translations';
 import { attachmentsTranslations } from '@/domains/attachments/translations';
 import { contactsTranslations } from '@/domains/contacts/translations';
 import { cannedResponsesTranslations } from '@/domains/canned-responses/translations';
+import { followUpsTranslations } from '@/domains/follow-ups/translations';
 import { membersTranslations } from '@/domains/members/translations';
 import { mentionsTranslations } from '@/domains/mentions/translations';
 import { messagingTranslations } from '@/domains/messaging/translations';
@@ -12,6 +14,7 @@ import { notesTranslations } from '@/domains/notes/translations';
 import { authTranslations } from '@/features/auth/translations';
 import { homeTranslations } from '@/features/home/translations';
 import { inboxTranslations } from '@/features/inbox/translations';
+import { triageTranslations } from '@/features/inbox/triage/translations';
 import { moreTranslations } from '@/features/more/translations';
 import { searchTranslations } from '@/features/search/translations';
 import { settingsTranslations } from '@/features/settings/translations';
@@ -21,9 +24,11 @@ import { errorsTranslations } from '@/infrastructure/api/translations';
 export const translations = {
   common: commonTranslations,
   dateTime: dateTimeTranslations,
+  selection: selectionTranslations,
   errors: errorsTranslations,
   attachments: attachmentsTranslations,
   contacts: contactsTranslations,
+  followUps: followUpsTranslations,
   members: membersTranslations,
   messaging: messagingTranslations,
   permissions: permissionsTranslations,
@@ -35,6 +40,7 @@ export const translations = {
   auth: authTranslations,
   home: homeTranslations,
   inbox: inboxTranslations,
+  triage: triageTranslations,
   more: moreTranslations,
   settings: settingsTranslations,
 };

@@ -3,6 +3,7 @@ import { seedAccounts } from './accounts.seed.ts';
 import { seedCannedResponses } from './canned-responses.seed.ts';
 import { seedConversations } from './conversations.seed.ts';
 import { seedNotes } from './notes.seed.ts';
+import { seedInboxTriage } from './inbox-triage.seed.ts';
 import type { Seed } from './seed-context.ts';
 
 /** Each step calls the real services, and may use what the steps before it created. */
@@ -11,6 +12,7 @@ const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   seedConversations,
   seedNotes,
   seedCannedResponses,
+  seedInboxTriage,
 ];
 
 export async function seedContent(seed: Seed): Promise<void> {

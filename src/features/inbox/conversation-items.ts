@@ -1,10 +1,14 @@
 import type { ThreadItem } from '@/domains/messaging/thread-rows';
-import type { CustomerMessage } from '@/infrastructure/api/generated';
+import type { ConversationActivity, CustomerMessage } from '@/infrastructure/api/generated';
 import type { OutboxEntry } from '@/infrastructure/outbox/outbox-entry';
 import type { ReplyPayload } from './replies.service';
 
 export type ConversationItem = ThreadItem &
-  ({ type: 'message'; message: CustomerMessage } | { type: 'unsent'; entry: OutboxEntry<ReplyPayload> });
+  (
+    | { type: 'message'; message: CustomerMessage }
+    | { type: 'unsent'; entry: OutboxEntry<ReplyPayload> }
+    | { type: 'activity'; activity: ConversationActivity }
+  );
 
 /** Returns the thread newest first, with the member's unsent replies after everything that the server has. */
 export function buildConversationItems(

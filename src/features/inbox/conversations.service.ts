@@ -1,7 +1,6 @@
 import { createConversationQuery } from '@/domains/conversations/conversation-queries';
 import {
   type Conversation,
-  type ConversationChanges,
   listConversations,
   type ListConversationsData,
   markConversationRead,
@@ -34,42 +33,41 @@ export function findListedConversation(conversationId: string): Conversation | u
     .find(({ id }) => id === conversationId);
 }
 
-async function mutateConversation(
-  conversationId: string,
-  request: Promise<{ data: unknown }>,
-  optimisticValues: Partial<Conversation>,
-): Promise<void> {
-  await runMutation({
+/** Shows each conversation's values in `valuesById` until `request` ends. */
+export function mutateConversations<TResult>(
+  request: Promise<{ data: TResult }>,
+  valuesById: Map<string, Partial<Conversation>>,
+): Promise<TResult> {
+  // A list holds one status, so a conversation whose status changes leaves it.
+  function updateListItem(item: Conversation): Conversation[] {
+    const values = valuesById.get(item.id);
+    if (!values) return [item];
+    return values.status && values.status !== item.status ? [] : [{ ...item, ...values }];
+  }
+
+  const [firstId, ...otherIds] = valuesById.keys();
+  return runMutation({
     request,
-    changes: { resource: 'conversation', id: conversationId },
+    changes: { resource: 'conversation', id: otherIds.length === 0 ? firstId : undefined },
     optimisticUpdates: [
-      updateQuery(createConversationQuery(conversationId), (conversation) => ({
-        ...conversation,
-        ...optimisticValues,
-      })),
+      ...Array.from(valuesById, ([id, values]) =>
+        updateQuery(createConversationQuery(id), (conversation) => ({ ...conversation, ...values })),
+      ),
       ...updateQueries<Page<Conversation>>(LIST_KEY_PREFIX, (page) => ({
         ...page,
-        items: page.items.map((item) => (item.id === conversationId ? { ...item, ...optimisticValues } : item)),
+        items: page.items.flatMap(updateListItem),
       })),
     ],
   });
 }
 
-export function assignConversation(conversationId: string, assignee: Member | null): Promise<void> {
+export async function assignConversation(conversationId: string, assignee: Member | null): Promise<void> {
   const assigneeId = assignee?.id ?? null;
   const request = updateConversation({ path: { conversationId }, body: { assigneeId } });
-  return mutateConversation(conversationId, request, { assigneeId, assigneeName: assignee?.name ?? null });
+  await mutateConversations(request, new Map([[conversationId, { assigneeId, assigneeName: assignee?.name ?? null }]]));
 }
 
-export function setConversationStatus(
-  conversationId: string,
-  status: NonNullable<ConversationChanges['status']>,
-): Promise<void> {
-  const request = updateConversation({ path: { conversationId }, body: { status } });
-  return mutateConversation(conversationId, request, { status });
-}
-
-export function saveReadState(conversationId: string, lastReadSequence: number): Promise<void> {
+export async function saveReadState(conversationId: string, lastReadSequence: number): Promise<void> {
   const request = markConversationRead({ path: { conversationId }, body: { lastReadSequence } });
-  return mutateConversation(conversationId, request, { unreadCount: 0 });
+  await mutateConversations(request, new Map([[conversationId, { unreadCount: 0 }]]));
 }

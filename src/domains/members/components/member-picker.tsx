@@ -20,7 +20,8 @@ const MAX_VISIBLE_COUNT = 50;
 
 interface MemberPickerProps {
   minimumRole: MemberRole;
-  selectedMemberId: string | null;
+  /** Undefined selects no row. */
+  selectedMemberId: string | null | undefined;
   /** Adds a row that selects null. */
   noneLabel?: string;
   onSelect: (member: Member | null) => void;

@@ -1,5 +1,5 @@
 import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
-import { spacing } from '@/styles/tokens';
+import { radii, spacing } from '@/styles/tokens';
 
 export const useStyles = createStyleHook(({ colors }) => ({
   row: {
@@ -9,6 +9,14 @@ export const useStyles = createStyleHook(({ colors }) => ({
     paddingTop: spacing.md,
     paddingLeft: spacing.lg,
     backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.primaryTint },
+  unreadDot: {
+    width: 12,
+    height: 12,
+    marginRight: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.primaryFill,
   },
   content: {
     gap: 2,

@@ -1,58 +1,80 @@
-import { memo, type ReactElement } from 'react';
-import { isFuture } from 'date-fns/isFuture';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { type PressableProps, View } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
 import { Avatar } from '@/components/display/avatar';
 import { CountBadge } from '@/components/display/count-badge';
 import { Pill } from '@/components/display/pill';
 import { Column, Row } from '@/components/layout/stack';
+import { SelectionMark } from '@/components/lists/selection-mark';
 import { ChannelAvatar } from '@/domains/conversations/components/channel-avatar';
-import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
+import { useFollowUpStatus } from '@/domains/follow-ups/use-follow-up-status.hook';
+import { useDraftOnFocus } from '@/domains/messaging/hooks/use-draft-on-focus.hook';
 import { useProfile } from '@/domains/session/session.store';
+import { TagPills } from '@/domains/tags/components/tag-pills';
+import { useTags } from '@/domains/tags/use-tags.hook';
 import type { Conversation } from '@/infrastructure/api/generated';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { useOutboxEntries } from '@/infrastructure/outbox/outbox.store';
-import { replyOutboxKind } from '../replies.service';
+import { getReplyDraftKey, replyOutboxKind } from '../replies.service';
+import { isConversationUnread } from '../triage/conversation-actions.service';
 import { useStyles } from './conversation-row.styles';
 
-export const ConversationRow = memo(function ConversationRow({
-  conversation,
-}: {
+const MAX_TAG_PILL_COUNT = 2;
+
+type GestureProps = Pick<PressableProps, 'onPress' | 'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction'>;
+
+interface ConversationRowProps extends GestureProps {
   conversation: Conversation;
-}): ReactElement {
-  const { id, channel, contactId, contactName, assigneeId, assigneeName, followUpAt, unreadCount } = conversation;
+  /** Set only while the list is in selection mode. */
+  isSelected: boolean | undefined;
+}
+
+export function ConversationRow({ conversation, isSelected, ...gestureProps }: ConversationRowProps): ReactElement {
+  const { id, channel, contactId, contactName, contactOrg, assigneeId, assigneeName, unreadCount } = conversation;
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const time = useFormatters().formatTimeOrDay(conversation.lastMessageAt);
   const isOwnMessage = conversation.lastMessageAuthorId === useProfile().member.id;
   const hasFailedReply = useOutboxEntries(replyOutboxKind, id).some(({ state }) => state === 'failed');
+  const draft = useDraftOnFocus(getReplyDraftKey(id)).trim();
+  const followUp = useFollowUpStatus(conversation);
+  const tags = useTags(conversation.tagIds);
 
-  const isUnread = unreadCount > 0;
-  const isFollowUpDue = followUpAt !== null && !isFuture(followUpAt) && conversation.status !== 'closed';
+  const isUnread = isConversationUnread(conversation);
   const preview = isOwnMessage
     ? t('inbox.ownPreview', { text: conversation.lastMessagePreview })
     : conversation.lastMessagePreview;
+  // A draft never hides a customer message that the member has not read.
+  const isDraftPreviewed = draft !== '' && unreadCount === 0;
   const accessibilityLabel = [
     contactName,
-    isUnread && t('inbox.unreadCount', { count: unreadCount }),
+    isUnread && (unreadCount > 0 ? t('inbox.unreadCount', { count: unreadCount }) : t('triage.markedUnread')),
     hasFailedReply && t('messaging.status.failed'),
-    isFollowUpDue && t('inbox.filters.follow_up_due'),
+    followUp?.accessibilityLabel,
+    draft && `${t('triage.draft')} ${draft}`,
     preview,
     time,
+    ...tags.map(({ name }) => name),
     t(`inbox.channels.${channel}`),
     assigneeName ? t('inbox.assignedTo', { name: assigneeName }) : t('inbox.unassigned'),
   ];
 
   return (
     <Touchable
+      {...gestureProps}
       feedback="highlight"
       aria-label={accessibilityLabel.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Conversation', { conversationId: id })}
-      style={styles.row}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      style={[styles.row, isSelected && styles.selected]}
     >
-      <ChannelAvatar contactId={contactId} contactName={contactName} channel={channel} />
+      {isSelected ? (
+        <SelectionMark />
+      ) : (
+        <ChannelAvatar contactId={contactId} contactName={contactName} channel={channel} />
+      )}
       <Column isFlexible style={styles.content}>
         <Row>
           <AppText variant="heading" numberOfLines={1} isFlexible>
@@ -68,15 +90,26 @@ export const ConversationRow = memo(function ConversationRow({
         </Row>
         <Row>
           <AppText variant="bodySmall" color={isUnread ? 'text' : 'textMuted'} numberOfLines={1} isFlexible>
-            {preview}
+            {isDraftPreviewed && (
+              <AppText variant="bodySmall" weight="semibold" color="danger">{`${t('triage.draft')} `}</AppText>
+            )}
+            {isDraftPreviewed ? draft : preview}
           </AppText>
           <CountBadge count={unreadCount} />
+          {isUnread && unreadCount === 0 && <View style={styles.unreadDot} />}
         </Row>
         <Row style={styles.footer}>
           <Row gap="xs" isFlexible>
             {hasFailedReply && <Pill icon="alert-circle-outline" tone="danger" label={t('messaging.status.failed')} />}
-            {isFollowUpDue && <Pill icon="alarm-outline" tone="primary" label={t('inbox.filters.follow_up_due')} />}
-            {conversation.contactOrg !== null && <Pill label={conversation.contactOrg} />}
+            {followUp && (
+              <Pill
+                icon={conversation.status === 'snoozed' ? 'moon-outline' : 'alarm-outline'}
+                tone={followUp.isDue ? 'primary' : 'neutral'}
+                label={followUp.label}
+              />
+            )}
+            <TagPills tags={tags} maxCount={followUp || conversation.waitingSince ? 1 : MAX_TAG_PILL_COUNT} />
+            {tags.length === 0 && !followUp && contactOrg !== null && <Pill label={contactOrg} />}
           </Row>
           {assigneeId && assigneeName ? (
             <Avatar id={assigneeId} name={assigneeName} size={24} />
@@ -89,4 +122,4 @@ export const ConversationRow = memo(function ConversationRow({
       </Column>
     </Touchable>
   );
-});
+}

@@ -7,6 +7,7 @@ import { Composer } from '@/domains/messaging/components/composer';
 import { ThreadList, type ThreadListHandle } from '@/domains/messaging/components/thread-list';
 import { ThreadSkeleton } from '@/domains/messaging/components/thread-skeleton';
 import type { Conversation } from '@/infrastructure/api/generated';
+import { ConversationActivityLine } from '../activity/conversation-activity-line';
 import type { ConversationItem } from '../conversation-items';
 import { useConversationThread } from '../hooks/use-conversation-thread.hook';
 import { useReplyQueue } from '../hooks/use-reply-queue.hook';
@@ -22,6 +23,8 @@ function renderConversationItem(item: ConversationItem, isGrouped: boolean): Rea
   switch (item.type) {
     case 'message':
       return <CustomerMessageBubble message={item.message} isGrouped={isGrouped} />;
+    case 'activity':
+      return <ConversationActivityLine activity={item.activity} />;
     case 'unsent':
       return <UnsentReplyBubble entry={item.entry} isGrouped={isGrouped} />;
   }

@@ -5,6 +5,8 @@ import { getOldestSequence } from '@/domains/messaging/merge-messages';
 import { useProfile } from '@/domains/session/session.store';
 import type { Conversation, CustomerMessage } from '@/infrastructure/api/generated';
 import { useOutboxEntries } from '@/infrastructure/outbox/outbox.store';
+import { insertActivityItems } from '../activity/activity-items';
+import { useConversationActivity } from '../activity/use-conversation-activity.hook';
 import { buildConversationItems, type ConversationItem } from '../conversation-items';
 import { saveReadState } from '../conversations.service';
 import { createMessagesQuery } from '../messages.service';
@@ -24,11 +26,12 @@ export function useConversationThread(conversation: Conversation, messageSequenc
   );
   const { query, messages, displayedSequence, hasJumped } = threadWindow;
   const outboxEntries = useOutboxEntries(replyOutboxKind, conversation.id);
+  const activities = useConversationActivity(conversation.id, messages.at(-1)?.sentAt);
   const memberId = useProfile().member.id;
 
   useReadMarker({
     displayedSequence,
-    lastReadSequence: conversation.lastReadSequence,
+    lastReadSequence: conversation.isMarkedUnread ? 0 : conversation.lastReadSequence,
     markRead: (sequence) => saveReadState(conversation.id, sequence),
   });
 
@@ -44,9 +47,10 @@ export function useConversationThread(conversation: Conversation, messageSequenc
   const unreadMessages = messages.filter(
     ({ direction, sequence }) => direction === 'in' && sequence > lastReadSequence && sequence <= lastSequence,
   );
+  const items = buildConversationItems(messages, threadWindow.listProps.hasNewerItems ? [] : outboxEntries, memberId);
   return {
     ...threadWindow,
-    items: buildConversationItems(messages, threadWindow.listProps.hasNewerItems ? [] : outboxEntries, memberId),
+    items: insertActivityItems(items, activities, threadWindow.listProps),
     firstUnreadId: hasJumped || hasUnloadedUnread ? undefined : unreadMessages.at(-1)?.id,
   };
 }

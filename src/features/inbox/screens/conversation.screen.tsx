@@ -6,11 +6,10 @@ import { QueryView } from '@/components/states/query-view';
 import { HiddenWhileTyping } from '@/domains/messaging/components/hidden-while-typing';
 import { ThreadSkeleton } from '@/domains/messaging/components/thread-skeleton';
 import type { ScreenProps } from '@/domains/routes/route-params';
-import { ChipRow } from '@/components/controls/chip-row';
-import { AssigneeChip } from '../components/assignee-chip';
 import { ContactHeading } from '../components/contact-heading';
+import { ConversationChips } from '../components/conversation-chips';
+import { ConversationMenu } from '../components/conversation-menu';
 import { ConversationThread } from '../components/conversation-thread';
-import { StatusChip } from '../components/status-chip';
 import { useConversation } from '../hooks/use-conversation.hook';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
@@ -22,16 +21,18 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
   return (
     <Screen
       background="surface"
-      header={<DetailHeader title={query.data && <ContactHeading conversation={query.data} />} />}
+      header={
+        <DetailHeader
+          title={query.data && <ContactHeading conversation={query.data} />}
+          actions={query.data && <ConversationMenu key={query.data.id} conversation={query.data} />}
+        />
+      }
     >
       <QueryView query={query} skeleton={<ThreadSkeleton />} errorTitle={t('inbox.conversationLoadError')}>
         {(conversation) => (
           <>
             <HiddenWhileTyping>
-              <ChipRow>
-                <StatusChip conversation={conversation} />
-                <AssigneeChip conversation={conversation} />
-              </ChipRow>
+              <ConversationChips key={conversation.id} conversation={conversation} />
             </HiddenWhileTyping>
             <ConversationThread key={conversation.id} conversation={conversation} messageSequence={messageSequence} />
           </>

@@ -4,36 +4,57 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/screen';
 import { TabHeader } from '@/components/layout/screen-header';
 import { PaginatedList } from '@/components/lists/paginated-list';
+import { SelectionHeader } from '@/components/lists/selection-bar';
+import { useSelection } from '@/components/lists/use-selection.hook';
 import type { TabParams } from '@/domains/routes/route-params';
-import type { Conversation, ConversationFilter } from '@/infrastructure/api/generated';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
-import { ConversationRow } from '../components/conversation-row';
+import { ConversationListItem } from '../components/conversation-list-item';
 import { InboxEmptyState } from '../components/inbox-empty-state';
 import { InboxFilterChips } from '../components/inbox-filter-chips';
+import { InboxSelectionBar } from '../components/inbox-selection-bar';
 import { createConversationListQuery } from '../conversations.service';
+import { ActiveOptionChips } from '../filters/active-option-chips';
+import { FilterButton } from '../filters/filter-button';
+import { useInboxFilters } from '../filters/use-inbox-filters.hook';
+import { ConversationActionSheets } from '../triage/conversation-action-sheets';
+import { useConversationActions } from '../triage/use-conversation-actions.hook';
 
-function renderConversationRow({ item }: { item: Conversation }): ReactElement {
-  return <ConversationRow conversation={item} />;
-}
-
-export function InboxScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Inbox'>): ReactElement {
+export function InboxScreen(screenProps: BottomTabScreenProps<TabParams, 'Inbox'>): ReactElement {
   const { t } = useTranslation();
-  const filter = route.params?.filter ?? 'all';
-  const conversationsQuery = usePaginatedQuery(createConversationListQuery({ filter }));
+  const filters = useInboxFilters(screenProps);
+  const { filter, options, selectFilter, changeOptions } = filters;
+  const conversationsQuery = usePaginatedQuery(createConversationListQuery({ filter, ...options }));
+  const selection = useSelection(conversationsQuery.data?.items ?? []);
+  const { isSelecting, selectedItems } = selection;
+  const { startAction, sheetsProps } = useConversationActions(selection.clearSelection);
 
-  function selectFilter(selectedFilter: ConversationFilter): void {
-    navigation.setParams({ filter: selectedFilter });
-  }
+  const tabHeader = (
+    <TabHeader title={t('inbox.title')} actions={<FilterButton options={options} onChange={changeOptions} />} />
+  );
 
   return (
-    <Screen background="surface" header={<TabHeader title={t('inbox.title')} />}>
+    <Screen
+      background="surface"
+      header={isSelecting ? <SelectionHeader selection={selection} /> : tabHeader}
+      footer={isSelecting && <InboxSelectionBar conversations={selectedItems} onStartAction={startAction} />}
+    >
       <InboxFilterChips selectedFilter={filter} onSelect={selectFilter} />
+      <ActiveOptionChips options={options} onChange={changeOptions} />
       <PaginatedList
         query={conversationsQuery}
-        renderItem={renderConversationRow}
-        emptyState={<InboxEmptyState filter={filter} onSelectFilter={selectFilter} />}
+        renderItem={({ item }) => (
+          <ConversationListItem
+            conversation={item}
+            isSelecting={isSelecting}
+            isSelected={selectedItems.some(({ id }) => id === item.id)}
+            onToggleSelection={selection.toggleItem}
+            onStartAction={startAction}
+          />
+        )}
+        emptyState={<InboxEmptyState {...filters} />}
         errorTitle={t('inbox.loadError')}
       />
+      <ConversationActionSheets {...sheetsProps} />
     </Screen>
   );
 }

@@ -33,8 +33,8 @@ export const en = {
     open: 'Open',
     openHint: 'Stays in the inbox',
     snoozed: 'Snoozed',
+    snoozedHint: 'Out of the inbox until a time you choose',
     closed: 'Closed',
     closedHint: 'Reopens if the customer writes again',
-    closedToast: 'Conversation closed',
   },
 } as const;

@@ -43,8 +43,8 @@ export const es: TranslationOf<typeof en> = {
     open: 'Abierta',
     openHint: 'Permanece en la bandeja',
     snoozed: 'Pospuesta',
+    snoozedHint: 'Sale de la bandeja hasta la hora que elijas',
     closed: 'Cerrada',
     closedHint: 'Se reabre si el cliente vuelve a escribir',
-    closedToast: 'Conversación cerrada',
   },
 };

@@ -1,0 +1,18 @@
+export const en = {
+  action: 'Follow up',
+  title: 'Follow up with {{name}}',
+  due: 'Follow-up due',
+  dueBanner: 'It’s time to follow up.',
+  scheduledFor: 'Follow-up: {{time}}',
+  snoozedUntil: 'Snoozed until {{time}}',
+  presets: { inOneHour: 'In 1 hour', tomorrow: 'Tomorrow', nextWeek: 'Next week' },
+  pickTime: 'Pick a date and time',
+  customer: 'the customer',
+  snooze: 'Snooze until then',
+  snoozeHint: 'Reopens sooner if {{name}} writes',
+  conditional: 'Only if there is no reply',
+  conditionalHint: 'Cancelled when {{name}} writes',
+  submit: 'Set follow-up',
+  cancel: 'Cancel follow-up',
+  markDone: 'Mark as done',
+} as const;

@@ -1,0 +1,37 @@
+import type { ConversationActivity } from '@/infrastructure/api/generated';
+import type { ConversationItem } from '../conversation-items';
+
+interface LoadedRange {
+  hasOlderItems: boolean;
+  hasNewerItems?: boolean;
+}
+
+function createActivityItem(activity: ConversationActivity): ConversationItem {
+  return { type: 'activity', activity, id: activity.id, occurredAt: activity.occurredAt, authorKey: 'activity' };
+}
+
+/**
+ * Inserts activity between the thread's items by time, and leaves out what lies beyond the loaded messages.
+ * Both lists are newest first. The items keep their order, and unsent replies stay at the end of the thread.
+ */
+export function insertActivityItems(
+  items: ConversationItem[],
+  activities: ConversationActivity[],
+  { hasOlderItems, hasNewerItems }: LoadedRange,
+): ConversationItem[] {
+  const newestMessage = items.find(({ type }) => type === 'message');
+  if (!newestMessage) return items;
+
+  let remainingItems = activities
+    .filter(({ occurredAt }) => !hasNewerItems || occurredAt <= newestMessage.occurredAt)
+    .map(createActivityItem);
+  const mergedItems: ConversationItem[] = [];
+  for (const item of items) {
+    const newerItems = remainingItems.filter(
+      ({ occurredAt }) => item.type !== 'unsent' && occurredAt > item.occurredAt,
+    );
+    remainingItems = remainingItems.filter((activityItem) => !newerItems.includes(activityItem));
+    mergedItems.push(...newerItems, item);
+  }
+  return hasOlderItems ? mergedItems : [...mergedItems, ...remainingItems];
+}
