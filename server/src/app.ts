@@ -21,6 +21,7 @@ export interface App {
   jobHandlers: JobHandler[];
   /** Starts accepting requests and returns the port. */
   startListening: () => Promise<number>;
+  /** Starts the job worker and the modules' background services. */
   startJobs: () => Promise<void>;
   /** Finishes the requests and jobs in progress, then closes every connection. */
   shutDown: () => Promise<void>;
@@ -51,6 +52,8 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
   for (const module of modules) module.attachSockets?.(runtime);
 
   let stopJobWorker: (() => Promise<void>) | undefined;
+  let backgroundServices: Promise<void>[] = [];
+  const shutdownController = new AbortController();
 
   return {
     runtime,
@@ -61,9 +64,12 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
     },
     startJobs: async () => {
       stopJobWorker = await startJobWorker(runtime, jobHandlers);
+      const { signal } = shutdownController;
+      backgroundServices = modules.flatMap((module) => module.runBackgroundService?.(runtime, signal) ?? []);
     },
     shutDown: async () => {
-      await stopJobWorker?.();
+      shutdownController.abort();
+      await Promise.all([stopJobWorker?.(), Promise.allSettled(backgroundServices)]);
       // This also closes the HTTP server and waits for its open requests.
       await runtime.socketServer.close();
       await queryPool.end();

@@ -1,6 +1,8 @@
 import type { ChannelClients } from './modules/channels/channel-client.ts';
+import { emailClient } from './modules/email/email-client.ts';
 
 /** The real clients. Dev and tests use them too, against local servers. */
 export const channelClients: ChannelClients = {
   // One per line.
+  email: emailClient,
 };

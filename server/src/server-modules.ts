@@ -8,9 +8,11 @@ import { contactsModule } from './modules/contacts/contacts.module.ts';
 import { conversationsModule } from './modules/conversations/conversations.module.ts';
 import { deliveryModule } from './modules/delivery/delivery.module.ts';
 import { filesModule } from './modules/files/files.module.ts';
+import { emailModule } from './modules/email/email.module.ts';
 import { healthModule } from './modules/health/health.module.ts';
 import { membersModule } from './modules/members/members.module.ts';
 import { messagesModule } from './modules/messages/messages.module.ts';
+import { newConversationsModule } from './modules/new-conversations/new-conversations.module.ts';
 import { notesModule } from './modules/notes/notes.module.ts';
 import { tagsModule } from './modules/tags/tags.module.ts';
 import { searchModule } from './modules/search/search.module.ts';
@@ -34,6 +36,8 @@ export const serverModules: ServerModule[] = [
   messagesModule,
   deliveryModule,
   webchatModule,
+  emailModule,
+  newConversationsModule,
   notesModule,
   cannedResponsesModule,
   searchModule,

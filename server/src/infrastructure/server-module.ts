@@ -18,4 +18,6 @@ export interface ServerModule {
   attachSockets?: (runtime: Runtime) => void;
   jobHandlers?: JobHandler[];
   subscribers?: Subscriber[];
+  /** Runs on every instance beside the jobs. It handles its own failures, and resolves after `signal` aborts. */
+  runBackgroundService?: (runtime: Runtime, signal: AbortSignal) => Promise<void>;
 }

@@ -19,6 +19,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   contact_version_conflict: 409,
   contact_field_name_conflict: 409,
   contact_field_limit_reached: 409,
+  recipient_blocked: 409,
   assignee_unavailable: 409,
   channel_disconnected: 409,
   unseen_customer_message: 409,

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { Config } from '../../infrastructure/config.ts';
 import { decryptSecret, encryptSecret } from '../../infrastructure/encryption.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
+import { hasMailServerChanged } from '../email/email-settings.ts';
 import { ChannelFaultError } from './channel-errors.ts';
 import type { ChannelRow } from './channels.repository.ts';
 import type { ChannelInput } from './channels.schemas.ts';
@@ -14,6 +15,10 @@ export async function encryptCredentials(
 ): Promise<string | null> {
   if (input.type === 'webchat') return null;
   if (input.credentials) return encryptSecret(config, JSON.stringify(input.credentials));
+  // Otherwise an admin could read a stored password by pointing the channel at their own server.
+  if (input.type === 'email' && currentChannel && hasMailServerChanged(currentChannel.settings, input.settings)) {
+    throw new ApiError('invalid_input', 'credentials: required when settings.smtp or settings.imap changes.');
+  }
   if (currentChannel?.encryptedCredentials) return currentChannel.encryptedCredentials;
   throw new ApiError('invalid_input', 'credentials: required to connect the channel.');
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { emailCredentialsSchema, emailSettingsSchema } from '../email/email.schemas.ts';
 import { webchatSettingsSchema } from '../webchat/webchat-settings.schemas.ts';
 import { whatsappCredentialsSchema, whatsappSettingsSchema } from '../whatsapp/whatsapp-channel.schemas.ts';
 import { nameSchema } from '../../infrastructure/http/common.schemas.ts';
@@ -33,6 +34,7 @@ export const channelSummarySchema = z
 export const channelSchema = z
   .discriminatedUnion('type', [
     channelSummarySchema.extend({ type: z.literal('webchat'), settings: webchatSettingsSchema, widgetKey: z.string() }),
+    channelSummarySchema.extend({ type: z.literal('email'), settings: emailSettingsSchema }),
     channelSummarySchema.extend({ type: z.literal('whatsapp'), settings: whatsappSettingsSchema }),
   ])
   .meta({ id: 'Channel' });
@@ -41,6 +43,12 @@ export const channelSchema = z
 export const channelInputSchema = z
   .discriminatedUnion('type', [
     z.object({ type: z.literal('webchat'), name: nameSchema, settings: webchatSettingsSchema }),
+    z.object({
+      type: z.literal('email'),
+      name: nameSchema,
+      settings: emailSettingsSchema,
+      credentials: emailCredentialsSchema.optional(),
+    }),
     z.object({
       type: z.literal('whatsapp'),
       name: nameSchema,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { emailDetailsSchema } from '../email/email.schemas.ts';
 
 /** Tells the agent that the customer sent something which the message does not show. */
 const messageNoticeSchema = z
@@ -12,6 +13,7 @@ const messageNoticeSchema = z
 /** What a channel knows about a message besides its text and attachments. Each channel has its own property. */
 export const messageDetailsSchema = z
   .object({
+    email: emailDetailsSchema.optional(),
     notices: z.array(messageNoticeSchema).optional(),
   })
   .meta({ id: 'MessageDetails' });

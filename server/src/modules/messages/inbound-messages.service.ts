@@ -2,11 +2,16 @@ import type { Context } from '../../infrastructure/context.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
 import type { Channel } from '../channels/channels.schemas.ts';
+import type { MessageDetails } from '../channels/message-details.schemas.ts';
 import type { IdentityRow } from '../contacts/identities.repository.ts';
 import { resolveIdentity, type Sender } from '../contacts/identities.service.ts';
 import { setConversationStatus } from '../conversations/conversation-status.service.ts';
 import { type ConversationRow, findLatestConversationForUpdate } from '../conversations/conversations.repository.ts';
-import { createConversation, getConversationRow } from '../conversations/conversations.service.ts';
+import {
+  createConversation,
+  getConversationForUpdate,
+  getConversationRow,
+} from '../conversations/conversations.service.ts';
 import { attachMessageFiles } from './message-attachments.service.ts';
 import { findMessageByExternalId } from './messages.repository.ts';
 import type { CustomerMessage } from './messages.schemas.ts';
@@ -18,15 +23,27 @@ export interface InboundMessage {
   externalId: string;
   channel: Pick<Channel, 'id' | 'type'>;
   sender: Sender;
+  /** For a channel with threads: the conversation to continue, or null for a new one. Defaults to the sender's latest. */
+  conversationId?: string | null;
   body: string;
   /** Files from `storeFile`, or the uploads of the web chat session `uploaderId`. */
   storageKeys?: string[];
   uploaderId?: string;
+  details?: MessageDetails;
+  isAutomatic?: boolean;
   sentAt: Date;
 }
 
-async function openConversation(context: Context, channelId: string, identity: IdentityRow): Promise<ConversationRow> {
-  const conversation = await findLatestConversationForUpdate(context, channelId, identity.id);
+async function openConversation(
+  context: Context,
+  channelId: string,
+  identity: IdentityRow,
+  conversationId: InboundMessage['conversationId'],
+): Promise<ConversationRow> {
+  if (conversationId === null) return createConversation(context, channelId, identity);
+  const conversation = conversationId
+    ? await getConversationForUpdate(context, conversationId)
+    : await findLatestConversationForUpdate(context, channelId, identity.id);
   return conversation
     ? setConversationStatus(context, conversation, 'open')
     : createConversation(context, channelId, identity);
@@ -34,7 +51,7 @@ async function openConversation(context: Context, channelId: string, identity: I
 
 /** The one entry point for a customer's message, whatever the channel. */
 export async function receiveCustomerMessage(context: Context, inbound: InboundMessage): Promise<CustomerMessage> {
-  const { channel, sender, storageKeys, uploaderId = null, ...messageValues } = inbound;
+  const { channel, sender, conversationId, storageKeys, uploaderId = null, ...messageValues } = inbound;
   // The identity's lock serializes one sender's messages, repeats included.
   const identity = await resolveIdentity(context, channel.type, sender);
 
@@ -46,7 +63,7 @@ export async function receiveCustomerMessage(context: Context, inbound: InboundM
   }
 
   const contactContext: Context = { ...context, actor: { type: 'contact', id: identity.contactId } };
-  const conversation = await openConversation(contactContext, channel.id, identity);
+  const conversation = await openConversation(contactContext, channel.id, identity, conversationId);
   recordDomainEvent(contactContext, {
     type: 'conversation.message_received',
     entityId: conversation.id,

@@ -4,6 +4,7 @@ import { pageQuerySchema } from '../../infrastructure/http/pagination.ts';
 import { messageDetailsSchema } from '../channels/message-details.schemas.ts';
 import { conversationParamsSchema, messageDirectionSchema } from '../conversations/conversations.schemas.ts';
 import { deliveryFailureReasonSchema } from '../delivery/delivery.schemas.ts';
+import { emailHeadersSchema } from '../email/email.schemas.ts';
 import { attachmentSchema, storageKeysSchema, textOrFileCheck } from '../files/files.schemas.ts';
 
 export const messageParamsSchema = conversationParamsSchema.extend({ messageId: z.uuid() });
@@ -54,6 +55,7 @@ export const newReplySchema = z
     id: z.uuid(),
     body: typedTextSchema,
     storageKeys: storageKeysSchema.optional(),
+    details: z.object({ email: emailHeadersSchema.optional() }).optional(),
     quotedSequence: z.int32().min(1).optional(),
     lastSeenSequence: z
       .int32()

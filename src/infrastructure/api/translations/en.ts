@@ -22,6 +22,7 @@ export const en = {
   deletion_window_expired: 'A message can only be deleted within 24 hours.',
   rating_not_requested: 'This conversation can’t be rated now.',
   shortcut_taken: 'Another saved reply already has this shortcut.',
+  recipient_blocked: 'This contact is blocked. Unblock them to write to them.',
   assignee_unavailable: 'That person can’t be assigned. Choose someone else.',
   channel_disconnected: 'This channel is disconnected. Ask your admin to connect it again.',
   snooze_time_not_in_future: 'To snooze, choose a time in the future.',

@@ -23,6 +23,7 @@ export const es: TranslationOf<typeof en> = {
   deletion_window_expired: 'Un mensaje solo se puede eliminar durante 24 horas.',
   rating_not_requested: 'Esta conversación no se puede valorar ahora.',
   shortcut_taken: 'Otra respuesta guardada ya tiene este atajo.',
+  recipient_blocked: 'Este contacto está bloqueado. Desbloquéalo para escribirle.',
   assignee_unavailable: 'No se puede asignar a esa persona. Elige a otra.',
   channel_disconnected: 'Este canal está desconectado. Pide a tu administrador que vuelva a conectarlo.',
   snooze_time_not_in_future: 'Para posponer, elige una hora futura.',

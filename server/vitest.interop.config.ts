@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+import baseConfig from './vitest.config.ts';
+
+/** Tests against real third-party servers, which `npm test` does not require. */
+export default defineConfig({
+  test: {
+    ...baseConfig.test,
+    include: ['test/interop/*.interop.ts'],
+    globalSetup: ['test/support/global-setup.ts', 'test/interop/certificate-setup.ts'],
+    expect: { poll: { timeout: 20_000, interval: 200 } },
+    testTimeout: 60_000,
+  },
+});
