@@ -1,5 +1,6 @@
 import type { Runtime } from '../../src/infrastructure/runtime.ts';
 import { seedAccounts } from './accounts.seed.ts';
+import { seedAttachments } from './attachments.seed.ts';
 import { seedCannedResponses } from './canned-responses.seed.ts';
 import { seedConversations } from './conversations.seed.ts';
 import { seedNotes } from './notes.seed.ts';
@@ -11,6 +12,7 @@ const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   // One step per line, in the order in which they run.
   seedConversations,
   seedNotes,
+  seedAttachments,
   seedCannedResponses,
   seedInboxTriage,
 ];

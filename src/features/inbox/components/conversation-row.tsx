@@ -8,6 +8,7 @@ import { CountBadge } from '@/components/display/count-badge';
 import { Pill } from '@/components/display/pill';
 import { Column, Row } from '@/components/layout/stack';
 import { SelectionMark } from '@/components/lists/selection-mark';
+import { formatMessagePreview } from '@/domains/attachments/attachment-format';
 import { ChannelAvatar } from '@/domains/conversations/components/channel-avatar';
 import { useFollowUpStatus } from '@/domains/follow-ups/use-follow-up-status.hook';
 import { useDraftOnFocus } from '@/domains/messaging/hooks/use-draft-on-focus.hook';
@@ -43,9 +44,12 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
   const tags = useTags(conversation.tagIds);
 
   const isUnread = isConversationUnread(conversation);
-  const preview = isOwnMessage
-    ? t('inbox.ownPreview', { text: conversation.lastMessagePreview })
-    : conversation.lastMessagePreview;
+  const messagePreview = formatMessagePreview(
+    t,
+    conversation.lastMessagePreview,
+    conversation.lastMessageAttachmentKind,
+  );
+  const preview = isOwnMessage ? t('inbox.ownPreview', { text: messagePreview }) : messagePreview;
   // A draft never hides a customer message that the member has not read.
   const isDraftPreviewed = draft !== '' && unreadCount === 0;
   const accessibilityLabel = [

@@ -7,6 +7,7 @@ import { Composer } from '@/domains/messaging/components/composer';
 import { ThreadList, type ThreadListHandle } from '@/domains/messaging/components/thread-list';
 import { ThreadSkeleton } from '@/domains/messaging/components/thread-skeleton';
 import type { Conversation } from '@/infrastructure/api/generated';
+import type { LocalFile } from '@/infrastructure/outbox/local-file';
 import { ConversationActivityLine } from '../activity/conversation-activity-line';
 import type { ConversationItem } from '../conversation-items';
 import { useConversationThread } from '../hooks/use-conversation-thread.hook';
@@ -46,8 +47,8 @@ export function ConversationThread({ conversation, messageSequence }: Conversati
   // Unsent replies show even when the history could not be loaded.
   const itemsQuery = { ...query, data: items.length > 0 ? items : undefined };
 
-  async function queueReply(body: string): Promise<void> {
-    await enqueueReply({ body });
+  async function queueReply(body: string, files: LocalFile[]): Promise<void> {
+    await enqueueReply({ body }, files);
     listRef.current?.scrollToLatest();
   }
 
@@ -72,6 +73,8 @@ export function ConversationThread({ conversation, messageSequence }: Conversati
       <Composer
         draftKey={getReplyDraftKey(conversation.id)}
         placeholder={t(`inbox.replyPlaceholders.${conversation.channel}`)}
+        canAttach
+        canRecord
         onSend={queueReply}
       />
     </MessageActionsProvider>
