@@ -12,4 +12,11 @@ export default defineConfig([
       '@hey-api/sdk',
     ],
   },
+  {
+    input: './openapi.json',
+    output: 'widget/socket-events/generated',
+    // No operation refers to the socket events, so the filter above drops them as orphans.
+    parser: { filters: { schemas: { include: ['/^Visitor.*SocketEvents$/'] }, orphans: true } },
+    plugins: ['@hey-api/typescript'],
+  },
 ]);

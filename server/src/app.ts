@@ -6,6 +6,7 @@ import { createHttpApp } from './infrastructure/http/http-app.ts';
 import { RateLimiter } from './infrastructure/http/rate-limiter.ts';
 import type { JobHandler } from './infrastructure/jobs/job.ts';
 import { startJobWorker } from './infrastructure/jobs/job-worker.ts';
+import { attachClientEvents } from './infrastructure/realtime/client-event.ts';
 import { createSocketServer } from './infrastructure/realtime/socket-server.ts';
 import type { Dependencies, Runtime } from './infrastructure/runtime.ts';
 import type { ServerModule } from './infrastructure/server-module.ts';
@@ -50,6 +51,8 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
   const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, createHttpApp(runtime, modules));
   runtime.socketServer.attach(httpServer);
   for (const module of modules) module.attachSockets?.(runtime);
+  const clientEvents = modules.flatMap((module) => module.clientEvents ?? []);
+  attachClientEvents(runtime, clientEvents);
 
   let stopJobWorker: (() => Promise<void>) | undefined;
   let backgroundServices: Promise<void>[] = [];

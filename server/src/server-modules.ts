@@ -17,6 +17,8 @@ import { notesModule } from './modules/notes/notes.module.ts';
 import { tagsModule } from './modules/tags/tags.module.ts';
 import { searchModule } from './modules/search/search.module.ts';
 import { notificationsModule } from './modules/notifications/notifications.module.ts';
+import { presenceModule } from './modules/presence/presence.module.ts';
+import { ratingsModule } from './modules/ratings/ratings.module.ts';
 import { teamsModule } from './modules/teams/teams.module.ts';
 import { webchatModule } from './modules/webchat/webchat.module.ts';
 
@@ -38,6 +40,8 @@ export const serverModules: ServerModule[] = [
   webchatModule,
   emailModule,
   newConversationsModule,
+  presenceModule,
+  ratingsModule,
   notesModule,
   cannedResponsesModule,
   searchModule,

@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { ConfirmationHost } from '@/components/overlays/confirmation-host';
 import { ToastHost } from '@/components/overlays/toast-host';
 import { useSessionStore } from '@/domains/session/session.store';
+import { ReplyFailureNotifier } from '@/features/inbox/components/reply-failure-notifier';
 import { createLinkingOptions } from './linking';
 import { StackNavigator } from './stack-navigator';
 import { useNavigationTheme } from './use-navigation-theme.hook';
@@ -23,6 +24,7 @@ export function AppNavigation(): ReactElement {
         <ConfirmationHost />
       </BottomSheetModalProvider>
       <ToastHost />
+      <ReplyFailureNotifier />
     </NavigationContainer>
   );
 }

@@ -2,6 +2,7 @@ const sharedColors = {
   onFill: '#FFFFFF',
   onFillMuted: '#F5F9FF',
   onFillTint: 'rgba(0, 0, 0, 0.22)',
+  star: '#C77700',
   badge: '#D92D2D',
   gradientStart: '#00338D',
   gradientEnd: '#0A5FCB',

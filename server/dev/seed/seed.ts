@@ -5,12 +5,14 @@ import { seedCannedResponses } from './canned-responses.seed.ts';
 import { seedConversations } from './conversations.seed.ts';
 import { seedNotes } from './notes.seed.ts';
 import { seedInboxTriage } from './inbox-triage.seed.ts';
+import { seedRatings } from './ratings.seed.ts';
 import type { Seed } from './seed-context.ts';
 
 /** Each step calls the real services, and may use what the steps before it created. */
 const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   // One step per line, in the order in which they run.
   seedConversations,
+  seedRatings,
   seedNotes,
   seedAttachments,
   seedCannedResponses,

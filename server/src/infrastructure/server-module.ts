@@ -2,6 +2,7 @@ import type { Express } from 'express';
 import type { Subscriber } from './events/subscriber.ts';
 import type { Route } from './http/route.ts';
 import type { JobHandler } from './jobs/job.ts';
+import type { ClientEvent } from './realtime/client-event.ts';
 import type { SocketEvent } from './realtime/socket-event.ts';
 import type { Runtime } from './runtime.ts';
 import type { DownloadPolicy } from './storage/download-policy.ts';
@@ -13,8 +14,10 @@ export interface ServerModule {
   downloadPolicies?: DownloadPolicy[];
   /** Adds handlers that are not JSON routes: static files, byte streams and webhooks. */
   mountHandlers?: (app: Express, runtime: Runtime) => void;
-  /** The events that the module emits to members' sockets; they become OpenAPI components. */
+  /** The events that the module emits to sockets; they become OpenAPI components. */
   socketEvents?: SocketEvent<unknown>[];
+  /** The events that the module receives from sockets; they also become OpenAPI components. */
+  clientEvents?: ClientEvent[];
   attachSockets?: (runtime: Runtime) => void;
   jobHandlers?: JobHandler[];
   subscribers?: Subscriber[];

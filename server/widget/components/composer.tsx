@@ -10,10 +10,11 @@ const draftSchema = z.string();
 
 interface ComposerProps {
   widgetKey: string;
+  onDraftChange: (draft: string) => void;
   onSend: (body: string) => void;
 }
 
-export function Composer({ widgetKey, onSend }: ComposerProps): VNode {
+export function Composer({ widgetKey, onDraftChange, onSend }: ComposerProps): VNode {
   const inputRef = useRef<HTMLTextAreaElement>(null);
   const [draft, setDraft] = useStoredState(`${widgetKey}:draft`, draftSchema, '');
   const validation = zSendVisitorMessageBody.shape.body.safeParse(draft.trim());
@@ -22,11 +23,16 @@ export function Composer({ widgetKey, onSend }: ComposerProps): VNode {
   // Takes over the focus from the start form. In a closed panel this has no effect.
   useEffect(() => inputRef.current?.focus(), []);
 
+  function changeDraft(text: string): void {
+    setDraft(text);
+    onDraftChange(text);
+  }
+
   function submitDraft(event: Event): void {
     event.preventDefault();
     if (!validation.success) return;
     onSend(validation.data);
-    setDraft('');
+    changeDraft('');
     inputRef.current?.focus();
   }
 
@@ -50,7 +56,7 @@ export function Composer({ widgetKey, onSend }: ComposerProps): VNode {
         aria-label={texts.writeMessage}
         placeholder={texts.writeMessage}
         value={draft}
-        onInput={(event) => setDraft(event.currentTarget.value)}
+        onInput={(event) => changeDraft(event.currentTarget.value)}
         onKeyDown={handleKeyDown}
       />
       <button type="submit" class="icon-button send-button" aria-label={texts.send} disabled={!validation.success}>

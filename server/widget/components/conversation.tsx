@@ -3,10 +3,14 @@ import { useEffect, useRef } from 'preact/hooks';
 import { useOutbox } from '../hooks/use-outbox.hook.ts';
 import { useReadState } from '../hooks/use-read-state.hook.ts';
 import { useThread } from '../hooks/use-thread.hook.ts';
+import { useTypingSignal } from '../hooks/use-typing-signal.hook.ts';
+import { useVisitorSocket } from '../hooks/use-visitor-socket.hook.ts';
 import { texts } from '../translations/locale.ts';
 import { Composer } from './composer.tsx';
 import { ConnectionBanner } from './connection-banner.tsx';
 import { MessageList } from './message-list.tsx';
+import { RatingPrompt } from './rating-prompt.tsx';
+import { TypingIndicator } from './typing-indicator.tsx';
 
 interface ConversationProps {
   widgetKey: string;
@@ -24,7 +28,9 @@ export function Conversation({
   onUnreadCountChange,
 }: ConversationProps): VNode {
   const scrollAreaRef = useRef<HTMLDivElement>(null);
-  const thread = useThread(token, onInvalidToken);
+  const socket = useVisitorSocket(token);
+  const signalTyping = useTypingSignal(socket);
+  const thread = useThread(token, socket, onInvalidToken);
   const outbox = useOutbox(widgetKey, token, thread, onInvalidToken);
   const unreadCount = useReadState(token, thread, isOpen);
 
@@ -40,9 +46,12 @@ export function Conversation({
     <>
       <ConnectionBanner thread={thread} />
       <div ref={scrollAreaRef} class="scroll-area" role="log" aria-label={texts.messages} tabIndex={0}>
-        <MessageList thread={thread} outbox={outbox} />
+        <MessageList thread={thread} outbox={outbox}>
+<TypingIndicator socket={socket} />
+<RatingPrompt token={token} socket={socket} />
+</MessageList>
       </div>
-      <Composer widgetKey={widgetKey} onSend={sendMessage} />
+      <Composer widgetKey={widgetKey} onDraftChange={signalTyping} onSend={sendMessage} />
     </>
   );
 }

@@ -1,17 +1,34 @@
 import type { VNode } from 'preact';
+import { useEffect, useRef } from 'preact/hooks';
 import { formatTime } from '../date-format.ts';
 import type { VisitorMessage } from '../generated/index.ts';
 import { texts } from '../translations/locale.ts';
 import { Icon } from './icon.tsx';
+import { MessageQuote } from './message-quote.tsx';
 
-export function MessageBubble({ message }: { message: VisitorMessage }): VNode {
+interface MessageBubbleProps {
+  message: VisitorMessage;
+  isHighlighted: boolean;
+  onJumpToMessage: (sequence: number) => void;
+}
+
+export function MessageBubble({ message, isHighlighted, onJumpToMessage }: MessageBubbleProps): VNode {
+  const { quote, deletedAt } = message;
+  const bubbleRef = useRef<HTMLDivElement>(null);
   // `direction` is relative to the company.
   const isFromVisitor = message.direction === 'in';
+  const classNames = ['bubble', isFromVisitor ? 'from-visitor' : 'from-company', deletedAt && 'deleted', isHighlighted && 'highlighted'];
+
+  useEffect(() => {
+    if (isHighlighted) bubbleRef.current?.scrollIntoView({ block: 'center' });
+  }, [isHighlighted]);
+
   return (
-    <div class={isFromVisitor ? 'bubble from-visitor' : 'bubble from-company'}>
+    <div ref={bubbleRef} class={classNames.filter(Boolean).join(' ')}>
       {isFromVisitor && <span class="visually-hidden">{texts.you}</span>}
+      {quote && <MessageQuote quote={quote} onClick={() => onJumpToMessage(quote.sequence)} />}
       <p class="bubble-body" dir="auto">
-        {message.body}
+        {deletedAt ? texts.messageDeleted : message.body}
       </p>
       <p class="bubble-footer">
         {message.authorName && `${message.authorName} · `}

@@ -1,13 +1,22 @@
 import { isSameDay } from 'date-fns';
-import { Fragment, type VNode } from 'preact';
+import { type ComponentChildren, Fragment, type VNode } from 'preact';
 import { formatDay } from '../date-format.ts';
 import type { Outbox } from '../hooks/use-outbox.hook.ts';
+import { useQuoteTarget } from '../hooks/use-quote-target.hook.ts';
 import type { LiveThread } from '../hooks/use-thread.hook.ts';
 import { MessageBubble } from './message-bubble.tsx';
 import { OutboxBubble } from './outbox-bubble.tsx';
 import { ThreadStart } from './thread-start.tsx';
 
-export function MessageList({ thread, outbox }: { thread: LiveThread; outbox: Outbox }): VNode {
+interface MessageListProps {
+  thread: LiveThread;
+  outbox: Outbox;
+  /** Goes after the last message. */
+  children: ComponentChildren;
+}
+
+export function MessageList({ thread, outbox, children }: MessageListProps): VNode {
+  const [targetSequence, setTargetSequence] = useQuoteTarget(thread);
   return (
     <div class="message-list">
       <ThreadStart thread={thread} />
@@ -17,7 +26,7 @@ export function MessageList({ thread, outbox }: { thread: LiveThread; outbox: Ou
         return (
           <Fragment key={message.id}>
             {isFirstOfDay && <p class="day-separator">{formatDay(message.sentAt)}</p>}
-            <MessageBubble message={message} />
+            <MessageBubble message={message} isHighlighted={message.sequence === targetSequence} onJumpToMessage={setTargetSequence} />
           </Fragment>
         );
       })}
@@ -30,6 +39,7 @@ export function MessageList({ thread, outbox }: { thread: LiveThread; outbox: Ou
           onDiscard={() => outbox.discardEntry(entry)}
         />
       ))}
+      {children}
     </div>
   );
 }

@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useState } from 'preact/hooks';
+import { useCallback, useEffect, useRef, useState } from 'preact/hooks';
 import { getErrorCode } from '../api-client.ts';
-import { listVisitorMessages, type VisitorMessage } from '../generated/index.ts';
+import { listVisitorMessages, type ListVisitorMessagesResponse, type VisitorMessage } from '../generated/index.ts';
 import {
   EMPTY_THREAD,
   hasSequenceGap,
@@ -9,7 +9,7 @@ import {
   mergeOlderPage,
   type Thread,
 } from '../thread.ts';
-import { connectVisitorSocket } from '../visitor-socket.ts';
+import type { VisitorSocket } from './use-visitor-socket.hook.ts';
 
 export interface LiveThread extends Thread {
   isLoading: boolean;
@@ -20,11 +20,30 @@ export interface LiveThread extends Thread {
   loadPage: (cursor?: string) => Promise<void>;
 }
 
-export function useThread(token: string, onInvalidToken: () => void): LiveThread {
+async function fetchPage(token: string, cursor?: string): Promise<ListVisitorMessagesResponse> {
+  return (await listVisitorMessages({ auth: token, query: { cursor } })).data;
+}
+
+/** Reloads back to `oldestSequence`, because a loaded reply may have been deleted while the socket was closed. */
+async function fetchLatestMessages(token: string, oldestSequence = Infinity): Promise<ListVisitorMessagesResponse> {
+  let page = await fetchPage(token);
+  while (page.nextCursor && (page.items.at(-1)?.sequence ?? 0) > oldestSequence) {
+    const olderPage = await fetchPage(token, page.nextCursor);
+    page = { ...olderPage, items: [...page.items, ...olderPage.items] };
+  }
+  return page;
+}
+
+export function useThread(token: string, socket: VisitorSocket, onInvalidToken: () => void): LiveThread {
   const [thread, setThread] = useState(EMPTY_THREAD);
   const [isLoading, setIsLoading] = useState(true);
   const [isDisconnected, setIsDisconnected] = useState(false);
   const [hasLoadError, setHasLoadError] = useState(false);
+  const oldestSequenceRef = useRef<number | undefined>(undefined);
+
+  useEffect(() => {
+    oldestSequenceRef.current = thread.messages[0]?.sequence;
+  }, [thread]);
 
   const addMessage = useCallback((message: VisitorMessage) => {
     setThread((current) => mergeMessages(current, [message]));
@@ -34,7 +53,7 @@ export function useThread(token: string, onInvalidToken: () => void): LiveThread
     async (cursor?: string) => {
       setIsLoading(true);
       try {
-        const { data: page } = await listVisitorMessages({ auth: token, query: { cursor } });
+        const page = await (cursor ? fetchPage(token, cursor) : fetchLatestMessages(token, oldestSequenceRef.current));
         setThread((current) => (cursor ? mergeOlderPage(current, page) : mergeLatestPage(current, page)));
         setHasLoadError(false);
       } catch (error) {
@@ -49,16 +68,18 @@ export function useThread(token: string, onInvalidToken: () => void): LiveThread
 
   useEffect(() => {
     void loadPage();
-    return connectVisitorSocket(token, {
-      onConnect: () => {
-        setIsDisconnected(false);
-        void loadPage();
-      },
-      onDisconnect: () => setIsDisconnected(true),
-      onMessage: addMessage,
-      onInvalidToken,
+    // useVisitorSocket removes the listeners together with the socket.
+    socket.on('connect', () => {
+      setIsDisconnected(false);
+      void loadPage();
     });
-  }, [token, loadPage, addMessage, onInvalidToken]);
+    socket.on('disconnect', () => setIsDisconnected(true));
+    socket.on('connect_error', (error) => {
+      if (error.message === 'unauthenticated') onInvalidToken();
+      else setIsDisconnected(true);
+    });
+    socket.on('message:new', addMessage).on('message:updated', addMessage);
+  }, [socket, loadPage, addMessage, onInvalidToken]);
 
   const hasGap = hasSequenceGap(thread);
   const lastSequence = thread.messages.at(-1)?.sequence;

@@ -25,6 +25,7 @@
   --danger-tint: #fde8e8;
   --warning: #955500;
   --warning-tint: #fff0d6;
+  --star: #c77700;
   --badge: #d92d2d;
   --gradient: linear-gradient(135deg, var(--primary), var(--primary-light));
   --shadow: 0 12px 40px rgb(21 27 46 / 22%), 0 2px 6px rgb(21 27 46 / 10%);

@@ -3,6 +3,7 @@ import { getApiUrl } from '../api/api-client';
 import { getTokenSession } from '../api/token-session';
 import { subscribeToResume } from '../network/network.store';
 import type { SessionService } from '../session-service';
+import { setActiveSocket } from './socket-emitter';
 import { dispatchServerEvent, notifySubscribers } from './socket-events';
 
 const HANDSHAKE_RETRY_DELAY_MS = 2000;
@@ -29,6 +30,7 @@ export const socketService: SessionService = () => {
     },
   });
 
+  setActiveSocket(socket);
   socket.onAny(dispatchServerEvent);
   socket.on('connect', () => notifySubscribers('connect'));
 
@@ -47,6 +49,7 @@ export const socketService: SessionService = () => {
   const unsubscribeFromResume = subscribeToResume(() => socket.disconnect().connect());
 
   return () => {
+    setActiveSocket(null);
     unsubscribeFromResume();
     clearTimeout(retryTimer);
     socket.disconnect();

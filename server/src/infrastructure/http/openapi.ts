@@ -1,7 +1,7 @@
 import type { z } from 'zod';
-import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
+import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject, type ZodOpenApiResponseObject } from 'zod-openapi';
 import { resourceChangedEvent } from '../realtime/resource-changed.ts';
-import { createEventMapSchema } from '../realtime/socket-event.ts';
+import { createEventMapSchema, type SocketEvent } from '../realtime/socket-event.ts';
 import type { ServerModule } from '../server-module.ts';
 import { errorResponseSchema } from './api-error.ts';
 import type { Route } from './route.ts';
@@ -27,6 +27,14 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
   };
 }
 
+function describeSocketEvents(id: string, events: SocketEvent<unknown>[], namespace: string): ZodOpenApiResponseObject {
+  const schema = createEventMapSchema(events.filter((event) => event.namespace === namespace)).meta({ id });
+  return {
+    description: `The payloads of Socket.IO events in the namespace ${namespace}, by event name.`,
+    content: { 'application/json': { schema } },
+  };
+}
+
 export function createOpenApiDocument(modules: ServerModule[]): ReturnType<typeof createDocument> {
   const paths: ZodOpenApiPathsObject = {};
   for (const route of modules.flatMap((module) => module.routes ?? [])) {
@@ -35,7 +43,7 @@ export function createOpenApiDocument(modules: ServerModule[]): ReturnType<typeo
   }
 
   const socketEvents = [resourceChangedEvent, ...modules.flatMap((module) => module.socketEvents ?? [])];
-  const socketEventsSchema = createEventMapSchema(socketEvents).meta({ id: 'ServerSocketEvents' });
+  const clientEvents = modules.flatMap((module) => module.clientEvents ?? []);
 
   return createDocument(
     {
@@ -45,10 +53,10 @@ export function createOpenApiDocument(modules: ServerModule[]): ReturnType<typeo
       components: {
         securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } },
         responses: {
-          SocketEvents: {
-            description: 'The payload of each Socket.IO event, by event name.',
-            content: { 'application/json': { schema: socketEventsSchema } },
-          },
+          ServerEvents: describeSocketEvents('ServerSocketEvents', socketEvents, '/'),
+          ClientEvents: describeSocketEvents('ClientSocketEvents', clientEvents, '/'),
+          VisitorServerEvents: describeSocketEvents('VisitorServerSocketEvents', socketEvents, '/webchat'),
+          VisitorClientEvents: describeSocketEvents('VisitorClientSocketEvents', clientEvents, '/webchat'),
         },
       },
     },

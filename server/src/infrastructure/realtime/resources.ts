@@ -7,6 +7,7 @@ export const RESOURCES = [
   'contact',
   'contact_field',
   'conversation',
+  'conversation_rating',
   'member',
   'tag',
   'notification',

@@ -1,3 +1,4 @@
+import type { Socket } from 'socket.io';
 import { z } from 'zod';
 import { type Context, runAfterCommit } from '../context.ts';
 
@@ -31,4 +32,9 @@ export function emitSocketEvent<TPayload>(
   if (rooms.length === 0) return;
   const declaredPayload = event.payloadSchema.parse(payload);
   runAfterCommit(context, () => context.socketServer.of(event.namespace).to(rooms).emit(event.name, declaredPayload));
+}
+
+/** Passes a client's event on to the other sockets of `room`, at once and on every instance. */
+export function relaySocketEvent<TPayload>(sender: Socket, event: SocketEvent<TPayload>, room: string, payload: NoInfer<TPayload>): void {
+  sender.nsp.server.of(event.namespace).to(room).except(sender.id).emit(event.name, event.payloadSchema.parse(payload));
 }

@@ -12,7 +12,8 @@ export const messageParamsSchema = conversationParamsSchema.extend({ messageId: 
 export const messagePageQuerySchema = pageQuerySchema.extend({
   maxSequence: z.coerce
     .number()
-    .pipe(z.int32().min(1))
+    .check(z.int32())
+    .min(1)
     .optional()
     .meta({ description: 'Starts the page at this sequence instead of the newest message.' }),
 });

@@ -5,8 +5,8 @@ import { convertToVisitorMessage, visitorMessageSchema } from './webchat.schemas
 
 export const WEBCHAT_NAMESPACE = '/webchat';
 
-const visitorMessageEvent = defineSocketEvent('message:new', visitorMessageSchema, WEBCHAT_NAMESPACE);
-const visitorMessageUpdateEvent = defineSocketEvent('message:updated', visitorMessageSchema, WEBCHAT_NAMESPACE);
+export const visitorMessageEvent = defineSocketEvent('message:new', visitorMessageSchema, WEBCHAT_NAMESPACE);
+export const visitorMessageUpdateEvent = defineSocketEvent('message:updated', visitorMessageSchema, WEBCHAT_NAMESPACE);
 
 export function getVisitorRoom(visitorId: string): string {
   return `visitor:${visitorId}`;

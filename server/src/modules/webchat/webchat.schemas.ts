@@ -38,11 +38,11 @@ export type NewVisitorMessage = z.infer<typeof newVisitorMessageSchema>;
 export type VisitorMessage = z.infer<typeof visitorMessageSchema>;
 
 /** Visitors see only an agent's first name. */
-function getPublicName(memberName: string | null): string | null {
-  return memberName?.split(' ')[0] ?? null;
+export function getPublicName(memberName: string): string {
+  return memberName.split(' ')[0] ?? memberName;
 }
 
 export function convertToVisitorMessage(message: CustomerMessage): VisitorMessage {
-  const quote = message.quote && { ...message.quote, authorName: getPublicName(message.quote.authorName) };
-  return { ...message, quote, authorName: getPublicName(message.authorName) };
+  const { authorName, quote } = message;
+  return { ...message, authorName: authorName && getPublicName(authorName), quote: quote && { ...quote, authorName: quote.authorName && getPublicName(quote.authorName) } };
 }

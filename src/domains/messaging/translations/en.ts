@@ -30,6 +30,20 @@ export const en = {
     banner: 'Not sent: {{name}} replied first.',
     review: 'Review',
   },
+  failureNotice: {
+    conflict: 'A colleague answered {{name}} first. Your reply wasn’t sent.',
+    failure: 'Your reply to {{name}} wasn’t sent.',
+    unknownContact: 'a customer',
+  },
+  presence: {
+    viewing_one: '{{name}} is also viewing',
+    viewing_other: '{{name}} and {{secondName}} are also viewing',
+    viewingGroup: '{{name}} and {{otherCount}} others are also viewing',
+    typing_one: '{{name}} is typing…',
+    typing_other: '{{name}} and {{secondName}} are typing…',
+    typingGroup: '{{name}} and {{otherCount}} others are typing…',
+  },
+  rating: { score: 'Rated {{score}} out of 5', caption: 'Customer rating · {{time}}' },
   tooLong: 'A message can have up to {{maxLength, number}} characters. This one has {{length, number}}.',
   status: {
     queued: 'Queued',

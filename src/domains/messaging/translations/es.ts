@@ -33,6 +33,20 @@ export const es: TranslationOf<typeof en> = {
     banner: 'No enviado. {{name}} respondió antes.',
     review: 'Revisar',
   },
+  failureNotice: {
+    conflict: 'Alguien del equipo respondió antes a {{name}}. Tu respuesta no se envió.',
+    failure: 'Tu respuesta a {{name}} no se envió.',
+    unknownContact: 'un cliente',
+  },
+  presence: {
+    viewing_one: '{{name}} también la está viendo',
+    viewing_other: '{{name}} y {{secondName}} también la están viendo',
+    viewingGroup: '{{name}} y {{otherCount}} más también la están viendo',
+    typing_one: '{{name}} está escribiendo…',
+    typing_other: '{{name}} y {{secondName}} están escribiendo…',
+    typingGroup: '{{name}} y {{otherCount}} más están escribiendo…',
+  },
+  rating: { score: 'Valoración: {{score}} de 5', caption: 'Valoración del cliente · {{time}}' },
   tooLong: 'Un mensaje puede tener hasta {{maxLength, number}} caracteres. Este tiene {{length, number}}.',
   status: {
     queued: 'En cola',

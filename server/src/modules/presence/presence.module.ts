@@ -1,0 +1,16 @@
+import { defineClientEvent } from '../../infrastructure/realtime/client-event.ts';
+import { defineSocketEvent } from '../../infrastructure/realtime/socket-event.ts';
+import type { ServerModule } from '../../infrastructure/server-module.ts';
+import { WEBCHAT_NAMESPACE } from '../webchat/webchat.events.ts';
+import { agentTypingEvent, presenceEvent, typingEvent } from './presence.events.ts';
+import { threadActivitySchema, visitorTypingSchema } from './presence.schemas.ts';
+import { relayPresence, relayTyping, relayVisitorTyping } from './presence.service.ts';
+
+export const presenceModule: ServerModule = {
+  socketEvents: [presenceEvent, typingEvent, agentTypingEvent],
+  clientEvents: [
+    defineClientEvent(defineSocketEvent('presence', threadActivitySchema), relayPresence),
+    defineClientEvent(defineSocketEvent('typing', threadActivitySchema), relayTyping),
+    defineClientEvent(defineSocketEvent('typing', visitorTypingSchema, WEBCHAT_NAMESPACE), relayVisitorTyping),
+  ],
+};

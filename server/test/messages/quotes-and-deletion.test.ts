@@ -1,0 +1,111 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { createTestCompany } from '../factories/company.factory.ts';
+import { createTestConversation, sendTestReply } from '../factories/conversation.factory.ts';
+import { waitForEvent } from '../support/sockets.ts';
+import { clock, server } from '../support/test-server.ts';
+
+let company;
+let conversation;
+let replyPath;
+
+beforeEach(async () => {
+  company = await createTestCompany();
+  conversation = await createTestConversation(company);
+  const { body: reply } = await sendTestReply(company.agent, conversation, { body: 'The door code is walnut.' });
+  replyPath = `${conversation.path}/messages/${reply.id}`;
+});
+
+async function listMessages(query = '') {
+  return (await company.agent.client.get(`${conversation.path}/messages?${query}`)).body.items;
+}
+
+describe('a quoted reply', () => {
+  it('carries a preview of the quoted message', async () => {
+    const response = await sendTestReply(company.agent, conversation, { quotedSequence: 1 });
+
+    expect(response.body.quote).toMatchObject({ sequence: 1, direction: 'in', preview: 'Is the order ready?' });
+  });
+
+  it('returns 400 for a sequence that does not exist', async () => {
+    const response = await sendTestReply(company.agent, conversation, { quotedSequence: 3 });
+
+    expect(response.status).toBe(400);
+  });
+
+  it("shows the visitor only the quoted agent's first name", async () => {
+    await sendTestReply(company.manager, conversation, { quotedSequence: 2 });
+
+    const response = await conversation.visitor.client.get('/webchat/messages');
+
+    expect(response.body.items[0].quote.authorName).toBe('Priya');
+  });
+});
+
+describe('a page with maxSequence', () => {
+  it('starts at that sequence', async () => {
+    await conversation.visitor.sendMessage('Thanks');
+
+    const messages = await listMessages('maxSequence=2');
+
+    expect(messages.map(({ sequence }) => sequence)).toEqual([2, 1]);
+  });
+});
+
+describe('deleting a reply', () => {
+  it('sends the visitor the message without its text', async () => {
+    const event = waitForEvent(await conversation.visitor.connectSocket(), 'message:updated');
+
+    await company.agent.client.delete(replyPath);
+
+    expect(await event).toMatchObject({ sequence: 2, version: 2, body: '', deletedAt: '2027-01-12T09:00:00.000Z' });
+  });
+
+  it('gives a quoting message a new version without the text', async () => {
+    await sendTestReply(company.manager, conversation, { quotedSequence: 2 });
+
+    await company.agent.client.delete(replyPath);
+
+    expect((await listMessages())[0]).toMatchObject({ version: 2, quote: { preview: '', isDeleted: true } });
+  });
+
+  it('empties the preview in the inbox', async () => {
+    await company.agent.client.delete(replyPath);
+
+    const response = await company.agent.client.get('/conversations');
+
+    expect(response.body.items[0]).toMatchObject({ lastMessagePreview: '' });
+  });
+
+  it('changes nothing when repeated', async () => {
+    await company.agent.client.delete(replyPath);
+
+    const response = await company.agent.client.delete(replyPath);
+
+    expect(response.body.version).toBe(2);
+  });
+
+  it.each([
+    { age: { hours: 24 }, expected: 200 },
+    { age: { hours: 24, seconds: 1 }, expected: 409 },
+  ])('returns $expected after $age', async ({ age, expected }) => {
+    clock.advanceTime(age);
+
+    expect((await company.agent.client.delete(replyPath)).status).toBe(expected);
+  });
+
+  it('returns 403 for an admin who is not the author', async () => {
+    expect((await company.admin.client.delete(replyPath)).status).toBe(403);
+  });
+
+  it("returns 403 for a customer's message", async () => {
+    const response = await company.agent.client.delete(`${conversation.path}/messages/${conversation.firstMessage.id}`);
+
+    expect(response.status).toBe(403);
+  });
+
+  it.each(['email', 'whatsapp'])('returns 403 on the channel %s', async (channel) => {
+    await server.runtime.database.updateTable('conversations').set({ channel }).where('id', '=', conversation.id).execute();
+
+    expect((await company.agent.client.delete(replyPath)).status).toBe(403);
+  });
+});
