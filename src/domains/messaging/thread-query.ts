@@ -114,9 +114,18 @@ function mergeIntoCache<TMessage extends SequencedMessage>(
   message: TMessage,
   isInRange: (cachedMessages: TMessage[]) => boolean,
 ): void {
-  controller.updateData((page) =>
-    isInRange(page.items) ? { ...page, items: mergeMessages(page.items, [message]) } : page,
-  );
+  function mergeMessage(): void {
+    if (!isInRange(controller.getData()?.items ?? [])) return;
+    controller.updateData((page) => ({ ...page, items: mergeMessages(page.items, [message]) }));
+  }
+
+  mergeMessage();
+  if (controller.getData()?.items.some(({ id }) => id === message.id)) return;
+  // A request in flight may be about to load an earlier version of the message, so the merge is repeated after it.
+  void controller.enqueueRequest(() => {
+    mergeMessage();
+    return Promise.resolve(null);
+  });
 }
 
 /** Puts a send response or a socket event in the cached thread. A skipped sequence triggers a refetch. */
