@@ -10,7 +10,11 @@ async function openConversation(page, company, memberKey, conversation) {
   await getVisibleText(page, 'Is the order ready?').waitFor();
 }
 
-test('of two agents replying at once, the second decides before the customer sees it', async ({ page, company, openDevice }) => {
+test('of two agents replying at once, the second decides before the customer sees it', async ({
+  page,
+  company,
+  openDevice,
+}) => {
   const conversation = await createConversation(company);
   const colleaguePage = await openDevice();
   await openConversation(colleaguePage, company, 'daniel', conversation);

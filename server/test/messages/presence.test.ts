@@ -24,12 +24,20 @@ describe('presence', () => {
 
     socket.emit('presence', activity);
 
-    expect(await waitForEvent(viewerSocket, 'presence')).toMatchObject({ participantName: 'Maya Ortiz', isActive: true, hasJustJoined: true });
+    expect(await waitForEvent(viewerSocket, 'presence')).toMatchObject({
+      participantName: 'Maya Ortiz',
+      isActive: true,
+      hasJustJoined: true,
+    });
   });
 
   it.each([
     { description: 'a repeat', act: (socket) => socket.emit('presence', activity), expected: true },
-    { description: 'leaving', act: (socket) => socket.emit('presence', { ...activity, isActive: false }), expected: false },
+    {
+      description: 'leaving',
+      act: (socket) => socket.emit('presence', { ...activity, isActive: false }),
+      expected: false,
+    },
     { description: 'a disconnection', act: (socket) => socket.close(), expected: false },
   ])('reports isActive $expected after $description', async ({ act, expected }) => {
     const socket = await company.manager.connectSocket();
@@ -83,7 +91,11 @@ describe('typing', () => {
 describe.each(['presence', 'typing'])('a %s event from a client', (eventName) => {
   it.each([
     { description: 'a member without inbox access', getSender: () => company.member, expected: 'forbidden' },
-    { description: "another company's agent", getSender: async () => (await createTestCompany()).agent, expected: 'not_found' },
+    {
+      description: "another company's agent",
+      getSender: async () => (await createTestCompany()).agent,
+      expected: 'not_found',
+    },
   ])('gives $expected for $description', async ({ getSender, expected }) => {
     const socket = await (await getSender()).connectSocket();
 

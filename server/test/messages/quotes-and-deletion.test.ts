@@ -104,7 +104,11 @@ describe('deleting a reply', () => {
   });
 
   it.each(['email', 'whatsapp'])('returns 403 on the channel %s', async (channel) => {
-    await server.runtime.database.updateTable('conversations').set({ channel }).where('id', '=', conversation.id).execute();
+    await server.runtime.database
+      .updateTable('conversations')
+      .set({ channel })
+      .where('id', '=', conversation.id)
+      .execute();
 
     expect((await company.agent.client.delete(replyPath)).status).toBe(403);
   });

@@ -27,7 +27,9 @@ describe('a reply with lastSeenSequence', () => {
   it('accepts exactly one of three concurrent replies', async () => {
     const members = [company.agent, company.manager, company.admin];
 
-    const responses = await Promise.all(members.map((member) => sendTestReply(member, conversation, { lastSeenSequence: 1 })));
+    const responses = await Promise.all(
+      members.map((member) => sendTestReply(member, conversation, { lastSeenSequence: 1 })),
+    );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
   });

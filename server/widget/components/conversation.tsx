@@ -47,9 +47,9 @@ export function Conversation({
       <ConnectionBanner thread={thread} />
       <div ref={scrollAreaRef} class="scroll-area" role="log" aria-label={texts.messages} tabIndex={0}>
         <MessageList thread={thread} outbox={outbox}>
-<TypingIndicator socket={socket} />
-<RatingPrompt token={token} socket={socket} />
-</MessageList>
+          <TypingIndicator socket={socket} />
+          <RatingPrompt token={token} socket={socket} />
+        </MessageList>
       </div>
       <Composer widgetKey={widgetKey} onDraftChange={signalTyping} onSend={sendMessage} />
     </>

@@ -17,7 +17,12 @@ export function MessageBubble({ message, isHighlighted, onJumpToMessage }: Messa
   const bubbleRef = useRef<HTMLDivElement>(null);
   // `direction` is relative to the company.
   const isFromVisitor = message.direction === 'in';
-  const classNames = ['bubble', isFromVisitor ? 'from-visitor' : 'from-company', deletedAt && 'deleted', isHighlighted && 'highlighted'];
+  const classNames = [
+    'bubble',
+    isFromVisitor ? 'from-visitor' : 'from-company',
+    deletedAt && 'deleted',
+    isHighlighted && 'highlighted',
+  ];
 
   useEffect(() => {
     if (isHighlighted) bubbleRef.current?.scrollIntoView({ block: 'center' });

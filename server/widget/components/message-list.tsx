@@ -26,7 +26,11 @@ export function MessageList({ thread, outbox, children }: MessageListProps): VNo
         return (
           <Fragment key={message.id}>
             {isFirstOfDay && <p class="day-separator">{formatDay(message.sentAt)}</p>}
-            <MessageBubble message={message} isHighlighted={message.sequence === targetSequence} onJumpToMessage={setTargetSequence} />
+            <MessageBubble
+              message={message}
+              isHighlighted={message.sequence === targetSequence}
+              onJumpToMessage={setTargetSequence}
+            />
           </Fragment>
         );
       })}

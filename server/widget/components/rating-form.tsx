@@ -40,7 +40,13 @@ export function RatingForm({ token, onDone }: RatingFormProps): VNode {
       <div class="rating-stars" role="radiogroup" aria-labelledby="rating-title">
         {SCORES.map((value) => (
           <label key={value} class={value <= score ? 'rating-star filled' : 'rating-star'}>
-            <input type="radio" name="score" aria-label={texts.formatScore(value)} checked={value === score} onChange={() => setScore(value)} />
+            <input
+              type="radio"
+              name="score"
+              aria-label={texts.formatScore(value)}
+              checked={value === score}
+              onChange={() => setScore(value)}
+            />
             <Icon name="star" />
           </label>
         ))}
@@ -48,7 +54,14 @@ export function RatingForm({ token, onDone }: RatingFormProps): VNode {
       <p class="rating-hint">{texts.scoreDescriptions[score - 1] ?? texts.ratingHint}</p>
       {score > 0 && (
         <>
-          <textarea rows={2} dir="auto" aria-label={texts.ratingComment} placeholder={texts.ratingComment} value={comment} onInput={(event) => setComment(event.currentTarget.value)} />
+          <textarea
+            rows={2}
+            dir="auto"
+            aria-label={texts.ratingComment}
+            placeholder={texts.ratingComment}
+            value={comment}
+            onInput={(event) => setComment(event.currentTarget.value)}
+          />
           {(!isCommentValid || submitState === 'failed') && (
             <p class="error" role="alert">
               {isCommentValid ? texts.ratingFailed : texts.ratingCommentTooLong}

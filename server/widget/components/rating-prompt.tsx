@@ -11,7 +11,10 @@ export function RatingPrompt({ token, socket }: { token: string; socket: Visitor
   useEffect(() => {
     // A failure needs no message: the next connection asks again.
     function loadRatingRequest(): void {
-      getRatingRequest({ auth: token }).then(({ data }) => setRatingRequest(data), () => undefined);
+      getRatingRequest({ auth: token }).then(
+        ({ data }) => setRatingRequest(data),
+        () => undefined,
+      );
     }
     socket.on('connect', loadRatingRequest).on('rating:changed', setRatingRequest);
     return () => socket.off('connect', loadRatingRequest).off('rating:changed', setRatingRequest);

@@ -7,7 +7,10 @@ const RECONNECT_INTERVAL_MS = 10_000;
 
 type EventListeners<TEvents> = { [Name in keyof TEvents]: (payload: TEvents[Name]) => void };
 
-export type VisitorSocket = Socket<EventListeners<VisitorServerSocketEvents>, EventListeners<VisitorClientSocketEvents>>;
+export type VisitorSocket = Socket<
+  EventListeners<VisitorServerSocketEvents>,
+  EventListeners<VisitorClientSocketEvents>
+>;
 
 export function useVisitorSocket(token: string): VisitorSocket {
   const socket = useMemo<VisitorSocket>(

@@ -8,7 +8,10 @@ describe('findLinkRanges', () => {
     { text: 'Write to tom@example.com', expected: [['tom@example.com', 'mailto:tom@example.com']] },
     { text: '👍 +1 202 555 0143', expected: [['+1 202 555 0143', 'tel:+12025550143']] },
     { text: 'Call 020 7946 0958', expected: [['020 7946 0958', 'tel:+442079460958']] },
-    { text: 'example.com/?n=+12025550143', expected: [['example.com/?n=+12025550143', 'https://example.com/?n=+12025550143']] },
+    {
+      text: 'example.com/?n=+12025550143',
+      expected: [['example.com/?n=+12025550143', 'https://example.com/?n=+12025550143']],
+    },
     { text: 'Order 4821 arrives 12/01/2027 at 11:00', expected: [] },
     { text: 'file:///notes.txt javascript:alert(1)', expected: [] },
   ])('finds $expected in "$text"', ({ text, expected }) => {

@@ -56,7 +56,9 @@ export function observeParticipants(
   const connections = new Map<string, { activity: ParticipantActivity; expiryTimer: ReturnType<typeof setTimeout> }>();
 
   function notifyListener(): void {
-    const participantsById = new Map([...connections.values()].map(({ activity }) => [activity.participantId, activity]));
+    const participantsById = new Map(
+      [...connections.values()].map(({ activity }) => [activity.participantId, activity]),
+    );
     listener([...participantsById.values()]);
   }
 

@@ -5,7 +5,10 @@ import { clearQueries, listQueryControllers } from '@/infrastructure/cache/query
 import { useThreadWindow } from './hooks/use-thread-window.hook';
 import { applyThreadMessage, defineThreadQuery } from './thread-query';
 
-const RUN_OPTIONS = { seed: Number(process.env.PROPERTY_SEED ?? 20270112), numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 100) };
+const RUN_OPTIONS = {
+  seed: Number(process.env.PROPERTY_SEED ?? 20270112),
+  numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 100),
+};
 const MICROTASK_FLUSH_COUNT = 50;
 
 let server;
@@ -48,7 +51,8 @@ const losslessActions = {
   sendDelayedResponse: (value) => removeItem(server.pendingRequests, value)?.sendDelayedResponse(),
   sendCurrentResponse: (value) => removeItem(server.pendingRequests, value)?.sendCurrentResponse(),
   loadOlderItems: () => thread.result.current.listProps.onLoadOlderItems(),
-  loadNewerItems: () => thread.result.current.listProps.hasNewerItems && thread.result.current.listProps.onLoadNewerItems(),
+  loadNewerItems: () =>
+    thread.result.current.listProps.hasNewerItems && thread.result.current.listProps.onLoadNewerItems(),
   showLatestItems: () => thread.result.current.listProps.onShowLatestItems(),
   jumpToMessage: (value) => thread.result.current.jumpToMessage(1 + (value % server.messages.length)),
   refetchObservedQueries,

@@ -1,5 +1,5 @@
 import type { ThreadItem } from '@/domains/messaging/thread-rows';
-import type { ConversationActivity, CustomerMessage } from '@/infrastructure/api/generated';
+import type { ConversationActivity, ConversationRating, CustomerMessage } from '@/infrastructure/api/generated';
 import type { OutboxEntry } from '@/infrastructure/outbox/outbox-entry';
 import type { ReplyPayload } from './replies.service';
 
@@ -8,6 +8,7 @@ export type ConversationItem = ThreadItem &
     | { type: 'message'; message: CustomerMessage }
     | { type: 'unsent'; entry: OutboxEntry<ReplyPayload> }
     | { type: 'activity'; activity: ConversationActivity }
+    | { type: 'rating'; rating: ConversationRating }
   );
 
 /** Returns the thread newest first, with the member's unsent replies after everything that the server has. */

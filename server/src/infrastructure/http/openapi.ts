@@ -1,5 +1,10 @@
 import type { z } from 'zod';
-import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject, type ZodOpenApiResponseObject } from 'zod-openapi';
+import {
+  createDocument,
+  type ZodOpenApiOperationObject,
+  type ZodOpenApiPathsObject,
+  type ZodOpenApiResponseObject,
+} from 'zod-openapi';
 import { resourceChangedEvent } from '../realtime/resource-changed.ts';
 import { createEventMapSchema, type SocketEvent } from '../realtime/socket-event.ts';
 import type { ServerModule } from '../server-module.ts';

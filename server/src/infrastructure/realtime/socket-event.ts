@@ -35,6 +35,11 @@ export function emitSocketEvent<TPayload>(
 }
 
 /** Passes a client's event on to the other sockets of `room`, at once and on every instance. */
-export function relaySocketEvent<TPayload>(sender: Socket, event: SocketEvent<TPayload>, room: string, payload: NoInfer<TPayload>): void {
+export function relaySocketEvent<TPayload>(
+  sender: Socket,
+  event: SocketEvent<TPayload>,
+  room: string,
+  payload: NoInfer<TPayload>,
+): void {
   sender.nsp.server.of(event.namespace).to(room).except(sender.id).emit(event.name, event.payloadSchema.parse(payload));
 }

@@ -1,6 +1,11 @@
 import { defineSocketEvent } from '../../infrastructure/realtime/socket-event.ts';
 import { WEBCHAT_NAMESPACE } from '../webchat/webchat.events.ts';
-import { agentTypingSchema, participantActivitySchema, participantPresenceSchema, type ThreadReference } from './presence.schemas.ts';
+import {
+  agentTypingSchema,
+  participantActivitySchema,
+  participantPresenceSchema,
+  type ThreadReference,
+} from './presence.schemas.ts';
 
 export const presenceEvent = defineSocketEvent('presence', participantPresenceSchema);
 export const typingEvent = defineSocketEvent('typing', participantActivitySchema);

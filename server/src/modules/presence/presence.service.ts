@@ -44,7 +44,10 @@ export async function relayPresence(context: RequestContext, socket: Socket, act
   await authorizeThread(context, activity);
   if (socket.disconnected) return;
   if (!isViewing) joinThread(context, socket, activity);
-  relaySocketEvent(socket, presenceEvent, room, { ...describeActivity(context, socket, activity), hasJustJoined: !isViewing });
+  relaySocketEvent(socket, presenceEvent, room, {
+    ...describeActivity(context, socket, activity),
+    hasJustJoined: !isViewing,
+  });
 }
 
 export async function relayTyping(context: RequestContext, socket: Socket, activity: ThreadActivity): Promise<void> {
@@ -55,7 +58,11 @@ export async function relayTyping(context: RequestContext, socket: Socket, activ
   relaySocketEvent(socket, agentTypingEvent, getVisitorRoom(visitorId), { agentName, isActive: activity.isActive });
 }
 
-export async function relayVisitorTyping(context: VisitorContext, socket: Socket, { isActive }: VisitorTyping): Promise<void> {
+export async function relayVisitorTyping(
+  context: VisitorContext,
+  socket: Socket,
+  { isActive }: VisitorTyping,
+): Promise<void> {
   const { visitor } = context;
   const conversationId = await findVisitorConversationId(context, visitor.id);
   if (!conversationId) return;

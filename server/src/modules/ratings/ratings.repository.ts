@@ -1,10 +1,19 @@
 import type { Context } from '../../infrastructure/context.ts';
-import { createPage, decodeCursor, type Page, type PageQuery, sequenceCursorSchema } from '../../infrastructure/http/pagination.ts';
+import {
+  createPage,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+  sequenceCursorSchema,
+} from '../../infrastructure/http/pagination.ts';
 import type { ConversationRow } from '../conversations/conversations.repository.ts';
 import type { NewRating, Rating } from './ratings.schemas.ts';
 
 /** Returns the id of the rating that the customer gave since their last message. */
-export async function findCurrentRatingId(context: Context, conversation: ConversationRow): Promise<string | undefined> {
+export async function findCurrentRatingId(
+  context: Context,
+  conversation: ConversationRow,
+): Promise<string | undefined> {
   const rating = await context.database
     .selectFrom('conversationRatings')
     .select('id')
@@ -16,7 +25,11 @@ export async function findCurrentRatingId(context: Context, conversation: Conver
 }
 
 /** Newest first. */
-export async function selectRatingPage(context: Context, conversationId: string, { cursor, limit }: PageQuery): Promise<Page<Rating>> {
+export async function selectRatingPage(
+  context: Context,
+  conversationId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Rating>> {
   let query = context.database
     .selectFrom('conversationRatings')
     .select(['id', 'score', 'comment', 'createdAt', 'lastInboundSequence'])
@@ -28,7 +41,11 @@ export async function selectRatingPage(context: Context, conversationId: string,
 }
 
 /** Returns false when the id is taken. */
-export async function insertRating(context: Context, conversation: ConversationRow, rating: NewRating): Promise<boolean> {
+export async function insertRating(
+  context: Context,
+  conversation: ConversationRow,
+  rating: NewRating,
+): Promise<boolean> {
   const { numInsertedOrUpdatedRows } = await context.database
     .insertInto('conversationRatings')
     .values({

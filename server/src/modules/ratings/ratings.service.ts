@@ -48,7 +48,10 @@ export async function rateConversation(context: Context, conversationId: string,
     entityId: conversationId,
     data: { ratingId: rating.id, score: rating.score, assigneeId: conversation.assigneeId },
   });
-  emitResourceChanged(context, getInboxRoom(context.companyId), { resource: 'conversation_rating', id: conversationId });
+  emitResourceChanged(context, getInboxRoom(context.companyId), {
+    resource: 'conversation_rating',
+    id: conversationId,
+  });
   emitSocketEvent(context, ratingRequestEvent, getVisitorRoom(conversation.identityExternalId), { state: 'submitted' });
 }
 

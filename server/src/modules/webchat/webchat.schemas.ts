@@ -44,5 +44,9 @@ export function getPublicName(memberName: string): string {
 
 export function convertToVisitorMessage(message: CustomerMessage): VisitorMessage {
   const { authorName, quote } = message;
-  return { ...message, authorName: authorName && getPublicName(authorName), quote: quote && { ...quote, authorName: quote.authorName && getPublicName(quote.authorName) } };
+  return {
+    ...message,
+    authorName: authorName && getPublicName(authorName),
+    quote: quote && { ...quote, authorName: quote.authorName && getPublicName(quote.authorName) },
+  };
 }

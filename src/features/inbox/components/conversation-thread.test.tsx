@@ -21,7 +21,13 @@ const conversation = buildConversation();
 const conversationId = conversation.id;
 const path = `/conversations/${conversationId}`;
 const question = buildCustomerMessage({ conversationId });
-const ownReply = buildCustomerMessage({ conversationId, sequence: 2, direction: 'out', authorId: profile.member.id, body: 'It ships today.' });
+const ownReply = buildCustomerMessage({
+  conversationId,
+  sequence: 2,
+  direction: 'out',
+  authorId: profile.member.id,
+  body: 'It ships today.',
+});
 const colleagueReply = { ...ownReply, authorId: randomUUID(), authorName: 'Daniel Kim', body: 'Nearly!' };
 
 async function renderThread(messages, { overrides = {}, messageSequence = undefined, sibling = null } = {}) {
@@ -34,7 +40,10 @@ async function renderThread(messages, { overrides = {}, messageSequence = undefi
       </>
     );
   }
-  await renderScreen(ThreadScreen, { profile, services: [inboxRealtimeService, createOutboxService([replyOutboxKind])] });
+  await renderScreen(ThreadScreen, {
+    profile,
+    services: [inboxRealtimeService, createOutboxService([replyOutboxKind])],
+  });
   await screen.findByText(question.body);
 }
 
@@ -139,7 +148,11 @@ describe('the message menu', () => {
   it.each([
     { description: "a colleague's reply", reply: colleagueReply, channel: 'webchat' },
     { description: 'an email', reply: ownReply, channel: 'email' },
-    { description: 'a reply older than 24 hours', reply: { ...ownReply, sentAt: '2020-01-01T09:00:00.000Z' }, channel: 'webchat' },
+    {
+      description: 'a reply older than 24 hours',
+      reply: { ...ownReply, sentAt: '2020-01-01T09:00:00.000Z' },
+      channel: 'webchat',
+    },
   ])('offers no Delete for $description', async ({ reply, channel }) => {
     await renderThread([reply, question], { overrides: { channel } });
 
@@ -169,12 +182,21 @@ describe('presence', () => {
   const activity = { threadType: 'conversation', threadId: conversationId, isActive: true };
 
   function buildEvent(eventName, participantName, participantId = randomUUID()) {
-    return [eventName, { ...activity, participantId, participantName, connectionId: randomUUID(), hasJustJoined: true }];
+    return [
+      eventName,
+      { ...activity, participantId, participantName, connectionId: randomUUID(), hasJustJoined: true },
+    ];
   }
 
   it.each([
-    { events: [buildEvent('presence', 'Maya Ortiz', profile.member.id), buildEvent('presence', 'Daniel Kim')], expected: 'Daniel is also viewing' },
-    { events: [buildEvent('presence', 'Daniel Kim'), buildEvent('presence', 'Priya Nair')], expected: 'Daniel and Priya are also viewing' },
+    {
+      events: [buildEvent('presence', 'Maya Ortiz', profile.member.id), buildEvent('presence', 'Daniel Kim')],
+      expected: 'Daniel is also viewing',
+    },
+    {
+      events: [buildEvent('presence', 'Daniel Kim'), buildEvent('presence', 'Priya Nair')],
+      expected: 'Daniel and Priya are also viewing',
+    },
     { events: [buildEvent('presence', 'Daniel Kim'), buildEvent('typing', 'Tom Becker')], expected: 'Tom is typing…' },
   ])('shows "$expected"', async ({ events, expected }) => {
     await renderThread([question]);

@@ -5,6 +5,7 @@ import { ConnectionBanner } from '@/components/states/connection-banner';
 import { QueryView } from '@/components/states/query-view';
 import { Composer } from '@/domains/messaging/components/composer';
 import { ThreadList, type ThreadListHandle } from '@/domains/messaging/components/thread-list';
+import { ThreadPresence } from '@/domains/messaging/components/thread-presence';
 import { ThreadSkeleton } from '@/domains/messaging/components/thread-skeleton';
 import type { Conversation } from '@/infrastructure/api/generated';
 import type { LocalFile } from '@/infrastructure/outbox/local-file';
@@ -16,6 +17,7 @@ import { getReplyDraftKey } from '../replies.service';
 import { useStyles } from './conversation-thread.styles';
 import { CustomerMessageBubble } from './customer-message-bubble';
 import { MessageActionsProvider } from './message-actions-provider';
+import { RatingCard } from './rating-card';
 import { ReplyConflictNotice } from './reply-conflict-notice';
 import { ReplyQuote } from './reply-quote';
 import { UnsentReplyBubble } from './unsent-reply-bubble';
@@ -26,6 +28,8 @@ function renderConversationItem(item: ConversationItem, isGrouped: boolean): Rea
       return <CustomerMessageBubble message={item.message} isGrouped={isGrouped} />;
     case 'activity':
       return <ConversationActivityLine activity={item.activity} />;
+    case 'rating':
+      return <RatingCard rating={item.rating} />;
     case 'unsent':
       return <UnsentReplyBubble entry={item.entry} isGrouped={isGrouped} />;
   }
@@ -67,6 +71,11 @@ export function ConversationThread({ conversation, messageSequence }: Conversati
             />
           )}
         </QueryView>
+        <ThreadPresence
+          threadType="conversation"
+          threadId={conversation.id}
+          draftKey={getReplyDraftKey(conversation.id)}
+        />
       </Column>
       <ReplyConflictNotice conversationId={conversation.id} />
       <ReplyQuote conversationId={conversation.id} />

@@ -35,7 +35,10 @@ export function ReplyFailureNotifier(): null {
     showToast({
       message: t(`messaging.failureNotice.${hasReplyConflict(entry) ? 'conflict' : 'failure'}`, { name }),
       isError: true,
-      action: { label: t('messaging.conflict.review'), onPress: () => navigation.navigate('Conversation', { conversationId }) },
+      action: {
+        label: t('messaging.conflict.review'),
+        onPress: () => navigation.navigate('Conversation', { conversationId }),
+      },
     });
   });
 

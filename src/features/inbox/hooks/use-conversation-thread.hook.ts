@@ -4,12 +4,14 @@ import { type ThreadWindow, useThreadWindow } from '@/domains/messaging/hooks/us
 import { getOldestSequence } from '@/domains/messaging/merge-messages';
 import { useProfile } from '@/domains/session/session.store';
 import type { Conversation, CustomerMessage } from '@/infrastructure/api/generated';
+import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { useOutboxEntries } from '@/infrastructure/outbox/outbox.store';
 import { insertActivityItems } from '../activity/activity-items';
 import { useConversationActivity } from '../activity/use-conversation-activity.hook';
 import { buildConversationItems, type ConversationItem } from '../conversation-items';
 import { saveReadState } from '../conversations.service';
 import { createMessagesQuery } from '../messages.service';
+import { createRatingsQuery } from '../ratings.service';
 import { replyOutboxKind } from '../replies.service';
 
 const MAX_PRELOADED_MESSAGE_COUNT = 300;
@@ -27,6 +29,7 @@ export function useConversationThread(conversation: Conversation, messageSequenc
   const { query, messages, displayedSequence, hasJumped } = threadWindow;
   const outboxEntries = useOutboxEntries(replyOutboxKind, conversation.id);
   const activities = useConversationActivity(conversation.id, messages.at(-1)?.sentAt);
+  const ratingsQuery = useQuery(createRatingsQuery(conversation.id), { isEnabled: conversation.channel === 'webchat' });
   const memberId = useProfile().member.id;
 
   useReadMarker({
@@ -50,7 +53,7 @@ export function useConversationThread(conversation: Conversation, messageSequenc
   const items = buildConversationItems(messages, threadWindow.listProps.hasNewerItems ? [] : outboxEntries, memberId);
   return {
     ...threadWindow,
-    items: insertActivityItems(items, activities, threadWindow.listProps),
+    items: insertActivityItems(items, activities, ratingsQuery.data ?? [], threadWindow.listProps),
     firstUnreadId: hasJumped || hasUnloadedUnread ? undefined : unreadMessages.at(-1)?.id,
   };
 }
