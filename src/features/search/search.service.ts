@@ -35,14 +35,6 @@ export function createSearchOverviewQuery(term: string): Query<SearchOverview> {
   };
 }
 
-export function createContactSearchQuery(term: string): PaginatedQuery<Contact> {
-  return definePaginatedQuery({
-    key: `search-contacts:${term}`,
-    dependsOn: [{ resource: 'contact' }],
-    fetchPage: (pageQuery) => listContacts({ query: { ...pageQuery, search: term } }),
-  });
-}
-
 export function createMessageSearchQuery(term: string, conversationId?: string): PaginatedQuery<MessageMatch> {
   return definePaginatedQuery({
     key: `search-messages:${conversationId ?? 'all'}:${term}`,

@@ -8,6 +8,7 @@ import {
   type PageQuery,
   timeCursorSchema,
 } from '../../infrastructure/http/pagination.ts';
+import { attachmentsColumn } from '../files/files.repository.ts';
 import type { Mention } from '../mentions/mentions.schemas.ts';
 import type { Note, NoteParent } from './notes.schemas.ts';
 
@@ -23,6 +24,7 @@ const noteColumns = [
   sql<string | null>`(select name from members where id = notes.author_id)`.as('authorName'),
   'body',
   sql<Mention[]>`mentions`.as('mentions'),
+  attachmentsColumn,
   'isPinned',
   'createdAt',
   'editedAt',

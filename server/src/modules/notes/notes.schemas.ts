@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { timestampSchema, typedTextSchema } from '../../infrastructure/http/common.schemas.ts';
 import { pageQuerySchema } from '../../infrastructure/http/pagination.ts';
+import { attachmentSchema, storageKeysSchema, textOrFileCheck } from '../files/files.schemas.ts';
 import { mentionSchema } from '../mentions/mentions.schemas.ts';
 
 export const noteParamsSchema = z.object({ noteId: z.uuid() });
@@ -21,6 +22,7 @@ export const noteSchema = z
     authorName: z.string().nullable(),
     body: z.string(),
     mentions: z.array(mentionSchema),
+    attachments: z.array(attachmentSchema),
     isPinned: z.boolean(),
     createdAt: timestampSchema,
     editedAt: timestampSchema.nullable(),
@@ -35,7 +37,8 @@ export const noteSummarySchema = z
   .meta({ id: 'NoteSummary' });
 
 export const newNoteSchema = noteParentSchema
-  .extend({ id: z.uuid(), body: typedTextSchema.min(1) })
+  .extend({ id: z.uuid(), body: typedTextSchema, storageKeys: storageKeysSchema.optional() })
+  .check(textOrFileCheck)
   .meta({ id: 'NewNote' });
 
 export const noteChangesSchema = z

@@ -3,10 +3,13 @@ import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import type { Page } from '../../infrastructure/http/pagination.ts';
 import { getConversationRow } from '../conversations/conversations.service.ts';
+import { attachFiles } from '../files/attachments.service.ts';
 import { hasInboxAccess } from '../members/members.policy.ts';
 import type { Mention } from '../mentions/mentions.schemas.ts';
 import { listMentionedMemberIds, resolveMentions } from '../mentions/mentions.service.ts';
+import { deleteNotifications } from '../notifications/notifications.service.ts';
 import { emitNotesChanged } from './notes.events.ts';
+import { assertIsAuthor } from './notes.policy.ts';
 import {
   countNotes,
   deleteNoteRow,
@@ -38,10 +41,6 @@ async function getNoteParent(context: Context, { contactId, conversationId }: No
     return { contactId: contact.id, conversationId: null };
   }
   throw new ApiError('invalid_input', 'Exactly one of contactId and conversationId is required.');
-}
-
-function assertIsAuthor(context: RequestContext, note: Note): void {
-  if (note.authorId !== context.actor.id) throw new ApiError('forbidden', 'Only its author can edit or delete a note.');
 }
 
 function recordNewMentions(context: Context, note: Note, previousMentions?: Mention[]): void {
@@ -91,7 +90,10 @@ export async function createNote(context: Context, newNote: NewNote): Promise<No
   recordDomainEvent(context, { type: 'note.created', entityId: note.id, data: parent });
   recordNewMentions(context, note);
   emitNotesChanged(context, note);
-  return note;
+
+  const attachments = await attachFiles(context, { holderType: 'note', holderId: note.id }, newNote.storageKeys);
+  if (attachments.length === 0) return note;
+  return updateNoteRow(context, note.id, { attachments: JSON.stringify(attachments) });
 }
 
 async function editNoteBody(context: RequestContext, note: Note, body: string): Promise<Note> {
@@ -120,5 +122,6 @@ export async function deleteNote(context: RequestContext, noteId: string): Promi
   const note = requireRecord(await findNoteForUpdate(context, noteId), 'Note');
   assertIsAuthor(context, note);
   await deleteNoteRow(context, noteId);
+  await deleteNotifications(context, { sourceId: noteId });
   emitNotesChanged(context, note);
 }

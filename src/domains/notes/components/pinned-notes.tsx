@@ -19,7 +19,7 @@ interface PinnedNotesProps {
 }
 
 function getNotePreview(note: Note): string {
-  return note.body;
+  return note.body || note.attachments.map(({ name }) => name).join(', ');
 }
 
 /** The start of the contact's newest pinned notes. */

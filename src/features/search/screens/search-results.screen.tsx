@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/screen';
 import { DetailHeader } from '@/components/layout/screen-header';
+import { createContactListQuery } from '@/domains/contacts/contact-queries';
 import type { ScreenProps } from '@/domains/routes/route-params';
 import { MatchList } from '../components/match-list';
 import { ContactMatchRow, MessageMatchRow, NoteMatchCard } from '../components/match-rows';
-import { createContactSearchQuery, createMessageSearchQuery, createNoteSearchQuery } from '../search.service';
+import { createMessageSearchQuery, createNoteSearchQuery } from '../search.service';
 
 export function SearchResultsScreen({ route }: ScreenProps<'SearchResults'>): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function SearchResultsScreen({ route }: ScreenProps<'SearchResults'>): Re
       {section === 'contacts' && (
         <MatchList
           term={term}
-          createQuery={createContactSearchQuery}
+          createQuery={(search) => createContactListQuery({ search })}
           renderMatch={(contact) => <ContactMatchRow contact={contact} term={term} />}
         />
       )}

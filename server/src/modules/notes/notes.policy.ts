@@ -1,0 +1,15 @@
+import type { RequestContext } from '../../infrastructure/context.ts';
+import { ApiError } from '../../infrastructure/http/api-error.ts';
+import { hasRole } from '../members/members.policy.ts';
+import { findNote, findParentContact } from './notes.repository.ts';
+import type { Note } from './notes.schemas.ts';
+
+export function assertIsAuthor(context: RequestContext, note: Note): void {
+  if (note.authorId !== context.actor.id) throw new ApiError('forbidden', 'Only its author can edit or delete a note.');
+}
+
+export async function canDownloadNoteFiles(context: RequestContext, noteId: string): Promise<boolean> {
+  if (!hasRole(context.actor, 'agent')) return false;
+  const note = await findNote(context, noteId);
+  return note !== undefined && (await findParentContact(context, note.contactId)) !== undefined;
+}

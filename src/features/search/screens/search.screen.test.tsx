@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildPage } from '@test/factories/page.factory';
+import { createErrorResponse } from '@test/fake-server';
+import { renderScreen } from '@test/render-screen';
+import { server } from '@test/test-session';
+import { SearchScreen } from './search.screen';
+
+const match = {
+  id: randomUUID(),
+  contactId: randomUUID(),
+  contactName: 'Tom Becker',
+  conversationId: randomUUID(),
+  authorId: null,
+  authorName: null,
+  excerpt: { text: 'In walnut', highlights: [{ start: 3, end: 7 }] },
+};
+const messageMatch = { ...match, sequence: 7, channel: 'webchat', sentAt: new Date().toISOString() };
+
+async function renderSearch({ messages = buildPage(), notes = buildPage() } = {}) {
+  server.respondTo('GET /contacts', buildPage());
+  server.respondTo('GET /search/messages', messages);
+  server.respondTo('GET /search/notes', notes);
+  const result = await renderScreen(SearchScreen);
+  fireEvent.changeText(screen.getByLabelText('Search names and messages'), 'w');
+  fireEvent.changeText(screen.getByLabelText('Search names and messages'), 'wal');
+  fireEvent.changeText(screen.getByLabelText('Search names and messages'), 'waln');
+  return result;
+}
+
+it('skips the intermediate terms of a burst of keystrokes', async () => {
+  await renderSearch();
+
+  await screen.findByText('Nothing found');
+
+  expect(server.listRequests('GET /search/messages').map(({ query }) => query.term)).not.toContain('wal');
+});
+
+it('opens the thread at a matching message', async () => {
+  const { navigationActions } = await renderSearch({ messages: buildPage([messageMatch]) });
+
+  fireEvent.press(await screen.findByText('waln'));
+
+  expect(navigationActions).toMatchObject([{ payload: { params: { conversationId: match.conversationId, messageSequence: 7 } } }]);
+});
+
+it('opens the Notes tab of a matching note', async () => {
+  const { navigationActions } = await renderSearch({ notes: buildPage([match]) });
+
+  fireEvent.press(await screen.findByText('on Tom Becker'));
+
+  expect(navigationActions).toMatchObject([{ payload: { name: 'Conversation', params: { tab: 'notes' } } }]);
+});
+
+it('offers See all for a section with another page', async () => {
+  const { navigationActions } = await renderSearch({ messages: buildPage([messageMatch], 'cursor') });
+
+  fireEvent.press(await screen.findByText('See all'));
+
+  expect(navigationActions).toMatchObject([{ payload: { params: { section: 'messages', term: 'waln' } } }]);
+});
+
+it('shows the error view when a request fails', async () => {
+  await renderSearch({ messages: createErrorResponse(500, 'internal_error') });
+
+  expect(await screen.findByText('Couldn’t search')).toBeOnTheScreen();
+});
