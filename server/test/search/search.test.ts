@@ -49,6 +49,12 @@ describe('GET /search/messages', () => {
     expect(await listExcerptTexts('messages', { term })).toEqual([]);
   });
 
+  it('does not match a long phrase whose words are apart', async () => {
+    await createTestConversation(company, { body: 'A scratch on the small walnut table' });
+
+    expect(await listExcerptTexts('messages', { term: 'scratch on the walnut table' })).toEqual([]);
+  });
+
   it('locates a reply in a closed conversation', async () => {
     const conversation = await createTestConversation(company);
     await sendTestReply(company.agent, conversation, { body: 'Walnut ships today.' });

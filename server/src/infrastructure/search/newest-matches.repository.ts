@@ -2,13 +2,16 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../context.ts';
 import type { DB } from '../database/schema.generated.ts';
 import { createPage, decodeCursor, type Page, type PageQuery, timeCursorSchema } from '../http/pagination.ts';
-import { buildTextMatch } from './text-match.repository.ts';
+import { buildTextMatch, buildUnindexedTextMatch } from './text-match.repository.ts';
 
 // A term that does not fill a page within this many rows is rare enough for the trigram index.
 const SCANNED_ROW_COUNT = 20_000;
 
 // A term without such a sequence has no selective trigram, so the index would return nearly every row.
 const TRIGRAM_PATTERN = /[\p{L}\p{N}]{2}.|.[\p{L}\p{N}]{2}/u;
+
+// This many trigrams that do not overlap select few rows by themselves.
+const MIN_SAMPLED_TRIGRAM_COUNT = 4;
 
 interface TableSearch extends PageQuery {
   /** Needs `search_text`, with indexes on (company_id, timeColumn, id) and (company_id, search_text gin_trgm_ops). */
@@ -46,13 +49,24 @@ async function scanNewestRows(context: Context, search: TableSearch): Promise<Ma
   return rows;
 }
 
+/**
+ * An index lookup costs time for each trigram, and a phrase has one per character. A long term therefore gives the
+ * index every third one, and the whole term filters the rows that it returns.
+ */
+function buildIndexedMatch(term: string): RawBuilder<boolean> {
+  const trigrams = term.match(/[\p{L}\p{N}]{3}/gu) ?? [];
+  if (trigrams.length < MIN_SAMPLED_TRIGRAM_COUNT) return buildTextMatch('searchText', term);
+  const pattern = `%${trigrams.join('%')}%`;
+  return sql`search_text like (select normalize_search_text(${pattern})) and ${buildUnindexedTextMatch('searchText', term)}`;
+}
+
 /** Sorts every match of the trigram index: the plan for a rare term. */
 async function searchTrigramIndex(context: Context, search: TableSearch): Promise<Match[]> {
   // MATERIALIZED hides the order and the limit from the planner, which would otherwise walk the time index.
   const { rows } = await sql<Match>`
     with matches as materialized (
       select id, ${sql.ref(search.timeColumn)} as time from ${sql.table(search.table)}
-      where ${buildRowFilter(context, search)} and ${buildTextMatch('searchText', search.term)} and ${search.filter}
+      where ${buildRowFilter(context, search)} and ${buildIndexedMatch(search.term)} and ${search.filter}
     )
     select id, time from matches order by time desc, id desc limit ${search.limit + 1}
   `.execute(context.database);
