@@ -48,13 +48,17 @@ describe('notifications', () => {
   it('notifies a member once for two mentions in a note', async () => {
     await createConversationNote('@Maya Ortiz? @Maya Ortiz!');
 
-    expect(await listMentions(company.manager)).toMatchObject([{ entityId: conversation.id, preview: '@Maya Ortiz? @Maya Ortiz!' }]);
+    expect(await listMentions(company.manager)).toMatchObject([
+      { entityId: conversation.id, preview: '@Maya Ortiz? @Maya Ortiz!' },
+    ]);
   });
 
   it("refers to the contact for a contact's note", async () => {
     await createTestNote(company.agent, { contactId: conversation.contactId, body: '@Maya Ortiz' });
 
-    expect(await listMentions(company.manager, 'contact_mention')).toMatchObject([{ entityId: conversation.contactId }]);
+    expect(await listMentions(company.manager, 'contact_mention')).toMatchObject([
+      { entityId: conversation.contactId },
+    ]);
   });
 
   it('does not notify the author', async () => {

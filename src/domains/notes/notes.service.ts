@@ -1,3 +1,4 @@
+import { uploadFiles } from '@/domains/attachments/uploads.service';
 import {
   createNote,
   deleteNote,
@@ -37,8 +38,11 @@ function cacheCreatedNote(note: Note): void {
 export const noteOutboxKind: OutboxKind<NotePayload> = {
   name: 'note',
   payloadSchema: zNote.pick({ contactId: true, conversationId: true, body: true }),
-  sendEntry: async ({ id, payload }) => {
-    const { data: note } = await createNote({ body: { id, body: payload.body, ...getParentParams(payload) } });
+  sendEntry: async ({ id, payload, files }) => {
+    const storageKeys = await uploadFiles(files);
+    const { data: note } = await createNote({
+      body: { id, body: payload.body, storageKeys, ...getParentParams(payload) },
+    });
     cacheCreatedNote(note);
   },
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/controls/icon-button';
 import { Icon } from '@/components/display/icon';
+import { AttachmentList } from '@/domains/attachments/components/attachment-list';
 import { MentionText } from '@/domains/mentions/components/mention-text';
 import type { Note } from '@/infrastructure/api/generated';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
@@ -37,6 +38,7 @@ export function NoteCard({ note, onOpenMenu }: NoteCardProps): ReactElement {
         </View>
       </NoteByline>
       {note.body !== '' && <MentionText text={note.body} mentions={note.mentions} />}
+      <AttachmentList files={note.attachments} />
     </View>
   );
 }

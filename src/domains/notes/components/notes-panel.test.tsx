@@ -46,7 +46,9 @@ it('sends a note that was written offline after reconnecting', async () => {
 
   setOnline(true);
 
-  await waitFor(() => expect(server.listRequests('POST /notes')).toMatchObject([{ body: { contactId, body: 'Call first.' } }]));
+  await waitFor(() =>
+    expect(server.listRequests('POST /notes')).toMatchObject([{ body: { contactId, body: 'Call first.' } }]),
+  );
 });
 
 it("completes a colleague's name after @", async () => {

@@ -4,6 +4,7 @@ import { Column } from '@/components/layout/stack';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { getDraft, saveDraft } from '@/domains/messaging/drafts.store';
 import type { Note } from '@/infrastructure/api/generated';
+import type { LocalFile } from '@/infrastructure/outbox/local-file';
 import { enqueueOutboxEntry } from '@/infrastructure/outbox/outbox.service';
 import type { NoteParent } from '../note-queries';
 import { getNoteDraftKey, getNoteEditDraftKey, noteOutboxKind } from '../notes.service';
@@ -27,8 +28,8 @@ export function NotesPanel({ parent, header }: NotesPanelProps): ReactElement {
   const [editedNote, setEditedNote] = useState<Note | null>(null);
   const { contactId, conversationId } = parent;
 
-  async function queueNote(body: string): Promise<void> {
-    await enqueueOutboxEntry(noteOutboxKind, conversationId ?? contactId, { contactId, conversationId, body });
+  async function queueNote(body: string, files: LocalFile[]): Promise<void> {
+    await enqueueOutboxEntry(noteOutboxKind, conversationId ?? contactId, { contactId, conversationId, body }, files);
     listRef.current?.scrollToNewest();
   }
 
@@ -51,7 +52,12 @@ export function NotesPanel({ parent, header }: NotesPanelProps): ReactElement {
       {editedNote ? (
         <NoteEditor key={editedNote.id} note={editedNote} onClose={() => setEditedNote(null)} />
       ) : (
-        <NoteComposer draftKey={getNoteDraftKey(parent)} placeholder={t('notes.placeholder')} onSend={queueNote} />
+        <NoteComposer
+          canAttach
+          draftKey={getNoteDraftKey(parent)}
+          placeholder={t('notes.placeholder')}
+          onSend={queueNote}
+        />
       )}
       {menuNote && (
         <NoteMenu

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AttachmentList } from '@/domains/attachments/components/attachment-list';
+import { UploadProgress } from '@/domains/attachments/components/upload-progress';
 import { MessageText } from '@/domains/messaging/components/message-text';
 import { SendFailureActions } from '@/domains/messaging/components/send-failure-actions';
+import { moveEntriesToDraft } from '@/domains/messaging/restore-draft';
 import { useProfile } from '@/domains/session/session.store';
 import { useIsOnline } from '@/infrastructure/network/network.store';
 import type { OutboxEntry } from '@/infrastructure/outbox/outbox-entry';
-import type { NotePayload } from '../notes.service';
+import { getNoteDraftKey, type NotePayload } from '../notes.service';
 import { NoteByline } from './note-byline';
 import { useStyles } from './note-card.styles';
 
@@ -25,6 +28,14 @@ export function UnsentNoteCard({ entry }: { entry: OutboxEntry<NotePayload> }): 
         detail={hasFailed ? '' : t(`messaging.status.${pendingStatus}`)}
       />
       {entry.payload.body !== '' && <MessageText text={entry.payload.body} />}
+      <AttachmentList files={entry.files} />
+      {!hasFailed && (
+        <UploadProgress
+          isOnFill={false}
+          files={entry.files}
+          onCancel={() => void moveEntriesToDraft(getNoteDraftKey(entry.payload), [entry])}
+        />
+      )}
       {hasFailed && <SendFailureActions entry={entry} />}
     </View>
   );

@@ -26,6 +26,11 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
   }
 
   const actions: RowAction[] = [
+    {
+      icon: 'search-outline',
+      label: t('search.threadPlaceholder'),
+      onPress: () => navigation.navigate('ThreadSearch', { conversationId: conversation.id }),
+    },
     { icon: 'moon-outline', label: t('triage.actions.snooze'), onPress: () => startAction('snooze', [target]) },
     { icon: 'pricetag-outline', label: t('triage.menu.tags'), onPress: () => startAction('tag', [target]) },
     { icon: 'mail-unread-outline', label: t('triage.menu.markUnread'), onPress: leaveAsUnread },

@@ -9,10 +9,11 @@ import type { ScreenProps } from '@/domains/routes/route-params';
 import { ContactHeading } from '../components/contact-heading';
 import { ConversationChips } from '../components/conversation-chips';
 import { ConversationMenu } from '../components/conversation-menu';
+import { ConversationTabs } from '../components/conversation-tabs';
 import { ConversationThread } from '../components/conversation-thread';
 import { useConversation } from '../hooks/use-conversation.hook';
 
-export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
+export function ConversationScreen({ route, navigation }: ScreenProps<'Conversation'>): ReactElement {
   const { t } = useTranslation();
   const query = useConversation(route.params.conversationId);
   // A deep link's parameters are strings.
@@ -34,7 +35,13 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
             <HiddenWhileTyping>
               <ConversationChips key={conversation.id} conversation={conversation} />
             </HiddenWhileTyping>
-            <ConversationThread key={conversation.id} conversation={conversation} messageSequence={messageSequence} />
+            <ConversationTabs
+              conversation={conversation}
+              selectedTab={route.params.tab === 'notes' ? 'notes' : 'messages'}
+              onSelectTab={(tab) => navigation.setParams({ tab, messageSequence: undefined })}
+            >
+              <ConversationThread key={conversation.id} conversation={conversation} messageSequence={messageSequence} />
+            </ConversationTabs>
           </>
         )}
       </QueryView>

@@ -11,6 +11,7 @@ import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.ho
 import { ConversationListItem } from '../components/conversation-list-item';
 import { InboxEmptyState } from '../components/inbox-empty-state';
 import { InboxFilterChips } from '../components/inbox-filter-chips';
+import { InboxSearchBar } from '../components/inbox-search-bar';
 import { InboxSelectionBar } from '../components/inbox-selection-bar';
 import { createConversationListQuery } from '../conversations.service';
 import { ActiveOptionChips } from '../filters/active-option-chips';
@@ -28,9 +29,7 @@ export function InboxScreen(screenProps: BottomTabScreenProps<TabParams, 'Inbox'
   const { isSelecting, selectedItems } = selection;
   const { startAction, sheetsProps } = useConversationActions(selection.clearSelection);
 
-  const tabHeader = (
-    <TabHeader title={t('inbox.title')} actions={<FilterButton options={options} onChange={changeOptions} />} />
-  );
+  const tabHeader = <TabHeader title={t('inbox.title')} />;
 
   return (
     <Screen
@@ -38,6 +37,9 @@ export function InboxScreen(screenProps: BottomTabScreenProps<TabParams, 'Inbox'
       header={isSelecting ? <SelectionHeader selection={selection} /> : tabHeader}
       footer={isSelecting && <InboxSelectionBar conversations={selectedItems} onStartAction={startAction} />}
     >
+      <InboxSearchBar>
+        <FilterButton options={options} onChange={changeOptions} />
+      </InboxSearchBar>
       <InboxFilterChips selectedFilter={filter} onSelect={selectFilter} />
       <ActiveOptionChips options={options} onChange={changeOptions} />
       <PaginatedList

@@ -41,7 +41,9 @@ it('opens the thread at a matching message', async () => {
 
   fireEvent.press(await screen.findByText('waln'));
 
-  expect(navigationActions).toMatchObject([{ payload: { params: { conversationId: match.conversationId, messageSequence: 7 } } }]);
+  expect(navigationActions).toMatchObject([
+    { payload: { params: { conversationId: match.conversationId, messageSequence: 7 } } },
+  ]);
 });
 
 it('opens the Notes tab of a matching note', async () => {
