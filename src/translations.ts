@@ -2,6 +2,7 @@ import { dateTimeTranslations } from '@/components/date-time/translations';
 import { selectionTranslations } from '@/components/lists/translations';
 import { commonTranslations } from '@/components/translations';
 import { attachmentsTranslations } from '@/domains/attachments/translations';
+import { channelsTranslations } from '@/domains/channels/translations';
 import { contactsTranslations } from '@/domains/contacts/translations';
 import { cannedResponsesTranslations } from '@/domains/canned-responses/translations';
 import { followUpsTranslations } from '@/domains/follow-ups/translations';
@@ -11,6 +12,7 @@ import { messagingTranslations } from '@/domains/messaging/translations';
 import { permissionsTranslations } from '@/domains/permissions/translations';
 import { tagsTranslations } from '@/domains/tags/translations';
 import { notesTranslations } from '@/domains/notes/translations';
+import { whatsappTranslations } from '@/domains/whatsapp/translations';
 import { authTranslations } from '@/features/auth/translations';
 import { homeTranslations } from '@/features/home/translations';
 import { inboxTranslations } from '@/features/inbox/translations';
@@ -27,6 +29,7 @@ export const translations = {
   selection: selectionTranslations,
   errors: errorsTranslations,
   attachments: attachmentsTranslations,
+  channels: channelsTranslations,
   contacts: contactsTranslations,
   followUps: followUpsTranslations,
   members: membersTranslations,
@@ -37,6 +40,7 @@ export const translations = {
   notes: notesTranslations,
   cannedResponses: cannedResponsesTranslations,
   search: searchTranslations,
+  whatsapp: whatsappTranslations,
   auth: authTranslations,
   home: homeTranslations,
   inbox: inboxTranslations,

@@ -1,6 +1,8 @@
 import type { ServerModule } from '../src/infrastructure/server-module.ts';
+import { devPageModule } from './dev-page/dev-page.module.ts';
 import { shopModule } from './shop/shop.module.ts';
 import { testCompaniesModule } from './test-companies.module.ts';
+import { whatsappPanelModule } from './whatsapp/whatsapp-panel.module.ts';
 
 /** Pages and routes under /dev/, which only the dev entry serves. */
 export const devModules: ServerModule[] = [
@@ -8,4 +10,6 @@ export const devModules: ServerModule[] = [
   testCompaniesModule,
   // The sample shop page with the web chat widget.
   shopModule,
+  devPageModule,
+  whatsappPanelModule,
 ];

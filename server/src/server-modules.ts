@@ -21,6 +21,7 @@ import { presenceModule } from './modules/presence/presence.module.ts';
 import { ratingsModule } from './modules/ratings/ratings.module.ts';
 import { teamsModule } from './modules/teams/teams.module.ts';
 import { webchatModule } from './modules/webchat/webchat.module.ts';
+import { whatsappModule } from './modules/whatsapp/whatsapp.module.ts';
 
 export const serverModules: ServerModule[] = [
   healthModule,
@@ -42,6 +43,7 @@ export const serverModules: ServerModule[] = [
   newConversationsModule,
   presenceModule,
   ratingsModule,
+  whatsappModule,
   notesModule,
   cannedResponsesModule,
   searchModule,

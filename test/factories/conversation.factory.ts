@@ -4,6 +4,8 @@ export function buildConversation(overrides = {}) {
   return {
     id: randomUUID(),
     channel: 'webchat',
+    channelId: randomUUID(),
+    replyWindowEndsAt: null,
     status: 'open',
     contactId: randomUUID(),
     contactName: 'Tom Becker',

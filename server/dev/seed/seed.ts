@@ -7,6 +7,7 @@ import { seedNotes } from './notes.seed.ts';
 import { seedInboxTriage } from './inbox-triage.seed.ts';
 import { seedRatings } from './ratings.seed.ts';
 import type { Seed } from './seed-context.ts';
+import { seedWhatsapp } from './whatsapp.seed.ts';
 
 /** Each step calls the real services, and may use what the steps before it created. */
 const contentSteps: ((seed: Seed) => Promise<void>)[] = [
@@ -17,6 +18,7 @@ const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   seedAttachments,
   seedCannedResponses,
   seedInboxTriage,
+  seedWhatsapp,
 ];
 
 export async function seedContent(seed: Seed): Promise<void> {

@@ -1,8 +1,9 @@
 import type { VNode } from 'preact';
-import { useState } from 'preact/hooks';
+import { useContext, useState } from 'preact/hooks';
 import { getErrorCode } from '../api-client.ts';
 import { createWebchatSession } from '../generated/index.ts';
 import { zCreateWebchatSessionBody } from '../generated/zod.gen.ts';
+import { GreetingContext } from '../greeting-context.ts';
 import { texts } from '../translations/locale.ts';
 import { TextField } from './text-field.tsx';
 
@@ -12,6 +13,7 @@ interface StartFormProps {
 }
 
 export function StartForm({ widgetKey, onStart }: StartFormProps): VNode {
+  const greeting = useContext(GreetingContext);
   const [name, setName] = useState('');
   const [email, setEmail] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -44,7 +46,7 @@ export function StartForm({ widgetKey, onStart }: StartFormProps): VNode {
   return (
     <form class="start-form" onSubmit={(event) => void submitForm(event)}>
       <div>
-        <h3>{texts.greeting}</h3>
+        <h3>{greeting}</h3>
         <p class="introduction">{texts.introduction}</p>
       </div>
       <TextField

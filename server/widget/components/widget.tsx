@@ -1,8 +1,11 @@
 import type { VNode } from 'preact';
 import { useCallback, useState } from 'preact/hooks';
 import * as z from 'zod/mini';
+import { createBrandColors } from '../brand-colors.ts';
+import { GreetingContext } from '../greeting-context.ts';
 import { useStoredState } from '../hooks/use-stored-state.hook.ts';
 import { useWidgetConfig } from '../hooks/use-widget-config.hook.ts';
+import { texts } from '../translations/locale.ts';
 import { Conversation } from './conversation.tsx';
 import { Launcher } from './launcher.tsx';
 import { Panel } from './panel.tsx';
@@ -19,20 +22,22 @@ export function Widget({ widgetKey }: { widgetKey: string }): VNode | null {
 
   if (!config) return null;
   return (
-    <div class="widget">
+    <div class="widget" style={config.color ? createBrandColors(config.color) : undefined}>
       <Launcher isOpen={isOpen} unreadCount={token ? unreadCount : 0} onToggle={() => setIsOpen(!isOpen)} />
       <Panel companyName={config.companyName} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        {token ? (
-          <Conversation
-            widgetKey={widgetKey}
-            token={token}
-            isOpen={isOpen}
-            onInvalidToken={clearToken}
-            onUnreadCountChange={setUnreadCount}
-          />
-        ) : (
-          <StartForm widgetKey={widgetKey} onStart={setToken} />
-        )}
+        <GreetingContext.Provider value={config.greeting ?? texts.greeting}>
+          {token ? (
+            <Conversation
+              widgetKey={widgetKey}
+              token={token}
+              isOpen={isOpen}
+              onInvalidToken={clearToken}
+              onUnreadCountChange={setUnreadCount}
+            />
+          ) : (
+            <StartForm widgetKey={widgetKey} onStart={setToken} />
+          )}
+        </GreetingContext.Provider>
       </Panel>
     </div>
   );

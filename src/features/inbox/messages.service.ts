@@ -1,5 +1,5 @@
 import { applyThreadMessage, defineThreadQuery, type ThreadQuery } from '@/domains/messaging/thread-query';
-import { type CustomerMessage, deleteReply, listMessages } from '@/infrastructure/api/generated';
+import { type CustomerMessage, deleteReply, listMessages, retryDelivery } from '@/infrastructure/api/generated';
 import { zCustomerMessage } from '@/infrastructure/api/generated/zod.gen';
 import { invalidateQueries } from '@/infrastructure/cache/query-registry';
 
@@ -22,4 +22,9 @@ export function applyCustomerMessage(message: CustomerMessage): void {
 export async function deleteCustomerMessage({ id: messageId, conversationId }: CustomerMessage): Promise<void> {
   const { data: deletedMessage } = await deleteReply({ path: { conversationId, messageId } });
   applyCustomerMessage(deletedMessage);
+}
+
+export async function retryCustomerMessage(messageId: string): Promise<void> {
+  const { data: pendingMessage } = await retryDelivery({ path: { messageId } });
+  applyCustomerMessage(pendingMessage);
 }

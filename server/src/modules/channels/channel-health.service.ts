@@ -27,6 +27,15 @@ export async function setChannelFaults(context: Context, channelId: string, faul
   }
 }
 
+/** For a failed call outside a transaction that was not a delivery. Only a fault marks the channel as broken. */
+export async function reportChannelError(context: Context, channelId: string, error: unknown): Promise<void> {
+  context.logger.warn({ err: error, channelId }, 'Channel request failed');
+  if (!(error instanceof ChannelFaultError)) return;
+  await runInNewTransaction(context, (transaction) =>
+    setChannelFaults(transaction, channelId, { outboundFault: error.fault }),
+  );
+}
+
 async function detectFault(context: Context, channel: ChannelRow): Promise<ChannelFault | null> {
   try {
     await context.channelClients[channel.type]?.testConnection(context, channel);

@@ -73,3 +73,13 @@ export async function selectChannelPage(context: Context, { cursor, limit }: Pag
   }
   return createPage(await query.limit(limit + 1).execute(), limit, ({ createdAt, id }) => [createdAt, id]);
 }
+
+export async function selectAdminIds(context: Context): Promise<string[]> {
+  const admins = await context.database
+    .selectFrom('members')
+    .select('id')
+    .where('companyId', '=', context.companyId)
+    .where('role', '=', 'admin')
+    .execute();
+  return admins.map(({ id }) => id);
+}

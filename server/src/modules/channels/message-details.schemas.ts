@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { emailDetailsSchema } from '../email/email.schemas.ts';
+import { whatsappDetailsSchema } from '../whatsapp/whatsapp.schemas.ts';
 
 /** Tells the agent that the customer sent something which the message does not show. */
 const messageNoticeSchema = z
@@ -15,6 +16,7 @@ export const messageDetailsSchema = z
   .object({
     email: emailDetailsSchema.optional(),
     notices: z.array(messageNoticeSchema).optional(),
+    whatsapp: whatsappDetailsSchema.optional(),
   })
   .meta({ id: 'MessageDetails' });
 

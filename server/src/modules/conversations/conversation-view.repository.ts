@@ -50,6 +50,8 @@ export function buildConversationViewQuery(
     .select([
       'conversations.id',
       'conversations.channel',
+      'conversations.channelId',
+      'conversations.replyWindowEndsAt',
       'conversations.status',
       'conversations.contactId',
       'contacts.name as contactName',

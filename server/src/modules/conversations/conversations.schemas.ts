@@ -34,6 +34,10 @@ export const conversationSchema = z
   .object({
     id: z.uuid(),
     channel: channelTypeSchema,
+    channelId: z.uuid(),
+    replyWindowEndsAt: timestampSchema
+      .nullable()
+      .meta({ description: 'On WhatsApp, only templates can be sent after this time, or while it is null.' }),
     status: conversationStatusSchema,
     contactId: z.uuid(),
     contactName: z.string(),

@@ -10,7 +10,7 @@ import { findConversationForUpdate } from '../conversations/conversations.reposi
 import { findMessage } from '../messages/messages.repository.ts';
 import { findOldestPendingReply, type ReplyRow, updateMessageRow } from './delivery.repository.ts';
 import { scheduleDelivery } from './delivery-queue.service.ts';
-import { findReplyForUpdate, markReplyFailed, markReplySent } from './delivery-state.service.ts';
+import { findReplyForUpdate, markReplyFailed, markReplySent, updateMessage } from './delivery-state.service.ts';
 
 /** An attempt that has no outcome after this long is presumed to have ended with its process. */
 const ATTEMPT_TIMEOUT_SECONDS = 180;
@@ -64,7 +64,9 @@ async function sendDelivery(context: Context, delivery: Delivery): Promise<Outco
 async function deferReply(context: Context, reply: ReplyRow): Promise<void> {
   const delaySeconds = BACKOFF_DELAYS_SECONDS[reply.deferralCount];
   if (delaySeconds === undefined) return markReplyFailed(context, reply, 'service_unavailable');
-  await updateMessageRow(context, reply.id, {
+  await updateMessage(context, reply.id, {
+    deliveryState: 'pending',
+    failureReason: null,
     deferralCount: reply.deferralCount + 1,
     attemptStartedAt: null,
     nextAttemptAt: addSeconds(context.clock.now(), delaySeconds),
@@ -83,6 +85,19 @@ async function recordError(context: Context, reply: ReplyRow, error: unknown): P
   return markReplyFailed(context, reply, 'unconfirmed');
 }
 
+async function scheduleNextReply(context: Context, conversationId: string): Promise<void> {
+  const nextReply = await findOldestPendingReply(context, conversationId);
+  if (nextReply) scheduleDelivery(context, conversationId, nextReply.nextAttemptAt ?? undefined);
+}
+
+/** For a refusal that the service reports after it accepted the reply's current attempt. */
+export async function recordReportedError(context: Context, reply: ReplyRow, error: Error): Promise<void> {
+  const isRepeatedReport = reply.deliveryState === 'failed' && reply.failureReason !== 'unconfirmed';
+  if (reply.deliveredAt || isRepeatedReport) return;
+  await recordError(context, reply, error);
+  await scheduleNextReply(context, reply.conversationId);
+}
+
 async function finishAttempt(context: Context, delivery: Delivery, outcome: Outcome): Promise<void> {
   const { channel, conversation, message, attemptNumber } = delivery;
   const reply = await findReplyForUpdate(context, message.id);
@@ -95,9 +110,7 @@ async function finishAttempt(context: Context, delivery: Delivery, outcome: Outc
     // In any other state, the service's own report arrived first and is more reliable than this error.
     await recordError(context, reply, outcome.error);
   }
-
-  const nextReply = await findOldestPendingReply(context, conversation.id);
-  if (nextReply) scheduleDelivery(context, conversation.id, nextReply.nextAttemptAt ?? undefined);
+  await scheduleNextReply(context, conversation.id);
 }
 
 /** The attempt is committed before the service is called, so that a crash can never cause a second send. */

@@ -6,6 +6,7 @@ import { conversationParamsSchema, messageDirectionSchema } from '../conversatio
 import { deliveryFailureReasonSchema } from '../delivery/delivery.schemas.ts';
 import { emailHeadersSchema } from '../email/email.schemas.ts';
 import { attachmentSchema, storageKeysSchema, textOrFileCheck } from '../files/files.schemas.ts';
+import { templateSelectionSchema } from '../whatsapp/whatsapp.schemas.ts';
 
 export const messageParamsSchema = conversationParamsSchema.extend({ messageId: z.uuid() });
 
@@ -57,6 +58,7 @@ export const newReplySchema = z
     body: typedTextSchema,
     storageKeys: storageKeysSchema.optional(),
     details: z.object({ email: emailHeadersSchema.optional() }).optional(),
+    template: templateSelectionSchema.optional().meta({ description: 'Its text replaces `body`.' }),
     quotedSequence: z.int32().min(1).optional(),
     lastSeenSequence: z
       .int32()

@@ -6,6 +6,7 @@ import { assignConversation } from '../conversations/conversation-assignment.ser
 import type { ConversationRow } from '../conversations/conversations.repository.ts';
 import { getConversationForUpdate } from '../conversations/conversations.service.ts';
 import { getInitialDeliveryState, submitReply } from '../delivery/delivery-queue.service.ts';
+import { resolveReplyContent } from '../whatsapp/templates.service.ts';
 import { attachMessageFiles } from './message-attachments.service.ts';
 import { findColleagueReply, findMessage } from './messages.repository.ts';
 import type { CustomerMessage, NewReply } from './messages.schemas.ts';
@@ -58,13 +59,12 @@ export async function sendReply(
   });
   const message = await appendMessage(context, conversation, {
     id: reply.id,
-    body: reply.body,
+    ...(await resolveReplyContent(context, conversation, reply)),
     attachments: await attachMessageFiles(context, reply, authorId),
     quotedSequence: reply.quotedSequence ?? null,
     direction: 'out',
     authorId,
     deliveryState: getInitialDeliveryState(conversation),
-    details: reply.details,
     sentAt: context.clock.now(),
   });
   await submitReply(context, conversation, message);

@@ -31,6 +31,7 @@ const DEFINITIONS = {
   conversation_mention: { category: 'inbox', minimumRole: 'agent', entity: 'conversation' },
   contact_mention: { category: 'inbox', minimumRole: 'agent', entity: 'contact' },
   delivery_failed: { category: 'inbox', minimumRole: 'agent', entity: 'conversation' },
+  channel_broken: { category: 'inbox', minimumRole: 'admin' },
 } satisfies Record<string, NotificationDefinition>;
 
 export type NotificationType = keyof typeof DEFINITIONS;

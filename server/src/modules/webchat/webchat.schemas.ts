@@ -2,10 +2,14 @@ import { z } from 'zod';
 import { emailSchema, nameSchema, typedTextSchema } from '../../infrastructure/http/common.schemas.ts';
 import { storageKeysSchema, textOrFileCheck } from '../files/files.schemas.ts';
 import { type CustomerMessage, customerMessageSchema } from '../messages/messages.schemas.ts';
+import { webchatSettingsSchema } from './webchat-settings.schemas.ts';
 
 export const widgetParamsSchema = z.object({ widgetKey: z.string().max(100) });
 
-export const widgetConfigSchema = z.object({ companyName: z.string() }).meta({ id: 'WidgetConfig' });
+export const widgetConfigSchema = webchatSettingsSchema
+  .pick({ greeting: true, color: true })
+  .extend({ companyName: z.string() })
+  .meta({ id: 'WidgetConfig' });
 
 export const newWebchatSessionSchema = widgetParamsSchema.extend({
   name: nameSchema,

@@ -3,10 +3,12 @@ import type { PublicContext } from '../../infrastructure/http/route.ts';
 import { assertOriginAllowed } from './webchat.policy.ts';
 import { findWidgetChannel } from './webchat.repository.ts';
 import type { WidgetConfig } from './webchat.schemas.ts';
+import { webchatSettingsSchema } from './webchat-settings.schemas.ts';
 
 /** Anyone who visits the company's site can read the result. */
 export async function getWidgetConfig(context: PublicContext, widgetKey: string): Promise<WidgetConfig> {
   const { companyName, settings } = requireRecord(await findWidgetChannel(context, widgetKey), 'Channel');
   assertOriginAllowed(settings, context.request.headers.origin);
-  return { companyName };
+  const { greeting, color } = webchatSettingsSchema.parse(settings);
+  return { companyName, greeting, color };
 }

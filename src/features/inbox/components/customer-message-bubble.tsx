@@ -1,9 +1,15 @@
 import { memo, type ReactElement } from 'react';
+import { DeliveryFailure } from '@/domains/channels/components/delivery-failure';
+import { MessageNotices } from '@/domains/channels/components/message-notices';
 import { getFirstName } from '@/domains/members/first-name';
 import { type DeliveryStatus, MessageBubble } from '@/domains/messaging/components/message-bubble';
+import { ReactionBadge } from '@/domains/whatsapp/components/reaction-badge';
+import { WhatsappContentView } from '@/domains/whatsapp/components/whatsapp-content-view';
+import { getDisplayedText } from '@/domains/whatsapp/displayed-text';
 import type { CustomerMessage } from '@/infrastructure/api/generated';
 import { useQuote } from '../hooks/use-quote.hook';
 import { useMessageActions } from '../message-actions-context';
+import { retryCustomerMessage } from '../messages.service';
 
 interface CustomerMessageBubbleProps {
   message: CustomerMessage;
@@ -23,9 +29,18 @@ export const CustomerMessageBubble = memo(function CustomerMessageBubble({
 }: CustomerMessageBubbleProps): ReactElement {
   const { openMenu } = useMessageActions();
   const quote = useQuote(message.quote);
+  const { text, ranges } = getDisplayedText(message);
+  const { notices, whatsapp } = message.details;
   return (
     <MessageBubble
-      body={message.body}
+      body={text}
+      bodyRanges={ranges}
+      content={
+        <>
+          {whatsapp && <WhatsappContentView message={message} />}
+          {notices && <MessageNotices notices={notices} />}
+        </>
+      }
       quote={quote}
       attachments={message.attachments}
       sentAt={message.sentAt}
@@ -34,6 +49,11 @@ export const CustomerMessageBubble = memo(function CustomerMessageBubble({
       isGrouped={isGrouped}
       isDeleted={message.deletedAt !== null}
       onOpenMenu={() => openMenu(message)}
-    />
+    >
+      {whatsapp?.reaction?.emoji ? <ReactionBadge emoji={whatsapp.reaction.emoji} /> : null}
+      {message.failureReason && (
+        <DeliveryFailure reason={message.failureReason} onRetry={() => retryCustomerMessage(message.id)} />
+      )}
+    </MessageBubble>
   );
 });

@@ -1,0 +1,22 @@
+export interface DevPanel {
+  path: string;
+  title: string;
+  description: string;
+  color: string;
+}
+
+/** The pages that /dev lists. */
+export const devPanels: DevPanel[] = [
+  {
+    path: '/dev/shop',
+    title: 'Web chat',
+    description: 'Visit the sample shop and talk to the team through the real widget.',
+    color: '#0087ff',
+  },
+  {
+    path: '/dev/whatsapp',
+    title: 'WhatsApp',
+    description: 'Send text, files, a location or an order through the signed webhook.',
+    color: '#1da851',
+  },
+];

@@ -1,0 +1,46 @@
+import type { Context } from '../../infrastructure/context.ts';
+import type { Sender } from '../contacts/identities.service.ts';
+import { listPhoneVariants } from './phone-variants.ts';
+import type { WebhookContact, WebhookMessage } from './webhook.schemas.ts';
+import { findExistingExternalId, findExternalIdByUserIds, type WhatsappUserIds } from './whatsapp.repository.ts';
+
+const MAX_NAME_LENGTH = 120;
+
+/** Keeps a message visible when Meta sent it without any id. */
+const UNKNOWN_SENDER = { externalId: 'unknown', name: 'WhatsApp' };
+
+export interface WhatsappProfile extends WhatsappUserIds {
+  name?: string;
+}
+
+export function getSenderProfile(message: WebhookMessage, contacts: WebhookContact[]): WhatsappProfile {
+  const userId = message.system?.previous_user_id ?? message.from_user_id;
+  const contact = contacts.find((candidate) =>
+    message.from ? candidate.wa_id === message.from : candidate.user_id === userId,
+  );
+  return {
+    userId: userId ?? contact?.user_id,
+    waId: message.from,
+    name: contact?.profile?.name ?? contact?.profile?.username,
+  };
+}
+
+async function findKnownExternalId(context: Context, { userId, waId }: WhatsappUserIds): Promise<string | undefined> {
+  const externalId = userId ? await findExternalIdByUserIds(context, 'userId', [userId]) : undefined;
+  if (externalId !== undefined || !waId) return externalId;
+
+  const variants = listPhoneVariants(waId);
+  return (await findExternalIdByUserIds(context, 'waId', variants)) ?? findExistingExternalId(context, variants);
+}
+
+/** Matches by user id and then by phone, so that a customer stays one identity when either appears or changes. */
+export async function resolveSender(context: Context, profile: WhatsappProfile): Promise<Sender> {
+  const [phone, ...alternativePhones] = profile.waId ? listPhoneVariants(profile.waId).map((waId) => `+${waId}`) : [];
+  const knownExternalId = await findKnownExternalId(context, profile);
+  return {
+    externalId: knownExternalId ?? profile.waId ?? profile.userId ?? UNKNOWN_SENDER.externalId,
+    name: profile.name?.slice(0, MAX_NAME_LENGTH) ?? phone ?? UNKNOWN_SENDER.name,
+    phone,
+    alternativePhones,
+  };
+}

@@ -1,0 +1,20 @@
+import type { CustomerMessage } from '@/infrastructure/api/generated';
+import { type FormattedText, parseFormattingMarks } from './formatting-marks';
+
+/** Returns the text for a message's bubble. A message of another channel keeps its body as it is. */
+export function getDisplayedText({ body, details }: CustomerMessage): FormattedText {
+  const content = details.whatsapp?.content;
+  switch (content?.type) {
+    case undefined:
+      return { text: body, ranges: [] };
+    case 'unparsed':
+      return { text: content.source, ranges: [] };
+    // These bodies repeat, for search and previews, what `WhatsappContentView` shows.
+    case 'location':
+    case 'contacts':
+    case 'form':
+      return { text: '', ranges: [] };
+    default:
+      return parseFormattingMarks(body);
+  }
+}
