@@ -46,6 +46,7 @@ const config: ExpoConfig = {
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-notifications', { icon: './assets/monochrome-icon.png', color: '#00338D' }],
     ['expo-secure-store', { configureAndroidBackup: false }],
     [
       'expo-splash-screen',

@@ -4,6 +4,8 @@ import { noteOutboxKind } from '@/domains/notes/notes.service';
 import { profileSyncService } from '@/domains/session/profile-sync.service';
 import { inboxRealtimeService } from '@/features/inbox/inbox-realtime.service';
 import { replyOutboxKind } from '@/features/inbox/replies.service';
+import { deviceRegistrationService } from '@/features/notifications/device-registration.service';
+import { remindersService } from '@/features/notifications/reminders.service';
 import { cacheService } from '@/infrastructure/cache/cache.service';
 import { createOutboxService } from '@/infrastructure/outbox/outbox.service';
 import type { OutboxKind } from '@/infrastructure/outbox/outbox-entry';
@@ -23,6 +25,8 @@ export const sessionServices: SessionService[] = [
   createOutboxService(outboxKinds),
   attachmentsService,
   profileSyncService,
+  deviceRegistrationService,
+  remindersService,
   inboxRealtimeService,
   // Last, so that every listener is registered before the first event.
   socketService,

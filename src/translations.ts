@@ -10,15 +10,18 @@ import { membersTranslations } from '@/domains/members/translations';
 import { mentionsTranslations } from '@/domains/mentions/translations';
 import { messagingTranslations } from '@/domains/messaging/translations';
 import { permissionsTranslations } from '@/domains/permissions/translations';
+import { replyTargetTranslations } from '@/domains/reply-target/translations';
 import { tagsTranslations } from '@/domains/tags/translations';
 import { notesTranslations } from '@/domains/notes/translations';
 import { whatsappTranslations } from '@/domains/whatsapp/translations';
 import { authTranslations } from '@/features/auth/translations';
+import { businessHoursTranslations } from '@/features/business-hours/translations';
 import { homeTranslations } from '@/features/home/translations';
 import { inboxTranslations } from '@/features/inbox/translations';
 import { triageTranslations } from '@/features/inbox/triage/translations';
 import { moreTranslations } from '@/features/more/translations';
 import { searchTranslations } from '@/features/search/translations';
+import { notificationsTranslations } from '@/features/notifications/translations';
 import { settingsTranslations } from '@/features/settings/translations';
 import { errorsTranslations } from '@/infrastructure/api/translations';
 
@@ -46,6 +49,9 @@ export const translations = {
   inbox: inboxTranslations,
   triage: triageTranslations,
   more: moreTranslations,
+  notifications: notificationsTranslations,
+  businessHours: businessHoursTranslations,
+  replyTarget: replyTargetTranslations,
   settings: settingsTranslations,
 };
 

@@ -1,5 +1,7 @@
 import { createElement } from 'react';
 import { TextInput, View } from 'react-native';
+import { FakeLocalNotifier } from '../dev/fakes/fake-local-notifier';
+import { FakePushGateway } from '../dev/fakes/fake-push-gateway';
 import { fakeSecureStorage } from '../dev/fakes/fake-secure-storage';
 import { createFakeFileTransfer } from './fake-file-transfer';
 
@@ -7,6 +9,8 @@ export function createTestAdapters() {
   return {
     fileTransfer: createFakeFileTransfer(),
     PdfViewer: (props) => createElement(View, { ...props, 'aria-label': 'PDF' }),
+    pushGateway: new FakePushGateway(),
+    localNotifier: new FakeLocalNotifier(),
     secureStorage: fakeSecureStorage,
     SheetTextInput: TextInput,
   };

@@ -2,11 +2,15 @@ import { TextInput } from 'react-native';
 import type { Adapters } from '@/infrastructure/adapters/adapters';
 import { browserFileTransfer } from '../fakes/browser-file-transfer';
 import { BrowserPdfViewer } from '../fakes/browser-pdf-viewer';
+import { FakePushGateway } from '../fakes/fake-push-gateway';
 import { fakeSecureStorage } from '../fakes/fake-secure-storage';
+import { previewNotifier } from './preview-notifier';
 
 export const previewAdapters: Adapters = {
   fileTransfer: browserFileTransfer,
   PdfViewer: BrowserPdfViewer,
+  pushGateway: new FakePushGateway(),
+  localNotifier: previewNotifier,
   secureStorage: fakeSecureStorage,
   SheetTextInput: TextInput,
 };

@@ -7,6 +7,7 @@ import { systemClock } from '../src/infrastructure/clock.ts';
 import { migrateDatabase } from '../src/infrastructure/database/migrator.ts';
 import { createLogger } from '../src/infrastructure/logger.ts';
 import { registerShutdownHandler, runEntryPoint } from '../src/infrastructure/process-lifecycle.ts';
+import { socketPushSender } from '../src/infrastructure/push/push-sender.ts';
 import { createLocalFileStorage } from '../src/infrastructure/storage/local-file-storage.ts';
 import { createDatabaseIfMissing, createTemporaryDatabaseUrl, dropDatabase } from './database-admin.ts';
 import { loadDevConfig } from './dev-config.ts';
@@ -37,6 +38,7 @@ await runEntryPoint(async () => {
     channelClients,
     logger,
     clock: systemClock,
+    pushSender: socketPushSender,
     fileStorage: createLocalFileStorage(config.STORAGE_DIRECTORY),
   };
   const app = createApp(dependencies, devModules);

@@ -5,6 +5,7 @@ import { loadEnvironment, parseConfig } from './infrastructure/config.ts';
 import { assertDatabaseReachable } from './infrastructure/database/connection.ts';
 import { createLogger } from './infrastructure/logger.ts';
 import { registerShutdownHandler, runEntryPoint } from './infrastructure/process-lifecycle.ts';
+import { socketPushSender } from './infrastructure/push/push-sender.ts';
 import { createLocalFileStorage } from './infrastructure/storage/local-file-storage.ts';
 
 await runEntryPoint(async () => {
@@ -17,6 +18,7 @@ await runEntryPoint(async () => {
     channelClients,
     logger,
     clock: systemClock,
+    pushSender: socketPushSender,
     fileStorage: createLocalFileStorage(config.STORAGE_DIRECTORY),
   });
   await app.startJobs();

@@ -10,6 +10,7 @@ import { deliveryModule } from './modules/delivery/delivery.module.ts';
 import { filesModule } from './modules/files/files.module.ts';
 import { emailModule } from './modules/email/email.module.ts';
 import { healthModule } from './modules/health/health.module.ts';
+import { homeModule } from './modules/home/home.module.ts';
 import { membersModule } from './modules/members/members.module.ts';
 import { messagesModule } from './modules/messages/messages.module.ts';
 import { newConversationsModule } from './modules/new-conversations/new-conversations.module.ts';
@@ -31,6 +32,7 @@ export const serverModules: ServerModule[] = [
   filesModule,
   notificationsModule,
   businessHoursModule,
+  homeModule,
   channelsModule,
   tagsModule,
   contactsModule,

@@ -4,6 +4,9 @@ import { authRoutes } from '@/features/auth/auth.routes';
 import { cannedResponsesRoutes } from '@/features/canned-responses/canned-responses.routes';
 import { inboxRoutes } from '@/features/inbox/inbox.routes';
 import { searchRoutes } from '@/features/search/search.routes';
+import { businessHoursRoutes } from '@/features/business-hours/business-hours.routes';
+import { moreRoutes } from '@/features/more/more.routes';
+import { notificationsRoutes } from '@/features/notifications/notifications.routes';
 import { settingsRoutes } from '@/features/settings/settings.routes';
 import { TabNavigator } from './tab-navigator';
 
@@ -16,4 +19,7 @@ export const screenRoutes: ScreenRoute[] = [
   ...cannedResponsesRoutes,
   ...attachmentsRoutes,
   ...settingsRoutes,
+  ...notificationsRoutes,
+  ...moreRoutes,
+  ...businessHoursRoutes,
 ];

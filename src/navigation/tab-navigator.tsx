@@ -12,6 +12,7 @@ import { useHasRole } from '@/domains/session/session.store';
 import { HomeScreen } from '@/features/home/screens/home.screen';
 import { InboxScreen } from '@/features/inbox/screens/inbox.screen';
 import { MoreScreen } from '@/features/more/screens/more.screen';
+import { usePushNotifications } from '@/features/notifications/hooks/use-push-notifications.hook';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { TabBar } from './tab-bar';
 
@@ -38,6 +39,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const hasInbox = useHasRole('agent');
   const inboxCounts = useQuery(conversationCountsQuery, { isEnabled: hasInbox }).data;
+  usePushNotifications();
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>

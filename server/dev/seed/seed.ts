@@ -1,6 +1,7 @@
 import type { Runtime } from '../../src/infrastructure/runtime.ts';
 import { seedAccounts } from './accounts.seed.ts';
 import { seedAttachments } from './attachments.seed.ts';
+import { seedBusinessHours } from './business-hours.seed.ts';
 import { seedCannedResponses } from './canned-responses.seed.ts';
 import { seedConversations } from './conversations.seed.ts';
 import { seedNotes } from './notes.seed.ts';
@@ -12,6 +13,7 @@ import { seedWhatsapp } from './whatsapp.seed.ts';
 /** Each step calls the real services, and may use what the steps before it created. */
 const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   // One step per line, in the order in which they run.
+  seedBusinessHours,
   seedConversations,
   seedRatings,
   seedNotes,

@@ -17,6 +17,7 @@ export const accessCases = {
     body: { entityId: await notifyAdmin(owner) },
     privateText: '"readCount":1',
   }),
+  listReminders: 'no_record_id',
   getNotificationPrefs: 'no_record_id',
   updateNotificationPrefs: 'no_record_id',
   registerDeviceToken: 'no_record_id',

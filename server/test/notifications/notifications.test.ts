@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { socketPushSender } from '../../src/infrastructure/push/push-sender.ts';
 import { deleteNotifications } from '../../src/modules/notifications/notifications.service.ts';
 import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
 import { createTestConversation } from '../factories/conversation.factory.ts';
@@ -9,6 +10,9 @@ import {
   listPushMessages,
   registerTestDevice,
 } from '../factories/notification.factory.ts';
+import { sentPushes } from '../support/fake-push-sender.ts';
+import { createClient } from '../support/http-client.ts';
+import { runDueJobs } from '../support/jobs.ts';
 import { waitForEvent } from '../support/sockets.ts';
 import { clock, server } from '../support/test-server.ts';
 
@@ -134,6 +138,24 @@ describe('notification list', () => {
     expect(await listNotifications(agent)).toEqual([]);
   });
 
+  it('loses notifications after 90 days', async () => {
+    await notifyAgent({ preview: 'Expired' });
+    clock.advanceTime({ days: 2 });
+    await notifyAgent({ preview: 'Kept' });
+    await runDueJobs();
+
+    clock.advanceTime({ days: 89 });
+    await runDueJobs();
+
+    expect(
+      await server.runtime.database
+        .selectFrom('notifications')
+        .select('preview')
+        .where('memberId', '=', agent.id)
+        .execute(),
+    ).toEqual([{ preview: 'Kept' }]);
+  });
+
   it('loses the notification that quotes a deleted message', async () => {
     const sourceId = randomUUID();
     await notifyAgent({ preview: 'Deleted', sourceId });
@@ -167,5 +189,53 @@ describe('notification preferences', () => {
     await notifyAgent();
 
     expect(await getUnreadCount(agent)).toBe(1);
+  });
+});
+
+describe('push', () => {
+  let token;
+
+  beforeEach(async () => {
+    token = await registerTestDevice(agent);
+  });
+
+  it('reaches a registered device while another category is off', async () => {
+    await agent.client.patch('/me/notification-prefs', { chat: false });
+
+    await notifyAgent({ preview: 'Look' });
+
+    expect(listPushMessages(agent)).toEqual([
+      {
+        type: 'conversation_mention',
+        entityId: conversation.id,
+        subject: 'Tom Becker',
+        preview: 'Look',
+        actorName: null,
+      },
+    ]);
+  });
+
+  it.each([
+    ['the category is off', () => agent.client.patch('/me/notification-prefs', { inbox: false })],
+    ['the device is unregistered', () => agent.client.delete('/me/device-token')],
+    ['the session has ended', () => createClient().post('/auth/logout', { refreshToken: agent.refreshToken })],
+    ['the session has expired', () => clock.advanceTime({ days: 61 })],
+    ['another member has registered the device', () => registerTestDevice(company.manager, token)],
+  ])('is not sent when %s', async (_condition, arrangeCondition) => {
+    await arrangeCondition();
+
+    await notifyAgent();
+
+    expect(listPushMessages(agent)).toEqual([]);
+  });
+
+  it("is emitted to the session's socket by the production sender", async () => {
+    const received = waitForEvent(await agent.connectSocket(), 'notification:new');
+    await notifyAgent();
+    const { message, ...device } = sentPushes.at(-1);
+
+    socketPushSender.sendPush({ devices: [device], message }, server.runtime.socketServer);
+
+    expect(await received).toMatchObject({ type: 'conversation_mention', subject: 'Tom Becker' });
   });
 });

@@ -9,6 +9,7 @@ import { channelClients } from '../../src/channel-clients.ts';
 import { createLogger } from '../../src/infrastructure/logger.ts';
 import { createLocalFileStorage } from '../../src/infrastructure/storage/local-file-storage.ts';
 import { createFakeClock } from './fake-clock.ts';
+import { fakePushSender } from './fake-push-sender.ts';
 
 /** A Tuesday. Every test starts at this time. */
 export const START_TIME = '2027-01-12T09:00:00.000Z';
@@ -25,6 +26,7 @@ async function startInstance(environment) {
     config,
     channelClients,
     clock,
+    pushSender: fakePushSender,
     fileStorage: createLocalFileStorage(config.STORAGE_DIRECTORY),
     logger: createLogger(config, { write: recordLogLine }),
   });

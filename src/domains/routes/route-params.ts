@@ -22,6 +22,10 @@ export type StackParams = {
   CannedResponses: undefined;
   CannedResponseForm: { cannedResponseId?: string } | undefined;
   Settings: undefined;
+  Notifications: undefined;
+  NotificationSettings: undefined;
+  Company: undefined;
+  BusinessHours: undefined;
 };
 
 export type ScreenProps<TName extends keyof StackParams> = NativeStackScreenProps<StackParams, TName>;

@@ -1,13 +1,17 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { FileTransfer } from './file-transfer';
+import type { LocalNotifier } from './local-notifier';
 import type { PdfViewer } from './pdf-viewer';
+import type { PushGateway } from './push-gateway';
 import type { SecureStorage } from './secure-storage';
 
 /** The libraries that run only on a phone. The entry point hands in their implementations. */
 export interface Adapters {
   fileTransfer: FileTransfer;
   PdfViewer: PdfViewer;
+  pushGateway: PushGateway;
+  localNotifier: LocalNotifier;
   secureStorage: SecureStorage;
   /** The text input that moves a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;

@@ -2,7 +2,7 @@ import { defineSubscriber } from '../../infrastructure/events/subscriber.ts';
 import { findConversationRow } from '../conversations/conversations.repository.ts';
 import { deleteSupersededNotifications, findMessageWithRecipients } from './inbox-notifications.repository.ts';
 import { emitNotificationsChanged } from './notifications.events.ts';
-import { lockEntityNotifications, notifyMembers } from './notifications.service.ts';
+import { deleteNotifications, lockEntityNotifications, notifyMembers } from './notifications.service.ts';
 
 export const customerMessageSubscriber = defineSubscriber({
   name: 'notifications.customer_message',
@@ -18,8 +18,9 @@ export const customerMessageSubscriber = defineSubscriber({
       memberIds: message.recipientIds,
       idempotencyKey: event.id,
       actorId: event.actorId,
-      preview: message.body,
-      sourceId: event.data.messageId,
+      preview: message.preview,
+      sourceId: message.sourceId,
+      occurredAt: event.occurredAt,
     });
   },
 });
@@ -42,6 +43,32 @@ export const assignmentSubscriber = defineSubscriber({
       memberIds: [assigneeId],
       idempotencyKey: event.id,
       actorId: event.actorId,
+      occurredAt: event.occurredAt,
     });
   },
+});
+
+export const followUpDueSubscriber = defineSubscriber({
+  name: 'notifications.follow_up_due',
+  eventTypes: ['conversation.follow_up_due'],
+  handler: async (context, event) => {
+    const conversation = await findConversationRow(context, event.entityId);
+    const isStillDue = conversation?.followUpAt?.toISOString() === event.data.followUpAt;
+    if (!isStillDue) return;
+
+    await notifyMembers(context, {
+      type: 'follow_up_due',
+      entityId: event.entityId,
+      memberIds: [event.data.recipientId],
+      idempotencyKey: event.id,
+      actorId: event.actorId,
+      occurredAt: event.occurredAt,
+    });
+  },
+});
+
+export const replyDeletedSubscriber = defineSubscriber({
+  name: 'notifications.reply_deleted',
+  eventTypes: ['conversation.reply_deleted'],
+  handler: (context, event) => deleteNotifications(context, { sourceId: event.data.messageId }),
 });

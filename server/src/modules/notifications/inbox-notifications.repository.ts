@@ -13,15 +13,25 @@ const recipientIds = sql<string[]>`array(
     )
 )`;
 
-/** The recipients are the assignee, or every agent if there is none, without those who have read the message. */
+const preview = sql<string>`coalesce(nullif(latest.body, ''), latest.attachments -> 0 ->> 'name', '')`;
+
+/**
+ * The recipients are the assignee, or every agent if there is none, without those who have read `messageId`.
+ * The preview is of the customer's latest message, because jobs for consecutive messages can run in any order.
+ */
 export function findMessageWithRecipients(
   context: Context,
   messageId: string,
-): Promise<{ body: string; recipientIds: string[] } | undefined> {
+): Promise<{ sourceId: string; preview: string; recipientIds: string[] } | undefined> {
   return context.database
     .selectFrom('customerMessages')
     .innerJoin('conversations', 'conversations.id', 'customerMessages.conversationId')
-    .select(['customerMessages.body', recipientIds.as('recipientIds')])
+    .innerJoin('customerMessages as latest', (join) =>
+      join
+        .onRef('latest.conversationId', '=', 'conversations.id')
+        .onRef('latest.sequence', '=', 'conversations.lastInboundSequence'),
+    )
+    .select(['latest.id as sourceId', preview.as('preview'), recipientIds.as('recipientIds')])
     .where('customerMessages.companyId', '=', context.companyId)
     .where('customerMessages.id', '=', messageId)
     .where('conversations.status', '<>', 'closed')

@@ -10,6 +10,7 @@ interface NotificationValues {
   subject: string | null;
   preview: string | null;
   sourceId: string | null;
+  createdAt: Date;
 }
 
 export interface NotificationReference {
@@ -33,7 +34,7 @@ export async function insertIdempotencyKey(context: Context, key: string): Promi
 export async function upsertNotifications(
   context: Context,
   memberIds: string[],
-  { type, entityId, actorId, subject, preview, sourceId }: NotificationValues,
+  { type, entityId, actorId, subject, preview, sourceId, createdAt }: NotificationValues,
 ): Promise<NotificationReference[]> {
   const { entity, minimumRole, isCollapsible = false } = getNotificationDefinition(type);
   const conversationId = entity === 'conversation' ? entityId : null;
@@ -46,7 +47,7 @@ export async function upsertNotifications(
     )
     select
       recipient.company_id, recipient.id, actor.id, ${type}, ${entityId}, ${conversationId}, ${contactId},
-      left(${subject}, 200), left(${preview}, 200), ${sourceId}, ${isCollapsible}, ${context.clock.now()}
+      left(${subject}, 200), left(${preview}, 200), ${sourceId}, ${isCollapsible}, ${createdAt}
     from members recipient
     left join members actor on actor.company_id = recipient.company_id and actor.id = ${actorId}
     where recipient.company_id = ${context.companyId} and recipient.id = any(${memberIds})
@@ -54,7 +55,8 @@ export async function upsertNotifications(
     order by recipient.id
     on conflict (entity_id, member_id, type) where is_collapsible and read_at is null do update set
       actor_id = excluded.actor_id, subject = excluded.subject, preview = excluded.preview,
-      source_id = excluded.source_id, created_at = excluded.created_at, event_count = notifications.event_count + 1
+      source_id = excluded.source_id, created_at = greatest(notifications.created_at, excluded.created_at),
+      event_count = notifications.event_count + 1
     returning id, member_id`.execute(context.database);
   return rows;
 }
@@ -77,5 +79,19 @@ export function deleteNotificationRows(context: Context, filter: DeletionFilter)
     .deleteFrom('notifications')
     .where((builder) => builder.and({ ...filter, companyId: context.companyId }))
     .returning(['id', 'memberId'])
+    .execute();
+}
+
+/** Also deletes the idempotency keys of that time. */
+export async function deleteNotificationsBefore({ database, companyId }: Context, cutoffTime: Date): Promise<void> {
+  await database
+    .deleteFrom('notifications')
+    .where('memberId', 'in', database.selectFrom('members').select('id').where('companyId', '=', companyId))
+    .where('createdAt', '<', cutoffTime)
+    .execute();
+  await database
+    .deleteFrom('notificationKeys')
+    .where('companyId', '=', companyId)
+    .where('createdAt', '<', cutoffTime)
     .execute();
 }

@@ -23,6 +23,8 @@ export const notificationSchema = pushMessageSchema
   })
   .meta({ id: 'MemberNotification' });
 
+export const reminderSchema = pushMessageSchema.extend({ triggerAt: timestampSchema }).meta({ id: 'Reminder' });
+
 export const notificationFilterSchema = z
   .object({ entityId: z.uuid(), type: notificationTypeSchema })
   .partial()
@@ -49,3 +51,4 @@ export type MemberNotification = z.infer<typeof notificationSchema>;
 export type NotificationFilter = z.infer<typeof notificationFilterSchema>;
 export type NotificationPrefs = z.infer<typeof notificationPrefsSchema>;
 export type DeviceRegistration = z.infer<typeof deviceRegistrationSchema>;
+export type Reminder = z.infer<typeof reminderSchema>;

@@ -1,15 +1,18 @@
-import { type Context, type RequestContext } from '../../infrastructure/context.ts';
+import { type Context, type RequestContext, runAfterCommit } from '../../infrastructure/context.ts';
 import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock.repository.ts';
-import { type NotificationType } from './notification-types.ts';
+import { selectSubscribedDevices } from './device-tokens.repository.ts';
+import { selectNotification } from './notification-list.repository.ts';
+import { getNotificationDefinition, type NotificationType } from './notification-types.ts';
 import { emitNotificationsChanged } from './notifications.events.ts';
 import {
   deleteNotificationRows,
   type DeletionFilter,
   insertIdempotencyKey,
+  type NotificationReference,
   updateUnreadNotifications,
   upsertNotifications,
 } from './notifications.repository.ts';
-import { type NotificationFilter } from './notifications.schemas.ts';
+import { type NotificationFilter, pushMessageSchema } from './notifications.schemas.ts';
 
 interface NewNotification {
   type: NotificationType;
@@ -26,6 +29,24 @@ interface NewNotification {
   preview?: string;
   /** The message, note or comment that `preview` is copied from. */
   sourceId?: string;
+  /** The time that the list shows. Defaults to now. */
+  occurredAt?: Date;
+}
+
+async function pushNotifications(
+  context: Context,
+  type: NotificationType,
+  notifications: NotificationReference[],
+): Promise<void> {
+  const [firstNotification] = notifications;
+  if (!firstNotification) return;
+  const memberIds = notifications.map(({ memberId }) => memberId);
+  const devices = await selectSubscribedDevices(context, memberIds, getNotificationDefinition(type).category);
+  if (devices.length === 0) return;
+
+  // The schema keeps only the fields that are equal for every recipient.
+  const message = pushMessageSchema.parse(await selectNotification(context, firstNotification.id));
+  runAfterCommit(context, () => context.pushSender.sendPush({ devices, message }, context.socketServer));
 }
 
 /**
@@ -40,9 +61,11 @@ export async function notifyMembers(context: Context, notification: NewNotificat
   const isFirstCall = await insertIdempotencyKey(context, `${type}:${entityId}:${notification.idempotencyKey}`);
   if (!isFirstCall) return;
 
-  const values = { type, entityId, actorId, subject, preview, sourceId };
+  const createdAt = notification.occurredAt ?? context.clock.now();
+  const values = { type, entityId, actorId, subject, preview, sourceId, createdAt };
   const notifications = await upsertNotifications(context, memberIds, values);
   emitNotificationsChanged(context, notifications);
+  await pushNotifications(context, type, notifications);
 }
 
 /**

@@ -5,7 +5,8 @@ import { TabHeader } from '@/components/layout/screen-header';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { Row } from '@/components/layout/stack';
 import { ConnectionBanner } from '@/components/states/connection-banner';
-import { EmptyState } from '@/components/states/empty-state';
+import { QueryView } from '@/components/states/query-view';
+import { RowCardSkeleton } from '@/components/states/row-card-skeleton';
 import { conversationCountsQuery } from '@/domains/conversations/conversation-queries';
 import { getFirstName } from '@/domains/members/first-name';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
@@ -13,7 +14,10 @@ import { useHasRole, useProfile } from '@/domains/session/session.store';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { useCurrentTime } from '@/infrastructure/use-current-time.hook';
+import { NotificationBell } from '../components/notification-bell';
+import { PrioritySection } from '../components/priority-section';
 import { UnreadTile } from '../components/unread-tile';
+import { homeQuery } from '../home.service';
 
 function getDayPeriod(time: Date): 'morning' | 'afternoon' | 'evening' {
   if (time.getHours() < 12) return 'morning';
@@ -27,14 +31,16 @@ export function HomeScreen(): ReactElement {
   const { formatWeekdayDate } = useFormatters();
   const now = useCurrentTime();
   const hasInbox = useHasRole('agent');
+  const query = useQuery(homeQuery);
   const countsQuery = useQuery(conversationCountsQuery, { isEnabled: hasInbox });
   const greeting = t(`home.greetings.${getDayPeriod(now)}`, { name: getFirstName(member.name) });
+  const overline = `${company.name} · ${formatWeekdayDate(now)}`;
 
   return (
-    <Screen header={<TabHeader overline={`${company.name} · ${formatWeekdayDate(now)}`} title={greeting} />}>
-      <ConnectionBanner query={countsQuery} />
-      <ScrollContent onRefresh={hasInbox ? countsQuery.refetch : undefined}>
-        {hasInbox ? (
+    <Screen header={<TabHeader overline={overline} title={greeting} actions={<NotificationBell />} />}>
+      {query.data && <ConnectionBanner query={query} />}
+      <ScrollContent onRefresh={() => Promise.all([query.refetch(), hasInbox && countsQuery.refetch()])}>
+        {hasInbox && (
           <Row align="stretch">
             <UnreadTile
               icon="file-tray"
@@ -44,9 +50,10 @@ export function HomeScreen(): ReactElement {
               onPress={() => navigation.navigate('Tabs', { screen: 'Inbox' })}
             />
           </Row>
-        ) : (
-          <EmptyState icon="sunny-outline" title={t('home.empty.title')} message={t('home.empty.message')} />
         )}
+        <QueryView query={query} skeleton={<RowCardSkeleton rowCount={3} />} errorTitle={t('home.loadError')}>
+          {(home) => <PrioritySection items={home.priorityItems} now={now} />}
+        </QueryView>
       </ScrollContent>
     </Screen>
   );

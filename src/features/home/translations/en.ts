@@ -5,5 +5,16 @@ export const en = {
     afternoon: 'Good afternoon, {{name}}',
     evening: 'Good evening, {{name}}',
   },
+  loadError: 'Couldn’t load your day',
+  priority: {
+    title: 'Needs you now',
+    followUp: 'Follow up',
+    dueBy: 'By {{time}}',
+    types: {
+      first_reply: 'Waiting for a first reply',
+      next_reply: 'Waiting for a reply',
+      follow_up: 'Due {{duration}} ago',
+    },
+  },
   empty: { title: 'You’re all caught up', message: 'Anything that needs you will show up here.' },
 } as const;

@@ -8,5 +8,16 @@ export const es: TranslationOf<typeof en> = {
     afternoon: 'Buenas tardes, {{name}}',
     evening: 'Buenas noches, {{name}}',
   },
+  loadError: 'No se pudo cargar tu día',
+  priority: {
+    title: 'Te necesitan ahora',
+    followUp: 'Retomar',
+    dueBy: 'Límite {{time}}',
+    types: {
+      first_reply: 'Aún sin respuesta',
+      next_reply: 'Espera respuesta',
+      follow_up: 'Hace {{duration}}',
+    },
+  },
   empty: { title: 'Estás al día', message: 'Aquí aparecerá todo lo que necesite tu atención.' },
 };

@@ -4,6 +4,7 @@ import { Chip } from '@/components/controls/chip';
 import { ChipRow } from '@/components/controls/chip-row';
 import { Banner } from '@/components/states/banner';
 import { useFollowUpStatus } from '@/domains/follow-ups/use-follow-up-status.hook';
+import { ReplyStatusBanner } from '@/domains/reply-target/components/reply-status-banner';
 import { useTags } from '@/domains/tags/use-tags.hook';
 import type { Conversation } from '@/infrastructure/api/generated';
 import { ConversationActionSheets } from '../triage/conversation-action-sheets';
@@ -41,6 +42,7 @@ export function ConversationChips({ conversation }: { conversation: Conversation
           onPress={() => startAction('tag', [target])}
         />
       </ChipRow>
+      <ReplyStatusBanner waitingSince={conversation.waitingSince} />
       {followUp?.isDue && (
         <Banner
           icon="alarm-outline"

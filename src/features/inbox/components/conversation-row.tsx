@@ -12,6 +12,7 @@ import { formatMessagePreview } from '@/domains/attachments/attachment-format';
 import { ChannelAvatar } from '@/domains/conversations/components/channel-avatar';
 import { useFollowUpStatus } from '@/domains/follow-ups/use-follow-up-status.hook';
 import { useDraftOnFocus } from '@/domains/messaging/hooks/use-draft-on-focus.hook';
+import { useReplyStatus } from '@/domains/reply-target/use-reply-status.hook';
 import { useProfile } from '@/domains/session/session.store';
 import { TagPills } from '@/domains/tags/components/tag-pills';
 import { useTags } from '@/domains/tags/use-tags.hook';
@@ -38,6 +39,7 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
   const styles = useStyles();
   const time = useFormatters().formatTimeOrDay(conversation.lastMessageAt);
   const isOwnMessage = conversation.lastMessageAuthorId === useProfile().member.id;
+  const replyStatus = useReplyStatus(conversation.waitingSince);
   const hasFailedReply = useOutboxEntries(replyOutboxKind, id).some(({ state }) => state === 'failed');
   const draft = useDraftOnFocus(getReplyDraftKey(id)).trim();
   const followUp = useFollowUpStatus(conversation);
@@ -60,6 +62,7 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
     draft && `${t('triage.draft')} ${draft}`,
     preview,
     time,
+    replyStatus?.label,
     ...tags.map(({ name }) => name),
     t(`inbox.channels.${channel}`),
     assigneeName ? t('inbox.assignedTo', { name: assigneeName }) : t('inbox.unassigned'),
@@ -105,6 +108,7 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
         <Row style={styles.footer}>
           <Row gap="xs" isFlexible>
             {hasFailedReply && <Pill icon="alert-circle-outline" tone="danger" label={t('messaging.status.failed')} />}
+            {replyStatus && <Pill {...replyStatus} />}
             {followUp && (
               <Pill
                 icon={conversation.status === 'snoozed' ? 'moon-outline' : 'alarm-outline'}

@@ -5,6 +5,15 @@ import { renderScreen } from '@test/render-screen';
 import { MoreScreen } from './more.screen';
 
 describe('MoreScreen', () => {
+  it.each([
+    { role: 'manager', tileCount: 1 },
+    { role: 'agent', tileCount: 0 },
+  ])('shows $tileCount Company tile for the role $role', async ({ role, tileCount }) => {
+    await renderScreen(MoreScreen, { profile: buildProfile({ role }) });
+
+    expect(screen.queryAllByText('Company')).toHaveLength(tileCount);
+  });
+
   it('hides Switch company for an account with one company', async () => {
     await renderScreen(MoreScreen);
 

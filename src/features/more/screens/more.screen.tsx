@@ -9,6 +9,8 @@ import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { ProfileCard } from '@/domains/session/components/profile-card';
 import { useProfile } from '@/domains/session/session.store';
 import { SwitchCompanyRow } from '../components/switch-company-row';
+import { TileGrid } from '../components/tile-grid';
+import { MANAGE_TILES, WORK_TILES } from '../more-tiles';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
@@ -20,6 +22,8 @@ export function MoreScreen(): ReactElement {
     <Screen header={<TabHeader title={t('more.title')} />}>
       <ScrollContent>
         <ProfileCard subtitle={`${t(`members.roles.${member.role}`)} · ${company.name}`} onPress={openSettings} />
+        <TileGrid title={t('more.work')} tiles={WORK_TILES} />
+        <TileGrid title={t('more.manage')} tiles={MANAGE_TILES} />
         <Card hasDividers>
           {companies.length > 1 && <SwitchCompanyRow />}
           <ListRow icon="settings-outline" title={t('settings.title')} hasChevron onPress={openSettings} />

@@ -1,5 +1,9 @@
 export const en = {
   title: 'More',
+  work: 'Your work',
+  manage: 'Manage',
+  company: 'Company',
+  companyHint: 'These settings apply to everyone.',
   switchCompany: 'Switch company',
   unsentWarning_one: '{{count}} unsent message will wait until you switch back to {{company}}.',
   unsentWarning_other: '{{count}} unsent messages will wait until you switch back to {{company}}.',

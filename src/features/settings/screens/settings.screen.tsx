@@ -10,6 +10,7 @@ import { Section } from '@/components/layout/section';
 import { ProfileCard } from '@/domains/session/components/profile-card';
 import { useProfile } from '@/domains/session/session.store';
 import { LanguageRow } from '../components/language-row';
+import { NotificationsRow } from '../components/notifications-row';
 import { SignOutRow } from '../components/sign-out-row';
 import { ThemeRow } from '../components/theme-row';
 
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
         <ProfileCard subtitle={member.email} />
         <Section title={t('settings.preferences')}>
           <Card hasDividers>
+            <NotificationsRow />
             <LanguageRow />
             <ThemeRow />
           </Card>

@@ -1,12 +1,16 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { Adapters } from '../adapters';
 import { nativeFileTransfer } from './native-file-transfer';
+import { nativeLocalNotifier } from './native-local-notifier';
 import { NativePdfViewer } from './native-pdf-viewer';
 import { nativeSecureStorage } from './native-secure-storage';
+import { socketPushGateway } from './socket-push-gateway';
 
 export const nativeAdapters: Adapters = {
   fileTransfer: nativeFileTransfer,
   PdfViewer: NativePdfViewer,
+  pushGateway: socketPushGateway,
+  localNotifier: nativeLocalNotifier,
   secureStorage: nativeSecureStorage,
   SheetTextInput: BottomSheetTextInput,
 };

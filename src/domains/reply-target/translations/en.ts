@@ -1,0 +1,5 @@
+export const en = {
+  replyIn: 'Reply in {{duration}}',
+  overdueBy: '{{duration}} overdue',
+  overdue: 'Overdue',
+} as const;

@@ -1,0 +1,8 @@
+import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
+import { spacing } from '@/styles/tokens';
+
+export const useStyles = createStyleHook(() => ({
+  row: { minHeight: 52, paddingLeft: spacing.md, paddingVertical: spacing.xs },
+  name: { marginLeft: spacing.xs },
+  closed: { paddingRight: spacing.lg },
+}));

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isAfter } from 'date-fns/isAfter';
+import { isSameDay } from 'date-fns/isSameDay';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar } from '@/components/display/avatar';
+import { Pill } from '@/components/display/pill';
+import { ListRow } from '@/components/lists/list-row';
+import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
+import type { PriorityItem } from '@/infrastructure/api/generated';
+import { formatDuration } from '@/infrastructure/i18n/durations';
+import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
+
+interface PriorityItemProps {
+  item: PriorityItem;
+  now: Date;
+}
+
+function UrgencyPill({ item: { type, dueAt }, now }: PriorityItemProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime, formatDay } = useFormatters();
+
+  if (type === 'follow_up') return <Pill icon="alarm-outline" tone="primary" label={t('home.priority.followUp')} />;
+  if (!isAfter(dueAt, now)) return <Pill icon="alert-circle-outline" tone="danger" label={t('replyTarget.overdue')} />;
+  const label = isSameDay(dueAt, now) ? t('home.priority.dueBy', { time: formatTime(dueAt) }) : formatDay(dueAt);
+  return <Pill icon="time-outline" tone="warning" label={label} />;
+}
+
+export function PriorityItemRow({ item, now }: PriorityItemProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const overdueMinutes = Math.max(differenceInMinutes(now, item.dueAt), 1);
+
+  return (
+    <ListRow
+      title={item.title}
+      subtitle={t(`home.priority.types.${item.type}`, { duration: formatDuration(overdueMinutes) })}
+      leading={<Avatar id={item.personId} name={item.title} size={40} />}
+      trailing={
+        <View>
+          <UrgencyPill item={item} now={now} />
+        </View>
+      }
+      onPress={() => navigation.navigate('Conversation', { conversationId: item.entityId })}
+    />
+  );
+}

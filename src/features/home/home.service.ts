@@ -1,0 +1,14 @@
+import { getHome, type Home } from '@/infrastructure/api/generated';
+import { zHome } from '@/infrastructure/api/generated/zod.gen';
+import type { Query } from '@/infrastructure/cache/query';
+
+export const homeQuery: Query<Home> = {
+  key: 'home',
+  dependsOn: [
+    // One line per resource that Home shows.
+    { resource: 'conversation' },
+    { resource: 'business_hours' },
+  ],
+  fetchData: () => getHome(),
+  persistSchema: zHome,
+};

@@ -1,0 +1,6 @@
+import type { ScreenLink } from './screen-link';
+
+/** The rows of More → Company, in display order. */
+export const COMPANY_SETTINGS: ScreenLink[] = [
+  { route: 'BusinessHours', titleKey: 'businessHours.linkTitle', icon: 'time', tone: 'success' },
+];

@@ -1,0 +1,14 @@
+import type { MemberRole } from '@/infrastructure/api/generated';
+import type { ScreenLink } from './screen-link';
+
+export interface MoreTile extends ScreenLink {
+  minimumRole: MemberRole;
+}
+
+export const WORK_TILES: MoreTile[] = [
+  // One tile per line, in display order.
+];
+
+export const MANAGE_TILES: MoreTile[] = [
+  { route: 'Company', titleKey: 'more.company', icon: 'business', tone: 'teal', minimumRole: 'manager' },
+];

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '@/components/display/icon-tile';
+import { Card } from '@/components/layout/card';
+import { Screen } from '@/components/layout/screen';
+import { DetailHeader } from '@/components/layout/screen-header';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { ListRow } from '@/components/lists/list-row';
+import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
+import { useProfile } from '@/domains/session/session.store';
+import { COMPANY_SETTINGS } from '../company-settings';
+
+export function CompanyScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { company } = useProfile();
+
+  return (
+    <Screen header={<DetailHeader title={t('more.company')} />}>
+      <ScrollContent>
+        <Card hasDividers>
+          <ListRow
+            title={company.name}
+            subtitle={t('more.companyHint')}
+            leading={<IconTile icon="business" tone="teal" size={48} />}
+          />
+        </Card>
+        <Card hasDividers>
+          {COMPANY_SETTINGS.map(({ route, titleKey, icon, tone }) => (
+            <ListRow
+              key={route}
+              title={t(titleKey)}
+              leading={<IconTile icon={icon} tone={tone} size={30} />}
+              hasChevron
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </Card>
+      </ScrollContent>
+    </Screen>
+  );
+}

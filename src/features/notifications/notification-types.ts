@@ -1,0 +1,40 @@
+import type { IconName } from '@/components/display/icon';
+import type { NotificationCategory } from '@/domains/notifications/use-notification-categories.hook';
+import type { StackParams } from '@/domains/routes/route-params';
+import type { NotificationType } from '@/infrastructure/api/generated';
+import type { Tone } from '@/styles/theme';
+
+type NotificationTarget = {
+  [Name in keyof StackParams]: { name: Name; params: StackParams[Name] };
+}[keyof StackParams];
+
+interface NotificationDefinition {
+  category: NotificationCategory;
+  icon: IconName;
+  tone: Tone;
+  /** The screen that a tap opens. Without one, it opens the notification list. */
+  getTarget?: (entityId: string) => NotificationTarget;
+}
+
+function getConversationTarget(conversationId: string): NotificationTarget {
+  return { name: 'Conversation', params: { conversationId } };
+}
+
+function getNotesTarget(conversationId: string): NotificationTarget {
+  return { name: 'Conversation', params: { conversationId, tab: 'notes' } };
+}
+
+/** Each type's text is `notifications.types.<type>`. */
+export const NOTIFICATION_DEFINITIONS: Record<NotificationType, NotificationDefinition> = {
+  customer_message: { category: 'inbox', icon: 'chatbubble', tone: 'primary', getTarget: getConversationTarget },
+  conversation_assigned: { category: 'inbox', icon: 'person-add', tone: 'teal', getTarget: getConversationTarget },
+  follow_up_due: { category: 'inbox', icon: 'alarm', tone: 'warning', getTarget: getConversationTarget },
+  delivery_failed: { category: 'inbox', icon: 'alert-circle', tone: 'danger', getTarget: getConversationTarget },
+  channel_broken: { category: 'inbox', icon: 'warning', tone: 'danger' },
+  conversation_mention: { category: 'inbox', icon: 'at', tone: 'violet', getTarget: getNotesTarget },
+  contact_mention: { category: 'inbox', icon: 'at', tone: 'violet' },
+};
+
+export function getNotificationTarget(type: NotificationType, entityId: string): NotificationTarget {
+  return NOTIFICATION_DEFINITIONS[type].getTarget?.(entityId) ?? { name: 'Notifications', params: undefined };
+}

@@ -1,0 +1,41 @@
+export const en = {
+  title: 'Notifications',
+  loadError: 'Couldn’t load your notifications',
+  markAllRead: 'Mark all as read',
+  systemActor: 'Kontor',
+  empty: {
+    title: 'No notifications yet',
+    message: 'Messages, mentions and reminders for you will show up here.',
+    action: 'Choose your alerts',
+  },
+  permission: {
+    request: 'Get an alert on this phone when something needs you.',
+    allow: 'Turn on',
+    refused: 'Alerts are blocked, so you may miss messages.',
+  },
+  settings: {
+    open: 'Notification settings',
+    heading: 'Alert me about',
+    hint: 'What you turn off still appears behind the bell on Home, without an alert.',
+    loadError: 'Couldn’t load your settings',
+    summary: '{{enabledCount}} of {{totalCount}} on',
+  },
+  categories: {
+    inbox: { title: 'Inbox', description: 'Customers and follow-ups' },
+    chat: { title: 'Chat', description: 'Messages from colleagues' },
+    calls: { title: 'Calls', description: 'Incoming and missed calls' },
+    attendance: { title: 'Attendance', description: 'Shifts and check-outs' },
+    learning: { title: 'Learning', description: 'New courses and due dates' },
+    helpdesk: { title: 'Helpdesk', description: 'Updates to your requests' },
+    calendar: { title: 'Calendar', description: 'Invitations and reminders' },
+  },
+  types: {
+    customer_message: 'New message',
+    conversation_assigned: '{{actor}} assigned this to you',
+    follow_up_due: 'Time to follow up',
+    delivery_failed: 'A reply wasn’t delivered',
+    channel_broken: 'This channel stopped working. Check it on the website.',
+    conversation_mention: '{{actor}} mentioned you in a note',
+    contact_mention: '{{actor}} mentioned you in a note',
+  },
+} as const;

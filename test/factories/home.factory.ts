@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+
+export function buildHome(overrides = {}) {
+  return {
+    priorityItems: [],
+    ...overrides,
+  };
+}
+
+export function buildPriorityItem(overrides = {}) {
+  return {
+    type: 'first_reply',
+    entityId: randomUUID(),
+    title: 'Tom Becker',
+    personId: randomUUID(),
+    dueAt: '2020-01-12T09:00:00.000Z',
+    ...overrides,
+  };
+}
