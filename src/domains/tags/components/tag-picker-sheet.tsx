@@ -38,6 +38,8 @@ function TagPicker({ selectedTagIds, onSave, isSingleChoice, canCreate = true }:
   const matchingTags = tags.filter(({ name }) => matchesSearchText(name, typedName));
   const isCreationAllowed = canCreate && hasRole(member, 'agent');
   const isNewName = typedName !== '' && !tags.some(({ name }) => name.toLowerCase() === typedName.toLowerCase());
+  // Saving at this point would drop the typed name.
+  const isOnlyCreating = isCreationAllowed && isNewName && matchingTags.length === 0;
 
   function toggleTag({ id }: Tag): void {
     playSelectionHaptic();
@@ -63,7 +65,7 @@ function TagPicker({ selectedTagIds, onSave, isSingleChoice, canCreate = true }:
             </AppText>
           )}
           {isCreationAllowed && isNewName && <NewTagForm name={typedName} onCreated={toggleTag} />}
-          {!isSingleChoice && <Button label={t('common.save')} onPress={() => onSave(tagIds)} />}
+          {!isSingleChoice && !isOnlyCreating && <Button label={t('common.save')} onPress={() => onSave(tagIds)} />}
         </>
       )}
     </QueryView>

@@ -93,7 +93,7 @@ export const en = {
     closed: 'Closed {{actor}}',
     tag_added: 'Tag {{tag}} added {{actor}}',
     tag_removed: 'Tag {{tag}} removed {{actor}}',
-    follow_up_set: 'Follow-up set {{actor}} for {{time}}',
+    follow_up_set: 'Follow-up for {{time}} set {{actor}}',
     follow_up_due: 'Time to follow up',
     follow_up_cancelled: 'Follow-up cancelled {{actor}}',
     follow_up_completed: 'Follow-up done {{actor}}',

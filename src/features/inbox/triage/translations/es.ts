@@ -102,7 +102,7 @@ export const es: TranslationOf<typeof en> = {
     closed: 'Cerrada {{actor}}',
     tag_added: 'Etiqueta {{tag}} añadida {{actor}}',
     tag_removed: 'Etiqueta {{tag}} quitada {{actor}}',
-    follow_up_set: 'Seguimiento programado {{actor}} para el {{time}}',
+    follow_up_set: 'Seguimiento para el {{time}} programado {{actor}}',
     follow_up_due: 'Hora del seguimiento',
     follow_up_cancelled: 'Seguimiento cancelado {{actor}}',
     follow_up_completed: 'Seguimiento hecho {{actor}}',
