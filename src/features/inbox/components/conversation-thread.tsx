@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layout/stack';
 import { ConnectionBanner } from '@/components/states/connection-banner';
 import { QueryView } from '@/components/states/query-view';
+import { CannedResponseButton } from '@/domains/canned-responses/components/canned-response-button';
+import { CannedResponseSuggestions } from '@/domains/canned-responses/components/canned-response-suggestions';
 import { Composer } from '@/domains/messaging/components/composer';
 import { ThreadList, type ThreadListHandle } from '@/domains/messaging/components/thread-list';
 import { ThreadPresence } from '@/domains/messaging/components/thread-presence';
@@ -85,6 +87,13 @@ export function ConversationThread({ conversation, messageSequence }: Conversati
         canAttach
         canRecord
         onSend={queueReply}
+        renderHeader={(input) => (
+          <CannedResponseSuggestions
+            input={input}
+            recipient={{ name: conversation.contactName, org: conversation.contactOrg }}
+          />
+        )}
+        renderInputActions={(input) => <CannedResponseButton input={input} />}
       />
     </MessageActionsProvider>
   );
