@@ -1,5 +1,6 @@
 import type { VNode } from 'preact';
 import { useEffect, useRef } from 'preact/hooks';
+import type { DraftFile } from '../hooks/use-draft-files.hook.ts';
 import { useOutbox } from '../hooks/use-outbox.hook.ts';
 import { useReadState } from '../hooks/use-read-state.hook.ts';
 import { useThread } from '../hooks/use-thread.hook.ts';
@@ -36,8 +37,8 @@ export function Conversation({
 
   useEffect(() => onUnreadCountChange(unreadCount), [unreadCount, onUnreadCountChange]);
 
-  function sendMessage(body: string): void {
-    outbox.sendMessage(body);
+  function sendMessage(body: string, files: DraftFile[]): void {
+    outbox.sendMessage(body, files);
     // In a reversed column, offset 0 is the end of the thread.
     scrollAreaRef.current?.scrollTo({ top: 0 });
   }
@@ -46,12 +47,12 @@ export function Conversation({
     <>
       <ConnectionBanner thread={thread} />
       <div ref={scrollAreaRef} class="scroll-area" role="log" aria-label={texts.messages} tabIndex={0}>
-        <MessageList thread={thread} outbox={outbox}>
+        <MessageList token={token} thread={thread} outbox={outbox}>
           <TypingIndicator socket={socket} />
           <RatingPrompt token={token} socket={socket} />
         </MessageList>
       </div>
-      <Composer widgetKey={widgetKey} onDraftChange={signalTyping} onSend={sendMessage} />
+      <Composer widgetKey={widgetKey} token={token} onDraftChange={signalTyping} onSend={sendMessage} />
     </>
   );
 }

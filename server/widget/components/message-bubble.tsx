@@ -4,15 +4,17 @@ import { formatTime } from '../date-format.ts';
 import type { VisitorMessage } from '../generated/index.ts';
 import { texts } from '../translations/locale.ts';
 import { Icon } from './icon.tsx';
+import { MessageAttachment } from './message-attachment.tsx';
 import { MessageQuote } from './message-quote.tsx';
 
 interface MessageBubbleProps {
+  token: string;
   message: VisitorMessage;
   isHighlighted: boolean;
   onJumpToMessage: (sequence: number) => void;
 }
 
-export function MessageBubble({ message, isHighlighted, onJumpToMessage }: MessageBubbleProps): VNode {
+export function MessageBubble({ token, message, isHighlighted, onJumpToMessage }: MessageBubbleProps): VNode {
   const { quote, deletedAt } = message;
   const bubbleRef = useRef<HTMLDivElement>(null);
   // `direction` is relative to the company.
@@ -32,6 +34,9 @@ export function MessageBubble({ message, isHighlighted, onJumpToMessage }: Messa
     <div ref={bubbleRef} class={classNames.filter(Boolean).join(' ')}>
       {isFromVisitor && <span class="visually-hidden">{texts.you}</span>}
       {quote && <MessageQuote quote={quote} onClick={() => onJumpToMessage(quote.sequence)} />}
+      {message.attachments.map((attachment) => (
+        <MessageAttachment key={attachment.storageKey} token={token} attachment={attachment} />
+      ))}
       <p class="bubble-body" dir="auto">
         {deletedAt ? texts.messageDeleted : message.body}
       </p>

@@ -9,13 +9,14 @@ import { OutboxBubble } from './outbox-bubble.tsx';
 import { ThreadStart } from './thread-start.tsx';
 
 interface MessageListProps {
+  token: string;
   thread: LiveThread;
   outbox: Outbox;
   /** Goes after the last message. */
   children: ComponentChildren;
 }
 
-export function MessageList({ thread, outbox, children }: MessageListProps): VNode {
+export function MessageList({ token, thread, outbox, children }: MessageListProps): VNode {
   const [targetSequence, setTargetSequence] = useQuoteTarget(thread);
   return (
     <div class="message-list">
@@ -27,6 +28,7 @@ export function MessageList({ thread, outbox, children }: MessageListProps): VNo
           <Fragment key={message.id}>
             {isFirstOfDay && <p class="day-separator">{formatDay(message.sentAt)}</p>}
             <MessageBubble
+              token={token}
               message={message}
               isHighlighted={message.sequence === targetSequence}
               onJumpToMessage={setTargetSequence}
@@ -38,6 +40,7 @@ export function MessageList({ thread, outbox, children }: MessageListProps): VNo
         <OutboxBubble
           key={entry.id}
           body={entry.body}
+          fileNames={entry.fileNames}
           isSending={outbox.sendingIds.includes(entry.id)}
           onRetry={() => outbox.retryEntry(entry)}
           onDiscard={() => outbox.discardEntry(entry)}

@@ -3,15 +3,21 @@ import { texts } from '../translations/locale.ts';
 
 interface OutboxBubbleProps {
   body: string;
+  fileNames: string[];
   isSending: boolean;
   onRetry: () => void;
   onDiscard: () => void;
 }
 
-export function OutboxBubble({ body, isSending, onRetry, onDiscard }: OutboxBubbleProps): VNode {
+export function OutboxBubble({ body, fileNames, isSending, onRetry, onDiscard }: OutboxBubbleProps): VNode {
   return (
     <>
       <div class={isSending ? 'bubble from-visitor' : 'bubble from-visitor failed'}>
+        {fileNames.map((fileName, index) => (
+          <p key={index} class="file-name">
+            {fileName}
+          </p>
+        ))}
         <p class="bubble-body" dir="auto">
           {body}
         </p>

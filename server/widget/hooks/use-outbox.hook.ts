@@ -4,18 +4,20 @@ import * as z from 'zod/mini';
 import { getErrorCode } from '../api-client.ts';
 import { sendVisitorMessage } from '../generated/index.ts';
 import { zSendVisitorMessageBody } from '../generated/zod.gen.ts';
+import type { DraftFile } from './use-draft-files.hook.ts';
 import { useStoredState } from './use-stored-state.hook.ts';
 import type { LiveThread } from './use-thread.hook.ts';
 
-const entriesSchema = z.array(zSendVisitorMessageBody);
+const entrySchema = z.extend(zSendVisitorMessageBody, { fileNames: z.array(z.string()) });
+const entriesSchema = z.array(entrySchema);
 
-type OutboxEntry = z.infer<typeof zSendVisitorMessageBody>;
+type OutboxEntry = z.infer<typeof entrySchema>;
 
 export interface Outbox {
   /** Messages that the server has not confirmed. One that is not in `sendingIds` has failed. */
   entries: OutboxEntry[];
   sendingIds: string[];
-  sendMessage: (body: string) => void;
+  sendMessage: (body: string, files: DraftFile[]) => void;
   retryEntry: (entry: OutboxEntry) => void;
   discardEntry: (entry: OutboxEntry) => void;
 }
@@ -49,9 +51,10 @@ export function useOutbox(widgetKey: string, token: string, thread: LiveThread, 
   return {
     entries: omitConfirmedEntries(entries, messages),
     sendingIds,
-    sendMessage: (body) => {
+    sendMessage: (body, files) => {
+      const storageKeys = files.map(({ storageKey }) => storageKey);
       // crypto.randomUUID is undefined on a page that is served over plain HTTP.
-      const entry = { id: createUuid(), body };
+      const entry = { id: createUuid(), body, storageKeys, fileNames: files.map(({ file }) => file.name) };
       setEntries((current) => [...current, entry]);
       enqueueEntry(entry);
     },

@@ -6,3 +6,4 @@
 @import './message-states.css';
 @import './rating.css';
 @import './composer.css';
+@import './attachments.css';

@@ -17,7 +17,7 @@ export async function attachFiles(
   context: Context,
   holder: FileHolder,
   storageKeys: string[] = [],
-  uploaderId: string | null = getActorMemberId(context),
+  uploaderId = getActorMemberId(context),
 ): Promise<Attachment[]> {
   if (storageKeys.length === 0) return [];
 
