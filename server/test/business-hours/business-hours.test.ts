@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestCompany } from '../factories/company.factory.ts';
+import { createClient } from '../support/http-client.ts';
 
 const holiday = { date: '2027-01-05', name: 'Stocktaking' };
 const settings = {
@@ -49,6 +50,17 @@ describe('business hours', () => {
     const response = await company.manager.client.put('/business-hours', { ...settings, ...changes });
 
     expect(response.status).toBe(400);
+  });
+
+  it('gives the widget no reply target while the company is closed', async () => {
+    await company.manager.client.put('/business-hours', {
+      ...settings,
+      holidays: [{ ...holiday, date: '2027-01-12' }],
+    });
+
+    const response = await createClient().get(`/webchat/widgets/${company.webchatChannel.widgetKey}`);
+
+    expect(response.body.replyTargetMinutes).toBeNull();
   });
 
   it('resolves the open periods around today to instants', async () => {

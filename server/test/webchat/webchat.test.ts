@@ -22,7 +22,7 @@ describe('GET /webchat/widgets/:widgetKey', () => {
 
     const response = await createClient().get(`/webchat/widgets/${company.webchatChannel.widgetKey}`);
 
-    expect(response.body).toEqual({ companyName: 'Harbour Ceramics' });
+    expect(response.body).toEqual({ companyName: 'Harbour Ceramics', replyTargetMinutes: 60 });
   });
 
   it('returns 404 for an unknown widget key', async () => {

@@ -1,6 +1,6 @@
 import type { ComponentChildren, VNode } from 'preact';
 import { useLayoutEffect, useRef } from 'preact/hooks';
-import { texts } from '../translations/locale.ts';
+import { locale, texts } from '../translations/locale.ts';
 import { Icon } from './icon.tsx';
 
 // Matches the media query in panel.css.
@@ -8,6 +8,7 @@ const FULL_SCREEN_QUERY = '(max-width: 520px), (max-height: 480px)';
 
 interface PanelProps {
   companyName: string;
+  replyTargetMinutes: number | null;
   isOpen: boolean;
   onClose: () => void;
   children: ComponentChildren;
@@ -18,8 +19,15 @@ function getInitials(name: string): string {
   return initials.slice(0, 2).join('').toUpperCase();
 }
 
+function getSubtitle(replyTargetMinutes: number | null): string {
+  if (replyTargetMinutes === null) return texts.subtitle;
+  const hours = replyTargetMinutes / 60;
+  const [value, unit] = Number.isInteger(hours) ? [hours, 'hour'] : [replyTargetMinutes, 'minute'];
+  return texts.formatReplyTarget(value.toLocaleString(locale, { style: 'unit', unit, unitDisplay: 'long' }));
+}
+
 /** Stays mounted while closed, so that typed text and the connection are kept. */
-export function Panel({ companyName, isOpen, onClose, children }: PanelProps): VNode {
+export function Panel({ companyName, replyTargetMinutes, isOpen, onClose, children }: PanelProps): VNode {
   const dialogRef = useRef<HTMLDialogElement>(null);
 
   useLayoutEffect(() => {
@@ -40,7 +48,7 @@ export function Panel({ companyName, isOpen, onClose, children }: PanelProps): V
         </span>
         <div class="panel-heading">
           <h2 id="panel-title">{companyName}</h2>
-          <p>{texts.subtitle}</p>
+          <p>{getSubtitle(replyTargetMinutes)}</p>
         </div>
         <button type="button" class="icon-button" aria-label={texts.closeChat} onClick={onClose}>
           <Icon name="chevronDown" />

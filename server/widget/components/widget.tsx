@@ -24,7 +24,12 @@ export function Widget({ widgetKey }: { widgetKey: string }): VNode | null {
   return (
     <div class="widget" style={config.color ? createBrandColors(config.color) : undefined}>
       <Launcher isOpen={isOpen} unreadCount={token ? unreadCount : 0} onToggle={() => setIsOpen(!isOpen)} />
-      <Panel companyName={config.companyName} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <Panel
+        companyName={config.companyName}
+        replyTargetMinutes={config.replyTargetMinutes}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      >
         <GreetingContext.Provider value={config.greeting ?? texts.greeting}>
           {token ? (
             <Conversation

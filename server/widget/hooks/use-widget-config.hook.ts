@@ -3,7 +3,7 @@ import { getErrorCode } from '../api-client.ts';
 import { getWidgetConfig, type WidgetConfig } from '../generated/index.ts';
 import { texts } from '../translations/locale.ts';
 
-const FALLBACK_CONFIG: WidgetConfig = { companyName: texts.defaultTitle };
+const FALLBACK_CONFIG: WidgetConfig = { companyName: texts.defaultTitle, replyTargetMinutes: null };
 
 /** Returns null while loading, for an unknown `widgetKey`, and on a site that the channel does not allow. */
 export function useWidgetConfig(widgetKey: string): WidgetConfig | null {

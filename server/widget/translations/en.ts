@@ -4,6 +4,7 @@ export const en = {
   minimizeChat: 'Minimise chat',
   defaultTitle: 'Chat with us',
   subtitle: 'Ask us anything. We’ll reply here.',
+  formatReplyTarget: (duration: string): string => `We usually reply within ${duration}`,
   greeting: 'Hello! How can we help?',
   introduction: 'Tell us who you are, and someone from our team will be with you.',
   nameLabel: 'Your name',

@@ -6,6 +6,7 @@ export const es: typeof en = {
   minimizeChat: 'Minimizar el chat',
   defaultTitle: 'Habla con nosotros',
   subtitle: 'Pregúntanos lo que quieras.',
+  formatReplyTarget: (duration) => `Solemos responder en ${duration}`,
   greeting: '¡Hola! ¿En qué podemos ayudarte?',
   introduction: 'Dinos quién eres y alguien de nuestro equipo te atenderá.',
   nameLabel: 'Tu nombre',

@@ -14,11 +14,11 @@ export interface Visitor {
 export function findWidgetChannel(
   context: UnscopedContext,
   widgetKey: string,
-): Promise<{ companyName: string; settings: unknown } | undefined> {
+): Promise<{ companyId: string; companyName: string; settings: unknown } | undefined> {
   return context.database
     .selectFrom('channels')
     .innerJoin('companies', 'companies.id', 'channels.companyId')
-    .select(['companies.name as companyName', 'channels.settings'])
+    .select(['channels.companyId', 'companies.name as companyName', 'channels.settings'])
     .where('channels.disconnectedAt', 'is', null)
     .where('channels.widgetKey', '=', widgetKey)
     .executeTakeFirst();

@@ -8,7 +8,10 @@ export const widgetParamsSchema = z.object({ widgetKey: z.string().max(100) });
 
 export const widgetConfigSchema = webchatSettingsSchema
   .pick({ greeting: true, color: true })
-  .extend({ companyName: z.string() })
+  .extend({
+    companyName: z.string(),
+    replyTargetMinutes: z.int32().nullable().meta({ description: 'Null outside business hours.' }),
+  })
   .meta({ id: 'WidgetConfig' });
 
 export const newWebchatSessionSchema = widgetParamsSchema.extend({
