@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 import { BackHandler } from 'react-native';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
+import { hideToast } from '../overlays/toast.store';
 
 /** The API's limit for a bulk action. */
 export const MAX_SELECTION_COUNT = 100;
@@ -26,6 +27,8 @@ export function useSelection<TItem extends { id: string }>(items: TItem[]): Sele
   const clearSelection = useCallback(() => setSnapshots([]), []);
   const toggleItem = useCallback((item: TItem) => {
     playSelectionHaptic();
+    // A toast would cover the selection bar.
+    hideToast();
     setSnapshots((currentItems) =>
       currentItems.some(({ id }) => id === item.id)
         ? currentItems.filter(({ id }) => id !== item.id)
