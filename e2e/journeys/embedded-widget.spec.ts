@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { getButton, getVisibleText, openTab, signIn } from '../support/app';
+import { getButton, openTab, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { sendReply, sendWidgetMessage, submitWidgetStartForm } from '../support/inbox';
 import { selectMessageAction } from '../support/messages';

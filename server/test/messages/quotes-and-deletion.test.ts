@@ -76,6 +76,14 @@ describe('deleting a reply', () => {
     expect(response.body.items[0]).toMatchObject({ lastMessagePreview: '' });
   });
 
+  it('removes it from search', async () => {
+    await company.agent.client.delete(replyPath);
+
+    const response = await company.agent.client.get('/search/messages?term=walnut');
+
+    expect(response.body.items).toEqual([]);
+  });
+
   it('changes nothing when repeated', async () => {
     await company.agent.client.delete(replyPath);
 

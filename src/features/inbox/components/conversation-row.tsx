@@ -51,7 +51,10 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
     conversation.lastMessagePreview,
     conversation.lastMessageAttachmentKind,
   );
-  const preview = isOwnMessage ? t('inbox.ownPreview', { text: messagePreview }) : messagePreview;
+  // A reply has text or a file until it is deleted.
+  const isDeletedReply = messagePreview === '' && conversation.lastMessageDirection === 'out';
+  const previewText = isDeletedReply ? t('messaging.deleted') : messagePreview;
+  const preview = isOwnMessage ? t('inbox.ownPreview', { text: previewText }) : previewText;
   // A draft never hides a customer message that the member has not read.
   const isDraftPreviewed = draft !== '' && unreadCount === 0;
   const accessibilityLabel = [
