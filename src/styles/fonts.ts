@@ -1,4 +1,5 @@
 import interBold from '../../assets/fonts/Inter-Bold.ttf';
+import interItalic from '../../assets/fonts/Inter-Italic.ttf';
 import interMedium from '../../assets/fonts/Inter-Medium.ttf';
 import interRegular from '../../assets/fonts/Inter-Regular.ttf';
 import interSemiBold from '../../assets/fonts/Inter-SemiBold.ttf';
@@ -13,7 +14,11 @@ export const fontFamilies = {
 
 export type FontWeight = keyof typeof fontFamilies;
 
+/** iOS does not slant a font that has no italic face. */
+export const ITALIC_FONT_FAMILY = 'Inter-Italic';
+
 export const fontAssets = {
+  [ITALIC_FONT_FAMILY]: interItalic,
   [fontFamilies.regular]: interRegular,
   [fontFamilies.medium]: interMedium,
   [fontFamilies.semibold]: interSemiBold,

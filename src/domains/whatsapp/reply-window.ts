@@ -1,4 +1,4 @@
-import { isBefore } from 'date-fns';
+import { isBefore } from 'date-fns/isBefore';
 import type { Conversation } from '@/infrastructure/api/generated';
 
 /** WhatsApp delivers only templates once 24 hours have passed since the customer's last message. */

@@ -6,7 +6,9 @@ import { FieldError } from '@/components/forms/field-error';
 import { SwitchRow } from '@/components/forms/switch-row';
 import { Card } from '@/components/layout/card';
 import { Column } from '@/components/layout/stack';
+import { Banner } from '@/components/states/banner';
 import { getFirstName } from '@/domains/members/first-name';
+import { isTemplateRequiredAt } from '@/domains/whatsapp/reply-window';
 import type { Conversation } from '@/infrastructure/api/generated';
 import { type FollowUpTime, FollowUpTimeOptions, resolveFollowUpTime } from './follow-up-time-options';
 
@@ -34,6 +36,8 @@ export function FollowUpForm({ conversation, isInitiallySnoozed, onSubmit, onCle
   const [isSnoozed, setIsSnoozed] = useState(isInitiallySnoozed);
   const [isConditional, setIsConditional] = useState(conversation?.isFollowUpConditional ?? false);
   const name = conversation ? getFirstName(conversation.contactName) : t('followUps.customer');
+  const isTemplateRequired =
+    conversation && isTemplateRequiredAt(conversation, resolveFollowUpTime(selectedTime, new Date()));
 
   function submitValues(): void {
     const dueAt = resolveFollowUpTime(selectedTime, new Date());
@@ -45,6 +49,9 @@ export function FollowUpForm({ conversation, isInitiallySnoozed, onSubmit, onCle
     <>
       <FollowUpTimeOptions selectedTime={selectedTime} onSelect={setSelectedTime} />
       {selectedTime === refusedTime && <FieldError message={t('dateTime.futureTimeRequired')} />}
+      {isTemplateRequired && (
+        <Banner icon="logo-whatsapp" tone="warning" message={t('whatsapp.window.followUpNote')} isRounded />
+      )}
       <Card hasDividers>
         <SwitchRow
           label={t('followUps.snooze')}

@@ -28,6 +28,8 @@ interface ComposerProps {
   /** `note` marks text that only the team sees. */
   variant?: 'message' | 'note';
   maxLength?: number;
+  /** Returns why the draft's files cannot be sent, or null. */
+  getFilesError?: (files: LocalFile[]) => string | null;
   /** Offers the camera, photos and files. */
   canAttach?: boolean;
   /** Offers voice notes while the draft is empty. */
@@ -49,6 +51,7 @@ export function Composer({
   onSend,
   variant = 'message',
   maxLength = DEFAULT_MAX_LENGTH,
+  getFilesError,
   canAttach,
   canRecord,
   onTyping,
@@ -69,7 +72,8 @@ export function Composer({
   function getLimitError(): string | null {
     if (text.length > maxLength) return t('messaging.tooLong', { maxLength, length: text.length });
     // Moving a cancelled message back into a draft can exceed the count.
-    return files.length > MAX_FILE_COUNT ? t('attachments.tooMany', { maxCount: MAX_FILE_COUNT }) : null;
+    if (files.length > MAX_FILE_COUNT) return t('attachments.tooMany', { maxCount: MAX_FILE_COUNT });
+    return getFilesError?.(files) ?? null;
   }
 
   async function sendDraft(): Promise<void> {

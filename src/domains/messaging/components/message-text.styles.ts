@@ -1,5 +1,5 @@
 import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
-import { fontFamilies } from '@/styles/fonts';
+import { fontFamilies, ITALIC_FONT_FAMILY } from '@/styles/fonts';
 
 export const useStyles = createStyleHook(({ colors }) => ({
   // Aligns right-to-left text by its own direction.
@@ -7,7 +7,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
   accent: { color: colors.primary },
   link: { textDecorationLine: 'underline' },
   bold: { fontFamily: fontFamilies.bold },
-  italic: { fontStyle: 'italic' },
+  italic: { fontFamily: ITALIC_FONT_FAMILY },
   strikethrough: { textDecorationLine: 'line-through' },
   mention: { fontFamily: fontFamilies.semibold },
   highlight: { fontFamily: fontFamilies.semibold, color: colors.text, backgroundColor: colors.warningTint },

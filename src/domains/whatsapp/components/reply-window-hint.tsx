@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { ComposerHint } from '@/domains/messaging/components/composer-hint';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';

@@ -9,13 +9,16 @@ import { Composer } from '@/domains/messaging/components/composer';
 import { ThreadList, type ThreadListHandle } from '@/domains/messaging/components/thread-list';
 import { ThreadPresence } from '@/domains/messaging/components/thread-presence';
 import { ThreadSkeleton } from '@/domains/messaging/components/thread-skeleton';
+import { ReplyWindowGate } from '@/domains/whatsapp/components/reply-window-gate';
+import { getWhatsappComposerProps } from '@/domains/whatsapp/whatsapp-composer-props';
+import { splitIntoWhatsappMessages } from '@/domains/whatsapp/whatsapp-limits';
 import type { Conversation } from '@/infrastructure/api/generated';
 import type { LocalFile } from '@/infrastructure/outbox/local-file';
 import { ConversationActivityLine } from '../activity/conversation-activity-line';
 import type { ConversationItem } from '../conversation-items';
 import { useConversationThread } from '../hooks/use-conversation-thread.hook';
 import { useReplyQueue } from '../hooks/use-reply-queue.hook';
-import { getReplyDraftKey } from '../replies.service';
+import { getReplyDraftKey, type ReplyPayload } from '../replies.service';
 import { useStyles } from './conversation-thread.styles';
 import { CustomerMessageBubble } from './customer-message-bubble';
 import { MessageActionsProvider } from './message-actions-provider';
@@ -53,9 +56,14 @@ export function ConversationThread({ conversation, messageSequence }: Conversati
   // Unsent replies show even when the history could not be loaded.
   const itemsQuery = { ...query, data: items.length > 0 ? items : undefined };
 
-  async function queueReply(body: string, files: LocalFile[]): Promise<void> {
-    await enqueueReply({ body }, files);
+  async function queueReply(payload: ReplyPayload, files?: LocalFile[]): Promise<void> {
+    await enqueueReply(payload, files);
     listRef.current?.scrollToLatest();
+  }
+
+  async function queueDraft(body: string, files: LocalFile[]): Promise<void> {
+    const parts = conversation.channel === 'whatsapp' ? splitIntoWhatsappMessages(body, files) : [{ body, files }];
+    for (const part of parts) await queueReply({ body: part.body }, part.files);
   }
 
   return (
@@ -81,20 +89,23 @@ export function ConversationThread({ conversation, messageSequence }: Conversati
       </Column>
       <ReplyConflictNotice conversationId={conversation.id} />
       <ReplyQuote conversationId={conversation.id} />
-      <Composer
-        draftKey={getReplyDraftKey(conversation.id)}
-        placeholder={t(`inbox.replyPlaceholders.${conversation.channel}`)}
-        canAttach
-        canRecord
-        onSend={queueReply}
-        renderHeader={(input) => (
-          <CannedResponseSuggestions
-            input={input}
-            recipient={{ name: conversation.contactName, org: conversation.contactOrg }}
-          />
-        )}
-        renderInputActions={(input) => <CannedResponseButton input={input} />}
-      />
+      <ReplyWindowGate conversation={conversation} onSendTemplate={queueReply}>
+        <Composer
+          {...getWhatsappComposerProps(conversation)}
+          draftKey={getReplyDraftKey(conversation.id)}
+          placeholder={t(`inbox.replyPlaceholders.${conversation.channel}`)}
+          canAttach
+          canRecord
+          onSend={queueDraft}
+          renderHeader={(input) => (
+            <CannedResponseSuggestions
+              input={input}
+              recipient={{ name: conversation.contactName, org: conversation.contactOrg }}
+            />
+          )}
+          renderInputActions={(input) => <CannedResponseButton input={input} />}
+        />
+      </ReplyWindowGate>
     </MessageActionsProvider>
   );
 }

@@ -6,6 +6,7 @@ import { TabHeader } from '@/components/layout/screen-header';
 import { PaginatedList } from '@/components/lists/paginated-list';
 import { SelectionHeader } from '@/components/lists/selection-bar';
 import { useSelection } from '@/components/lists/use-selection.hook';
+import { BrokenChannelBanners } from '@/domains/channels/components/broken-channel-banners';
 import type { TabParams } from '@/domains/routes/route-params';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
 import { ConversationListItem } from '../components/conversation-list-item';
@@ -42,6 +43,7 @@ export function InboxScreen(screenProps: BottomTabScreenProps<TabParams, 'Inbox'
       </InboxSearchBar>
       <InboxFilterChips selectedFilter={filter} onSelect={selectFilter} />
       <ActiveOptionChips options={options} onChange={changeOptions} />
+      <BrokenChannelBanners />
       <PaginatedList
         query={conversationsQuery}
         renderItem={({ item }) => (
