@@ -42,6 +42,8 @@ async function setOffline(page, isOffline) {
 
 /** Cuts the connection but keeps serving the app's own files, which a phone has installed, so that it can restart. */
 export async function goOffline(page) {
+  // Chromium does not count a fulfilled document as local, so it needs this permission to reach the test's server.
+  await page.context().grantPermissions(['local-network-access'], { origin: process.env.E2E_APP_URL });
   await page.route(`${process.env.E2E_APP_URL}/**`, async (route) => {
     const response = await fetch(route.request().url());
     const body = Buffer.from(await response.arrayBuffer());
