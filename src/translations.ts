@@ -6,6 +6,7 @@ import { channelsTranslations } from '@/domains/channels/translations';
 import { contactsTranslations } from '@/domains/contacts/translations';
 import { cannedResponsesTranslations } from '@/domains/canned-responses/translations';
 import { followUpsTranslations } from '@/domains/follow-ups/translations';
+import { emailTranslations } from '@/domains/email/translations';
 import { membersTranslations } from '@/domains/members/translations';
 import { mentionsTranslations } from '@/domains/mentions/translations';
 import { messagingTranslations } from '@/domains/messaging/translations';
@@ -22,6 +23,7 @@ import { triageTranslations } from '@/features/inbox/triage/translations';
 import { moreTranslations } from '@/features/more/translations';
 import { searchTranslations } from '@/features/search/translations';
 import { notificationsTranslations } from '@/features/notifications/translations';
+import { newConversationTranslations } from '@/features/new-conversation/translations';
 import { settingsTranslations } from '@/features/settings/translations';
 import { errorsTranslations } from '@/infrastructure/api/translations';
 
@@ -35,6 +37,7 @@ export const translations = {
   channels: channelsTranslations,
   contacts: contactsTranslations,
   followUps: followUpsTranslations,
+  email: emailTranslations,
   members: membersTranslations,
   messaging: messagingTranslations,
   permissions: permissionsTranslations,
@@ -52,6 +55,7 @@ export const translations = {
   notifications: notificationsTranslations,
   businessHours: businessHoursTranslations,
   replyTarget: replyTargetTranslations,
+  newConversation: newConversationTranslations,
   settings: settingsTranslations,
 };
 

@@ -1,5 +1,6 @@
 import type { ServerModule } from '../src/infrastructure/server-module.ts';
 import { devPageModule } from './dev-page/dev-page.module.ts';
+import { emailPanelModule } from './email/email-panel.module.ts';
 import { shopModule } from './shop/shop.module.ts';
 import { testCompaniesModule } from './test-companies.module.ts';
 import { whatsappPanelModule } from './whatsapp/whatsapp-panel.module.ts';
@@ -11,5 +12,6 @@ export const devModules: ServerModule[] = [
   // The sample shop page with the web chat widget.
   shopModule,
   devPageModule,
+  emailPanelModule,
   whatsappPanelModule,
 ];

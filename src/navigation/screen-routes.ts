@@ -7,6 +7,7 @@ import { searchRoutes } from '@/features/search/search.routes';
 import { businessHoursRoutes } from '@/features/business-hours/business-hours.routes';
 import { moreRoutes } from '@/features/more/more.routes';
 import { notificationsRoutes } from '@/features/notifications/notifications.routes';
+import { newConversationRoutes } from '@/features/new-conversation/new-conversation.routes';
 import { settingsRoutes } from '@/features/settings/settings.routes';
 import { TabNavigator } from './tab-navigator';
 
@@ -18,6 +19,7 @@ export const screenRoutes: ScreenRoute[] = [
   ...searchRoutes,
   ...cannedResponsesRoutes,
   ...attachmentsRoutes,
+  ...newConversationRoutes,
   ...settingsRoutes,
   ...notificationsRoutes,
   ...moreRoutes,

@@ -14,6 +14,12 @@ export const devPanels: DevPanel[] = [
     color: '#0087ff',
   },
   {
+    path: '/dev/email',
+    title: 'Email',
+    description: 'Write to the company’s mailbox and read the answers that it sends over SMTP.',
+    color: '#6a3fc2',
+  },
+  {
     path: '/dev/whatsapp',
     title: 'WhatsApp',
     description: 'Send text, files, a location or an order through the signed webhook.',

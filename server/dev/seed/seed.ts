@@ -4,6 +4,7 @@ import { seedAttachments } from './attachments.seed.ts';
 import { seedBusinessHours } from './business-hours.seed.ts';
 import { seedCannedResponses } from './canned-responses.seed.ts';
 import { seedConversations } from './conversations.seed.ts';
+import { seedEmail } from './email.seed.ts';
 import { seedNotes } from './notes.seed.ts';
 import { seedInboxTriage } from './inbox-triage.seed.ts';
 import { seedRatings } from './ratings.seed.ts';
@@ -21,6 +22,7 @@ const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   seedCannedResponses,
   seedInboxTriage,
   seedWhatsapp,
+  seedEmail,
 ];
 
 export async function seedContent(seed: Seed): Promise<void> {

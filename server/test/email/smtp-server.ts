@@ -23,6 +23,7 @@ export async function startSmtpServer({ security = 'none', ...serverOptions } = 
     disabledCommands: security === 'starttls' ? [] : ['STARTTLS'],
     allowInsecureAuth: true,
     disableReverseLookup: true,
+    logger: false,
     ...serverOptions,
     onAuth: ({ password }, _session, respond) =>
       password === smtp.password ? respond(null, { user: 'support' }) : respond(createRefusal('535 Bad password')),

@@ -81,6 +81,17 @@ describe('starting a conversation', () => {
   });
 });
 
+describe("a web chat visitor's presence", () => {
+  it.each([true, false])('is isOnline %s when their widget has that connection state', async (isOnline) => {
+    const conversation = await createTestConversation(company);
+    if (isOnline) await conversation.visitor.connectSocket();
+
+    const response = await company.agent.client.get(`${conversation.path}/visitor-presence`);
+
+    expect(response.body).toEqual({ isOnline });
+  });
+});
+
 describe("a web chat visitor's unverified email", () => {
   const email = 'tom@example.com';
 

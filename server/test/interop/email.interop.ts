@@ -8,7 +8,7 @@ import { createBrokenEmail, createMultipartEmail, createRawEmail } from '../emai
 import { createTestCompany } from '../factories/company.factory.ts';
 import { sendTestReply } from '../factories/conversation.factory.ts';
 import { createTestEmailChannel, createTestEmailConversation, listThreads } from '../factories/email.factory.ts';
-import { runDueJobs } from '../support/jobs.ts';
+import { deletePendingJobs, runDueJobs } from '../support/jobs.ts';
 import { clock, server, startSecondInstance } from '../support/test-server.ts';
 import { startDovecot } from './dovecot.ts';
 
@@ -37,9 +37,9 @@ describe('IMAP against Dovecot', () => {
   }
 
   /** Does what an instance does when it starts, and returns the function that shuts it down. */
-  function startSupervisor() {
+  function startSupervisor(runtime = server.runtime) {
     const controller = new AbortController();
-    const completion = superviseMailboxes(server.runtime, controller.signal);
+    const completion = superviseMailboxes(runtime, controller.signal);
     function stopSupervisor() {
       controller.abort();
       return completion;
@@ -186,11 +186,20 @@ describe('IMAP against Dovecot', () => {
     await expect.poll(listBodies).toEqual(['First', 'Second']);
   });
 
+  it('connects when an instance starts its jobs', async () => {
+    await createImapChannel();
+    await deletePendingJobs();
+
+    await (await startSecondInstance()).startJobs();
+
+    await expect.poll(dovecot.countLogins).toBe(1);
+  });
+
   it('has one reader across instances', async () => {
     await createImapChannel();
-    const instances = [await startSecondInstance(), await startSecondInstance()];
 
-    await Promise.all(instances.map((instance) => instance.startJobs()));
+    startSupervisor();
+    startSupervisor((await startSecondInstance()).runtime);
     await waitForCursor();
     await deliverText('First');
     await waitForFirstMessage();

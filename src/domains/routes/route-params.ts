@@ -21,6 +21,7 @@ export type StackParams = {
   ThreadSearch: { conversationId: string };
   CannedResponses: undefined;
   CannedResponseForm: { cannedResponseId?: string } | undefined;
+  NewConversation: { contactId?: string; unverifiedEmail?: string } | undefined;
   Settings: undefined;
   Notifications: undefined;
   NotificationSettings: undefined;

@@ -1,6 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
-import express, { type Express, type Request } from 'express';
+import express, { type Express, type Request, type Response } from 'express';
 import { createReadContext, SYSTEM_ACTOR } from '../../infrastructure/context.ts';
 import { ApiError, parseInput } from '../../infrastructure/http/api-error.ts';
 import { getBearerToken } from '../../infrastructure/http/request-identity.ts';
@@ -12,7 +12,7 @@ import { channelParamsSchema } from '../channels/channels.schemas.ts';
 import { emailCredentialsSchema, MAX_RAW_EMAIL_SIZE_BYTES } from './email.schemas.ts';
 import { receiveEmail } from './inbound-email.service.ts';
 
-const readRawBody = promisify(express.raw({ type: () => true, limit: MAX_RAW_EMAIL_SIZE_BYTES }));
+const readRawBody = promisify<Request, Response>(express.raw({ type: () => true, limit: MAX_RAW_EMAIL_SIZE_BYTES }));
 
 // Hashing gives both values the equal length that timingSafeEqual requires.
 function isSameSecret(token: string, secret: string): boolean {

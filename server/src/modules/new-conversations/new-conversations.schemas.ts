@@ -13,4 +13,6 @@ export const newConversationSchema = z
   })
   .meta({ id: 'NewConversation' });
 
+export const visitorPresenceSchema = z.object({ isOnline: z.boolean() });
+
 export type NewConversation = z.infer<typeof newConversationSchema>;

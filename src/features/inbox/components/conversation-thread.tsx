@@ -6,6 +6,9 @@ import { QueryView } from '@/components/states/query-view';
 import { CannedResponseButton } from '@/domains/canned-responses/components/canned-response-button';
 import { CannedResponseSuggestions } from '@/domains/canned-responses/components/canned-response-suggestions';
 import { Composer } from '@/domains/messaging/components/composer';
+import { ReplyHeadersBar } from '@/domains/email/components/reply-headers-bar';
+import { VisitorLeftBanner } from '@/domains/email/components/visitor-left-banner';
+import { useReplyHeaders } from '@/domains/email/hooks/use-reply-headers.hook';
 import { ThreadList, type ThreadListHandle } from '@/domains/messaging/components/thread-list';
 import { ThreadPresence } from '@/domains/messaging/components/thread-presence';
 import { ThreadSkeleton } from '@/domains/messaging/components/thread-skeleton';
@@ -53,11 +56,12 @@ export function ConversationThread({ conversation, messageSequence }: Conversati
   const thread = useConversationThread(conversation, messageSequence);
   const { query, items, firstUnreadId, displayedSequence } = thread;
   const enqueueReply = useReplyQueue(conversation.id, Math.max(displayedSequence, conversation.lastReadSequence));
+  const replyHeaders = useReplyHeaders(conversation);
   // Unsent replies show even when the history could not be loaded.
   const itemsQuery = { ...query, data: items.length > 0 ? items : undefined };
 
   async function queueReply(payload: ReplyPayload, files?: LocalFile[]): Promise<void> {
-    await enqueueReply(payload, files);
+    await enqueueReply({ ...payload, details: replyHeaders && { email: replyHeaders.headers } }, files);
     listRef.current?.scrollToLatest();
   }
 
@@ -88,6 +92,8 @@ export function ConversationThread({ conversation, messageSequence }: Conversati
         />
       </Column>
       <ReplyConflictNotice conversationId={conversation.id} />
+      <VisitorLeftBanner conversation={conversation} />
+      {replyHeaders && <ReplyHeadersBar {...replyHeaders} />}
       <ReplyQuote conversationId={conversation.id} />
       <ReplyWindowGate conversation={conversation} onSendTemplate={queueReply}>
         <Composer

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { DeliveryFailure } from '@/domains/channels/components/delivery-failure';
 import { MessageNotices } from '@/domains/channels/components/message-notices';
+import { EmailContent } from '@/domains/email/components/email-content';
 import { getFirstName } from '@/domains/members/first-name';
 import { type DeliveryStatus, MessageBubble } from '@/domains/messaging/components/message-bubble';
 import { ReactionBadge } from '@/domains/whatsapp/components/reaction-badge';
@@ -30,13 +31,14 @@ export const CustomerMessageBubble = memo(function CustomerMessageBubble({
   const { openMenu } = useMessageActions();
   const quote = useQuote(message.quote);
   const { text, ranges } = getDisplayedText(message);
-  const { notices, whatsapp } = message.details;
+  const { email, notices, whatsapp } = message.details;
   return (
     <MessageBubble
-      body={text}
+      body={email?.sections ? '' : text}
       bodyRanges={ranges}
       content={
         <>
+          <EmailContent message={message} />
           {whatsapp && <WhatsappContentView message={message} />}
           {notices && <MessageNotices notices={notices} />}
         </>

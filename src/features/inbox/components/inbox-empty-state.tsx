@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/display/icon';
 import { EmptyState } from '@/components/states/empty-state';
 import { conversationCountsQuery } from '@/domains/conversations/conversation-queries';
+import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { ConversationFilter } from '@/infrastructure/api/generated';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { FilteredEmptyState } from '../filters/filtered-empty-state';
@@ -19,6 +20,8 @@ const FILTER_ICONS: Record<ConversationFilter, IconName> = {
 export function InboxEmptyState({ filter, options, selectFilter, changeOptions }: InboxFilters): ReactElement {
   const { t } = useTranslation();
   const { data: counts } = useQuery(conversationCountsQuery);
+  const navigation = useAppNavigation();
+  const startAction = { label: t('newConversation.start'), onPress: () => navigation.navigate('NewConversation') };
 
   if (listActiveOptionNames(options).length > 0)
     return <FilteredEmptyState options={options} onChange={changeOptions} />;
@@ -38,7 +41,7 @@ export function InboxEmptyState({ filter, options, selectFilter, changeOptions }
       icon={FILTER_ICONS[filter]}
       title={t(`inbox.empty.${filter}.title`)}
       message={t(`inbox.empty.${filter}.message`)}
-      action={filter === 'all' ? undefined : { label: t('inbox.showAll'), onPress: () => selectFilter('all') }}
+      action={filter === 'all' ? startAction : { label: t('inbox.showAll'), onPress: () => selectFilter('all') }}
     />
   );
 }

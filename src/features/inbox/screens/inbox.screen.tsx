@@ -9,6 +9,7 @@ import { useSelection } from '@/components/lists/use-selection.hook';
 import { BrokenChannelBanners } from '@/domains/channels/components/broken-channel-banners';
 import type { TabParams } from '@/domains/routes/route-params';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
+import { ComposeButton } from '../components/compose-button';
 import { ConversationListItem } from '../components/conversation-list-item';
 import { InboxEmptyState } from '../components/inbox-empty-state';
 import { InboxFilterChips } from '../components/inbox-filter-chips';
@@ -30,7 +31,7 @@ export function InboxScreen(screenProps: BottomTabScreenProps<TabParams, 'Inbox'
   const { isSelecting, selectedItems } = selection;
   const { startAction, sheetsProps } = useConversationActions(selection.clearSelection);
 
-  const tabHeader = <TabHeader title={t('inbox.title')} />;
+  const tabHeader = <TabHeader title={t('inbox.title')} actions={<ComposeButton />} />;
 
   return (
     <Screen

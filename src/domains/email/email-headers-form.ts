@@ -1,0 +1,36 @@
+import { t } from 'i18next';
+import { z } from 'zod';
+import type { EmailHeaders } from '@/infrastructure/api/generated';
+import { zEmailHeaders } from '@/infrastructure/api/generated/zod.gen';
+
+export const MAX_SUBJECT_LENGTH = zEmailHeaders.shape.subject.maxLength ?? undefined;
+const MAX_CC_COUNT = 20;
+
+/** The headers as the agent types them. */
+export interface EmailHeaderValues {
+  subject: string;
+  cc: string;
+}
+
+function parseAddressList(text: string): string[] {
+  return [...new Set(text.toLowerCase().split(/[\s,;]+/))].filter(Boolean);
+}
+
+function getCcError(text: string): string | undefined {
+  const addresses = parseAddressList(text);
+  const invalidAddress = addresses.find((address) => !z.email().safeParse(address).success);
+  if (invalidAddress) return t('email.invalidCc', { address: invalidAddress });
+  return addresses.length > MAX_CC_COUNT ? t('email.tooManyCc', { maxCount: MAX_CC_COUNT }) : undefined;
+}
+
+export const emailHeaderValuesSchema = z.object({
+  subject: z
+    .string()
+    .trim()
+    .min(1, { error: () => t('email.missingSubject') }),
+  cc: z.string().refine((text) => !getCcError(text), { error: ({ input }) => getCcError(String(input)) }),
+});
+
+export function convertToEmailHeaders({ subject, cc }: EmailHeaderValues): EmailHeaders {
+  return { subject, cc: parseAddressList(cc) };
+}

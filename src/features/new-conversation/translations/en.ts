@@ -1,0 +1,25 @@
+export const en = {
+  title: 'New conversation',
+  start: 'Start a conversation',
+  pickContact: 'Who are you writing to?',
+  changeContact: 'Change',
+  loadError: 'Couldn’t load this contact',
+  offline: 'Offline. Reconnect to start a conversation.',
+  channel: 'Send to',
+  byEmail: 'Email · {{name}}',
+  byWhatsapp: 'WhatsApp · {{name}}',
+  body: 'Message',
+  missingBody: 'Write a message',
+  sendEmail: 'Send email',
+  unverified: 'The visitor typed this address and hasn’t confirmed it. Take care with personal details.',
+  templateOnly: 'On WhatsApp, a first message uses an approved template. You can write freely once they answer.',
+  chooseTemplate: 'Choose a template',
+  noAddress: {
+    title: 'No way to reach them yet',
+    message: 'Add an email address, or a phone number if you use WhatsApp.',
+  },
+  noChannel: {
+    title: 'No email or WhatsApp connected',
+    message: 'An admin can connect one on the company website. A web chat is always started by the visitor.',
+  },
+} as const;
