@@ -1,4 +1,5 @@
-import type { CustomerMessage } from '@/infrastructure/api/generated';
+import type { TFunction } from 'i18next';
+import type { Conversation, CustomerMessage } from '@/infrastructure/api/generated';
 import { type FormattedText, parseFormattingMarks } from './formatting-marks';
 
 /** Returns the text for a message's bubble. A message of another channel keeps its body as it is. */
@@ -17,4 +18,12 @@ export function getDisplayedText({ body, details }: CustomerMessage): FormattedT
     default:
       return parseFormattingMarks(body);
   }
+}
+
+/** Returns the text for a conversation's row. Some WhatsApp messages have neither text nor a file. */
+export function getPreviewText(t: TFunction, conversation: Conversation): string {
+  const { channel, lastMessagePreview, lastMessageAttachmentKind } = conversation;
+  if (channel !== 'whatsapp') return lastMessagePreview;
+  if (lastMessagePreview === '' && !lastMessageAttachmentKind) return t('whatsapp.message');
+  return parseFormattingMarks(lastMessagePreview).text;
 }

@@ -1,4 +1,5 @@
 export const en = {
+  message: 'WhatsApp message',
   location: 'Location',
   openMap: 'Open in Maps',
   sharedContact: 'Shared contact',

@@ -2,6 +2,7 @@ import type { TranslationOf } from '@/infrastructure/i18n/i18n';
 import type { en } from './en';
 
 export const es: TranslationOf<typeof en> = {
+  message: 'Mensaje de WhatsApp',
   location: 'Ubicación',
   openMap: 'Abrir en Mapas',
   sharedContact: 'Contacto compartido',

@@ -16,6 +16,7 @@ import { useReplyStatus } from '@/domains/reply-target/use-reply-status.hook';
 import { useProfile } from '@/domains/session/session.store';
 import { TagPills } from '@/domains/tags/components/tag-pills';
 import { useTags } from '@/domains/tags/use-tags.hook';
+import { getPreviewText } from '@/domains/whatsapp/displayed-text';
 import type { Conversation } from '@/infrastructure/api/generated';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { useOutboxEntries } from '@/infrastructure/outbox/outbox.store';
@@ -48,7 +49,7 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
   const isUnread = isConversationUnread(conversation);
   const messagePreview = formatMessagePreview(
     t,
-    conversation.lastMessagePreview,
+    getPreviewText(t, conversation),
     conversation.lastMessageAttachmentKind,
   );
   // A reply has text or a file until it is deleted.

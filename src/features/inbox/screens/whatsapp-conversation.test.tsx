@@ -161,6 +161,17 @@ describe('the reply window', () => {
 });
 
 describe('the inbox', () => {
+  it.each([
+    ['*Very* urgent', 'Very urgent'],
+    ['', 'WhatsApp message'],
+  ])('previews %j as %j', async (lastMessagePreview, expectedText) => {
+    server.respondTo('GET /conversations', buildPage([{ ...conversation, lastMessagePreview }]));
+
+    await renderScreen(InboxScreen);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('names a broken channel', async () => {
     const channel = {
       id: conversation.channelId,
