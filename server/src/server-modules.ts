@@ -4,6 +4,7 @@ import { cannedResponsesModule } from './modules/canned-responses/canned-respons
 import { businessHoursModule } from './modules/business-hours/business-hours.module.ts';
 import { channelsModule } from './modules/channels/channels.module.ts';
 import { contactFieldsModule } from './modules/contact-fields/contact-fields.module.ts';
+import { contactMergesModule } from './modules/contact-merges/contact-merges.module.ts';
 import { contactsModule } from './modules/contacts/contacts.module.ts';
 import { conversationsModule } from './modules/conversations/conversations.module.ts';
 import { deliveryModule } from './modules/delivery/delivery.module.ts';
@@ -37,6 +38,7 @@ export const serverModules: ServerModule[] = [
   tagsModule,
   contactsModule,
   contactFieldsModule,
+  contactMergesModule,
   conversationsModule,
   messagesModule,
   deliveryModule,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes, sub, subMinutes } from 'date-fns';
+import { addMinutes, addSeconds, sub, subMinutes } from 'date-fns';
 import type { ChannelRow } from '../../src/modules/channels/channels.repository.ts';
+import { updateContact } from '../../src/modules/contacts/contacts.service.ts';
 import { updateConversation } from '../../src/modules/conversations/conversation-update.service.ts';
 import type { ConversationRow } from '../../src/modules/conversations/conversations.repository.ts';
 import { getConversationRow, markConversationRead } from '../../src/modules/conversations/conversations.service.ts';
@@ -56,6 +57,21 @@ async function seedMessages(seed: Seed, channel: ChannelRow, sample: SampleConve
   return runAsSystemAt(seed, channel.companyId, now, (context) => getConversationRow(context, conversationId));
 }
 
+async function seedContactDetails(
+  seed: Seed,
+  conversation: ConversationRow,
+  sample: SampleConversation,
+): Promise<void> {
+  const { org, phone, email } = sample.contact;
+  await runAsSystemAt(seed, conversation.companyId, addSeconds(conversation.createdAt, 1), (context) =>
+    updateContact(context, conversation.contactId, {
+      org,
+      phones: phone ? [{ value: phone, label: 'mobile' }] : undefined,
+      emails: email ? [{ value: email, label: org ? 'work' : 'home' }] : undefined,
+    }),
+  );
+}
+
 async function seedReadState(seed: Seed, conversation: ConversationRow, sample: SampleConversation): Promise<void> {
   const unreadCount = sample.isUnread ? (sample.exchanges.at(-1)?.messages.length ?? 0) : 0;
   const agents = Object.values(seed.members).filter(
@@ -85,11 +101,7 @@ async function seedAssigneeAndStatus(
 
 async function seedConversation(seed: Seed, channel: ChannelRow, sample: SampleConversation): Promise<void> {
   const conversation = await seedMessages(seed, channel, sample);
-  await seed.runtime.database
-    .updateTable('contacts')
-    .set(sample.contact)
-    .where('id', '=', conversation.contactId)
-    .execute();
+  await seedContactDetails(seed, conversation, sample);
   await seedReadState(seed, conversation, sample);
   await seedAssigneeAndStatus(seed, conversation, sample);
   seed.conversationIds.set(sample.contact.name, conversation.id);

@@ -3,6 +3,7 @@ import { seedAccounts } from './accounts.seed.ts';
 import { seedAttachments } from './attachments.seed.ts';
 import { seedBusinessHours } from './business-hours.seed.ts';
 import { seedCannedResponses } from './canned-responses.seed.ts';
+import { seedContacts } from './contacts.seed.ts';
 import { seedConversations } from './conversations.seed.ts';
 import { seedEmail } from './email.seed.ts';
 import { seedNotes } from './notes.seed.ts';
@@ -23,6 +24,7 @@ const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   seedInboxTriage,
   seedWhatsapp,
   seedEmail,
+  seedContacts,
 ];
 
 export async function seedContent(seed: Seed): Promise<void> {

@@ -32,3 +32,22 @@ export function resolveTestIdentity(company, channel, sender) {
     resolveIdentity(context, channel, { externalId: randomUUID(), name: 'Lucía', ...sender }),
   );
 }
+
+export async function getTestContact(company, contactId) {
+  return (await company.agent.client.get(`/contacts/${contactId}`)).body;
+}
+
+export async function editTestContact(company, contactId, changes) {
+  const { version } = await getTestContact(company, contactId);
+  return (await company.agent.client.patch(`/contacts/${contactId}`, { ...changes, version })).body;
+}
+
+export function buildMergeInput(target, source, overrides = {}) {
+  const versions = { targetVersion: target.version, sourceVersion: source.version };
+  return { id: randomUUID(), targetId: target.id, sourceId: source.id, sourceFields: [], ...versions, ...overrides };
+}
+
+export async function mergeTestContacts(company, target, source, overrides = {}) {
+  const input = buildMergeInput(target, source, overrides);
+  return { id: input.id, response: await company.agent.client.post('/contact-merges', input) };
+}

@@ -16,6 +16,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   deletion_window_expired: 409,
   rating_not_requested: 409,
   contact_address_conflict: 409,
+  merge_not_undoable: 409,
+  tag_name_conflict: 409,
   contact_version_conflict: 409,
   contact_field_name_conflict: 409,
   contact_field_limit_reached: 409,

@@ -1,4 +1,4 @@
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import {
@@ -9,6 +9,7 @@ import {
   textCursorSchema,
   timeCursorSchema,
 } from '../../infrastructure/http/pagination.ts';
+import { buildTextMatch } from '../../infrastructure/search/text-match.repository.ts';
 import { selectCurrentCompany } from '../companies/companies.repository.ts';
 import { buildContactQuery } from './contacts.repository.ts';
 import type { Contact, ContactCounts, ContactQuery } from './contacts.schemas.ts';
@@ -18,24 +19,25 @@ const MAX_SEARCH_WORD_COUNT = 5;
 
 type ContactQueryBuilder = SelectQueryBuilder<DB, 'contacts', Contact>;
 
-function buildTermCondition(term: string): RawBuilder<boolean> {
-  return sql`search_text like normalize_search_text(${`%${term.replace(/[\\%_]/g, '\\$&')}%`})`;
-}
-
-async function buildSearchCondition(context: Context, search: string): Promise<{ condition: RawBuilder<boolean> }> {
+async function applySearch(context: Context, query: ContactQueryBuilder, search: string): Promise<ContactQueryBuilder> {
+  if (isPhoneSearch(search)) {
+    const { country } = await selectCurrentCompany(context);
+    const terms = [search, ...getPhoneSearchDigits(search, country)];
+    return query.where((builder) => builder.or(terms.map((term) => buildTextMatch('searchText', term))));
+  }
   const words = search.split(/\s+/).slice(0, MAX_SEARCH_WORD_COUNT);
-  if (!isPhoneSearch(search)) return { condition: sql`${sql.join(words.map(buildTermCondition), sql` and `)}` };
-
-  const { country } = await selectCurrentCompany(context);
-  const terms = [search, ...getPhoneSearchDigits(search, country)];
-  return { condition: sql`(${sql.join(terms.map(buildTermCondition), sql` or `)})` };
+  return query.where((builder) => builder.and(words.map((word) => buildTextMatch('searchText', word))));
 }
 
-function buildFilteredQuery(context: Context, { status, stage, ownerId, org }: ContactQuery): ContactQueryBuilder {
+function buildFilteredQuery(
+  context: Context,
+  { status, stage, ownerId, tagId, org }: ContactQuery,
+): ContactQueryBuilder {
   let query = buildContactQuery(context).where('deletedAt', status === 'deleted' ? 'is not' : 'is', null);
   if (status === 'blocked') query = query.where('blockedAt', 'is not', null);
   if (stage) query = query.where('stage', '=', stage);
   if (ownerId) query = query.where('ownerId', '=', ownerId);
+  if (tagId) query = query.where(sql<boolean>`id in (select contact_id from contact_tags where tag_id = ${tagId})`);
   if (org) query = query.where(sql<boolean>`normalize_search_text(org) = normalize_search_text(${org})`);
   return query;
 }
@@ -62,7 +64,7 @@ async function selectPageByActivity(query: ContactQueryBuilder, { cursor, limit 
 
 export async function selectContactPage(context: Context, contactQuery: ContactQuery): Promise<Page<Contact>> {
   let query = buildFilteredQuery(context, contactQuery);
-  if (contactQuery.search) query = query.where((await buildSearchCondition(context, contactQuery.search)).condition);
+  if (contactQuery.search) query = await applySearch(context, query, contactQuery.search);
   return contactQuery.sort === 'name'
     ? selectPageByName(query, contactQuery)
     : selectPageByActivity(query, contactQuery);

@@ -11,6 +11,13 @@ declare module '../../infrastructure/events/domain-event.ts' {
     'contact.updated': { changedFields: string[] };
     'contact.stage_changed': { stage: ContactStage; previousStage: ContactStage };
     'contact.owner_changed': { ownerId: string | null; previousOwnerId: string | null };
+    'contact.tag_added': { tagId: string };
+    'contact.tag_removed': { tagId: string };
+    'contact.merged': { sourceId: string };
+    'contact.merge_undone': { sourceId: string };
+    'contact.blocked': Record<string, never>;
+    'contact.unblocked': Record<string, never>;
+    'contact.deleted': Record<string, never>;
     'contact.restored': Record<string, never>;
   }
 }
@@ -23,4 +30,11 @@ export function emitContactChanged(context: Context, contactId?: string): void {
 /** Conversations show their contact's name and company. */
 export function emitContactConversationsChanged(context: Context): void {
   emitResourceChanged(context, getInboxRoom(context.companyId), { resource: 'conversation' });
+}
+
+/** For a merge, its undo and an erasure, which move or remove records of every kind. */
+export function emitContactRecordsChanged(context: Context): void {
+  for (const resource of ['contact', 'conversation', 'contact_notes', 'notification'] as const) {
+    emitResourceChanged(context, getInboxRoom(context.companyId), { resource });
+  }
 }

@@ -29,6 +29,7 @@ export function buildContactQuery(context: Context): SelectQueryBuilder<DB, 'con
     .selectFrom('contacts')
     .select(['id', 'name', 'sortName', 'org', 'phone', 'email', 'stage', 'ownerId'])
     .select(['lastActivityAt', 'blockedAt', 'deletedAt'])
+    .select(sql<string[]>`array(select tag_id from contact_tags where contact_id = contacts.id)`.as('tagIds'))
     .where('companyId', '=', context.companyId)
     .where('mergedIntoId', 'is', null);
 }
@@ -90,7 +91,7 @@ export async function updateContactRow(
   const now = context.clock.now();
   await context.database
     .updateTable('contacts')
-    .set({ ...columns, version: sql`version + 1`, updatedAt: now, lastActivityAt: now })
+    .set({ ...columns, version: sql`version + 1`, updatedAt: now, lastActivityAt: sql`greatest(last_activity_at, ${now})` })
     .where('companyId', '=', context.companyId)
     .where('id', '=', contactId)
     .execute();

@@ -1,16 +1,18 @@
 import { createPageSchema } from '../../infrastructure/http/pagination.ts';
 import { defineRoute } from '../auth/define-route.ts';
 import { selectContactCounts, selectContactPage } from './contact-list.repository.ts';
+import { updateContactTags } from './contact-tags.service.ts';
 import {
   contactCountsSchema,
   contactDetailSchema,
   contactParamsSchema,
   contactQuerySchema,
   contactSchema,
+  contactTagChangesSchema,
   contactUpdateSchema,
   newContactSchema,
 } from './contacts.schemas.ts';
-import { createContact, getContactIncludingDeleted, updateContact } from './contacts.service.ts';
+import { createContact, getSurvivingContact, updateContact } from './contacts.service.ts';
 
 export const listContactsRoute = defineRoute({
   operationId: 'listContacts',
@@ -48,7 +50,7 @@ export const getContactRoute = defineRoute({
   minimumRole: 'agent',
   params: contactParamsSchema,
   response: contactDetailSchema,
-  handler: (context, { params }) => getContactIncludingDeleted(context, params.contactId),
+  handler: (context, { params }) => getSurvivingContact(context, params.contactId),
 });
 
 export const updateContactRoute = defineRoute({
@@ -60,4 +62,14 @@ export const updateContactRoute = defineRoute({
   body: contactUpdateSchema,
   response: contactDetailSchema,
   handler: (context, { params, body }) => updateContact(context, params.contactId, body),
+});
+
+export const updateContactTagsRoute = defineRoute({
+  operationId: 'updateContactTags',
+  method: 'patch',
+  path: '/contacts/:contactId/tags',
+  minimumRole: 'agent',
+  params: contactParamsSchema,
+  body: contactTagChangesSchema,
+  handler: (context, { params, body }) => updateContactTags(context, params.contactId, body),
 });

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { emailSchema, nameSchema, timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 import { pageQuerySchema } from '../../infrastructure/http/pagination.ts';
+import { tagIdsSchema } from '../tags/tags.schemas.ts';
 
-export const MAX_ADDRESS_COUNT = 20;
+const MAX_ADDRESS_COUNT = 20;
 
 export const contactParamsSchema = z.object({ contactId: z.uuid() });
 
@@ -33,6 +34,7 @@ export const contactSchema = z
     email: z.string().nullable().meta({ description: 'The primary email.' }),
     stage: contactStageSchema,
     ownerId: z.uuid().nullable(),
+    tagIds: z.array(z.uuid()),
     lastActivityAt: timestampSchema,
     blockedAt: timestampSchema.nullable(),
     deletedAt: timestampSchema.nullable(),
@@ -73,12 +75,15 @@ export const contactUpdateSchema = contactChangesSchema
   .extend({ version: z.int32().meta({ description: 'The version that the changes are based on.' }) })
   .meta({ id: 'ContactUpdate' });
 
+export const contactTagChangesSchema = z.object({ addTagIds: tagIdsSchema, removeTagIds: tagIdsSchema }).partial();
+
 export const contactQuerySchema = pageQuerySchema.extend({
   search: z.string().trim().max(200).optional().meta({ description: 'Part of a name, company, email or phone.' }),
   sort: z.enum(['name', 'activity']).meta({ id: 'ContactSort' }).default('name'),
   status: z.enum(['blocked', 'deleted']).optional().meta({ description: 'Defaults to all that are not deleted.' }),
   stage: contactStageSchema.optional(),
   ownerId: z.uuid().optional(),
+  tagId: z.uuid().optional(),
   org: nameSchema.optional(),
 });
 
@@ -90,6 +95,7 @@ export type ContactAddress = z.infer<typeof addressSchema>;
 export type Contact = z.infer<typeof contactSchema>;
 export type ContactDetail = z.infer<typeof contactDetailSchema>;
 export type ContactChanges = z.infer<typeof contactChangesSchema>;
+export type ContactTagChanges = z.infer<typeof contactTagChangesSchema>;
 export type NewContact = z.infer<typeof newContactSchema>;
 export type ContactQuery = z.infer<typeof contactQuerySchema>;
 export type ContactCounts = z.infer<typeof contactCountsSchema>;

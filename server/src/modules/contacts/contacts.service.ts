@@ -3,6 +3,7 @@ import { type Context, getActorMemberId } from '../../infrastructure/context.ts'
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import { deleteAddresses, findAddressOwner, insertAddresses } from './contact-addresses.repository.ts';
+import { findSurvivingContactId } from './contact-lifecycle.repository.ts';
 import { applyContactChanges, createDefaultValues } from './contact-values.service.ts';
 import { emitContactChanged, emitContactConversationsChanged } from './contacts.events.ts';
 import {
@@ -22,6 +23,19 @@ export async function getContactIncludingDeleted(context: Context, contactId: st
 export async function getContact(context: Context, contactId: string): Promise<ContactDetail> {
   const contact = await findContactDetail(context, contactId);
   return requireRecord(contact?.deletedAt ? undefined : contact, 'Contact');
+}
+
+/** A link or notification may hold the id of a contact that has been merged since. */
+export async function getSurvivingContact(context: Context, contactId: string): Promise<ContactDetail> {
+  const contact = await findContactDetail(context, contactId);
+  if (contact) return contact;
+  const survivorId = requireRecord(await findSurvivingContactId(context, contactId), 'Contact');
+  return getContactIncludingDeleted(context, survivorId);
+}
+
+export function assertCurrentVersion(contact: ContactDetail, version: number): void {
+  if (version === contact.version) return;
+  throw new ApiError('contact_version_conflict', `version is ${version}, but the contact is at ${contact.version}.`);
 }
 
 async function insertUniqueAddresses(context: Context, contactId: string, values: ContactValues): Promise<void> {
@@ -86,9 +100,7 @@ export async function updateContact(
   const values = await applyContactChanges(context, contact, changes);
   // Checked before the version, so that the retry of a saved update succeeds.
   if (isDeepStrictEqual({ ...contact, ...values }, contact)) return contact;
-  if (version !== undefined && version !== contact.version) {
-    throw new ApiError('contact_version_conflict', `version is ${version}, but the contact is at ${contact.version}.`);
-  }
+  if (version !== undefined) assertCurrentVersion(contact, version);
 
   await saveContactValues(context, contactId, values);
   recordChangeEvents(context, contact, values);

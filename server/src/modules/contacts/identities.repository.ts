@@ -45,3 +45,12 @@ export function insertIdentity(
     ])
     .executeTakeFirstOrThrow();
 }
+
+export function selectContactIdentities(context: Context, contactId: string): Promise<IdentityRow[]> {
+  return context.database
+    .selectFrom('contactIdentities')
+    .selectAll()
+    .where('companyId', '=', context.companyId)
+    .where('contactId', '=', contactId)
+    .execute();
+}

@@ -4,9 +4,10 @@ import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock
 import type { ChannelType } from '../../infrastructure/database/schema.generated.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { findAddressOwner, insertAddresses } from './contact-addresses.repository.ts';
+import { restoreContact } from './contact-deletion.service.ts';
 import { createDefaultValues } from './contact-values.service.ts';
 import { emitContactChanged } from './contacts.events.ts';
-import { deleteContactRow, insertContact, updateContactRow } from './contacts.repository.ts';
+import { deleteContactRow, insertContact } from './contacts.repository.ts';
 import type { ContactValues } from './contacts.schemas.ts';
 import { findIdentityForUpdate, insertIdentity, type ResolvedIdentity } from './identities.repository.ts';
 
@@ -75,9 +76,6 @@ export async function resolveIdentity(
   sender: Sender,
 ): Promise<ResolvedIdentity> {
   const identity = await findOrCreateIdentity(context, channel, sender);
-  if (identity.isContactDeleted) {
-    await updateContactRow(context, identity.contactId, { deletedAt: null });
-    recordDomainEvent(context, { type: 'contact.restored', entityId: identity.contactId, data: {} });
-  }
+  if (identity.isContactDeleted) await restoreContact(context, identity.contactId);
   return { ...identity, isContactDeleted: false };
 }

@@ -38,6 +38,8 @@ function buildUnreadCondition(context: RequestContext): RawBuilder<boolean> {
 function buildListCondition(context: RequestContext, query: ConversationQuery): RawBuilder<boolean> {
   const { channel, tagId, assigneeId, readState, sort } = query;
   const conditions = [buildFilterCondition(context, query)];
+  // A deleted contact's conversations are all closed.
+  if (query.status === 'closed') conditions.push(sql`not conversations.is_contact_deleted`);
   if (channel) conditions.push(sql`conversations.channel = ${sql.lit(channel)}`);
   if (assigneeId) conditions.push(sql`conversations.assignee_id = ${assigneeId}`);
   if (readState === 'unread') conditions.push(buildUnreadCondition(context));

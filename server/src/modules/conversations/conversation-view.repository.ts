@@ -84,5 +84,6 @@ export function findConversationDetail(
     .innerJoin('contactIdentities', 'contactIdentities.id', 'conversations.identityId')
     .select(['contactIdentities.unverifiedEmail', unreadBy.as('unreadBy')])
     .where('conversations.id', '=', conversationId)
+    .where('conversations.isContactDeleted', 'is', false)
     .executeTakeFirst();
 }

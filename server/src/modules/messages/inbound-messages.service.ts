@@ -12,6 +12,7 @@ import {
   getConversationForUpdate,
   getConversationRow,
 } from '../conversations/conversations.service.ts';
+import { getBlockedConversation } from './blocked-messages.service.ts';
 import { attachMessageFiles } from './message-attachments.service.ts';
 import { findMessageByExternalId } from './messages.repository.ts';
 import type { CustomerMessage } from './messages.schemas.ts';
@@ -63,12 +64,14 @@ export async function receiveCustomerMessage(context: Context, inbound: InboundM
   }
 
   const contactContext: Context = { ...context, actor: { type: 'contact', id: identity.contactId } };
-  const conversation = await openConversation(contactContext, channel.id, identity, conversationId);
+  const conversation = identity.isContactBlocked ? await getBlockedConversation(contactContext, channel.id, identity) : await openConversation(contactContext, channel.id, identity, conversationId);
+  if (!identity.isContactBlocked) {
   recordDomainEvent(contactContext, {
     type: 'conversation.message_received',
     entityId: conversation.id,
     data: { messageId: inbound.id },
   });
+}
   return appendMessage(contactContext, conversation, {
     ...messageValues,
     attachments: await attachMessageFiles(context, { id: inbound.id, storageKeys }, uploaderId),

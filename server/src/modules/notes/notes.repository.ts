@@ -31,7 +31,7 @@ const noteColumns = [
 ] as const;
 
 /** A contact's notes include those of its conversations. */
-function buildParentFilter({ contactId, conversationId }: NoteParent): RawBuilder<boolean> {
+export function buildParentFilter({ contactId, conversationId }: NoteParent): RawBuilder<boolean> {
   if (conversationId) return sql`notes.conversation_id = ${conversationId}`;
   return sql`(notes.contact_id = ${contactId}
     or notes.conversation_id = any(array(select id from conversations where contact_id = ${contactId})))`;
@@ -41,7 +41,7 @@ function buildNoteQuery(context: Context): SelectQueryBuilder<DB, 'notes', Note>
   return context.database.selectFrom('notes').select(noteColumns).where('companyId', '=', context.companyId);
 }
 
-function buildNoteListQuery(context: Context, parent: NoteParent): SelectQueryBuilder<DB, 'notes', Note> {
+export function buildNoteListQuery(context: Context, parent: NoteParent): SelectQueryBuilder<DB, 'notes', Note> {
   return buildNoteQuery(context).where(buildParentFilter(parent)).orderBy('createdAt', 'desc').orderBy('id', 'desc');
 }
 
@@ -54,16 +54,6 @@ export function findNoteForUpdate(context: Context, noteId: string): Promise<Not
 }
 
 /** Resolves a merged contact to the surviving one, so that a note queued before the merge is kept. */
-export function findParentContact(context: Context, contactId: string): Promise<{ id: string } | undefined> {
-  return context.database
-    .selectFrom('contacts')
-    .select('id')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', sql<string>`(select coalesce(merged_into_id, id) from contacts where id = ${contactId})`)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirst();
-}
-
 export async function selectNotePage(
   context: Context,
   parent: NoteParent,

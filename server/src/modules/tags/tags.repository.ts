@@ -44,3 +44,22 @@ export function insertTag(context: Context, tag: Tag): Promise<Tag | undefined> 
     .returning(TAG_COLUMNS)
     .executeTakeFirst();
 }
+
+export function updateTagRow(context: Context, { id, name, tone }: Tag): Promise<Tag | undefined> {
+  return context.database
+    .updateTable('tags')
+    .set({ name, tone })
+    .where('companyId', '=', context.companyId)
+    .where('id', '=', id)
+    .returning(TAG_COLUMNS)
+    .executeTakeFirst();
+}
+
+export function deleteTagRow(context: Context, tagId: string): Promise<Tag | undefined> {
+  return context.database
+    .deleteFrom('tags')
+    .where('companyId', '=', context.companyId)
+    .where('id', '=', tagId)
+    .returning(TAG_COLUMNS)
+    .executeTakeFirst();
+}

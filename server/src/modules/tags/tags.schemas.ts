@@ -13,6 +13,10 @@ export const newTagSchema = z
   .object({ id: z.uuid(), name: z.string().trim().min(1).max(MAX_TAG_NAME_LENGTH), tone: tagToneSchema })
   .meta({ id: 'NewTag' });
 
+export const tagParamsSchema = z.object({ tagId: z.uuid() });
+
+export const tagChangesSchema = newTagSchema.omit({ id: true }).meta({ id: 'TagChanges' });
+
 export const tagIdsSchema = z.array(z.uuid()).max(MAX_TAG_IDS_PER_REQUEST);
 
 export type Tag = z.infer<typeof tagSchema>;

@@ -14,6 +14,8 @@ export const en = {
   id_conflict: 'This couldn’t be saved. Please create it again.',
   invalid_phone: 'Check the number. For another country, start with + and its code.',
   contact_address_conflict: 'Another contact already has this phone or email.',
+  merge_not_undoable: 'Only a contact’s latest merge can be undone, for 30 days.',
+  tag_name_conflict: 'A tag with this name already exists.',
   contact_version_conflict: 'Someone else has just changed this contact. Check it and try again.',
   contact_field_name_conflict: 'A field with this name already exists.',
   contact_field_limit_reached: 'You can have up to 30 contact fields.',

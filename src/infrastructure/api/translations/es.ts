@@ -15,6 +15,8 @@ export const es: TranslationOf<typeof en> = {
   id_conflict: 'No se pudo guardar. Vuelve a crearlo.',
   invalid_phone: 'Revisa el número. Si es de otro país, empieza con + y su prefijo.',
   contact_address_conflict: 'Otro contacto ya tiene este teléfono o correo.',
+  merge_not_undoable: 'Solo se puede deshacer la última fusión de un contacto, durante 30 días.',
+  tag_name_conflict: 'Ya existe una etiqueta con este nombre.',
   contact_version_conflict: 'Otra persona acaba de cambiar este contacto. Revísalo y vuelve a intentarlo.',
   contact_field_name_conflict: 'Ya existe un campo con este nombre.',
   contact_field_limit_reached: 'Puedes tener hasta 30 campos de contacto.',
