@@ -17,6 +17,9 @@ import { notesTranslations } from '@/domains/notes/translations';
 import { whatsappTranslations } from '@/domains/whatsapp/translations';
 import { authTranslations } from '@/features/auth/translations';
 import { businessHoursTranslations } from '@/features/business-hours/translations';
+import { contactMergeTranslations } from '@/features/contact-merge/translations';
+import { contactSettingsTranslations } from '@/features/contact-settings/translations';
+import { contactRecordTranslations } from '@/features/contacts/translations';
 import { homeTranslations } from '@/features/home/translations';
 import { inboxTranslations } from '@/features/inbox/translations';
 import { triageTranslations } from '@/features/inbox/triage/translations';
@@ -48,6 +51,9 @@ export const translations = {
   search: searchTranslations,
   whatsapp: whatsappTranslations,
   auth: authTranslations,
+  contactMerge: contactMergeTranslations,
+  contactRecord: contactRecordTranslations,
+  contactSettings: contactSettingsTranslations,
   home: homeTranslations,
   inbox: inboxTranslations,
   triage: triageTranslations,

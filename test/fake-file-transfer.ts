@@ -19,6 +19,7 @@ export function createFakeFileTransfer() {
       downloadUris.set(cachePath, `file:///cache/${cachePath}`);
       return downloadUris.get(cachePath);
     }),
+    saveTextDownload: jest.fn(async (_text, cachePath) => `file:///cache/${cachePath}`),
     clearDownloads: async () => downloadUris.clear(),
     shareFile: jest.fn(async () => undefined),
   };

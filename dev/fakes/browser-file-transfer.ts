@@ -51,6 +51,8 @@ export const browserFileTransfer: FileTransfer = {
     return uri;
   },
 
+  saveTextDownload: (text) => Promise.resolve(URL.createObjectURL(new Blob([text]))),
+
   clearDownloads: () => Promise.resolve(downloadUris.clear()),
 
   shareFile: (uri, { name }) =>

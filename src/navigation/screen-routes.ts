@@ -2,6 +2,9 @@ import type { ScreenRoute } from '@/domains/routes/screen-route';
 import { attachmentsRoutes } from '@/features/attachments/attachments.routes';
 import { authRoutes } from '@/features/auth/auth.routes';
 import { cannedResponsesRoutes } from '@/features/canned-responses/canned-responses.routes';
+import { contactMergeRoutes } from '@/features/contact-merge/contact-merge.routes';
+import { contactSettingsRoutes } from '@/features/contact-settings/contact-settings.routes';
+import { contactsRoutes } from '@/features/contacts/contacts.routes';
 import { inboxRoutes } from '@/features/inbox/inbox.routes';
 import { searchRoutes } from '@/features/search/search.routes';
 import { businessHoursRoutes } from '@/features/business-hours/business-hours.routes';
@@ -16,6 +19,9 @@ export const screenRoutes: ScreenRoute[] = [
   { name: 'Tabs', component: TabNavigator, access: 'member' },
   ...authRoutes,
   ...inboxRoutes,
+  ...contactsRoutes,
+  ...contactMergeRoutes,
+  ...contactSettingsRoutes,
   ...searchRoutes,
   ...cannedResponsesRoutes,
   ...attachmentsRoutes,

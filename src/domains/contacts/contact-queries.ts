@@ -3,14 +3,16 @@ import {
   type Contact,
   type ContactDetail,
   type ContactField,
+  type ContactOverview,
   getContact,
+  getContactOverview,
   listContactFields,
   listContacts,
   type ListContactsData,
 } from '@/infrastructure/api/generated';
-import { zContact, zContactDetail, zContactField } from '@/infrastructure/api/generated/zod.gen';
+import { zContact, zContactDetail, zContactField, zContactOverview } from '@/infrastructure/api/generated/zod.gen';
 import { definePaginatedQuery, fetchAllItems, type PaginatedQuery } from '@/infrastructure/cache/paginated-query';
-import type { Query } from '@/infrastructure/cache/query';
+import type { Query, ResourceReference } from '@/infrastructure/cache/query';
 
 export type ContactListFilter = Omit<NonNullable<ListContactsData['query']>, 'cursor' | 'limit'>;
 
@@ -29,6 +31,23 @@ export function createContactQuery(contactId: string): Query<ContactDetail> {
     dependsOn: [{ resource: 'contact', id: contactId }],
     fetchData: () => getContact({ path: { contactId } }),
     persistSchema: zContactDetail,
+  };
+}
+
+export function listContactActivityDependencies(contactId: string): ResourceReference[] {
+  return [
+    { resource: 'contact', id: contactId },
+    { resource: 'contact_notes', id: contactId },
+    { resource: 'conversation' },
+  ];
+}
+
+export function createContactOverviewQuery(contactId: string): Query<ContactOverview> {
+  return {
+    key: `contact-overview:${contactId}`,
+    dependsOn: listContactActivityDependencies(contactId),
+    fetchData: () => getContactOverview({ path: { contactId } }),
+    persistSchema: zContactOverview,
   };
 }
 

@@ -27,6 +27,15 @@ export type StackParams = {
   NotificationSettings: undefined;
   Company: undefined;
   BusinessHours: undefined;
+  Contacts: undefined;
+  Contact: { contactId: string; tab?: 'overview' | 'conversations' | 'notes' };
+  ContactForm: { contactId: string } | undefined;
+  ContactGroup: { group: 'colleagues' | 'blocked' | 'deleted'; org?: string };
+  ContactDuplicates: undefined;
+  ContactMerge: { targetId: string; sourceId: string };
+  ContactFields: undefined;
+  ContactFieldForm: { fieldId: string } | undefined;
+  Tags: undefined;
 };
 
 export type ScreenProps<TName extends keyof StackParams> = NativeStackScreenProps<StackParams, TName>;

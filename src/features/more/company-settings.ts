@@ -3,4 +3,6 @@ import type { ScreenLink } from './screen-link';
 /** The rows of More → Company, in display order. */
 export const COMPANY_SETTINGS: ScreenLink[] = [
   { route: 'BusinessHours', titleKey: 'businessHours.linkTitle', icon: 'time', tone: 'success' },
+  { route: 'Tags', titleKey: 'contactSettings.tags.title', icon: 'pricetags', tone: 'violet' },
+  { route: 'ContactFields', titleKey: 'contactSettings.fields.title', icon: 'id-card', tone: 'teal' },
 ];

@@ -24,6 +24,10 @@ function getNotesTarget(conversationId: string): NotificationTarget {
   return { name: 'Conversation', params: { conversationId, tab: 'notes' } };
 }
 
+function getContactNotesTarget(contactId: string): NotificationTarget {
+  return { name: 'Contact', params: { contactId, tab: 'notes' } };
+}
+
 /** Each type's text is `notifications.types.<type>`. */
 export const NOTIFICATION_DEFINITIONS: Record<NotificationType, NotificationDefinition> = {
   customer_message: { category: 'inbox', icon: 'chatbubble', tone: 'primary', getTarget: getConversationTarget },
@@ -32,7 +36,7 @@ export const NOTIFICATION_DEFINITIONS: Record<NotificationType, NotificationDefi
   delivery_failed: { category: 'inbox', icon: 'alert-circle', tone: 'danger', getTarget: getConversationTarget },
   channel_broken: { category: 'inbox', icon: 'warning', tone: 'danger' },
   conversation_mention: { category: 'inbox', icon: 'at', tone: 'violet', getTarget: getNotesTarget },
-  contact_mention: { category: 'inbox', icon: 'at', tone: 'violet' },
+  contact_mention: { category: 'inbox', icon: 'at', tone: 'violet', getTarget: getContactNotesTarget },
 };
 
 export function getNotificationTarget(type: NotificationType, entityId: string): NotificationTarget {

@@ -20,6 +20,8 @@ export interface FileTransfer {
   findDownload: (cachePath: string) => Promise<string | null>;
   /** Returns the URI of the downloaded file. */
   downloadFile: (url: string, cachePath: string, options: TransferOptions) => Promise<string>;
+  /** Writes `text` to the download cache in UTF-8, and returns the file's URI. */
+  saveTextDownload: (text: string, cachePath: string) => Promise<string>;
   clearDownloads: () => Promise<void>;
   /** Opens the system's share sheet. */
   shareFile: (uri: string, file: { name: string; mime: string }) => Promise<void>;

@@ -17,6 +17,8 @@ export interface Formatters {
   formatMonth: DateFormatter;
   /** "Tue 12 Jan" */
   formatWeekdayDate: DateFormatter;
+  /** "18 Dec 2026" */
+  formatFullDate: DateFormatter;
   /** "Today", "Yesterday", "Tomorrow", "Sunday" within the past week, "4 Jan" or "18 Dec 2026" */
   formatDay: DateFormatter;
   /** The time for today, and the day otherwise. */
@@ -55,6 +57,7 @@ function createFormatters(language: string): Formatters {
     locale,
     formatTime,
     formatDay,
+    formatFullDate,
     formatShortWeekday: createDateFormatter({ weekday: 'short' }),
     formatMonth: createDateFormatter({ month: 'long', year: 'numeric' }),
     formatWeekdayDate: createDateFormatter({ weekday: 'short', day: 'numeric', month: 'short' }),

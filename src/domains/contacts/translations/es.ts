@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const es: TranslationOf<typeof en> = {
   title: 'Contactos',
-  search: 'Nombre, empresa, teléfono o correo',
+  search: 'Nombre, teléfono o correo',
   searchForMore: 'Busca para encontrar más contactos.',
   noMatches: 'No se encontraron contactos',
   loadError: 'No se pudieron cargar tus contactos',
@@ -15,6 +15,14 @@ export const es: TranslationOf<typeof en> = {
   invalidEmail: 'Escribe un correo como nombre@ejemplo.com.',
   addressConflict: '{{name}} ya tiene {{value}}.',
   deletedAddressConflict: '{{value}} pertenece a {{name}}, un contacto eliminado que se puede restaurar.',
+  contactLoadError: 'No se pudo cargar este contacto',
+  duplicates: 'Posibles duplicados',
+  mergeUndone: 'Vuelven a ser contactos distintos',
+  conversationCount_one: '{{count}} conversación',
+  conversationCount_other: '{{count}} conversaciones',
+  noteCount_one: '{{count}} nota',
+  noteCount_other: '{{count}} notas',
+  primaryAddress: { phones: 'Teléfono principal', emails: 'Correo principal' },
   fields: {
     name: 'Nombre',
     org: 'Empresa',

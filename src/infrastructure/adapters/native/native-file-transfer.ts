@@ -56,6 +56,13 @@ export const nativeFileTransfer: FileTransfer = {
     return destination.uri;
   },
 
+  saveTextDownload: (text, cachePath) => {
+    const file = getDownloadFile(cachePath);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(text);
+    return Promise.resolve(file.uri);
+  },
+
   clearDownloads: () => deleteEntry(Paths.cache, DOWNLOAD_DIRECTORY_NAME),
 
   shareFile: (uri, { name, mime }) => shareAsync(uri, { mimeType: mime, dialogTitle: name }),

@@ -1,0 +1,28 @@
+export const en = {
+  deleteTitle: 'Delete “{{name}}”?',
+  tags: {
+    title: 'Tags',
+    description: 'Your team uses these tags to sort contacts and conversations.',
+    loadError: 'Couldn’t load your tags',
+    emptyTitle: 'No tags yet',
+    new: 'New tag',
+    edit: 'Edit tag',
+    delete: 'Delete tag',
+    deleteMessage: 'It will be removed from everything that has it. This can’t be undone.',
+  },
+  fields: {
+    title: 'Contact fields',
+    description: 'Keep what matters to your business on every contact, such as payment terms or a renewal date.',
+    loadError: 'Couldn’t load your contact fields',
+    emptyTitle: 'No custom fields yet',
+    new: 'New field',
+    edit: 'Edit field',
+    delete: 'Delete field',
+    deleteMessage: 'Every contact loses its value for this field. This can’t be undone.',
+    types: { text: 'Text', number: 'Number', date: 'Date', choice: 'Choice' },
+    fixedType: 'Type: {{type}}. A field’s type can’t be changed.',
+    choices: 'Choices',
+    choicesHint: 'One per line. Contacts keep a choice that you remove.',
+    invalidChoices: 'Enter 1 to 50 choices, one per line, of up to 60 characters.',
+  },
+} as const;

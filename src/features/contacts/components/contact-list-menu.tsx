@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/controls/icon-button';
+import { useSheet } from '@/components/overlays/use-sheet.hook';
+import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
+import { ActionSheet } from './action-sheet';
+
+export function ContactListMenu(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const sheet = useSheet();
+  return (
+    <>
+      <IconButton
+        variant="tinted"
+        icon="ellipsis-horizontal"
+        label={t('common.moreActions')}
+        onPress={sheet.openSheet}
+      />
+      <ActionSheet
+        {...sheet.controlProps}
+        actions={[
+          {
+            icon: 'git-merge-outline',
+            label: t('contacts.duplicates'),
+            onPress: () => navigation.navigate('ContactDuplicates'),
+          },
+          {
+            icon: 'ban-outline',
+            label: t('contactRecord.groups.blocked.title'),
+            onPress: () => navigation.navigate('ContactGroup', { group: 'blocked' }),
+          },
+          {
+            icon: 'trash-outline',
+            label: t('contactRecord.groups.deleted.title'),
+            onPress: () => navigation.navigate('ContactGroup', { group: 'deleted' }),
+          },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/layout/section';
+import { EmptyState } from '@/components/states/empty-state';
+import type { ContactDetail, Conversation } from '@/infrastructure/api/generated';
+import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
+import { createContactConversationsQuery } from '../contact-record-queries';
+import { ContactConversationRow } from './contact-conversation-row';
+import { ContactTabList } from './contact-tab-list';
+
+function renderConversation(conversation: Conversation): ReactElement {
+  return (
+    <ContactConversationRow
+      {...conversation}
+      preview={conversation.lastMessagePreview}
+      occurredAt={conversation.lastMessageAt}
+    />
+  );
+}
+
+export function ConversationsTab({ contact, header }: { contact: ContactDetail; header: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const query = usePaginatedQuery(createContactConversationsQuery(contact.id));
+
+  return (
+    <ContactTabList
+      query={query}
+      header={header}
+      renderRow={renderConversation}
+      emptyState={
+        <EmptyState
+          icon="chatbubbles"
+          title={t('contactRecord.conversations.emptyTitle')}
+          message={t('contactRecord.conversations.emptyMessage')}
+        />
+      }
+    >
+      {Boolean(query.data?.items.length) && <Section title={t('contactRecord.conversations.allChannels')} />}
+    </ContactTabList>
+  );
+}

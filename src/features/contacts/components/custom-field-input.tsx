@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { IconButton } from '@/components/controls/icon-button';
+import { DateTimeSheet } from '@/components/date-time/date-time-sheet';
+import { TextField } from '@/components/forms/text-field';
+import { Card } from '@/components/layout/card';
+import { Column, Row } from '@/components/layout/stack';
+import { ListRow } from '@/components/lists/list-row';
+import { OptionSheet } from '@/components/overlays/option-sheet';
+import { useSheet } from '@/components/overlays/use-sheet.hook';
+import type { ContactField } from '@/infrastructure/api/generated';
+import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
+import type { ContactFormValues } from '../contact-form-values';
+
+const MAX_TEXT_LENGTH = 500;
+
+// iOS's numeric keypad has no minus sign.
+const NUMBER_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+interface PickerInputProps {
+  field: ContactField;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+interface CustomFieldInputProps {
+  control: Control<ContactFormValues>;
+  field: ContactField;
+}
+
+function PickerInput({ field: { name, type, choices }, value, onChange }: PickerInputProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatFullDate } = useFormatters();
+  const sheet = useSheet();
+  const date = type === 'date' && value !== '' ? parseISO(value) : undefined;
+  const text = date ? formatFullDate(date) : value;
+
+  return (
+    <Row gap="xs">
+      <Column isFlexible>
+        <Card hasDividers>
+          <ListRow
+            icon={type === 'date' ? 'calendar-outline' : 'list-outline'}
+            title={name}
+            value={text || t('contactRecord.form.notSet')}
+            hasChevron
+            onPress={sheet.openSheet}
+          />
+        </Card>
+      </Column>
+      {value !== '' && (
+        <IconButton
+          variant="muted"
+          icon="close-circle"
+          label={t('contactRecord.form.clearField', { name })}
+          onPress={() => onChange('')}
+        />
+      )}
+      {type === 'date' ? (
+        <DateTimeSheet
+          {...sheet.controlProps}
+          mode="date"
+          title={name}
+          initialValue={date ?? new Date()}
+          onSelect={(day) => onChange(formatISO(day, { representation: 'date' }))}
+        />
+      ) : (
+        <OptionSheet
+          {...sheet.controlProps}
+          title={name}
+          options={choices.map((choice) => ({ value: choice, label: choice }))}
+          selectedValue={value}
+          onSelect={onChange}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function CustomFieldInput({ control, field }: CustomFieldInputProps): ReactElement {
+  const {
+    field: { ref, value = '', onChange },
+    fieldState,
+  } = useController({ control, name: `customFields.${field.id}` });
+  if (field.type === 'date' || field.type === 'choice')
+    return <PickerInput field={field} value={value} onChange={onChange} />;
+  return (
+    <TextField
+      ref={ref}
+      label={field.name}
+      value={value}
+      onChangeText={onChange}
+      keyboardType={field.type === 'number' ? NUMBER_KEYBOARD_TYPE : 'default'}
+      maxLength={MAX_TEXT_LENGTH}
+      errorMessage={fieldState.error?.message}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { ComponentProps, ReactElement } from 'react';
+import type { IconName } from '@/components/display/icon';
+import { IconTile } from '@/components/display/icon-tile';
+import { ListRow } from '@/components/lists/list-row';
+import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
+import type { Tone } from '@/styles/theme';
+
+interface TimelineRowProps extends ComponentProps<typeof ListRow> {
+  icon: IconName;
+  tone: Tone;
+  occurredAt?: string;
+}
+
+export function TimelineRow({ icon, tone, occurredAt, ...rowProps }: TimelineRowProps): ReactElement {
+  const { formatTimeOrDay } = useFormatters();
+  return (
+    <ListRow
+      {...rowProps}
+      leading={<IconTile icon={icon} tone={tone} size={36} />}
+      value={occurredAt && formatTimeOrDay(occurredAt)}
+    />
+  );
+}
