@@ -57,7 +57,7 @@ export const SAMPLE_CONTACTS: SampleContact[] = [
     stage: 'customer',
     tagNames: ['Hospitality'],
     phones: [
-      { value: '+447700900318', label: 'mobile' },
+      { value: '+447700900673', label: 'mobile' },
       { value: '+442079460944', label: 'work' },
     ],
     emails: [{ value: 'accounts@casaverde.example', label: 'work' }],

@@ -91,7 +91,12 @@ export async function updateContactRow(
   const now = context.clock.now();
   await context.database
     .updateTable('contacts')
-    .set({ ...columns, version: sql`version + 1`, updatedAt: now, lastActivityAt: sql`greatest(last_activity_at, ${now})` })
+    .set({
+      ...columns,
+      version: sql`version + 1`,
+      updatedAt: now,
+      lastActivityAt: sql`greatest(last_activity_at, ${now})`,
+    })
     .where('companyId', '=', context.companyId)
     .where('id', '=', contactId)
     .execute();

@@ -64,14 +64,16 @@ export async function receiveCustomerMessage(context: Context, inbound: InboundM
   }
 
   const contactContext: Context = { ...context, actor: { type: 'contact', id: identity.contactId } };
-  const conversation = identity.isContactBlocked ? await getBlockedConversation(contactContext, channel.id, identity) : await openConversation(contactContext, channel.id, identity, conversationId);
+  const conversation = identity.isContactBlocked
+    ? await getBlockedConversation(contactContext, channel.id, identity)
+    : await openConversation(contactContext, channel.id, identity, conversationId);
   if (!identity.isContactBlocked) {
-  recordDomainEvent(contactContext, {
-    type: 'conversation.message_received',
-    entityId: conversation.id,
-    data: { messageId: inbound.id },
-  });
-}
+    recordDomainEvent(contactContext, {
+      type: 'conversation.message_received',
+      entityId: conversation.id,
+      data: { messageId: inbound.id },
+    });
+  }
   return appendMessage(contactContext, conversation, {
     ...messageValues,
     attachments: await attachMessageFiles(context, { id: inbound.id, storageKeys }, uploaderId),

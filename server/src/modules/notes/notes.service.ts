@@ -2,7 +2,6 @@ import { type Context, getActorMemberId, type RequestContext } from '../../infra
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import type { Page } from '../../infrastructure/http/pagination.ts';
-import { findSurvivingContactId } from '../contacts/contact-lifecycle.repository.ts';
 import { getConversationRow } from '../conversations/conversations.service.ts';
 import { attachFiles } from '../files/attachments.service.ts';
 import { hasInboxAccess } from '../members/members.policy.ts';
@@ -16,6 +15,7 @@ import {
   deleteNoteRow,
   findNote,
   findNoteForUpdate,
+  findParentContact,
   insertNote,
   selectNotePage,
   selectPinnedNotes,
@@ -37,9 +37,8 @@ async function getNoteParent(context: Context, { contactId, conversationId }: No
     return { contactId: conversation.contactId, conversationId };
   }
   if (contactId && !conversationId) {
-    // A note that was queued offline may name a contact that has been merged since.
-    const survivorId = requireRecord(await findSurvivingContactId(context, contactId), 'Contact');
-    return { contactId: survivorId, conversationId: null };
+    const contact = requireRecord(await findParentContact(context, contactId), 'Contact');
+    return { contactId: contact.id, conversationId: null };
   }
   throw new ApiError('invalid_input', 'Exactly one of contactId and conversationId is required.');
 }

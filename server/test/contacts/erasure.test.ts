@@ -1,0 +1,141 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { createMultipartEmail } from '../email/sample-emails.ts';
+import { createTestCompany } from '../factories/company.factory.ts';
+import {
+  createTestContact,
+  createTestContactField,
+  getTestContact,
+  mergeTestContacts,
+} from '../factories/contact.factory.ts';
+import { createTestConversation } from '../factories/conversation.factory.ts';
+import { createTestEmailChannel } from '../factories/email.factory.ts';
+import { countStoredObjects, uploadTestFile } from '../factories/file.factory.ts';
+import { createTestNote } from '../factories/note.factory.ts';
+import { createTestWhatsappChannel } from '../factories/whatsapp.factory.ts';
+import { runDueJobs } from '../support/jobs.ts';
+import { clock, server } from '../support/test-server.ts';
+
+const SURNAME = 'Quillfeather';
+const EMAIL = 'zq@personal.example';
+const PHONE_DIGITS = '447700900871';
+
+/** Searches every row of every table, the job queue included, for the terms as text or as bytes. */
+async function listTablesContaining(terms) {
+  const { database } = server.runtime;
+  const pattern = terms.flatMap((term) => [term, Buffer.from(term).toString('hex')]).join('|');
+  const { rows: tables } = await sql`
+    select schemaname, tablename from pg_tables where schemaname in ('public', 'graphile_worker')
+  `.execute(database);
+
+  const tableNames = [];
+  for (const { schemaname, tablename } of tables) {
+    const query = sql`select 1 from ${sql.id(schemaname, tablename)} candidate where candidate::text ~* ${pattern}`;
+    if ((await query.execute(database)).rows.length > 0) tableNames.push(tablename);
+  }
+  return tableNames;
+}
+
+async function addMergedWebchatVisitor(company, contact) {
+  const { id, contactId, visitor } = await createTestConversation(company, { name: `Z. ${SURNAME}`, email: EMAIL });
+  const storageKeys = [await uploadTestFile(visitor, { name: `${SURNAME} plan.pdf` })];
+  await visitor.client.post('/webchat/messages', { id: randomUUID(), body: `Regards, ${SURNAME}`, storageKeys });
+  await uploadTestFile(visitor, { name: `${SURNAME} unsent.pdf` });
+  await createTestNote(company.agent, { conversationId: id, body: `@Maya Ortiz, ${SURNAME} wants a quote.` });
+  await createTestNote(company.agent, {
+    contactId,
+    body: `@Maya Ortiz, call ${SURNAME} after 5.`,
+    storageKeys: [await uploadTestFile(company.agent)],
+  });
+  await mergeTestContacts(company, contact, await getTestContact(company, contactId));
+  return contactId;
+}
+
+async function addEmail(company) {
+  const channel = await createTestEmailChannel(company);
+  const parts = [
+    `Content-Type: text/plain\n\nThis is ${SURNAME}.`,
+    `Content-Type: text/csv\nContent-Disposition: attachment; filename="${SURNAME}.csv"\n\nwidth,height`,
+  ];
+  await channel.pipeEmail(createMultipartEmail('mixed', parts, { From: `Zara ${SURNAME} <${EMAIL}>` }));
+}
+
+describe('erasing a contact', () => {
+  let company, client, contact, personalTerms;
+
+  beforeEach(async () => {
+    company = await createTestCompany();
+    client = company.manager.client;
+    const field = await createTestContactField(company);
+    contact = await createTestContact(company, {
+      name: `Zara ${SURNAME}`,
+      email: EMAIL,
+      phone: `+${PHONE_DIGITS}`,
+      customFields: { [field.id]: `Invoice ${SURNAME} Ltd` },
+    });
+    const mergedContactId = await addMergedWebchatVisitor(company, contact);
+    await addEmail(company);
+    const whatsappChannel = await createTestWhatsappChannel(company);
+    await whatsappChannel.receiveMessage({ from: PHONE_DIGITS, text: { body: `${SURNAME} here.` } });
+    await runDueJobs();
+
+    const conversations = (await client.get(`${contact.path}/conversations`)).body.items;
+    personalTerms = [SURNAME, EMAIL, PHONE_DIGITS, contact.id, mergedContactId, ...conversations.map(({ id }) => id)];
+    // The tests share a database, so each leaves no copy behind for the next.
+    return eraseContact;
+  });
+
+  async function eraseContact() {
+    await client.post(`${contact.path}/erase`);
+    await runDueJobs();
+  }
+
+  async function purgeContact() {
+    await client.delete(contact.path);
+    clock.advanceTime({ days: 30 });
+    await runDueJobs();
+  }
+
+  it('starts from copies in every module', async () => {
+    expect(await listTablesContaining([SURNAME, PHONE_DIGITS])).toEqual(
+      expect.arrayContaining([
+        'contact_addresses',
+        'contact_merges',
+        'contacts',
+        'customer_messages',
+        'files',
+        'inbound_emails',
+        'notes',
+        'notifications',
+        'webchat_sessions',
+        'whatsapp_users',
+      ]),
+    );
+  });
+
+  describe.each([
+    ['at once', eraseContact],
+    ['30 days after its deletion', purgeContact],
+  ])('%s', (_description, removeContact) => {
+    it('leaves no copy in any table', async () => {
+      await removeContact();
+
+      expect(await listTablesContaining(personalTerms)).toEqual([]);
+    });
+
+    it('leaves no file in the storage', async () => {
+      await removeContact();
+
+      expect(await countStoredObjects(company)).toBe(0);
+    });
+  });
+
+  it("keeps another contact's conversation", async () => {
+    const { visitor } = await createTestConversation(company);
+
+    await eraseContact();
+
+    expect((await visitor.client.get('/webchat/messages')).body.items).toHaveLength(1);
+  });
+});
