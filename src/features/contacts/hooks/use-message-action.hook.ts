@@ -12,6 +12,6 @@ export function useMessageAction({ id, phone, email }: ContactDetail): () => voi
 
   return () => {
     if (conversation) navigation.push('Conversation', { conversationId: conversation.id });
-    else navigation.navigate('Contact', { contactId: id, tab: 'conversations' });
+    else navigation.navigate('NewConversation', { contactId: id });
   };
 }

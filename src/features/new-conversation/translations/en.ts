@@ -3,6 +3,7 @@ export const en = {
   start: 'Start a conversation',
   pickContact: 'Who are you writing to?',
   changeContact: 'Change',
+  editContact: 'Edit contact',
   loadError: 'Couldn’t load this contact',
   offline: 'Offline. Reconnect to start a conversation.',
   channel: 'Send to',

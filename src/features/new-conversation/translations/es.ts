@@ -6,6 +6,7 @@ export const es: TranslationOf<typeof en> = {
   start: 'Iniciar una conversación',
   pickContact: '¿A quién escribes?',
   changeContact: 'Cambiar',
+  editContact: 'Editar contacto',
   loadError: 'No se pudo cargar este contacto',
   offline: 'Sin conexión. Conéctate para iniciar una conversación.',
   channel: 'Enviar a',
