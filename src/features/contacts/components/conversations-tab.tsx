@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layout/section';
 import { EmptyState } from '@/components/states/empty-state';
+import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { ContactDetail, Conversation } from '@/infrastructure/api/generated';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
 import { createContactConversationsQuery } from '../contact-record-queries';
@@ -20,7 +21,12 @@ function renderConversation(conversation: Conversation): ReactElement {
 
 export function ConversationsTab({ contact, header }: { contact: ContactDetail; header: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const query = usePaginatedQuery(createContactConversationsQuery(contact.id));
+  const startAction = {
+    label: t('contactRecord.conversations.start'),
+    onPress: () => navigation.navigate('NewConversation', { contactId: contact.id }),
+  };
 
   return (
     <ContactTabList
@@ -32,10 +38,13 @@ export function ConversationsTab({ contact, header }: { contact: ContactDetail; 
           icon="chatbubbles"
           title={t('contactRecord.conversations.emptyTitle')}
           message={t('contactRecord.conversations.emptyMessage')}
+          action={startAction}
         />
       }
     >
-      {Boolean(query.data?.items.length) && <Section title={t('contactRecord.conversations.allChannels')} />}
+      {Boolean(query.data?.items.length) && (
+        <Section title={t('contactRecord.conversations.allChannels')} action={startAction} />
+      )}
     </ContactTabList>
   );
 }

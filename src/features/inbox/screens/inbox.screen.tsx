@@ -10,6 +10,7 @@ import { BrokenChannelBanners } from '@/domains/channels/components/broken-chann
 import type { TabParams } from '@/domains/routes/route-params';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
 import { ComposeButton } from '../components/compose-button';
+import { ContactsButton } from '../components/contacts-button';
 import { ConversationListItem } from '../components/conversation-list-item';
 import { InboxEmptyState } from '../components/inbox-empty-state';
 import { InboxFilterChips } from '../components/inbox-filter-chips';
@@ -31,7 +32,17 @@ export function InboxScreen(screenProps: BottomTabScreenProps<TabParams, 'Inbox'
   const { isSelecting, selectedItems } = selection;
   const { startAction, sheetsProps } = useConversationActions(selection.clearSelection);
 
-  const tabHeader = <TabHeader title={t('inbox.title')} actions={<ComposeButton />} />;
+  const tabHeader = (
+    <TabHeader
+      title={t('inbox.title')}
+      actions={
+        <>
+          <ContactsButton />
+          <ComposeButton />
+        </>
+      }
+    />
+  );
 
   return (
     <Screen
