@@ -22,6 +22,10 @@ import { notificationsModule } from './modules/notifications/notifications.modul
 import { presenceModule } from './modules/presence/presence.module.ts';
 import { ratingsModule } from './modules/ratings/ratings.module.ts';
 import { teamsModule } from './modules/teams/teams.module.ts';
+import { slaPoliciesModule } from './modules/sla-policies/sla-policies.module.ts';
+import { ticketCategoriesModule } from './modules/ticket-categories/ticket-categories.module.ts';
+import { ticketCommentsModule } from './modules/ticket-comments/ticket-comments.module.ts';
+import { ticketsModule } from './modules/tickets/tickets.module.ts';
 import { webchatModule } from './modules/webchat/webchat.module.ts';
 import { whatsappModule } from './modules/whatsapp/whatsapp.module.ts';
 
@@ -51,4 +55,8 @@ export const serverModules: ServerModule[] = [
   notesModule,
   cannedResponsesModule,
   searchModule,
+  slaPoliciesModule,
+  ticketCategoriesModule,
+  ticketsModule,
+  ticketCommentsModule,
 ];

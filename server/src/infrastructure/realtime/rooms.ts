@@ -7,6 +7,11 @@ export function getInboxRoom(companyId: string): string {
   return `inbox:${companyId}`;
 }
 
+/** The sockets of a company's managers and admins. */
+export function getManagerRoom(companyId: string): string {
+  return `managers:${companyId}`;
+}
+
 export function getMemberRoom(memberId: string): string {
   return `member:${memberId}`;
 }

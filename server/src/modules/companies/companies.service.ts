@@ -5,6 +5,7 @@ import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import type { Runtime } from '../../infrastructure/runtime.ts';
 import type { Member } from '../members/members.schemas.ts';
 import { createMember, type NewMember } from '../members/members.service.ts';
+import { createDefaultTicketCategories } from '../ticket-categories/ticket-categories.service.ts';
 import { insertCompany } from './companies.repository.ts';
 import type { Company } from './companies.schemas.ts';
 
@@ -20,6 +21,7 @@ export function createCompany(
     const company = await insertCompany(context, { ...values, plan: DEFAULT_PLAN });
     recordDomainEvent(context, { type: 'company.created', entityId: company.id, data: { plan: company.plan } });
     const admin = await createMember(context, { ...firstAdmin, role: 'admin' });
+    await createDefaultTicketCategories(context, company.country);
     return { company, admin };
   });
 }

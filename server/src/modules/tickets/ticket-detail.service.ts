@@ -1,0 +1,47 @@
+import type { RequestContext } from '../../infrastructure/context.ts';
+import { getTicketLink } from './ticket-links.service.ts';
+import { getReopenWindowEnd, listAllowedTransitions } from './ticket-transitions.ts';
+import { selectTicketView } from './ticket-view.repository.ts';
+import { canManageTicket, canViewTicket } from './tickets.policy.ts';
+import { findTicketRow, type TicketRow } from './tickets.repository.ts';
+import type { RelatedTicket, TicketDetail } from './tickets.schemas.ts';
+import { getTicketRow } from './tickets.service.ts';
+
+async function findRelatedTicket(context: RequestContext, ticketId: string | null): Promise<RelatedTicket | null> {
+  const ticket = ticketId === null ? undefined : await findTicketRow(context, ticketId);
+  if (!ticket) return null;
+  return { id: ticket.id, number: ticket.number, status: ticket.status, canView: canViewTicket(context.actor, ticket) };
+}
+
+/** `ticket` must be current, and visible to the actor. */
+export async function buildTicketDetail(context: RequestContext, ticket: TicketRow): Promise<TicketDetail> {
+  return {
+    ...(await selectTicketView(context, ticket.id)),
+    description: ticket.description,
+    attachments: ticket.attachments,
+    firstResponse: {
+      warningAt: ticket.firstResponseWarningAt,
+      dueAt: ticket.firstResponseDueAt,
+      completedAt: ticket.firstRespondedAt,
+      elapsedMinutes: ticket.firstResponseMinutes,
+    },
+    resolution: {
+      warningAt: ticket.resolutionWarningAt,
+      dueAt: ticket.resolutionDueAt,
+      completedAt: ticket.resolvedAt,
+      elapsedMinutes: ticket.resolutionMinutes,
+    },
+    link: await getTicketLink(context, ticket),
+    previousTicket: await findRelatedTicket(context, ticket.previousTicketId),
+    duplicateOf: await findRelatedTicket(context, ticket.duplicateOfId),
+    closeReason: ticket.closeReason,
+    rating: ticket.ratingScore === null ? null : { score: ticket.ratingScore, comment: ticket.ratingComment ?? '' },
+    reopenWindowEndsAt: getReopenWindowEnd(ticket),
+    transitions: listAllowedTransitions(context, ticket),
+    canManage: canManageTicket(context.actor, ticket),
+  };
+}
+
+export async function getTicket(context: RequestContext, ticketId: string): Promise<TicketDetail> {
+  return buildTicketDetail(context, await getTicketRow(context, ticketId));
+}

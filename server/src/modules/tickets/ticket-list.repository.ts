@@ -1,0 +1,107 @@
+import { type RawBuilder, sql } from 'kysely';
+import type { RequestContext } from '../../infrastructure/context.ts';
+import { createPage, decodeCursor, type Page, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
+import type { TicketQuery } from './ticket-input.schemas.ts';
+import { buildParticipantCondition, buildTicketViewQuery, buildUnreadCondition } from './ticket-view.repository.ts';
+import { hasManagerRights, isFinishedStatus } from './tickets.policy.ts';
+import type { Ticket, TicketCounts } from './tickets.schemas.ts';
+
+type ListFilter = Pick<TicketQuery, 'filter' | 'status'>;
+
+/** Sorts the tickets without a running deadline last. The index on the deadline has the same literal. */
+const MAX_DUE_AT = '9999-01-01T00:00:00.000Z';
+
+const SORT_ORDERS = {
+  last_activity: {
+    sortKey: sql`last_activity_at`,
+    direction: 'desc',
+    cursorOperator: '<',
+    getCursor: ({ lastActivityAt, id }: Ticket) => [lastActivityAt, id],
+  },
+  deadline: {
+    sortKey: sql`coalesce(due_at, ${sql.lit(MAX_DUE_AT)})`,
+    direction: 'asc',
+    cursorOperator: '>',
+    getCursor: ({ dueAt, id }: Ticket) => [dueAt ?? MAX_DUE_AT, id],
+  },
+} as const;
+
+const isOpen = sql<boolean>`status <> 'closed' and status <> 'resolved'`;
+
+/** A manager's lists hold every ticket; anyone else's hold those that they raised or are assigned. */
+export function buildListScope(context: RequestContext): RawBuilder<boolean> {
+  return hasManagerRights(context.actor) ? sql`true` : buildParticipantCondition(context);
+}
+
+function buildStatusCondition({ actor }: RequestContext, { filter, status }: ListFilter): RawBuilder<boolean> {
+  // A literal, unlike a parameter, lets a prepared statement use the partial indexes.
+  if (status) return sql`status = ${sql.lit(status)}`;
+  if (filter === 'finished') return sql`status in ('resolved', 'closed')`;
+
+  // In its raiser's own list, a resolved ticket stays open until they confirm it.
+  const isOwnList = filter === 'raised' || (filter === 'open' && !hasManagerRights(actor));
+  return isOwnList ? sql`status <> 'closed' and (status <> 'resolved' or raised_by = ${actor.id})` : isOpen;
+}
+
+/** The lists and their counts share this condition, so that they cannot disagree. */
+function buildFilterCondition(context: RequestContext, listFilter: ListFilter): RawBuilder<boolean> {
+  const hasStatus = buildStatusCondition(context, listFilter);
+  switch (listFilter.filter) {
+    case 'open':
+    case 'finished':
+      return hasStatus;
+    case 'assigned':
+      return sql`${hasStatus} and assignee_id = ${context.actor.id}`;
+    case 'unassigned':
+      return sql`${hasStatus} and assignee_id is null`;
+    case 'raised':
+      return sql`${hasStatus} and raised_by = ${context.actor.id}`;
+    case 'overdue':
+      return sql`${hasStatus} and ${isOpen} and ${SORT_ORDERS.deadline.sortKey} <= ${context.clock.now()}`;
+  }
+}
+
+function getSortName({ sort, filter, status }: TicketQuery): keyof typeof SORT_ORDERS {
+  const hasDeadlines = status ? !isFinishedStatus(status) : filter !== 'finished';
+  return sort === 'deadline' && hasDeadlines ? 'deadline' : 'last_activity';
+}
+
+export async function selectTicketPage(context: RequestContext, query: TicketQuery): Promise<Page<Ticket>> {
+  const { categoryId, priority, assigneeId, cursor, limit } = query;
+  const { sortKey, direction, cursorOperator, getCursor } = SORT_ORDERS[getSortName(query)];
+
+  let pageQuery = buildTicketViewQuery(context)
+    .where(buildListScope(context))
+    .where(buildFilterCondition(context, query))
+    .orderBy(sortKey, direction)
+    .orderBy('id', direction);
+  if (categoryId) pageQuery = pageQuery.where('categoryId', '=', categoryId);
+  if (priority) pageQuery = pageQuery.where('priority', '=', priority);
+  if (assigneeId) pageQuery = pageQuery.where('assigneeId', '=', assigneeId);
+  if (cursor) {
+    const [time, id] = decodeCursor(cursor, timeCursorSchema);
+    pageQuery = pageQuery.where(sql`(${sortKey}, id)`, cursorOperator, sql`(${time}, ${id})`);
+  }
+  return createPage(await pageQuery.limit(sql.lit(limit + 1)).execute(), limit, getCursor);
+}
+
+export function selectTicketCounts(context: RequestContext): Promise<TicketCounts> {
+  function countWhere(condition: RawBuilder<boolean>): RawBuilder<number> {
+    return sql`(count(*) filter (where ${condition}))::integer`;
+  }
+
+  return context.database
+    .selectFrom('tickets')
+    .select([
+      countWhere(buildFilterCondition(context, { filter: 'open' })).as('open'),
+      countWhere(buildFilterCondition(context, { filter: 'assigned' })).as('assigned'),
+      countWhere(buildFilterCondition(context, { filter: 'unassigned' })).as('unassigned'),
+      countWhere(buildFilterCondition(context, { filter: 'overdue' })).as('overdue'),
+      countWhere(buildFilterCondition(context, { filter: 'raised' })).as('raised'),
+      countWhere(buildUnreadCondition(context)).as('unread'),
+    ])
+    .where('companyId', '=', context.companyId)
+    .where(sql<boolean>`status <> 'closed'`)
+    .where(buildListScope(context))
+    .executeTakeFirstOrThrow();
+}

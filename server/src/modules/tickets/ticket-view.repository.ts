@@ -1,0 +1,75 @@
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import type { RequestContext } from '../../infrastructure/context.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import { hasManagerRights } from './tickets.policy.ts';
+import type { Ticket } from './tickets.schemas.ts';
+
+const ticketColumns = [
+  'id',
+  'number',
+  'title',
+  'status',
+  'priority',
+  'categoryId',
+  sql<string>`(select name from ticket_categories where id = tickets.category_id)`.as('category'),
+  'raisedBy',
+  sql<string | null>`(select name from members where id = tickets.raised_by)`.as('raiserName'),
+  'assigneeId',
+  sql<string | null>`(select name from members where id = tickets.assignee_id)`.as('assigneeName'),
+  'createdAt',
+  'lastActivityAt',
+  'resolvedAt',
+  'dueAt',
+  'warningAt',
+] as const;
+
+export function buildParticipantCondition({ actor }: RequestContext): RawBuilder<boolean> {
+  return sql`(tickets.raised_by = ${actor.id} or tickets.assignee_id = ${actor.id})`;
+}
+
+function buildUnreadCommentCount({ actor }: RequestContext): RawBuilder<number> {
+  const canManage = hasManagerRights(actor) ? sql`true` : sql`tickets.assignee_id = ${actor.id}`;
+  return sql`(
+    select count(*)::integer from ticket_comments comment
+    left join ticket_reads state on state.ticket_id = tickets.id and state.member_id = ${actor.id}
+    where comment.ticket_id = tickets.id and comment.deleted_at is null
+      and comment.author_id is distinct from ${actor.id}
+      and case comment.visibility
+        when 'public' then comment.sequence > coalesce(state.last_read_public_sequence, 0)
+        when 'internal' then comment.sequence > coalesce(state.last_read_internal_sequence, 0) and ${canManage}
+      end
+  )`;
+}
+
+/** The raiser and the assignee follow every change. Other managers follow only the arrival of unassigned tickets. */
+export function buildUnreadCondition(context: RequestContext): RawBuilder<boolean> {
+  const hasUnseenChange = sql`(
+    select has_unseen_change from ticket_reads where ticket_id = tickets.id and member_id = ${context.actor.id}
+  )`;
+  return sql`case
+    when ${buildParticipantCondition(context)} then ${hasUnseenChange} is true or ${buildUnreadCommentCount(context)} > 0
+    when tickets.status = 'new' and tickets.assignee_id is null then ${hasUnseenChange} is null
+    else false
+  end`;
+}
+
+/** Selects the company's tickets with the actor's own read state. The caller restricts them to visible ones. */
+export function buildTicketViewQuery(context: RequestContext): SelectQueryBuilder<DB, 'tickets', Ticket> {
+  const isParticipant = buildParticipantCondition(context);
+  const unreadCount = sql<number>`case when ${isParticipant} then ${buildUnreadCommentCount(context)} else 0 end`;
+  return context.database
+    .selectFrom('tickets')
+    .select(ticketColumns)
+    .select([unreadCount.as('unreadCount'), buildUnreadCondition(context).as('isUnread')])
+    .where('companyId', '=', context.companyId);
+}
+
+export function selectTicketView(context: RequestContext, ticketId: string): Promise<Ticket> {
+  return buildTicketViewQuery(context).where('id', '=', ticketId).executeTakeFirstOrThrow();
+}
+
+export function selectTicketViews(context: RequestContext, ticketIds: string[]): Promise<Ticket[]> {
+  return buildTicketViewQuery(context)
+    .where(sql<boolean>`id = any(${ticketIds})`)
+    .execute();
+}
