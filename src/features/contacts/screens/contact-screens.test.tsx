@@ -1,0 +1,111 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildContact, buildContactOverview } from '@test/factories/contact.factory';
+import { buildProfile } from '@test/factories/member.factory';
+import { buildPage } from '@test/factories/page.factory';
+import { DROPPED_CONNECTION } from '@test/fake-server';
+import { renderScreen } from '@test/render-screen';
+import { adapters, server } from '@test/test-session';
+import { ContactScreen } from './contact.screen';
+import { ContactsScreen } from './contacts.screen';
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('ContactsScreen', () => {
+  function renderContacts(response) {
+    server.respondTo('GET /contacts', response);
+    return renderScreen(ContactsScreen);
+  }
+
+  it('shows the empty state', async () => {
+    await renderContacts(buildPage());
+
+    expect(await screen.findByText('No contacts yet')).toBeOnTheScreen();
+  });
+
+  it('shows the error view when nothing is cached', async () => {
+    await renderContacts(DROPPED_CONNECTION);
+
+    expect(await screen.findByText('Couldn’t load your contacts')).toBeOnTheScreen();
+  });
+
+  it('starts one section per initial', async () => {
+    await renderContacts(buildPage(['3M', 'Aisha', 'Amara', 'Ben'].map((name) => buildContact({ name }))));
+    await screen.findByText('Ben');
+
+    const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
+
+    expect(headings).toEqual(['Contacts', '#', 'A', 'B']);
+  });
+
+  it('searches for the typed text', async () => {
+    await renderContacts(({ query }) => buildPage(query.search === '0117' ? [buildContact()] : []));
+
+    fireEvent.changeText(screen.getByLabelText('Name, company, phone or email'), ' 0117');
+
+    expect(await screen.findByText('Lucía Fernández')).toBeOnTheScreen();
+  });
+});
+
+describe('ContactScreen', () => {
+  async function renderContact(overrides = {}, role = 'manager') {
+    const contact = buildContact(overrides);
+    server.respondTo(`GET /contacts/${contact.id}`, contact);
+    server.respondTo(
+      `GET /contacts/${contact.id}/overview`,
+      buildContactOverview({ conversationCount: 3, noteCount: 1, colleagueCount: 2 }),
+    );
+    server.respondTo(`GET /contacts/${contact.id}/timeline`, buildPage());
+    return renderScreen(ContactScreen, { params: { contactId: contact.id }, profile: buildProfile({ role }) });
+  }
+
+  it("opens the contact's colleagues", async () => {
+    const { navigationActions } = await renderContact({ org: 'Casa Verde' });
+
+    fireEvent.press(await screen.findByText('2 colleagues'));
+
+    expect(navigationActions).toMatchObject([{ payload: { name: 'ContactGroup', params: { org: 'Casa Verde' } } }]);
+  });
+
+  it('shares an escaped vCard under a safe file name', async () => {
+    await renderContact({
+      name: '../Lucía F.',
+      org: 'Verde; Inc',
+      phones: [{ value: '+34612555014', label: 'mobile' }],
+    });
+
+    await pressButton('Share');
+
+    await waitFor(() => expect(adapters.fileTransfer.shareFile).toHaveBeenCalled());
+    expect(adapters.fileTransfer.saveTextDownload).toHaveBeenCalledWith(
+      'BEGIN:VCARD\r\nVERSION:3.0\r\nFN:../Lucía F.\r\nN:F.;../Lucía;;;\r\nORG:Verde\\; Inc\r\nTEL;TYPE=CELL:+34612555014\r\nEND:VCARD\r\n',
+      'contacts/Lucía F.vcf',
+    );
+  });
+
+  it('says what a deletion takes with it', async () => {
+    await renderContact({ org: 'Casa Verde' });
+    await screen.findByText('2 colleagues');
+
+    await pressButton('More actions');
+    await pressButton('Delete contact');
+
+    expect(await screen.findByText(/also deletes 3 conversations and 1 note/)).toBeOnTheScreen();
+  });
+
+  it("offers an agent no way to remove another member's contact", async () => {
+    await renderContact({}, 'agent');
+
+    await pressButton('More actions');
+
+    await screen.findByText('Block');
+    expect(screen.queryByText(/Delete contact|Erase all data/)).toBeNull();
+  });
+
+  it('offers to restore a deleted contact', async () => {
+    await renderContact({ deletedAt: '2027-01-04T09:00:00.000Z' });
+
+    expect(await screen.findByRole('button', { name: 'Restore contact' })).toBeOnTheScreen();
+  });
+});
