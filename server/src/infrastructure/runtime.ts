@@ -6,7 +6,6 @@ import type { Config } from './config.ts';
 import type { DB } from './database/schema.generated.ts';
 import type { RateLimiter } from './http/rate-limiter.ts';
 import type { PushSender } from './push/push-sender.ts';
-import type { DownloadPolicy } from './storage/download-policy.ts';
 import type { FileStorage } from './storage/file-storage.ts';
 
 /** What an entry point hands in: the real implementations in production, fakes in dev and tests. */
@@ -23,6 +22,10 @@ export interface Runtime extends Dependencies {
   database: Kysely<DB>;
   socketServer: SocketServer;
   rateLimiter: RateLimiter;
-  downloadPolicies: DownloadPolicy[];
+  /** The modules' `DownloadPolicy` values. That type refers to `Context`, which is built from this one. */
+  downloadPolicies: {
+    holderType: string;
+    canDownload(context: Runtime, holderId: string): boolean | Promise<boolean>;
+  }[];
   listSubscriberNames: (eventType: string) => string[];
 }

@@ -12,6 +12,14 @@ const POLL_INTERVAL_MS = 500;
 const HEARTBEAT_INTERVAL_MS = 5000;
 const HEARTBEAT_TIMEOUT_SECONDS = 30;
 
+// Fetching and completing jobs in batches saves two queries per job under load.
+// Only batched completions are awaited by runner.stop().
+const BATCHING_OPTIONS = {
+  localQueue: { size: 50, refetchDelay: { durationMs: 40, threshold: 10 } },
+  completeJobBatchDelay: 50,
+  failJobBatchDelay: 0,
+};
+
 export function executeJob(runtime: Runtime, handler: JobHandler, { companyId, data }: JobPayload): Promise<void> {
   const scope = { companyId, actor: SYSTEM_ACTOR };
   return handler.isTransactional
@@ -53,6 +61,7 @@ export async function startJobWorker(runtime: Runtime, handlers: JobHandler[]): 
     noHandleSignals: true,
     // Compares run_at with this process's time, so that a timer never runs early by the Clock.
     useNodeTime: true,
+    preset: { worker: BATCHING_OPTIONS },
     logger: new WorkerLogger(() => (level: string, message) => {
       runtime.logger[level === 'error' ? 'error' : 'debug'](message);
     }),
