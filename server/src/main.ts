@@ -21,7 +21,7 @@ await runEntryPoint(async () => {
     pushSender: socketPushSender,
     fileStorage: createLocalFileStorage(config.STORAGE_DIRECTORY),
   });
-  await app.startJobs();
+  if (config.RUN_JOBS) await app.startJobs();
   const port = await app.startListening();
   registerShutdownHandler(app.shutDown);
   logger.info({ host: config.HOST, port }, 'Server listening');

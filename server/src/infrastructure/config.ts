@@ -16,6 +16,7 @@ const configSchema = z.object({
   WHATSAPP_API_URL: z.url({ protocol: /^https?$/ }).default('https://graph.facebook.com/v24.0'),
   HOST: z.string().default('localhost'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  RUN_JOBS: z.stringbool().default(true),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   STORAGE_DIRECTORY: z.string().min(1).default(path.join(SERVER_DIRECTORY, 'storage')),

@@ -43,9 +43,8 @@ function buildListCondition(context: RequestContext, query: ConversationQuery): 
   if (channel) conditions.push(sql`conversations.channel = ${sql.lit(channel)}`);
   if (assigneeId) conditions.push(sql`conversations.assignee_id = ${assigneeId}`);
   if (readState === 'unread') conditions.push(buildUnreadCondition(context));
-  if (tagId) {
-    conditions.push(sql`conversations.id in (select conversation_id from conversation_tags where tag_id = ${tagId})`);
-  }
+  // The first term matches the predicate of the partial index.
+  if (tagId) conditions.push(sql`conversations.tag_ids <> '{}' and ${tagId} = any(conversations.tag_ids)`);
   if (sort === 'longest_waiting') {
     conditions.push(sql`conversations.waiting_since is not null and conversations.status <> 'closed'`);
   }
