@@ -10,6 +10,7 @@ import { attachClientEvents } from './infrastructure/realtime/client-event.ts';
 import { createSocketServer } from './infrastructure/realtime/socket-server.ts';
 import type { Dependencies, Runtime } from './infrastructure/runtime.ts';
 import type { ServerModule } from './infrastructure/server-module.ts';
+import { createAutomationRegistry } from './modules/automations/definitions/registry.ts';
 import { serverModules } from './server-modules.ts';
 
 const QUERY_POOL_SIZE = 15;
@@ -44,6 +45,7 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
     socketServer: createSocketServer(auxiliaryPool, logger),
     rateLimiter: new RateLimiter(auxiliaryPool),
     downloadPolicies: modules.flatMap((module) => module.downloadPolicies ?? []),
+    automationRegistry: createAutomationRegistry(modules),
     listSubscriberNames: (eventType) =>
       subscribers.filter(({ eventTypes }) => eventTypes.includes(eventType)).map(({ name }) => name),
   };

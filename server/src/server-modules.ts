@@ -1,8 +1,11 @@
 import type { ServerModule } from './infrastructure/server-module.ts';
 import { authModule } from './modules/auth/auth.module.ts';
+import { automationsModule } from './modules/automations/automations.module.ts';
 import { cannedResponsesModule } from './modules/canned-responses/canned-responses.module.ts';
 import { businessHoursModule } from './modules/business-hours/business-hours.module.ts';
 import { channelsModule } from './modules/channels/channels.module.ts';
+import { companyAutomationsModule } from './modules/company-automations/company-automations.module.ts';
+import { contactAutomationsModule } from './modules/contact-automations/contact-automations.module.ts';
 import { contactFieldsModule } from './modules/contact-fields/contact-fields.module.ts';
 import { contactMergesModule } from './modules/contact-merges/contact-merges.module.ts';
 import { contactsModule } from './modules/contacts/contacts.module.ts';
@@ -12,6 +15,7 @@ import { filesModule } from './modules/files/files.module.ts';
 import { emailModule } from './modules/email/email.module.ts';
 import { healthModule } from './modules/health/health.module.ts';
 import { homeModule } from './modules/home/home.module.ts';
+import { inboxAutomationsModule } from './modules/inbox-automations/inbox-automations.module.ts';
 import { membersModule } from './modules/members/members.module.ts';
 import { messagesModule } from './modules/messages/messages.module.ts';
 import { newConversationsModule } from './modules/new-conversations/new-conversations.module.ts';
@@ -26,6 +30,7 @@ import { slaPoliciesModule } from './modules/sla-policies/sla-policies.module.ts
 import { ticketCategoriesModule } from './modules/ticket-categories/ticket-categories.module.ts';
 import { ticketCommentsModule } from './modules/ticket-comments/ticket-comments.module.ts';
 import { ticketsModule } from './modules/tickets/tickets.module.ts';
+import { ticketAutomationsModule } from './modules/ticket-automations/ticket-automations.module.ts';
 import { webchatModule } from './modules/webchat/webchat.module.ts';
 import { whatsappModule } from './modules/whatsapp/whatsapp.module.ts';
 
@@ -55,6 +60,12 @@ export const serverModules: ServerModule[] = [
   notesModule,
   cannedResponsesModule,
   searchModule,
+  automationsModule,
+  // The catalogue lists automation definitions in the order of their modules.
+  inboxAutomationsModule,
+  contactAutomationsModule,
+  ticketAutomationsModule,
+  companyAutomationsModule,
   slaPoliciesModule,
   ticketCategoriesModule,
   ticketsModule,

@@ -17,6 +17,8 @@ export const SYSTEM_ACTOR: Actor = { type: 'system', id: null };
 export interface Scope {
   companyId: string;
   actor: Actor;
+  /** Set while an automation acts. Domain events and jobs inherit it, so they belong to the run's causal chain. */
+  causeId?: string;
 }
 
 export interface MemberScope extends Scope {

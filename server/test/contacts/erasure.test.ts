@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createMultipartEmail } from '../email/sample-emails.ts';
+import { createTestAutomation } from '../factories/automation.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import {
   createTestContact,
@@ -61,12 +62,17 @@ async function addEmail(company) {
   await channel.pipeEmail(createMultipartEmail('mixed', parts, { From: `Zara ${SURNAME} <${EMAIL}>` }));
 }
 
+async function addAutomations(company) {
+  await createTestAutomation(company, { conditions: [{ type: 'conversation.message_text', operator: 'is_set' }] });
+}
+
 describe('erasing a contact', () => {
   let company, client, contact, personalTerms;
 
   beforeEach(async () => {
     company = await createTestCompany();
     client = company.manager.client;
+    await addAutomations(company);
     const field = await createTestContactField(company);
     contact = await createTestContact(company, {
       name: `Zara ${SURNAME}`,
@@ -100,6 +106,7 @@ describe('erasing a contact', () => {
   it('starts from copies in every module', async () => {
     expect(await listTablesContaining([SURNAME, PHONE_DIGITS])).toEqual(
       expect.arrayContaining([
+        'automation_runs',
         'contact_addresses',
         'contact_merges',
         'contacts',

@@ -32,6 +32,16 @@ function getContactNotesTarget(contactId: string): NotificationTarget {
 export const NOTIFICATION_DEFINITIONS: Record<NotificationType, NotificationDefinition> = {
   customer_message: { category: 'inbox', icon: 'chatbubble', tone: 'primary', getTarget: getConversationTarget },
   conversation_assigned: { category: 'inbox', icon: 'person-add', tone: 'teal', getTarget: getConversationTarget },
+  automation_conversation: { category: 'inbox', icon: 'flash', tone: 'violet', getTarget: getConversationTarget },
+  automation_contact: {
+    category: 'inbox',
+    icon: 'flash',
+    tone: 'violet',
+    getTarget: (contactId) => ({ name: 'Contact', params: { contactId } }),
+  },
+  automation_ticket: { category: 'helpdesk', icon: 'flash', tone: 'violet' },
+  automation_reminder: { category: 'calendar', icon: 'flash', tone: 'violet' },
+  automation_disabled: { category: 'inbox', icon: 'flash-off', tone: 'danger' },
   follow_up_due: { category: 'inbox', icon: 'alarm', tone: 'warning', getTarget: getConversationTarget },
   delivery_failed: { category: 'inbox', icon: 'alert-circle', tone: 'danger', getTarget: getConversationTarget },
   channel_broken: { category: 'inbox', icon: 'warning', tone: 'danger' },

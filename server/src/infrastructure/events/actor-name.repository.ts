@@ -4,4 +4,5 @@ import { sql } from 'kysely';
 export const domainEventActorName = sql<string | null>`case domain_events.actor_type
   when 'member' then (select name from members where members.id = domain_events.actor_id)
   when 'contact' then (select name from contacts where contacts.id = domain_events.actor_id)
+  when 'automation' then (select name from automations where automations.id = domain_events.actor_id)
 end`;

@@ -35,6 +35,7 @@ export function recordDomainEvent(context: Context, event: NewDomainEvent): void
     entityId: event.entityId,
     actorType: context.actor.type,
     actorId: context.actor.id,
+    causeId: context.causeId,
     data: JSON.stringify(event.data),
     occurredAt: context.clock.now(),
   });

@@ -40,6 +40,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   ticket_category_limit_reached: 409,
   last_ticket_category: 409,
   shortcut_taken: 409,
+  automation_limit_reached: 409,
+  automation_run_outdated: 409,
   upload_not_found: 409,
   payload_too_large: 413,
   file_too_large: 413,

@@ -20,8 +20,8 @@ const BATCHING_OPTIONS = {
   failJobBatchDelay: 0,
 };
 
-export function executeJob(runtime: Runtime, handler: JobHandler, { companyId, data }: JobPayload): Promise<void> {
-  const scope = { companyId, actor: SYSTEM_ACTOR };
+export function executeJob(runtime: Runtime, handler: JobHandler, { data, ...origin }: JobPayload): Promise<void> {
+  const scope = { ...origin, actor: SYSTEM_ACTOR };
   return handler.isTransactional
     ? runInTransaction(runtime, scope, (context) => handler.run(context, data))
     : handler.run(createReadContext(runtime, scope), data);

@@ -9,6 +9,7 @@ export interface JobDefinition<TData extends object> {
 
 export interface JobPayload {
   companyId: string;
+  causeId?: string;
   data: object;
 }
 
@@ -41,7 +42,7 @@ export function enqueueJob<TData extends object>(
   options: Partial<Pick<PendingJob, 'runAt' | 'jobKey' | 'maxAttempts'>> = {},
 ): void {
   const effects = getPendingEffects(context);
-  const payload: JobPayload = { companyId: context.companyId, data };
+  const payload: JobPayload = { companyId: context.companyId, causeId: context.causeId, data };
   // One upsert statement cannot affect the same key twice.
   if (options.jobKey) effects.jobs = effects.jobs.filter(({ jobKey }) => jobKey !== options.jobKey);
   effects.jobs.push({ ...options, name: job.name, payload, runAt: options.runAt ?? context.clock.now() });

@@ -14,6 +14,10 @@ const messageNoticeSchema = z
 /** What a channel knows about a message besides its text and attachments. Each channel has its own property. */
 export const messageDetailsSchema = z
   .object({
+    automation: z
+      .object({ id: z.uuid(), name: z.string() })
+      .optional()
+      .meta({ description: 'The automation that sent the reply.' }),
     email: emailDetailsSchema.optional(),
     notices: z.array(messageNoticeSchema).optional(),
     whatsapp: whatsappDetailsSchema.optional(),

@@ -57,9 +57,11 @@ export async function sendReply(
     entityId: conversation.id,
     data: { messageId: reply.id },
   });
+  const { body, details } = await resolveReplyContent(context, conversation, reply);
   const message = await appendMessage(context, conversation, {
     id: reply.id,
-    ...(await resolveReplyContent(context, conversation, reply)),
+    body,
+    details: JSON.stringify({ ...details, automation: reply.details?.automation }),
     attachments: await attachMessageFiles(context, reply, authorId),
     quotedSequence: reply.quotedSequence ?? null,
     direction: 'out',

@@ -27,6 +27,11 @@ interface NotificationDefinition {
 const DEFINITIONS = {
   customer_message: { category: 'inbox', minimumRole: 'agent', entity: 'conversation', isCollapsible: true },
   conversation_assigned: { category: 'inbox', minimumRole: 'agent', entity: 'conversation' },
+  automation_conversation: { category: 'inbox', minimumRole: 'agent', entity: 'conversation' },
+  automation_contact: { category: 'inbox', minimumRole: 'agent', entity: 'contact' },
+  automation_ticket: { category: 'helpdesk', minimumRole: 'member' },
+  automation_reminder: { category: 'calendar', minimumRole: 'member' },
+  automation_disabled: { category: 'inbox', minimumRole: 'manager' },
   follow_up_due: { category: 'inbox', minimumRole: 'agent', entity: 'conversation' },
   conversation_mention: { category: 'inbox', minimumRole: 'agent', entity: 'conversation' },
   contact_mention: { category: 'inbox', minimumRole: 'agent', entity: 'contact' },

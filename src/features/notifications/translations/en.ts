@@ -32,6 +32,11 @@ export const en = {
   types: {
     customer_message: 'New message',
     conversation_assigned: '{{actor}} assigned this to you',
+    automation_conversation: 'From an automation',
+    automation_contact: 'From an automation',
+    automation_ticket: 'From an automation',
+    automation_reminder: 'Scheduled reminder',
+    automation_disabled: 'This automation failed five times in a row and was turned off',
     follow_up_due: 'Time to follow up',
     delivery_failed: 'A reply wasn’t delivered',
     channel_broken: 'This channel stopped working. Check it on the website.',

@@ -35,6 +35,11 @@ export const es: TranslationOf<typeof en> = {
   types: {
     customer_message: 'Mensaje nuevo',
     conversation_assigned: '{{actor}} te asignó esta conversación',
+    automation_conversation: 'De una automatización',
+    automation_contact: 'De una automatización',
+    automation_ticket: 'De una automatización',
+    automation_reminder: 'Recordatorio programado',
+    automation_disabled: 'Esta automatización falló cinco veces seguidas y se desactivó',
     follow_up_due: 'Toca hacer el seguimiento',
     delivery_failed: 'No se entregó una respuesta',
     channel_broken: 'Este canal ha dejado de funcionar. Revísalo en la web.',

@@ -30,6 +30,8 @@ export const en = {
   ticket_category_name_conflict: 'Another category already has this name.',
   ticket_category_limit_reached: 'You can have up to 24 categories.',
   last_ticket_category: 'Keep at least one category.',
+  automation_limit_reached: 'You can have up to 200 automations.',
+  automation_run_outdated: 'The automation has changed too much to repeat this run.',
   shortcut_taken: 'Another saved reply already has this shortcut.',
   recipient_blocked: 'This contact is blocked. Unblock them to write to them.',
   assignee_unavailable: 'That person can’t be assigned. Choose someone else.',

@@ -31,6 +31,8 @@ export const es: TranslationOf<typeof en> = {
   ticket_category_name_conflict: 'Otra categoría ya tiene este nombre.',
   ticket_category_limit_reached: 'Puedes tener hasta 24 categorías.',
   last_ticket_category: 'Conserva al menos una categoría.',
+  automation_limit_reached: 'Puedes tener hasta 200 automatizaciones.',
+  automation_run_outdated: 'La automatización ha cambiado demasiado para repetir esta ejecución.',
   shortcut_taken: 'Otra respuesta guardada ya tiene este atajo.',
   recipient_blocked: 'Este contacto está bloqueado. Desbloquéalo para escribirle.',
   assignee_unavailable: 'No se puede asignar a esa persona. Elige a otra.',

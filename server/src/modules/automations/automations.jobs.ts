@@ -1,0 +1,23 @@
+import { defineSubscriber } from '../../infrastructure/events/subscriber.ts';
+import { handleJob } from '../../infrastructure/jobs/job.ts';
+import { installDefaultAutomations } from './automations.service.ts';
+import { dispatchEvents, dispatchJob } from './engine/dispatch.service.ts';
+import { performExternalCall } from './engine/external-call.service.ts';
+import { externalCallJob } from './engine/run-outcome.service.ts';
+import { deleteExpiredRuns, runRetentionJob } from './engine/run-retention.service.ts';
+import { runSchedule, scheduleJob } from './engine/schedule.service.ts';
+import { runTimer, timerJob } from './engine/timer.service.ts';
+
+export const automationJobHandlers = [
+  handleJob(dispatchJob, (context, { eventIds }) => dispatchEvents(context, eventIds)),
+  handleJob(timerJob, runTimer),
+  handleJob(scheduleJob, runSchedule),
+  handleJob(externalCallJob, performExternalCall, { isTransactional: false }),
+  handleJob(runRetentionJob, deleteExpiredRuns),
+];
+
+export const defaultAutomationsSubscriber = defineSubscriber({
+  name: 'automations.install_defaults',
+  eventTypes: ['company.created'],
+  handler: installDefaultAutomations,
+});

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../../infrastructure/context.ts';
+import type { AutomationRow } from '../automations.repository.ts';
+import type { SubjectReference } from '../definitions/subject.ts';
+import { hasRun, insertRun } from '../runs.repository.ts';
+import { executeActions } from './action-execution.service.ts';
+import type { Evaluator } from './evaluator.ts';
+import { enqueuePendingActions, getRunStatus, handleRunStatus } from './run-outcome.service.ts';
+import { scheduleRunDeletion } from './run-retention.service.ts';
+
+export function wasEnabledAt({ enabledAt }: AutomationRow, time: Date): boolean {
+  return enabledAt !== null && enabledAt <= time;
+}
+
+/**
+ * Runs and records the automation if it matches: at most once per `idempotencyKey`, and once per causal chain.
+ * The subject must be locked.
+ */
+export async function runAutomation(
+  context: Context,
+  evaluator: Evaluator,
+  automation: AutomationRow,
+  { reference, idempotencyKey }: { reference: SubjectReference; idempotencyKey: string },
+): Promise<void> {
+  const subject = await evaluator.findSubject(context, reference);
+  if (!subject) return;
+  const evaluation = evaluator.evaluateRule(automation, subject);
+  if (!evaluation.isMatch) return;
+
+  const runId = randomUUID();
+  const causeId = context.causeId ?? reference.event?.id ?? runId;
+  const runKeys = { automationId: automation.id, idempotencyKey, causeId };
+  if (await hasRun(context, runKeys)) return;
+
+  const actions = await executeActions({ ...context, causeId }, { evaluator, automation, reference, runId });
+  const report = { ...evaluation.report, actions };
+  const status = getRunStatus(report);
+  await insertRun(context, {
+    id: runId,
+    ...runKeys,
+    subjectType: subject.type,
+    subjectId: subject.id,
+    eventId: subject.event?.id ?? null,
+    contactId: subject.contactId ?? null,
+    conversationId: subject.conversationId ?? null,
+    status,
+    report,
+  });
+  enqueuePendingActions(context, automation, runId, report);
+  scheduleRunDeletion(context);
+  await handleRunStatus(context, automation, status);
+}

@@ -1,0 +1,102 @@
+import {
+  createBooleanType,
+  createChoiceType,
+  createListType,
+  defineCondition,
+  NUMBER_TYPE,
+  TEXT_TYPE,
+} from '../automations/definitions/condition.ts';
+import { STATUS_LABELS } from './conversation.subject.ts';
+
+const CHANNEL_LABELS = {
+  webchat: { en: 'Web chat', es: 'Chat web' },
+  email: { en: 'Email', es: 'Correo' },
+  whatsapp: 'WhatsApp',
+};
+
+export const conversationConditions = [
+  defineCondition({
+    type: 'conversation.message_text',
+    recordType: 'conversation',
+    icon: 'text',
+    label: { en: 'Message text', es: 'Texto del mensaje' },
+    summary: { en: 'the message', es: 'el mensaje' },
+    valueType: TEXT_TYPE,
+    getValue: ({ messageText }) => messageText,
+  }),
+  defineCondition({
+    type: 'conversation.channel',
+    recordType: 'conversation',
+    icon: 'chatbubbles',
+    label: { en: 'Channel', es: 'Canal' },
+    summary: { en: 'the channel', es: 'el canal' },
+    valueType: createChoiceType({ labels: CHANNEL_LABELS }),
+    getValue: ({ channel }) => channel,
+  }),
+  defineCondition({
+    type: 'conversation.status',
+    recordType: 'conversation',
+    icon: 'file-tray',
+    label: { en: 'Status', es: 'Estado' },
+    summary: { en: 'the status', es: 'el estado' },
+    valueType: createChoiceType({ labels: STATUS_LABELS }),
+    getValue: ({ status }) => status,
+  }),
+  defineCondition({
+    type: 'conversation.assignee',
+    recordType: 'conversation',
+    icon: 'person',
+    label: { en: 'Assignee', es: 'Persona asignada' },
+    summary: { en: 'the assignee', es: 'la persona asignada' },
+    valueType: createChoiceType({ source: 'agents', isNullable: true }),
+    getValue: ({ assigneeId }) => assigneeId,
+  }),
+  defineCondition({
+    type: 'conversation.assignee_team',
+    recordType: 'conversation',
+    icon: 'people',
+    label: { en: 'Assignee’s team', es: 'Equipo de la persona asignada' },
+    summary: { en: 'the assignee’s team', es: 'el equipo de la persona asignada' },
+    valueType: createChoiceType({ source: 'teams' }),
+    getValue: ({ assigneeTeamIds }) => assigneeTeamIds,
+  }),
+  defineCondition({
+    type: 'conversation.tags',
+    recordType: 'conversation',
+    icon: 'pricetag',
+    label: { en: 'Tags', es: 'Etiquetas' },
+    summary: { en: 'the tag list', es: 'la lista de etiquetas' },
+    valueType: createListType({ source: 'tags' }),
+    getValue: ({ tagIds }) => tagIds,
+  }),
+  defineCondition({
+    type: 'conversation.email_subject',
+    recordType: 'conversation',
+    icon: 'mail',
+    label: { en: 'Email subject', es: 'Asunto del correo' },
+    summary: { en: 'the subject', es: 'el asunto' },
+    valueType: TEXT_TYPE,
+    getValue: ({ emailSubject }) => emailSubject,
+  }),
+  defineCondition({
+    type: 'conversation.has_attachment',
+    recordType: 'conversation',
+    icon: 'attach',
+    label: { en: 'Attachment', es: 'Archivo adjunto' },
+    summary: { en: 'the message', es: 'el mensaje' },
+    valueType: createBooleanType({
+      true: { en: 'the message has an attachment', es: 'el mensaje tiene un adjunto' },
+      false: { en: 'the message has no attachment', es: 'el mensaje no tiene adjuntos' },
+    }),
+    getValue: ({ hasAttachment }) => hasAttachment,
+  }),
+  defineCondition({
+    type: 'conversation.rating',
+    recordType: 'conversation',
+    icon: 'star',
+    label: { en: 'Rating, from 1 to 5', es: 'Valoración, de 1 a 5' },
+    summary: { en: 'the rating', es: 'la valoración' },
+    valueType: NUMBER_TYPE,
+    getValue: ({ ratingScore }) => ratingScore,
+  }),
+];

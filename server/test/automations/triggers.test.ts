@@ -1,0 +1,256 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { buildRule, buildStep, createTestAutomation, listRunsAfter } from '../factories/automation.factory.ts';
+import { createTestCompany } from '../factories/company.factory.ts';
+import { createTestContact } from '../factories/contact.factory.ts';
+import { createTestConversation, sendTestReply } from '../factories/conversation.factory.ts';
+import { createTestTag } from '../factories/tag.factory.ts';
+import { createTestTicket, postTestComment } from '../factories/ticket.factory.ts';
+import { createTestWhatsappChannel, listOpenConversations } from '../factories/whatsapp.factory.ts';
+import { startCloudApi } from '../support/cloud-api.ts';
+import { clock, server } from '../support/test-server.ts';
+
+const RECIPIENT_UNREACHABLE_CODE = 131026;
+
+async function changeConversation(company, ...changeSets) {
+  const conversation = await createTestConversation(company);
+  for (const changes of changeSets) await company.agent.client.patch(conversation.path, changes);
+  return conversation;
+}
+
+async function changeTicket({ member, manager }, changes) {
+  await manager.client.patch((await createTestTicket(member)).path, changes);
+}
+
+async function failDelivery(company) {
+  (await startCloudApi()).failNextRequest(RECIPIENT_UNREACHABLE_CODE);
+  const [{ id }] = await listOpenConversations(company);
+  await sendTestReply(company.agent, { path: `/conversations/${id}` });
+}
+
+/** `causeTrigger` is what a person does. The run is expected `delayMinutes` later, and not before. */
+const TRIGGER_CASES = [
+  { type: 'conversation.message_received', causeTrigger: createTestConversation },
+  { type: 'conversation.created', causeTrigger: createTestConversation },
+  {
+    type: 'conversation.reopened',
+    causeTrigger: (company) => changeConversation(company, { status: 'closed' }, { status: 'open' }),
+  },
+  {
+    type: 'conversation.assigned',
+    causeTrigger: (company) => changeConversation(company, { assigneeId: company.agent.id }, { assigneeId: null }),
+  },
+  { type: 'conversation.closed', causeTrigger: (company) => changeConversation(company, { status: 'closed' }) },
+  {
+    type: 'conversation.tagged',
+    causeTrigger: async (company) => changeConversation(company, { addTagIds: [(await createTestTag(company)).id] }),
+  },
+  {
+    type: 'conversation.rated',
+    causeTrigger: async (company) => {
+      const { visitor } = await changeConversation(company, { status: 'closed' });
+      await visitor.client.post('/webchat/rating', { id: randomUUID(), score: 4 });
+    },
+  },
+  {
+    type: 'conversation.delivery_failed',
+    causeTrigger: async (company) => {
+      await startCloudApi();
+      await (await createTestWhatsappChannel(company)).receiveMessage();
+      await listRunsAfter(company);
+      await failDelivery(company);
+    },
+  },
+  {
+    type: 'conversation.no_agent_reply',
+    params: { minutes: 30 },
+    causeTrigger: createTestConversation,
+    delayMinutes: 30,
+  },
+  {
+    type: 'conversation.no_customer_reply',
+    params: { minutes: 30 },
+    causeTrigger: async (company) => sendTestReply(company.agent, await createTestConversation(company)),
+    delayMinutes: 30,
+  },
+  {
+    type: 'conversation.follow_up_overdue',
+    params: { minutes: 30 },
+    causeTrigger: (company) =>
+      changeConversation(company, { followUp: { dueAt: '2027-01-12T10:00:00.000Z', isConditional: false } }),
+    delayMinutes: 90,
+  },
+  { type: 'contact.created', causeTrigger: createTestContact },
+  {
+    type: 'contact.stage_changed',
+    causeTrigger: async (company) => {
+      const { path, version } = await createTestContact(company);
+      await company.agent.client.patch(path, { stage: 'customer', version });
+    },
+  },
+  { type: 'ticket.created', causeTrigger: ({ member }) => createTestTicket(member) },
+  {
+    type: 'ticket.commented',
+    causeTrigger: async ({ member }) => postTestComment(member, await createTestTicket(member)),
+  },
+  { type: 'ticket.status_changed', causeTrigger: (company) => changeTicket(company, { status: 'resolved' }) },
+  { type: 'ticket.priority_changed', causeTrigger: (company) => changeTicket(company, { priority: 'high' }) },
+  {
+    type: 'ticket.deadline_near',
+    causeTrigger: async ({ member }) => {
+      await createTestTicket(member, { priority: 'urgent' });
+      clock.advanceTime({ minutes: 14 });
+    },
+  },
+  {
+    type: 'ticket.deadline_missed',
+    causeTrigger: ({ member }) => createTestTicket(member, { priority: 'urgent' }),
+    delayMinutes: 15,
+  },
+  {
+    type: 'ticket.unchanged',
+    params: { minutes: 30 },
+    causeTrigger: ({ member }) => createTestTicket(member),
+    delayMinutes: 30,
+  },
+  { type: 'schedule.daily', params: { minuteOfDay: 10 * 60 }, delayMinutes: 60 },
+  { type: 'schedule.weekly', params: { weekdays: ['4'], minuteOfDay: 9 * 60 }, delayMinutes: 48 * 60 },
+];
+
+function createNotifyingAutomation(company, type, params = {}) {
+  const { recordType } = server.runtime.automationRegistry.triggers.find((trigger) => trigger.type === type);
+  const actions = [buildStep(`${recordType}.notify`, { recipients: ['managers'] })];
+  return createTestAutomation(company, { trigger: buildStep(type, params), actions });
+}
+
+describe('triggers', () => {
+  it('has a case for every trigger', () => {
+    const getType = ({ type }) => type;
+
+    expect(TRIGGER_CASES.map(getType).sort()).toEqual(server.runtime.automationRegistry.triggers.map(getType).sort());
+  });
+
+  it.each(TRIGGER_CASES)('$type fires once', async ({ type, params, causeTrigger, delayMinutes = 0 }) => {
+    const company = await createTestCompany();
+    await createNotifyingAutomation(company, type, params);
+
+    await causeTrigger?.(company);
+
+    expect(await listRunsAfter(company, { minutes: delayMinutes })).toMatchObject([{ status: 'ok' }]);
+  });
+
+  it.each(TRIGGER_CASES.filter(({ delayMinutes }) => delayMinutes))(
+    '$type does not fire a minute early',
+    async ({ type, params, causeTrigger, delayMinutes }) => {
+      const company = await createTestCompany();
+      await createNotifyingAutomation(company, type, params);
+
+      await causeTrigger?.(company);
+
+      expect(await listRunsAfter(company, { minutes: delayMinutes - 1 })).toEqual([]);
+    },
+  );
+
+  it('conversation.tagged ignores a tag other than the chosen one', async () => {
+    const company = await createTestCompany();
+    await createNotifyingAutomation(company, 'conversation.tagged', { tagId: (await createTestTag(company)).id });
+
+    await changeConversation(company, { addTagIds: [(await createTestTag(company, { name: 'Quote' })).id] });
+
+    expect(await listRunsAfter(company)).toEqual([]);
+  });
+
+  it('ticket.commented ignores an internal note', async () => {
+    const company = await createTestCompany();
+    await createNotifyingAutomation(company, 'ticket.commented');
+
+    await postTestComment(company.manager, await createTestTicket(company.member), { visibility: 'internal' });
+
+    expect(await listRunsAfter(company)).toEqual([]);
+  });
+});
+
+describe('timers', () => {
+  async function createWaitingScenario() {
+    const company = await createTestCompany();
+    const automation = await createNotifyingAutomation(company, 'conversation.no_agent_reply', { minutes: 30 });
+    const conversation = await createTestConversation(company);
+    await listRunsAfter(company, { minutes: 10 });
+    return { company, automation, conversation };
+  }
+
+  it("stops at an agent's reply", async () => {
+    const { company, conversation } = await createWaitingScenario();
+
+    await sendTestReply(company.agent, conversation);
+
+    expect(await listRunsAfter(company, { hours: 1 })).toEqual([]);
+  });
+
+  it('fires once per wait, however often the customer writes', async () => {
+    const { company, conversation } = await createWaitingScenario();
+    await listRunsAfter(company, { minutes: 20 });
+
+    await conversation.visitor.sendMessage('Hello?');
+
+    expect(await listRunsAfter(company, { hours: 1 })).toHaveLength(1);
+  });
+
+  it('stays cancelled when the automation is turned off and on again', async () => {
+    const { company, automation } = await createWaitingScenario();
+
+    for (const enabled of [false, true]) await company.manager.client.patch(automation.path, { enabled });
+
+    expect(await listRunsAfter(company, { hours: 1 })).toEqual([]);
+  });
+
+  it('waits for a duration that was made longer', async () => {
+    const { company, automation } = await createWaitingScenario();
+    const trigger = buildStep('conversation.no_agent_reply', { minutes: 60 });
+
+    await company.manager.client.put(automation.path, buildRule({ trigger }));
+
+    expect(await listRunsAfter(company, { minutes: 49 })).toEqual([]);
+    expect(await listRunsAfter(company, { minutes: 1 })).toHaveLength(1);
+  });
+
+  it('serves automations with different durations', async () => {
+    const company = await createTestCompany();
+    for (const minutes of [60, 30])
+      await createNotifyingAutomation(company, 'conversation.no_agent_reply', { minutes });
+
+    await createTestConversation(company);
+
+    expect(await listRunsAfter(company, { minutes: 30 })).toHaveLength(1);
+    expect(await listRunsAfter(company, { minutes: 30 })).toHaveLength(2);
+  });
+});
+
+describe('schedules', () => {
+  it("keeps the company's local time when the clocks change", async () => {
+    clock.setTime('2027-03-27T08:00:00.000Z');
+    const company = await createTestCompany();
+    await createNotifyingAutomation(company, 'schedule.daily', { minuteOfDay: 9 * 60 });
+    await listRunsAfter(company, { hours: 1 });
+
+    const runs = await listRunsAfter(company, { hours: 23 });
+
+    expect(runs.map(({ ranAt }) => ranAt)).toEqual(['2027-03-28T08:00:00.000Z', '2027-03-27T09:00:00.000Z']);
+  });
+
+  it('runs once after an outage of several days', async () => {
+    const company = await createTestCompany();
+    await createNotifyingAutomation(company, 'schedule.daily', { minuteOfDay: 0 });
+
+    expect(await listRunsAfter(company, { days: 5 })).toHaveLength(1);
+  });
+
+  it('does not run after it is turned off', async () => {
+    const company = await createTestCompany();
+    const { path } = await createNotifyingAutomation(company, 'schedule.daily', { minuteOfDay: 0 });
+
+    await company.manager.client.patch(path, { enabled: false });
+
+    expect(await listRunsAfter(company, { days: 1 })).toEqual([]);
+  });
+});
