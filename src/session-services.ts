@@ -2,6 +2,7 @@ import { attachmentsService } from '@/domains/attachments/attachments-session.se
 import { draftsService } from '@/domains/messaging/drafts.store';
 import { noteOutboxKind } from '@/domains/notes/notes.service';
 import { profileSyncService } from '@/domains/session/profile-sync.service';
+import { ticketCommentOutboxKind } from '@/features/helpdesk/thread/comments.service';
 import { inboxRealtimeService } from '@/features/inbox/inbox-realtime.service';
 import { replyOutboxKind } from '@/features/inbox/replies.service';
 import { deviceRegistrationService } from '@/features/notifications/device-registration.service';
@@ -16,6 +17,7 @@ const outboxKinds: OutboxKind[] = [
   // Each kind of write that can be queued offline.
   replyOutboxKind,
   noteOutboxKind,
+  ticketCommentOutboxKind,
 ];
 
 /** Started in this order when a member signs in, and stopped when the session ends. */

@@ -14,12 +14,15 @@ import { permissionsTranslations } from '@/domains/permissions/translations';
 import { replyTargetTranslations } from '@/domains/reply-target/translations';
 import { tagsTranslations } from '@/domains/tags/translations';
 import { notesTranslations } from '@/domains/notes/translations';
+import { ticketsTranslations } from '@/domains/tickets/translations';
 import { whatsappTranslations } from '@/domains/whatsapp/translations';
 import { authTranslations } from '@/features/auth/translations';
 import { businessHoursTranslations } from '@/features/business-hours/translations';
 import { contactMergeTranslations } from '@/features/contact-merge/translations';
 import { contactSettingsTranslations } from '@/features/contact-settings/translations';
 import { contactRecordTranslations } from '@/features/contacts/translations';
+import { helpdeskSettingsTranslations } from '@/features/helpdesk-settings/translations';
+import { helpdeskTranslations } from '@/features/helpdesk/translations';
 import { homeTranslations } from '@/features/home/translations';
 import { inboxTranslations } from '@/features/inbox/translations';
 import { triageTranslations } from '@/features/inbox/triage/translations';
@@ -57,6 +60,9 @@ export const translations = {
   home: homeTranslations,
   inbox: inboxTranslations,
   triage: triageTranslations,
+  tickets: ticketsTranslations,
+  helpdesk: helpdeskTranslations,
+  helpdeskSettings: helpdeskSettingsTranslations,
   more: moreTranslations,
   notifications: notificationsTranslations,
   businessHours: businessHoursTranslations,

@@ -29,6 +29,7 @@ import { teamsModule } from './modules/teams/teams.module.ts';
 import { slaPoliciesModule } from './modules/sla-policies/sla-policies.module.ts';
 import { ticketCategoriesModule } from './modules/ticket-categories/ticket-categories.module.ts';
 import { ticketCommentsModule } from './modules/ticket-comments/ticket-comments.module.ts';
+import { ticketNotificationsModule } from './modules/ticket-notifications/ticket-notifications.module.ts';
 import { ticketsModule } from './modules/tickets/tickets.module.ts';
 import { ticketAutomationsModule } from './modules/ticket-automations/ticket-automations.module.ts';
 import { webchatModule } from './modules/webchat/webchat.module.ts';
@@ -70,4 +71,5 @@ export const serverModules: ServerModule[] = [
   ticketCategoriesModule,
   ticketsModule,
   ticketCommentsModule,
+  ticketNotificationsModule,
 ];

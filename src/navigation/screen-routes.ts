@@ -5,6 +5,8 @@ import { cannedResponsesRoutes } from '@/features/canned-responses/canned-respon
 import { contactMergeRoutes } from '@/features/contact-merge/contact-merge.routes';
 import { contactSettingsRoutes } from '@/features/contact-settings/contact-settings.routes';
 import { contactsRoutes } from '@/features/contacts/contacts.routes';
+import { helpdeskSettingsRoutes } from '@/features/helpdesk-settings/helpdesk-settings.routes';
+import { helpdeskRoutes } from '@/features/helpdesk/helpdesk.routes';
 import { inboxRoutes } from '@/features/inbox/inbox.routes';
 import { searchRoutes } from '@/features/search/search.routes';
 import { businessHoursRoutes } from '@/features/business-hours/business-hours.routes';
@@ -30,4 +32,6 @@ export const screenRoutes: ScreenRoute[] = [
   ...notificationsRoutes,
   ...moreRoutes,
   ...businessHoursRoutes,
+  ...helpdeskRoutes,
+  ...helpdeskSettingsRoutes,
 ];

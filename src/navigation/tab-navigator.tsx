@@ -9,6 +9,8 @@ import { Icon, type IconName } from '@/components/display/icon';
 import { conversationCountsQuery } from '@/domains/conversations/conversation-queries';
 import type { TabParams } from '@/domains/routes/route-params';
 import { useHasRole } from '@/domains/session/session.store';
+import { ticketCountsQuery } from '@/domains/tickets/tickets.service';
+import { TicketListScreen } from '@/features/helpdesk/screens/ticket-list.screen';
 import { HomeScreen } from '@/features/home/screens/home.screen';
 import { InboxScreen } from '@/features/inbox/screens/inbox.screen';
 import { MoreScreen } from '@/features/more/screens/more.screen';
@@ -39,6 +41,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const hasInbox = useHasRole('agent');
   const inboxCounts = useQuery(conversationCountsQuery, { isEnabled: hasInbox }).data;
+  const ticketCounts = useQuery(ticketCountsQuery).data;
   usePushNotifications();
 
   return (
@@ -51,6 +54,11 @@ export function TabNavigator(): ReactElement {
           options={createTabOptions(t('inbox.title'), 'file-tray', inboxCounts?.unread)}
         />
       )}
+      <Tab.Screen
+        name="Helpdesk"
+        component={TicketListScreen}
+        options={createTabOptions(t('helpdesk.title'), 'help-buoy', ticketCounts?.unread)}
+      />
       <Tab.Screen name="More" component={MoreScreen} options={createTabOptions(t('more.title'), 'grid')} />
     </Tab.Navigator>
   );

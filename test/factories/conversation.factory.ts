@@ -13,6 +13,7 @@ export function buildConversation(overrides = {}) {
     assigneeId: null,
     assigneeName: null,
     tagIds: [],
+    linkedTicket: null,
     followUpAt: null,
     isFollowUpConditional: false,
     waitingSince: null,

@@ -10,6 +10,7 @@ import { seedNotes } from './notes.seed.ts';
 import { seedInboxTriage } from './inbox-triage.seed.ts';
 import { seedRatings } from './ratings.seed.ts';
 import type { Seed } from './seed-context.ts';
+import { seedTickets } from './tickets.seed.ts';
 import { seedWhatsapp } from './whatsapp.seed.ts';
 
 /** Each step calls the real services, and may use what the steps before it created. */
@@ -23,6 +24,7 @@ const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   seedCannedResponses,
   seedInboxTriage,
   seedWhatsapp,
+  seedTickets,
   seedEmail,
   seedContacts,
 ];

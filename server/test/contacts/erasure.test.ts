@@ -14,6 +14,7 @@ import { createTestConversation } from '../factories/conversation.factory.ts';
 import { createTestEmailChannel } from '../factories/email.factory.ts';
 import { countStoredObjects, uploadTestFile } from '../factories/file.factory.ts';
 import { createTestNote } from '../factories/note.factory.ts';
+import { createTestTicket } from '../factories/ticket.factory.ts';
 import { createTestWhatsappChannel } from '../factories/whatsapp.factory.ts';
 import { runDueJobs } from '../support/jobs.ts';
 import { clock, server } from '../support/test-server.ts';
@@ -49,6 +50,7 @@ async function addMergedWebchatVisitor(company, contact) {
     body: `@Maya Ortiz, call ${SURNAME} after 5.`,
     storageKeys: [await uploadTestFile(company.agent)],
   });
+  await createTestTicket(company.agent, { link: { conversationId: id, excerpt: `Regards, ${SURNAME}`, storageKeys } });
   await mergeTestContacts(company, contact, await getTestContact(company, contactId));
   return contactId;
 }
@@ -115,6 +117,7 @@ describe('erasing a contact', () => {
         'inbound_emails',
         'notes',
         'notifications',
+        'ticket_links',
         'webchat_sessions',
         'whatsapp_users',
       ]),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { postTestCannedResponse } from '../factories/canned-response.factory.ts';
 import { uploadTestFile } from '../factories/file.factory.ts';
 import { createTicketScenario, postTestComment } from '../factories/ticket.factory.ts';
 import { runDueJobs } from '../support/jobs.ts';
@@ -124,5 +125,15 @@ describe('internal notes', () => {
     await scenario.assignee.client.patch(scenario.ticket.path, { priority: 'high' });
 
     expect(await firstEvent).toEqual({ resource, id: scenario.ticket.id });
+  });
+});
+
+describe('saved replies', () => {
+  it('gives an assignee without inbox access only the shared ones', async () => {
+    const { manager, assignee } = await createTicketScenario();
+    await postTestCannedResponse(manager, { shortcut: 'shared', isShared: true });
+    await postTestCannedResponse(manager, { shortcut: 'private', isShared: false });
+
+    expect((await assignee.client.get('/canned-responses')).body.items).toMatchObject([{ shortcut: 'shared' }]);
   });
 });

@@ -3,9 +3,18 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ConversationFilter } from '@/infrastructure/api/generated';
 import type { AttachmentFile } from '../attachments/attachment-file';
 
+/** What a new ticket is raised from: a conversation or one of its messages, a contact, or a closed ticket. */
+export interface TicketSourceParams {
+  conversationId?: string;
+  messageSequence?: number;
+  contactId?: string;
+  previousTicketId?: string;
+}
+
 export type TabParams = {
   Home: undefined;
   Inbox: { filter?: ConversationFilter } | undefined;
+  Helpdesk: undefined;
   More: undefined;
 };
 
@@ -27,6 +36,12 @@ export type StackParams = {
   NotificationSettings: undefined;
   Company: undefined;
   BusinessHours: undefined;
+  Ticket: { ticketId: string };
+  NewTicket: TicketSourceParams | undefined;
+  TicketSearch: undefined;
+  TicketCategories: undefined;
+  TicketCategoryForm: { categoryId?: string } | undefined;
+  SlaPolicies: undefined;
   Contacts: undefined;
   Contact: { contactId: string; tab?: 'overview' | 'conversations' | 'notes' };
   ContactForm: { contactId: string } | undefined;

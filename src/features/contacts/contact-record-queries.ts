@@ -28,7 +28,7 @@ export const duplicateCountQuery: Query<{ count: number }> = {
 export function createTimelineQuery(contactId: string): PaginatedQuery<ContactTimelineEntry> {
   return definePaginatedQuery({
     key: `contact-timeline:${contactId}`,
-    dependsOn: listContactActivityDependencies(contactId),
+    dependsOn: [...listContactActivityDependencies(contactId), { resource: 'ticket' }],
     fetchPage: (query) => listContactTimeline({ path: { contactId }, query }),
     persistItemSchema: zContactTimelineEntry,
   });

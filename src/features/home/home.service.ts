@@ -8,6 +8,8 @@ export const homeQuery: Query<Home> = {
     // One line per resource that Home shows.
     { resource: 'conversation' },
     { resource: 'business_hours' },
+    { resource: 'ticket' },
+    { resource: 'ticket_comments' },
   ],
   fetchData: () => getHome(),
   persistSchema: zHome,

@@ -28,8 +28,30 @@ function getContactNotesTarget(contactId: string): NotificationTarget {
   return { name: 'Contact', params: { contactId, tab: 'notes' } };
 }
 
+function getTicketTarget(ticketId: string): NotificationTarget {
+  return { name: 'Ticket', params: { ticketId } };
+}
+
 /** Each type's text is `notifications.types.<type>`. */
 export const NOTIFICATION_DEFINITIONS: Record<NotificationType, NotificationDefinition> = {
+  linked_ticket_resolved: { category: 'inbox', icon: 'help-buoy', tone: 'success', getTarget: getConversationTarget },
+  ticket_created: { category: 'helpdesk', icon: 'help-buoy', tone: 'violet', getTarget: getTicketTarget },
+  ticket_assigned: { category: 'helpdesk', icon: 'person-add', tone: 'teal', getTarget: getTicketTarget },
+  ticket_comment: { category: 'helpdesk', icon: 'chatbubble', tone: 'primary', getTarget: getTicketTarget },
+  ticket_note: { category: 'helpdesk', icon: 'lock-closed', tone: 'warning', getTarget: getTicketTarget },
+  ticket_mention: { category: 'helpdesk', icon: 'at', tone: 'violet', getTarget: getTicketTarget },
+  ticket_waiting: { category: 'helpdesk', icon: 'pause', tone: 'violet', getTarget: getTicketTarget },
+  ticket_resolved: { category: 'helpdesk', icon: 'checkmark-circle', tone: 'success', getTarget: getTicketTarget },
+  ticket_reopened: { category: 'helpdesk', icon: 'refresh', tone: 'warning', getTarget: getTicketTarget },
+  ticket_closed: { category: 'helpdesk', icon: 'close-circle', tone: 'neutral', getTarget: getTicketTarget },
+  ticket_original_resolved: {
+    category: 'helpdesk',
+    icon: 'checkmark-circle',
+    tone: 'success',
+    getTarget: getTicketTarget,
+  },
+  ticket_deadline_near: { category: 'helpdesk', icon: 'time', tone: 'warning', getTarget: getTicketTarget },
+  ticket_deadline_missed: { category: 'helpdesk', icon: 'alert-circle', tone: 'danger', getTarget: getTicketTarget },
   customer_message: { category: 'inbox', icon: 'chatbubble', tone: 'primary', getTarget: getConversationTarget },
   conversation_assigned: { category: 'inbox', icon: 'person-add', tone: 'teal', getTarget: getConversationTarget },
   automation_conversation: { category: 'inbox', icon: 'flash', tone: 'violet', getTarget: getConversationTarget },

@@ -3,7 +3,7 @@ import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import type { Page, PageQuery } from '../../infrastructure/http/pagination.ts';
 import { emitResourceChanged } from '../../infrastructure/realtime/resource-changed.ts';
-import { getInboxRoom } from '../../infrastructure/realtime/rooms.ts';
+import { getCompanyRoom } from '../../infrastructure/realtime/rooms.ts';
 import {
   deleteCannedResponseRow,
   findCannedResponse,
@@ -20,7 +20,7 @@ function lockCannedResponses(context: RequestContext): Promise<void> {
 }
 
 function emitCannedResponsesChanged(context: RequestContext): void {
-  emitResourceChanged(context, getInboxRoom(context.companyId), { resource: 'canned_response' });
+  emitResourceChanged(context, getCompanyRoom(context.companyId), { resource: 'canned_response' });
 }
 
 async function getCannedResponse(context: RequestContext, id: string): Promise<CannedResponse> {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 import { channelTypeSchema } from '../channels/channels.schemas.ts';
 import { conversationSchema } from '../conversations/conversations.schemas.ts';
+import { ticketStatusSchema } from '../tickets/tickets.schemas.ts';
 import { contactStageSchema } from './contacts.schemas.ts';
 
 export const FOLLOW_UP_ACTIONS = ['set', 'cancelled', 'completed'] as const;
@@ -35,6 +36,7 @@ export const timelineEntrySchema = z
       assigneeName: z.string().nullable(),
       preview: z.string(),
     }),
+    entrySchema.extend({ kind: z.literal('ticket'), number: z.int32(), title: z.string(), status: ticketStatusSchema }),
     entrySchema.extend({ kind: z.literal('note'), authorName: z.string().nullable(), preview: z.string() }),
     entrySchema.extend({
       kind: z.literal('follow_up'),

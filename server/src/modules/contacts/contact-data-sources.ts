@@ -1,6 +1,7 @@
 import { conversationDataSource } from '../conversations/conversation-contact-data.repository.ts';
 import { noteDataSource } from '../notes/note-contact-data.repository.ts';
 import { notificationDataSource } from '../notifications/notification-contact-data.repository.ts';
+import { ticketDataSource } from '../tickets/ticket-contact-data.repository.ts';
 import { webchatDataSource } from '../webchat/webchat-contact-data.repository.ts';
 import type { ContactDataSource } from './contact-data-source.ts';
 import { domainEventDataSource } from './contact-history.repository.ts';
@@ -9,6 +10,7 @@ export const contactDataSources: ContactDataSource[] = [
   // One per line: every kind of record that belongs to a contact or copies a contact's data.
   conversationDataSource,
   noteDataSource,
+  ticketDataSource,
   notificationDataSource,
   webchatDataSource,
   domainEventDataSource,

@@ -34,7 +34,7 @@ export function emitContactConversationsChanged(context: Context): void {
 
 /** For a merge, its undo and an erasure, which move or remove records of every kind. */
 export function emitContactRecordsChanged(context: Context): void {
-  for (const resource of ['contact', 'conversation', 'contact_notes', 'notification'] as const) {
+  for (const resource of ['contact', 'conversation', 'contact_notes', 'notification', 'ticket'] as const) {
     emitResourceChanged(context, getInboxRoom(context.companyId), { resource });
   }
 }

@@ -29,6 +29,13 @@ const unreadBy = sql<string[]>`array(
     and (coalesce(state.last_read_sequence, 0) < conversations.last_inbound_sequence or state.is_marked_unread)
 )`;
 
+const linkedTicket = sql<Conversation['linkedTicket']>`(
+  select json_build_object('id', tickets.id, 'number', tickets.number, 'status', tickets.status)
+  from ticket_links join tickets on tickets.id = ticket_links.ticket_id
+  where ticket_links.conversation_id = conversations.id and tickets.status <> 'closed'
+  order by tickets.number desc limit 1
+)`;
+
 /** Selects the company's conversations as the actor sees them, with the actor's own read state. */
 export function buildConversationViewQuery(
   context: RequestContext,
@@ -59,6 +66,7 @@ export function buildConversationViewQuery(
       'conversations.assigneeId',
       'assignee.name as assigneeName',
       tagIds.as('tagIds'),
+      linkedTicket.as('linkedTicket'),
       'conversations.followUpAt',
       'conversations.isFollowUpConditional',
       waitingSince.as('waitingSince'),

@@ -4,6 +4,7 @@ import { pageQuerySchema } from '../../infrastructure/http/pagination.ts';
 import { channelTypeSchema } from '../channels/channels.schemas.ts';
 import { tagIdsSchema } from '../tags/tags.schemas.ts';
 import { attachmentKindSchema } from '../files/files.schemas.ts';
+import { ticketReferenceSchema } from '../tickets/tickets.schemas.ts';
 
 const MAX_BULK_UPDATE_COUNT = 100;
 
@@ -45,6 +46,7 @@ export const conversationSchema = z
     assigneeId: z.uuid().nullable(),
     assigneeName: z.string().nullable(),
     tagIds: z.array(z.uuid()),
+    linkedTicket: ticketReferenceSchema.nullable().meta({ description: 'The latest one that is not closed.' }),
     followUpAt: timestampSchema.nullable(),
     isFollowUpConditional: z.boolean(),
     waitingSince: timestampSchema

@@ -3,7 +3,7 @@ import { timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 
 const priorityItemSchema = z
   .object({
-    type: z.enum(['first_reply', 'next_reply', 'follow_up']),
+    type: z.enum(['first_reply', 'next_reply', 'follow_up', 'ticket_first_response', 'ticket_resolution']),
     entityId: z.uuid().meta({ description: 'The record that a tap opens.' }),
     title: z.string(),
     personId: z.uuid().meta({ description: 'The person who is waiting.' }),

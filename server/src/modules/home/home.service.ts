@@ -3,6 +3,7 @@ import type { MemberRole } from '../../infrastructure/database/schema.generated.
 import { hasRole } from '../members/members.policy.ts';
 import type { Home, PriorityItem } from './home.schemas.ts';
 import { listDueFollowUpItems, listWaitingCustomerItems } from './inbox-priority-items.service.ts';
+import { selectDueTicketItems } from './ticket-priority-items.repository.ts';
 
 const MAX_PRIORITY_ITEM_COUNT = 5;
 // Lower than the total, so that a backlog in one source cannot hide the others.
@@ -16,6 +17,7 @@ interface PrioritySource {
 const PRIORITY_SOURCES: PrioritySource[] = [
   { minimumRole: 'agent', listItems: listWaitingCustomerItems },
   { minimumRole: 'agent', listItems: listDueFollowUpItems },
+  { minimumRole: 'member', listItems: selectDueTicketItems },
 ];
 
 /** A record that several sources return appears once, with its earliest due time. */

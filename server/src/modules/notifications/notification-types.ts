@@ -25,6 +25,19 @@ interface NotificationDefinition {
 }
 
 const DEFINITIONS = {
+  linked_ticket_resolved: { category: 'inbox', minimumRole: 'agent', entity: 'conversation' },
+  ticket_created: { category: 'helpdesk', minimumRole: 'manager' },
+  ticket_assigned: { category: 'helpdesk', minimumRole: 'member' },
+  ticket_comment: { category: 'helpdesk', minimumRole: 'member', isCollapsible: true },
+  ticket_note: { category: 'helpdesk', minimumRole: 'member', isCollapsible: true },
+  ticket_mention: { category: 'helpdesk', minimumRole: 'member' },
+  ticket_waiting: { category: 'helpdesk', minimumRole: 'member' },
+  ticket_resolved: { category: 'helpdesk', minimumRole: 'member' },
+  ticket_reopened: { category: 'helpdesk', minimumRole: 'member' },
+  ticket_closed: { category: 'helpdesk', minimumRole: 'member' },
+  ticket_original_resolved: { category: 'helpdesk', minimumRole: 'member' },
+  ticket_deadline_near: { category: 'helpdesk', minimumRole: 'member' },
+  ticket_deadline_missed: { category: 'helpdesk', minimumRole: 'member' },
   customer_message: { category: 'inbox', minimumRole: 'agent', entity: 'conversation', isCollapsible: true },
   conversation_assigned: { category: 'inbox', minimumRole: 'agent', entity: 'conversation' },
   automation_conversation: { category: 'inbox', minimumRole: 'agent', entity: 'conversation' },

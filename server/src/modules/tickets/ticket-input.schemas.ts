@@ -74,11 +74,6 @@ export const reopeningSchema = z.object({
 
 export const duplicateSchema = z.object({ originalTicketId: z.uuid().toLowerCase() });
 
-export const ticketReadStateSchema = z.object({
-  lastReadPublicSequence: z.int32().min(0),
-  lastReadInternalSequence: z.int32().min(0),
-});
-
 export type TicketQuery = z.infer<typeof ticketQuerySchema>;
 export type TicketSearchQuery = z.infer<typeof ticketSearchQuerySchema>;
 export type NewTicketLink = z.infer<typeof newTicketLinkSchema>;
@@ -87,4 +82,3 @@ export type TicketChanges = z.infer<typeof ticketChangesSchema>;
 export type BulkTicketUpdate = z.infer<typeof bulkTicketUpdateSchema>;
 export type BulkTicketResult = z.infer<typeof bulkTicketResultSchema>;
 export type Reopening = z.infer<typeof reopeningSchema>;
-export type TicketReadState = z.infer<typeof ticketReadStateSchema>;

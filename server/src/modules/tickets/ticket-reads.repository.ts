@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
-import type { TicketReadState } from './ticket-input.schemas.ts';
+import type { TicketReadState } from './tickets.schemas.ts';
 
 /** Also clears the unseen change. Returns false when nothing changed. */
 export async function advanceReadState(

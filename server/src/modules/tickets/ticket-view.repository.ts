@@ -2,7 +2,7 @@ import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { hasManagerRights } from './tickets.policy.ts';
-import type { Ticket } from './tickets.schemas.ts';
+import type { Ticket, TicketReadState } from './tickets.schemas.ts';
 
 const ticketColumns = [
   'id',
@@ -64,8 +64,21 @@ export function buildTicketViewQuery(context: RequestContext): SelectQueryBuilde
     .where('companyId', '=', context.companyId);
 }
 
-export function selectTicketView(context: RequestContext, ticketId: string): Promise<Ticket> {
-  return buildTicketViewQuery(context).where('id', '=', ticketId).executeTakeFirstOrThrow();
+export function selectTicketView(
+  context: RequestContext,
+  ticketId: string,
+): Promise<Ticket & { readState: TicketReadState }> {
+  const readState = sql<TicketReadState>`(
+    select json_build_object(
+      'lastReadPublicSequence', coalesce(max(last_read_public_sequence), 0),
+      'lastReadInternalSequence', coalesce(max(last_read_internal_sequence), 0)
+    )
+    from ticket_reads where ticket_id = tickets.id and member_id = ${context.actor.id}
+  )`;
+  return buildTicketViewQuery(context)
+    .select(readState.as('readState'))
+    .where('id', '=', ticketId)
+    .executeTakeFirstOrThrow();
 }
 
 export function selectTicketViews(context: RequestContext, ticketIds: string[]): Promise<Ticket[]> {

@@ -12,7 +12,6 @@ import {
   ticketChangesSchema,
   ticketParamsSchema,
   ticketQuerySchema,
-  ticketReadStateSchema,
   ticketSearchQuerySchema,
 } from './ticket-input.schemas.ts';
 import { selectTicketCounts, selectTicketPage } from './ticket-list.repository.ts';
@@ -25,6 +24,7 @@ import {
   ticketDetailSchema,
   ticketMatchSchema,
   ticketRatingSchema,
+  ticketReadStateSchema,
   ticketSchema,
 } from './tickets.schemas.ts';
 import { getTicketRow, markTicketRead } from './tickets.service.ts';

@@ -70,6 +70,10 @@ export const ticketRatingSchema = z
   .object({ score: z.int32().min(1).max(5), comment: z.string().trim().max(1000) })
   .meta({ id: 'TicketRating' });
 
+export const ticketReadStateSchema = z
+  .object({ lastReadPublicSequence: z.int32().min(0), lastReadInternalSequence: z.int32().min(0) })
+  .meta({ id: 'TicketReadState' });
+
 export const ticketDetailSchema = ticketSchema
   .extend({
     description: z.string(),
@@ -82,6 +86,7 @@ export const ticketDetailSchema = ticketSchema
     closeReason: closeReasonSchema.nullable(),
     rating: ticketRatingSchema.nullable(),
     reopenWindowEndsAt: timestampSchema.nullable(),
+    readState: ticketReadStateSchema,
     transitions: z.array(ticketStatusSchema).meta({ description: 'The statuses that the caller may set now.' }),
     canManage: z.boolean().meta({ description: 'Whether the caller is a manager or the assignee.' }),
   })
@@ -134,6 +139,7 @@ export type Ticket = z.infer<typeof ticketSchema>;
 export type TicketLink = z.infer<typeof ticketLinkSchema>;
 export type RelatedTicket = z.infer<typeof relatedTicketSchema>;
 export type TicketRating = z.infer<typeof ticketRatingSchema>;
+export type TicketReadState = z.infer<typeof ticketReadStateSchema>;
 export type TicketDetail = z.infer<typeof ticketDetailSchema>;
 export type TicketCounts = z.infer<typeof ticketCountsSchema>;
 export type TicketMatch = z.infer<typeof ticketMatchSchema>;

@@ -1,11 +1,11 @@
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
 import { requireRecord } from '../../infrastructure/http/api-error.ts';
 import { markNotificationsRead } from '../notifications/notifications.service.ts';
-import type { TicketReadState } from './ticket-input.schemas.ts';
 import { advanceReadState } from './ticket-reads.repository.ts';
 import { emitTicketChangedToMember } from './tickets.events.ts';
 import { canManageTicket, canViewTicket } from './tickets.policy.ts';
 import { findTicketForUpdate, findTicketRow, type TicketRow } from './tickets.repository.ts';
+import type { TicketReadState } from './tickets.schemas.ts';
 
 function requireVisibleTicket({ actor }: Context, ticket: TicketRow | undefined): TicketRow {
   return requireRecord(ticket && canViewTicket(actor, ticket) ? ticket : undefined, 'Ticket');

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/display/icon-tile';
+import { hasRole } from '@/domains/members/member-roles';
 import { type Suggestion, SuggestionList } from '@/domains/messaging/components/suggestion-list';
 import type { ComposerInput } from '@/domains/messaging/hooks/use-composer-input.hook';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
@@ -16,7 +17,7 @@ interface CannedResponseSuggestionsProps {
   recipient: Recipient;
 }
 
-/** Lists the responses that match the word after "/", with their variables filled in. For agents and above. */
+/** Lists the responses that match the word after "/", with their variables filled in. */
 export function CannedResponseSuggestions({ input, recipient }: CannedResponseSuggestionsProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -46,5 +47,6 @@ export function CannedResponseSuggestions({ input, recipient }: CannedResponseSu
     subtitle: t('cannedResponses.createDescription'),
     onSelect: () => navigation.navigate('CannedResponseForm'),
   };
-  return <SuggestionList suggestions={typedShortcut === '' ? [...suggestions, creationSuggestion] : suggestions} />;
+  const canCreate = typedShortcut === '' && hasRole(profile.member, 'agent');
+  return <SuggestionList suggestions={canCreate ? [...suggestions, creationSuggestion] : suggestions} />;
 }

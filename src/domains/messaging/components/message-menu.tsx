@@ -10,23 +10,32 @@ import { useCurrentTime } from '@/infrastructure/use-current-time.hook';
 
 const DELETION_WINDOW_HOURS = 24;
 
-type MessageAction = 'quote' | 'copy' | 'delete';
+type MessageAction = 'quote' | 'copy' | 'raise_ticket' | 'delete';
 
 interface MessageMenuProps extends SheetControlProps {
   body: string;
   sentAt: string;
   onQuote?: () => void;
+  onRaiseTicket?: () => void;
   /** Set it for the member's own message. The menu offers it for 24 hours, and asks before calling it. */
   onDelete?: () => Promise<void>;
 }
 
-export function MessageMenu({ body, sentAt, onQuote, onDelete, ...controlProps }: MessageMenuProps): ReactElement {
+export function MessageMenu({
+  body,
+  sentAt,
+  onQuote,
+  onRaiseTicket,
+  onDelete,
+  ...controlProps
+}: MessageMenuProps): ReactElement {
   const { t } = useTranslation();
   const isWithinDeletionWindow = differenceInHours(useCurrentTime(), sentAt) < DELETION_WINDOW_HOURS;
 
   const options: ComponentProps<typeof OptionSheet<MessageAction>>['options'] = [];
   if (onQuote) options.push({ value: 'quote', icon: 'arrow-undo-outline', label: t('messaging.menu.quote') });
   if (body !== '') options.push({ value: 'copy', icon: 'copy-outline', label: t('messaging.menu.copy') });
+  if (onRaiseTicket) options.push({ value: 'raise_ticket', icon: 'help-buoy-outline', label: t('tickets.raise') });
   if (onDelete && isWithinDeletionWindow) {
     options.push({ value: 'delete', icon: 'trash-outline', label: t('common.delete'), isDestructive: true });
   }
@@ -49,6 +58,7 @@ export function MessageMenu({ body, sentAt, onQuote, onDelete, ...controlProps }
   function runAction(action: MessageAction): void {
     if (action === 'quote') onQuote?.();
     if (action === 'copy') copyText().catch(showErrorToast);
+    if (action === 'raise_ticket') onRaiseTicket?.();
     if (action === 'delete') deleteMessage().catch(showErrorToast);
   }
 

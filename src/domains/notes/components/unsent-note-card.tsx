@@ -13,15 +13,20 @@ import { getNoteDraftKey, type NotePayload } from '../notes.service';
 import { NoteByline } from './note-byline';
 import { useStyles } from './note-card.styles';
 
-export function UnsentNoteCard({ entry }: { entry: OutboxEntry<NotePayload> }): ReactElement {
+interface UnsentNoteContentProps {
+  entry: OutboxEntry<{ body: string }>;
+  /** The draft that a cancelled upload returns to. */
+  draftKey: string;
+}
+
+export function UnsentNoteContent({ entry, draftKey }: UnsentNoteContentProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { member } = useProfile();
   const pendingStatus = useIsOnline() ? 'sending' : 'queued';
   const hasFailed = entry.state === 'failed';
 
   return (
-    <View style={styles.card}>
+    <>
       <NoteByline
         authorId={member.id}
         authorName={member.name}
@@ -33,10 +38,18 @@ export function UnsentNoteCard({ entry }: { entry: OutboxEntry<NotePayload> }): 
         <UploadProgress
           isOnFill={false}
           files={entry.files}
-          onCancel={() => void moveEntriesToDraft(getNoteDraftKey(entry.payload), [entry])}
+          onCancel={() => void moveEntriesToDraft(draftKey, [entry])}
         />
       )}
       {hasFailed && <SendFailureActions entry={entry} />}
+    </>
+  );
+}
+
+export function UnsentNoteCard({ entry }: { entry: OutboxEntry<NotePayload> }): ReactElement {
+  return (
+    <View style={useStyles().card}>
+      <UnsentNoteContent entry={entry} draftKey={getNoteDraftKey(entry.payload)} />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { OptionSheet } from '@/components/overlays/option-sheet';
 import { showErrorToast } from '@/components/overlays/toast.store';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { formatAddress } from '@/domains/contacts/contact-format';
+import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { ContactDetail } from '@/infrastructure/api/generated';
 import { callPhone, shareVcard } from '../contact-sharing.service';
 import { useMessageAction } from '../hooks/use-message-action.hook';
@@ -45,6 +46,7 @@ function ActionTile({ icon, label, isDisabled, onPress }: ActionTileProps): Reac
 export function ContactActions({ contact, onAddNote }: ContactActionsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const phoneSheet = useSheet();
   const openMessage = useMessageAction(contact);
 
@@ -63,6 +65,11 @@ export function ContactActions({ contact, onAddNote }: ContactActionsProps): Rea
         onPress={startCall}
       />
       <ActionTile icon="create" label={t('contactRecord.actions.note')} onPress={onAddNote} />
+      <ActionTile
+        icon="help-buoy"
+        label={t('tickets.name')}
+        onPress={() => navigation.navigate('NewTicket', { contactId: contact.id })}
+      />
       <ActionTile
         icon="share"
         label={t('contactRecord.actions.share')}

@@ -38,6 +38,17 @@ export function TimelineEntryRow({ entry, onOpenNotes }: TimelineEntryRowProps):
           onPress={onOpenNotes}
         />
       );
+    case 'ticket':
+      return (
+        <TimelineRow
+          icon="help-buoy"
+          tone="violet"
+          title={`${t('tickets.numbered', { number: entry.number })} · ${t(`tickets.statuses.${entry.status}`)}`}
+          subtitle={entry.title}
+          occurredAt={entry.occurredAt}
+          onPress={() => navigation.push('Ticket', { ticketId: entry.id })}
+        />
+      );
     case 'follow_up':
       return (
         <TimelineRow

@@ -5,6 +5,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/display/avatar';
+import { IconTile } from '@/components/display/icon-tile';
 import { Pill } from '@/components/display/pill';
 import { ListRow } from '@/components/lists/list-row';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
@@ -15,6 +16,10 @@ import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 interface PriorityItemProps {
   item: PriorityItem;
   now: Date;
+}
+
+export function isTicketItem({ type }: PriorityItem): boolean {
+  return type === 'ticket_first_response' || type === 'ticket_resolution';
 }
 
 function UrgencyPill({ item: { type, dueAt }, now }: PriorityItemProps): ReactElement {
@@ -30,19 +35,30 @@ function UrgencyPill({ item: { type, dueAt }, now }: PriorityItemProps): ReactEl
 export function PriorityItemRow({ item, now }: PriorityItemProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isTicket = isTicketItem(item);
   const overdueMinutes = Math.max(differenceInMinutes(now, item.dueAt), 1);
 
   return (
     <ListRow
       title={item.title}
       subtitle={t(`home.priority.types.${item.type}`, { duration: formatDuration(overdueMinutes) })}
-      leading={<Avatar id={item.personId} name={item.title} size={40} />}
+      leading={
+        isTicket ? (
+          <IconTile icon="help-buoy" tone="violet" />
+        ) : (
+          <Avatar id={item.personId} name={item.title} size={40} />
+        )
+      }
       trailing={
         <View>
           <UrgencyPill item={item} now={now} />
         </View>
       }
-      onPress={() => navigation.navigate('Conversation', { conversationId: item.entityId })}
+      onPress={() =>
+        isTicket
+          ? navigation.navigate('Ticket', { ticketId: item.entityId })
+          : navigation.navigate('Conversation', { conversationId: item.entityId })
+      }
     />
   );
 }

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/lists/list-row';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { useHasRole } from '@/domains/session/session.store';
 import type { PriorityItem } from '@/infrastructure/api/generated';
-import { PriorityItemRow } from './priority-item-row';
+import { isTicketItem, PriorityItemRow } from './priority-item-row';
 
 export function PrioritySection({ items, now }: { items: PriorityItem[]; now: Date }): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function PrioritySection({ items, now }: { items: PriorityItem[]; now: Da
   return (
     <Section
       title={t('home.priority.title')}
-      action={hasInbox && items.length > 0 ? { label: t('common.seeAll'), onPress: openInbox } : undefined}
+      action={hasInbox && !items.every(isTicketItem) ? { label: t('common.seeAll'), onPress: openInbox } : undefined}
     >
       <Card hasDividers>
         {items.map((item) => (

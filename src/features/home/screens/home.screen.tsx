@@ -11,6 +11,7 @@ import { conversationCountsQuery } from '@/domains/conversations/conversation-qu
 import { getFirstName } from '@/domains/members/first-name';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { useHasRole, useProfile } from '@/domains/session/session.store';
+import { ticketCountsQuery } from '@/domains/tickets/tickets.service';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { useCurrentTime } from '@/infrastructure/use-current-time.hook';
@@ -33,15 +34,18 @@ export function HomeScreen(): ReactElement {
   const hasInbox = useHasRole('agent');
   const query = useQuery(homeQuery);
   const countsQuery = useQuery(conversationCountsQuery, { isEnabled: hasInbox });
+  const helpdeskQuery = useQuery(ticketCountsQuery);
   const greeting = t(`home.greetings.${getDayPeriod(now)}`, { name: getFirstName(member.name) });
   const overline = `${company.name} · ${formatWeekdayDate(now)}`;
 
   return (
     <Screen header={<TabHeader overline={overline} title={greeting} actions={<NotificationBell />} />}>
       {query.data && <ConnectionBanner query={query} />}
-      <ScrollContent onRefresh={() => Promise.all([query.refetch(), hasInbox && countsQuery.refetch()])}>
-        {hasInbox && (
-          <Row align="stretch">
+      <ScrollContent
+        onRefresh={() => Promise.all([query.refetch(), helpdeskQuery.refetch(), hasInbox && countsQuery.refetch()])}
+      >
+        <Row align="stretch">
+          {hasInbox && (
             <UnreadTile
               icon="file-tray"
               tone="primary"
@@ -49,8 +53,15 @@ export function HomeScreen(): ReactElement {
               count={countsQuery.data?.unread}
               onPress={() => navigation.navigate('Tabs', { screen: 'Inbox' })}
             />
-          </Row>
-        )}
+          )}
+          <UnreadTile
+            icon="help-buoy"
+            tone="violet"
+            label={t('helpdesk.title')}
+            count={helpdeskQuery.data?.unread}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Helpdesk' })}
+          />
+        </Row>
         <QueryView query={query} skeleton={<RowCardSkeleton rowCount={3} />} errorTitle={t('home.loadError')}>
           {(home) => <PrioritySection items={home.priorityItems} now={now} />}
         </QueryView>

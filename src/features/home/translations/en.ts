@@ -13,6 +13,8 @@ export const en = {
     types: {
       first_reply: 'Waiting for a first reply',
       next_reply: 'Waiting for a reply',
+      ticket_first_response: 'Request needs a response',
+      ticket_resolution: 'Request needs resolving',
       follow_up: 'Due {{duration}} ago',
     },
   },

@@ -16,6 +16,8 @@ export const es: TranslationOf<typeof en> = {
     types: {
       first_reply: 'Aún sin respuesta',
       next_reply: 'Espera respuesta',
+      ticket_first_response: 'Solicitud sin respuesta',
+      ticket_resolution: 'Solicitud sin resolver',
       follow_up: 'Hace {{duration}}',
     },
   },

@@ -6,6 +6,7 @@ import { Banner } from '@/components/states/banner';
 import { useFollowUpStatus } from '@/domains/follow-ups/use-follow-up-status.hook';
 import { ReplyStatusBanner } from '@/domains/reply-target/components/reply-status-banner';
 import { useTags } from '@/domains/tags/use-tags.hook';
+import { LinkedTicketChip } from '@/domains/tickets/components/linked-ticket-chip';
 import type { Conversation } from '@/infrastructure/api/generated';
 import { ConversationActionSheets } from '../triage/conversation-action-sheets';
 import { clearFollowUp } from '../triage/conversation-actions.service';
@@ -27,6 +28,7 @@ export function ConversationChips({ conversation }: { conversation: Conversation
       <ChipRow>
         <StatusChip target={target} onStartAction={startAction} />
         <AssigneeChip conversation={conversation} />
+        {conversation.linkedTicket && <LinkedTicketChip ticket={conversation.linkedTicket} />}
         <Chip
           icon={followUp ? 'alarm' : 'alarm-outline'}
           iconColor={followUp ? 'primary' : undefined}

@@ -33,6 +33,11 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
     },
     { icon: 'moon-outline', label: t('triage.actions.snooze'), onPress: () => startAction('snooze', [target]) },
     { icon: 'pricetag-outline', label: t('triage.menu.tags'), onPress: () => startAction('tag', [target]) },
+    {
+      icon: 'help-buoy-outline',
+      label: t('tickets.raise'),
+      onPress: () => navigation.navigate('NewTicket', { conversationId: conversation.id }),
+    },
     { icon: 'mail-unread-outline', label: t('triage.menu.markUnread'), onPress: leaveAsUnread },
   ];
 

@@ -46,6 +46,7 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
   const followUp = useFollowUpStatus(conversation);
   const tags = useTags(conversation.tagIds);
 
+  const ticketLabel = conversation.linkedTicket && t('tickets.numbered', { number: conversation.linkedTicket.number });
   const isUnread = isConversationUnread(conversation);
   const messagePreview = formatMessagePreview(
     t,
@@ -67,6 +68,7 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
     preview,
     time,
     replyStatus?.label,
+    ticketLabel,
     ...tags.map(({ name }) => name),
     t(`inbox.channels.${channel}`),
     assigneeName ? t('inbox.assignedTo', { name: assigneeName }) : t('inbox.unassigned'),
@@ -120,8 +122,12 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
                 label={followUp.label}
               />
             )}
-            <TagPills tags={tags} maxCount={followUp || conversation.waitingSince ? 1 : MAX_TAG_PILL_COUNT} />
-            {tags.length === 0 && !followUp && contactOrg !== null && <Pill label={contactOrg} />}
+            {ticketLabel !== null && <Pill icon="help-buoy-outline" tone="violet" label={ticketLabel} />}
+            <TagPills
+              tags={tags}
+              maxCount={followUp || ticketLabel || conversation.waitingSince ? 1 : MAX_TAG_PILL_COUNT}
+            />
+            {tags.length === 0 && !followUp && !ticketLabel && contactOrg !== null && <Pill label={contactOrg} />}
           </Row>
           {assigneeId && assigneeName ? (
             <Avatar id={assigneeId} name={assigneeName} size={24} />

@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactElement, useMemo, useState } from 'react';
 import { MessageMenu } from '@/domains/messaging/components/message-menu';
 import { saveQuotedSequence } from '@/domains/messaging/quote-draft';
+import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { useProfile } from '@/domains/session/session.store';
 import type { Conversation, CustomerMessage } from '@/infrastructure/api/generated';
 import { MessageActionsContext } from '../message-actions-context';
@@ -19,6 +20,7 @@ export function MessageActionsProvider({
   children,
 }: MessageActionsProviderProps): ReactElement {
   const { id: conversationId, contactName, channel } = conversation;
+  const navigation = useAppNavigation();
   const memberId = useProfile().member.id;
   const [menu, setMenu] = useState<{ message: CustomerMessage; isOpen: boolean }>();
   const actions = useMemo(
@@ -42,6 +44,9 @@ export function MessageActionsProvider({
           body={menu.message.body}
           sentAt={menu.message.sentAt}
           onQuote={() => saveQuotedSequence(getReplyDraftKey(conversationId), menu.message.sequence)}
+          onRaiseTicket={() =>
+            navigation.navigate('NewTicket', { conversationId, messageSequence: menu.message.sequence })
+          }
           onDelete={canDelete ? () => deleteCustomerMessage(menu.message) : undefined}
         />
       )}

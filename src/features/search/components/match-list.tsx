@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PaginatedList } from '@/components/lists/paginated-list';
+import { NoResults } from '@/domains/search/components/no-results';
 import type { PaginatedQuery } from '@/infrastructure/cache/paginated-query';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
-import { NoResults } from './no-results';
 
 interface MatchListProps<TMatch> {
   term: string;

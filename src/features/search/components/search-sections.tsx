@@ -6,11 +6,11 @@ import { ConnectionBanner } from '@/components/states/connection-banner';
 import { ListSkeleton } from '@/components/states/list-skeleton';
 import { QueryView } from '@/components/states/query-view';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
+import { NoResults } from '@/domains/search/components/no-results';
 import type { Page } from '@/infrastructure/cache/paginated-query';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { createSearchOverviewQuery, type SearchOverview } from '../search.service';
 import { ContactMatchRow, MessageMatchRow, NoteMatchCard } from './match-rows';
-import { NoResults } from './no-results';
 import { useStyles } from './search-sections.styles';
 
 /** The first contacts, messages and notes that match. Memoized, so that a keystroke renders no row. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SearchLayout } from '../components/search-layout';
+import { SearchLayout } from '@/domains/search/components/search-layout';
 import { SearchSections } from '../components/search-sections';
 
 export function SearchScreen(): ReactElement {

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/domains/routes/route-params';
+import { SearchLayout } from '@/domains/search/components/search-layout';
 import { MatchList } from '../components/match-list';
 import { MessageMatchRow } from '../components/match-rows';
-import { SearchLayout } from '../components/search-layout';
 import { createMessageSearchQuery } from '../search.service';
 
 interface ThreadMatchesProps {

@@ -12,7 +12,7 @@ import { useStyles } from './search-layout.styles';
 
 const MIN_TERM_LENGTH = 2;
 // The API's limit. The start of a longer pasted text still finds its message.
-const MAX_TERM_LENGTH = 100;
+export const MAX_TERM_LENGTH = 100;
 
 interface SearchLayoutProps {
   placeholder: string;

@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+import type { Context } from '../../infrastructure/context.ts';
+import type { NotificationReference } from '../notifications/notifications.repository.ts';
+import type { TicketComment } from '../ticket-comments/ticket-comments.schemas.ts';
+import type { TicketRow } from '../tickets/tickets.repository.ts';
+
+export type NotifiedTicket = Pick<TicketRow, 'id' | 'number' | 'title' | 'raisedBy'>;
+
+export async function selectManagerIds(context: Context): Promise<string[]> {
+  const managers = await context.database
+    .selectFrom('members')
+    .select('id')
+    .where('companyId', '=', context.companyId)
+    .where('role', '>=', 'manager')
+    .execute();
+  return managers.map(({ id }) => id);
+}
+
+export async function selectCommentReaderIds(context: Context, comment: TicketComment): Promise<string[]> {
+  const sequenceColumn = comment.visibility === 'internal' ? 'lastReadInternalSequence' : 'lastReadPublicSequence';
+  const readers = await context.database
+    .selectFrom('ticketReads')
+    .select('memberId')
+    .where('companyId', '=', context.companyId)
+    .where('ticketId', '=', comment.ticketId)
+    .where(sequenceColumn, '>=', comment.sequence)
+    .execute();
+  return readers.map(({ memberId }) => memberId);
+}
+
+export function selectDuplicates(context: Context, originalTicketId: string): Promise<NotifiedTicket[]> {
+  return context.database
+    .selectFrom('tickets')
+    .select(['id', 'number', 'title', 'raisedBy'])
+    .where('companyId', '=', context.companyId)
+    .where('duplicateOfId', '=', originalTicketId)
+    .execute();
+}
+
+/** Of the tickets that the member cannot manage, keeps only the public notifications of those that they raised. */
+export async function deleteUnmanagedTicketNotifications(
+  context: Context,
+  memberId: string,
+): Promise<NotificationReference[]> {
+  const { rows } = await sql<NotificationReference>`
+    delete from notifications using tickets, members
+    where notifications.company_id = ${context.companyId} and notifications.member_id = ${memberId}
+      and tickets.id = notifications.entity_id and members.id = notifications.member_id
+      and members.role < 'manager' and tickets.assignee_id is distinct from members.id
+      and (
+        tickets.raised_by is distinct from members.id
+        or exists (select from ticket_comments where id = notifications.source_id and visibility = 'internal')
+      )
+    returning notifications.id, notifications.member_id
+  `.execute(context.database);
+  return rows;
+}

@@ -1,0 +1,47 @@
+export const en = {
+  loadError: 'Couldn’t load the helpdesk settings',
+  targets: {
+    title: 'Request targets',
+    introduction:
+      'Targets count business hours and pause while a request is waiting. A change applies to new requests, and to any whose priority changes.',
+    firstResponseTargetMinutes: 'First response',
+    resolutionTargetMinutes: 'Resolution',
+  },
+  categories: {
+    title: 'Request categories',
+    introduction: 'People pick a category when they raise a request. It can send the request straight to someone.',
+    create: 'New category',
+    edit: 'Edit category',
+    assignedTo: 'Goes to {{name}}',
+    assignedByManager: 'A manager assigns each request',
+  },
+  form: {
+    name: 'Name',
+    icon: 'Icon',
+    descriptionHint: 'Hint for the description',
+    descriptionHintHelp: 'Shown in the empty description, so that people include what you need.',
+    defaultAssignee: 'Default assignee',
+    noAssignee: 'No one',
+    missingName: 'Give the category a name.',
+    tooLong: 'Use up to {{maxLength, number}} characters.',
+    saved: 'Category saved',
+  },
+  deletion: {
+    title: 'Delete “{{name}}”?',
+    message: 'Existing requests keep this category. New ones can’t use it.',
+    confirm: 'Delete category',
+    done: 'Category deleted',
+  },
+  icons: {
+    laptop: 'Laptop',
+    hammer: 'Hammer',
+    business: 'Building',
+    people: 'People',
+    card: 'Payment card',
+    cube: 'Parcel',
+    car: 'Vehicle',
+    shield: 'Shield',
+    megaphone: 'Megaphone',
+    'help-circle': 'Question mark',
+  },
+} as const;

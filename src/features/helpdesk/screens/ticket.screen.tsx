@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/screen';
+import { DetailHeader } from '@/components/layout/screen-header';
+import { hideToast } from '@/components/overlays/toast.store';
+import { QueryView } from '@/components/states/query-view';
+import { HiddenWhileTyping } from '@/domains/messaging/components/hidden-while-typing';
+import type { ScreenProps } from '@/domains/routes/route-params';
+import { useQuery } from '@/infrastructure/cache/use-query.hook';
+import { TicketHeader } from '../detail/ticket-header';
+import { TicketSkeleton } from '../detail/ticket-skeleton';
+import { TicketSummary } from '../detail/ticket-summary';
+import { type TicketSheetName, TicketSheets } from '../sheets/ticket-sheets';
+import { TicketThread } from '../thread/ticket-thread';
+import { createTicketQuery } from '../ticket.service';
+
+export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useQuery(createTicketQuery(route.params.ticketId));
+  const [sheetName, setSheetName] = useState<TicketSheetName | null>(null);
+
+  function openSheet(name: TicketSheetName): void {
+    // A toast would cover the sheet's last rows.
+    hideToast();
+    setSheetName(name);
+  }
+
+  return (
+    <Screen
+      background="surface"
+      header={query.data ? <TicketHeader ticket={query.data} onOpenMenu={() => openSheet('menu')} /> : <DetailHeader />}
+    >
+      <QueryView query={query} skeleton={<TicketSkeleton />} errorTitle={t('helpdesk.loadError')}>
+        {(ticket) => (
+          <>
+            <HiddenWhileTyping>
+              <TicketSummary ticket={ticket} onOpenSheet={openSheet} />
+            </HiddenWhileTyping>
+            <TicketThread key={ticket.id} ticket={ticket} onOpenSheet={openSheet} />
+            <TicketSheets
+              ticket={ticket}
+              sheetName={sheetName}
+              onOpenSheet={openSheet}
+              onClose={() => setSheetName(null)}
+            />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

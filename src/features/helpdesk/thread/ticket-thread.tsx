@@ -1,0 +1,114 @@
+import { type ReactElement, useRef } from 'react';
+import { isSameDay } from 'date-fns/isSameDay';
+import { useTranslation } from 'react-i18next';
+import { FlatList, type NativeScrollEvent } from 'react-native';
+import { Button } from '@/components/controls/button';
+import { useRefreshControl } from '@/components/lists/use-refresh-control.hook';
+import { ConnectionBanner } from '@/components/states/connection-banner';
+import { Spinner } from '@/components/states/spinner';
+import { HiddenWhileTyping } from '@/domains/messaging/components/hidden-while-typing';
+import { DaySeparator, UnreadSeparator } from '@/domains/messaging/components/thread-separators';
+import { useThreadScroll } from '@/domains/messaging/hooks/use-thread-scroll.hook';
+import { OutcomeBar } from '../detail/outcome-bar';
+import { TicketOverview } from '../detail/ticket-overview';
+import type { TicketControlProps } from '../sheets/ticket-sheets';
+import { CommentCard } from './comment-card';
+import { CommentComposer } from './comment-composer';
+import type { TicketThreadItem } from './thread-items';
+import { TicketActivityLine } from './ticket-activity-line';
+import { useStyles } from './ticket-thread.styles';
+import { UnsentCommentCard } from './unsent-comment-card';
+import { useTicketThread } from './use-ticket-thread.hook';
+
+const END_THRESHOLD = 80;
+
+function isAtEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  return contentOffset.y + layoutMeasurement.height >= contentSize.height - END_THRESHOLD;
+}
+
+function ThreadItemView({ item }: { item: TicketThreadItem }): ReactElement {
+  switch (item.type) {
+    case 'comment':
+      return <CommentCard comment={item.comment} />;
+    case 'activity':
+      return <TicketActivityLine activity={item.activity} />;
+    case 'unsent':
+      return <UnsentCommentCard entry={item.entry} />;
+  }
+}
+
+/** Reads from the description downwards, and opens at the first unread comment. */
+export function TicketThread({ ticket, onOpenSheet }: TicketControlProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const thread = useTicketThread(ticket);
+  const { items, firstUnreadId } = thread;
+  const refreshControl = useRefreshControl(thread.refetch);
+  const { listRef, listProps } = useThreadScroll<TicketThreadItem>({
+    id: firstUnreadId,
+    index: items.findIndex(({ id }) => id === firstUnreadId),
+  });
+  // Once the member has scrolled to the end or sent a comment, new items and the keyboard keep the end in view.
+  const isFollowingEndRef = useRef(false);
+  const contentHeightRef = useRef(0);
+
+  function followEnd(): void {
+    if (isFollowingEndRef.current)
+      listRef.current?.scrollToOffset({ offset: contentHeightRef.current, animated: false });
+  }
+
+  return (
+    <>
+      <ConnectionBanner query={thread} offlineMessage={t('helpdesk.comments.offline')} />
+      <FlatList
+        ref={listRef}
+        data={items}
+        keyExtractor={({ id }) => id}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => {
+          isFollowingEndRef.current = isAtEnd(nativeEvent);
+        }}
+        onScrollToIndexFailed={listProps.onScrollToIndexFailed}
+        onContentSizeChange={(_width, height) => {
+          contentHeightRef.current = height;
+          followEnd();
+        }}
+        onLayout={followEnd}
+        ListHeaderComponent={
+          <>
+            <TicketOverview ticket={ticket} />
+            {thread.hasEarlierItems && (
+              <Button variant="text" label={t('helpdesk.comments.showEarlier')} onPress={thread.loadEarlierItems} />
+            )}
+          </>
+        }
+        ListFooterComponent={thread.isLoading ? <Spinner /> : null}
+        ListFooterComponentStyle={styles.content}
+        renderItem={({ item, index }) => (
+          <>
+            {!isSameDay(items[index - 1]?.occurredAt ?? ticket.createdAt, item.occurredAt) && (
+              <DaySeparator date={item.occurredAt} />
+            )}
+            {item.id === firstUnreadId && <UnreadSeparator />}
+            <ThreadItemView item={item} />
+          </>
+        )}
+      />
+      <HiddenWhileTyping>
+        <OutcomeBar ticket={ticket} onOpenSheet={onOpenSheet} />
+      </HiddenWhileTyping>
+      {ticket.status !== 'closed' && (
+        <CommentComposer
+          ticket={ticket}
+          onSend={() => {
+            isFollowingEndRef.current = true;
+          }}
+        />
+      )}
+    </>
+  );
+}
