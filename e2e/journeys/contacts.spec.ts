@@ -1,7 +1,33 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient, createConversation, createMemberClient } from '../support/api';
-import { getButton, getVisibleText, openPath, signIn } from '../support/app';
+import { getButton, getVisibleText, openPath, openTab, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
+
+test('a note pinned on a new contact shows above their conversation', async ({ page, seededCompany }) => {
+  await signIn(page, seededCompany, 'daniel');
+  await openTab(page, 'Inbox');
+  await getButton(page, 'Contacts').click();
+  await getButton(page, 'New contact').click();
+  await page.getByLabel('Name', { exact: true }).fill('Nora Ellis');
+  await page.getByLabel('Email', { exact: true }).fill('nora@ellis.example');
+  await getButton(page, 'Create contact').click();
+
+  await getButton(page, 'Message').click();
+  await page.getByLabel('Subject').fill('Your samples');
+  await page.getByRole('textbox', { name: 'Message', exact: true }).fill('Shall we post them?');
+  await getButton(page, 'Send email').click();
+  await page.getByRole('textbox', { name: /^Reply / }).waitFor();
+
+  await page.getByRole('heading', { name: 'Nora Ellis' }).click();
+  await getButton(page, 'Note').click();
+  await page.getByRole('textbox', { name: 'Add a note for your team' }).fill('Ring before delivering.');
+  await getButton(page, 'Send').click();
+  await getButton(page, 'Note actions').click();
+  await page.getByRole('button', { name: 'Pin to this contact' }).click();
+  await getButton(page, 'Message').click();
+
+  await expect(getButton(page, 'Pinned note: Ring before delivering.')).toBeVisible();
+});
 
 test('an agent undoes the merge of a web chat visitor into a customer', async ({ page, company }) => {
   const email = 'tom@example.com';
@@ -32,6 +58,23 @@ test('an agent undoes the merge of a web chat visitor into a customer', async ({
   await page.getByRole('button', { name: 'Tom B' }).click();
 
   await expect(getVisibleText(page, 'Do you ship to Bristol?')).toBeVisible();
+});
+
+test('a tag that a colleague adds while the picker is open is kept', async ({ page, company }) => {
+  const client = await createMemberClient(company, 'maya');
+  const { id } = await client.post('/contacts', { id: randomUUID(), name: 'Nora Ellis' });
+  const tag = await client.post('/tags', { id: randomUUID(), name: 'VIP', tone: 'teal' });
+  await client.post('/tags', { id: randomUUID(), name: 'Trade', tone: 'teal' });
+  await signIn(page, company, 'priya');
+  await openPath(page, `/contacts/${id}`);
+  await getButton(page, 'Lead, Edit tags').click();
+  await getVisibleText(page, 'Trade').click();
+  await client.patch(`/contacts/${id}/tags`, { addTagIds: [tag.id] });
+  await page.getByLabel('Lead, VIP, Edit tags').waitFor();
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByLabel(/^Lead, (VIP, Trade|Trade, VIP), Edit tags/)).toBeVisible();
 });
 
 test("a deleted contact returns with the customer's next message", async ({ page, company }) => {

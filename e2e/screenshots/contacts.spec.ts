@@ -24,6 +24,11 @@ test('contact list and merge', async ({ page, seededCompany }) => {
   await captureScreen(page, 'contacts-filter');
   await getButton(page, 'Done').click();
 
+  await page.getByLabel('Name, company, phone or email').fill('zzz');
+  await getVisibleText(page, 'No contacts found').waitFor();
+  await captureScreen(page, 'contacts-no-results');
+  await getButton(page, 'Show all contacts').click();
+
   await getVisibleText(page, 'Review and merge').click();
   await getButton(page, 'Review').first().waitFor();
   await captureScreen(page, 'contact-duplicates');
@@ -35,8 +40,11 @@ test('contact list and merge', async ({ page, seededCompany }) => {
 
 test('contact record', async ({ page, seededCompany }) => {
   const { contact } = await findContact(seededCompany, 'lucia');
+  const { contact: contactWithFollowUp } = await findContact(seededCompany, 'walner');
   await signIn(page, seededCompany, 'maya');
-  await capturePath(page, `/contacts/${contact.id}`, 'Payment terms', 'contact');
+  await capturePath(page, `/contacts/${contactWithFollowUp.id}`, 'Next follow-up', 'contact-follow-up');
+  await getButton(page, 'Back').click();
+  await capturePath(page, `/contacts/${contact.id}`, 'First order', 'contact');
 
   await getVisibleText(page, 'Timeline').evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'contact-timeline');
@@ -49,6 +57,15 @@ test('contact record', async ({ page, seededCompany }) => {
   await captureScreen(page, 'contact-menu');
   await getButton(page, 'Delete contact').click();
   await captureScreen(page, 'contact-delete');
+});
+
+test('blocked and long-named contacts', async ({ page, seededCompany }) => {
+  const { contact: blockedContact } = await findContact(seededCompany, 'booster');
+  const { contact: longNamedContact } = await findContact(seededCompany, 'alexandria');
+  await signIn(page, seededCompany, 'maya');
+  await capturePath(page, `/contacts/${blockedContact.id}`, 'Contact created', 'contact-blocked');
+  await getButton(page, 'Back').click();
+  await capturePath(page, `/contacts/${longNamedContact.id}`, 'Contact created', 'contact-long-name');
 });
 
 test('contact form', async ({ page, seededCompany }) => {

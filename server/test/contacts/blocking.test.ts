@@ -55,6 +55,12 @@ describe('a blocked contact', () => {
     expect(await listNotifications(company.agent)).toEqual([]);
   });
 
+  it('is not asked for a rating', async () => {
+    const response = await conversation.visitor.client.get('/webchat/rating');
+
+    expect(response.body).toEqual({ state: 'not_requested' });
+  });
+
   it('opens no conversation from a new identity', async () => {
     await receiveFromNewIdentity();
 

@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestContact } from '../factories/contact.factory.ts';
+import { createTestConversation } from '../factories/conversation.factory.ts';
 
 describe('GET /contacts', () => {
   let company;
@@ -43,6 +44,15 @@ describe('GET /contacts', () => {
     ['(0)', []],
   ])('searches for "%s"', async (search, expectedNames) => {
     expect(await listNames({ search })).toEqual(expectedNames);
+  });
+
+  it('finds a web chat visitor by the email that they typed', async () => {
+    const otherCompany = await createTestCompany();
+    await createTestConversation(otherCompany, { name: 'Tom Becker', email: 'tom@example.com' });
+
+    const response = await otherCompany.agent.client.get('/contacts?search=Tom@exam');
+
+    expect(response.body.items).toMatchObject([{ name: 'Tom Becker' }]);
   });
 
   it('filters by stage', async () => {

@@ -21,7 +21,12 @@ describe('GET /contact-duplicates', () => {
     const { items } = await getDuplicatePage();
 
     expect(items).toMatchObject([
-      { reason: 'unverified_email', target: { id: contact.id }, source: { id: contactId } },
+      {
+        reason: 'unverified_email',
+        unverifiedEmail: 'tom@example.com',
+        target: { id: contact.id },
+        source: { id: contactId },
+      },
     ]);
   });
 

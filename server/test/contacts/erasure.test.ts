@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createMultipartEmail } from '../email/sample-emails.ts';
 import { createTestAutomation } from '../factories/automation.factory.ts';
@@ -10,34 +9,19 @@ import {
   getTestContact,
   mergeTestContacts,
 } from '../factories/contact.factory.ts';
-import { createTestConversation } from '../factories/conversation.factory.ts';
+import { createTestConversation, createTestVisitor } from '../factories/conversation.factory.ts';
 import { createTestEmailChannel } from '../factories/email.factory.ts';
 import { countStoredObjects, uploadTestFile } from '../factories/file.factory.ts';
 import { createTestNote } from '../factories/note.factory.ts';
 import { createTestTicket } from '../factories/ticket.factory.ts';
 import { createTestWhatsappChannel } from '../factories/whatsapp.factory.ts';
 import { runDueJobs } from '../support/jobs.ts';
-import { clock, server } from '../support/test-server.ts';
+import { listTablesContaining } from '../support/table-search.ts';
+import { clock } from '../support/test-server.ts';
 
 const SURNAME = 'Quillfeather';
 const EMAIL = 'zq@personal.example';
 const PHONE_DIGITS = '447700900871';
-
-/** Searches every row of every table, the job queue included, for the terms as text or as bytes. */
-async function listTablesContaining(terms) {
-  const { database } = server.runtime;
-  const pattern = terms.flatMap((term) => [term, Buffer.from(term).toString('hex')]).join('|');
-  const { rows: tables } = await sql`
-    select schemaname, tablename from pg_tables where schemaname in ('public', 'graphile_worker')
-  `.execute(database);
-
-  const tableNames = [];
-  for (const { schemaname, tablename } of tables) {
-    const query = sql`select 1 from ${sql.id(schemaname, tablename)} candidate where candidate::text ~* ${pattern}`;
-    if ((await query.execute(database)).rows.length > 0) tableNames.push(tablename);
-  }
-  return tableNames;
-}
 
 async function addMergedWebchatVisitor(company, contact) {
   const { id, contactId, visitor } = await createTestConversation(company, { name: `Z. ${SURNAME}`, email: EMAIL });
@@ -83,6 +67,7 @@ describe('erasing a contact', () => {
       customFields: { [field.id]: `Invoice ${SURNAME} Ltd` },
     });
     const mergedContactId = await addMergedWebchatVisitor(company, contact);
+    await createTestVisitor(company, { name: SURNAME, email: EMAIL });
     await addEmail(company);
     const whatsappChannel = await createTestWhatsappChannel(company);
     await whatsappChannel.receiveMessage({ from: PHONE_DIGITS, text: { body: `${SURNAME} here.` } });

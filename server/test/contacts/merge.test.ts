@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createTestCompany } from '../factories/company.factory.ts';
+import { mergeContacts } from '../../src/modules/contact-merges/contact-merges.service.ts';
+import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
 import {
+  buildMergeInput,
   createTestContact,
   createTestContactField,
   editTestContact,
@@ -12,7 +15,7 @@ import {
 import { createTestConversation } from '../factories/conversation.factory.ts';
 import { createTestNote } from '../factories/note.factory.ts';
 import { createTestTag } from '../factories/tag.factory.ts';
-import { clock } from '../support/test-server.ts';
+import { clock, server } from '../support/test-server.ts';
 
 let company, client, target, source, conversation;
 
@@ -35,6 +38,11 @@ async function addTag(contact, name) {
   const tag = await createTestTag(company, { name });
   await client.patch(`/contacts/${contact.id}/tags`, { addTagIds: [tag.id] });
   return tag.id;
+}
+
+async function countBlockedQueries() {
+  const query = sql`select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  return (await query.execute(server.runtime.database)).rows.length;
 }
 
 function undoMerge(merge) {
@@ -98,6 +106,37 @@ describe('POST /contact-merges', () => {
     await createTestNote(company.agent, { contactId: source.id, body: 'Written offline' });
 
     expect(await listNoteBodies(target)).toEqual(['Written offline']);
+  });
+
+  it('stores a queued note on the survivor of two merges', async () => {
+    const survivor = await createTestContact(company);
+    await mergeTestContacts(company, target, source);
+    await mergeTestContacts(company, survivor, await getTestContact(company, target.id));
+
+    await createTestNote(company.agent, { contactId: source.id, body: 'Written offline.' });
+
+    expect(await listNoteBodies(survivor)).toEqual(['Written offline.']);
+  });
+
+  it('stores a note that arrives before the merge commits on the target', async () => {
+    let noteRequest;
+
+    await runAsSystem(company, async (context) => {
+      await mergeContacts(context, buildMergeInput(target, source));
+      noteRequest = createTestNote(company.agent, { contactId: source.id, body: 'Just called.' });
+      await expect.poll(countBlockedQueries, { timeout: 10_000 }).toBeGreaterThan(0);
+    });
+    await noteRequest;
+
+    expect(await listNoteBodies(target)).toEqual(['Just called.']);
+  });
+
+  it('closes the conversations that move to a blocked contact', async () => {
+    await client.put(`${target.path}/block`, { isBlocked: true });
+
+    await mergeTestContacts(company, await getTestContact(company, target.id), source);
+
+    expect((await client.get(conversation.path)).body.status).toBe('closed');
   });
 
   it('returns 409 when a contact changed after it was compared', async () => {

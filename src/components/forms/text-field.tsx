@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../controls/icon-button';
 import { AppText } from '../display/app-text';
@@ -15,6 +15,8 @@ export interface TextFieldProps extends AppTextInputProps {
   errorMessage?: string;
   /** Hides the text, with a button to reveal it. */
   isPassword?: boolean;
+  /** A control at the end of the input, inside its border. */
+  trailing?: ReactNode;
 }
 
 export function TextField({
@@ -23,6 +25,7 @@ export function TextField({
   hint,
   errorMessage,
   isPassword = false,
+  trailing,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -58,6 +61,7 @@ export function TextField({
             inputProps.onBlur?.(event);
           }}
         />
+        {trailing}
         {isPassword && (
           <IconButton
             variant="muted"

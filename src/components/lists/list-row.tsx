@@ -18,6 +18,8 @@ interface ListRowProps {
   /** Setting it makes the row one choice of a group. */
   isSelected?: boolean;
   isDestructive?: boolean;
+  /** Limits the title to one line and the subtitle to two. */
+  isCompact?: boolean;
   onPress?: () => void;
 }
 
@@ -32,6 +34,7 @@ export function ListRow({
   hasChevron,
   isSelected,
   isDestructive,
+  isCompact,
   onPress,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
@@ -42,11 +45,11 @@ export function ListRow({
     <>
       {icon ? <Icon name={icon} color={emphasisColor} /> : leading}
       <Column isFlexible>
-        <AppText weight="semibold" color={emphasisColor} numberOfLines={2}>
+        <AppText weight="semibold" color={emphasisColor} numberOfLines={isCompact ? 1 : 2}>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="bodySmall" color="textMuted" numberOfLines={3}>
+          <AppText variant="bodySmall" color="textMuted" numberOfLines={isCompact ? 2 : 3}>
             {subtitle}
           </AppText>
         )}

@@ -3,14 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { ContactDetail, ContactField } from '@/infrastructure/api/generated';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
+import { isStandardFieldKey, STANDARD_FIELD_KEYS, type StandardFieldKey } from './contact-field-keys';
 import { formatAddress } from './contact-format';
 import { contactFieldsQuery } from './contact-queries';
 
-const STANDARD_FIELD_KEYS = ['name', 'org', 'phones', 'emails', 'stage', 'ownerId'] as const;
-
-type StandardFieldKey = (typeof STANDARD_FIELD_KEYS)[number];
-
-/** A field key is the name of a standard field or the id of a custom one. */
 export interface ContactFieldDisplay {
   customFields: ContactField[];
   fieldKeys: string[];
@@ -18,14 +14,6 @@ export interface ContactFieldDisplay {
   getLabel: (fieldKey: string) => string | undefined;
   /** Undefined for an empty field. */
   getText: (contact: ContactDetail, fieldKey: string) => string | undefined;
-}
-
-function isStandardFieldKey(fieldKey: string): fieldKey is StandardFieldKey {
-  return STANDARD_FIELD_KEYS.some((key) => key === fieldKey);
-}
-
-export function getFieldValue(contact: ContactDetail, fieldKey: string): unknown {
-  return isStandardFieldKey(fieldKey) ? contact[fieldKey] : contact.customFields[fieldKey];
 }
 
 export function useContactFieldDisplay(): ContactFieldDisplay {

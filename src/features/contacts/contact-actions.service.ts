@@ -3,6 +3,7 @@ import { requestConfirmation } from '@/components/overlays/confirmation.store';
 import { runContactAction } from '@/domains/contacts/contact-action.service';
 import { createContactQuery } from '@/domains/contacts/contact-queries';
 import { undoMerge } from '@/domains/contacts/merge-undo.service';
+import { getAdapters } from '@/infrastructure/adapters/adapters';
 import {
   type ContactDetail,
   type ContactOverview,
@@ -14,13 +15,14 @@ import {
 } from '@/infrastructure/api/generated';
 import { runMutation, updateQuery } from '@/infrastructure/cache/optimistic-mutation';
 
-export async function saveContactTags(contact: ContactDetail, tagIds: string[]): Promise<void> {
-  const addTagIds = tagIds.filter((tagId) => !contact.tagIds.includes(tagId));
-  const removeTagIds = contact.tagIds.filter((tagId) => !tagIds.includes(tagId));
+/** Sends the difference from `initialTagIds`, so that a tag that a colleague changed meanwhile stays as it is. */
+export async function saveContactTags(contactId: string, initialTagIds: string[], tagIds: string[]): Promise<void> {
+  const addTagIds = tagIds.filter((tagId) => !initialTagIds.includes(tagId));
+  const removeTagIds = initialTagIds.filter((tagId) => !tagIds.includes(tagId));
   await runMutation({
-    request: updateContactTags({ path: { contactId: contact.id }, body: { addTagIds, removeTagIds } }),
-    changes: { resource: 'contact', id: contact.id },
-    optimisticUpdates: [updateQuery(createContactQuery(contact.id), (cachedContact) => ({ ...cachedContact, tagIds }))],
+    request: updateContactTags({ path: { contactId }, body: { addTagIds, removeTagIds } }),
+    changes: { resource: 'contact', id: contactId },
+    optimisticUpdates: [updateQuery(createContactQuery(contactId), (cachedContact) => ({ ...cachedContact, tagIds }))],
   });
 }
 
@@ -80,7 +82,11 @@ export async function confirmAndEraseContact(
     confirmLabel: t('contactRecord.erasure.confirm'),
     isDestructive: true,
   });
-  return isConfirmed && runContactAction(eraseContact({ path: { contactId } }), t('contactRecord.erasure.done'));
+  if (!isConfirmed) return false;
+  const isErased = await runContactAction(eraseContact({ path: { contactId } }), t('contactRecord.erasure.done'));
+  // The download cache may hold the contact's export, vCard and attachments.
+  if (isErased) await getAdapters().fileTransfer.clearDownloads();
+  return isErased;
 }
 
 export async function confirmAndUndoMerge(merge: NonNullable<ContactOverview['undoableMerge']>): Promise<void> {

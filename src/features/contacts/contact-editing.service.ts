@@ -1,6 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
+import { getFieldValue } from '@/domains/contacts/contact-field-keys';
 import { createContactQuery } from '@/domains/contacts/contact-queries';
-import { getFieldValue } from '@/domains/contacts/use-contact-field-display.hook';
 import { type ContactDetail, getContact, updateContact } from '@/infrastructure/api/generated';
 import { parseRequestError } from '@/infrastructure/api/request-error';
 import { runMutation } from '@/infrastructure/cache/optimistic-mutation';
@@ -22,11 +22,19 @@ function omitKeys<TValue>(record: Record<string, TValue>, keys: string[]): Recor
   return Object.fromEntries(Object.entries(record).filter(([key]) => !keys.includes(key)));
 }
 
+export function applyChanges(contact: ContactDetail, changes: ContactChanges): ContactDetail {
+  const customFields: ContactDetail['customFields'] = {};
+  for (const [fieldId, value] of Object.entries({ ...contact.customFields, ...changes.customFields })) {
+    if (value !== null) customFields[fieldId] = value;
+  }
+  return { ...contact, ...changes, customFields };
+}
+
 export function omitConflictingChanges({ changes, fieldKeys }: EditConflict): ContactChanges {
   return { ...omitKeys(changes, fieldKeys), customFields: omitKeys(changes.customFields ?? {}, fieldKeys) };
 }
 
-/** Saves `changes` on top of edits to other fields. Returns the conflict, unsaved, when the same field was edited. */
+/** Saves `changes` on top of edits to other fields. Returns the conflict, unsaved, when a field has a third value. */
 export async function saveContactChanges(
   baseContact: ContactDetail,
   changes: ContactChanges,
@@ -42,8 +50,10 @@ export async function saveContactChanges(
   }
 
   const { data: latestContact } = await getContact({ path });
+  const expectedVersions = [baseContact, applyChanges(baseContact, changes)];
   const fieldKeys = listChangedFieldKeys(changes).filter(
-    (key) => !isDeepEqual(getFieldValue(baseContact, key), getFieldValue(latestContact, key)),
+    (key) =>
+      !expectedVersions.some((contact) => isDeepEqual(getFieldValue(contact, key), getFieldValue(latestContact, key))),
   );
   return fieldKeys.length > 0 ? { latestContact, changes, fieldKeys } : saveContactChanges(latestContact, changes);
 }

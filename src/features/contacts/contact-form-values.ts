@@ -7,7 +7,8 @@ import { createEmailInputSchema, createNameInputSchema } from '@/domains/contact
 import type { ContactAddress, ContactDetail, ContactField, ContactUpdate } from '@/infrastructure/api/generated';
 import { zContactAddress, zContactStage } from '@/infrastructure/api/generated/zod.gen';
 
-export type ContactChanges = Omit<ContactUpdate, 'version'>;
+export type ContactChanges = Omit<ContactUpdate, 'version' | 'phones' | 'emails'> &
+  Partial<Pick<ContactDetail, 'phones' | 'emails'>>;
 
 export interface ContactFormValues extends Pick<ContactDetail, 'name' | 'phones' | 'emails' | 'stage' | 'ownerId'> {
   org: string;

@@ -1,12 +1,12 @@
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { t } from 'i18next';
-import { showToast } from '@/components/overlays/toast.store';
+import { hideToast, showToast } from '@/components/overlays/toast.store';
+import { createTransferError } from '@/domains/attachments/transfer-error';
 import { getAdapters } from '@/infrastructure/adapters/adapters';
 import { type ContactDetail, exportContactData } from '@/infrastructure/api/generated';
 import { formatVcard } from './vcard';
 
-const MIME_TYPES = { vcf: 'text/x-vcard', json: 'application/json' };
 const MAX_BASE_NAME_LENGTH = 60;
 
 export function callPhone(phone: string): void {
@@ -18,23 +18,30 @@ export async function copyAddress(value: string): Promise<void> {
   showToast({ message: t('contactRecord.copied') });
 }
 
-async function shareText(text: string, contactName: string, extension: keyof typeof MIME_TYPES): Promise<void> {
-  const { fileTransfer } = getAdapters();
-  // Customers choose their own names, so only letters and digits become part of the path.
+/** Customers choose their own names, so only letters and digits become part of a path. */
+function buildFileName(contactName: string, extension: string): string {
   const baseName = contactName
     .slice(0, MAX_BASE_NAME_LENGTH)
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
-  const name = `${baseName || 'contact'}.${extension}`;
-  const uri = await fileTransfer.saveTextDownload(text, `contacts/${name}`);
-  await fileTransfer.shareFile(uri, { name, mime: MIME_TYPES[extension] });
+  return `${baseName || 'contact'}.${extension}`;
 }
 
-export function shareVcard(contact: ContactDetail): Promise<void> {
-  return shareText(formatVcard(contact), contact.name, 'vcf');
+export async function shareVcard(contact: ContactDetail): Promise<void> {
+  const { fileTransfer } = getAdapters();
+  const name = buildFileName(contact.name, 'vcf');
+  const uri = await fileTransfer.saveTextDownload(formatVcard(contact), `contacts/${name}`);
+  await fileTransfer.shareFile(uri, { name, mime: 'text/x-vcard' });
 }
 
-export async function shareContactData({ id, name }: ContactDetail): Promise<void> {
-  const { data } = await exportContactData({ path: { contactId: id } });
-  await shareText(JSON.stringify(data, null, 2), name, 'json');
+export async function shareContactData(contact: ContactDetail): Promise<void> {
+  const { fileTransfer } = getAdapters();
+  const name = buildFileName(contact.name, 'zip');
+  const { url } = (await exportContactData({ path: { contactId: contact.id } })).data;
+  showToast({ message: t('contactRecord.preparingExport') });
+  const uri = await fileTransfer
+    .downloadFile(url, `contacts/${name}`, {})
+    .catch(() => Promise.reject(createTransferError()));
+  hideToast();
+  await fileTransfer.shareFile(uri, { name, mime: 'application/zip' });
 }

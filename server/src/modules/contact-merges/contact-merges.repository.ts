@@ -1,7 +1,9 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { subHours } from 'date-fns';
+import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
-import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { MergeSnapshot } from './merge-values.ts';
+
+const UNDO_WINDOW_HOURS = 30 * 24;
 
 export interface ContactMerge {
   id: string;
@@ -11,23 +13,31 @@ export interface ContactMerge {
   createdAt: Date;
 }
 
-function buildMergeQuery(context: Context): SelectQueryBuilder<DB, 'contactMerges', ContactMerge> {
+export function findMerge(context: Context, mergeId: string): Promise<ContactMerge | undefined> {
   return context.database
     .selectFrom('contactMerges')
     .select(['id', 'targetId', 'sourceId', 'createdAt', sql<MergeSnapshot>`snapshot`.as('snapshot')])
-    .where('companyId', '=', context.companyId);
-}
-
-export function findMerge(context: Context, mergeId: string): Promise<ContactMerge | undefined> {
-  return buildMergeQuery(context).where('id', '=', mergeId).executeTakeFirst();
-}
-
-export function findLatestMerge(context: Context, targetId: string): Promise<ContactMerge | undefined> {
-  return buildMergeQuery(context)
-    .where('targetId', '=', targetId)
-    .orderBy('sequence', 'desc')
-    .limit(1)
+    .where('companyId', '=', context.companyId)
+    .where('id', '=', mergeId)
     .executeTakeFirst();
+}
+
+/** Selects the contact's latest merge while it is within the undo window. */
+export function buildUndoableMergeQuery(
+  context: Context,
+  targetId: string,
+): RawBuilder<{ id: string; sourceName: string }> {
+  return sql`
+    select id, snapshot #>> '{source,name}' as source_name from contact_merges
+    where company_id = ${context.companyId} and target_id = ${targetId}
+      and created_at >= ${subHours(context.clock.now(), UNDO_WINDOW_HOURS)}
+    order by sequence desc limit 1
+  `;
+}
+
+export async function isMergeUndoable(context: Context, { id, targetId }: ContactMerge): Promise<boolean> {
+  const { rows } = await buildUndoableMergeQuery(context, targetId).execute(context.database);
+  return rows[0]?.id === id;
 }
 
 export async function insertMerge(context: Context, merge: Omit<ContactMerge, 'createdAt'>): Promise<void> {

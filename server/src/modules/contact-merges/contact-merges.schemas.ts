@@ -29,6 +29,10 @@ export const contactDuplicateSchema = z
   .object({
     id: z.string(),
     reason: z.enum(['unverified_email', 'same_name_and_org', 'same_name']),
+    unverifiedEmail: z
+      .string()
+      .nullable()
+      .meta({ description: 'What `source` typed in web chat, if that is the reason.' }),
     target: contactSchema,
     source: contactSchema,
   })

@@ -1,6 +1,7 @@
 import type { Context } from '../../infrastructure/context.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { deleteAddresses } from '../contacts/contact-addresses.repository.ts';
+import { closeContactConversations } from '../contacts/contact-blocking.service.ts';
 import { contactDataSources } from '../contacts/contact-data-sources.ts';
 import { lockContactsExclusively } from '../contacts/contact-lifecycle.repository.ts';
 import { insertContactTags } from '../contacts/contact-tags.repository.ts';
@@ -57,6 +58,7 @@ export async function mergeContacts(context: Context, newMerge: NewContactMerge)
   await updateContactRow(context, sourceId, { mergedIntoId: targetId, deletedAt: context.clock.now() });
   await saveMergeValues(context, target, targetAfter);
   const movedIds = await moveRecordsToTarget(context, source, targetId);
+  if (targetAfter.isBlocked) await closeContactConversations(context, targetId);
 
   await insertMerge(context, { id, targetId, sourceId, snapshot: { ...previousValues, targetAfter, ...movedIds } });
   recordDomainEvent(context, { type: 'contact.merged', entityId: targetId, data: { sourceId } });

@@ -5,7 +5,7 @@ import { createPage, decodeCursor, type Page, type PageQuery } from '../../infra
 import { buildContactQuery } from '../contacts/contacts.repository.ts';
 import type { ContactDuplicate, ContactPair } from './contact-merges.schemas.ts';
 
-type DuplicateRow = ContactPair & Pick<ContactDuplicate, 'id' | 'reason'> & { rank: number };
+type DuplicateRow = ContactPair & Pick<ContactDuplicate, 'id' | 'reason' | 'unverifiedEmail'> & { rank: number };
 
 const duplicateCursorSchema = z.tuple([z.int32(), z.string()]);
 
@@ -13,7 +13,7 @@ const duplicateCursorSchema = z.tuple([z.int32(), z.string()]);
 function buildEmailPairQuery({ companyId }: Context): RawBuilder<unknown> {
   return sql`
     select coalesce(owner.id, lag(visitor.id) over same_email) as target_id, visitor.id as source_id,
-      'unverified_email' as reason, 1 as rank
+      'unverified_email' as reason, 1 as rank, identity.unverified_email
     from contact_identities identity
     join contacts visitor on visitor.id = identity.contact_id and visitor.deleted_at is null
     left join contact_addresses address on address.company_id = ${companyId} and address.value = identity.unverified_email
@@ -26,12 +26,13 @@ function buildEmailPairQuery({ companyId }: Context): RawBuilder<unknown> {
 /** Equal names at different companies, and equal one-word names without a company, are different people. */
 function buildNamePairQuery({ companyId }: Context): RawBuilder<unknown> {
   return sql`
-    select previous_id, id, case when org is null or previous_org is null then 'same_name' else 'same_name_and_org' end, 2
+    select previous_id, id, case when org is null or previous_org is null then 'same_name' else 'same_name_and_org' end,
+      2, null
     from (
       select id, org, sort_name, lag(id) over same_name as previous_id, lag(org) over same_name as previous_org
       from contacts where company_id = ${companyId} and deleted_at is null
       window same_name as (partition by sort_name order by lower(org) collate "C", id)
-    ) namesakes
+    ) same_name_contacts
     where previous_id is not null
       and coalesce(normalize_search_text(org) = normalize_search_text(previous_org), sort_name like '% %')
   `;
@@ -70,10 +71,10 @@ export async function selectDuplicatePage(
     .where(sql<boolean>`id = any(${contactIds})`)
     .execute();
   const contactsById = new Map(contacts.map((contact) => [contact.id, contact]));
-  const items = page.items.flatMap(({ id, reason, targetId, sourceId }) => {
+  const items = page.items.flatMap(({ id, reason, unverifiedEmail, targetId, sourceId }) => {
     const target = contactsById.get(targetId);
     const source = contactsById.get(sourceId);
-    return target && source ? [{ id, reason, target, source }] : [];
+    return target && source ? [{ id, reason, unverifiedEmail, target, source }] : [];
   });
   return { ...page, items };
 }

@@ -1,8 +1,8 @@
-import { addHours } from 'date-fns';
 import type { Context } from '../../infrastructure/context.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import { insertAddresses } from '../contacts/contact-addresses.repository.ts';
+import { closeContactConversations } from '../contacts/contact-blocking.service.ts';
 import { contactDataSources } from '../contacts/contact-data-sources.ts';
 import { lockContactsExclusively } from '../contacts/contact-lifecycle.repository.ts';
 import { deleteContactTags } from '../contacts/contact-tags.repository.ts';
@@ -13,19 +13,12 @@ import { selectContactIdentities } from '../contacts/identities.repository.ts';
 import {
   type ContactMerge,
   deleteMerge,
-  findLatestMerge,
   findMerge,
+  isMergeUndoable,
   moveIdentitiesWithConversations,
 } from './contact-merges.repository.ts';
 import { saveMergeValues } from './contact-merges.service.ts';
 import { getMergeValues, revertValues } from './merge-values.ts';
-
-const UNDO_WINDOW_HOURS = 30 * 24;
-
-export async function findUndoableMerge(context: Context, targetId: string): Promise<ContactMerge | undefined> {
-  const merge = await findLatestMerge(context, targetId);
-  return merge && context.clock.now() <= addHours(merge.createdAt, UNDO_WINDOW_HOURS) ? merge : undefined;
-}
 
 /** A phone or email that was given to a third contact since the merge stays there. */
 async function restoreSource(context: Context, { sourceId, snapshot: { source } }: ContactMerge): Promise<void> {
@@ -68,13 +61,16 @@ export async function undoContactMerge(context: Context, mergeId: string): Promi
   const { targetId, sourceId } = merge;
   await lockContactsExclusively(context, [targetId, sourceId]);
   const target = await getContact(context, targetId);
-  if ((await findUndoableMerge(context, targetId))?.id !== merge.id) {
+  if (!(await isMergeUndoable(context, merge))) {
     throw new ApiError('merge_not_undoable', "Only a contact's latest merge can be undone, for 30 days.");
   }
 
-  await saveMergeValues(context, target, revertValues(getMergeValues(target), merge.snapshot));
+  const targetValues = revertValues(getMergeValues(target), merge.snapshot);
+  await saveMergeValues(context, target, targetValues);
   await restoreSource(context, merge);
   await moveRecordsToSource(context, merge);
+  if (targetValues.isBlocked) await closeContactConversations(context, targetId);
+  if (merge.snapshot.source.isBlocked) await closeContactConversations(context, sourceId);
   await deleteMerge(context, merge.id);
   recordDomainEvent(context, { type: 'contact.merge_undone', entityId: targetId, data: { sourceId } });
   emitContactRecordsChanged(context);

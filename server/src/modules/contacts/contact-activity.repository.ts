@@ -1,4 +1,4 @@
-import { type NotNull, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
 import {
   createPage,
@@ -9,8 +9,7 @@ import {
 } from '../../infrastructure/http/pagination.ts';
 import { buildConversationViewQuery } from '../conversations/conversation-view.repository.ts';
 import type { Conversation } from '../conversations/conversations.schemas.ts';
-import { buildParentFilter } from '../notes/notes.repository.ts';
-import type { ContactOverview, TimelineEntry } from './contact-activity.schemas.ts';
+import type { TimelineEntry } from './contact-activity.schemas.ts';
 import { contactDataSources } from './contact-data-sources.ts';
 
 export async function selectTimelinePage(
@@ -48,50 +47,4 @@ export async function selectContactConversationPage(
   }
   const rows = await query.limit(sql.lit(limit + 1)).execute();
   return createPage(rows, limit, ({ lastMessageAt, id }) => [lastMessageAt, id]);
-}
-
-export function findContactTotals(
-  context: Context,
-  contactId: string,
-): Promise<Omit<ContactOverview, 'nextFollowUp' | 'undoableMerge'> | undefined> {
-  const isContactNote = buildParentFilter({ contactId, conversationId: null });
-  return context.database
-    .selectFrom('contacts')
-    .select([
-      sql<number>`(select count(*)::integer from conversations where contact_id = contacts.id)`.as('conversationCount'),
-      sql<number>`(select count(*)::integer from notes where ${isContactNote})`.as('noteCount'),
-      sql<number>`(
-        select count(*)::integer from contacts colleague
-        where company_id = contacts.company_id and id <> contacts.id and deleted_at is null and org is not null
-          and normalize_search_text(org) = normalize_search_text(contacts.org)
-      )`.as('colleagueCount'),
-      sql<ContactOverview['channels']>`array(
-        select distinct channel::text from contact_identities where contact_id = contacts.id
-      )`.as('channels'),
-      sql<string[]>`array(
-        select unverified_email from contact_identities where contact_id = contacts.id and unverified_email is not null
-        except select value from contact_addresses where contact_id = contacts.id
-      )`.as('unverifiedEmails'),
-    ])
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', contactId)
-    .executeTakeFirst();
-}
-
-export function findNextFollowUp(
-  context: Context,
-  contactId: string,
-): Promise<ContactOverview['nextFollowUp'] | undefined> {
-  return context.database
-    .selectFrom('conversations')
-    .leftJoin('members', 'members.id', 'conversations.assigneeId')
-    .select(['conversations.id as conversationId', 'followUpAt', 'members.name as assigneeName'])
-    .where('conversations.companyId', '=', context.companyId)
-    .where('contactId', '=', contactId)
-    .where('followUpAt', 'is not', null)
-    .where('conversations.status', '<>', 'closed')
-    .orderBy('followUpAt')
-    .limit(1)
-    .$narrowType<{ followUpAt: NotNull }>()
-    .executeTakeFirst();
 }

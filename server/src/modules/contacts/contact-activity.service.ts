@@ -1,25 +1,14 @@
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
 import { requireRecord } from '../../infrastructure/http/api-error.ts';
 import type { Page, PageQuery } from '../../infrastructure/http/pagination.ts';
-import { findUndoableMerge } from '../contact-merges/merge-undo.service.ts';
 import type { Conversation } from '../conversations/conversations.schemas.ts';
-import {
-  findContactTotals,
-  findNextFollowUp,
-  selectContactConversationPage,
-  selectTimelinePage,
-} from './contact-activity.repository.ts';
+import { selectContactConversationPage, selectTimelinePage } from './contact-activity.repository.ts';
 import type { ContactOverview, TimelineEntry } from './contact-activity.schemas.ts';
+import { findContactOverview } from './contact-overview.repository.ts';
 import { getContactIncludingDeleted } from './contacts.service.ts';
 
 export async function getContactOverview(context: Context, contactId: string): Promise<ContactOverview> {
-  const totals = requireRecord(await findContactTotals(context, contactId), 'Contact');
-  const merge = await findUndoableMerge(context, contactId);
-  return {
-    ...totals,
-    nextFollowUp: (await findNextFollowUp(context, contactId)) ?? null,
-    undoableMerge: merge ? { id: merge.id, sourceName: merge.snapshot.source.name } : null,
-  };
+  return requireRecord(await findContactOverview(context, contactId), 'Contact');
 }
 
 // Rows prove that the contact is in the company; only an empty page needs the extra query for its 404.

@@ -7,7 +7,7 @@ import { emitContactChanged } from './contacts.events.ts';
 import { updateContactRow } from './contacts.repository.ts';
 import { getContact } from './contacts.service.ts';
 
-async function closeConversations(context: Context, contactId: string): Promise<void> {
+export async function closeContactConversations(context: Context, contactId: string): Promise<void> {
   for (const conversationId of await selectConversationIds(context, contactId)) {
     await setConversationStatus(context, await getConversationForUpdate(context, conversationId), 'closed');
   }
@@ -20,7 +20,7 @@ export async function setContactBlocked(context: Context, contactId: string, isB
   if (isBlocked === wasBlocked) return;
 
   await updateContactRow(context, contactId, { blockedAt: isBlocked ? context.clock.now() : null });
-  if (isBlocked) await closeConversations(context, contactId);
+  if (isBlocked) await closeContactConversations(context, contactId);
   recordDomainEvent(context, {
     type: isBlocked ? 'contact.blocked' : 'contact.unblocked',
     entityId: contactId,

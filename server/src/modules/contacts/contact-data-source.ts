@@ -1,5 +1,6 @@
 import type { RawBuilder } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import type { Attachment } from '../files/files.schemas.ts';
 
 export interface RecordMove {
   fromContactId: string;
@@ -23,6 +24,8 @@ export interface ContactDataSource {
   /** For records that reference the contact directly. Returns the ids of those that moved. */
   moveRecords?: (context: Context, move: RecordMove) => Promise<string[]>;
   exportRecords?: (context: Context, contactId: string) => Promise<unknown[]>;
+  /** The files that an export includes. */
+  listAttachments?: (context: Context, contactId: string) => Promise<Attachment[]>;
   /** Deletes the copies that no foreign key cascades to. It runs before the contact's row is deleted. */
   eraseRecords?: (context: Context, scope: ErasureScope) => Promise<void>;
 }

@@ -1,4 +1,5 @@
 import { conversationDataSource } from '../conversations/conversation-contact-data.repository.ts';
+import { thirdPartyEmailDataSource } from '../email/email-contact-data.repository.ts';
 import { noteDataSource } from '../notes/note-contact-data.repository.ts';
 import { notificationDataSource } from '../notifications/notification-contact-data.repository.ts';
 import { ticketDataSource } from '../tickets/ticket-contact-data.repository.ts';
@@ -9,6 +10,7 @@ import { domainEventDataSource } from './contact-history.repository.ts';
 export const contactDataSources: ContactDataSource[] = [
   // One per line: every kind of record that belongs to a contact or copies a contact's data.
   conversationDataSource,
+  thirdPartyEmailDataSource,
   noteDataSource,
   ticketDataSource,
   notificationDataSource,

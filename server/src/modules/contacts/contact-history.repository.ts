@@ -3,8 +3,8 @@ import { domainEventActorName } from '../../infrastructure/events/actor-name.rep
 import { CONTACT_CHANGE_ACTIONS, FOLLOW_UP_ACTIONS } from './contact-activity.schemas.ts';
 import type { ContactDataSource } from './contact-data-source.ts';
 
-const CHANGE_EVENT_TYPES = CONTACT_CHANGE_ACTIONS.map((action) => `contact.${action}`);
-const FOLLOW_UP_EVENT_TYPES = FOLLOW_UP_ACTIONS.map((action) => `conversation.follow_up_${action}`);
+const CHANGE_EVENT_TYPES = CONTACT_CHANGE_ACTIONS.map((action) => sql.lit(`contact.${action}`));
+const FOLLOW_UP_EVENT_TYPES = FOLLOW_UP_ACTIONS.map((action) => sql.lit(`conversation.follow_up_${action}`));
 
 const subjectName = sql`case
   when data ? 'ownerId' then (select name from members where id = (data ->> 'ownerId')::uuid)
@@ -20,7 +20,7 @@ export const domainEventDataSource: ContactDataSource = {
       'kind', 'change', 'action', replace(type, 'contact.', ''), 'actorName', ${domainEventActorName},
       'changedFields', coalesce(data -> 'changedFields', '[]'), 'stage', data -> 'stage', 'subjectName', ${subjectName}
     )
-    from domain_events where entity_id = ${contactId} and type = any(${CHANGE_EVENT_TYPES})
+    from domain_events where entity_id = ${contactId} and type in (${sql.join(CHANGE_EVENT_TYPES)})
     union all
     select id, occurred_at, jsonb_build_object(
       'kind', 'follow_up', 'action', replace(type, 'conversation.follow_up_', ''), 'actorName', ${domainEventActorName},
@@ -28,7 +28,7 @@ export const domainEventDataSource: ContactDataSource = {
     )
     from domain_events
     where entity_id = any(array(select id from conversations where contact_id = ${contactId}))
-      and type = any(${FOLLOW_UP_EVENT_TYPES})
+      and type in (${sql.join(FOLLOW_UP_EVENT_TYPES)})
   `,
 
   exportRecords: (context, contactId) =>

@@ -13,19 +13,6 @@ export async function lockContactsExclusively(context: Context, contactIds: stri
     .execute();
 }
 
-/** Follows merges from `contactId` to the contact that now holds its records. */
-export async function findSurvivingContactId(context: Context, contactId: string): Promise<string | undefined> {
-  const { rows } = await sql<{ id: string }>`
-    with recursive chain as (
-      select id, merged_into_id from contacts where company_id = ${context.companyId} and id = ${contactId}
-      union
-      select contacts.id, contacts.merged_into_id from contacts join chain on contacts.id = chain.merged_into_id
-    )
-    select id from chain where merged_into_id is null
-  `.execute(context.database);
-  return rows[0]?.id;
-}
-
 export async function selectContactWithMergedSources(
   context: Context,
   contactId: string,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineRoute } from '../auth/define-route.ts';
 import { setContactBlocked } from './contact-blocking.service.ts';
-import { exportContactData } from './contact-data-export.service.ts';
+import { createContactArchiveUrl } from './contact-data-export.service.ts';
 import { deleteContact, restoreContact } from './contact-deletion.service.ts';
 import { eraseContact } from './contact-erasure.service.ts';
 import { contactParamsSchema } from './contacts.schemas.ts';
@@ -40,8 +40,8 @@ export const exportContactDataRoute = defineRoute({
   path: '/contacts/:contactId/export',
   minimumRole: 'manager',
   params: contactParamsSchema,
-  response: z.record(z.string(), z.unknown()),
-  handler: (context, { params }) => exportContactData(context, params.contactId),
+  response: z.object({ url: z.string().meta({ description: 'Downloads a ZIP archive, for 5 minutes.' }) }),
+  handler: (context, { params }) => createContactArchiveUrl(context, params.contactId),
 });
 
 export const eraseContactRoute = defineRoute({

@@ -1,4 +1,4 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import {
@@ -19,6 +19,15 @@ const MAX_SEARCH_WORD_COUNT = 5;
 
 type ContactQueryBuilder = SelectQueryBuilder<DB, 'contacts', Contact>;
 
+/** A word with an at sign also matches the email that a web chat visitor typed, which may be their only one. */
+function buildWordMatch({ companyId }: Context, word: string): RawBuilder<boolean> {
+  const recordMatch = buildTextMatch('searchText', word);
+  if (!word.includes('@')) return recordMatch;
+  return sql`(${recordMatch} or id in (
+    select contact_id from contact_identities where company_id = ${companyId} and ${buildTextMatch('unverifiedEmail', word)}
+  ))`;
+}
+
 async function applySearch(context: Context, query: ContactQueryBuilder, search: string): Promise<ContactQueryBuilder> {
   if (isPhoneSearch(search)) {
     const { country } = await selectCurrentCompany(context);
@@ -26,7 +35,7 @@ async function applySearch(context: Context, query: ContactQueryBuilder, search:
     return query.where((builder) => builder.or(terms.map((term) => buildTextMatch('searchText', term))));
   }
   const words = search.split(/\s+/).slice(0, MAX_SEARCH_WORD_COUNT);
-  return query.where((builder) => builder.and(words.map((word) => buildTextMatch('searchText', word))));
+  return query.where((builder) => builder.and(words.map((word) => buildWordMatch(context, word))));
 }
 
 function buildFilteredQuery(
@@ -37,7 +46,9 @@ function buildFilteredQuery(
   if (status === 'blocked') query = query.where('blockedAt', 'is not', null);
   if (stage) query = query.where('stage', '=', stage);
   if (ownerId) query = query.where('ownerId', '=', ownerId);
-  if (tagId) query = query.where(sql<boolean>`id in (select contact_id from contact_tags where tag_id = ${tagId})`);
+  // The array makes the plan start from the tag; a join would probe contact_tags once per contact until the page is full.
+  if (tagId)
+    query = query.where(sql<boolean>`id = any(array(select contact_id from contact_tags where tag_id = ${tagId}))`);
   if (org) query = query.where(sql<boolean>`normalize_search_text(org) = normalize_search_text(${org})`);
   return query;
 }

@@ -3,7 +3,6 @@ import { type Context, getActorMemberId } from '../../infrastructure/context.ts'
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import { deleteAddresses, findAddressOwner, insertAddresses } from './contact-addresses.repository.ts';
-import { findSurvivingContactId } from './contact-lifecycle.repository.ts';
 import { applyContactChanges, createDefaultValues } from './contact-values.service.ts';
 import { emitContactChanged, emitContactConversationsChanged } from './contacts.events.ts';
 import {
@@ -14,6 +13,7 @@ import {
   updateContactRow,
 } from './contacts.repository.ts';
 import type { ContactChanges, ContactDetail, ContactValues, NewContact } from './contacts.schemas.ts';
+import { findSurvivingContact } from './surviving-contact.repository.ts';
 
 /** Also returns a deleted contact that can still be restored. */
 export async function getContactIncludingDeleted(context: Context, contactId: string): Promise<ContactDetail> {
@@ -29,8 +29,8 @@ export async function getContact(context: Context, contactId: string): Promise<C
 export async function getSurvivingContact(context: Context, contactId: string): Promise<ContactDetail> {
   const contact = await findContactDetail(context, contactId);
   if (contact) return contact;
-  const survivorId = requireRecord(await findSurvivingContactId(context, contactId), 'Contact');
-  return getContactIncludingDeleted(context, survivorId);
+  const { id } = requireRecord(await findSurvivingContact(context, contactId), 'Contact');
+  return getContactIncludingDeleted(context, id);
 }
 
 export function assertCurrentVersion(contact: ContactDetail, version: number): void {

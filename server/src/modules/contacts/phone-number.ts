@@ -16,5 +16,6 @@ export function isPhoneSearch(search: string): boolean {
 /** The digits that the E.164 form of a fully or partly typed number contains. */
 export function getPhoneSearchDigits(search: string, country: string): string[] {
   const typedDigits = search.replace('(0)', '').replace(/\D/g, '').replace(/^0+/, '');
-  return [typedDigits, normalizePhone(search, country) ?? typedDigits];
+  const phone = normalizePhone(search, country);
+  return phone && !phone.includes(typedDigits) ? [typedDigits, phone] : [typedDigits];
 }

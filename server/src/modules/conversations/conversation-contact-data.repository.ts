@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { ContactDataSource } from '../contacts/contact-data-source.ts';
+import { attachmentsColumn } from '../files/files.repository.ts';
 
 /** A merge moves conversations with their identity, so there is no `moveRecords`. */
 export const conversationDataSource: ContactDataSource = {
@@ -41,4 +42,15 @@ export const conversationDataSource: ContactDataSource = {
       .where('contactId', '=', contactId)
       .orderBy('createdAt')
       .execute(),
+
+  listAttachments: async (context, contactId) => {
+    const messages = await context.database
+      .selectFrom('conversations')
+      .innerJoin('customerMessages', 'customerMessages.conversationId', 'conversations.id')
+      .select(attachmentsColumn)
+      .where('conversations.companyId', '=', context.companyId)
+      .where('contactId', '=', contactId)
+      .execute();
+    return messages.flatMap(({ attachments }) => attachments);
+  },
 };

@@ -3,6 +3,7 @@ import type { Context } from '../../infrastructure/context.ts';
 import { runInNewTransaction } from '../../infrastructure/database/new-transaction.ts';
 import type { ChannelRow } from '../channels/channels.repository.ts';
 import type { MessageDetails, MessageNotice } from '../channels/message-details.schemas.ts';
+import { isAddressBlocked } from '../contacts/contact-blocking.repository.ts';
 import type { Sender } from '../contacts/identities.service.ts';
 import { type ConversationRow, findConversationRow } from '../conversations/conversations.repository.ts';
 import { receiveCustomerMessage } from '../messages/inbound-messages.service.ts';
@@ -26,9 +27,11 @@ function isOwnReply({ from, messageId, referenceIds }: ParsedEmail, ownAddress: 
 async function findThread(
   context: Context,
   channelId: string,
-  referenceIds: string[],
+  { referenceIds, sender }: ParsedEmail,
 ): Promise<ConversationRow | undefined> {
   if (referenceIds.length === 0) return undefined;
+  // A blocked sender must not reopen another contact's thread as a third party.
+  if (sender && (await isAddressBlocked(context, sender.address))) return undefined;
   const conversationIds = await selectConversationIdsByReference(context, channelId, {
     headerMessageIds: referenceIds,
     replyIds: referenceIds.flatMap((id) => parseReplyMessageId(id)?.messageId ?? []),
@@ -66,7 +69,7 @@ async function createMessage(
   email: ParsedEmail,
   files: StoredEmailFiles,
 ): Promise<CustomerMessage> {
-  const thread = await findThread(context, channel.id, email.referenceIds);
+  const thread = await findThread(context, channel.id, email);
   const ownText = email.sections.flatMap(({ text, isQuoted }) => (isQuoted ? [] : text)).join('\n\n');
   return receiveCustomerMessage(context, {
     id: randomUUID(),

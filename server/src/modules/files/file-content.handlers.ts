@@ -14,7 +14,12 @@ import { THUMBNAIL_MIME } from './thumbnail.ts';
 const UNSATISFIABLE_RANGE = -1;
 const DISCONNECTION_ERROR_CODES = new Set(['ECONNRESET', 'ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE']);
 
-type ContentHandler = (context: Context, storageKey: string, request: Request, response: Response) => Promise<void>;
+export type ContentHandler = (
+  context: Context,
+  resourceId: string,
+  request: Request,
+  response: Response,
+) => Promise<void>;
 
 function sendContent(response: Response, mime: string, content: Readable): Promise<void> {
   response.set({
@@ -64,16 +69,16 @@ const sendThumbnail: ContentHandler = async (context, storageKey, _request, resp
   await sendContent(response, THUMBNAIL_MIME, await context.fileStorage.readObject(getThumbnailKey(objectKey)));
 };
 
-function createSignedUrlHandler(
+export function createSignedUrlHandler(
   runtime: Runtime,
   operation: FileOperation,
   handleContent: ContentHandler,
 ): RequestHandler<{ token: string }> {
   return async (request, response) => {
-    const { companyId, storageKey } = await verifyFileToken(runtime, operation, request.params.token);
+    const { companyId, resourceId } = await verifyFileToken(runtime, operation, request.params.token);
     const context = createReadContext(runtime, { companyId, actor: SYSTEM_ACTOR });
     try {
-      await handleContent(context, storageKey, request, response);
+      await handleContent(context, resourceId, request, response);
     } catch (error) {
       // A cancelled upload, or a player that seeks, closes the connection in mid-transfer.
       if (!DISCONNECTION_ERROR_CODES.has((error as NodeJS.ErrnoException).code ?? '')) throw error;

@@ -6,21 +6,22 @@ import type { Dependencies } from '../../infrastructure/runtime.ts';
 const ALGORITHM = 'HS256';
 
 /** The one thing that a signed URL permits. It is also the URL's second path segment. */
-export type FileOperation = 'upload' | 'original' | 'thumbnail';
+export type FileOperation = 'upload' | 'original' | 'thumbnail' | 'contact-archive';
 
 interface FileClaims {
   companyId: string;
-  storageKey: string;
+  /** A storage key; for `contact-archive`, a contact's id. */
+  resourceId: string;
 }
 
 /** The URL is its own credential, so that image views, media players and native uploaders need no header. */
 export async function createSignedUrl(
   { config, companyId }: Context,
   operation: FileOperation,
-  storageKey: string,
+  resourceId: string,
   expiresAt: Date,
 ): Promise<string> {
-  const token = await new SignJWT({ companyId, storageKey })
+  const token = await new SignJWT({ companyId, resourceId })
     .setProtectedHeader({ alg: ALGORITHM })
     .setAudience(`kontor:file:${operation}`)
     .setExpirationTime(expiresAt)

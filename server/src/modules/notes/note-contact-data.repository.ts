@@ -26,6 +26,11 @@ export const noteDataSource: ContactDataSource = {
 
   exportRecords: (context, contactId) => buildNoteListQuery(context, { contactId, conversationId: null }).execute(),
 
+  listAttachments: async (context, contactId) => {
+    const notes = await buildNoteListQuery(context, { contactId, conversationId: null }).execute();
+    return notes.flatMap(({ attachments }) => attachments);
+  },
+
   // The events are found by their data, because those of a deleted note have no row to join.
   eraseRecords: async (context, { contactIds, conversationIds }) => {
     await context.database

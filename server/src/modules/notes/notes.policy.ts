@@ -1,7 +1,8 @@
 import type { RequestContext } from '../../infrastructure/context.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
+import { findVisibleContactId } from '../contacts/surviving-contact.repository.ts';
 import { hasRole } from '../members/members.policy.ts';
-import { findNote, findParentContact } from './notes.repository.ts';
+import { findNote } from './notes.repository.ts';
 import type { Note } from './notes.schemas.ts';
 
 export function assertIsAuthor(context: RequestContext, note: Note): void {
@@ -11,5 +12,5 @@ export function assertIsAuthor(context: RequestContext, note: Note): void {
 export async function canDownloadNoteFiles(context: RequestContext, noteId: string): Promise<boolean> {
   if (!hasRole(context.actor, 'agent')) return false;
   const note = await findNote(context, noteId);
-  return note !== undefined && (await findParentContact(context, note.contactId)) !== undefined;
+  return note !== undefined && (await findVisibleContactId(context, note.contactId)) !== undefined;
 }

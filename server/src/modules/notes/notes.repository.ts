@@ -53,17 +53,6 @@ export function findNoteForUpdate(context: Context, noteId: string): Promise<Not
   return buildNoteQuery(context).where('id', '=', noteId).forUpdate().executeTakeFirst();
 }
 
-/** Resolves a merged contact to the surviving one, so that a note queued before the merge is kept. */
-export function findParentContact(context: Context, contactId: string): Promise<{ id: string } | undefined> {
-  return context.database
-    .selectFrom('contacts')
-    .select('id')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', sql<string>`(select coalesce(merged_into_id, id) from contacts where id = ${contactId})`)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirst();
-}
-
 export async function selectNotePage(
   context: Context,
   parent: NoteParent,

@@ -2,6 +2,7 @@ import { type Context, getActorMemberId, type RequestContext } from '../../infra
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import type { Page } from '../../infrastructure/http/pagination.ts';
+import { findVisibleContactId, findVisibleContactIdForShare } from '../contacts/surviving-contact.repository.ts';
 import { getConversationRow } from '../conversations/conversations.service.ts';
 import { attachFiles } from '../files/attachments.service.ts';
 import { hasInboxAccess } from '../members/members.policy.ts';
@@ -15,7 +16,6 @@ import {
   deleteNoteRow,
   findNote,
   findNoteForUpdate,
-  findParentContact,
   insertNote,
   selectNotePage,
   selectPinnedNotes,
@@ -31,14 +31,17 @@ import type {
   NoteSummary,
 } from './notes.schemas.ts';
 
-async function getNoteParent(context: Context, { contactId, conversationId }: NoteParentInput): Promise<NoteParent> {
+async function getNoteParent(
+  context: Context,
+  { contactId, conversationId }: NoteParentInput,
+  findContactId = findVisibleContactId,
+): Promise<NoteParent> {
   if (conversationId && !contactId) {
     const conversation = await getConversationRow(context, conversationId);
     return { contactId: conversation.contactId, conversationId };
   }
   if (contactId && !conversationId) {
-    const contact = requireRecord(await findParentContact(context, contactId), 'Contact');
-    return { contactId: contact.id, conversationId: null };
+    return { contactId: requireRecord(await findContactId(context, contactId), 'Contact'), conversationId: null };
   }
   throw new ApiError('invalid_input', 'Exactly one of contactId and conversationId is required.');
 }
@@ -76,7 +79,7 @@ export async function getNoteSummary(context: Context, parentInput: NoteParentIn
 }
 
 export async function createNote(context: Context, newNote: NewNote): Promise<Note> {
-  const parent = await getNoteParent(context, newNote);
+  const parent = await getNoteParent(context, newNote, findVisibleContactIdForShare);
   const note = await insertNote(context, {
     id: newNote.id,
     contactId: parent.conversationId ? null : parent.contactId,

@@ -5,6 +5,7 @@ import type { Page, PageQuery } from '../../infrastructure/http/pagination.ts';
 import { emitResourceChanged } from '../../infrastructure/realtime/resource-changed.ts';
 import { getInboxRoom } from '../../infrastructure/realtime/rooms.ts';
 import { emitSocketEvent } from '../../infrastructure/realtime/socket-event.ts';
+import { isContactBlockedOrDeleted } from '../contacts/contact-blocking.repository.ts';
 import { type ConversationRow, findConversationRow } from '../conversations/conversations.repository.ts';
 import { getConversationForUpdate, getConversationRow } from '../conversations/conversations.service.ts';
 import { getVisitorRoom } from '../webchat/webchat.events.ts';
@@ -14,8 +15,13 @@ import { ratingRequestEvent } from './ratings.events.ts';
 import { findCurrentRatingId, insertRating, selectRatingPage } from './ratings.repository.ts';
 import type { NewRating, Rating, RatingRequest } from './ratings.schemas.ts';
 
+// Blocking or deleting a contact also closes its conversations.
+async function canRateConversation(context: Context, { status, contactId }: ConversationRow): Promise<boolean> {
+  return status === 'closed' && !(await isContactBlockedOrDeleted(context, contactId));
+}
+
 async function getRatingRequest(context: Context, conversation: ConversationRow): Promise<RatingRequest> {
-  if (conversation.status !== 'closed') return { state: 'not_requested' };
+  if (!(await canRateConversation(context, conversation))) return { state: 'not_requested' };
   return { state: (await findCurrentRatingId(context, conversation)) ? 'submitted' : 'requested' };
 }
 
@@ -36,7 +42,7 @@ export async function rateConversation(context: Context, conversationId: string,
   const conversation = await getConversationForUpdate(context, conversationId);
   const existingRatingId = await findCurrentRatingId(context, conversation);
   if (existingRatingId === rating.id) return;
-  if (existingRatingId || conversation.status !== 'closed') {
+  if (existingRatingId || !(await canRateConversation(context, conversation))) {
     throw new ApiError('rating_not_requested', 'A conversation can be rated once, while it is closed.');
   }
 

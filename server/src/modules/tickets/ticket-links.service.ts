@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
+import { findVisibleContactIdForShare } from '../contacts/surviving-contact.repository.ts';
 import { emitConversationChanged } from '../conversations/conversations.events.ts';
 import { getConversationRow } from '../conversations/conversations.service.ts';
 import { attachFiles } from '../files/attachments.service.ts';
@@ -8,7 +9,6 @@ import { getStoredFile, openFileStream, type StoredFile } from '../files/downloa
 import { storeFile } from '../files/uploads.service.ts';
 import { hasRole } from '../members/members.policy.ts';
 import { findMessage } from '../messages/messages.repository.ts';
-import { findParentContact } from '../notes/notes.repository.ts';
 import type { NewTicketLink } from './ticket-input.schemas.ts';
 import { findLinkedTicketId, findTicketLink, insertTicketLink } from './ticket-links.repository.ts';
 import type { TicketRow } from './tickets.repository.ts';
@@ -20,7 +20,7 @@ type LinkTarget = { conversationId: string } | { contactId: string };
 async function getLinkTarget(context: Context, { contactId, conversationId }: NewTicketLink): Promise<LinkTarget> {
   if (conversationId && !contactId) return { conversationId: (await getConversationRow(context, conversationId)).id };
   if (contactId && !conversationId) {
-    return { contactId: requireRecord(await findParentContact(context, contactId), 'Contact').id };
+    return { contactId: requireRecord(await findVisibleContactIdForShare(context, contactId), 'Contact') };
   }
   throw new ApiError('invalid_input', 'link: expected exactly one of contactId and conversationId.');
 }

@@ -28,6 +28,7 @@ interface ComposerProps {
   /** `note` marks text that only the team sees. */
   variant?: 'message' | 'note';
   maxLength?: number;
+  autoFocus?: boolean;
   /** Returns why the draft's files cannot be sent, or null. */
   getFilesError?: (files: LocalFile[]) => string | null;
   /** Offers the camera, photos and files. */
@@ -51,6 +52,7 @@ export function Composer({
   onSend,
   variant = 'message',
   maxLength = DEFAULT_MAX_LENGTH,
+  autoFocus,
   getFilesError,
   canAttach,
   canRecord,
@@ -100,7 +102,7 @@ export function Composer({
             <Icon name="lock-closed" size={16} />
           </Row>
         )}
-        <GrowingTextInput {...inputProps} placeholder={placeholder} aria-label={placeholder} />
+        <GrowingTextInput {...inputProps} autoFocus={autoFocus} placeholder={placeholder} aria-label={placeholder} />
         {Boolean(inputActions) && <View style={styles.inputActions}>{inputActions}</View>}
       </Row>
     </>

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type ScrollViewProps, View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { AppText } from '@/components/display/app-text';
 import { Icon } from '@/components/display/icon';
@@ -24,7 +24,7 @@ export interface NoteListHandle {
   scrollToNewest: () => void;
 }
 
-interface NoteListProps {
+interface NoteListProps extends Pick<ScrollViewProps, 'onScroll'> {
   ref: Ref<NoteListHandle>;
   parent: NoteParent;
   header: ReactNode;
@@ -66,7 +66,7 @@ function NoteListFallback({ query }: { query: QueryResult<unknown> }): ReactElem
   );
 }
 
-export function NoteList({ ref, parent, header, onOpenMenu }: NoteListProps): ReactElement {
+export function NoteList({ ref, parent, header, onOpenMenu, onScroll }: NoteListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<FlashListRef<NoteRow>>(null);
@@ -113,6 +113,7 @@ export function NoteList({ ref, parent, header, onOpenMenu }: NoteListProps): Re
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
+        onScroll={onScroll}
         refreshControl={refreshControl}
         ListHeaderComponent={
           <>

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollViewProps } from 'react-native';
 import { Column } from '@/components/layout/stack';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { getDraft, saveDraft } from '@/domains/messaging/drafts.store';
@@ -13,14 +14,16 @@ import { NoteEditor } from './note-editor';
 import { NoteList, type NoteListHandle } from './note-list';
 import { NoteMenu } from './note-menu';
 
-interface NotesPanelProps {
+interface NotesPanelProps extends Pick<ScrollViewProps, 'onScroll'> {
   parent: NoteParent;
   /** Scrolls with the list, above the notes. */
   header?: ReactNode;
+  /** Focuses the composer when it mounts. */
+  autoFocus?: boolean;
 }
 
 /** The notes of a conversation or a contact, with their composer. It fills its parent. */
-export function NotesPanel({ parent, header }: NotesPanelProps): ReactElement {
+export function NotesPanel({ parent, header, autoFocus, onScroll }: NotesPanelProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<NoteListHandle>(null);
   const menuSheet = useSheet();
@@ -47,13 +50,14 @@ export function NotesPanel({ parent, header }: NotesPanelProps): ReactElement {
   return (
     <Column isFlexible>
       <Column isFlexible>
-        <NoteList ref={listRef} parent={parent} header={header} onOpenMenu={openMenu} />
+        <NoteList ref={listRef} parent={parent} header={header} onOpenMenu={openMenu} onScroll={onScroll} />
       </Column>
       {editedNote ? (
         <NoteEditor key={editedNote.id} note={editedNote} onClose={() => setEditedNote(null)} />
       ) : (
         <NoteComposer
           canAttach
+          autoFocus={autoFocus}
           draftKey={getNoteDraftKey(parent)}
           placeholder={t('notes.placeholder')}
           onSend={queueNote}

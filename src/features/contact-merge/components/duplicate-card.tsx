@@ -8,14 +8,19 @@ import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/stack';
 import { ListRow } from '@/components/lists/list-row';
 import { showErrorToast } from '@/components/overlays/toast.store';
-import { getContactSubtitle } from '@/domains/contacts/contact-format';
+import { formatAddress } from '@/domains/contacts/contact-format';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
-import type { ContactDuplicate } from '@/infrastructure/api/generated';
+import type { Contact, ContactDuplicate } from '@/infrastructure/api/generated';
 import { dismissDuplicate } from '../contact-merge.service';
 import { useStyles } from './duplicate-card.styles';
 
+function formatContactDetails({ org, email, phone }: Contact, unverifiedEmail: string | null): string | undefined {
+  const address = email ?? phone ?? unverifiedEmail;
+  return [org, address && formatAddress(address)].filter(Boolean).join('\n') || undefined;
+}
+
 export function DuplicateCard({ duplicate }: { duplicate: ContactDuplicate }): ReactElement {
-  const { target, source, reason } = duplicate;
+  const { target, source, reason, unverifiedEmail } = duplicate;
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -31,7 +36,8 @@ export function DuplicateCard({ duplicate }: { duplicate: ContactDuplicate }): R
         <ListRow
           key={contact.id}
           title={contact.name}
-          subtitle={contact.email ?? getContactSubtitle(contact)}
+          isCompact
+          subtitle={formatContactDetails(contact, unverifiedEmail)}
           leading={<Avatar id={contact.id} name={contact.name} size={40} />}
           hasChevron
           onPress={() => navigation.push('Contact', { contactId: contact.id })}

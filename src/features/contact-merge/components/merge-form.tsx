@@ -29,7 +29,9 @@ export function MergeForm({ header, pair, onMerged }: MergeFormProps): ReactElem
   const { t } = useTranslation();
   const differingFields = useDifferingFields(pair);
   const [id] = useState(randomUUID);
-  const [sourceFields, setSourceFields] = useState(source.stage === 'customer' ? ['stage'] : []);
+  const [sourceFields, setSourceFields] = useState(
+    source.stage === 'customer' && target.stage === 'lead' ? ['stage'] : [],
+  );
   const [isMerging, startMerging] = useTransition();
 
   function chooseSide(fieldKey: string, side: keyof MergePair): void {

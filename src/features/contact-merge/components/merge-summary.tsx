@@ -16,7 +16,7 @@ import { useStyles } from './merge-summary.styles';
 function CandidateCard({ candidate }: { candidate: MergeCandidate }): ReactElement {
   const { id, name, channels, conversationCount } = candidate;
   const { t } = useTranslation();
-  const subtitle = getContactSubtitle(candidate);
+  const subtitle = getContactSubtitle(candidate) ?? candidate.unverifiedEmails[0];
   return (
     <Card style={useStyles().candidate}>
       {channels[0] ? (

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/screen';
 import { DetailHeader } from '@/components/layout/screen-header';
+import { ScrollContent } from '@/components/layout/scroll-content';
 import { EmptyState } from '@/components/states/empty-state';
-import { ListSkeleton } from '@/components/states/list-skeleton';
 import { QueryView } from '@/components/states/query-view';
+import { RowCardSkeleton } from '@/components/states/row-card-skeleton';
 import type { ScreenProps } from '@/domains/routes/route-params';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { MergeForm } from '../components/merge-form';
@@ -22,7 +23,15 @@ export function ContactMergeScreen({ route, navigation }: ScreenProps<'ContactMe
   }
   return (
     <Screen header={header}>
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={4} />} errorTitle={t('contacts.loadError')}>
+      <QueryView
+        query={query}
+        skeleton={
+          <ScrollContent>
+            <RowCardSkeleton rowCount={4} />
+          </ScrollContent>
+        }
+        errorTitle={t('contacts.loadError')}
+      >
         {() => (
           <EmptyState
             icon="git-merge"

@@ -9,8 +9,8 @@ import { DetailHeader } from '@/components/layout/screen-header';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { ConnectionBanner } from '@/components/states/connection-banner';
 import { EmptyState } from '@/components/states/empty-state';
-import { ListSkeleton } from '@/components/states/list-skeleton';
 import { QueryView } from '@/components/states/query-view';
+import { RowCardSkeleton } from '@/components/states/row-card-skeleton';
 import type { QueryResult } from '@/infrastructure/cache/use-query.hook';
 
 interface SettingsListScreenProps<TItem> {
@@ -44,7 +44,11 @@ export function SettingsListScreen<TItem>({
     >
       <QueryView
         query={query}
-        skeleton={<ListSkeleton rowCount={4} />}
+        skeleton={
+          <ScrollContent>
+            <RowCardSkeleton rowCount={4} />
+          </ScrollContent>
+        }
         errorTitle={t(`contactSettings.${subject}.loadError`)}
       >
         {(items) => (

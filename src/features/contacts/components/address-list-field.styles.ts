@@ -2,8 +2,7 @@ import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
 import { sizes, spacing } from '@/styles/tokens';
 
 export const useStyles = createStyleHook(() => ({
-  // Clears the field's label, so that the chip lines up with the input.
-  labelChip: { paddingTop: 29 },
+  menuButton: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: sizes.touchTarget },
   addButton: {
     flexDirection: 'row',
     alignItems: 'center',

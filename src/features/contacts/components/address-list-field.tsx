@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { type Control, useController, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip } from '@/components/controls/chip';
 import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
 import { Icon } from '@/components/display/icon';
 import { FormTextField } from '@/components/forms/form-text-field';
-import { Column, Row } from '@/components/layout/stack';
+import { Column } from '@/components/layout/stack';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { zContactAddressLabel } from '@/infrastructure/api/generated/zod.gen';
 import { type ContactFormValues, EMPTY_ADDRESS } from '../contact-form-values';
@@ -40,7 +39,7 @@ function AddressInput({ control, listName, index, label, onMakePrimary, onRemove
   const styles = useStyles();
   const sheet = useSheet();
   const { field: labelField } = useController({ control, name: `${listName}.${index}.label` });
-  const chipLabel = t(`contactRecord.addressLabels.${labelField.value ?? 'none'}`);
+  const menuLabel = t(`contactRecord.addressLabels.${labelField.value ?? 'none'}`);
   const labelActions = zContactAddressLabel.options.map((addressLabel) => ({
     icon: LABEL_ICONS[addressLabel],
     label: t(`contactRecord.addressLabels.${addressLabel}`),
@@ -49,19 +48,22 @@ function AddressInput({ control, listName, index, label, onMakePrimary, onRemove
   }));
 
   return (
-    <Row align="flex-start">
-      <Column isFlexible>
-        <FormTextField
-          {...INPUT_PROPS[listName]}
-          control={control}
-          name={`${listName}.${index}.value`}
-          label={label}
-          autoComplete="off"
-        />
-      </Column>
-      <View style={styles.labelChip}>
-        <Chip hasCaret label={chipLabel} accessibilityLabel={`${chipLabel}, ${label}`} onPress={sheet.openSheet} />
-      </View>
+    <>
+      <FormTextField
+        {...INPUT_PROPS[listName]}
+        control={control}
+        name={`${listName}.${index}.value`}
+        label={label}
+        autoComplete="off"
+        trailing={
+          <Touchable aria-label={`${menuLabel}, ${label}`} onPress={sheet.openSheet} style={styles.menuButton}>
+            <AppText variant="caption" weight="semibold" color="primary">
+              {menuLabel}
+            </AppText>
+            <Icon name="chevron-down" size={14} color="primary" />
+          </Touchable>
+        }
+      />
       <ActionSheet
         {...sheet.controlProps}
         title={label}
@@ -76,7 +78,7 @@ function AddressInput({ control, listName, index, label, onMakePrimary, onRemove
           { icon: 'trash-outline', label: t('contactRecord.form.remove'), isDestructive: true, onPress: onRemove },
         ]}
       />
-    </Row>
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/display/icon';
 import { useContactFieldDisplay } from '@/domains/contacts/use-contact-field-display.hook';
+import { getFirstName } from '@/domains/members/first-name';
 import type { ContactTimelineEntry } from '@/infrastructure/api/generated';
 import { TimelineRow } from './timeline-row';
 
@@ -30,7 +31,7 @@ export function ContactChangeRow({ change }: { change: ContactChange }): ReactEl
     changedFields.map(getLabel).filter(Boolean).join(', '),
     stage && t(`contacts.stages.${stage}`),
     action === 'owner_changed' && subjectName === null ? t('contactRecord.noOwner') : subjectName,
-    actorName && t('contactRecord.timeline.actor', { name: actorName }),
+    actorName && t('contactRecord.timeline.actor', { name: getFirstName(actorName) }),
   ];
   return (
     <TimelineRow

@@ -16,6 +16,7 @@ import { useStyles } from './contact-details-card.styles';
 interface AddressRowProps extends ContactAddress {
   listName: 'phones' | 'emails';
   isMarkedPrimary: boolean;
+  onMessage: () => void;
 }
 
 interface ContactDetailsCardProps {
@@ -23,13 +24,14 @@ interface ContactDetailsCardProps {
   overview: ContactOverview | undefined;
 }
 
-function AddressRow({ listName, value, label, isMarkedPrimary }: AddressRowProps): ReactElement {
+function AddressRow({ listName, value, label, isMarkedPrimary, onMessage }: AddressRowProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useSheet();
   const isPhone = listName === 'phones';
   return (
     <>
       <ListRow
+        isCompact
         icon={isPhone ? 'call-outline' : 'mail-outline'}
         title={formatAddress(value)}
         subtitle={isMarkedPrimary ? t('contactRecord.primary') : undefined}
@@ -46,6 +48,7 @@ function AddressRow({ listName, value, label, isMarkedPrimary }: AddressRowProps
             isHidden: !isPhone,
             onPress: () => callPhone(value),
           },
+          { icon: 'chatbubble-outline', label: t('contactRecord.conversations.start'), onPress: onMessage },
           { icon: 'copy-outline', label: t('contactRecord.copy'), onPress: () => void copyAddress(value) },
         ]}
       />
@@ -87,12 +90,14 @@ export function ContactDetailsCard({ contact, overview }: ContactDetailsCardProp
             key={address.value}
             listName={listName}
             isMarkedPrimary={index === 0 && addresses.length > 1}
+            onMessage={() => navigation.navigate('NewConversation', { contactId: contact.id })}
           />
         )),
       )}
       {overview?.unverifiedEmails.map((email) => (
         <ListRow
           key={`unverified:${email}`}
+          isCompact
           icon="mail-unread-outline"
           title={email}
           subtitle={t('contactRecord.unverifiedEmail')}

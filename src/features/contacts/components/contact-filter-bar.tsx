@@ -9,7 +9,7 @@ import { useSheet } from '@/components/overlays/use-sheet.hook';
 import type { ContactListFilter } from '@/domains/contacts/contact-queries';
 import { useProfile } from '@/domains/session/session.store';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
-import { contactCountsQuery } from '../contact-record-queries';
+import { contactCountsQuery } from '../contact-count-queries';
 import { useStyles } from './contact-filter-bar.styles';
 import { ContactFilterForm } from './contact-filter-form';
 

@@ -3,18 +3,21 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/button';
 import { SegmentedControl } from '@/components/controls/segmented-control';
+import { AppText } from '@/components/display/app-text';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Card } from '@/components/layout/card';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
+import { Column } from '@/components/layout/stack';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { MAX_NAME_LENGTH } from '@/domains/contacts/contact-input-schemas';
 import type { ContactDetail, ContactField } from '@/infrastructure/api/generated';
 import { zContactStage } from '@/infrastructure/api/generated/zod.gen';
 import { type FormConflict, useContactForm } from '../hooks/use-contact-form.hook';
+import { AddressConflictSheet } from './address-conflict-sheet';
 import { AddressListField } from './address-list-field';
 import { CustomFieldInput } from './custom-field-input';
-import { AddressConflictSheet, EditConflictSheet } from './form-conflict-sheets';
+import { EditConflictSheet } from './edit-conflict-sheet';
 import { OwnerRow } from './owner-row';
 
 interface ContactFormProps {
@@ -53,6 +56,7 @@ export function ContactForm({ header, contact, fields }: ContactFormProps): Reac
             control={control}
             name={name}
             label={t(`contacts.fields.${name}`)}
+            autoFocus={!contact && name === 'name'}
             autoCapitalize="words"
             autoComplete="off"
             returnKeyType="done"
@@ -65,7 +69,12 @@ export function ContactForm({ header, contact, fields }: ContactFormProps): Reac
           control={control}
           name="stage"
           render={({ field }) => (
-            <SegmentedControl options={stageOptions} selectedValue={field.value} onSelect={field.onChange} />
+            <Column gap="sm">
+              <AppText variant="bodySmall" weight="semibold">
+                {t('contacts.fields.stage')}
+              </AppText>
+              <SegmentedControl options={stageOptions} selectedValue={field.value} onSelect={field.onChange} />
+            </Column>
           )}
         />
         <Card hasDividers>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
@@ -21,6 +21,12 @@ export function ContactProfile({ contact }: { contact: ContactDetail }): ReactEl
   const tagSheet = useSheet();
   const tags = useTags(contact.tagIds);
   const stageLabel = t(`contacts.stages.${contact.stage}`);
+  const [initialTagIds, setInitialTagIds] = useState(contact.tagIds);
+
+  function openTagSheet(): void {
+    setInitialTagIds(contact.tagIds);
+    tagSheet.openSheet();
+  }
 
   return (
     <>
@@ -47,7 +53,7 @@ export function ContactProfile({ contact }: { contact: ContactDetail }): ReactEl
         )}
         <Touchable
           aria-label={[stageLabel, ...tags.map(({ name }) => name), t('contactRecord.editTags')].join(', ')}
-          onPress={tagSheet.openSheet}
+          onPress={openTagSheet}
           style={styles.pills}
         >
           <Pill tone={contact.stage === 'customer' ? 'success' : 'teal'} label={stageLabel} />
@@ -57,8 +63,8 @@ export function ContactProfile({ contact }: { contact: ContactDetail }): ReactEl
       </Column>
       <TagPickerSheet
         {...tagSheet.controlProps}
-        selectedTagIds={contact.tagIds}
-        onSave={(tagIds) => void saveContactTags(contact, tagIds).catch(showErrorToast)}
+        selectedTagIds={initialTagIds}
+        onSave={(tagIds) => void saveContactTags(contact.id, initialTagIds, tagIds).catch(showErrorToast)}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type ScrollViewProps, View } from 'react-native';
 import { Column } from '@/components/layout/stack';
 import { useRefreshControl } from '@/components/lists/use-refresh-control.hook';
 import { ListSkeleton } from '@/components/states/list-skeleton';
@@ -11,9 +11,14 @@ import { invalidateQueries } from '@/infrastructure/cache/query-registry';
 import type { PaginatedQueryResult } from '@/infrastructure/cache/use-paginated-query.hook';
 import { useStyles } from './contact-tab-list.styles';
 
-interface ContactTabListProps<TItem> {
-  query: PaginatedQueryResult<TItem>;
+export interface TabScrollProps extends Pick<ScrollViewProps, 'onScroll'> {
   header: ReactNode;
+}
+
+interface ContactTabListProps<TItem> extends TabScrollProps {
+  query: PaginatedQueryResult<TItem>;
+  /** The card's first row, above the items. */
+  topRow?: ReactElement | null;
   /** Shown between the header and the rows, inside the gutters. */
   children?: ReactNode;
   emptyState?: ReactNode;
@@ -24,6 +29,8 @@ interface ContactTabListProps<TItem> {
 export function ContactTabList<TItem extends { id: string }>({
   query,
   header,
+  onScroll,
+  topRow,
   children,
   emptyState,
   renderRow,
@@ -43,11 +50,13 @@ export function ContactTabList<TItem extends { id: string }>({
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <View style={[styles.row, index === 0 && styles.firstRow, index === items.length - 1 && styles.lastRow]}>
-            {index > 0 && <View style={styles.divider} />}
+            {index === 0 && topRow}
+            {(index > 0 || Boolean(topRow)) && <View style={styles.divider} />}
             {renderRow(item)}
           </View>
         )}
         maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={onScroll}
         refreshControl={refreshControl}
         onEndReached={() => void query.loadNextPage()}
         ListHeaderComponent={

@@ -1,13 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layout/section';
 import { EmptyState } from '@/components/states/empty-state';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { ContactDetail, Conversation } from '@/infrastructure/api/generated';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
-import { createContactConversationsQuery } from '../contact-record-queries';
+import { createContactConversationsQuery } from '../contact-activity-queries';
 import { ContactConversationRow } from './contact-conversation-row';
-import { ContactTabList } from './contact-tab-list';
+import { ContactTabList, type TabScrollProps } from './contact-tab-list';
 
 function renderConversation(conversation: Conversation): ReactElement {
   return (
@@ -19,7 +19,10 @@ function renderConversation(conversation: Conversation): ReactElement {
   );
 }
 
-export function ConversationsTab({ contact, header }: { contact: ContactDetail; header: ReactNode }): ReactElement {
+export function ConversationsTab({
+  contact,
+  ...scrollProps
+}: TabScrollProps & { contact: ContactDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = usePaginatedQuery(createContactConversationsQuery(contact.id));
@@ -30,8 +33,8 @@ export function ConversationsTab({ contact, header }: { contact: ContactDetail; 
 
   return (
     <ContactTabList
+      {...scrollProps}
       query={query}
-      header={header}
       renderRow={renderConversation}
       emptyState={
         <EmptyState

@@ -5,7 +5,7 @@ import { Icon } from '@/components/display/icon';
 import { ListRow } from '@/components/lists/list-row';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
-import { duplicateCountQuery } from '../contact-record-queries';
+import { duplicateCountQuery } from '../contact-count-queries';
 import { useStyles } from './duplicates-card.styles';
 
 export function DuplicatesCard(): ReactElement | null {

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { AppText } from '@/components/display/app-text';
 import type { IconName } from '@/components/display/icon';
 import { IconTile } from '@/components/display/icon-tile';
 import { ListRow } from '@/components/lists/list-row';
@@ -11,13 +12,23 @@ interface TimelineRowProps extends ComponentProps<typeof ListRow> {
   occurredAt?: string;
 }
 
-export function TimelineRow({ icon, tone, occurredAt, ...rowProps }: TimelineRowProps): ReactElement {
+export function TimelineRow({ icon, tone, occurredAt, trailing, ...rowProps }: TimelineRowProps): ReactElement {
   const { formatTimeOrDay } = useFormatters();
   return (
     <ListRow
       {...rowProps}
       leading={<IconTile icon={icon} tone={tone} size={36} />}
-      value={occurredAt && formatTimeOrDay(occurredAt)}
+      isCompact
+      trailing={
+        <>
+          {occurredAt !== undefined && (
+            <AppText variant="caption" color="textMuted">
+              {formatTimeOrDay(occurredAt)}
+            </AppText>
+          )}
+          {trailing}
+        </>
+      }
     />
   );
 }

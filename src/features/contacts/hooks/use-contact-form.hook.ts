@@ -1,4 +1,4 @@
-import { useState, useTransition } from 'react';
+import { useRef, useState, useTransition } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
@@ -53,6 +53,7 @@ export function useContactForm(
   // A refetch must not move the version that the edits are based on.
   const [baseContact] = useState(contact);
   const [contactId] = useState(() => contact?.id ?? randomUUID());
+  const creationAttemptCountRef = useRef(0);
   const [isSaving, startSaving] = useTransition();
   const initialValues = convertToFormValues(baseContact, fields);
   const form = useForm({ defaultValues: initialValues, resolver: zodResolver(createContactFormSchema(fields)) });
@@ -70,6 +71,13 @@ export function useContactForm(
     form.setError(`phones.${rowIndex}.value`, { message: getErrorText(error) }, { shouldFocus: true });
   }
 
+  async function createFromChanges(changes: ContactChanges): Promise<void> {
+    creationAttemptCountRef.current += 1;
+    const createdContact = await saveNewContact({ ...changes, id: contactId, name: form.getValues('name') });
+    // After a lost response, the server answers with the contact as the earlier attempt created it.
+    if (creationAttemptCountRef.current > 1) await saveContactChanges(createdContact, changes);
+  }
+
   /** Resolves to whether the changes were saved. */
   async function saveChanges(base: ContactDetail | undefined, changes: ContactChanges): Promise<boolean> {
     const editConflict = base && (await saveContactChanges(base, changes));
@@ -77,7 +85,7 @@ export function useContactForm(
       onConflict({ ...editConflict, kind: 'edit' });
       return false;
     }
-    if (!base) await saveNewContact({ ...changes, id: contactId, name: form.getValues('name') });
+    if (!base) await createFromChanges(changes);
     allowExit();
     return true;
   }

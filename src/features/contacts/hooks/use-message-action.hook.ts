@@ -1,7 +1,7 @@
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { ContactDetail } from '@/infrastructure/api/generated';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
-import { createContactConversationsQuery } from '../contact-record-queries';
+import { createContactConversationsQuery } from '../contact-activity-queries';
 
 /** Continues an unfinished conversation, or else starts one. A web chat visitor has no address to start one with. */
 export function useMessageAction({ id, phone, email }: ContactDetail): () => void {

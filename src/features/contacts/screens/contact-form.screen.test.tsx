@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildContact } from '@test/factories/contact.factory';
 import { buildPage } from '@test/factories/page.factory';
-import { createErrorResponse } from '@test/fake-server';
+import { createErrorResponse, DROPPED_CONNECTION } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
 import { server } from '@test/test-session';
 import { ContactFormScreen } from './contact-form.screen';
@@ -69,6 +69,33 @@ describe('ContactFormScreen', () => {
     submitForm({ Name: 'Lucía Vega' });
 
     await expectLastUpdate({ version: 2, name: 'Lucía Vega' });
+  });
+
+  it('asks nothing when a colleague made the same edit', async () => {
+    await renderForm();
+    simulateColleagueEdit({ org: 'Casa Azul' });
+
+    submitForm({ Name: 'Lucía Vega', Company: 'Casa Azul' });
+
+    await expectLastUpdate({ version: 2, name: 'Lucía Vega', org: 'Casa Azul' });
+  });
+
+  it('keeps an edit made after a creation whose response was lost', async () => {
+    server.respondTo('GET /contact-fields', buildPage());
+    server.respondTo('POST /contacts', DROPPED_CONNECTION);
+    server.respondTo(UPDATE_ROUTE, contact);
+    await renderScreen(ContactFormScreen);
+    await screen.findByLabelText('Name');
+    fireEvent.changeText(screen.getByLabelText('Name'), contact.name);
+    fireEvent.press(screen.getByLabelText('Create contact'));
+    await screen.findByText(/connection/);
+    await waitFor(() => expect(screen.getByLabelText('Create contact')).not.toBeBusy());
+    server.respondTo('POST /contacts', contact);
+
+    fireEvent.changeText(screen.getByLabelText('Company'), 'Casa Roja');
+    fireEvent.press(screen.getByLabelText('Create contact'));
+
+    await expectLastUpdate({ version: 1, name: contact.name, org: 'Casa Roja' });
   });
 
   it.each([

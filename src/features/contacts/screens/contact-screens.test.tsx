@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildContact, buildContactOverview } from '@test/factories/contact.factory';
 import { buildProfile } from '@test/factories/member.factory';
@@ -82,6 +83,18 @@ describe('ContactScreen', () => {
       'BEGIN:VCARD\r\nVERSION:3.0\r\nFN:../Lucía F.\r\nN:F.;../Lucía;;;\r\nORG:Verde\\; Inc\r\nTEL;TYPE=CELL:+34612555014\r\nEND:VCARD\r\n',
       'contacts/Lucía F.vcf',
     );
+  });
+
+  it("shares the archive of the contact's data", async () => {
+    const id = randomUUID();
+    server.respondTo(`GET /contacts/${id}/export`, { url: 'https://kontor.test/archive' });
+    await renderContact({ id });
+
+    await pressButton('More actions');
+    await pressButton('Export this contact’s data');
+
+    const expectedFile = { name: 'Lucía Fernández.zip', mime: 'application/zip' };
+    await waitFor(() => expect(adapters.fileTransfer.shareFile).toHaveBeenCalledWith(expect.any(String), expectedFile));
   });
 
   it('says what a deletion takes with it', async () => {

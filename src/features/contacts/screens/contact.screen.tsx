@@ -1,5 +1,6 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '@/components/controls/button';
 import { Screen } from '@/components/layout/screen';
 import { DetailHeader } from '@/components/layout/screen-header';
@@ -13,16 +14,27 @@ import { ContactSkeleton } from '../components/contact-skeleton';
 import { ContactTabs } from '../components/contact-tabs';
 import { DeletedContactView } from '../components/deleted-contact-view';
 
+// The scroll offset at which the profile's name has left the screen.
+const NAME_BOTTOM_OFFSET = 104;
+
 export function ContactScreen({ route, navigation }: ScreenProps<'Contact'>): ReactElement {
   const { t } = useTranslation();
   const { contactId, tab = 'overview' } = route.params;
   const query = useQuery(createContactQuery(contactId));
   const loadedContactId = query.data?.id ?? contactId;
+  const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
+  const isTypingNote = useKeyboardState((keyboard) => keyboard.isVisible) && tab === 'notes';
+  const title = isNameScrolledOut || isTypingNote ? query.data?.name : undefined;
 
   // The server answers for a merged contact with the one that it was merged into.
   useEffect(() => {
     if (loadedContactId !== contactId) navigation.setParams({ contactId: loadedContactId });
   }, [contactId, loadedContactId, navigation]);
+
+  function selectTab(selectedTab: typeof tab): void {
+    setIsNameScrolledOut(false);
+    navigation.setParams({ tab: selectedTab });
+  }
 
   const actions = query.data && (
     <>
@@ -34,7 +46,7 @@ export function ContactScreen({ route, navigation }: ScreenProps<'Contact'>): Re
   );
 
   return (
-    <Screen background="surface" header={<DetailHeader actions={actions} />}>
+    <Screen background="surface" header={<DetailHeader title={title} actions={actions} />}>
       <QueryView query={query} skeleton={<ContactSkeleton />} errorTitle={t('contacts.contactLoadError')}>
         {(contact) => (
           <>
@@ -44,7 +56,8 @@ export function ContactScreen({ route, navigation }: ScreenProps<'Contact'>): Re
               <ContactTabs
                 contact={contact}
                 tab={tab}
-                onSelectTab={(selectedTab) => navigation.setParams({ tab: selectedTab })}
+                onSelectTab={selectTab}
+                onScroll={({ nativeEvent }) => setIsNameScrolledOut(nativeEvent.contentOffset.y > NAME_BOTTOM_OFFSET)}
               />
             ) : (
               <DeletedContactView contact={contact} />

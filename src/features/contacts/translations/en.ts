@@ -5,6 +5,7 @@ export const en = {
   noOwner: 'No owner',
   copy: 'Copy',
   copied: 'Copied',
+  preparingExport: 'Preparing the export…',
   callUnavailable: 'This device can’t make phone calls.',
   unverifiedEmail: 'Typed in web chat, not verified',
   activityLoadError: 'Couldn’t load this contact’s activity',
@@ -135,7 +136,8 @@ export const en = {
   addressConflict: { title: 'Is this the same person?', merge: 'Merge the two', open: 'Open that contact' },
   editConflict: {
     title: 'Someone else changed this',
-    message: 'A colleague saved these values while you were editing. Your other changes are saved either way.',
+    message: 'A colleague saved this contact while you were editing. Your other changes are saved either way.',
+    sides: { theirs: 'Theirs', mine: 'Mine' },
     keepTheirs: 'Keep theirs',
     keepMine: 'Replace with mine',
   },

@@ -8,6 +8,7 @@ export const es: TranslationOf<typeof en> = {
   noOwner: 'Sin responsable',
   copy: 'Copiar',
   copied: 'Copiado',
+  preparingExport: 'Preparando la exportación…',
   callUnavailable: 'Este dispositivo no puede hacer llamadas.',
   unverifiedEmail: 'Escrito en el chat web, sin verificar',
   activityLoadError: 'No se pudo cargar la actividad del contacto',
@@ -139,7 +140,8 @@ export const es: TranslationOf<typeof en> = {
   editConflict: {
     title: 'Otra persona ha cambiado esto',
     message:
-      'Alguien de tu equipo guardó estos valores mientras editabas. Tus demás cambios se guardan en ambos casos.',
+      'Alguien de tu equipo guardó este contacto mientras editabas. Tus demás cambios se guardan en ambos casos.',
+    sides: { theirs: 'Suyo', mine: 'Mío' },
     keepTheirs: 'Mantener los suyos',
     keepMine: 'Reemplazar con los míos',
   },

@@ -50,6 +50,14 @@ describe('nativeFileTransfer', () => {
     expect(await nativeFileTransfer.findDownload('complete/Plan #2.pdf')).toBe(uri);
   });
 
+  it('replaces a saved text download', async () => {
+    await nativeFileTransfer.saveTextDownload('first', 'contacts/Lucía F.vcf');
+
+    const uri = await nativeFileTransfer.saveTextDownload('second', 'contacts/Lucía F.vcf');
+
+    expect(await new File(uri).text()).toBe('second');
+  });
+
   it('does not find an interrupted download', async () => {
     mockDownload({ isInterrupted: true });
 

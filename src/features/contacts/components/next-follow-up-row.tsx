@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { isFuture } from 'date-fns/isFuture';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/layout/card';
 import { getFirstName } from '@/domains/members/first-name';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { ContactOverview } from '@/infrastructure/api/generated';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { TimelineRow } from './timeline-row';
 
-export function NextFollowUpCard({
+export function NextFollowUpRow({
   followUp,
 }: {
   followUp: NonNullable<ContactOverview['nextFollowUp']>;
@@ -21,15 +20,13 @@ export function NextFollowUpCard({
   const isDue = !isFuture(followUpAt);
 
   return (
-    <Card hasDividers>
-      <TimelineRow
-        icon="alarm"
-        tone={isDue ? 'danger' : 'primary'}
-        title={t(isDue ? 'contactRecord.timeline.followUpDue' : 'contactRecord.timeline.nextFollowUp')}
-        subtitle={assigneeName ? `${dueTime} · ${getFirstName(assigneeName)}` : dueTime}
-        hasChevron
-        onPress={() => navigation.push('Conversation', { conversationId })}
-      />
-    </Card>
+    <TimelineRow
+      icon="alarm"
+      tone={isDue ? 'danger' : 'primary'}
+      title={t(isDue ? 'contactRecord.timeline.followUpDue' : 'contactRecord.timeline.nextFollowUp')}
+      subtitle={assigneeName ? `${dueTime} · ${getFirstName(assigneeName)}` : dueTime}
+      hasChevron
+      onPress={() => navigation.push('Conversation', { conversationId })}
+    />
   );
 }
