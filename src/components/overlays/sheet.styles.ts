@@ -13,4 +13,6 @@ export const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.borderStrong,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  // A second tap on a closing sheet must not repeat its action.
+  inert: { pointerEvents: 'none' },
 }));

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useRef, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
@@ -42,6 +42,7 @@ function SheetHandle(): ReactElement {
   return <View style={useStyles().handle} />;
 }
 
+/** One presentation, from opening to hidden. Once it has begun to close, it cannot reopen. */
 function PresentedSheet({
   isOpen,
   onClose,
@@ -53,27 +54,48 @@ function PresentedSheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
+  // The library never completes a dismissal that precedes the opening animation.
+  const [phase, setPhase] = useState<'measuring' | 'visible' | 'closing'>('measuring');
+  if (phase === 'visible' && !isOpen) setPhase('closing');
+  const isInteractive = isOpen && phase !== 'closing';
+
   useEffect(() => {
-    if (!isOpen) return modalRef.current?.dismiss();
+    if (phase === 'measuring') {
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    }
+    if (phase === 'closing') modalRef.current?.dismiss();
+  }, [phase]);
 
-    Keyboard.dismiss();
-    modalRef.current?.present();
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modalRef.current?.dismiss();
-      return true;
-    });
+  const handleBackPress = useEffectEvent(() => {
+    if (isInteractive) onClose();
+    return isInteractive;
+  });
+  useEffect(() => {
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => backSubscription.remove();
-  }, [isOpen]);
+  }, []);
 
-  function handleDismiss(): void {
-    if (isOpen) onClose();
+  // The library calls the `onDismiss` of the render in which the animation began, whose props may be stale.
+  const [isDismissed, setIsDismissed] = useState(false);
+  const reportDismissal = useEffectEvent(() => {
+    if (isInteractive) onClose();
     onHidden();
+  });
+  useEffect(() => {
+    if (isDismissed) reportDismissal();
+  }, [isDismissed]);
+
+  function markVisible(): void {
+    setPhase((currentPhase) => (currentPhase === 'measuring' ? 'visible' : currentPhase));
   }
 
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={handleDismiss}
+      onAnimate={markVisible}
+      onChange={markVisible}
+      onDismiss={() => setIsDismissed(true)}
       // An accessible container would hide its children from VoiceOver.
       accessible={false}
       accessibilityRole="none"
@@ -93,7 +115,7 @@ function PresentedSheet({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          style={[styles.content, !isInteractive && styles.inert, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           {title !== undefined && (
             <AppText variant="title" role="heading">
@@ -109,7 +131,16 @@ function PresentedSheet({
 
 /** A bottom sheet as tall as its content. The content is mounted only while it shows, so its state starts anew. */
 export function Sheet(props: SheetProps): ReactElement | null {
-  const [isMounted, setIsMounted] = useState(props.isOpen);
-  if (props.isOpen && !isMounted) setIsMounted(true);
-  return isMounted ? <PresentedSheet {...props} onHidden={() => setIsMounted(false)} /> : null;
+  const [{ isMounted, hiddenCount }, setPresentation] = useState({ isMounted: props.isOpen, hiddenCount: 0 });
+  if (props.isOpen && !isMounted) setPresentation({ isMounted: true, hiddenCount });
+  if (!isMounted) return null;
+
+  // The key starts a new presentation for a sheet that was reopened while it was closing.
+  return (
+    <PresentedSheet
+      {...props}
+      key={hiddenCount}
+      onHidden={() => setPresentation({ isMounted: false, hiddenCount: hiddenCount + 1 })}
+    />
+  );
 }

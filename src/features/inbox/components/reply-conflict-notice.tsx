@@ -49,12 +49,7 @@ export function ReplyConflictNotice({ conversationId }: { conversationId: string
         onClose={() => setConflict({ entries, isDismissed: true })}
         title={t('messaging.conflict.title', { name })}
       >
-        <ReplyConflictReview
-          conversationId={conversationId}
-          colleagueReply={colleagueReply}
-          entries={entries}
-          isResolved={!hasConflict}
-        />
+        <ReplyConflictReview conversationId={conversationId} colleagueReply={colleagueReply} entries={entries} />
       </Sheet>
     </>
   );

@@ -19,8 +19,6 @@ interface ReplyConflictReviewProps {
   /** Undefined until the thread has loaded it. */
   colleagueReply: CustomerMessage | undefined;
   entries: OutboxEntry<ReplyPayload>[];
-  /** True while the sheet closes, when a second tap must do nothing. */
-  isResolved: boolean;
 }
 
 /** The content of the conflict sheet: both replies, and what to do with the unsent one. */
@@ -28,15 +26,10 @@ export function ReplyConflictReview({
   conversationId,
   colleagueReply,
   entries,
-  isResolved,
 }: ReplyConflictReviewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTimeOrDay } = useFormatters();
-
-  function resolveConflict(resolution: () => Promise<void>): void {
-    if (!isResolved) resolution().catch(showErrorToast);
-  }
 
   return (
     <>
@@ -75,18 +68,18 @@ export function ReplyConflictReview({
             isFlexible
             variant="secondary"
             label={t('messaging.conflict.sendAnyway')}
-            onPress={() => resolveConflict(() => resendReplies(entries))}
+            onPress={() => void resendReplies(entries).catch(showErrorToast)}
           />
           <Button
             isFlexible
             label={t('common.edit')}
-            onPress={() => resolveConflict(() => moveRepliesToDraft(conversationId, entries))}
+            onPress={() => void moveRepliesToDraft(conversationId, entries).catch(showErrorToast)}
           />
         </Row>
         <Button
           variant="destructiveText"
           label={t('common.discard')}
-          onPress={() => resolveConflict(() => discardReplies(entries))}
+          onPress={() => void discardReplies(entries).catch(showErrorToast)}
         />
       </Column>
     </>
