@@ -1,6 +1,6 @@
 import type { VNode } from 'preact';
 import { useRef } from 'preact/hooks';
-import { attachmentTexts } from '../translations/attachment-texts.ts';
+import { texts } from '../translations/locale.ts';
 import { Icon } from './icon.tsx';
 
 export function AttachButton({ onSelect }: { onSelect: (files: File[]) => void }): VNode {
@@ -18,7 +18,7 @@ export function AttachButton({ onSelect }: { onSelect: (files: File[]) => void }
       <button
         type="button"
         class="icon-button attach-button"
-        aria-label={attachmentTexts.attachFile}
+        aria-label={texts.attachFile}
         onClick={() => inputRef.current?.click()}
       >
         <Icon name="paperclip" />

@@ -1,6 +1,5 @@
 import type { VNode } from 'preact';
 import type { DraftFiles } from '../hooks/use-draft-files.hook.ts';
-import { attachmentTexts } from '../translations/attachment-texts.ts';
 import { texts } from '../translations/locale.ts';
 import { Icon } from './icon.tsx';
 
@@ -15,12 +14,10 @@ export function DraftFileList({ draftFiles }: { draftFiles: DraftFiles }): VNode
           </span>
           <span class="file-details">
             <span class="file-name">{item.file.name}</span>
-            {item.state === 'uploading' && (
-              <progress max={100} value={item.percent} aria-label={attachmentTexts.uploading} />
-            )}
+            {item.state === 'uploading' && <progress max={100} value={item.percent} aria-label={texts.uploading} />}
             {item.state === 'failed' && (
               <span class="error" role="alert">
-                {attachmentTexts.uploadFailed}
+                {texts.uploadFailed}
               </span>
             )}
           </span>
@@ -32,7 +29,7 @@ export function DraftFileList({ draftFiles }: { draftFiles: DraftFiles }): VNode
           <button
             type="button"
             class="icon-button"
-            aria-label={`${attachmentTexts.removeFile} ${item.file.name}`}
+            aria-label={`${texts.removeFile} ${item.file.name}`}
             onClick={() => draftFiles.removeItem(item)}
           >
             <Icon name="close" />

@@ -1,7 +1,6 @@
 import { useState } from 'preact/hooks';
 import { v4 as createUuid } from 'uuid';
 import { getErrorCode } from '../api-client.ts';
-import { attachmentTexts } from '../translations/attachment-texts.ts';
 import { texts } from '../translations/locale.ts';
 import { uploadFile } from '../upload-file.ts';
 
@@ -58,8 +57,8 @@ export function useDraftFiles(token: string): DraftFiles {
   function addFiles(files: File[]): void {
     const allowedFiles = files.filter(({ size }) => size <= MAX_FILE_SIZE_BYTES);
     const remainingCount = MAX_FILE_COUNT - items.length;
-    if (allowedFiles.length < files.length) setErrorText(attachmentTexts.fileTooLarge);
-    else setErrorText(allowedFiles.length > remainingCount ? attachmentTexts.tooManyFiles : null);
+    if (allowedFiles.length < files.length) setErrorText(texts.fileTooLarge);
+    else setErrorText(allowedFiles.length > remainingCount ? texts.tooManyFiles : null);
     allowedFiles.slice(0, remainingCount).forEach(addFile);
   }
 
