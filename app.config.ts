@@ -23,6 +23,8 @@ const config: ExpoConfig = {
   android: {
     package: 'app.kontor.mobile',
     allowBackup: false,
+    // Without it, Android 12 and later may delay a follow-up reminder by up to an hour.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -45,7 +47,8 @@ const config: ExpoConfig = {
     ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
-    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    // Android would otherwise mirror the English layout on a phone with a right-to-left language.
+    ['expo-localization', { supportedLocales: ['en', 'es'], supportsRTL: false }],
     ['expo-notifications', { icon: './assets/monochrome-icon.png', color: '#00338D' }],
     ['expo-secure-store', { configureAndroidBackup: false }],
     [
