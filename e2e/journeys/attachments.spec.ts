@@ -1,7 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { createConversation } from '../support/api';
 import { getButton, getVisibleText, goOffline, goOnline, openPath, openTab, signIn } from '../support/app';
-import { attachFiles, chooseFiles, CSV_FILE, holdMicrophone, PHOTO_FILE } from '../support/attachments';
+import {
+  attachFiles,
+  chooseFiles,
+  CSV_FILE,
+  holdMicrophone,
+  PHOTO_FILE,
+  waitForCameraFrame,
+} from '../support/attachments';
 import { expect, test } from '../support/fixtures';
 import { sendReply, startWidgetChat } from '../support/inbox';
 
@@ -51,10 +58,10 @@ test('a file queued offline is sent after a restart', async ({ page, company }) 
 test('a photo from the camera reaches the customer', async ({ page, company }) => {
   await page.context().grantPermissions(['camera']);
   const readLatestAttachments = await openNewConversation(page, company);
+  for (const name of ['Add a photo or file', 'Camera']) await getButton(page, name).click();
+  await waitForCameraFrame(page);
 
-  for (const name of ['Add a photo or file', 'Camera', 'Take photo', 'Use photo', 'Send']) {
-    await getButton(page, name).click();
-  }
+  for (const name of ['Take photo', 'Use photo', 'Send']) await getButton(page, name).click();
 
   await expect.poll(readLatestAttachments).toMatchObject([{ kind: 'image', mime: 'image/jpeg' }]);
 });

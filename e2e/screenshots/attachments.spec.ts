@@ -1,5 +1,12 @@
 import { getButton, getVisibleText, interceptApi, openTab, signIn } from '../support/app';
-import { attachFiles, chooseFiles, CSV_FILE, holdMicrophone, PHOTO_FILE } from '../support/attachments';
+import {
+  attachFiles,
+  chooseFiles,
+  CSV_FILE,
+  holdMicrophone,
+  PHOTO_FILE,
+  waitForCameraFrame,
+} from '../support/attachments';
 import { expect, test } from '../support/fixtures';
 import { sendReply, sendWidgetMessage, startWidgetChat } from '../support/inbox';
 import { captureScreen } from '../support/screenshots';
@@ -11,7 +18,7 @@ async function openConversation(page, company, contactName) {
 }
 
 test('sending attachments', async ({ page, seededCompany }) => {
-  await openConversation(page, seededCompany, 'Nadia Haddad');
+  await openConversation(page, seededCompany, 'Tom Becker');
   await holdMicrophone(page);
   await page.screenshot({ path: 'screenshots/voice-note-held.light.png' });
   await page.mouse.move(40, 800, { steps: 4 });
@@ -37,8 +44,7 @@ test('sending attachments', async ({ page, seededCompany }) => {
   await captureScreen(page, 'attachment-uploading');
 });
 
-test('the image viewer and the camera', async ({ page, seededCompany }) => {
-  await page.context().grantPermissions(['camera']);
+test('the image viewer', async ({ page, seededCompany }) => {
   await openConversation(page, seededCompany, 'Nadia Haddad');
   const restoreDownloads = await interceptApi(page, '/file-content/original', 'failure');
   await getButton(page, 'Open Left hinge.jpg').click();
@@ -49,9 +55,13 @@ test('the image viewer and the camera', async ({ page, seededCompany }) => {
   await getButton(page, 'Try again').click();
   await page.getByRole('img', { name: 'Left hinge.jpg' }).waitFor();
   await captureScreen(page, 'attachment-image');
+});
 
-  for (const name of ['Back', 'Add a photo or file', 'Camera']) await getButton(page, name).click();
-  await expect(getButton(page, 'Take photo')).toBeEnabled();
+test('the camera', async ({ page, seededCompany }) => {
+  await page.context().grantPermissions(['camera']);
+  await openConversation(page, seededCompany, 'Tom Becker');
+  for (const name of ['Add a photo or file', 'Camera']) await getButton(page, name).click();
+  await waitForCameraFrame(page);
   await captureScreen(page, 'camera');
   await getButton(page, 'Take photo').click();
   await getButton(page, 'Use photo').waitFor();

@@ -29,6 +29,12 @@ test('inbox and conversation', async ({ page, seededCompany }) => {
   await goOffline(page);
   await sendReply(page, 'All six arrive Friday before 11:00.');
   await captureScreen(page, 'conversation-offline');
+
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'inbox-offline');
+
+  await getButton(page, 'Show').click();
+  await captureScreen(page, 'inbox-unsent-replies');
 });
 
 test('inbox states', async ({ page, company }) => {

@@ -1,10 +1,10 @@
-import { getButton, getVisibleText, openPath, openTab, signIn } from '../support/app';
+import { createConversation } from '../support/api';
+import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
-test.beforeEach(({ page, seededCompany }) => signIn(page, seededCompany, 'maya'));
-
-test('search and notes', async ({ page }) => {
+test('search and notes', async ({ page, seededCompany }) => {
+  await signIn(page, seededCompany, 'maya');
   await openPath(page, '/search');
   await page.getByText('Find anything about a customer').waitFor();
   await captureScreen(page, 'search-start');
@@ -30,11 +30,48 @@ test('search and notes', async ({ page }) => {
   await captureScreen(page, 'saved-reply-suggestions');
 });
 
-test('saved replies', async ({ page }) => {
+test('saved replies', async ({ page, seededCompany }) => {
+  await signIn(page, seededCompany, 'maya');
   await openPath(page, '/saved-replies');
   await page.getByText('/delivery').waitFor();
   await captureScreen(page, 'saved-replies');
 
   await page.getByText('/delivery').click();
   await captureScreen(page, 'saved-reply-form');
+});
+
+test('search and saved reply states', async ({ page, company }) => {
+  await signIn(page, company, 'maya');
+  await openPath(page, '/saved-replies');
+  await getButton(page, 'New saved reply').nth(1).waitFor();
+  await captureScreen(page, 'saved-replies-empty');
+
+  await openPath(page, '/search');
+  await page.getByRole('textbox').fill('mahogany');
+  await page.getByText('Nothing found').waitFor();
+  await captureScreen(page, 'search-no-results');
+
+  await interceptApi(page, '/search', 'failure');
+  await page.getByRole('textbox').fill('walnut');
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'search-error');
+});
+
+test('note states', async ({ page, company }) => {
+  await signIn(page, company, 'maya');
+  const restoreApi = await interceptApi(page, '/notes', 'failure');
+  await openPath(page, `${(await createConversation(company)).path}?tab=notes`);
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'notes-error');
+
+  await restoreApi();
+  await page.reload();
+  await page.getByText('No notes yet').waitFor();
+  await captureScreen(page, 'notes-empty');
+
+  await goOffline(page);
+  await page.getByLabel('Add a note for your team').fill('Tom prefers a call after 16:00.');
+  await getButton(page, 'Send').click();
+  await page.getByText('Queued').waitFor();
+  await captureScreen(page, 'notes-offline');
 });

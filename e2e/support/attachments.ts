@@ -22,3 +22,8 @@ export async function holdMicrophone(page) {
   await page.mouse.down();
   await page.getByRole('timer').filter({ hasNotText: '0:00' }).waitFor();
 }
+
+/** In a browser, expo-camera reports that it is ready before the video has a frame to capture. */
+export function waitForCameraFrame(page) {
+  return page.waitForFunction(() => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA);
+}

@@ -188,6 +188,14 @@ describe('playing a voice note', () => {
     expect(screen.getByText('0:18')).toBeOnTheScreen();
   });
 
+  it('shows its position while paused', async () => {
+    await act(() => players[0].seekTo(11));
+
+    fireEvent.press(screen.getByLabelText('Pause'));
+
+    expect(screen.getByText('0:11')).toBeOnTheScreen();
+  });
+
   it('changes speed', () => {
     fireEvent.press(screen.getAllByLabelText('Playback speed: 1×')[0]);
 

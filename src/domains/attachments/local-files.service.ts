@@ -38,9 +38,8 @@ export async function importFile({ uri, ...description }: PickedFile): Promise<L
   return { ...unknownDetails, ...description, storageKey, documentPath, sizeBytes };
 }
 
-/** Deletes the members' unsent files, and every download. */
+/** Deletes the members' unsent files. */
 export async function eraseLocalFiles(memberIds: string[]): Promise<void> {
   const { fileTransfer } = getAdapters();
   for (const memberId of memberIds) await fileTransfer.deleteDocument(getMemberDirectory(memberId));
-  await fileTransfer.clearDownloads();
 }

@@ -1,3 +1,6 @@
+import { answerConfirmation } from '@/components/overlays/confirmation.store';
+import { hideToast } from '@/components/overlays/toast.store';
+import { getAdapters } from '@/infrastructure/adapters/adapters';
 import type { Profile } from '@/infrastructure/api/generated';
 import {
   getTokenSession,
@@ -17,11 +20,18 @@ const serviceCleanups: Cleanup[] = [];
 export function stopSessionServices(): void {
   for (const cleanup of serviceCleanups.splice(0).reverse()) cleanup();
   replaceTokenSession(null);
+  // Their actions refer to the records of the session that has ended.
+  hideToast();
+  answerConfirmation(false);
 }
 
 /** Keeps the member's outbox and drafts, for the next time that member signs in. */
 export async function removeSessionData(memberId: string): Promise<void> {
-  await Promise.all([removeRefreshToken(memberId), removeStoredValues(getCacheKeyPrefix(memberId))]);
+  await Promise.all([
+    removeRefreshToken(memberId),
+    removeStoredValues(getCacheKeyPrefix(memberId)),
+    getAdapters().fileTransfer.clearDownloads(),
+  ]);
 }
 
 export async function deactivateSession(endReason: SessionEndReason | null): Promise<void> {

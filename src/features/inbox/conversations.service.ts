@@ -4,8 +4,6 @@ import {
   listConversations,
   type ListConversationsData,
   markConversationRead,
-  type Member,
-  updateConversation,
 } from '@/infrastructure/api/generated';
 import { zConversation } from '@/infrastructure/api/generated/zod.gen';
 import { runMutation, updateQueries, updateQuery } from '@/infrastructure/cache/optimistic-mutation';
@@ -59,12 +57,6 @@ export function mutateConversations<TResult>(
       })),
     ],
   });
-}
-
-export async function assignConversation(conversationId: string, assignee: Member | null): Promise<void> {
-  const assigneeId = assignee?.id ?? null;
-  const request = updateConversation({ path: { conversationId }, body: { assigneeId } });
-  await mutateConversations(request, new Map([[conversationId, { assigneeId, assigneeName: assignee?.name ?? null }]]));
 }
 
 export async function saveReadState(conversationId: string, lastReadSequence: number): Promise<void> {

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import type { NotificationCategory } from '@/domains/notifications/use-notification-categories.hook';
+import type { NotificationCategory } from '@/domains/notifications/notification-categories';
 import type { LocalNotification } from '@/infrastructure/adapters/local-notifier';
 import type { PushMessage } from '@/infrastructure/api/generated';
 import { NOTIFICATION_DEFINITIONS } from './notification-types';

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/display/icon';
-import type { NotificationCategory } from '@/domains/notifications/use-notification-categories.hook';
+import type { NotificationCategory } from '@/domains/notifications/notification-categories';
 import type { StackParams } from '@/domains/routes/route-params';
 import type { NotificationType } from '@/infrastructure/api/generated';
 import type { Tone } from '@/styles/theme';

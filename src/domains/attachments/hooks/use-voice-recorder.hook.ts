@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
@@ -20,7 +21,7 @@ const MIN_DURATION_MS = 500;
 
 interface VoiceRecorderOptions {
   maxDurationSec: number;
-  /** Receives a recording that stopped by itself: at the limit, or because the app left the foreground. */
+  /** Receives a recording that stopped by itself: at the limit, or because its screen is no longer visible. */
   onInterrupted: (recording: PickedFile) => void;
 }
 
@@ -42,6 +43,7 @@ function showRecordingFailure(): null {
 
 export function useVoiceRecorder({ maxDurationSec, onInterrupted }: VoiceRecorderOptions): VoiceRecorder {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  const isFocused = useIsFocused();
   const [phase, setPhase] = useState<'idle' | 'starting' | 'recording'>('idle');
   const [meter, setMeter] = useState({ durationSec: 0, levels: [] as number[] });
   // A stop can be requested while the start is still pending, and must wait for it.
@@ -96,7 +98,8 @@ export function useVoiceRecorder({ maxDurationSec, onInterrupted }: VoiceRecorde
   const pollRecorder = useEffectEvent(async () => {
     const { durationMillis, metering } = recorder.getStatus();
     setMeter(({ levels }) => ({ durationSec: durationMillis / 1000, levels: [...levels, convertToLevel(metering)] }));
-    if (durationMillis < maxDurationSec * 1000 && AppState.currentState !== 'background') return;
+    const isVisible = isFocused && AppState.currentState !== 'background';
+    if (isVisible && durationMillis < maxDurationSec * 1000) return;
 
     const recording = await stopRecording();
     if (recording) onInterrupted(recording);

@@ -17,5 +17,5 @@ export const es: TranslationOf<typeof en> = {
   conditionalHint: 'Se cancela si {{name}} escribe',
   submit: 'Programar seguimiento',
   cancel: 'Cancelar el seguimiento',
-  markDone: 'Marcar como hecho',
+  markDone: 'Completar',
 };

@@ -1,11 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { differenceInHours } from 'date-fns/differenceInHours';
-import { setStringAsync } from 'expo-clipboard';
+import { copyText } from '../clipboard.service';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '@/components/overlays/confirmation.store';
 import { OptionSheet } from '@/components/overlays/option-sheet';
 import type { SheetControlProps } from '@/components/overlays/sheet';
-import { showErrorToast, showToast } from '@/components/overlays/toast.store';
+import { showErrorToast } from '@/components/overlays/toast.store';
 import { useCurrentTime } from '@/infrastructure/use-current-time.hook';
 
 const DELETION_WINDOW_HOURS = 24;
@@ -40,11 +40,6 @@ export function MessageMenu({
     options.push({ value: 'delete', icon: 'trash-outline', label: t('common.delete'), isDestructive: true });
   }
 
-  async function copyText(): Promise<void> {
-    await setStringAsync(body);
-    showToast({ message: t('messaging.menu.copied') });
-  }
-
   async function deleteMessage(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('messaging.delete.title'),
@@ -57,7 +52,7 @@ export function MessageMenu({
 
   function runAction(action: MessageAction): void {
     if (action === 'quote') onQuote?.();
-    if (action === 'copy') copyText().catch(showErrorToast);
+    if (action === 'copy') copyText(body).catch(showErrorToast);
     if (action === 'raise_ticket') onRaiseTicket?.();
     if (action === 'delete') deleteMessage().catch(showErrorToast);
   }

@@ -69,6 +69,7 @@ export function ThreadList<TItem extends ThreadItem>({
         scrollEventThrottle={100}
         maintainVisibleContentPosition={hasNewerItems ? KEEP_HISTORY_POSITION : KEEP_READING_POSITION}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         onEndReached={onLoadOlderItems}
         contentContainerStyle={styles.content}
         ListHeaderComponent={

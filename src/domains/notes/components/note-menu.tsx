@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { setStringAsync } from 'expo-clipboard';
+import { copyText } from '../../messaging/clipboard.service';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/layout/card';
 import { ListRow } from '@/components/lists/list-row';
 import { requestConfirmation } from '@/components/overlays/confirmation.store';
 import { Sheet, type SheetControlProps } from '@/components/overlays/sheet';
-import { showErrorToast, showToast } from '@/components/overlays/toast.store';
+import { showErrorToast } from '@/components/overlays/toast.store';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { useProfile } from '@/domains/session/session.store';
 import type { Note } from '@/infrastructure/api/generated';
@@ -33,11 +33,6 @@ export function NoteMenu({ note, currentConversationId, onEdit, ...sheetProps }:
     };
   }
 
-  async function copyText(): Promise<void> {
-    await setStringAsync(note.body);
-    showToast({ message: t('notes.copied') });
-  }
-
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('notes.deletion.title'),
@@ -58,7 +53,11 @@ export function NoteMenu({ note, currentConversationId, onEdit, ...sheetProps }:
           onPress={createPressHandler(() => changeNote(note, { isPinned: !isPinned }))}
         />
         {note.body !== '' && (
-          <ListRow icon="copy-outline" title={t('notes.actions.copy')} onPress={createPressHandler(copyText)} />
+          <ListRow
+            icon="copy-outline"
+            title={t('notes.actions.copy')}
+            onPress={createPressHandler(() => copyText(note.body))}
+          />
         )}
         {conversationId !== null && conversationId !== currentConversationId && (
           <ListRow

@@ -9,7 +9,7 @@ import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { createNoteSummaryQuery, type NoteParent } from '../note-queries';
 import { useStyles } from './pinned-notes.styles';
 
-const MAX_VISIBLE_NOTE_COUNT = 2;
+const MAX_VISIBLE_NOTE_COUNTS = { card: 2, banner: 1 };
 
 interface PinnedNotesProps {
   parent: NoteParent;
@@ -29,7 +29,7 @@ export function PinnedNotes({ parent, variant = 'card', onPress }: PinnedNotesPr
   const pinnedNotes = useQuery(createNoteSummaryQuery(parent)).data?.pinnedNotes ?? [];
   if (pinnedNotes.length === 0) return null;
 
-  const visibleNotes = pinnedNotes.slice(0, MAX_VISIBLE_NOTE_COUNT);
+  const visibleNotes = pinnedNotes.slice(0, MAX_VISIBLE_NOTE_COUNTS[variant]);
   const hiddenNoteCount = pinnedNotes.length - visibleNotes.length;
   const isBanner = variant === 'banner';
   return (

@@ -1,5 +1,5 @@
 export const en = {
-  tabs: { messages: 'Messages', notes: 'Notes', notesWithCount: 'Notes · {{noteCount}}' },
+  tabs: { messages: 'Messages', notes: 'Notes' },
   privacy: 'Only your team sees notes',
   placeholder: 'Add a note for your team',
   headings: { pinned: 'Pinned on this contact', conversation: 'This conversation', contact: 'All notes' },
@@ -17,7 +17,6 @@ export const en = {
     copy: 'Copy text',
     openConversation: 'Open the conversation',
   },
-  copied: 'Copied',
   deletion: {
     title: 'Delete this note?',
     message: 'It disappears for your whole team and can’t be brought back.',

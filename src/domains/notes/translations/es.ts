@@ -2,7 +2,7 @@ import type { TranslationOf } from '@/infrastructure/i18n/i18n';
 import type { en } from './en';
 
 export const es: TranslationOf<typeof en> = {
-  tabs: { messages: 'Mensajes', notes: 'Notas', notesWithCount: 'Notas · {{noteCount}}' },
+  tabs: { messages: 'Mensajes', notes: 'Notas' },
   privacy: 'Solo tu equipo ve las notas',
   placeholder: 'Añade una nota',
   headings: { pinned: 'Fijadas en este contacto', conversation: 'Esta conversación', contact: 'Todas las notas' },
@@ -20,7 +20,6 @@ export const es: TranslationOf<typeof en> = {
     copy: 'Copiar el texto',
     openConversation: 'Abrir la conversación',
   },
-  copied: 'Copiado',
   deletion: {
     title: '¿Eliminar esta nota?',
     message: 'Desaparecerá para todo tu equipo y no se podrá recuperar.',

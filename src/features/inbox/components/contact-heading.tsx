@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
+import { Icon } from '@/components/display/icon';
 import { Column, Row } from '@/components/layout/stack';
 import { ChannelAvatar } from '@/domains/conversations/components/channel-avatar';
+import { useReplyStatus } from '@/domains/reply-target/use-reply-status.hook';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { DisplayedConversation } from '../hooks/use-conversation.hook';
 
@@ -11,6 +13,7 @@ export function ContactHeading({ conversation }: { conversation: DisplayedConver
   const { contactId, contactName, contactOrg, channel, unverifiedEmail } = conversation;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const replyStatus = useReplyStatus(conversation.waitingSince);
   const channelDetail = unverifiedEmail
     ? t('inbox.unverifiedEmail', { email: unverifiedEmail })
     : t(`inbox.channels.${channel}`);
@@ -23,9 +26,25 @@ export function ContactHeading({ conversation }: { conversation: DisplayedConver
           <AppText variant="heading" role="heading" numberOfLines={1}>
             {contactName}
           </AppText>
-          <AppText variant="bodySmall" color="textMuted" numberOfLines={1}>
-            {contactOrg ?? channelDetail}
-          </AppText>
+          <Row>
+            {replyStatus && (
+              <Row gap="xs">
+                <Icon name={replyStatus.icon} size={14} color={replyStatus.tone} />
+                <AppText
+                  variant="caption"
+                  weight="semibold"
+                  color={replyStatus.tone}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {replyStatus.label}
+                </AppText>
+              </Row>
+            )}
+            <AppText variant={replyStatus ? 'caption' : 'bodySmall'} color="textMuted" numberOfLines={1} isFlexible>
+              {contactOrg ?? channelDetail}
+            </AppText>
+          </Row>
         </Column>
       </Row>
     </Touchable>

@@ -4,7 +4,7 @@ import { Chip } from '@/components/controls/chip';
 import { ChipRow } from '@/components/controls/chip-row';
 import { Banner } from '@/components/states/banner';
 import { useFollowUpStatus } from '@/domains/follow-ups/use-follow-up-status.hook';
-import { ReplyStatusBanner } from '@/domains/reply-target/components/reply-status-banner';
+import { getFirstName } from '@/domains/members/first-name';
 import { useTags } from '@/domains/tags/use-tags.hook';
 import { LinkedTicketChip } from '@/domains/tickets/components/linked-ticket-chip';
 import type { Conversation } from '@/infrastructure/api/generated';
@@ -12,10 +12,10 @@ import { ConversationActionSheets } from '../triage/conversation-action-sheets';
 import { clearFollowUp } from '../triage/conversation-actions.service';
 import { useConversationActions } from '../triage/use-conversation-actions.hook';
 import { useThreadTarget } from '../triage/use-thread-target.hook';
-import { AssigneeChip } from './assignee-chip';
 import { StatusChip } from './status-chip';
 
 export function ConversationChips({ conversation }: { conversation: Conversation }): ReactElement {
+  const { assigneeName } = conversation;
   const { t } = useTranslation();
   const { startAction, sheetsProps } = useConversationActions();
   const target = useThreadTarget(conversation);
@@ -27,7 +27,13 @@ export function ConversationChips({ conversation }: { conversation: Conversation
     <>
       <ChipRow>
         <StatusChip target={target} onStartAction={startAction} />
-        <AssigneeChip conversation={conversation} />
+        <Chip
+          icon="person-outline"
+          label={assigneeName ? getFirstName(assigneeName) : t('inbox.assign')}
+          accessibilityLabel={assigneeName ? t('inbox.assignedTo', { name: assigneeName }) : undefined}
+          hasCaret
+          onPress={() => startAction('assign', [target])}
+        />
         {conversation.linkedTicket && <LinkedTicketChip ticket={conversation.linkedTicket} />}
         <Chip
           icon={followUp ? 'alarm' : 'alarm-outline'}
@@ -44,7 +50,6 @@ export function ConversationChips({ conversation }: { conversation: Conversation
           onPress={() => startAction('tag', [target])}
         />
       </ChipRow>
-      <ReplyStatusBanner waitingSince={conversation.waitingSince} />
       {followUp?.isDue && (
         <Banner
           icon="alarm-outline"

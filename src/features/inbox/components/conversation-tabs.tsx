@@ -18,6 +18,10 @@ interface ConversationTabsProps extends PropsWithChildren {
   onSelectTab: (tab: ConversationTab) => void;
 }
 
+function appendCount(label: string, count: number): string {
+  return count > 0 ? `${label} · ${formatBadgeCount(count)}` : label;
+}
+
 /** `children` is the Messages tab. It unmounts under Notes, so that no unseen message is marked as read. */
 export function ConversationTabs({
   conversation,
@@ -28,8 +32,7 @@ export function ConversationTabs({
   const { t } = useTranslation();
   const parent = { contactId: conversation.contactId, conversationId: conversation.id };
   const noteCount = useQuery(createNoteSummaryQuery(parent)).data?.noteCount ?? 0;
-  const notesLabel =
-    noteCount > 0 ? t('notes.tabs.notesWithCount', { noteCount: formatBadgeCount(noteCount) }) : t('notes.tabs.notes');
+  const hiddenUnreadCount = selectedTab === 'notes' ? conversation.unreadCount : 0;
 
   return (
     <>
@@ -37,8 +40,8 @@ export function ConversationTabs({
         <SegmentedControl
           variant="underline"
           options={[
-            { value: 'messages', label: t('notes.tabs.messages') },
-            { value: 'notes', label: notesLabel },
+            { value: 'messages', label: appendCount(t('notes.tabs.messages'), hiddenUnreadCount) },
+            { value: 'notes', label: appendCount(t('notes.tabs.notes'), noteCount) },
           ]}
           selectedValue={selectedTab}
           onSelect={onSelectTab}

@@ -114,3 +114,24 @@ describe('the conversation screen', () => {
     expect(await screen.findByLabelText(expectedText)).toBeOnTheScreen();
   });
 });
+
+describe('a conversation that opens on its Notes tab', () => {
+  beforeEach(async () => {
+    server.respondTo(`GET ${path}`, { ...conversation, lastSequence: 3, lastReadSequence: 1, unreadCount: 2 });
+    server.respondTo('GET /notes', buildPage());
+    server.respondTo('PATCH /conversations', { skipped: [] });
+    await renderScreen(ConversationScreen, { params: { conversationId: conversation.id, tab: 'notes' } });
+  });
+
+  it('counts the unread messages on the other tab', async () => {
+    expect(await screen.findByText('Messages · 2')).toBeOnTheScreen();
+  });
+
+  it('closes with the last read sequence', async () => {
+    fireEvent.press(await screen.findByLabelText('Status: Open'));
+
+    fireEvent.press(await screen.findByText('Closed'));
+
+    expect(await waitForSentChanges()).toEqual({ status: 'closed', lastSeenSequence: 1 });
+  });
+});

@@ -158,7 +158,7 @@ describe('assignment', () => {
   });
 
   it('rolls back when the server refuses', async () => {
-    server.respondTo(`PATCH ${path}`, createErrorResponse(409, 'assignee_unavailable'));
+    server.respondTo('PATCH /conversations', createErrorResponse(409, 'assignee_unavailable'));
     await renderLoadedConversation();
     fireEvent.press(screen.getByText('Assign'));
 

@@ -12,6 +12,7 @@ import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.ho
 import { ComposeButton } from '../components/compose-button';
 import { ContactsButton } from '../components/contacts-button';
 import { ConversationListItem } from '../components/conversation-list-item';
+import { FailedRepliesBanner } from '../components/failed-replies-banner';
 import { InboxEmptyState } from '../components/inbox-empty-state';
 import { InboxFilterChips } from '../components/inbox-filter-chips';
 import { InboxSearchBar } from '../components/inbox-search-bar';
@@ -56,6 +57,7 @@ export function InboxScreen(screenProps: BottomTabScreenProps<TabParams, 'Inbox'
       <InboxFilterChips selectedFilter={filter} onSelect={selectFilter} />
       <ActiveOptionChips options={options} onChange={changeOptions} />
       <BrokenChannelBanners />
+      <FailedRepliesBanner />
       <PaginatedList
         query={conversationsQuery}
         renderItem={({ item }) => (

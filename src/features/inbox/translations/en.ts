@@ -23,6 +23,13 @@ export const en = {
   unreadCount_other: '{{count}} unread messages',
   unverifiedEmail: 'Unverified · {{email}}',
   offlineReplies: 'Offline. Replies send when you reconnect.',
+  failedReplies: {
+    banner_one: 'You have {{count}} unsent reply.',
+    banner_other: 'You have {{count}} unsent replies.',
+    show: 'Show',
+    title: 'Unsent replies',
+    unknownContact: 'Customer',
+  },
   assign: 'Assign',
   assignTitle: 'Assign to',
   assignedTo: 'Assigned to {{name}}',

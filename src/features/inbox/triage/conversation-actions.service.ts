@@ -48,6 +48,8 @@ export function clearFollowUp(target: ActionTarget): void {
 
 export function assignConversations(targets: ActionTarget[], assignee: Member | null): void {
   const changes = { assigneeId: assignee?.id ?? null };
+  if (targets.every(({ assigneeId }) => assigneeId === changes.assigneeId)) return;
+
   const optimisticValues = { assigneeName: assignee?.name ?? null };
   saveUpdates(
     targets.map((target) => ({ target, changes, optimisticValues })),

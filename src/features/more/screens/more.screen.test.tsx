@@ -14,6 +14,15 @@ describe('MoreScreen', () => {
     expect(screen.queryAllByText('Company')).toHaveLength(tileCount);
   });
 
+  it.each([
+    { role: 'agent', rowCount: 1 },
+    { role: 'member', rowCount: 0 },
+  ])('shows $rowCount Saved replies row for the role $role', async ({ role, rowCount }) => {
+    await renderScreen(MoreScreen, { profile: buildProfile({ role }) });
+
+    expect(screen.queryAllByText('Saved replies')).toHaveLength(rowCount);
+  });
+
   it('hides Switch company for an account with one company', async () => {
     await renderScreen(MoreScreen);
 

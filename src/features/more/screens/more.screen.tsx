@@ -7,7 +7,7 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { ListRow } from '@/components/lists/list-row';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { ProfileCard } from '@/domains/session/components/profile-card';
-import { useProfile } from '@/domains/session/session.store';
+import { useHasRole, useProfile } from '@/domains/session/session.store';
 import { SwitchCompanyRow } from '../components/switch-company-row';
 import { TileGrid } from '../components/tile-grid';
 import { MANAGE_TILES, WORK_TILES } from '../more-tiles';
@@ -16,6 +16,7 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { member, company, companies } = useProfile();
+  const hasInbox = useHasRole('agent');
   const openSettings = (): void => navigation.navigate('Settings');
 
   return (
@@ -25,6 +26,14 @@ export function MoreScreen(): ReactElement {
         <TileGrid title={t('more.work')} tiles={WORK_TILES} />
         <TileGrid title={t('more.manage')} tiles={MANAGE_TILES} />
         <Card hasDividers>
+          {hasInbox && (
+            <ListRow
+              icon="chatbox-ellipses-outline"
+              title={t('cannedResponses.title')}
+              hasChevron
+              onPress={() => navigation.navigate('CannedResponses')}
+            />
+          )}
           {companies.length > 1 && <SwitchCompanyRow />}
           <ListRow icon="settings-outline" title={t('settings.title')} hasChevron onPress={openSettings} />
         </Card>

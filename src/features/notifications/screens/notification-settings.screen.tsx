@@ -14,10 +14,7 @@ import { ConnectionBanner } from '@/components/states/connection-banner';
 import { QueryView } from '@/components/states/query-view';
 import { RowCardSkeleton } from '@/components/states/row-card-skeleton';
 import { notificationPrefsQuery } from '@/domains/notifications/notification-queries';
-import {
-  type NotificationCategory,
-  useNotificationCategories,
-} from '@/domains/notifications/use-notification-categories.hook';
+import { type NotificationCategory, NOTIFICATION_CATEGORIES } from '@/domains/notifications/notification-categories';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import type { Tone } from '@/styles/theme';
 import { PermissionBanner } from '../components/permission-banner';
@@ -36,7 +33,6 @@ const CATEGORY_ICONS: Record<NotificationCategory, { icon: IconName; tone: Tone 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery(notificationPrefsQuery);
-  const categories = useNotificationCategories();
 
   return (
     <Screen header={<DetailHeader title={t('notifications.title')} />}>
@@ -45,13 +41,13 @@ export function NotificationSettingsScreen(): ReactElement {
         <PermissionBanner isRounded />
         <QueryView
           query={query}
-          skeleton={<RowCardSkeleton rowCount={categories.length} />}
+          skeleton={<RowCardSkeleton rowCount={NOTIFICATION_CATEGORIES.length} />}
           errorTitle={t('notifications.settings.loadError')}
         >
           {(prefs) => (
             <Section title={t('notifications.settings.heading')}>
               <Card hasDividers>
-                {categories.map((category) => (
+                {NOTIFICATION_CATEGORIES.map((category) => (
                   <SwitchRow
                     key={category}
                     label={t(`notifications.categories.${category}.title`)}

@@ -4,6 +4,7 @@ import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
 import { Avatar } from '@/components/display/avatar';
 import { HighlightedText } from '@/components/display/highlighted-text';
+import { Icon } from '@/components/display/icon';
 import { Column, Row } from '@/components/layout/stack';
 import { ChannelAvatar } from '@/domains/conversations/components/channel-avatar';
 import { getFirstName } from '@/domains/members/first-name';
@@ -16,10 +17,15 @@ import { useStyles } from './match-rows.styles';
 
 export function ContactMatchRow({ contact, term }: { contact: Contact; term: string }): ReactElement {
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const details = [contact.org, contact.email, contact.phone].filter(Boolean).join(' · ');
 
   return (
-    <Row style={styles.row}>
+    <Touchable
+      feedback="highlight"
+      onPress={() => navigation.navigate('Contact', { contactId: contact.id })}
+      style={styles.row}
+    >
       <Avatar id={contact.id} name={contact.name} />
       <Row isFlexible style={styles.content}>
         <Column isFlexible>
@@ -28,8 +34,9 @@ export function ContactMatchRow({ contact, term }: { contact: Contact; term: str
             <HighlightedText text={details} searchTerm={term} variant="bodySmall" color="textMuted" numberOfLines={1} />
           )}
         </Column>
+        <Icon name="chevron-forward" size={17} />
       </Row>
-    </Row>
+    </Touchable>
   );
 }
 
@@ -76,14 +83,15 @@ export function NoteMatchCard({ match }: { match: NoteMatch }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { conversationId } = match;
+  const { conversationId, contactId } = match;
 
   function openNotes(): void {
     if (conversationId) navigation.navigate('Conversation', { conversationId, tab: 'notes' });
+    else navigation.navigate('Contact', { contactId, tab: 'notes' });
   }
 
   return (
-    <Touchable onPress={openNotes} disabled={!conversationId} style={styles.noteCard}>
+    <Touchable onPress={openNotes} style={styles.noteCard}>
       <NoteByline
         authorId={match.authorId}
         authorName={match.authorName}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { buildContact } from '@test/factories/contact.factory';
 import { buildPage } from '@test/factories/page.factory';
 import { createErrorResponse } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
@@ -17,8 +18,8 @@ const match = {
 };
 const messageMatch = { ...match, sequence: 7, channel: 'webchat', sentAt: new Date().toISOString() };
 
-async function renderSearch({ messages = buildPage(), notes = buildPage() } = {}) {
-  server.respondTo('GET /contacts', buildPage());
+async function renderSearch({ contacts = buildPage(), messages = buildPage(), notes = buildPage() } = {}) {
+  server.respondTo('GET /contacts', contacts);
   server.respondTo('GET /search/messages', messages);
   server.respondTo('GET /search/notes', notes);
   const result = await renderScreen(SearchScreen);
@@ -52,6 +53,25 @@ it('opens the Notes tab of a matching note', async () => {
   fireEvent.press(await screen.findByText('on Tom Becker'));
 
   expect(navigationActions).toMatchObject([{ payload: { name: 'Conversation', params: { tab: 'notes' } } }]);
+});
+
+it("opens the contact's Notes tab for a note without a conversation", async () => {
+  const { navigationActions } = await renderSearch({ notes: buildPage([{ ...match, conversationId: null }]) });
+
+  fireEvent.press(await screen.findByText('on Tom Becker'));
+
+  expect(navigationActions).toMatchObject([
+    { payload: { name: 'Contact', params: { contactId: match.contactId, tab: 'notes' } } },
+  ]);
+});
+
+it('opens a matching contact', async () => {
+  const contact = buildContact({ name: 'Eva Walner' });
+  const { navigationActions } = await renderSearch({ contacts: buildPage([contact]) });
+
+  fireEvent.press(await screen.findByText('Waln'));
+
+  expect(navigationActions).toMatchObject([{ payload: { name: 'Contact', params: { contactId: contact.id } } }]);
 });
 
 it('offers See all for a section with another page', async () => {

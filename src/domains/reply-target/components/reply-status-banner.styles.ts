@@ -1,6 +1,0 @@
-import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
-import { spacing } from '@/styles/tokens';
-
-export const useStyles = createStyleHook(() => ({
-  banner: { justifyContent: 'center', padding: spacing.xs },
-}));
