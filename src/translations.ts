@@ -18,6 +18,7 @@ import { ticketsTranslations } from '@/domains/tickets/translations';
 import { whatsappTranslations } from '@/domains/whatsapp/translations';
 import { authTranslations } from '@/features/auth/translations';
 import { businessHoursTranslations } from '@/features/business-hours/translations';
+import { contactImportTranslations } from '@/features/contact-import/translations';
 import { contactMergeTranslations } from '@/features/contact-merge/translations';
 import { contactSettingsTranslations } from '@/features/contact-settings/translations';
 import { contactRecordTranslations } from '@/features/contacts/translations';
@@ -54,6 +55,7 @@ export const translations = {
   search: searchTranslations,
   whatsapp: whatsappTranslations,
   auth: authTranslations,
+  contactImport: contactImportTranslations,
   contactMerge: contactMergeTranslations,
   contactRecord: contactRecordTranslations,
   contactSettings: contactSettingsTranslations,

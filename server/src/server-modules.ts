@@ -7,6 +7,8 @@ import { channelsModule } from './modules/channels/channels.module.ts';
 import { companyAutomationsModule } from './modules/company-automations/company-automations.module.ts';
 import { contactAutomationsModule } from './modules/contact-automations/contact-automations.module.ts';
 import { contactFieldsModule } from './modules/contact-fields/contact-fields.module.ts';
+import { contactExportsModule } from './modules/contact-exports/contact-exports.module.ts';
+import { contactImportsModule } from './modules/contact-imports/contact-imports.module.ts';
 import { contactMergesModule } from './modules/contact-merges/contact-merges.module.ts';
 import { contactsModule } from './modules/contacts/contacts.module.ts';
 import { conversationsModule } from './modules/conversations/conversations.module.ts';
@@ -48,6 +50,8 @@ export const serverModules: ServerModule[] = [
   tagsModule,
   contactsModule,
   contactFieldsModule,
+  contactImportsModule,
+  contactExportsModule,
   contactMergesModule,
   conversationsModule,
   messagesModule,

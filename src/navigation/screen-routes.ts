@@ -3,6 +3,7 @@ import { attachmentsRoutes } from '@/features/attachments/attachments.routes';
 import { authRoutes } from '@/features/auth/auth.routes';
 import { cannedResponsesRoutes } from '@/features/canned-responses/canned-responses.routes';
 import { contactMergeRoutes } from '@/features/contact-merge/contact-merge.routes';
+import { contactImportRoutes } from '@/features/contact-import/contact-import.routes';
 import { contactSettingsRoutes } from '@/features/contact-settings/contact-settings.routes';
 import { contactsRoutes } from '@/features/contacts/contacts.routes';
 import { helpdeskSettingsRoutes } from '@/features/helpdesk-settings/helpdesk-settings.routes';
@@ -23,6 +24,7 @@ export const screenRoutes: ScreenRoute[] = [
   ...inboxRoutes,
   ...contactsRoutes,
   ...contactMergeRoutes,
+  ...contactImportRoutes,
   ...contactSettingsRoutes,
   ...searchRoutes,
   ...cannedResponsesRoutes,

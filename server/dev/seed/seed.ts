@@ -4,6 +4,7 @@ import { seedAttachments } from './attachments.seed.ts';
 import { seedBusinessHours } from './business-hours.seed.ts';
 import { seedCannedResponses } from './canned-responses.seed.ts';
 import { seedContacts } from './contacts.seed.ts';
+import { seedContactImport } from './contact-imports.seed.ts';
 import { seedConversations } from './conversations.seed.ts';
 import { seedEmail } from './email.seed.ts';
 import { seedNotes } from './notes.seed.ts';
@@ -27,6 +28,7 @@ const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   seedTickets,
   seedEmail,
   seedContacts,
+  seedContactImport,
 ];
 
 export async function seedContent(seed: Seed): Promise<void> {

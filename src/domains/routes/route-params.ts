@@ -47,6 +47,9 @@ export type StackParams = {
   ContactForm: { contactId: string } | undefined;
   ContactGroup: { group: 'colleagues' | 'blocked' | 'deleted'; org?: string };
   ContactDuplicates: undefined;
+  ContactImports: undefined;
+  ContactImport: { importId: string };
+  ContactExport: undefined;
   ContactMerge: { targetId: string; sourceId: string };
   ContactFields: undefined;
   ContactFieldForm: { fieldId: string } | undefined;

@@ -7,6 +7,7 @@ export const RESOURCES = [
   'channel',
   'contact',
   'contact_field',
+  'contact_import',
   'conversation',
   'conversation_rating',
   'member',

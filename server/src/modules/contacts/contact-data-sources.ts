@@ -1,3 +1,5 @@
+import { exportDataSource } from '../contact-exports/contact-exports.repository.ts';
+import { importDataSource } from '../contact-imports/import-contact-data.repository.ts';
 import { conversationDataSource } from '../conversations/conversation-contact-data.repository.ts';
 import { thirdPartyEmailDataSource } from '../email/email-contact-data.repository.ts';
 import { noteDataSource } from '../notes/note-contact-data.repository.ts';
@@ -13,6 +15,8 @@ export const contactDataSources: ContactDataSource[] = [
   thirdPartyEmailDataSource,
   noteDataSource,
   ticketDataSource,
+  importDataSource,
+  exportDataSource,
   notificationDataSource,
   webchatDataSource,
   domainEventDataSource,

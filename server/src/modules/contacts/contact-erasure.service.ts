@@ -1,4 +1,5 @@
 import type { Context } from '../../infrastructure/context.ts';
+import { acquireImportLock } from '../contact-imports/contact-imports.repository.ts';
 import { contactDataSources } from './contact-data-sources.ts';
 import { getPurgeTime, schedulePurge } from './contact-deletion.service.ts';
 import {
@@ -12,6 +13,7 @@ import { getContactIncludingDeleted } from './contacts.service.ts';
 
 /** Deletes the contact and every copy of its data. Foreign keys cascade to the rows, and triggers to the files. */
 export async function eraseContact(context: Context, contactId: string): Promise<void> {
+  await acquireImportLock(context);
   await lockContactsExclusively(context, [contactId]);
   const { id } = await getContactIncludingDeleted(context, contactId);
   const scope = {
@@ -25,6 +27,7 @@ export async function eraseContact(context: Context, contactId: string): Promise
 }
 
 export async function purgeDeletedContact(context: Context, contactId: string): Promise<void> {
+  await acquireImportLock(context);
   await lockContactsExclusively(context, [contactId]);
   const deletedAt = (await findContactDetail(context, contactId))?.deletedAt;
   if (!deletedAt) return;

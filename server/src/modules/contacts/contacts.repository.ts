@@ -41,19 +41,20 @@ function buildAddressList(type: ContactAddressType): RawBuilder<ContactAddress[]
   )`;
 }
 
+export function buildContactDetailQuery(context: Context): SelectQueryBuilder<DB, 'contacts', ContactDetail> {
+  return buildContactQuery(context).select([
+    'version',
+    'createdBy',
+    'updatedAt',
+    buildAddressList('phone').as('phones'),
+    buildAddressList('email').as('emails'),
+    sql<ContactDetail['customFields']>`custom_fields`.as('customFields'),
+    sql<string | null>`(select name from members where id = contacts.owner_id)`.as('ownerName'),
+  ]);
+}
+
 export function findContactDetail(context: Context, contactId: string): Promise<ContactDetail | undefined> {
-  return buildContactQuery(context)
-    .select([
-      'version',
-      'createdBy',
-      'updatedAt',
-      buildAddressList('phone').as('phones'),
-      buildAddressList('email').as('emails'),
-      sql<ContactDetail['customFields']>`custom_fields`.as('customFields'),
-      sql<string | null>`(select name from members where id = contacts.owner_id)`.as('ownerName'),
-    ])
-    .where('id', '=', contactId)
-    .executeTakeFirst();
+  return buildContactDetailQuery(context).where('id', '=', contactId).executeTakeFirst();
 }
 
 /** Serializes edits of the contact. Inbound messages and new notes do not wait for this lock. */

@@ -3,7 +3,7 @@ import { emailSchema, nameSchema, timestampSchema } from '../../infrastructure/h
 import { pageQuerySchema } from '../../infrastructure/http/pagination.ts';
 import { tagIdsSchema } from '../tags/tags.schemas.ts';
 
-const MAX_ADDRESS_COUNT = 20;
+export const MAX_ADDRESS_COUNT = 20;
 
 export const contactParamsSchema = z.object({ contactId: z.uuid() });
 
@@ -22,7 +22,7 @@ function createAddressListSchema(valueSchema: z.ZodType<string>): z.ZodType<Cont
     .meta({ description: 'The first is the primary one.' });
 }
 
-const customFieldValueSchema = z.union([z.string().trim().max(500), z.number()]);
+export const customFieldValueSchema = z.union([z.string().trim().max(500), z.number()]);
 
 export const contactSchema = z
   .object({

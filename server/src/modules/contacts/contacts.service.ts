@@ -73,7 +73,7 @@ function listChangedFields(previous: ContactValues, next: ContactValues): string
   ];
 }
 
-function recordChangeEvents(context: Context, previous: ContactDetail, next: ContactValues): void {
+export function recordChangeEvents(context: Context, previous: ContactDetail, next: ContactValues): void {
   const entityId = previous.id;
   const changedFields = listChangedFields(previous, next);
   if (changedFields.length > 0) {

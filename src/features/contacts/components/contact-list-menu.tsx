@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/controls/icon-button';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
+import { useHasRole } from '@/domains/session/session.store';
 import { ActionSheet } from './action-sheet';
 
 export function ContactListMenu(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const sheet = useSheet();
+  const isManager = useHasRole('manager');
   return (
     <>
       <IconButton
@@ -20,6 +22,17 @@ export function ContactListMenu(): ReactElement {
       <ActionSheet
         {...sheet.controlProps}
         actions={[
+          {
+            icon: 'cloud-upload-outline',
+            label: t('contactImport.title'),
+            onPress: () => navigation.navigate('ContactImports'),
+          },
+          {
+            icon: 'share-outline',
+            label: t('contactImport.export.title'),
+            isHidden: !isManager,
+            onPress: () => navigation.navigate('ContactExport'),
+          },
           {
             icon: 'git-merge-outline',
             label: t('contacts.duplicates'),

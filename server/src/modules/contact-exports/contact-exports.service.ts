@@ -1,0 +1,58 @@
+import { tz } from '@date-fns/tz';
+import { addHours, format } from 'date-fns';
+import type { Context } from '../../infrastructure/context.ts';
+import { runInNewTransaction } from '../../infrastructure/database/new-transaction.ts';
+import { defineJob, enqueueJob } from '../../infrastructure/jobs/job.ts';
+import { selectCurrentCompany } from '../companies/companies.repository.ts';
+import { selectContactFields } from '../contact-fields/contact-fields.repository.ts';
+import { selectAllTags, selectEligibleOwners } from '../contact-imports/contact-lookup.repository.ts';
+import { attachFiles } from '../files/attachments.service.ts';
+import type { Attachment } from '../files/files.schemas.ts';
+import { storeFile } from '../files/uploads.service.ts';
+import { formatContactLines, formatHeaderLine, getDecimalSeparator } from './contact-csv.ts';
+import { EXPORT_HOLDER_TYPE, selectContactsAfter, selectMaxAddressCounts } from './contact-exports.repository.ts';
+
+const BATCH_SIZE = 1000;
+const RETENTION_HOURS = 1;
+
+export const deleteExportJob = defineJob<{ storageKey: string }>('contact_exports.delete');
+
+async function* generateCsv(context: Context, country: string): AsyncGenerator<Buffer> {
+  const layout = {
+    ...(await selectMaxAddressCounts(context)),
+    decimalSeparator: getDecimalSeparator(country),
+    fields: await selectContactFields(context),
+    tags: await selectAllTags(context),
+    owners: await selectEligibleOwners(context),
+  };
+  yield Buffer.from(formatHeaderLine(layout));
+
+  let contacts = await selectContactsAfter(context, undefined, BATCH_SIZE);
+  while (contacts.length > 0) {
+    yield Buffer.from(formatContactLines(contacts, layout));
+    contacts = await selectContactsAfter(context, contacts.at(-1), BATCH_SIZE);
+  }
+}
+
+export async function exportContacts(context: Context): Promise<Attachment> {
+  const { country, timeZone } = await selectCurrentCompany(context);
+  const name = `contacts-${format(context.clock.now(), 'yyyy-MM-dd', { in: tz(timeZone) })}.csv`;
+  const file = await storeFile(context, { name, mime: 'text/csv' }, generateCsv(context, country));
+
+  const { storageKey } = file;
+  await runInNewTransaction(context, async (writeContext) => {
+    await attachFiles(
+      writeContext,
+      { holderType: EXPORT_HOLDER_TYPE, holderId: context.companyId },
+      [storageKey],
+      null,
+    );
+    enqueueJob(
+      writeContext,
+      deleteExportJob,
+      { storageKey },
+      { runAt: addHours(context.clock.now(), RETENTION_HOURS) },
+    );
+  });
+  return file;
+}
