@@ -4,9 +4,11 @@ import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-j
 export function normalizePhone(text: string, country: string): string | undefined {
   const defaultCountry = isSupportedCountry(country) ? country : undefined;
   // 00 is written for + even in countries that dial another international prefix.
-  return [text, text.replace(/^\s*00/, '+')]
-    .map((candidate) => parsePhoneNumberFromString(candidate, defaultCountry))
-    .find((phoneNumber) => phoneNumber?.isPossible())?.number;
+  for (const candidate of [text, text.replace(/^\s*00/, '+')]) {
+    const phoneNumber = parsePhoneNumberFromString(candidate, defaultCountry);
+    if (phoneNumber?.isPossible()) return phoneNumber.number;
+  }
+  return undefined;
 }
 
 export function isPhoneSearch(search: string): boolean {
