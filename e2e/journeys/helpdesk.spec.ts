@@ -1,6 +1,6 @@
 import { createConversation } from '../support/api';
 import { getButton, getVisibleText, openPath, openTab, signIn } from '../support/app';
-import { chooseFiles, CSV_FILE } from '../support/attachments';
+import { attachFiles, CSV_FILE } from '../support/attachments';
 import { expect, test } from '../support/fixtures';
 import { fillTicketForm, getTicketCard, submitTicketForm } from '../support/helpdesk';
 import { sendReply } from '../support/inbox';
@@ -64,8 +64,7 @@ test('a draft with a file is sent after a restart', async ({ page, company }) =>
   await signIn(page, company, 'jonas');
   await openPath(page, '/requests/new');
   await fillTicketForm(page, 'The price list is wrong');
-  await getButton(page, 'Add a photo or file').click();
-  await chooseFiles(page, page.getByRole('button', { name: /^File/ }), [CSV_FILE]);
+  await attachFiles(page, 'File', [CSV_FILE]);
   await getVisibleText(page, CSV_FILE.name).waitFor();
 
   await openPath(page, '/requests/new');

@@ -57,7 +57,7 @@ function buildFilterCondition(context: RequestContext, listFilter: ListFilter): 
     case 'raised':
       return sql`${hasStatus} and raised_by = ${context.actor.id}`;
     case 'overdue':
-      return sql`${hasStatus} and ${isOpen} and ${SORT_ORDERS.deadline.sortKey} <= ${context.clock.now()}`;
+      return sql`${hasStatus} and ${isOpen} and due_at <= ${context.clock.now()}`;
   }
 }
 
