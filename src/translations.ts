@@ -1,4 +1,5 @@
 import { dateTimeTranslations } from '@/components/date-time/translations';
+import { reorderingTranslations } from '@/components/lists/reordering-translations';
 import { selectionTranslations } from '@/components/lists/translations';
 import { commonTranslations } from '@/components/translations';
 import { attachmentsTranslations } from '@/domains/attachments/translations';
@@ -24,6 +25,7 @@ import { contactSettingsTranslations } from '@/features/contact-settings/transla
 import { contactRecordTranslations } from '@/features/contacts/translations';
 import { helpdeskSettingsTranslations } from '@/features/helpdesk-settings/translations';
 import { helpdeskTranslations } from '@/features/helpdesk/translations';
+import { automationsTranslations } from '@/features/automations/translations';
 import { homeTranslations } from '@/features/home/translations';
 import { inboxTranslations } from '@/features/inbox/translations';
 import { triageTranslations } from '@/features/inbox/triage/translations';
@@ -39,6 +41,7 @@ export const translations = {
   common: commonTranslations,
   dateTime: dateTimeTranslations,
   selection: selectionTranslations,
+  reordering: reorderingTranslations,
   errors: errorsTranslations,
   attachments: attachmentsTranslations,
   channels: channelsTranslations,
@@ -59,6 +62,7 @@ export const translations = {
   contactMerge: contactMergeTranslations,
   contactRecord: contactRecordTranslations,
   contactSettings: contactSettingsTranslations,
+  automations: automationsTranslations,
   home: homeTranslations,
   inbox: inboxTranslations,
   triage: triageTranslations,

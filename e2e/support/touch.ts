@@ -1,20 +1,30 @@
 const SWIPE_DISTANCE = 220;
 const SWIPE_STEP_COUNT = 10;
 
-/** Swipes with touch events: a mouse drag would also press the row. */
+/** Drags with touch events: a mouse drag would also press the element. */
+async function dragTouch(page, startPoint, distance) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [startPoint] });
+  for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
+    const progress = step / SWIPE_STEP_COUNT;
+    const point = { x: startPoint.x + distance.x * progress, y: startPoint.y + distance.y * progress };
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 export async function swipeRow(row, direction: 'left' | 'right') {
   await row.hover();
   const box = await row.boundingBox();
   const distance = direction === 'left' ? -SWIPE_DISTANCE : SWIPE_DISTANCE;
   const startPoint = { x: box.x + (box.width - distance) / 2, y: box.y + box.height / 2 };
-  const session = await row.page().context().newCDPSession(row.page());
+  await dragTouch(row.page(), startPoint, { x: distance, y: 0 });
+}
 
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [startPoint] });
-  for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
-    const point = { ...startPoint, x: startPoint.x + (distance * step) / SWIPE_STEP_COUNT };
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+export async function dragVertically(handle, distance) {
+  await handle.hover();
+  const box = await handle.boundingBox();
+  await dragTouch(handle.page(), { x: box.x + box.width / 2, y: box.y + box.height / 2 }, { x: 0, y: distance });
 }
 
 /** Holds a row until the list enters selection mode. */

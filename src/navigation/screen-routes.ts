@@ -1,6 +1,7 @@
 import type { ScreenRoute } from '@/domains/routes/screen-route';
 import { attachmentsRoutes } from '@/features/attachments/attachments.routes';
 import { authRoutes } from '@/features/auth/auth.routes';
+import { automationsRoutes } from '@/features/automations/automations.routes';
 import { cannedResponsesRoutes } from '@/features/canned-responses/canned-responses.routes';
 import { contactMergeRoutes } from '@/features/contact-merge/contact-merge.routes';
 import { contactImportRoutes } from '@/features/contact-import/contact-import.routes';
@@ -28,6 +29,7 @@ export const screenRoutes: ScreenRoute[] = [
   ...contactSettingsRoutes,
   ...searchRoutes,
   ...cannedResponsesRoutes,
+  ...automationsRoutes,
   ...attachmentsRoutes,
   ...newConversationRoutes,
   ...settingsRoutes,

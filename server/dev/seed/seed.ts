@@ -1,6 +1,7 @@
 import type { Runtime } from '../../src/infrastructure/runtime.ts';
 import { seedAccounts } from './accounts.seed.ts';
 import { seedAttachments } from './attachments.seed.ts';
+import { seedAutomations } from './automations.seed.ts';
 import { seedBusinessHours } from './business-hours.seed.ts';
 import { seedCannedResponses } from './canned-responses.seed.ts';
 import { seedContacts } from './contacts.seed.ts';
@@ -29,6 +30,7 @@ const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   seedEmail,
   seedContacts,
   seedContactImport,
+  seedAutomations,
 ];
 
 export async function seedContent(seed: Seed): Promise<void> {

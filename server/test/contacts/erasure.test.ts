@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createMultipartEmail } from '../email/sample-emails.ts';
-import { createTestAutomation } from '../factories/automation.factory.ts';
+import { buildStep, createTestAutomation } from '../factories/automation.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import {
   createTestContact,
@@ -50,6 +50,7 @@ async function addEmail(company) {
 
 async function addAutomations(company) {
   await createTestAutomation(company, { conditions: [{ type: 'conversation.message_text', operator: 'is_set' }] });
+  await createTestAutomation(company, { trigger: buildStep('conversation.no_agent_reply', { minutes: 60 }) });
 }
 
 describe('erasing a contact', () => {

@@ -13,7 +13,7 @@ export const VARIABLE_NAMES = [
 // The first group is the separator before a variable, which is dropped with a missing value: "Hi, {{…}}." gives "Hi.".
 const VARIABLE_PATTERN = /(,? ?)\{\{([^{}]*)\}\}/g;
 
-export type VariableName = (typeof VARIABLE_NAMES)[number];
+type VariableName = (typeof VARIABLE_NAMES)[number];
 
 /** Whom a response addresses: a contact, or the member who raised a ticket. */
 export interface Recipient {
@@ -25,9 +25,12 @@ function isVariableName(name: string): name is VariableName {
   return VARIABLE_NAMES.some((variableName) => variableName === name);
 }
 
-export function findUnknownVariable(template: string): string | undefined {
+export function findUnknownVariable(
+  template: string,
+  knownNames: readonly string[] = VARIABLE_NAMES,
+): string | undefined {
   return Array.from(template.matchAll(VARIABLE_PATTERN), ([, , name = '']) => name).find(
-    (name) => !isVariableName(name),
+    (name) => !knownNames.includes(name),
   );
 }
 

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ConversationFilter } from '@/infrastructure/api/generated';
+import type { ConversationFilter, NewAutomation } from '@/infrastructure/api/generated';
 import type { AttachmentFile } from '../attachments/attachment-file';
 
 /** What a new ticket is raised from: a conversation or one of its messages, a contact, or a closed ticket. */
@@ -28,6 +28,12 @@ export type StackParams = {
   Search: undefined;
   SearchResults: { section: 'contacts' | 'messages' | 'notes'; term: string };
   ThreadSearch: { conversationId: string };
+  Automations: { tab?: 'rules' | 'templates' | 'history' } | undefined;
+  AutomationOrder: undefined;
+  AutomationEditor: { automationId?: string; copiedAutomationId?: string; templateKey?: string } | undefined;
+  AutomationDryRun: { automation: NewAutomation };
+  AutomationHistory: { automationId: string };
+  AutomationRun: { runId: string };
   CannedResponses: undefined;
   CannedResponseForm: { cannedResponseId?: string } | undefined;
   NewConversation: { contactId?: string; unverifiedEmail?: string } | undefined;

@@ -41,12 +41,3 @@ export function replaceDayIntervals(
     ...weekdays.flatMap((weekday) => dayIntervals.map((interval) => ({ ...interval, weekday }))),
   ].sort((first, second) => first.weekday - second.weekday || first.startMinute - second.startMinute);
 }
-
-/** Pickers and formatters take a Date. Its day is one without a daylight saving change. */
-export function convertToTime(minuteOfDay: number): Date {
-  return new Date(2020, 0, 15, 0, minuteOfDay);
-}
-
-export function convertToMinuteOfDay(time: Date): number {
-  return time.getHours() * minutesInHour + time.getMinutes();
-}

@@ -11,5 +11,6 @@ export const WORK_TILES: MoreTile[] = [
 ];
 
 export const MANAGE_TILES: MoreTile[] = [
+  { route: 'Automations', titleKey: 'automations.title', icon: 'flash', tone: 'warning', minimumRole: 'manager' },
   { route: 'Company', titleKey: 'more.company', icon: 'business', tone: 'teal', minimumRole: 'manager' },
 ];

@@ -1,3 +1,4 @@
+import { automationRunDataSource } from '../automations/run-contact-data.repository.ts';
 import { exportDataSource } from '../contact-exports/contact-exports.repository.ts';
 import { importDataSource } from '../contact-imports/import-contact-data.repository.ts';
 import { conversationDataSource } from '../conversations/conversation-contact-data.repository.ts';
@@ -14,6 +15,7 @@ export const contactDataSources: ContactDataSource[] = [
   conversationDataSource,
   thirdPartyEmailDataSource,
   noteDataSource,
+  automationRunDataSource,
   ticketDataSource,
   importDataSource,
   exportDataSource,

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/button';
+import { convertToMinuteOfDay, convertToTime } from '@/components/date-time/minute-of-day';
 import { TimePicker } from '@/components/date-time/time-picker';
 import { FieldError } from '@/components/forms/field-error';
 import { SwitchRow } from '@/components/forms/switch-row';
@@ -8,13 +9,7 @@ import { Card } from '@/components/layout/card';
 import { Section } from '@/components/layout/section';
 import { Row } from '@/components/layout/stack';
 import type { WeeklyInterval } from '@/infrastructure/api/generated';
-import {
-  convertToMinuteOfDay,
-  convertToTime,
-  endsNextDay,
-  getLengthMinutes,
-  MIN_INTERVAL_MINUTES,
-} from '../weekly-intervals';
+import { endsNextDay, getLengthMinutes, MIN_INTERVAL_MINUTES } from '../weekly-intervals';
 
 interface IntervalFormProps {
   initialInterval: WeeklyInterval;

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/controls/chip';
 import { IconButton } from '@/components/controls/icon-button';
+import { convertToTime } from '@/components/date-time/minute-of-day';
 import { AppText } from '@/components/display/app-text';
 import { Toggle } from '@/components/forms/toggle';
 import { Column, Row } from '@/components/layout/stack';
@@ -9,7 +10,7 @@ import { Sheet } from '@/components/overlays/sheet';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import type { WeeklyInterval } from '@/infrastructure/api/generated';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
-import { convertToTime, MAX_INTERVALS_PER_DAY, suggestInterval } from '../weekly-intervals';
+import { MAX_INTERVALS_PER_DAY, suggestInterval } from '../weekly-intervals';
 import { IntervalForm } from './interval-form';
 import { useStyles } from './weekday-row.styles';
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { CommonActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/display/app-text';
@@ -22,7 +23,7 @@ function Tile({ route, titleKey, icon, tone }: MoreTile): ReactElement {
 
   return (
     <View style={styles.cell}>
-      <Card onPress={() => navigation.navigate(route)} style={styles.tile}>
+      <Card onPress={() => navigation.dispatch(CommonActions.navigate(route))} style={styles.tile}>
         <IconTile icon={icon} tone={tone} />
         <AppText
           variant="bodySmall"

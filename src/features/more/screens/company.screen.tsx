@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { CommonActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/display/icon-tile';
 import { Card } from '@/components/layout/card';
@@ -32,7 +33,7 @@ export function CompanyScreen(): ReactElement {
               title={t(titleKey)}
               leading={<IconTile icon={icon} tone={tone} size={30} />}
               hasChevron
-              onPress={() => navigation.navigate(route)}
+              onPress={() => navigation.dispatch(CommonActions.navigate(route))}
             />
           ))}
         </Card>

@@ -1,0 +1,79 @@
+import type { AutomationCondition, AutomationRule, AutomationStep } from '@/infrastructure/api/generated';
+import { findEntry, type SectionName } from '../catalogue';
+import { capitalizeText, fillPlaceholders, joinTexts, localizeText, type TextContext } from './text-context';
+import { formatValue } from './value-texts';
+
+const MAX_SUMMARIZED_CONDITION_COUNT = 2;
+
+export function getEntryLabel(context: TextContext, sectionName: SectionName, type: string): string {
+  const entry = findEntry(context.catalogue, sectionName, type);
+  return entry ? localizeText(context, entry.label) : context.t('automations.deletedField');
+}
+
+/** "assign it to Sam Brooks" */
+export function summarizeStep(
+  context: TextContext,
+  sectionName: SectionName,
+  { type, params }: AutomationStep,
+): string {
+  const entry = findEntry(context.catalogue, sectionName, type);
+  return fillPlaceholders(localizeText(context, entry?.summary ?? ''), (name) => {
+    const field = entry?.fields.find((candidate) => candidate.name === name);
+    const value = params[name];
+    if (field && value !== undefined) return formatValue(context, field, value);
+    return field && !field.isOptional ? `[${localizeText(context, field.label).toLowerCase()}]` : '';
+  });
+}
+
+/** "The assignee · “Call them back”". Undefined for a step without values. */
+export function describeParams(
+  context: TextContext,
+  sectionName: SectionName,
+  step: AutomationStep,
+): string | undefined {
+  const texts = (findEntry(context.catalogue, sectionName, step.type)?.fields ?? []).flatMap((field) => {
+    const value = step.params[field.name];
+    return value === undefined ? [] : formatValue(context, field, value);
+  });
+  return texts.length > 0 ? capitalizeText(texts.join(' · ')) : undefined;
+}
+
+/** A condition with a single operator has values that are whole clauses. */
+export function isClauseCondition({ catalogue }: TextContext, { type }: AutomationCondition): boolean {
+  return findEntry(catalogue, 'conditions', type)?.operators.length === 1;
+}
+
+/** "is IT or Facilities" */
+export function describeExpectation(context: TextContext, condition: AutomationCondition): string {
+  const { type, operator, value } = condition;
+  const field = findEntry(context.catalogue, 'conditions', type)?.fields[0];
+  const conjunction = operator === 'has_all' ? 'and' : 'or';
+  const valueText = field && value !== undefined ? formatValue(context, field, value, conjunction) : '[…]';
+  if (isClauseCondition(context, condition)) return valueText;
+  return context.t(`automations.operators.${operator}`, { value: valueText });
+}
+
+/** "the category is IT or Facilities" */
+export function summarizeCondition(context: TextContext, condition: AutomationCondition): string {
+  const entry = findEntry(context.catalogue, 'conditions', condition.type);
+  const expectation = describeExpectation(context, condition);
+  if (isClauseCondition(context, condition)) return expectation;
+  return `${entry ? localizeText(context, entry.summary) : context.t('automations.words.deleted')} ${expectation}`;
+}
+
+function summarizeConditions(context: TextContext, { conditions, matchMode }: AutomationRule): string {
+  if (conditions.length > MAX_SUMMARIZED_CONDITION_COUNT) {
+    return context.t(`automations.summary.${matchMode}`, { total: conditions.length });
+  }
+  const texts = conditions.map((condition) => summarizeCondition(context, condition));
+  return joinTexts(context, texts, matchMode === 'all' ? 'and' : 'or');
+}
+
+export function summarizeRule(context: TextContext, rule: AutomationRule): string {
+  const actionTexts = rule.actions.map((action) => summarizeStep(context, 'actions', action));
+  return context.t(rule.conditions.length > 0 ? 'automations.summary.conditional' : 'automations.summary.plain', {
+    trigger: summarizeStep(context, 'triggers', rule.trigger),
+    conditions: summarizeConditions(context, rule),
+    actions: joinTexts(context, actionTexts, 'and'),
+  });
+}
