@@ -7,7 +7,8 @@ export default defineConfig({
     ...baseConfig.test,
     include: ['test/interop/*.interop.ts'],
     globalSetup: ['test/support/global-setup.ts', 'test/interop/certificate-setup.ts'],
-    expect: { poll: { timeout: 20_000, interval: 200 } },
-    testTimeout: 60_000,
+    // Below the reader's 60-second poll interval, so that only IDLE can deliver a mail in time.
+    expect: { poll: { timeout: 45_000, interval: 200 } },
+    testTimeout: 120_000,
   },
 });

@@ -96,13 +96,19 @@ export async function startDovecot() {
     await vi.waitFor(() => assertPortOpen(port), { timeout: 15_000 });
   }
 
+  async function deleteMailboxFiles(namePattern) {
+    const names = (await readdir(resolvePath('mail'))).filter((name) => namePattern.test(name));
+    await Promise.all(names.map((name) => rm(resolvePath('mail', name), { force: true })));
+  }
+
   /** Kills the master's whole process group, as a crash would: open IMAP sessions outlive the master alone. */
   async function killServer() {
     if (!master.pid || master.exitCode !== null || master.signalCode !== null) return;
     process.kill(-master.pid, 'SIGKILL');
     await once(master, 'exit');
     await rm(resolvePath('run'), { recursive: true });
-    await rm(resolvePath('mail/dovecot-uidlist.lock'), { force: true });
+    // Dovecot would wait minutes before it treats a killed process's lock file as stale.
+    await deleteMailboxFiles(/lock$/);
   }
 
   onTestFinished(async () => {
@@ -130,8 +136,7 @@ export async function startDovecot() {
     },
     /** Makes the stopped server number the mails anew, under another UIDVALIDITY. */
     resetUids: async () => {
-      const indexFileNames = (await readdir(resolvePath('mail'))).filter((name) => name.startsWith('dovecot'));
-      await Promise.all(indexFileNames.map((name) => rm(resolvePath('mail', name))));
+      await deleteMailboxFiles(/^dovecot/);
       await writeFile(resolvePath('mail/dovecot-uidlist'), '3 V7 N1\n');
       await chmod(resolvePath('mail/dovecot-uidlist'), 0o666);
     },
