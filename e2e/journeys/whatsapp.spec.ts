@@ -1,7 +1,17 @@
+import { randomUUID } from 'node:crypto';
+import { createMemberClient } from '../support/api';
 import { getButton, getVisibleText, openPath, openTab, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { sendReply } from '../support/inbox';
 import { connectWhatsapp } from '../support/whatsapp';
+
+async function sendDeliverySlotTemplate(page) {
+  await getButton(page, 'Choose a template').click();
+  await page.getByRole('button', { name: 'Delivery slot' }).click();
+  await page.getByLabel('Text for [1]').fill('Friday');
+  await page.getByLabel('Text for [2]').fill('8 and 11');
+  await getButton(page, 'Send template').click();
+}
 
 test('an agent answers a customer who writes from the dev page', async ({ page, company, openDevice }) => {
   const channel = await connectWhatsapp(company);
@@ -27,11 +37,7 @@ test("a customer's answer to a template opens the reply window", async ({ page, 
   await signIn(page, company, 'maya');
   await openPath(page, await channel.receiveMessage({ text: { body: 'When can you deliver?' } }, 30));
 
-  await getButton(page, 'Choose a template').click();
-  await page.getByRole('button', { name: 'Delivery slot' }).click();
-  await page.getByLabel('Text for [1]').fill('Friday');
-  await page.getByLabel('Text for [2]').fill('8 and 11');
-  await getButton(page, 'Send template').click();
+  await sendDeliverySlotTemplate(page);
   await expect(customerPage.getByText('between 8 and 11')).toBeVisible();
   await getButton(customerPage, 'Button reply').click();
 
@@ -50,4 +56,23 @@ test('Retry delivers a reply once the token is renewed', async ({ page, company 
   await getButton(page, 'Retry').click();
 
   await expect(page.getByRole('img', { name: 'Delivered' })).toBeVisible();
+});
+
+test("an agent writes first from a contact's record", async ({ page, company, openDevice }) => {
+  const channel = await connectWhatsapp(company);
+  const contact = { id: randomUUID(), name: 'Camila Souza', phones: [{ value: '+5511987654321' }] };
+  await (await createMemberClient(company, 'maya')).post('/contacts', contact);
+  const customerPage = await openDevice();
+  await customerPage.goto(channel.devPageUrl);
+  await customerPage.getByLabel('Phone').fill('+5511987654321');
+  await signIn(page, company, 'maya');
+  await openPath(page, `/contacts/${contact.id}`);
+
+  await getButton(page, 'Message').click();
+  await sendDeliverySlotTemplate(page);
+  await expect(customerPage.getByText('between 8 and 11')).toBeVisible();
+  await expect(getVisibleText(page, 'Waiting for an answer')).toBeVisible();
+  await getButton(customerPage, 'Button reply').click();
+
+  await expect(page.getByRole('textbox', { name: 'Reply on WhatsApp' })).toBeVisible();
 });

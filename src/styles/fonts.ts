@@ -1,4 +1,5 @@
 import interBold from '../../assets/fonts/Inter-Bold.ttf';
+import interBoldItalic from '../../assets/fonts/Inter-BoldItalic.ttf';
 import interItalic from '../../assets/fonts/Inter-Italic.ttf';
 import interMedium from '../../assets/fonts/Inter-Medium.ttf';
 import interRegular from '../../assets/fonts/Inter-Regular.ttf';
@@ -16,9 +17,11 @@ export type FontWeight = keyof typeof fontFamilies;
 
 /** iOS does not slant a font that has no italic face. */
 export const ITALIC_FONT_FAMILY = 'Inter-Italic';
+export const BOLD_ITALIC_FONT_FAMILY = 'Inter-BoldItalic';
 
 export const fontAssets = {
   [ITALIC_FONT_FAMILY]: interItalic,
+  [BOLD_ITALIC_FONT_FAMILY]: interBoldItalic,
   [fontFamilies.regular]: interRegular,
   [fontFamilies.medium]: interMedium,
   [fontFamilies.semibold]: interSemiBold,

@@ -22,6 +22,7 @@ export function buildConversation(overrides = {}) {
     lastMessageAttachmentKind: null,
     lastMessageDirection: 'in',
     lastMessageAuthorId: null,
+    lastMessageFailureReason: null,
     lastSequence: 1,
     lastReadSequence: 1,
     unreadCount: 0,

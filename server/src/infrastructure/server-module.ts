@@ -1,4 +1,5 @@
 import type { Express } from 'express';
+import type { z } from 'zod';
 import type { Subscriber } from './events/subscriber.ts';
 import type { Route } from './http/route.ts';
 import type { JobHandler } from './jobs/job.ts';
@@ -18,6 +19,8 @@ export interface ServerModule {
   socketEvents?: SocketEvent<unknown>[];
   /** The events that the module receives from sockets; they also become OpenAPI components. */
   clientEvents?: ClientEvent[];
+  /** Rules that clients check too but that no route's schema contains, by OpenAPI component name. */
+  publishedSchemas?: Record<string, z.ZodType>;
   attachSockets?: (runtime: Runtime) => void;
   jobHandlers?: JobHandler[];
   subscribers?: Subscriber[];

@@ -5,8 +5,9 @@ import { FAKE_CREDENTIALS } from '../../dev/whatsapp/fake-webhook.ts';
 import { PrivateAddressError, resolveAllowedAddress } from '../../src/infrastructure/address-guard.ts';
 import { findChannelRow } from '../../src/modules/channels/channels.repository.ts';
 import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
-import { createTestVisitor } from '../factories/conversation.factory.ts';
+import { createTestConversation, createTestVisitor, sendTestReply } from '../factories/conversation.factory.ts';
 import { buildWhatsappChannelInput, createWhatsappScenario } from '../factories/whatsapp.factory.ts';
+import { runDueJobs } from '../support/jobs.ts';
 import { server } from '../support/test-server.ts';
 
 function readStoredChannel({ company, channel }) {
@@ -80,6 +81,17 @@ describe('testing a channel', () => {
     expect(response.body).toMatchObject({ status: 'broken', fault });
   });
 
+  it('leaves a fault that the next accepted reply clears', async () => {
+    const { company, channel, cloudApi, sendReply } = await createWhatsappScenario();
+    cloudApi.failNextRequest(2);
+    await company.admin.client.post(`${channel.path}/test`);
+
+    await sendReply();
+    await runDueJobs();
+
+    expect((await company.admin.client.get(channel.path)).body.status).toBe('connected');
+  });
+
   it('clears the fault on success', async () => {
     const { company, channel, cloudApi } = await createWhatsappScenario();
     cloudApi.failNextRequest(190);
@@ -122,6 +134,15 @@ describe('a disconnected channel', () => {
     const response = await company.admin.client.put(channel.path, buildWhatsappChannelInput());
 
     expect(response.body.status).toBe('connected');
+  });
+
+  it('refuses web chat replies', async () => {
+    const company = await createTestCompany();
+    const conversation = await createTestConversation(company);
+
+    await company.admin.client.post(`/channels/${company.webchatChannel.id}/disconnect`);
+
+    expect((await sendTestReply(company.agent, conversation)).body.code).toBe('channel_disconnected');
   });
 
   it('ends its web chat sessions', async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { listNotifications } from '../factories/notification.factory.ts';
-import { createWhatsappScenario } from '../factories/whatsapp.factory.ts';
+import { createWhatsappScenario, listOpenConversations } from '../factories/whatsapp.factory.ts';
 import { runDueJobs } from '../support/jobs.ts';
 import { clock, START_TIME } from '../support/test-server.ts';
 
@@ -52,6 +52,12 @@ describe('sending', () => {
     const { reply } = await createPendingReply();
 
     expect(reply.deliveryState).toBe('pending');
+  });
+
+  it("lists a refused reply's reason with its conversation", async () => {
+    const { company } = await createRefusedReply(UNDELIVERABLE_CODE);
+
+    expect(await listOpenConversations(company)).toMatchObject([{ lastMessageFailureReason: 'recipient_unreachable' }]);
   });
 
   it('marks an accepted reply as sent', async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestCompany } from '../factories/company.factory.ts';
-import { createTestContact } from '../factories/contact.factory.ts';
+import { createTestContact, editTestContact } from '../factories/contact.factory.ts';
 import { createTestEmailChannel, createTestEmailConversation, listThreads } from '../factories/email.factory.ts';
 import { server } from '../support/test-server.ts';
 import {
@@ -15,6 +15,7 @@ import {
 } from './sample-emails.ts';
 
 const FIRST_ID = '<first@okafor.example>';
+const THIRD_PARTY_HEADERS = { 'In-Reply-To': FIRST_ID, From: 'Ben <Ben@okafor.example>' };
 
 let company;
 let channel;
@@ -83,6 +84,15 @@ describe('the inbound email route', () => {
     expect(await listMessageCounts()).toEqual([1, 1]);
   });
 
+  it('keeps mails that differ only in their attachment', async () => {
+    const headers = { 'Message-ID': FIRST_ID, 'Content-Type': 'application/octet-stream; name=scan.bin' };
+
+    await channel.pipeEmail(createRawEmail(headers, 'Page 1'));
+    await channel.pipeEmail(createRawEmail(headers, 'Page 2'));
+
+    expect(await listMessageCounts()).toEqual([1, 1]);
+  });
+
   it('deletes the raw mail with its contact', async () => {
     const { contactId } = await createTestEmailConversation(company, channel);
 
@@ -121,8 +131,30 @@ describe('threading', () => {
     expect(await listMessageCounts()).toEqual([1]);
   });
 
-  it('names a third party who answers in the thread', async () => {
-    const message = await receiveMessage(createRawEmail({ 'In-Reply-To': FIRST_ID, From: 'Ben <Ben@okafor.example>' }));
+  it('starts a conversation for a third party who leaves the customer out', async () => {
+    await channel.pipeEmail(createRawEmail(THIRD_PARTY_HEADERS));
+
+    expect((await listThreads(company)).map(({ contactName }) => contactName).sort()).toEqual(['Amara Okafor', 'Ben']);
+  });
+
+  it("keeps a third party's automatic mail in the thread", async () => {
+    await channel.pipeEmail(createRawEmail({ ...THIRD_PARTY_HEADERS, 'Auto-Submitted': 'auto-replied' }));
+
+    expect(await listMessageCounts()).toEqual([2]);
+  });
+
+  it("continues the conversation from another of the contact's addresses", async () => {
+    const [{ contactId }] = await listThreads(company);
+    const emails = [CUSTOMER_ADDRESS, 'ben@okafor.example'].map((value) => ({ value, label: null }));
+    await editTestContact(company, contactId, { emails });
+
+    await channel.pipeEmail(createRawEmail(THIRD_PARTY_HEADERS));
+
+    expect(await listMessageCounts()).toEqual([2]);
+  });
+
+  it('names a third party who replies to all', async () => {
+    const message = await receiveMessage(createRawEmail({ ...THIRD_PARTY_HEADERS, Cc: CUSTOMER_ADDRESS }));
 
     expect(message).toMatchObject({
       sequence: 2,

@@ -63,6 +63,12 @@ describe('an email reply', () => {
     expect((await deliverReply()).text.trim()).toBe('It ships today.\n\n-- \nAlder & Oak, Bristol');
   });
 
+  it('starts with the message that the agent quoted', async () => {
+    const email = await deliverReply({ body: 'It is.', quotedSequence: 1 });
+
+    expect(email.text).toMatch(/^> Is the order ready\?\n\nIt is\./);
+  });
+
   it('has threading headers', async () => {
     const email = await deliverReply();
 
@@ -85,6 +91,13 @@ describe('an email reply', () => {
     ['Invoice\r\nBcc: eva@example.com', 'Invoice Bcc: eva@example.com'],
   ])('sends the subject %j as %j', async (subject, expectedSubject) => {
     expect((await deliverReply({ details: { email: { subject, cc: [] } } })).subject).toBe(expectedSubject);
+  });
+
+  it('keeps a line break in the subject from starting another header', async () => {
+    const email = await deliverReply({ details: { email: { subject: `Offer\r\nCc: ${CC_ADDRESS}`, cc: [] } } });
+
+    expect(email.subject).toBe(`Offer Cc: ${CC_ADDRESS}`);
+    expect(email.cc).toBeUndefined();
   });
 
   it('has the chosen Cc', async () => {

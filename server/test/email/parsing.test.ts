@@ -52,6 +52,7 @@ describe('email bodies', () => {
     ['<table><tr><td>Name:</td><td>Amara</td></tr><tr><td>Qty:</td><td>6</td></tr></table>', 'Name: Amara\nQty: 6'],
     ['<a href="https://okafor.example/plan">Our plan</a>', 'Our plan (https://okafor.example/plan)'],
     ['<a href="mailto:a@okafor.example">Amara</a><img src="https://okafor.example/pixel.gif">', 'Amara'],
+    ['<div style="color:#fff;display:none">Preview</div><p>Hello</p>', 'Hello'],
   ])('converts the HTML-only body %s', async (html, expectedText) => {
     expect(listVisibleTexts(await parseSample(HTML_HEADERS, html))).toEqual([expectedText]);
   });

@@ -4,7 +4,6 @@ import type { EmailHeaders } from '@/infrastructure/api/generated';
 import { zEmailHeaders } from '@/infrastructure/api/generated/zod.gen';
 
 export const MAX_SUBJECT_LENGTH = zEmailHeaders.shape.subject.maxLength ?? undefined;
-const MAX_CC_COUNT = 20;
 
 /** The headers as the agent types them. */
 export interface EmailHeaderValues {
@@ -18,9 +17,11 @@ function parseAddressList(text: string): string[] {
 
 function getCcError(text: string): string | undefined {
   const addresses = parseAddressList(text);
-  const invalidAddress = addresses.find((address) => !z.email().safeParse(address).success);
-  if (invalidAddress) return t('email.invalidCc', { address: invalidAddress });
-  return addresses.length > MAX_CC_COUNT ? t('email.tooManyCc', { maxCount: MAX_CC_COUNT }) : undefined;
+  const issue = zEmailHeaders.shape.cc.safeParse(addresses).error?.issues[0];
+  if (!issue) return undefined;
+  return issue.code === 'too_big' && issue.origin === 'array'
+    ? t('email.tooManyCc', { maxCount: Number(issue.maximum) })
+    : t('email.invalidCc', { address: addresses[Number(issue.path[0])] ?? text });
 }
 
 export const emailHeaderValuesSchema = z.object({

@@ -3,7 +3,7 @@ import type { FormattedRange } from '@/domains/messaging/formatted-range';
 const FORMAT_BY_MARK = { '*': 'bold', _: 'italic', '~': 'strikethrough' } as const;
 
 // A pair of marks counts only at word edges and within a line, which leaves links, file_names and 2*3*4 alone.
-const MARKED_SPAN_PATTERN = /(?<=^|[\s(["“«¿¡])([*_~])(?!\s|\1)(.*?\S)\1(?=$|[\s.,:;!?)\]"”»])/g;
+const MARKED_SPAN_PATTERN = /(?<![\p{L}\p{N}*_~/=@])([*_~])(?!\s|\1)(.*?\S)\1(?![\p{L}\p{N}*_~/=@])/gu;
 
 export interface FormattedText {
   text: string;

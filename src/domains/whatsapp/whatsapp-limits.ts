@@ -1,19 +1,11 @@
 import { t } from 'i18next';
+import { zWhatsappLimits } from '@/infrastructure/api/generated/zod.gen';
 import type { LocalFile } from '@/infrastructure/outbox/local-file';
 
-// The server enforces these limits too. Checking them here refuses a file before its upload, also offline.
-export const WHATSAPP_MAX_TEXT_LENGTH = 4096;
-const MAX_CAPTION_LENGTH = 1024;
+export const WHATSAPP_MAX_TEXT_LENGTH = Number(zWhatsappLimits.shape.text.maxLength);
+const MAX_CAPTION_LENGTH = Number(zWhatsappLimits.shape.caption.maxLength);
+const FILE_RULES = Object.values(zWhatsappLimits.shape.files.shape).map(({ shape }) => shape);
 const BYTES_PER_MEGABYTE = 1024 * 1024;
-
-const FILE_LIMITS = [
-  { mimePattern: /^image\/(jpeg|png)$/, maxMegabytes: 5 },
-  { mimePattern: /^(audio\/(aac|amr|mpeg|mp4|(x-)?m4a|ogg)|video\/(mp4|3gpp))\b/, maxMegabytes: 16 },
-  {
-    mimePattern: /^(text\/plain|application\/(pdf|msword|vnd\.(ms-excel|ms-powerpoint|openxmlformats-)))/,
-    maxMegabytes: 100,
-  },
-];
 
 interface MessagePart {
   body: string;
@@ -21,11 +13,12 @@ interface MessagePart {
 }
 
 function getFileError({ name, mime, sizeBytes }: LocalFile): string | null {
-  const maxMegabytes = FILE_LIMITS.find(({ mimePattern }) => mimePattern.test(mime))?.maxMegabytes;
-  if (maxMegabytes === undefined) return t('whatsapp.limits.unsupportedFile', { name });
-  return sizeBytes > maxMegabytes * BYTES_PER_MEGABYTE
-    ? t('whatsapp.limits.fileTooLarge', { name, maxMegabytes })
-    : null;
+  const rule = FILE_RULES.find((candidate) => candidate.mime.safeParse(mime).success);
+  if (!rule) return t('whatsapp.limits.unsupportedFile', { name });
+
+  const maxSizeBytes = Number(rule.sizeBytes.maxValue);
+  if (sizeBytes <= maxSizeBytes) return null;
+  return t('whatsapp.limits.fileTooLarge', { name, maxMegabytes: maxSizeBytes / BYTES_PER_MEGABYTE });
 }
 
 /** Returns the text that explains why WhatsApp would refuse one of `files`, or null. */

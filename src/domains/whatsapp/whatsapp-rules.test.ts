@@ -17,6 +17,13 @@ describe('parseFormattingMarks', () => {
     });
   });
 
+  it.each([
+    ['🎉*Sale*🎉', '🎉Sale🎉'],
+    ['_oak_—or ash', 'oak—or ash'],
+  ])('finds the marks beside a symbol in %j', (source, expectedText) => {
+    expect(parseFormattingMarks(source).text).toBe(expectedText);
+  });
+
   it.each(['2*3*4', '2 * 3 * 4', 'my_file_name', 'https://shop.example/_a_/', '*two\nlines*', '****'])(
     'leaves %j unchanged',
     (text) => {

@@ -56,6 +56,7 @@ export function createOpenApiDocument(modules: ServerModule[]): ReturnType<typeo
       info: { title: 'Kontor API', version: '1.0.0' },
       paths,
       components: {
+        schemas: Object.fromEntries(modules.flatMap((module) => Object.entries(module.publishedSchemas ?? {}))),
         securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } },
         responses: {
           ServerEvents: describeSocketEvents('ServerSocketEvents', socketEvents, '/'),

@@ -52,8 +52,9 @@ export async function testChannel(context: Context, channelId: string): Promise<
   const channel = await getChannelRow(context, channelId);
   if (!channel.disconnectedAt) {
     const fault = await detectFault(context, channel);
+    // Stored as outbound, so that the next accepted reply clears it: only a mailbox reader clears an inbound fault.
     await runInNewTransaction(context, (transaction) =>
-      setChannelFaults(transaction, channelId, { inboundFault: fault, outboundFault: fault }),
+      setChannelFaults(transaction, channelId, { inboundFault: null, outboundFault: fault }),
     );
   }
   return getChannel(context, channelId);

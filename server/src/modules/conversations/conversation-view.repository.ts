@@ -75,6 +75,7 @@ export function buildConversationViewQuery(
       lastMessageAttachmentKind.as('lastMessageAttachmentKind'),
       'lastMessage.direction as lastMessageDirection',
       'lastMessage.authorId as lastMessageAuthorId',
+      'lastMessage.failureReason as lastMessageFailureReason',
       'conversations.lastSequence',
       lastReadSequence.as('lastReadSequence'),
       unreadCount.as('unreadCount'),

@@ -3,17 +3,26 @@ import type { Context } from '../../infrastructure/context.ts';
 import type { Conversations, DB } from '../../infrastructure/database/schema.generated.ts';
 
 /** A stored conversation, with the address of the one identity that receives its replies. */
-export type ConversationRow = Selectable<Conversations> & { identityExternalId: string };
+export type ConversationRow = Selectable<Conversations> & {
+  identityExternalId: string;
+  isChannelDisconnected: boolean;
+};
 
 const identityExternalId = sql<string>`(
   select external_id from contact_identities where contact_identities.id = conversations.identity_id
 )`.as('identityExternalId');
 
+const isChannelDisconnected = sql<boolean>`(
+  select disconnected_at is not null from channels where channels.id = conversations.channel_id
+)`.as('isChannelDisconnected');
+
+const derivedColumns = [identityExternalId, isChannelDisconnected];
+
 function buildRowQuery(context: Context): SelectQueryBuilder<DB, 'conversations', ConversationRow> {
   return context.database
     .selectFrom('conversations')
     .selectAll()
-    .select(identityExternalId)
+    .select(derivedColumns)
     .where('companyId', '=', context.companyId);
 }
 
@@ -63,7 +72,7 @@ export function insertConversation(
     .insertInto('conversations')
     .values({ ...values, companyId: context.companyId, createdAt: now, lastMessageAt: now })
     .returningAll()
-    .returning(identityExternalId)
+    .returning(derivedColumns)
     .executeTakeFirstOrThrow();
 }
 
@@ -78,6 +87,6 @@ export function updateConversationRow(
     .where('companyId', '=', context.companyId)
     .where('id', '=', conversationId)
     .returningAll()
-    .returning(identityExternalId)
+    .returning(derivedColumns)
     .executeTakeFirstOrThrow();
 }

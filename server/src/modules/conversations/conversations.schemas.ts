@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 import { pageQuerySchema } from '../../infrastructure/http/pagination.ts';
 import { channelTypeSchema } from '../channels/channels.schemas.ts';
+import { deliveryFailureReasonSchema } from '../delivery/delivery.schemas.ts';
 import { tagIdsSchema } from '../tags/tags.schemas.ts';
 import { attachmentKindSchema } from '../files/files.schemas.ts';
 import { ticketReferenceSchema } from '../tickets/tickets.schemas.ts';
@@ -57,6 +58,7 @@ export const conversationSchema = z
     lastMessageAttachmentKind: attachmentKindSchema.nullable(),
     lastMessageDirection: messageDirectionSchema,
     lastMessageAuthorId: z.uuid().nullable(),
+    lastMessageFailureReason: deliveryFailureReasonSchema.nullable(),
     lastSequence: z.int32(),
     lastReadSequence: z.int32(),
     unreadCount: z.int32(),

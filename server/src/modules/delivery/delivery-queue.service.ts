@@ -4,7 +4,6 @@ import { defineJob, enqueueJob } from '../../infrastructure/jobs/job.ts';
 import type { ConversationRow } from '../conversations/conversations.repository.ts';
 import { findMessage } from '../messages/messages.repository.ts';
 import type { CustomerMessage } from '../messages/messages.schemas.ts';
-import { getChannelRow } from '../channels/channels.service.ts';
 import { findReplyForUpdate, updateMessage } from './delivery-state.service.ts';
 
 export const deliverReplyJob = defineJob<{ conversationId: string }>('deliver_reply');
@@ -24,11 +23,12 @@ export async function submitReply(
   conversation: ConversationRow,
   message: CustomerMessage,
 ): Promise<void> {
-  const channel = await getChannelRow(context, conversation.channelId);
-  if (channel.disconnectedAt) throw new ApiError('channel_disconnected', "The conversation's channel is disconnected.");
+  if (conversation.isChannelDisconnected) {
+    throw new ApiError('channel_disconnected', "The conversation's channel is disconnected.");
+  }
   if (message.deliveryState !== 'pending') return;
 
-  await context.channelClients[channel.type]?.validateReply?.(context, conversation, message);
+  await context.channelClients[conversation.channel]?.validateReply?.(context, conversation, message);
   scheduleDelivery(context, conversation.id);
 }
 

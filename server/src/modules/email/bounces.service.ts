@@ -1,5 +1,6 @@
 import type { Context } from '../../infrastructure/context.ts';
 import { messageDetailsSchema } from '../channels/message-details.schemas.ts';
+import { isCurrentAttempt } from '../delivery/delivery-attempt.service.ts';
 import { findReplyForUpdate, markReplyFailed, updateMessage } from '../delivery/delivery-state.service.ts';
 import type { ReplyRow } from '../delivery/delivery.repository.ts';
 import type { DeliveryReport } from './mime/delivery-report.ts';
@@ -22,7 +23,7 @@ export async function applyDeliveryReport(context: Context, report: DeliveryRepo
   const attempt = report.originalMessageIds.map(parseReplyMessageId).find(Boolean);
   if (!attempt || !report.hasFailed) return undefined;
   const reply = await findReplyForUpdate(context, attempt.messageId);
-  if (!reply?.attemptStartedAt || reply.attemptCount !== attempt.attemptNumber) return undefined;
+  if (!reply || !isCurrentAttempt(reply, attempt.attemptNumber)) return undefined;
 
   const { failedAddresses } = report;
   const cc = messageDetailsSchema.parse(reply.details).email?.cc ?? [];

@@ -4,6 +4,7 @@ import type { Context } from '../../infrastructure/context.ts';
 import type { Delivery } from '../channels/channel-client.ts';
 import { openFileStream } from '../files/downloads.service.ts';
 import type { Attachment } from '../files/files.schemas.ts';
+import type { CustomerMessage } from '../messages/messages.schemas.ts';
 import { formatSubject } from './email-subject.ts';
 import { emailSettingsSchema } from './email.schemas.ts';
 import { findLatestEmailDetails, selectPrecedingEmails, type ThreadEmail } from './emails.repository.ts';
@@ -20,6 +21,11 @@ function listAncestorIds(precedingEmails: ThreadEmail[]): string[] {
     if (direction === 'in') return [...(referenceIds ?? []), ...ancestorIds];
   }
   return ancestorIds;
+}
+
+function formatText({ quote, body }: CustomerMessage, signature: string): string {
+  const quotedText = quote?.preview && quote.preview.replace(/^/gm, '> ');
+  return [quotedText, body, signature && `-- \n${signature}`].filter(Boolean).join('\n\n');
 }
 
 async function loadAttachment(context: Context, attachment: Attachment): Promise<MailComposerAttachment> {
@@ -48,7 +54,7 @@ export async function composeEmail(
     // Some providers replace Message-ID. In References, our id still comes back with the customer's answer.
     references: [...ancestorIds, messageId],
     headers: message.authorId === null ? AUTOMATIC_REPLY_HEADERS : {},
-    text: signature ? `${message.body}\n\n-- \n${signature}` : message.body,
+    text: formatText(message, signature),
     attachments: await Promise.all(message.attachments.map((attachment) => loadAttachment(context, attachment))),
   };
 }

@@ -1,11 +1,10 @@
-import { timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import express, { type Express, type Request, type Response } from 'express';
 import { createReadContext, SYSTEM_ACTOR } from '../../infrastructure/context.ts';
 import { ApiError, parseInput } from '../../infrastructure/http/api-error.ts';
 import { getBearerToken } from '../../infrastructure/http/request-identity.ts';
 import type { Runtime } from '../../infrastructure/runtime.ts';
-import { hashSecretToken } from '../../infrastructure/secret-token.ts';
+import { isSameSecret } from '../../infrastructure/secret-token.ts';
 import { decryptCredentials } from '../channels/channel-credentials.ts';
 import { type ChannelRow, findActiveChannel } from '../channels/channels.repository.ts';
 import { channelParamsSchema } from '../channels/channels.schemas.ts';
@@ -13,11 +12,6 @@ import { emailCredentialsSchema, MAX_RAW_EMAIL_SIZE_BYTES } from './email.schema
 import { receiveEmail } from './inbound-email.service.ts';
 
 const readRawBody = promisify<Request, Response>(express.raw({ type: () => true, limit: MAX_RAW_EMAIL_SIZE_BYTES }));
-
-// Hashing gives both values the equal length that timingSafeEqual requires.
-function isSameSecret(token: string, secret: string): boolean {
-  return timingSafeEqual(Buffer.from(hashSecretToken(token)), Buffer.from(hashSecretToken(secret)));
-}
 
 async function authenticateChannel(runtime: Runtime, request: Request): Promise<ChannelRow> {
   const token = getBearerToken(request);

@@ -3,15 +3,15 @@ import type { Context } from '../../infrastructure/context.ts';
 import { runInNewTransaction } from '../../infrastructure/database/new-transaction.ts';
 import type { ChannelRow } from '../channels/channels.repository.ts';
 import type { MessageDetails, MessageNotice } from '../channels/message-details.schemas.ts';
-import { isAddressBlocked } from '../contacts/contact-blocking.repository.ts';
 import type { Sender } from '../contacts/identities.service.ts';
-import { type ConversationRow, findConversationRow } from '../conversations/conversations.repository.ts';
+import type { ConversationRow } from '../conversations/conversations.repository.ts';
 import { receiveCustomerMessage } from '../messages/inbound-messages.service.ts';
 import type { CustomerMessage } from '../messages/messages.schemas.ts';
 import { applyDeliveryReport } from './bounces.service.ts';
 import { type StoredEmailFiles, storeEmailFiles } from './email-files.service.ts';
+import { findThread } from './email-threads.service.ts';
 import { emailSettingsSchema, MAX_RAW_EMAIL_SIZE_BYTES } from './email.schemas.ts';
-import { hasInboundEmail, insertInboundEmail, selectConversationIdsByReference } from './emails.repository.ts';
+import { hasInboundEmail, insertInboundEmail } from './emails.repository.ts';
 import { type ParsedEmail, parseEmail } from './mime/parse-email.ts';
 import { parseReplyMessageId } from './reply-message-id.ts';
 
@@ -21,25 +21,6 @@ const UNKNOWN_SENDER: Sender = { externalId: 'unknown@sender.invalid', name: 'Un
 /** Our reply comes back when its Cc has an alias of the mailbox. */
 function isOwnReply({ from, messageId, referenceIds }: ParsedEmail, ownAddress: string): boolean {
   return from?.address === ownAddress && [messageId, referenceIds.at(-1)].some((id) => id && parseReplyMessageId(id));
-}
-
-/** Returns the conversation of the nearest known ancestor. The subject is never consulted. */
-async function findThread(
-  context: Context,
-  channelId: string,
-  { referenceIds, sender }: ParsedEmail,
-): Promise<ConversationRow | undefined> {
-  if (referenceIds.length === 0) return undefined;
-  // A blocked sender must not reopen another contact's thread as a third party.
-  if (sender && (await isAddressBlocked(context, sender.address))) return undefined;
-  const conversationIds = await selectConversationIdsByReference(context, channelId, {
-    headerMessageIds: referenceIds,
-    replyIds: referenceIds.flatMap((id) => parseReplyMessageId(id)?.messageId ?? []),
-  });
-  const conversationId = referenceIds
-    .map((id) => conversationIds.get(parseReplyMessageId(id)?.messageId ?? id))
-    .findLast(Boolean);
-  return conversationId ? findConversationRow(context, conversationId) : undefined;
 }
 
 /** A third party who answers within a thread gets no contact: the message names them in its details. */

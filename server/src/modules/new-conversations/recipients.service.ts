@@ -5,6 +5,7 @@ import { findAddressOwner } from '../contacts/contact-addresses.repository.ts';
 import type { ContactDetail } from '../contacts/contacts.schemas.ts';
 import { updateContact } from '../contacts/contacts.service.ts';
 import type { Sender } from '../contacts/identities.service.ts';
+import { getRecipientExternalId } from '../whatsapp/senders.service.ts';
 import { hasUnverifiedEmail } from './new-conversations.repository.ts';
 
 function createUnknownAddressError(): ApiError {
@@ -31,7 +32,11 @@ export async function resolveRecipient(
       return { externalId: address, name: contact.name, email: address };
     case 'whatsapp':
       if (!contact.phones.some(({ value }) => value === address)) throw createUnknownAddressError();
-      return { externalId: address.replace('+', ''), name: contact.name, phone: address };
+      return {
+        externalId: await getRecipientExternalId(context, contact.id, address),
+        name: contact.name,
+        phone: address,
+      };
     case 'webchat':
       throw new ApiError('invalid_input', 'channelId: only a visitor can start a web chat.');
   }

@@ -9,9 +9,9 @@ import { findMessageByExternalId } from '../messages/messages.repository.ts';
 import type { CustomerMessage } from '../messages/messages.schemas.ts';
 import { scheduleMediaDownload } from './media-download.service.ts';
 import type { ParsedContent } from './message-content.ts';
-import { resolveSender, type WhatsappProfile } from './senders.service.ts';
+import { resolveSender, saveSenderIds, type WhatsappProfile } from './senders.service.ts';
 import type { WebhookMessage } from './webhook.schemas.ts';
-import { extendReplyWindow, upsertUserIds } from './whatsapp.repository.ts';
+import { extendReplyWindow } from './whatsapp.repository.ts';
 import type { WhatsappContent } from './whatsapp.schemas.ts';
 
 const REPLY_WINDOW_HOURS = 24;
@@ -57,10 +57,15 @@ export async function storeInboundMessage(
   { body, content }: ParsedContent,
 ): Promise<CustomerMessage> {
   const { channel, profile, source } = update;
+  const externalId = source.id ?? createHash('sha256').update(JSON.stringify(source)).digest('hex');
+  // Checked before the sender is resolved: after a number change, a repeat carries ids that no identity has.
+  const existingMessage = await findMessageByExternalId(context, channel.id, externalId);
+  if (existingMessage) return existingMessage;
+
   const id = randomUUID();
   const message = await receiveCustomerMessage(context, {
     id,
-    externalId: source.id ?? createHash('sha256').update(JSON.stringify(source)).digest('hex'),
+    externalId,
     channel,
     sender: await resolveSender(context, profile),
     body,
@@ -70,11 +75,7 @@ export async function storeInboundMessage(
   });
   if (message.id !== id) return message;
 
-  // A system message announces the customer's new ids.
-  await upsertUserIds(context, message.conversationId, {
-    userId: source.system?.user_id ?? profile.userId,
-    waId: source.system?.wa_id ?? profile.waId,
-  });
+  await saveSenderIds(context, message.conversationId, profile, source);
   if (!message.isAutomatic) {
     await extendReplyWindow(context, message.conversationId, addHours(message.sentAt, REPLY_WINDOW_HOURS));
   }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sanitizeText } from '../../infrastructure/database/sanitize-text.ts';
 import { MEDIA_TYPES, type WhatsappContent } from './whatsapp.schemas.ts';
 
 /** `body` is the text that search, previews and notifications use. */
@@ -67,12 +68,17 @@ function parseContacts(source: unknown): ParsedContent {
   return { body, content: { type: 'contacts', contacts } };
 }
 
+function formatFormValue(value: unknown): string {
+  if (Array.isArray(value)) return value.map(formatFormValue).join(', ');
+  return typeof value === 'string' ? value : JSON.stringify(value);
+}
+
 function parseFormResponse(responseJson: string): ParsedContent {
   const fields = Object.entries(z.record(z.string(), z.unknown()).parse(parseWebhookJson(responseJson)))
     .filter(([name]) => name !== 'flow_token')
     .map(([name, value]) => ({
       name: sanitizeText(name),
-      value: typeof value === 'string' ? value : JSON.stringify(value),
+      value: formatFormValue(value),
     }));
   return { body: joinLines(fields.map(({ value }) => value)), content: { type: 'form', fields } };
 }
@@ -106,11 +112,6 @@ const PARSER_BY_TYPE = new Map<string, ContentParser>([
   ['order', parseOrder],
   ...MEDIA_TYPES.map((type): [string, ContentParser] => [type, (source) => parseMedia(type, source)]),
 ]);
-
-/** PostgreSQL stores neither NUL nor half of a surrogate pair; the UTF-8 round trip replaces the latter. */
-function sanitizeText(text: string): string {
-  return Buffer.from(text).toString().replaceAll('\0', '');
-}
 
 export function parseWebhookJson(json: string): unknown {
   return JSON.parse(json, (_key, value: unknown) => (typeof value === 'string' ? sanitizeText(value) : value));

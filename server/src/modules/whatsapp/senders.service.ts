@@ -2,7 +2,14 @@ import type { Context } from '../../infrastructure/context.ts';
 import type { Sender } from '../contacts/identities.service.ts';
 import { listPhoneVariants } from './phone-variants.ts';
 import type { WebhookContact, WebhookMessage } from './webhook.schemas.ts';
-import { findExistingExternalId, findExternalIdByUserIds, type WhatsappUserIds } from './whatsapp.repository.ts';
+import {
+  deleteUserIds,
+  findExistingExternalId,
+  findExternalIdByUserIds,
+  selectContactUsers,
+  upsertUserIds,
+  type WhatsappUserIds,
+} from './users.repository.ts';
 
 const MAX_NAME_LENGTH = 120;
 
@@ -43,4 +50,24 @@ export async function resolveSender(context: Context, profile: WhatsappProfile):
     phone,
     alternativePhones,
   };
+}
+
+/** After a number change the previous ids are removed, because the number may pass to another person. */
+export async function saveSenderIds(
+  context: Context,
+  conversationId: string,
+  profile: WhatsappProfile,
+  { system }: WebhookMessage,
+): Promise<void> {
+  if (!system?.user_id && !system?.wa_id) return upsertUserIds(context, conversationId, profile);
+
+  await deleteUserIds(context, conversationId);
+  await upsertUserIds(context, conversationId, { userId: system.user_id, waId: system.wa_id });
+}
+
+/** Returns the `externalId` under which the contact has written from `phone`, or else will. */
+export async function getRecipientExternalId(context: Context, contactId: string, phone: string): Promise<string> {
+  const digits = phone.replace('+', '');
+  const users = await selectContactUsers(context, contactId);
+  return users.find(({ waId }) => waId && listPhoneVariants(waId).includes(digits))?.externalId ?? digits;
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { createReadContext, SYSTEM_ACTOR } from '../../infrastructure/context.ts';
 import { ApiError, parseInput, requireRecord } from '../../infrastructure/http/api-error.ts';
 import type { Runtime } from '../../infrastructure/runtime.ts';
-import { hashSecretToken } from '../../infrastructure/secret-token.ts';
+import { isSameSecret } from '../../infrastructure/secret-token.ts';
 import { decryptCredentials } from '../channels/channel-credentials.ts';
 import { type ChannelRow, findActiveChannel } from '../channels/channels.repository.ts';
 import { channelParamsSchema } from '../channels/channels.schemas.ts';
@@ -26,9 +26,8 @@ async function getWebhookChannel(runtime: Runtime, request: Request): Promise<Ch
   return requireRecord(await findActiveChannel(runtime, 'whatsapp', channelId), 'Channel');
 }
 
-// Comparing hashes keeps the duration of the comparison from revealing a prefix of `expected`.
 function assertSecretMatches(name: string, actual: string, expected: string): void {
-  if (hashSecretToken(actual) !== hashSecretToken(expected)) throw new ApiError('forbidden', `${name} does not match.`);
+  if (!isSameSecret(actual, expected)) throw new ApiError('forbidden', `${name} does not match.`);
 }
 
 function parseChanges(body: Buffer): ChangeValue[] {

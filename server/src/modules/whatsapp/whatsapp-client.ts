@@ -12,8 +12,9 @@ import { type CloudApiAccount, getCloudApiAccount } from './cloud-api-request.ts
 import { formatCallbackData } from './statuses.service.ts';
 import { buildTemplatePayload } from './template-format.ts';
 import { refreshTemplates } from './templates.service.ts';
+import { findUserIds } from './users.repository.ts';
 import { assertWithinLimits, canSendAt, getMediaRule } from './whatsapp.policy.ts';
-import { findExternalIdBySequence, findUserIds } from './whatsapp.repository.ts';
+import { findExternalIdBySequence } from './whatsapp.repository.ts';
 
 /** A user id must go in `recipient`: in `to` it is accepted and never delivered. */
 async function buildAddress(context: Context, conversation: ConversationRow): Promise<object> {

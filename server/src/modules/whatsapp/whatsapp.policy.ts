@@ -2,21 +2,7 @@ import { ApiError } from '../../infrastructure/http/api-error.ts';
 import type { ConversationRow } from '../conversations/conversations.repository.ts';
 import type { Attachment } from '../files/files.schemas.ts';
 import type { CustomerMessage } from '../messages/messages.schemas.ts';
-
-const MAX_TEXT_LENGTH = 4096;
-const MAX_CAPTION_LENGTH = 1024;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
-
-const MEDIA_RULES = [
-  { type: 'image', maxMegabytes: 5, mimePattern: /^image\/(jpeg|png)$/ },
-  { type: 'audio', maxMegabytes: 16, mimePattern: /^audio\/(aac|amr|mpeg|mp4|ogg)\b/ },
-  { type: 'video', maxMegabytes: 16, mimePattern: /^video\/(mp4|3gpp)$/ },
-  {
-    type: 'document',
-    maxMegabytes: 100,
-    mimePattern: /^(text\/plain|application\/(pdf|msword|vnd\.ms-(excel|powerpoint)$|vnd\.openxmlformats-))/,
-  },
-] as const;
+import { BYTES_PER_MEGABYTE, MAX_CAPTION_LENGTH, MAX_TEXT_LENGTH, MEDIA_RULES } from './whatsapp-limits.schemas.ts';
 
 export function getMediaRule({ mime }: Attachment): (typeof MEDIA_RULES)[number] {
   const rule = MEDIA_RULES.find(({ mimePattern }) => mimePattern.test(mime));

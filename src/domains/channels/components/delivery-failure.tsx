@@ -4,6 +4,7 @@ import { requestConfirmation } from '@/components/overlays/confirmation.store';
 import { showErrorToast } from '@/components/overlays/toast.store';
 import { FailureAction, FailureNotice } from '@/domains/messaging/components/failure-notice';
 import type { DeliveryFailureReason } from '@/infrastructure/api/generated';
+import { getDeliveryFailureTitle } from '../delivery-failure-title';
 
 interface DeliveryFailureProps {
   reason: DeliveryFailureReason;
@@ -28,10 +29,7 @@ export function DeliveryFailure({ reason, onRetry }: DeliveryFailureProps): Reac
   }
 
   return (
-    <FailureNotice
-      title={t(isUnconfirmed ? 'channels.deliveryUnconfirmed' : 'channels.notDelivered')}
-      reason={t(`channels.failureReasons.${reason}`)}
-    >
+    <FailureNotice title={getDeliveryFailureTitle(t, reason)} reason={t(`channels.failureReasons.${reason}`)}>
       <FailureAction
         label={t(isRetrying ? 'messaging.status.sending' : 'common.retry')}
         isDisabled={isRetrying}

@@ -34,7 +34,7 @@ function ReplyHeadersForm({ to, headers, saveHeaders, onSaved }: ReplyHeaders & 
   );
 }
 
-/** Stays visible while the agent types, because it names who else receives the reply. */
+/** Stays visible while the agent types, because it names who receives the reply. */
 export function ReplyHeadersBar(replyHeaders: ReplyHeaders): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -49,6 +49,9 @@ export function ReplyHeadersBar(replyHeaders: ReplyHeaders): ReactElement {
           <Column isFlexible>
             <AppText variant="bodySmall" weight="semibold" numberOfLines={1}>
               {subject || t('email.noSubject')}
+            </AppText>
+            <AppText variant="caption" color="textMuted" numberOfLines={1}>
+              {t('email.toLine', { address: replyHeaders.to })}
             </AppText>
             {cc.length > 0 && (
               <AppText variant="caption" color="textMuted" numberOfLines={2}>

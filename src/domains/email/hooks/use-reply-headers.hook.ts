@@ -25,8 +25,10 @@ function createReplyDefaultsQuery(conversationId: string): Query<EmailReplyDefau
   };
 }
 
-function serializeHeaders({ subject, cc }: EmailHeaders): string {
-  return JSON.stringify({ subject, cc });
+/** Once a reply with a new subject is stored, the defaults continue it with "Re:". */
+function isAppliedEdit(editedHeaders: EmailHeaders, defaults: EmailHeaders): boolean {
+  const { subject, cc } = editedHeaders;
+  return [subject, `Re: ${subject}`].includes(defaults.subject) && cc.join() === defaults.cc.join();
 }
 
 /** Returns the headers of the next reply; undefined on another channel, and until they have loaded. */
@@ -34,9 +36,10 @@ export function useReplyHeaders({ id, channel }: Pick<Conversation, 'id' | 'chan
   const { data: defaults } = useQuery(createReplyDefaultsQuery(id), { isEnabled: channel === 'email' });
   const draftKey = `email-headers:${id}`;
   const draft = useDraft(draftKey);
+  const editedHeaders = zEmailHeaders.safeParse(draft && JSON.parse(draft)).data;
 
   // An edit outlives its reply until the server has it; otherwise a removed Cc would return for the next queued reply.
-  const isDraftRedundant = defaults !== undefined && draft === serializeHeaders(defaults);
+  const isDraftRedundant = Boolean(editedHeaders && defaults && isAppliedEdit(editedHeaders, defaults));
   useEffect(() => {
     if (isDraftRedundant) saveDraft(draftKey, '');
   }, [isDraftRedundant, draftKey]);
@@ -45,7 +48,7 @@ export function useReplyHeaders({ id, channel }: Pick<Conversation, 'id' | 'chan
   const { to, ...defaultHeaders } = defaults;
   return {
     to,
-    headers: zEmailHeaders.safeParse(draft && JSON.parse(draft)).data ?? defaultHeaders,
-    saveHeaders: (headers) => saveDraft(draftKey, serializeHeaders(headers)),
+    headers: editedHeaders ?? defaultHeaders,
+    saveHeaders: (headers) => saveDraft(draftKey, JSON.stringify(headers)),
   };
 }

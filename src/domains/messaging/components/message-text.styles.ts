@@ -1,5 +1,5 @@
 import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
-import { fontFamilies, ITALIC_FONT_FAMILY } from '@/styles/fonts';
+import { BOLD_ITALIC_FONT_FAMILY, fontFamilies, ITALIC_FONT_FAMILY } from '@/styles/fonts';
 
 export const useStyles = createStyleHook(({ colors }) => ({
   // Aligns right-to-left text by its own direction.
@@ -8,6 +8,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
   link: { textDecorationLine: 'underline' },
   bold: { fontFamily: fontFamilies.bold },
   italic: { fontFamily: ITALIC_FONT_FAMILY },
+  boldItalic: { fontFamily: BOLD_ITALIC_FONT_FAMILY },
   strikethrough: { textDecorationLine: 'line-through' },
   mention: { fontFamily: fontFamilies.semibold },
   highlight: { fontFamily: fontFamilies.semibold, color: colors.text, backgroundColor: colors.warningTint },

@@ -41,12 +41,17 @@ export function MessageText({
         if (!segment.isInRange) return segment.text;
         const formats = segment.ranges.map(({ format }) => format);
         const url = segment.ranges.find(({ format }) => format === 'link')?.url;
+        const isBoldItalic = formats.includes('bold') && formats.includes('italic');
         const hasAccent = !isOnFill && (formats.includes('link') || formats.includes('mention'));
         return (
           <Text
             key={segment.start}
             {...(url && { role: 'link', onPress: () => openLink(url), onLongPress: onLongPressLink })}
-            style={[hasAccent && styles.accent, ...formats.map((format) => styles[format])]}
+            style={[
+              hasAccent && styles.accent,
+              ...formats.map((format) => styles[format]),
+              isBoldItalic && styles.boldItalic,
+            ]}
           >
             {segment.text}
           </Text>

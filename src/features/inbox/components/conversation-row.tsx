@@ -9,6 +9,7 @@ import { Pill } from '@/components/display/pill';
 import { Column, Row } from '@/components/layout/stack';
 import { SelectionMark } from '@/components/lists/selection-mark';
 import { formatMessagePreview } from '@/domains/attachments/attachment-format';
+import { getDeliveryFailureTitle } from '@/domains/channels/delivery-failure-title';
 import { ChannelAvatar } from '@/domains/conversations/components/channel-avatar';
 import { useFollowUpStatus } from '@/domains/follow-ups/use-follow-up-status.hook';
 import { useDraftOnFocus } from '@/domains/messaging/hooks/use-draft-on-focus.hook';
@@ -59,10 +60,13 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
   const preview = isOwnMessage ? t('inbox.ownPreview', { text: previewText }) : previewText;
   // A draft never hides a customer message that the member has not read.
   const isDraftPreviewed = draft !== '' && unreadCount === 0;
+  const failureLabel = hasFailedReply
+    ? t('messaging.status.failed')
+    : conversation.lastMessageFailureReason && getDeliveryFailureTitle(t, conversation.lastMessageFailureReason);
   const accessibilityLabel = [
     contactName,
     isUnread && (unreadCount > 0 ? t('inbox.unreadCount', { count: unreadCount }) : t('triage.markedUnread')),
-    hasFailedReply && t('messaging.status.failed'),
+    failureLabel,
     followUp?.accessibilityLabel,
     draft && `${t('triage.draft')} ${draft}`,
     preview,
@@ -113,7 +117,7 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
         </Row>
         <Row style={styles.footer}>
           <Row gap="xs" isFlexible>
-            {hasFailedReply && <Pill icon="alert-circle-outline" tone="danger" label={t('messaging.status.failed')} />}
+            {failureLabel !== null && <Pill icon="alert-circle-outline" tone="danger" label={failureLabel} />}
             {replyStatus && <Pill {...replyStatus} />}
             {followUp && (
               <Pill

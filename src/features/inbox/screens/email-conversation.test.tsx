@@ -39,6 +39,12 @@ it('shows the real sender', async () => {
   expect(await screen.findByText('Owen Pryce · owen@pryce.example')).toBeOnTheScreen();
 });
 
+it('names the customer as the recipient when a third party wrote last', async () => {
+  await renderEmail();
+
+  expect(await screen.findByText('To: tom@example.com')).toBeOnTheScreen();
+});
+
 it('flags automatic mail', async () => {
   await renderEmail({}, { isAutomatic: true });
 

@@ -42,6 +42,12 @@ describe('inbound content', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('shows nested marks in both styles', async () => {
+    await renderConversation({ body: 'Come *on _Friday_*', details: { whatsapp: { content: { type: 'text' } } } });
+
+    expect(await screen.findByText('Friday')).toHaveStyle({ fontFamily: 'Inter-BoldItalic' });
+  });
+
   it('shows a notice for a file over the limit', async () => {
     await renderConversation({ details: { notices: [{ type: 'attachment_too_large', fileName: 'Tour.mp4' }] } });
 
@@ -166,6 +172,17 @@ describe('the inbox', () => {
     ['', 'WhatsApp message'],
   ])('previews %j as %j', async (lastMessagePreview, expectedText) => {
     server.respondTo('GET /conversations', buildPage([{ ...conversation, lastMessagePreview }]));
+
+    await renderScreen(InboxScreen);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['mailbox_full', 'Not delivered'],
+    ['unconfirmed', 'Delivery unconfirmed'],
+  ])('marks a last message that failed with %s as %j', async (lastMessageFailureReason, expectedText) => {
+    server.respondTo('GET /conversations', buildPage([{ ...conversation, lastMessageFailureReason }]));
 
     await renderScreen(InboxScreen);
 

@@ -26,7 +26,7 @@ export const es: TranslationOf<typeof en> = {
   replyPlaceholders: {
     webchat: 'Responder por chat',
     email: 'Responder por correo',
-    whatsapp: 'Responder por WhatsApp',
+    whatsapp: 'Enviar por WhatsApp',
   },
   ownPreview: 'Tú: {{text}}',
   unreadCount_one: '{{count}} mensaje sin leer',

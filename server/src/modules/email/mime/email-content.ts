@@ -1,7 +1,8 @@
 import { isUtf8 } from 'node:buffer';
 import { type Attachment, type ParsedMail, simpleParser } from 'mailparser';
+import { sanitizeText } from '../../../infrastructure/database/sanitize-text.ts';
 import type { TextSection } from '../email.schemas.ts';
-import { getRawHeader, sanitizeText } from './headers.ts';
+import { getRawHeader } from './headers.ts';
 import { convertHtmlToText, type EmailFile, extractDataImages } from './html-body.ts';
 import { splitQuotedText } from './quoted-text.ts';
 

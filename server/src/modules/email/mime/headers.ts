@@ -1,4 +1,5 @@
 import type { AddressObject, ParsedMail } from 'mailparser';
+import { sanitizeText } from '../../../infrastructure/database/sanitize-text.ts';
 import { emailSchema } from '../../../infrastructure/http/common.schemas.ts';
 
 const MAX_ADDRESS_LENGTH = 254;
@@ -7,11 +8,6 @@ const MAX_NAME_LENGTH = 120;
 export interface EmailAddress {
   name: string | null;
   address: string;
-}
-
-/** Removes what PostgreSQL refuses in text and JSON: NUL characters and unpaired surrogates. */
-export function sanitizeText(text: string, maxLength: number): string {
-  return Buffer.from(text.slice(0, maxLength)).toString().replaceAll('\0', '');
 }
 
 /** Returns the first value of the header, unfolded and not decoded. `name` is in lower case. */

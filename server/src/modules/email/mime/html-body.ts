@@ -30,6 +30,8 @@ const convertHtml = compile({
     { selector: 'tr', format: 'block', options: SINGLE_LINE_BREAKS },
     ...['td', 'th'].map((selector) => ({ selector, format: 'tableCell' })),
     ...['img', 'title'].map((selector) => ({ selector, format: 'skip' })),
+    // Hidden elements hold a mail list's preview line, or a second layout of the same content.
+    ...['[style*="display:none"]', '[style*="display: none"]'].map((selector) => ({ selector, format: 'skip' })),
     ...['h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((selector) => ({ selector, options: { uppercase: false } })),
   ],
 });

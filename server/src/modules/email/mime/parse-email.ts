@@ -1,17 +1,11 @@
 import { createHash } from 'node:crypto';
 import type { ParsedMail } from 'mailparser';
+import { sanitizeText } from '../../../infrastructure/database/sanitize-text.ts';
 import { MAX_CC_COUNT, MAX_SUBJECT_LENGTH } from '../email.schemas.ts';
 import { isAutomaticMail } from './automatic-mail.ts';
 import { type DeliveryReport, parseDeliveryReport } from './delivery-report.ts';
 import { type EmailContent, extractContent, parseMime } from './email-content.ts';
-import {
-  type EmailAddress,
-  getRawHeader,
-  isValidCcAddress,
-  listAddresses,
-  parseMessageIds,
-  sanitizeText,
-} from './headers.ts';
+import { type EmailAddress, getRawHeader, isValidCcAddress, listAddresses, parseMessageIds } from './headers.ts';
 
 const MAX_REFERENCE_COUNT = 50;
 const MAX_HEADER_SIZE_BYTES = 64 * 1024;
@@ -40,7 +34,9 @@ function getFingerprint(mail: ParsedMail, raw: Buffer): string {
 
   // Some contact forms give every mail the same Message-ID, so it cannot be the only key.
   const headers = ['message-id', 'from', 'reply-to', 'date'].map((name) => getRawHeader(mail, name));
-  return hash.update(JSON.stringify([headers, mail.text?.trim(), mail.html && mail.html.trim()])).digest('base64url');
+  hash.update(JSON.stringify([headers, mail.text?.trim(), mail.html && mail.html.trim()]));
+  for (const { content } of mail.attachments) hash.update(content);
+  return hash.digest('base64url');
 }
 
 function listReferenceIds(mail: ParsedMail): string[] {
