@@ -57,6 +57,18 @@ describe('email bodies', () => {
     expect(listVisibleTexts(await parseSample(HTML_HEADERS, html))).toEqual([expectedText]);
   });
 
+  it('reads an unencoded Latin-1 subject', async () => {
+    const raw = Buffer.from('Subject: Mesa dañada\r\n\r\nHola', 'latin1');
+
+    expect((await parseEmail(raw, OWN_ADDRESS)).subject).toBe('Mesa dañada');
+  });
+
+  it('shortens the dashes around a forward marker', async () => {
+    const email = await parseSample({}, '---------- Forwarded message ---------\nHello');
+
+    expect(listVisibleTexts(email)).toEqual(['— Forwarded message —\nHello']);
+  });
+
   it('returns an inline image as a file', async () => {
     const raw = createMultipartEmail('related', [
       'Content-Type: text/html\n\n<p>The hinge:</p><img src="cid:photo">',

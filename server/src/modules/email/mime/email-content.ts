@@ -1,9 +1,9 @@
-import { isUtf8 } from 'node:buffer';
-import { type Attachment, type ParsedMail, simpleParser } from 'mailparser';
+import type { Attachment, ParsedMail } from 'mailparser';
 import { sanitizeText } from '../../../infrastructure/database/sanitize-text.ts';
 import type { TextSection } from '../email.schemas.ts';
 import { getRawHeader } from './headers.ts';
 import { convertHtmlToText, type EmailFile, extractDataImages } from './html-body.ts';
+import { parseMime } from './parse-mime.ts';
 import { splitQuotedText } from './quoted-text.ts';
 
 const MAX_DISPLAYED_TEXT_LENGTH = 20_000;
@@ -15,18 +15,6 @@ const SIGNATURE_TYPE_PATTERN = /^application\/(x-)?(pkcs7|pgp)-signature$/;
 export interface EmailContent {
   sections: TextSection[];
   files: EmailFile[];
-}
-
-export function parseMime(raw: Buffer): Promise<ParsedMail> {
-  return simpleParser(raw, {
-    defaultTextCharset: isUtf8(raw) ? 'utf-8' : 'windows-1252',
-    ignoreEmbedded: true,
-    keepDeliveryStatus: true,
-    keepCidLinks: true,
-    skipHtmlToText: true,
-    skipTextLinks: true,
-    checksumAlgo: false,
-  });
 }
 
 /** Prefers the HTML part: a plain alternative is often hard-wrapped for a wide screen, or only a stub. */

@@ -4,11 +4,11 @@ import { sanitizeText } from '../../../infrastructure/database/sanitize-text.ts'
 import { MAX_CC_COUNT, MAX_SUBJECT_LENGTH } from '../email.schemas.ts';
 import { isAutomaticMail } from './automatic-mail.ts';
 import { type DeliveryReport, parseDeliveryReport } from './delivery-report.ts';
-import { type EmailContent, extractContent, parseMime } from './email-content.ts';
+import { type EmailContent, extractContent } from './email-content.ts';
 import { type EmailAddress, getRawHeader, isValidCcAddress, listAddresses, parseMessageIds } from './headers.ts';
+import { MAX_HEADER_SIZE_BYTES, parseMime } from './parse-mime.ts';
 
 const MAX_REFERENCE_COUNT = 50;
-const MAX_HEADER_SIZE_BYTES = 64 * 1024;
 
 export interface ParsedEmail extends EmailContent {
   /** Equal for two deliveries of one mail, whatever headers the servers on the way have added. */

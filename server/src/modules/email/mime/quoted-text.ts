@@ -61,6 +61,11 @@ function groupLines(lines: string[], quoteFlags: boolean[]): TextSection[] {
   }));
 }
 
+/** The dashes around Gmail's marker are wider than a bubble. */
+function shortenForwardMarker(line: string): string {
+  return matchesMarker(line, FORWARD_MARKER_PATTERN) ? line.replace(/-{2,}/g, '—') : line;
+}
+
 function removeQuoteLevel(text: string): string {
   return text.replace(/^> ?/gm, '');
 }
@@ -74,7 +79,7 @@ export function splitQuotedText(text: string, { isForward }: { isForward: boolea
   const lines = text.split('\n');
   const historyStartIndex = findHistoryStartIndex(lines);
   const ownLines = lines.slice(0, historyStartIndex);
-  const visibleText = [{ text: removeQuoteLevel(text), isQuoted: false }];
+  const visibleText = [{ text: removeQuoteLevel(lines.map(shortenForwardMarker).join('\n')), isQuoted: false }];
   if (isForward || ownLines.some((line) => matchesMarker(line, FORWARD_MARKER_PATTERN))) return visibleText;
 
   const quoteFlags = lines.map((_line, index) => index >= historyStartIndex);
