@@ -1,7 +1,8 @@
 import { createContext, use } from 'react';
-import type { CustomerMessage } from '@/infrastructure/api/generated';
+import type { ChannelType, CustomerMessage } from '@/infrastructure/api/generated';
 
 interface MessageActions {
+  channel: ChannelType;
   contactName: string;
   openMenu: (message: CustomerMessage) => void;
   jumpToMessage: (sequence: number) => void;

@@ -25,11 +25,12 @@ export function MessageActionsProvider({
   const [menu, setMenu] = useState<{ message: CustomerMessage; isOpen: boolean }>();
   const actions = useMemo(
     () => ({
+      channel,
       contactName,
       openMenu: (message: CustomerMessage) => setMenu({ message, isOpen: true }),
       jumpToMessage: onJumpToMessage,
     }),
-    [contactName, onJumpToMessage],
+    [channel, contactName, onJumpToMessage],
   );
   // Email and WhatsApp messages cannot be recalled.
   const canDelete = channel === 'webchat' && menu?.message.authorId === memberId;

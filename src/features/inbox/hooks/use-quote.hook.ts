@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import type { BubbleQuote } from '@/domains/messaging/components/message-bubble';
 import { useThreadMessage } from '@/domains/messaging/hooks/use-thread-message.hook';
+import { parseFormattingMarks } from '@/domains/whatsapp/formatting-marks';
 import type { MessageQuote } from '@/infrastructure/api/generated';
 import { useMessageActions } from '../message-actions-context';
 import { createMessagesQuery } from '../messages.service';
 
 export function useQuote(quote: MessageQuote | null | undefined): BubbleQuote | undefined {
   const { t } = useTranslation();
-  const { contactName, jumpToMessage } = useMessageActions();
+  const { channel, contactName, jumpToMessage } = useMessageActions();
   if (!quote) return undefined;
   return {
     title: quote.direction === 'in' ? contactName : (quote.authorName ?? t('messaging.quote.automaticReply')),
-    preview: quote.preview,
+    preview: channel === 'whatsapp' ? parseFormattingMarks(quote.preview).text : quote.preview,
     isDeleted: quote.isDeleted,
     onPress: () => jumpToMessage(quote.sequence),
   };

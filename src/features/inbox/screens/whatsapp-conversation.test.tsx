@@ -48,6 +48,14 @@ describe('inbound content', () => {
     expect(await screen.findByText('Friday')).toHaveStyle({ fontFamily: 'Inter-BoldItalic' });
   });
 
+  it('shows a quote without its marks', async () => {
+    const quote = { sequence: 1, direction: 'out', authorName: 'Maya', preview: '*Your order*', isDeleted: false };
+
+    await renderConversation({ quote });
+
+    expect(await screen.findByText('Your order')).toBeOnTheScreen();
+  });
+
   it('shows a notice for a file over the limit', async () => {
     await renderConversation({ details: { notices: [{ type: 'attachment_too_large', fileName: 'Tour.mp4' }] } });
 
