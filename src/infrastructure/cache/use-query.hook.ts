@@ -1,4 +1,4 @@
-import { useEffectEvent, useLayoutEffect } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import type { RequestError } from '../api/request-error';
 import { useCacheStore } from './cache.store';
 import type { Query } from './query';
@@ -14,10 +14,14 @@ export interface QueryResult<TData> {
 /** Returns cached data at once, refreshes it, and keeps it current while the component is mounted. */
 export function useQuery<TData>(query: Query<TData>, { isEnabled = true } = {}): QueryResult<TData> {
   const entry = useCacheStore((entries) => (isEnabled ? entries[query.key] : undefined));
-  const startObserving = useEffectEvent(() => observeQuery(query));
+  // Not useEffectEvent: in a `memo` component, React 19.2 keeps its callback from the first render.
+  const queryRef = useRef(query);
+  useLayoutEffect(() => {
+    queryRef.current = query;
+  });
 
   // A layout effect puts persisted data on screen before the first paint.
-  useLayoutEffect(() => (isEnabled ? startObserving() : undefined), [query.key, isEnabled]);
+  useLayoutEffect(() => (isEnabled ? observeQuery(queryRef.current) : undefined), [query.key, isEnabled]);
 
   return {
     data: entry?.data as TData | undefined,

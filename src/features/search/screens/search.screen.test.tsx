@@ -37,6 +37,16 @@ it('skips the intermediate terms of a burst of keystrokes', async () => {
   expect(server.listRequests('GET /search/messages').map(({ query }) => query.term)).not.toContain('wal');
 });
 
+it('searches again when the term changes', async () => {
+  await renderSearch();
+  await screen.findByText('Nothing found');
+  server.respondTo('GET /search/messages', buildPage([messageMatch]));
+
+  fireEvent.changeText(screen.getByLabelText('Search names and messages'), 'walnut');
+
+  expect(await screen.findByText('Tom Becker')).toBeOnTheScreen();
+});
+
 it('opens the thread at a matching message', async () => {
   const { navigationActions } = await renderSearch({ messages: buildPage([messageMatch]) });
 
