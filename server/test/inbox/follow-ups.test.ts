@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { runFollowUpTimer } from '../../src/modules/conversations/follow-up-timer.service.ts';
 import { sendReply } from '../../src/modules/messages/replies.service.ts';
+import { createRawEmail } from '../email/sample-emails.ts';
 import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
 import { createTestConversation, listConversationIds, sendTestReply } from '../factories/conversation.factory.ts';
+import { createTestEmailChannel, createTestEmailConversation } from '../factories/email.factory.ts';
 import { listDomainEvents } from '../support/domain-events.ts';
 import { deletePendingJobs, runDueJobs } from '../support/jobs.ts';
 import { clock, START_TIME } from '../support/test-server.ts';
@@ -169,6 +171,18 @@ describe('a customer message', () => {
     await conversation.visitor.sendMessage('Any news?');
 
     expect(await getConversation()).toMatchObject({ status: 'open', followUpAt });
+  });
+
+  it('keeps a conditional follow-up when it is an out-of-office answer', async () => {
+    const channel = await createTestEmailChannel(company);
+    conversation = await createTestEmailConversation(company, channel, { 'Message-ID': '<first@okafor.example>' });
+    await setFollowUp({ isConditional: true });
+
+    await channel.pipeEmail(
+      createRawEmail({ 'In-Reply-To': '<first@okafor.example>', 'Auto-Submitted': 'auto-replied' }),
+    );
+
+    expect(await getConversation()).toMatchObject({ lastSequence: 2, followUpAt: DUE_AT });
   });
 });
 

@@ -7,6 +7,7 @@ interface AppendedMessage {
   sequence: number;
   direction: MessageDirection;
   authorId: string | null;
+  isAutomatic: boolean;
 }
 
 /**
@@ -16,7 +17,7 @@ interface AppendedMessage {
 export async function applyMessageToConversation(
   context: Context,
   conversation: ConversationRow,
-  { sequence, direction, authorId }: AppendedMessage,
+  { sequence, direction, authorId, isAutomatic }: AppendedMessage,
 ): Promise<void> {
   const now = context.clock.now();
   const values = { lastSequence: sequence, lastMessageAt: now };
@@ -24,7 +25,8 @@ export async function applyMessageToConversation(
   if (direction === 'in') {
     const waitingSince = conversation.waitingSince ?? now;
     await updateConversationRow(context, conversation.id, { ...values, lastInboundSequence: sequence, waitingSince });
-    if (conversation.isFollowUpConditional) await clearFollowUp(context, conversation);
+    // An out-of-office answer is not the reply that the follow-up waits for.
+    if (conversation.isFollowUpConditional && !isAutomatic) await clearFollowUp(context, conversation);
   } else if (authorId === null) {
     await updateConversationRow(context, conversation.id, values);
   } else {
