@@ -61,6 +61,15 @@ describe('notifications', () => {
     ]);
   });
 
+  it('shows the edited text of its note', async () => {
+    const note = await createConversationNote('@Maya Ortiz the door code is 4821');
+    await runDueJobs();
+
+    await company.agent.client.patch(note.path, { body: '@Maya Ortiz ask me for the door code' });
+
+    expect(await listMentions(company.manager)).toMatchObject([{ preview: '@Maya Ortiz ask me for the door code' }]);
+  });
+
   it('does not notify the author', async () => {
     await createConversationNote('@Priya Nair');
 

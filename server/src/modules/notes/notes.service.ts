@@ -8,7 +8,7 @@ import { attachFiles } from '../files/attachments.service.ts';
 import { hasInboxAccess } from '../members/members.policy.ts';
 import type { Mention } from '../mentions/mentions.schemas.ts';
 import { listMentionedMemberIds, resolveMentions } from '../mentions/mentions.service.ts';
-import { deleteNotifications } from '../notifications/notifications.service.ts';
+import { deleteNotifications, updateNotificationPreviews } from '../notifications/notifications.service.ts';
 import { emitNotesChanged } from './notes.events.ts';
 import { assertIsAuthor } from './notes.policy.ts';
 import {
@@ -104,6 +104,7 @@ async function editNoteBody(context: RequestContext, note: Note, body: string): 
   if (body === note.body) return note;
   const mentions = JSON.stringify(await resolveMentions(context, body, hasInboxAccess));
   const editedNote = await updateNoteRow(context, note.id, { body, mentions, editedAt: context.clock.now() });
+  await updateNotificationPreviews(context, note.id, body);
   recordNewMentions(context, editedNote, note.mentions);
   return editedNote;
 }

@@ -74,6 +74,20 @@ export function updateUnreadNotifications(
     .execute();
 }
 
+export function updatePreviewRows(
+  context: Context,
+  sourceId: string,
+  preview: string,
+): Promise<NotificationReference[]> {
+  return context.database
+    .updateTable('notifications')
+    .set({ preview: sql`left(${preview}, 200)` })
+    .where('companyId', '=', context.companyId)
+    .where('sourceId', '=', sourceId)
+    .returning(['id', 'memberId'])
+    .execute();
+}
+
 export function deleteNotificationRows(context: Context, filter: DeletionFilter): Promise<NotificationReference[]> {
   return context.database
     .deleteFrom('notifications')

@@ -9,6 +9,7 @@ import {
   type DeletionFilter,
   insertIdempotencyKey,
   type NotificationReference,
+  updatePreviewRows,
   updateUnreadNotifications,
   upsertNotifications,
 } from './notifications.repository.ts';
@@ -85,6 +86,11 @@ export async function markNotificationsRead(
   const notifications = await updateUnreadNotifications(context, filter);
   emitNotificationsChanged(context, notifications);
   return { readCount: notifications.length };
+}
+
+/** For an edited message, note or comment, so that no notification keeps its previous text. */
+export async function updateNotificationPreviews(context: Context, sourceId: string, preview: string): Promise<void> {
+  emitNotificationsChanged(context, await updatePreviewRows(context, sourceId, preview));
 }
 
 /** For a deleted message (`sourceId`), a deleted record (`entityId`), or a member who lost access to a record. */
