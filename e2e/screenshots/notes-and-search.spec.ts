@@ -17,7 +17,8 @@ test('search and notes', async ({ page, seededCompany }) => {
   await page.getByText('This conversation').waitFor();
   await captureScreen(page, 'notes');
 
-  await getButton(page, 'Note actions').nth(1).click();
+  const ownNoteCard = page.getByText('can the workshop still make').locator('..');
+  await getButton(ownNoteCard, 'Note actions').click();
   await captureScreen(page, 'notes-menu');
 
   await getButton(page, 'Edit').click();

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { collapseWhitespace } from '@/components/display/collapse-whitespace';
 import type { AttachmentKind } from '@/infrastructure/api/generated';
 
 const BYTES_PER_KILOBYTE = 1024;
@@ -22,5 +23,7 @@ export function formatMessagePreview(
   text: string,
   attachmentKind: AttachmentKind | null | undefined,
 ): string {
-  return [attachmentKind && t(`attachments.kinds.${attachmentKind}`), text].filter(Boolean).join(' · ');
+  return [attachmentKind && t(`attachments.kinds.${attachmentKind}`), collapseWhitespace(text)]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -7,13 +7,13 @@ import { useStyles } from './growing-text-input.styles';
 const MAX_LINE_COUNT = 6;
 
 /** A multiline input as tall as its text. An invisible copy sets the height, also when code changes the value. */
-export function GrowingTextInput(inputProps: AppTextInputProps & { value: string }): ReactElement {
+export function GrowingTextInput(inputProps: AppTextInputProps & { value: string; placeholder: string }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.container}>
       <AppText aria-hidden numberOfLines={MAX_LINE_COUNT} style={[styles.text, styles.invisibleCopy]}>
         {/* The final character gives an empty last line its height. */}
-        {`${inputProps.value}.`}
+        {inputProps.value === '' ? inputProps.placeholder : `${inputProps.value}.`}
       </AppText>
       <AppTextInput {...inputProps} multiline style={[styles.text, styles.input]} />
     </View>

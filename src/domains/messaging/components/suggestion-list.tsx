@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
+import { collapseWhitespace } from '@/components/display/collapse-whitespace';
 import { Column } from '@/components/layout/stack';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
 import { useStyles } from './suggestion-list.styles';
@@ -30,7 +31,7 @@ function SuggestionRow({ leading, title, subtitle, onSelect }: Suggestion): Reac
           {title}
         </AppText>
         <AppText variant="bodySmall" color="textMuted" numberOfLines={1}>
-          {subtitle}
+          {collapseWhitespace(subtitle)}
         </AppText>
       </Column>
     </Touchable>

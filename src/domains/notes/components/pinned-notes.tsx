@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
+import { collapseWhitespace } from '@/components/display/collapse-whitespace';
 import { Icon } from '@/components/display/icon';
 import { Row } from '@/components/layout/stack';
 import type { Note } from '@/infrastructure/api/generated';
@@ -19,7 +20,7 @@ interface PinnedNotesProps {
 }
 
 function getNotePreview(note: Note): string {
-  return note.body || note.attachments.map(({ name }) => name).join(', ');
+  return collapseWhitespace(note.body) || note.attachments.map(({ name }) => name).join(', ');
 }
 
 /** The start of the contact's newest pinned notes. */

@@ -1,5 +1,10 @@
 export const en = {
-  tabs: { messages: 'Messages', notes: 'Notes' },
+  tabs: {
+    messages: 'Messages',
+    messagesWithUnread: 'Messages · {{unreadCount}} new',
+    notes: 'Notes',
+    notesWithCount: 'Notes · {{noteCount}}',
+  },
   privacy: 'Only your team sees notes',
   placeholder: 'Add a note for your team',
   headings: { pinned: 'Pinned on this contact', conversation: 'This conversation', contact: 'All notes' },

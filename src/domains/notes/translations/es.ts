@@ -2,7 +2,12 @@ import type { TranslationOf } from '@/infrastructure/i18n/i18n';
 import type { en } from './en';
 
 export const es: TranslationOf<typeof en> = {
-  tabs: { messages: 'Mensajes', notes: 'Notas' },
+  tabs: {
+    messages: 'Mensajes',
+    messagesWithUnread: 'Mensajes · {{unreadCount}} sin leer',
+    notes: 'Notas',
+    notesWithCount: 'Notas · {{noteCount}}',
+  },
   privacy: 'Solo tu equipo ve las notas',
   placeholder: 'Añade una nota',
   headings: { pinned: 'Fijadas en este contacto', conversation: 'Esta conversación', contact: 'Todas las notas' },

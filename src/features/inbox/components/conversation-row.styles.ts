@@ -25,5 +25,6 @@ export const useStyles = createStyleHook(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
+  pills: { flexWrap: 'wrap' },
   footer: { minHeight: 24, marginTop: 2 },
 }));

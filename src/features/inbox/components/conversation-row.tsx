@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type PressableProps, View } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
+import { collapseWhitespace } from '@/components/display/collapse-whitespace';
 import { Avatar } from '@/components/display/avatar';
 import { CountBadge } from '@/components/display/count-badge';
 import { Pill } from '@/components/display/pill';
@@ -43,7 +44,7 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
   const isOwnMessage = conversation.lastMessageAuthorId === useProfile().member.id;
   const replyStatus = useReplyStatus(conversation.waitingSince);
   const hasFailedReply = useOutboxEntries(replyOutboxKind, id).some(({ state }) => state === 'failed');
-  const draft = useDraftOnFocus(getReplyDraftKey(id)).trim();
+  const draft = collapseWhitespace(useDraftOnFocus(getReplyDraftKey(id)));
   const followUp = useFollowUpStatus(conversation);
   const tags = useTags(conversation.tagIds);
 
@@ -63,6 +64,7 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
   const failureLabel = hasFailedReply
     ? t('messaging.status.failed')
     : conversation.lastMessageFailureReason && getDeliveryFailureTitle(t, conversation.lastMessageFailureReason);
+  const hasStatusPill = [failureLabel, replyStatus, followUp, ticketLabel].some(Boolean);
   const accessibilityLabel = [
     contactName,
     isUnread && (unreadCount > 0 ? t('inbox.unreadCount', { count: unreadCount }) : t('triage.markedUnread')),
@@ -116,7 +118,7 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
           {isUnread && unreadCount === 0 && <View style={styles.unreadDot} />}
         </Row>
         <Row style={styles.footer}>
-          <Row gap="xs" isFlexible>
+          <Row gap="xs" isFlexible style={styles.pills}>
             {failureLabel !== null && <Pill icon="alert-circle-outline" tone="danger" label={failureLabel} />}
             {replyStatus && <Pill {...replyStatus} />}
             {followUp && (
@@ -127,11 +129,8 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
               />
             )}
             {ticketLabel !== null && <Pill icon="help-buoy-outline" tone="violet" label={ticketLabel} />}
-            <TagPills
-              tags={tags}
-              maxCount={followUp || ticketLabel || conversation.waitingSince ? 1 : MAX_TAG_PILL_COUNT}
-            />
-            {tags.length === 0 && !followUp && !ticketLabel && contactOrg !== null && <Pill label={contactOrg} />}
+            <TagPills tags={tags} maxCount={hasStatusPill ? 1 : MAX_TAG_PILL_COUNT} />
+            {tags.length === 0 && !hasStatusPill && contactOrg !== null && <Pill label={contactOrg} />}
           </Row>
           {assigneeId && assigneeName ? (
             <Avatar id={assigneeId} name={assigneeName} size={24} />

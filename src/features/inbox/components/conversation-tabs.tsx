@@ -18,10 +18,6 @@ interface ConversationTabsProps extends PropsWithChildren {
   onSelectTab: (tab: ConversationTab) => void;
 }
 
-function appendCount(label: string, count: number): string {
-  return count > 0 ? `${label} · ${formatBadgeCount(count)}` : label;
-}
-
 /** `children` is the Messages tab. It unmounts under Notes, so that no unseen message is marked as read. */
 export function ConversationTabs({
   conversation,
@@ -32,7 +28,12 @@ export function ConversationTabs({
   const { t } = useTranslation();
   const parent = { contactId: conversation.contactId, conversationId: conversation.id };
   const noteCount = useQuery(createNoteSummaryQuery(parent)).data?.noteCount ?? 0;
-  const hiddenUnreadCount = selectedTab === 'notes' ? conversation.unreadCount : 0;
+  const notesLabel =
+    noteCount > 0 ? t('notes.tabs.notesWithCount', { noteCount: formatBadgeCount(noteCount) }) : t('notes.tabs.notes');
+  const messagesLabel =
+    selectedTab === 'notes' && conversation.unreadCount > 0
+      ? t('notes.tabs.messagesWithUnread', { unreadCount: formatBadgeCount(conversation.unreadCount) })
+      : t('notes.tabs.messages');
 
   return (
     <>
@@ -40,8 +41,8 @@ export function ConversationTabs({
         <SegmentedControl
           variant="underline"
           options={[
-            { value: 'messages', label: appendCount(t('notes.tabs.messages'), hiddenUnreadCount) },
-            { value: 'notes', label: appendCount(t('notes.tabs.notes'), noteCount) },
+            { value: 'messages', label: messagesLabel },
+            { value: 'notes', label: notesLabel },
           ]}
           selectedValue={selectedTab}
           onSelect={onSelectTab}

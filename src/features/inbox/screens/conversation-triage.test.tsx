@@ -124,7 +124,7 @@ describe('a conversation that opens on its Notes tab', () => {
   });
 
   it('counts the unread messages on the other tab', async () => {
-    expect(await screen.findByText('Messages · 2')).toBeOnTheScreen();
+    expect(await screen.findByText('Messages · 2 new')).toBeOnTheScreen();
   });
 
   it('closes with the last read sequence', async () => {

@@ -46,6 +46,14 @@ describe('InboxScreen', () => {
     expect(await screen.findByText('Tom Becker')).toBeOnTheScreen();
   });
 
+  it('previews a message of several lines on one', async () => {
+    await renderInbox(buildPage([buildConversation({ lastMessagePreview: 'Hello,\n\nIs the order ready?' })]));
+
+    const preview = await screen.findByText(/^Hello,/);
+
+    expect(preview.children).toEqual(['Hello, Is the order ready?']);
+  });
+
   it("shows a filter's count", async () => {
     server.respondTo('GET /conversations/counts', buildConversationCounts({ mine: 9 }));
 

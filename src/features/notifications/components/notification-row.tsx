@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
+import { collapseWhitespace } from '@/components/display/collapse-whitespace';
 import { CountBadge } from '@/components/display/count-badge';
 import { IconTile } from '@/components/display/icon-tile';
 import { Column, Row } from '@/components/layout/stack';
@@ -54,7 +55,7 @@ export const NotificationRow = memo(function NotificationRow({
           </Row>
           {Boolean(preview) && (
             <AppText variant="bodySmall" color="textMuted" numberOfLines={2}>
-              {preview}
+              {collapseWhitespace(preview ?? '')}
             </AppText>
           )}
         </Column>
