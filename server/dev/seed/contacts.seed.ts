@@ -17,7 +17,7 @@ const NEW_CONTACT_AGE_DAYS = 12;
 function runAsManager<TResult>(
   seed: Seed,
   operation: (context: RequestContext) => Promise<TResult>,
-  time = subDays(seed.runtime.clock.now(), NEW_CONTACT_AGE_DAYS),
+  time = seed.runtime.clock.now(),
 ): Promise<TResult> {
   return runAsMemberAt(seed, seed.members.maya, time, operation);
 }
@@ -45,15 +45,22 @@ async function seedContact(
   const tags = await Promise.all(tagNames.map((tagName) => seedTag(seed, tagName)));
   const conversation = await findConversation(seed, name);
   const id = conversation?.contactId ?? randomUUID();
+  const savedAt = conversation
+    ? addSeconds(conversation.createdAt, 2)
+    : subDays(seed.runtime.clock.now(), NEW_CONTACT_AGE_DAYS);
 
-  async function saveContact(context: RequestContext): Promise<void> {
+  async function saveValues(context: RequestContext): Promise<void> {
     await (conversation ? updateContact(context, id, values) : createContact(context, { ...values, id }));
+  }
+
+  async function saveTagsAndState(context: RequestContext): Promise<void> {
     if (tags.length > 0) await updateContactTags(context, id, { addTagIds: tags.map((tag) => tag.id) });
     if (state === 'blocked') await setContactBlocked(context, id, true);
     if (state === 'deleted') await deleteContact(context, id);
   }
 
-  await runAsManager(seed, saveContact, conversation && addSeconds(conversation.createdAt, 2));
+  await runAsManager(seed, saveValues, savedAt);
+  if (tags.length > 0 || state) await runAsManager(seed, saveTagsAndState, addSeconds(savedAt, 1));
 }
 
 /** Makes the web chat visitor Tom a likely duplicate of the customer Thomas. */

@@ -75,6 +75,16 @@ describe('a contact export', () => {
     expect(outcomeCounts).toEqual({ created: 0, updated: 0, unchanged: 5, rejected: 0 });
   });
 
+  it('imports back unchanged with a choice that was removed', async () => {
+    const field = await createTestContactField(company, { type: 'choice', choices: ['14 days', '30 days'] });
+    await createTestContact(company, { customFields: { [field.id]: '14 days' } });
+    await company.manager.client.patch(`/contact-fields/${field.id}`, { choices: ['30 days'] });
+
+    const { rows } = await previewTestImport(company.manager, await exportCsv(company));
+
+    expect(rows).toMatchObject([{ outcome: 'unchanged' }]);
+  });
+
   it('recreates a contact in another company', async () => {
     const values = {
       name: '=Lucía',

@@ -21,6 +21,12 @@ describe('POST /contacts', () => {
     expect(response.body.phone).toBe(expectedPhone);
   });
 
+  it('returns the contact as a later read does', async () => {
+    const { body } = await postContact(company.agent, { phone: '0117 496 0216', ownerId: company.agent.id });
+
+    expect(body).toEqual((await company.agent.client.get(`/contacts/${body.id}`)).body);
+  });
+
   it('names the index of an invalid phone', async () => {
     const response = await postContact(company.agent, { phones: [{ value: '0117 496 0216' }, { value: '12' }] });
 

@@ -84,6 +84,12 @@ function matchByName(row: RowValues, index: ContactIndex, history: MatchHistory)
   return buildUpdate(contact);
 }
 
+/** A contact keeps a choice that was removed, so its exported row may have one. */
+function assertChoicesAllowed(row: RowValues, contact: ContactDetail | undefined): void {
+  const fieldId = row.unlistedChoiceFieldIds.find((id) => row.customFields[id] !== contact?.customFields[id]);
+  if (fieldId) throw new RowRejectionError('invalid_choice', String(row.customFields[fieldId]));
+}
+
 function reserveNewTags(tagNames: string[], { tagIdsByName }: ContactIndex, { newTagNames }: MatchHistory): void {
   const unseenNames = tagNames
     .map((name) => name.toLowerCase())
@@ -99,10 +105,11 @@ function reserveNewTags(tagNames: string[], { tagIdsByName }: ContactIndex, { ne
 export function matchRow(rowNumber: number, row: RowValues, index: ContactIndex, history: MatchHistory): ContactChange {
   const hasAddresses = row.addresses.length > 0;
   const change = hasAddresses ? matchByAddress(row, index, history) : matchByName(row, index, history);
+  assertChoicesAllowed(row, change.contact);
   reserveNewTags(change.addedTagNames, index, history);
 
   const keys = [getNameKey(change.values.name, change.values.org), ...row.addresses.map(({ value }) => value)];
-  // An unchanged match by name may be a namesake, which keeps its own row.
+  // An unchanged match by name may be another contact with that name, which keeps its own row.
   if (change.contact && (hasAddresses || change.outcome === 'updated')) keys.push(change.contact.id);
   for (const key of keys) history.rowNumbersByKey.set(key, rowNumber);
   return change;

@@ -8,6 +8,8 @@ type ContactColumns = Pick<Contact, 'name' | 'org' | 'phone' | 'email' | 'stage'
   customFields: string;
 };
 
+const ownerName = sql<string | null>`(select name from members where id = contacts.owner_id)`.as('ownerName');
+
 /** The caller also writes `values.phones` and `values.emails` to contact_addresses. */
 export function buildContactColumns(values: ContactValues): ContactColumns {
   const { name, org, stage, ownerId, phones, emails, customFields } = values;
@@ -49,7 +51,7 @@ export function buildContactDetailQuery(context: Context): SelectQueryBuilder<DB
     buildAddressList('phone').as('phones'),
     buildAddressList('email').as('emails'),
     sql<ContactDetail['customFields']>`custom_fields`.as('customFields'),
-    sql<string | null>`(select name from members where id = contacts.owner_id)`.as('ownerName'),
+    ownerName,
   ]);
 }
 
@@ -68,9 +70,13 @@ export async function lockContactForEdit(context: Context, contactId: string): P
     .execute();
 }
 
-export async function insertContact(context: Context, contactId: string, values: ContactValues): Promise<void> {
+export async function insertContact(
+  context: Context,
+  contactId: string,
+  values: ContactValues,
+): Promise<ContactDetail> {
   const now = context.clock.now();
-  await context.database
+  const row = await context.database
     .insertInto('contacts')
     .values({
       ...buildContactColumns(values),
@@ -81,7 +87,10 @@ export async function insertContact(context: Context, contactId: string, values:
       updatedAt: now,
       lastActivityAt: now,
     })
-    .execute();
+    .returning(['id', 'sortName', 'phone', 'email', 'version', 'createdBy', ownerName])
+    .returning(['updatedAt', 'lastActivityAt', 'blockedAt', 'deletedAt'])
+    .executeTakeFirstOrThrow();
+  return { ...row, ...values, tagIds: [] };
 }
 
 export async function updateContactRow(

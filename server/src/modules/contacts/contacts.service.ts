@@ -50,11 +50,11 @@ export async function createContact(context: Context, { id, ...changes }: NewCon
   if (existingContact?.createdBy === getActorMemberId(context)) return existingContact;
 
   const values = await applyContactChanges(context, createDefaultValues(changes.name), changes);
-  await insertContact(context, id, values);
+  const contact = await insertContact(context, id, values);
   await insertUniqueAddresses(context, id, values);
   recordDomainEvent(context, { type: 'contact.created', entityId: id, data: { channel: null } });
   emitContactChanged(context, id);
-  return getContact(context, id);
+  return contact;
 }
 
 /** The contact must be locked. */

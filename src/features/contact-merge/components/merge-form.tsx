@@ -12,7 +12,8 @@ import { ListRow } from '@/components/lists/list-row';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
 import { type MergePair, saveMerge } from '../contact-merge.service';
 import { useDifferingFields } from '../hooks/use-differing-fields.hook';
-import { CombinedRecords, MergeCandidates } from './merge-summary';
+import { CombinedRecords } from './combined-records';
+import { MergeCandidates } from './merge-candidates';
 
 interface MergeFormProps {
   header: ReactNode;

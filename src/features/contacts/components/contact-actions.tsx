@@ -5,12 +5,11 @@ import { AppText } from '@/components/display/app-text';
 import { Icon, type IconName } from '@/components/display/icon';
 import { Row } from '@/components/layout/stack';
 import { OptionSheet } from '@/components/overlays/option-sheet';
-import { showErrorToast } from '@/components/overlays/toast.store';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { formatAddress } from '@/domains/contacts/contact-format';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { ContactDetail } from '@/infrastructure/api/generated';
-import { callPhone, shareVcard } from '../contact-sharing.service';
+import { callPhone } from '../contact-sharing.service';
 import { useMessageAction } from '../hooks/use-message-action.hook';
 import { useStyles } from './contact-actions.styles';
 
@@ -57,7 +56,12 @@ export function ContactActions({ contact, onAddNote }: ContactActionsProps): Rea
 
   return (
     <Row align="stretch" style={styles.actions}>
-      <ActionTile icon="chatbubble" label={t('contactRecord.actions.message')} onPress={openMessage} />
+      <ActionTile
+        icon="chatbubble"
+        label={t('contactRecord.actions.message')}
+        isDisabled={contact.blockedAt !== null}
+        onPress={openMessage}
+      />
       <ActionTile
         icon="call"
         label={t('contactRecord.actions.call')}
@@ -69,11 +73,6 @@ export function ContactActions({ contact, onAddNote }: ContactActionsProps): Rea
         icon="help-buoy"
         label={t('tickets.name')}
         onPress={() => navigation.navigate('NewTicket', { contactId: contact.id })}
-      />
-      <ActionTile
-        icon="share"
-        label={t('contactRecord.actions.share')}
-        onPress={() => void shareVcard(contact).catch(showErrorToast)}
       />
       <OptionSheet
         {...phoneSheet.controlProps}

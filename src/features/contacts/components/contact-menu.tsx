@@ -17,7 +17,7 @@ import {
   confirmAndUndoMerge,
   unblockContact,
 } from '../contact-actions.service';
-import { shareContactData } from '../contact-sharing.service';
+import { shareContactData, shareVcard } from '../contact-sharing.service';
 import { ActionSheet, type SheetAction } from './action-sheet';
 
 export function ContactMenu({ contact }: { contact: ContactDetail }): ReactElement | null {
@@ -38,6 +38,12 @@ export function ContactMenu({ contact }: { contact: ContactDetail }): ReactEleme
   }
 
   const actions: SheetAction[] = [
+    {
+      icon: 'share-outline',
+      label: t('contactRecord.menu.share'),
+      isHidden: isDeleted,
+      onPress: () => void shareVcard(contact).catch(showErrorToast),
+    },
     {
       icon: 'git-merge-outline',
       label: t('contactRecord.menu.merge'),

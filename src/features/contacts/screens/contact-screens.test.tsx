@@ -76,7 +76,8 @@ describe('ContactScreen', () => {
       phones: [{ value: '+34612555014', label: 'mobile' }],
     });
 
-    await pressButton('Share');
+    await pressButton('More actions');
+    await pressButton('Share contact');
 
     await waitFor(() => expect(adapters.fileTransfer.shareFile).toHaveBeenCalled());
     expect(adapters.fileTransfer.saveTextDownload).toHaveBeenCalledWith(

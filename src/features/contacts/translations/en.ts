@@ -13,7 +13,7 @@ export const en = {
   colleagueCount_other: '{{count}} colleagues',
   addressLabels: { mobile: 'Mobile', work: 'Work', home: 'Home', none: 'Label' },
   tabs: { overview: 'Overview', conversations: 'Conversations', notes: 'Notes' },
-  actions: { message: 'Message', call: 'Call', note: 'Note', share: 'Share' },
+  actions: { message: 'Message', call: 'Call', note: 'Note' },
   list: {
     emptyTitle: 'No contacts yet',
     emptyMessage: 'Everyone who writes to your company appears here.',
@@ -52,6 +52,7 @@ export const en = {
     },
   },
   menu: {
+    share: 'Share contact',
     merge: 'Merge with another contact',
     undoMerge: 'Undo last merge',
     exportData: 'Export this contact’s data',

@@ -16,7 +16,7 @@ export const es: TranslationOf<typeof en> = {
   colleagueCount_other: '{{count}} colegas',
   addressLabels: { mobile: 'Móvil', work: 'Trabajo', home: 'Casa', none: 'Tipo' },
   tabs: { overview: 'Resumen', conversations: 'Conversaciones', notes: 'Notas' },
-  actions: { message: 'Mensaje', call: 'Llamar', note: 'Nota', share: 'Compartir' },
+  actions: { message: 'Mensaje', call: 'Llamar', note: 'Nota' },
   list: {
     emptyTitle: 'Aún no hay contactos',
     emptyMessage: 'Aquí aparecen todas las personas que escriben a tu empresa.',
@@ -55,6 +55,7 @@ export const es: TranslationOf<typeof en> = {
     },
   },
   menu: {
+    share: 'Compartir contacto',
     merge: 'Fusionar con otro contacto',
     undoMerge: 'Deshacer la última fusión',
     exportData: 'Exportar los datos del contacto',

@@ -72,10 +72,7 @@ export function parseCustomFieldValue(cell: string, field: ContactField, mapping
       return requireSingleCandidate(listNumberCandidates(cell, mapping.decimalSeparator), 'number', cell);
     case 'date':
       return requireSingleCandidate(listDateCandidates(cell, mapping.dateOrder), 'date', cell);
-    case 'choice': {
-      const choice = findLabel(field.choices, cell);
-      if (choice === undefined) throw new RowRejectionError('invalid_choice', cell);
-      return choice;
-    }
+    case 'choice':
+      return findLabel(field.choices, cell) ?? cell;
   }
 }

@@ -39,6 +39,8 @@ export interface RowValues extends Pick<ContactValues, 'customFields'> {
   ownerId?: string;
   addresses: RowAddress[];
   tagNames: string[];
+  /** The choice fields whose value is not among their choices. */
+  unlistedChoiceFieldIds: string[];
 }
 
 function listTargetCells(cells: string[], { targets }: ImportMapping, target: string): string[] {
@@ -70,12 +72,16 @@ function parseAddresses(cells: string[], { mapping: { targets }, country }: RowP
   });
 }
 
+function isUnlistedChoice({ type, choices }: ContactField, value: string | number | undefined): boolean {
+  return type === 'choice' && typeof value === 'string' && !choices.includes(value);
+}
+
 function validateName(name: string | undefined): string | undefined {
   if (name === undefined || nameSchema.safeParse(name).success) return name;
   throw new RowRejectionError('text_too_long', name);
 }
 
-/** Throws `RowRejectionError` for the first invalid cell. Addresses are checked later, against the stored ones. */
+/** Throws `RowRejectionError` for the first invalid cell. Addresses and choices are checked after matching. */
 export function parseRowValues(cells: string[], options: RowParsingOptions): RowValues {
   const { mapping, fields, owners } = options;
   if (cells.length > mapping.targets.length) throw new RowRejectionError('too_many_cells');
@@ -88,6 +94,7 @@ export function parseRowValues(cells: string[], options: RowParsingOptions): Row
   const customFieldEntries = fields.flatMap((field) =>
     listCells(field.id).map((cell) => [field.id, parseCustomFieldValue(cell, field, mapping)] as const),
   );
+  const customFields = Object.fromEntries(customFieldEntries);
   return {
     name: validateName(getRowName(cells, mapping)),
     org: validateName(listCells('org')[0]),
@@ -95,6 +102,9 @@ export function parseRowValues(cells: string[], options: RowParsingOptions): Row
     ownerId: listCells('owner').map((cell) => parseOwnerId(cell, owners))[0],
     addresses: parseAddresses(cells, options),
     tagNames: listCells('tags').flatMap(parseTagNames),
-    customFields: Object.fromEntries(customFieldEntries),
+    customFields,
+    unlistedChoiceFieldIds: fields
+      .filter((field) => isUnlistedChoice(field, customFields[field.id]))
+      .map(({ id }) => id),
   };
 }

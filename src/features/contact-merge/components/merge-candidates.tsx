@@ -2,21 +2,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/display/app-text';
 import { Avatar } from '@/components/display/avatar';
-import { Pill } from '@/components/display/pill';
 import { Card } from '@/components/layout/card';
-import { Section } from '@/components/layout/section';
 import { Column, Row } from '@/components/layout/stack';
 import { Banner } from '@/components/states/banner';
-import { getContactSubtitle } from '@/domains/contacts/contact-format';
+import { formatAddress } from '@/domains/contacts/contact-format';
 import { ChannelAvatar } from '@/domains/conversations/components/channel-avatar';
 import { getFirstName } from '@/domains/members/first-name';
 import type { MergeCandidate, MergePair } from '../contact-merge.service';
-import { useStyles } from './merge-summary.styles';
+import { useStyles } from './merge-candidates.styles';
 
-function CandidateCard({ candidate }: { candidate: MergeCandidate }): ReactElement {
-  const { id, name, channels, conversationCount } = candidate;
+interface CandidateCardProps {
+  candidate: MergeCandidate;
+  /** An address then tells the two cards apart. */
+  hasEqualNames: boolean;
+}
+
+function CandidateCard({ candidate, hasEqualNames }: CandidateCardProps): ReactElement {
+  const { id, name, email, phone, unverifiedEmails, channels, conversationCount } = candidate;
   const { t } = useTranslation();
-  const subtitle = getContactSubtitle(candidate) ?? candidate.unverifiedEmails[0];
+  const address = email ?? phone ?? unverifiedEmails[0];
   return (
     <Card style={useStyles().candidate}>
       {channels[0] ? (
@@ -27,9 +31,9 @@ function CandidateCard({ candidate }: { candidate: MergeCandidate }): ReactEleme
       <AppText weight="semibold" isCentered numberOfLines={3}>
         {name}
       </AppText>
-      {subtitle !== undefined && (
+      {hasEqualNames && address !== undefined && (
         <AppText variant="caption" color="textMuted" isCentered numberOfLines={1}>
-          {subtitle}
+          {formatAddress(address)}
         </AppText>
       )}
       <AppText variant="caption" color="textMuted" isCentered>
@@ -52,8 +56,9 @@ export function MergeCandidates({ target, source }: MergePair): ReactElement {
   return (
     <Column gap="sm">
       <Row align="stretch">
-        <CandidateCard candidate={source} />
-        <CandidateCard candidate={target} />
+        {[source, target].map((candidate) => (
+          <CandidateCard key={candidate.id} candidate={candidate} hasEqualNames={source.name === target.name} />
+        ))}
       </Row>
       {visitor && (
         <Banner
@@ -64,29 +69,5 @@ export function MergeCandidates({ target, source }: MergePair): ReactElement {
         />
       )}
     </Column>
-  );
-}
-
-export function CombinedRecords({ target, source }: MergePair): ReactElement | null {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const totals = [
-    { key: 'contacts.conversationCount', count: target.conversationCount + source.conversationCount },
-    { key: 'contacts.noteCount', count: target.noteCount + source.noteCount },
-    { key: 'contactMerge.tagCount', count: new Set([...target.tagIds, ...source.tagIds]).size },
-    { key: 'contactMerge.phoneCount', count: target.phones.length + source.phones.length },
-    { key: 'contactMerge.emailCount', count: target.emails.length + source.emails.length },
-  ] as const;
-  const positiveTotals = totals.filter(({ count }) => count > 0);
-  if (positiveTotals.length === 0) return null;
-
-  return (
-    <Section title={t('contactMerge.keptFromBoth')}>
-      <Card style={styles.pills}>
-        {positiveTotals.map(({ key, count }) => (
-          <Pill key={key} label={t(key, { count })} />
-        ))}
-      </Card>
-    </Section>
   );
 }

@@ -3,5 +3,4 @@ import { spacing } from '@/styles/tokens';
 
 export const useStyles = createStyleHook(() => ({
   candidate: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 }));
