@@ -26,7 +26,7 @@ function buildSubjectType(type, variables = []) {
   return { type, icon: 'flash', tone: 'primary', label, singularName, pluralName, searchPrompt, variables };
 }
 
-export function buildAutomationRule(overrides = {}) {
+function buildAutomationRule(overrides = {}) {
   return {
     name: 'Apologise for the wait',
     templateKey: null,

@@ -75,7 +75,6 @@ export const catalogueSchema = z
   .meta({ id: 'AutomationCatalogue' });
 
 export type Tone = z.infer<typeof toneSchema>;
-export type Option = z.infer<typeof optionSchema>;
 export type FieldDescriptor = Omit<z.infer<typeof fieldSchema>, 'name'>;
 export type CatalogueEntry = z.infer<typeof entrySchema>;
 export type SubjectDescriptor = Omit<z.infer<typeof subjectTypeSchema>, 'variables'>;

@@ -23,7 +23,7 @@ export interface OptionSource {
   listOptions: (context: Context) => Promise<SourceOption[]>;
 }
 
-export interface AutomationRegistry {
+interface AutomationRegistry {
   subjects: SubjectDefinition[];
   triggers: TriggerDefinition[];
   conditions: ConditionDefinition[];

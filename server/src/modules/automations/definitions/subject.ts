@@ -19,7 +19,7 @@ export interface SubjectReference {
   event?: DomainEvent;
 }
 
-export interface SubjectState {
+interface SubjectState {
   records: Partial<AutomationRecords>;
   /** The customer records whose erasure must delete the subject's runs. */
   contactId?: string | null;
