@@ -1,16 +1,10 @@
 import { hash, verify } from '@node-rs/argon2';
-import type { UnscopedContext } from '../../infrastructure/context.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
 import type { Runtime } from '../../infrastructure/runtime.ts';
 import type { Credentials } from './auth.schemas.ts';
-import { findUserByEmail, insertUser, type UserRow } from './users.repository.ts';
+import { findUserByEmail, type UserRow } from './users.repository.ts';
 
 export const LOGIN_WINDOW_SECONDS = 15 * 60;
-
-export async function createUser(context: UnscopedContext, { email, password }: Credentials): Promise<UserRow> {
-  // The library's defaults are Argon2id with OWASP's parameters.
-  return insertUser(context, { email, passwordHash: await hash(password), createdAt: context.clock.now() });
-}
 
 async function isPasswordCorrect(user: UserRow | undefined, password: string): Promise<boolean> {
   if (user) return verify(user.passwordHash, password);

@@ -20,8 +20,6 @@ const isMarkedUnread = sql<boolean>`coalesce(conversation_reads.is_marked_unread
 
 const waitingSince = sql<Date | null>`case when conversations.status <> 'closed' then conversations.waiting_since end`;
 
-const tagIds = sql<string[]>`array(select tag_id from conversation_tags where conversation_id = conversations.id)`;
-
 const unreadBy = sql<string[]>`array(
   select reader.id from members reader
   left join conversation_reads state on state.conversation_id = conversations.id and state.member_id = reader.id
@@ -65,7 +63,7 @@ export function buildConversationViewQuery(
       'contacts.org as contactOrg',
       'conversations.assigneeId',
       'assignee.name as assigneeName',
-      tagIds.as('tagIds'),
+      'conversations.tagIds',
       linkedTicket.as('linkedTicket'),
       'conversations.followUpAt',
       'conversations.isFollowUpConditional',

@@ -13,5 +13,3 @@ export const webchatSettingsSchema = z.object({
     .optional(),
   allowedOrigins: z.array(originSchema).max(50).optional().meta({ description: 'Absent or empty allows every site.' }),
 });
-
-export type WebchatSettings = z.infer<typeof webchatSettingsSchema>;
