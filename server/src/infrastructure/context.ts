@@ -19,6 +19,8 @@ export interface Scope {
   actor: Actor;
   /** Set while an automation acts. Domain events and jobs inherit it, so they belong to the run's causal chain. */
   causeId?: string;
+  /** Set for a bulk write. Its domain events are stored, but no subscriber or automation reacts to them. */
+  isHistoryOnly?: boolean;
 }
 
 export interface MemberScope extends Scope {

@@ -9,6 +9,7 @@ import {
   listTestAutomations,
 } from '../factories/automation.factory.ts';
 import { addTestMember, createTestCompany } from '../factories/company.factory.ts';
+import { runTestImport } from '../factories/contact-import.factory.ts';
 import { createTestConversation } from '../factories/conversation.factory.ts';
 import { listNotifications } from '../factories/notification.factory.ts';
 import { createTestTicket } from '../factories/ticket.factory.ts';
@@ -50,6 +51,16 @@ describe('dispatching', () => {
     await createTestConversation(company);
 
     expect(await listDispatchPayloads()).toEqual([]);
+  });
+
+  it('does not run for an imported contact', async () => {
+    const actions = [buildStep('contact.notify', { recipients: ['managers'] })];
+    await createTestAutomation(company, { trigger: buildStep('contact.created'), actions });
+
+    const { rows } = await runTestImport(company.admin, 'Name\nTom Becker');
+
+    expect(rows).toMatchObject([{ outcome: 'created' }]);
+    expect(await listRunsAfter(company)).toEqual([]);
   });
 
   it('runs once when two instances execute the same job', async () => {

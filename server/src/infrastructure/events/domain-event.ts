@@ -36,8 +36,10 @@ export function recordDomainEvent(context: Context, event: NewDomainEvent): void
     actorType: context.actor.type,
     actorId: context.actor.id,
     causeId: context.causeId,
+    isHistoryOnly: context.isHistoryOnly,
     data: JSON.stringify(event.data),
     occurredAt: context.clock.now(),
   });
+  if (context.isHistoryOnly) return;
   for (const name of context.listSubscriberNames(event.type)) enqueueJob(context, { name }, { eventId });
 }

@@ -24,10 +24,10 @@ async function resolveTagIds(
   return tagIds;
 }
 
-/** Events reach the timeline under the member's name but no subscriber, so an import starts no automation. */
+/** Events reach the timeline under the member's name, but start no automation. */
 async function createImporterContext(context: Context, memberId: string): Promise<Context> {
   const { id, name, role } = await getMember(context, memberId);
-  return { ...context, actor: { type: 'member', id, name, role }, listSubscriberNames: () => [] };
+  return { ...context, actor: { type: 'member', id, name, role }, isHistoryOnly: true };
 }
 
 /** Creates and updates the contacts of `rows`, and returns the rows with the ids of the new contacts. */
