@@ -214,6 +214,20 @@ describe('timers', () => {
     expect(await listRunsAfter(company, { minutes: 1 })).toHaveLength(1);
   });
 
+  it('restarts the wait for a customer when a person reopens the conversation', async () => {
+    const company = await createTestCompany();
+    await createNotifyingAutomation(company, 'conversation.no_customer_reply', { minutes: 30 });
+    const conversation = await createTestConversation(company);
+    await sendTestReply(company.agent, conversation);
+    await company.agent.client.patch(conversation.path, { status: 'closed' });
+    await listRunsAfter(company, { hours: 1 });
+
+    await company.agent.client.patch(conversation.path, { status: 'open' });
+
+    expect(await listRunsAfter(company, { minutes: 29 })).toEqual([]);
+    expect(await listRunsAfter(company, { minutes: 1 })).toHaveLength(1);
+  });
+
   it('serves automations with different durations', async () => {
     const company = await createTestCompany();
     for (const minutes of [60, 30])

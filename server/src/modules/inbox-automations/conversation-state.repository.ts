@@ -9,8 +9,8 @@ export interface ConversationDetails {
   assigneeTeamIds: string[];
   tagIds: string[];
   ratingScore: number | null;
-  /** The time of a member's latest reply, if the customer has not written since. */
-  unansweredReplyAt: Date | null;
+  /** The time of a member's latest reply, or of a later reopening. Null if the customer has answered that reply. */
+  unansweredSince: Date | null;
   /** This and the next three describe one customer message. */
   messageText: string | null;
   emailSubject: string | null;
@@ -21,6 +21,12 @@ export interface ConversationDetails {
 export const openConversationCount = sql<number>`(
   select count(*) from conversations
   where company_id = members.company_id and assignee_id = members.id and status = 'open'
+)`;
+
+const lastReopenedAt = sql<Date | null>`(
+  select occurred_at from domain_events
+  where entity_id = conversations.id and type = 'conversation.status_changed' and data ->> 'previousStatus' = 'closed'
+  order by domain_events.sequence desc limit 1
 )`;
 
 /** Selects the message that the event is about, or else the customer's latest. */
@@ -45,11 +51,11 @@ export async function findConversationDetails(
         order by conversation_ratings.last_inbound_sequence desc limit 1
       ) as rating_score,
       (
-        select sent_at from customer_messages
+        select greatest(sent_at, ${lastReopenedAt}) from customer_messages
         where conversation_id = conversations.id and sequence > conversations.last_inbound_sequence
           and author_id is not null and delivery_state <> 'failed'
         order by sequence desc limit 1
-      ) as unanswered_reply_at,
+      ) as unanswered_since,
       left(message.body, 10000) as message_text,
       message.details -> 'email' ->> 'subject' as email_subject,
       coalesce(message.attachments <> '[]', false) as has_attachment,

@@ -101,7 +101,7 @@ export const conversationTriggers = [
     summary: { en: 'a customer has not replied {{minutes}}', es: 'un cliente no responde {{minutes}}' },
     eventTypes: ['conversation.reply_sent', 'conversation.status_changed'],
     defaultMinutes: 2 * minutesInDay,
-    getStartTime: ({ status, unansweredReplyAt }) => (status === 'closed' ? null : unansweredReplyAt),
+    getStartTime: ({ status, unansweredSince }) => (status === 'closed' ? null : unansweredSince),
   }),
   defineTimerTrigger({
     type: 'conversation.follow_up_overdue',
