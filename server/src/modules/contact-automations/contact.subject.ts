@@ -34,7 +34,7 @@ export const contactSubject: SubjectDefinition = {
   label: { en: 'Contact', es: 'Contacto' },
   singularName: { en: 'contact', es: 'contacto' },
   pluralName: { en: 'contacts', es: 'contactos' },
-  searchPrompt: { en: 'Check a contact by name', es: 'Comprueba un contacto por su nombre' },
+  searchPrompt: { en: 'Check a contact by name', es: 'Comprobar por nombre' },
   relatedRecordTypes: [],
   lockRecords: lockContactForEdit,
   findState: async (context, { id }) => {

@@ -41,7 +41,7 @@ export const conversationSubject: SubjectDefinition = {
   label: { en: 'Conversation', es: 'Conversación' },
   singularName: { en: 'conversation', es: 'conversación' },
   pluralName: { en: 'conversations', es: 'conversaciones' },
-  searchPrompt: { en: 'Check a conversation by customer', es: 'Comprueba la de un cliente' },
+  searchPrompt: { en: 'Check a conversation by customer', es: 'Comprobar por cliente' },
   relatedRecordTypes: ['contact'],
   lockRecords: async (context, id) => {
     // The contact comes first, as in a merge, a block and an erasure.
@@ -72,13 +72,13 @@ export const conversationVariables = [
   defineVariable({
     name: 'agent.firstName',
     recordType: 'conversation',
-    label: { en: 'Assignee’s first name', es: 'Nombre de quien atiende' },
+    label: { en: 'Assignee’s first name', es: 'Nombre del agente' },
     getValue: ({ assigneeName }) => getFirstName(assigneeName),
   }),
   defineVariable({
     name: 'agent.name',
     recordType: 'conversation',
-    label: { en: 'Assignee’s full name', es: 'Nombre completo de quien atiende' },
+    label: { en: 'Assignee’s full name', es: 'Nombre completo del agente' },
     getValue: ({ assigneeName }) => assigneeName,
   }),
 ];

@@ -16,7 +16,7 @@ import type { FieldProps } from './field-props';
 
 const MAX_VISIBLE_OPTION_COUNT = 16;
 
-/** Leaves out the values of deleted records, so that the next change drops them. */
+/** In the options' order. Leaves out the values of deleted records, so that the next change drops them. */
 function listSelectedValues({ context, field, value }: FieldProps): string[] {
   const optionValues = listOptions(context.catalogue, field).map((option) => option.value);
   return optionValues.filter((optionValue) => [value].flat().includes(optionValue));
@@ -72,8 +72,8 @@ function OptionChips(props: FieldProps): ReactElement {
   function toggleValue(value: string): void {
     playSelectionHaptic();
     const otherValues = selectedValues.filter((selectedValue) => selectedValue !== value);
-    if (!field.isMultiple) onChange(value);
-    else onChange(selectedValues.includes(value) ? otherValues : [...otherValues, value]);
+    const toggledValues = selectedValues.includes(value) ? otherValues : [...otherValues, value];
+    onChange(field.isMultiple ? listSelectedValues({ ...props, value: toggledValues }) : value);
   }
 
   return (

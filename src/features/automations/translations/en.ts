@@ -132,7 +132,7 @@ export const en = {
   dryRun: {
     title: 'Test',
     loadError: 'Couldn’t run the test',
-    notice: 'A test changes nothing. Once on, the automation acts only on what happens from then.',
+    notice: 'A test changes nothing. Once it’s on, the automation acts only on new activity.',
     matchCount_one: '1 {{noun}} matches',
     matchCount_other: '{{count}} {{noun}} match',
     testedCount_zero: 'There was nothing to test it on',

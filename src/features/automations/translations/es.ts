@@ -135,7 +135,7 @@ export const es: TranslationOf<typeof en> = {
   dryRun: {
     title: 'Prueba',
     loadError: 'No se pudo hacer la prueba',
-    notice: 'Una prueba no cambia nada. Al activarla, solo actúa sobre lo que pase desde entonces.',
+    notice: 'Probar no cambia nada. Una vez activa, solo actúa sobre lo nuevo.',
     matchCount_one: '1 {{noun}} coincide',
     matchCount_other: '{{count}} {{noun}} coinciden',
     testedCount_zero: 'No había nada con qué probarla',
