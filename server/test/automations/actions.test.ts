@@ -138,6 +138,13 @@ describe('conversation actions', () => {
     expect((await getRecord(`/notes?conversationId=${id}`)).items).toMatchObject([{ body: 'Call Tom Becker.' }]);
   });
 
+  it("names the automation as a note's author", async () => {
+    await createCreationRule(buildStep('conversation.add_note', { body: 'Call back.' }));
+    const { id } = await createTestConversation(company);
+
+    expect((await getRecord(`/notes?conversationId=${id}`)).items).toMatchObject([{ authorName: 'Triage' }]);
+  });
+
   it('notifies the assignee', async () => {
     await createCreationRule(buildStep('conversation.notify', { recipients: ['assignee'], message: 'Be quick.' }));
 
@@ -158,6 +165,15 @@ describe('contact actions', () => {
     await createCreationRule(buildStep('contact.set_stage', { stage: 'customer' }));
 
     expect((await getNewContact()).stage).toBe('customer');
+  });
+
+  it("names the automation in the contact's timeline", async () => {
+    await createCreationRule(buildStep('contact.set_stage', { stage: 'customer' }));
+    const { path } = await createTestContact(company);
+
+    expect((await getRecord(`${path}/timeline`)).items).toContainEqual(
+      expect.objectContaining({ action: 'stage_changed', actorType: 'automation', actorName: 'Triage' }),
+    );
   });
 
   it('sets the owner', async () => {
@@ -270,6 +286,13 @@ describe('ticket actions', () => {
     const { items } = await getRecord(`${path}/comments?visibility=public`);
 
     expect(items).toMatchObject([{ body: 'Thanks, Jonas. This is number 1.', authorId: null }]);
+  });
+
+  it("names the automation as a comment's author", async () => {
+    await createCreationRule(buildStep('ticket.add_comment', { visibility: 'public', body: 'We are on it.' }));
+    const { path } = await createTestTicket(company.member);
+
+    expect((await getRecord(`${path}/comments?visibility=public`)).items).toMatchObject([{ authorName: 'Triage' }]);
   });
 
   it('notifies only members who may see the ticket', async () => {

@@ -5,6 +5,8 @@ const MAX_TEXT_LENGTH = 10_000;
 /** A Date in a response, which JSON serializes as ISO 8601 in UTC. */
 export const timestampSchema = z.date().meta({ format: 'date-time' });
 
+export const actorTypeSchema = z.enum(['member', 'contact', 'automation', 'system']);
+
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 
 export const nameSchema = z.string().trim().min(1).max(120);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { timestampSchema } from '../../infrastructure/http/common.schemas.ts';
+import { actorTypeSchema, timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 import { channelTypeSchema } from '../channels/channels.schemas.ts';
 import { conversationSchema } from '../conversations/conversations.schemas.ts';
 import { ticketStatusSchema } from '../tickets/tickets.schemas.ts';
@@ -48,6 +48,7 @@ export const timelineEntrySchema = z
     entrySchema.extend({
       kind: z.literal('change'),
       action: z.enum(CONTACT_CHANGE_ACTIONS),
+      actorType: actorTypeSchema,
       actorName: z.string().nullable(),
       changedFields: z.array(z.string()),
       stage: contactStageSchema.nullable(),

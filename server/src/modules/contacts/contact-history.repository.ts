@@ -17,7 +17,8 @@ export const domainEventDataSource: ContactDataSource = {
 
   buildTimelineQuery: (contactId) => sql`
     select id, occurred_at, jsonb_build_object(
-      'kind', 'change', 'action', replace(type, 'contact.', ''), 'actorName', ${domainEventActorName},
+      'kind', 'change', 'action', replace(type, 'contact.', ''),
+      'actorType', actor_type, 'actorName', ${domainEventActorName},
       'changedFields', coalesce(data -> 'changedFields', '[]'), 'stage', data -> 'stage', 'subjectName', ${subjectName}
     )
     from domain_events where entity_id = ${contactId} and type in (${sql.join(CHANGE_EVENT_TYPES)})

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { timestampSchema } from '../../infrastructure/http/common.schemas.ts';
+import { actorTypeSchema, timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 
 export const conversationActivitySchema = z
   .object({
@@ -17,7 +17,7 @@ export const conversationActivitySchema = z
       'follow_up_cancelled',
       'follow_up_completed',
     ]),
-    actorType: z.enum(['member', 'contact', 'automation', 'system']),
+    actorType: actorTypeSchema,
     actorId: z.uuid().nullable(),
     actorName: z.string().nullable(),
     assigneeId: z.uuid().nullable(),

@@ -1,6 +1,7 @@
 import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import type { DB, Notes } from '../../infrastructure/database/schema.generated.ts';
+import { buildAuthorName } from '../../infrastructure/events/actor-name.repository.ts';
 import {
   createPage,
   decodeCursor,
@@ -21,7 +22,7 @@ const noteColumns = [
   ),
   'conversationId',
   'authorId',
-  sql<string | null>`(select name from members where id = notes.author_id)`.as('authorName'),
+  buildAuthorName(sql`notes.author_id`, sql`entity_id = notes.id and type = 'note.created'`).as('authorName'),
   'body',
   sql<Mention[]>`mentions`.as('mentions'),
   attachmentsColumn,

@@ -1,6 +1,7 @@
 import { type Insertable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import type { DB, TicketComments } from '../../infrastructure/database/schema.generated.ts';
+import { buildAuthorName } from '../../infrastructure/events/actor-name.repository.ts';
 import { createPage, decodeCursor, type Page, sequenceCursorSchema } from '../../infrastructure/http/pagination.ts';
 import { attachmentsColumn } from '../files/files.repository.ts';
 import type { Mention } from '../mentions/mentions.schemas.ts';
@@ -13,7 +14,10 @@ const commentColumns = [
   'sequence',
   'version',
   'authorId',
-  sql<string | null>`(select name from members where id = ticket_comments.author_id)`.as('authorName'),
+  buildAuthorName(
+    sql`ticket_comments.author_id`,
+    sql`entity_id = ticket_comments.ticket_id and data ->> 'commentId' = ticket_comments.id::text`,
+  ).as('authorName'),
   'body',
   sql<Mention[]>`mentions`.as('mentions'),
   attachmentsColumn,

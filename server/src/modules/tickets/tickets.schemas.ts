@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { timestampSchema } from '../../infrastructure/http/common.schemas.ts';
+import { actorTypeSchema, timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 import { excerptSchema } from '../../infrastructure/search/search.schemas.ts';
 import { channelTypeSchema } from '../channels/channels.schemas.ts';
 import { attachmentSchema } from '../files/files.schemas.ts';
@@ -116,7 +116,7 @@ export const ticketActivitySchema = z
   .object({
     id: z.uuid(),
     type: z.enum(['assigned', 'status_changed', 'priority_changed', 'category_changed', 'deadline_missed', 'rated']),
-    actorType: z.enum(['member', 'contact', 'automation', 'system']),
+    actorType: actorTypeSchema,
     actorId: z.uuid().nullable(),
     actorName: z.string().nullable(),
     subjectName: z.string().nullable().meta({ description: 'The new assignee or category.' }),

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/display/icon';
 import { useContactFieldDisplay } from '@/domains/contacts/use-contact-field-display.hook';
@@ -23,15 +24,22 @@ const CHANGE_ICONS: Record<ContactChange['action'], IconName> = {
   merge_undone: 'git-branch',
 };
 
+function describeActor(t: TFunction, { actorType, actorName }: ContactChange): string | undefined {
+  if (actorName === null) return undefined;
+  return actorType === 'automation'
+    ? t('contactRecord.timeline.automationActor', { name: actorName })
+    : t('contactRecord.timeline.actor', { name: getFirstName(actorName) });
+}
+
 export function ContactChangeRow({ change }: { change: ContactChange }): ReactElement {
-  const { action, actorName, changedFields, stage, subjectName, occurredAt } = change;
+  const { action, changedFields, stage, subjectName, occurredAt } = change;
   const { t } = useTranslation();
   const { getLabel } = useContactFieldDisplay();
   const details = [
     changedFields.map(getLabel).filter(Boolean).join(', '),
     stage && t(`contacts.stages.${stage}`),
     action === 'owner_changed' && subjectName === null ? t('contactRecord.noOwner') : subjectName,
-    actorName && t('contactRecord.timeline.actor', { name: getFirstName(actorName) }),
+    describeActor(t, change),
   ];
   return (
     <TimelineRow

@@ -107,6 +107,7 @@ export const en = {
     dayAndTime: '{{day}} at {{time}}',
     noteBy: 'Note by {{name}}',
     actor: 'by {{name}}',
+    automationActor: 'by “{{name}}”',
     followUps: { set: 'Follow-up set', cancelled: 'Follow-up cancelled', completed: 'Follow-up done' },
     changes: {
       created: 'Contact created',

@@ -110,6 +110,7 @@ export const es: TranslationOf<typeof en> = {
     dayAndTime: '{{day}}, {{time}}',
     noteBy: 'Nota de {{name}}',
     actor: 'por {{name}}',
+    automationActor: 'por «{{name}}»',
     followUps: { set: 'Seguimiento programado', cancelled: 'Seguimiento cancelado', completed: 'Seguimiento hecho' },
     changes: {
       created: 'Contacto creado',
