@@ -5,7 +5,7 @@ import { createTestContact, mergeTestContacts } from '../factories/contact.facto
 import { createTestConversation, listConversationIds } from '../factories/conversation.factory.ts';
 import { countStoredObjects, downloadTestFile, PDF_CONTENT, uploadTestFile } from '../factories/file.factory.ts';
 import { listNotifications } from '../factories/notification.factory.ts';
-import { createTestTicket, getTestTicket, postTestTicket } from '../factories/ticket.factory.ts';
+import { createTestTicket, getTestTicket, postTestComment, postTestTicket } from '../factories/ticket.factory.ts';
 import { runDueJobs } from '../support/jobs.ts';
 
 describe('a ticket linked to a conversation', () => {
@@ -114,6 +114,36 @@ describe('a ticket linked to a conversation', () => {
     expect(await listNotifications(company.manager, 'linked_ticket_resolved')).toMatchObject([
       { entityId: conversation.id, preview: '#1 Card reader is offline' },
     ]);
+  });
+
+  it('makes a follow-up due when the ticket that it duplicates is resolved', async () => {
+    const original = await createTestTicket(company.manager);
+    await company.manager.client.post(`${ticket.path}/duplicate`, { originalTicketId: original.id });
+
+    await company.manager.client.patch(original.path, { status: 'resolved' });
+    await runDueJobs();
+
+    expect(await listConversationIds(company.agent, 'filter=follow_up_due&status=open')).toEqual([conversation.id]);
+  });
+
+  it('hides its copied files while the contact is deleted', async () => {
+    await company.manager.client.delete(`/contacts/${conversation.contactId}`);
+
+    const response = await company.member.client.get(`/files/${ticket.link.attachments[0].storageKey}`);
+
+    expect(response.status).toBe(404);
+  });
+
+  it('keeps its public notifications for an agent who is no longer the assignee', async () => {
+    const otherAgent = await addTestMember(company);
+    await company.manager.client.patch(ticket.path, { assigneeId: otherAgent.id });
+    await postTestComment(company.manager, ticket);
+    await runDueJobs();
+
+    await company.manager.client.patch(ticket.path, { assigneeId: null });
+    await runDueJobs();
+
+    expect(await listNotifications(otherAgent, 'ticket_comment')).toHaveLength(1);
   });
 
   it('stays without its excerpt when the contact is erased', async () => {

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createTicketComment } from '../../src/modules/ticket-comments/ticket-comments.service.ts';
+import { setTicketStatus } from '../../src/modules/tickets/ticket-status.service.ts';
+import { getTicketForUpdate } from '../../src/modules/tickets/tickets.service.ts';
 import { runAsSystem } from '../factories/company.factory.ts';
 import { createTestTicket, createTicketScenario, getTestTicket, postTestComment } from '../factories/ticket.factory.ts';
 import { listDomainEvents } from '../support/domain-events.ts';
@@ -88,6 +90,16 @@ describe('deadlines', () => {
 
     expect(response.body.firstResponse.dueAt).toBe('2027-01-12T13:00:00.000Z');
   });
+
+  it('keeps the target of a resolution that was reached before the priority changed', async () => {
+    const { manager, ticket } = await createTicketScenario({ priority: 'urgent' });
+    clock.advanceTime({ hours: 5 });
+    await manager.client.patch(ticket.path, { status: 'resolved' });
+
+    const response = await manager.client.patch(ticket.path, { priority: 'low' });
+
+    expect(response.body.resolution.dueAt).toBe('2027-01-12T13:00:00.000Z');
+  });
 });
 
 describe('the first response', () => {
@@ -102,6 +114,21 @@ describe('the first response', () => {
     await postTestComment(scenario[actor], scenario.ticket, { visibility });
 
     expect((await getTestTicket(scenario.raiser, scenario.ticket)).firstResponse.elapsedMinutes).toBe(expected);
+  });
+
+  it("is not the raiser's comment that ends an automatic waiting status", async () => {
+    const { company, raiser, ticket } = await createTicketScenario();
+    await runAsSystem(company, async (context) => {
+      const startedTicket = await setTicketStatus(context, await getTicketForUpdate(context, ticket.id), 'in_progress');
+      await setTicketStatus(context, startedTicket, 'waiting');
+    });
+
+    await postTestComment(raiser, ticket);
+
+    expect(await getTestTicket(raiser, ticket)).toMatchObject({
+      status: 'in_progress',
+      firstResponse: { completedAt: null },
+    });
   });
 
   it('is never an automatic comment', async () => {

@@ -81,6 +81,19 @@ describe('ticket notifications', () => {
     ]);
   });
 
+  it('tells the raiser of a duplicate when the original is withdrawn', async () => {
+    const { company, manager, raiser, ticket: original } = await createTicketScenario();
+    const duplicate = await createTestTicket(company.agent);
+    await manager.client.post(`${duplicate.path}/duplicate`, { originalTicketId: original.id });
+
+    await raiser.client.patch(original.path, { status: 'closed' });
+    await runDueJobs();
+
+    expect(await listNotifications(company.agent, 'ticket_original_closed')).toMatchObject([
+      { entityId: duplicate.id },
+    ]);
+  });
+
   it('removes the notification of a deleted comment', async () => {
     const scenario = await createTicketScenario();
     const { body: comment } = await postTestComment(scenario.manager, scenario.ticket);

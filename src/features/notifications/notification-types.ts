@@ -50,6 +50,7 @@ export const NOTIFICATION_DEFINITIONS: Record<NotificationType, NotificationDefi
     tone: 'success',
     getTarget: getTicketTarget,
   },
+  ticket_original_closed: { category: 'helpdesk', icon: 'close-circle', tone: 'warning', getTarget: getTicketTarget },
   ticket_deadline_near: { category: 'helpdesk', icon: 'time', tone: 'warning', getTarget: getTicketTarget },
   ticket_deadline_missed: { category: 'helpdesk', icon: 'alert-circle', tone: 'danger', getTarget: getTicketTarget },
   customer_message: { category: 'inbox', icon: 'chatbubble', tone: 'primary', getTarget: getConversationTarget },

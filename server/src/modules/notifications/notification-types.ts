@@ -36,6 +36,7 @@ const DEFINITIONS = {
   ticket_reopened: { category: 'helpdesk', minimumRole: 'member' },
   ticket_closed: { category: 'helpdesk', minimumRole: 'member' },
   ticket_original_resolved: { category: 'helpdesk', minimumRole: 'member' },
+  ticket_original_closed: { category: 'helpdesk', minimumRole: 'member' },
   ticket_deadline_near: { category: 'helpdesk', minimumRole: 'member' },
   ticket_deadline_missed: { category: 'helpdesk', minimumRole: 'member' },
   customer_message: { category: 'inbox', minimumRole: 'agent', entity: 'conversation', isCollapsible: true },

@@ -8,7 +8,7 @@ import { deleteNotifications } from '../notifications/notifications.service.ts';
 import { updateTicketDeadlines } from '../tickets/ticket-deadlines.service.ts';
 import { applyTicketStatus } from '../tickets/ticket-status.service.ts';
 import { emitCommentsChanged } from '../tickets/tickets.events.ts';
-import { assertCanManageTicket, assertNotClosed, canManageTicket, isRaiser } from '../tickets/tickets.policy.ts';
+import { assertCanManageTicket, assertNotClosed, canGiveFirstResponse, isRaiser } from '../tickets/tickets.policy.ts';
 import { findTicketRow, type TicketRow, updateTicketRow } from '../tickets/tickets.repository.ts';
 import { getTicketForUpdate, getTicketRow } from '../tickets/tickets.service.ts';
 import { assertCanDeleteComment, canReadComments } from './ticket-comments.policy.ts';
@@ -64,7 +64,7 @@ async function applyPublicComment(context: Context, { ticketId, sequence, create
   const ticket = await updateTicketRow(context, ticketId, { lastPublicSequence: sequence, lastActivityAt: createdAt });
   if (isRaiser(actor, ticket)) {
     if (ticket.status === 'waiting') await applyTicketStatus(context, ticket, 'in_progress');
-  } else if (ticket.firstRespondedAt === null && actor.type === 'member' && canManageTicket(actor, ticket)) {
+  } else if (ticket.firstRespondedAt === null && canGiveFirstResponse(actor, ticket)) {
     await updateTicketDeadlines(context, ticket, { firstRespondedAt: createdAt });
   }
 }

@@ -4,17 +4,12 @@ import { setConversationStatus } from '../conversations/conversation-status.serv
 import { findConversationForUpdate } from '../conversations/conversations.repository.ts';
 import { setFollowUp } from '../conversations/follow-up.service.ts';
 import { notifyMembers } from '../notifications/notifications.service.ts';
-import { findTicketRow } from '../tickets/tickets.repository.ts';
+import { findTicketRow, selectDuplicates, type TicketRow } from '../tickets/tickets.repository.ts';
 
-/** Brings the conversation of a resolved ticket back to the inbox, so that someone tells the customer. */
-export async function requestCustomerFollowUp(
-  context: Context,
-  event: DomainEvent<'ticket.status_changed'>,
-): Promise<void> {
-  if (event.data.status !== 'resolved') return;
-  const ticket = await findTicketRow(context, event.entityId);
-  // Reopening clears resolvedAt.
-  if (!ticket?.conversationId || ticket.resolvedAt === null) return;
+type StatusEvent = DomainEvent<'ticket.status_changed'>;
+
+async function reopenLinkedConversation(context: Context, ticket: TicketRow, event: StatusEvent): Promise<void> {
+  if (ticket.conversationId === null) return;
   const lockedConversation = await findConversationForUpdate(context, ticket.conversationId);
   if (!lockedConversation || lockedConversation.isContactDeleted) return;
 
@@ -31,4 +26,15 @@ export async function requestCustomerFollowUp(
     occurredAt: event.occurredAt,
     preview: `#${ticket.number} ${ticket.title}`,
   });
+}
+
+/** Reopens the conversations of a resolved ticket and of its duplicates, so that someone tells each customer. */
+export async function requestCustomerFollowUp(context: Context, event: StatusEvent): Promise<void> {
+  if (event.data.status !== 'resolved') return;
+  const resolvedTicket = await findTicketRow(context, event.entityId);
+  // Reopening clears resolvedAt.
+  if (!resolvedTicket?.resolvedAt) return;
+
+  const duplicates = await selectDuplicates(context, resolvedTicket.id);
+  for (const ticket of [resolvedTicket, ...duplicates]) await reopenLinkedConversation(context, ticket, event);
 }

@@ -2,9 +2,6 @@ import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import type { NotificationReference } from '../notifications/notifications.repository.ts';
 import type { TicketComment } from '../ticket-comments/ticket-comments.schemas.ts';
-import type { TicketRow } from '../tickets/tickets.repository.ts';
-
-export type NotifiedTicket = Pick<TicketRow, 'id' | 'number' | 'title' | 'raisedBy'>;
 
 export async function selectManagerIds(context: Context): Promise<string[]> {
   const managers = await context.database
@@ -28,16 +25,7 @@ export async function selectCommentReaderIds(context: Context, comment: TicketCo
   return readers.map(({ memberId }) => memberId);
 }
 
-export function selectDuplicates(context: Context, originalTicketId: string): Promise<NotifiedTicket[]> {
-  return context.database
-    .selectFrom('tickets')
-    .select(['id', 'number', 'title', 'raisedBy'])
-    .where('companyId', '=', context.companyId)
-    .where('duplicateOfId', '=', originalTicketId)
-    .execute();
-}
-
-/** Of the tickets that the member cannot manage, keeps only the public notifications of those that they raised. */
+/** Of the tickets that the member cannot manage, keeps only the public notifications of those that they can view. */
 export async function deleteUnmanagedTicketNotifications(
   context: Context,
   memberId: string,
@@ -48,7 +36,10 @@ export async function deleteUnmanagedTicketNotifications(
       and tickets.id = notifications.entity_id and members.id = notifications.member_id
       and members.role < 'manager' and tickets.assignee_id is distinct from members.id
       and (
-        tickets.raised_by is distinct from members.id
+        (
+          tickets.raised_by is distinct from members.id
+          and (members.role < 'agent' or not exists (select from ticket_links where ticket_id = tickets.id))
+        )
         or exists (select from ticket_comments where id = notifications.source_id and visibility = 'internal')
       )
     returning notifications.id, notifications.member_id

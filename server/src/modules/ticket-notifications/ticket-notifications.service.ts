@@ -8,18 +8,17 @@ import { notifyMembers } from '../notifications/notifications.service.ts';
 import { canReadComments } from '../ticket-comments/ticket-comments.policy.ts';
 import { findComment } from '../ticket-comments/ticket-comments.repository.ts';
 import type { TicketComment } from '../ticket-comments/ticket-comments.schemas.ts';
-import type { TicketRow } from '../tickets/tickets.repository.ts';
+import { isFinishedStatus } from '../tickets/tickets.policy.ts';
+import { selectDuplicates, type TicketRow } from '../tickets/tickets.repository.ts';
 import {
   deleteUnmanagedTicketNotifications,
-  type NotifiedTicket,
   selectCommentReaderIds,
-  selectDuplicates,
   selectManagerIds,
 } from './ticket-notifications.repository.ts';
 
 interface TicketNotification {
   type: NotificationType;
-  ticket: NotifiedTicket;
+  ticket: TicketRow;
   event: Pick<DomainEvent, 'id' | 'actorId' | 'occurredAt'>;
   memberIds: (string | null)[];
   comment?: TicketComment;
@@ -105,12 +104,13 @@ export async function notifyAboutStatus(
 
   const memberIds = status === 'waiting' ? [ticket.raisedBy] : [ticket.raisedBy, ticket.assigneeId];
   await notifyAboutTicket(context, { type: `ticket_${status}`, ticket, event, memberIds });
-  if (status === 'resolved') await notifyDuplicateRaisers(context, event);
+  if (isFinishedStatus(status)) await notifyDuplicateRaisers(context, event);
 }
 
 /** Each notification opens the raiser's own ticket, because they may not see the original. */
 async function notifyDuplicateRaisers(context: Context, event: DomainEvent<'ticket.status_changed'>): Promise<void> {
+  const type = event.data.status === 'resolved' ? 'ticket_original_resolved' : 'ticket_original_closed';
   for (const ticket of await selectDuplicates(context, event.entityId)) {
-    await notifyAboutTicket(context, { type: 'ticket_original_resolved', ticket, event, memberIds: [ticket.raisedBy] });
+    await notifyAboutTicket(context, { type, ticket, event, memberIds: [ticket.raisedBy] });
   }
 }

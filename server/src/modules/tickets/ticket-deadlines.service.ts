@@ -39,10 +39,11 @@ export async function updateTicketDeadlines(
 ): Promise<TicketRow> {
   const schedule = await getBusinessHours(context);
   const changedTicket = { ...ticket, ...changes };
+  const isStillResolved = ticket.resolvedAt !== null && changedTicket.resolvedAt !== null;
+  // A completed deadline stays measured against the target of its time.
   const deadlines = {
-    // A response that has been given stays measured against the target of its time.
     ...(ticket.firstRespondedAt === null && calculateFirstResponse(schedule, changedTicket)),
-    ...calculateResolution(schedule, changedTicket),
+    ...(!isStillResolved && calculateResolution(schedule, changedTicket)),
   };
   // An alert that has moved into the future is recorded again when its new time comes.
   const futureAlertKeys = listDeadlineAlerts({ ...changedTicket, ...deadlines })

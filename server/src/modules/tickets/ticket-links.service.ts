@@ -67,5 +67,7 @@ export async function getTicketLink(context: RequestContext, ticket: TicketRow):
 
 export async function canDownloadLinkFiles(context: RequestContext, linkId: string): Promise<boolean> {
   const ticketId = await findLinkedTicketId(context, linkId);
-  return ticketId !== undefined && canDownloadTicketFiles(context, ticketId);
+  // The link of a deleted contact is hidden, and so are its files.
+  if (ticketId === undefined || !(await findTicketLink(context, ticketId))) return false;
+  return canDownloadTicketFiles(context, ticketId);
 }

@@ -10,7 +10,7 @@ import { isTimerRunning } from './ticket-deadlines.ts';
 import { upsertUnseenChange } from './ticket-reads.repository.ts';
 import { findTransitionError, getReopenWindowEnd } from './ticket-transitions.ts';
 import { emitTicketChanged } from './tickets.events.ts';
-import { isRaiser } from './tickets.policy.ts';
+import { canGiveFirstResponse, isRaiser } from './tickets.policy.ts';
 import { findTicketForUpdate, type TicketRow, updateTicketRow } from './tickets.repository.ts';
 
 export const autoCloseJob = defineJob<{ ticketId: string }>('tickets.auto_close');
@@ -32,8 +32,8 @@ function saveStatus(context: Context, ticket: TicketRow, status: TicketStatus): 
   const values = { status, closeReason, lastActivityAt: now };
   if (closeReason === 'completed') return updateTicketRow(context, ticket.id, values);
 
-  // Closing and reopening are no answer to the raiser, and neither is anything that an automation does.
-  const isResponse = context.actor.type === 'member' && status !== 'closed' && ticket.status !== 'resolved';
+  // Closing and reopening are no answer to the raiser.
+  const isResponse = canGiveFirstResponse(context.actor, ticket) && status !== 'closed' && ticket.status !== 'resolved';
   return updateTicketDeadlines(context, ticket, {
     ...values,
     pauses: isTimerRunning(status) ? endPause(ticket.pauses, now) : startPause(ticket.pauses, now),

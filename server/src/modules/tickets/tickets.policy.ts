@@ -21,6 +21,11 @@ export function canManageTicket(principal: Principal, ticket: TicketRow): boolea
   return hasManagerRights(principal) || principal.id === ticket.assigneeId;
 }
 
+/** An automation's comment or status change does not stop the first response timer. */
+export function canGiveFirstResponse(actor: Actor, ticket: TicketRow): boolean {
+  return actor.type === 'member' && canManageTicket(actor, ticket);
+}
+
 /** Agents share the inbox, so each of them may follow a ticket that is about a customer. */
 export function canViewTicket(principal: Principal, ticket: TicketRow): boolean {
   const isAgent = 'role' in principal && hasRole(principal, 'agent');

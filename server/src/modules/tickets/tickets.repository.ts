@@ -94,6 +94,10 @@ export function updateTicketRow(context: Context, ticketId: string, values: Upda
     .executeTakeFirstOrThrow();
 }
 
+export function selectDuplicates(context: Context, originalTicketId: string): Promise<TicketRow[]> {
+  return buildTicketQuery(context).where('duplicateOfId', '=', originalTicketId).orderBy('number').execute();
+}
+
 export async function moveDuplicates(context: Context, fromTicketId: string, toTicketId: string): Promise<void> {
   await context.database
     .updateTable('tickets')

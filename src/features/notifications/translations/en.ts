@@ -51,6 +51,7 @@ export const en = {
     ticket_reopened: '{{actor}} reopened this request',
     ticket_closed: '{{actor}} closed this request',
     ticket_original_resolved: 'The request that covers yours was resolved',
+    ticket_original_closed: 'The request that covers yours was closed without being resolved',
     ticket_deadline_near: 'The deadline is close',
     ticket_deadline_missed: 'The deadline was missed',
     conversation_mention: '{{actor}} mentioned you in a note',

@@ -54,6 +54,7 @@ export const es: TranslationOf<typeof en> = {
     ticket_reopened: '{{actor}} reabrió esta solicitud',
     ticket_closed: '{{actor}} cerró esta solicitud',
     ticket_original_resolved: 'Se resolvió la solicitud que incluye la tuya',
+    ticket_original_closed: 'La solicitud que incluye la tuya se cerró sin resolverse',
     ticket_deadline_near: 'El plazo está a punto de vencer',
     ticket_deadline_missed: 'El plazo ha vencido',
     conversation_mention: '{{actor}} te mencionó en una nota',
