@@ -54,7 +54,7 @@ export function createTicketListQuery(listFilter: TicketListFilter): PaginatedQu
 export function createTicketSearchQuery(term: string): PaginatedQuery<TicketMatch> {
   return definePaginatedQuery({
     key: `ticket-search:${term}`,
-    dependsOn: [{ resource: 'ticket' }],
+    dependsOn: [{ resource: 'ticket' }, { resource: 'ticket_comments' }],
     fetchPage: (pageQuery) => searchTickets({ query: { ...pageQuery, term } }),
   });
 }

@@ -16,14 +16,14 @@ export function DaySeparator({ date }: { date: string }): ReactElement {
   );
 }
 
-export function UnreadSeparator(): ReactElement {
+export function UnreadSeparator({ label }: { label?: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Row style={styles.separator}>
       <View style={styles.line} />
       <AppText variant="caption" weight="semibold" color="primary">
-        {t('messaging.newMessages')}
+        {label ?? t('messaging.newMessages')}
       </AppText>
       <View style={styles.line} />
     </Row>

@@ -17,9 +17,11 @@ interface UnsentNoteContentProps {
   entry: OutboxEntry<{ body: string }>;
   /** The draft that a cancelled upload returns to. */
   draftKey: string;
+  /** Follows the sending status in the byline. */
+  label?: string;
 }
 
-export function UnsentNoteContent({ entry, draftKey }: UnsentNoteContentProps): ReactElement {
+export function UnsentNoteContent({ entry, draftKey, label }: UnsentNoteContentProps): ReactElement {
   const { t } = useTranslation();
   const { member } = useProfile();
   const pendingStatus = useIsOnline() ? 'sending' : 'queued';
@@ -30,7 +32,7 @@ export function UnsentNoteContent({ entry, draftKey }: UnsentNoteContentProps): 
       <NoteByline
         authorId={member.id}
         authorName={member.name}
-        detail={hasFailed ? '' : t(`messaging.status.${pendingStatus}`)}
+        detail={[!hasFailed && t(`messaging.status.${pendingStatus}`), label].filter(Boolean).join(' · ')}
       />
       {entry.payload.body !== '' && <MessageText text={entry.payload.body} />}
       <AttachmentList files={entry.files} />

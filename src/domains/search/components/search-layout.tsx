@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { useDebouncedValue } from '@/infrastructure/use-debounced-value.hook';
 import { useStyles } from './search-layout.styles';
 
-const MIN_TERM_LENGTH = 2;
+const DEFAULT_MIN_TERM_LENGTH = 2;
 // The API's limit. The start of a longer pasted text still finds its message.
 export const MAX_TERM_LENGTH = 100;
 
@@ -18,10 +18,12 @@ interface SearchLayoutProps {
   placeholder: string;
   /** Shown until the term is long enough. */
   introduction: { title: string; message: string };
+  minTermLength?: number;
   children: (term: string) => ReactElement;
 }
 
-export function SearchLayout({ placeholder, introduction, children }: SearchLayoutProps): ReactElement {
+export function SearchLayout(props: SearchLayoutProps): ReactElement {
+  const { placeholder, introduction, minTermLength = DEFAULT_MIN_TERM_LENGTH, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -44,7 +46,7 @@ export function SearchLayout({ placeholder, introduction, children }: SearchLayo
         </Row>
       }
     >
-      {term.length >= MIN_TERM_LENGTH ? children(term) : <EmptyState icon="search" {...introduction} />}
+      {term.length >= minTermLength ? children(term) : <EmptyState icon="search" {...introduction} />}
     </Screen>
   );
 }

@@ -68,9 +68,10 @@ async function fetchSource(params: TicketSourceParams): Promise<TicketSource> {
   return { previousTicket, customer: link?.customer ?? undefined, defaultValues: { title, categoryId, priority } };
 }
 
-export function createTicketSourceQuery(params: TicketSourceParams): Query<TicketSource> {
+/** The form reads its default values once, so `routeKey` keeps it from starting with an earlier visit's excerpt. */
+export function createTicketSourceQuery(params: TicketSourceParams, routeKey: string): Query<TicketSource> {
   return {
-    key: `ticket-source:${getSourceKey(params)}`,
+    key: `ticket-source:${routeKey}:${getSourceKey(params)}`,
     dependsOn: [],
     fetchData: async () => ({ data: await fetchSource(params) }),
   };

@@ -32,11 +32,11 @@ function FormSkeleton(): ReactElement {
   );
 }
 
-export function NewTicketScreen({ route: { params = {} } }: ScreenProps<'NewTicket'>): ReactElement {
+export function NewTicketScreen({ route: { key: routeKey, params = {} } }: ScreenProps<'NewTicket'>): ReactElement {
   const { t } = useTranslation();
   const sourceKey = getSourceKey(params);
   const categoriesQuery = useQuery(ticketCategoriesQuery);
-  const sourceQuery = useQuery(createTicketSourceQuery(params), { isEnabled: sourceKey !== '' });
+  const sourceQuery = useQuery(createTicketSourceQuery(params, routeKey), { isEnabled: sourceKey !== '' });
   const source = sourceKey === '' ? {} : sourceQuery.data;
 
   if (source && categoriesQuery.data) {

@@ -39,6 +39,8 @@ export function TicketSearchScreen(): ReactElement {
   return (
     <SearchLayout
       placeholder={t('tickets.search')}
+      // A ticket number can be a single digit.
+      minTermLength={1}
       introduction={{ title: t('helpdesk.search.title'), message: t('helpdesk.search.message') }}
     >
       {(term) => <TicketMatchList term={term} />}

@@ -74,6 +74,17 @@ it('queues a comment while offline', async () => {
   expect(await screen.findByText('Queued')).toBeOnTheScreen();
 });
 
+it('labels a queued internal note', async () => {
+  await renderTicket();
+  fireEvent.press(await screen.findByText('Internal note'));
+  fireEvent.changeText(screen.getByLabelText('Add an internal note'), 'Third one this month.');
+  setOnline(false);
+
+  fireEvent.press(screen.getByLabelText('Send'));
+
+  expect(await screen.findByText('Queued · Internal note')).toBeOnTheScreen();
+});
+
 it('shows a comment that arrives while the screen is open', async () => {
   await renderTicket(OWN_TICKET);
   await screen.findByLabelText('Add a comment');

@@ -93,7 +93,7 @@ export function TicketThread({ ticket, onOpenSheet }: TicketControlProps): React
             {!isSameDay(items[index - 1]?.occurredAt ?? ticket.createdAt, item.occurredAt) && (
               <DaySeparator date={item.occurredAt} />
             )}
-            {item.id === firstUnreadId && <UnreadSeparator />}
+            {item.id === firstUnreadId && <UnreadSeparator label={t('helpdesk.comments.unread')} />}
             <ThreadItemView item={item} />
           </>
         )}

@@ -88,6 +88,7 @@ export const en = {
     placeholders: { public: 'Add a comment', internal: 'Add an internal note' },
     internalHint: 'Only managers and the assignee see internal notes',
     actions: 'Comment actions',
+    unread: 'New comments',
     showEarlier: 'Show earlier activity',
     noDescription: 'No description',
     offline: 'Offline. Your comments will be sent when you’re back online.',

@@ -100,6 +100,7 @@ export const es: TranslationOf<typeof en> = {
     placeholders: { public: 'Añade un comentario', internal: 'Añade una nota' },
     internalHint: 'Solo los responsables y la persona asignada ven las notas internas',
     actions: 'Acciones del comentario',
+    unread: 'Comentarios nuevos',
     showEarlier: 'Ver la actividad anterior',
     noDescription: 'Sin descripción',
     offline: 'Sin conexión. Tus comentarios se enviarán cuando vuelvas a conectarte.',
