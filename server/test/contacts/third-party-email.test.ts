@@ -22,7 +22,9 @@ describe("a contact who is copied on another contact's email thread", () => {
   });
 
   async function replyInThread(body) {
-    await channel.pipeEmail(createRawEmail({ From: contact.email, References: threadMessageId }, body));
+    await channel.pipeEmail(
+      createRawEmail({ From: contact.email, Cc: 'amara@okafor.example', References: threadMessageId }, body),
+    );
     await runDueJobs();
   }
 

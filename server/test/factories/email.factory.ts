@@ -44,8 +44,8 @@ export async function listThreads({ agent }) {
   );
 }
 
-/** For a company without other conversations. */
+/** For a company without other email conversations. */
 export async function createTestEmailConversation(company, channel, headers = {}) {
   await channel.pipeEmail(createRawEmail(headers));
-  return (await listThreads(company))[0];
+  return (await listThreads(company)).find((thread) => thread.channel === 'email');
 }

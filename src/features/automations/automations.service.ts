@@ -75,9 +75,19 @@ export function createDryRunQuery(
   };
 }
 
+const submittedAutomationIds = new Set<string>();
+
+async function submitNewAutomation({ id, ...rule }: NewAutomation): Promise<{ data: Automation }> {
+  const isRetry = submittedAutomationIds.has(id);
+  submittedAutomationIds.add(id);
+  const response = await createAutomation({ body: { ...rule, id } });
+  // A repeated id returns the first attempt's rule, which lacks any edit made since.
+  return isRetry ? replaceAutomationRule({ path: { automationId: id }, body: rule }) : response;
+}
+
 export function saveAutomation({ id, ...rule }: NewAutomation, isNew: boolean): Promise<Automation> {
   const request = isNew
-    ? createAutomation({ body: { ...rule, id } })
+    ? submitNewAutomation({ ...rule, id })
     : replaceAutomationRule({ path: { automationId: id }, body: rule });
   return runMutation({ request, changes: { resource: 'automation', id } });
 }

@@ -39,7 +39,7 @@ function DeadlineCard({ title, deadline, status }: DeadlineCardProps): ReactElem
           color={tone === 'danger' || tone === 'warning' ? tone : 'text'}
           isFlexible
         >
-          {dueTime ? `${dueTime} · ${label}` : label}
+          {dueTime ? `${dueTime}\n${label}` : label}
         </AppText>
       </Row>
     </Card>

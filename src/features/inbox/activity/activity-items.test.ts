@@ -6,7 +6,7 @@ function buildItem(type, time) {
 
 function listMergedIds(items, activityTimes, range = { hasOlderItems: false }) {
   const activities = activityTimes.map((time) => buildItem('activity', time));
-  return insertActivityItems(items, activities, range).map(({ id }) => id);
+  return insertActivityItems(items, activities, [], range).map(({ id }) => id);
 }
 
 describe('insertActivityItems', () => {
