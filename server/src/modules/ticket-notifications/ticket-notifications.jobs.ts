@@ -35,7 +35,7 @@ export const ticketNotificationSubscribers = [
   }),
   defineTicketSubscriber('ticket.assigned', async (context, ticket, event) => {
     const { assigneeId, previousAssigneeId } = event.data;
-    if (previousAssigneeId) await deleteInaccessibleNotifications(context, previousAssigneeId);
+    if (previousAssigneeId) await deleteInaccessibleNotifications(context, previousAssigneeId, event.entityId);
     // A later assignment has its own event.
     if (ticket.assigneeId !== assigneeId) return;
     await notifyAboutTicket(context, { type: 'ticket_assigned', ticket, event, memberIds: [assigneeId] });

@@ -29,10 +29,12 @@ export async function selectCommentReaderIds(context: Context, comment: TicketCo
 export async function deleteUnmanagedTicketNotifications(
   context: Context,
   memberId: string,
+  ticketId: string | undefined,
 ): Promise<NotificationReference[]> {
   const { rows } = await sql<NotificationReference>`
     delete from notifications using tickets, members
     where notifications.company_id = ${context.companyId} and notifications.member_id = ${memberId}
+      and ${ticketId ? sql`tickets.id = ${ticketId}` : sql`true`}
       and tickets.id = notifications.entity_id and members.id = notifications.member_id
       and members.role < 'manager' and tickets.assignee_id is distinct from members.id
       and (

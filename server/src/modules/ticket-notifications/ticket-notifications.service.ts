@@ -46,8 +46,13 @@ export async function listResponsibleMemberIds(context: Context, { assigneeId }:
   return assigneeId ? [assigneeId] : selectManagerIds(context);
 }
 
-export async function deleteInaccessibleNotifications(context: Context, memberId: string): Promise<void> {
-  emitNotificationsChanged(context, await deleteUnmanagedTicketNotifications(context, memberId));
+/** Without `ticketId`, it checks all of the member's notifications. */
+export async function deleteInaccessibleNotifications(
+  context: Context,
+  memberId: string,
+  ticketId?: string,
+): Promise<void> {
+  emitNotificationsChanged(context, await deleteUnmanagedTicketNotifications(context, memberId, ticketId));
 }
 
 /** A mentioned member may have lost access between the comment and this job. */
