@@ -1,7 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
+export function buildUnreadCounts(overrides = {}) {
+  return {
+    inbox: 0,
+    helpdesk: 0,
+    notifications: 0,
+    ...overrides,
+  };
+}
+
 export function buildHome(overrides = {}) {
   return {
+    unreadCounts: buildUnreadCounts(),
     priorityItems: [],
     ...overrides,
   };

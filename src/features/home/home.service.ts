@@ -10,6 +10,8 @@ export const homeQuery: Query<Home> = {
     { resource: 'business_hours' },
     { resource: 'ticket' },
     { resource: 'ticket_comments' },
+    { resource: 'notification' },
+    { resource: 'member' },
   ],
   fetchData: () => getHome(),
   persistSchema: zHome,

@@ -11,11 +11,21 @@ const priorityItemSchema = z
   })
   .meta({ id: 'PriorityItem' });
 
+const unreadCountsSchema = z
+  .object({
+    inbox: z.int32().nullable().meta({ description: 'Null without inbox access.' }),
+    helpdesk: z.int32(),
+    notifications: z.int32(),
+  })
+  .meta({ id: 'UnreadCounts' });
+
 export const homeSchema = z
   .object({
+    unreadCounts: unreadCountsSchema,
     priorityItems: z.array(priorityItemSchema).meta({ description: 'Earliest dueAt first.' }),
   })
   .meta({ id: 'Home' });
 
 export type PriorityItem = z.infer<typeof priorityItemSchema>;
+export type UnreadCounts = z.infer<typeof unreadCountsSchema>;
 export type Home = z.infer<typeof homeSchema>;

@@ -4,6 +4,7 @@ import { hasRole } from '../members/members.policy.ts';
 import type { Home, PriorityItem } from './home.schemas.ts';
 import { listDueFollowUpItems, listWaitingCustomerItems } from './inbox-priority-items.service.ts';
 import { selectDueTicketItems } from './ticket-priority-items.repository.ts';
+import { getUnreadCounts } from './unread-counts.service.ts';
 
 const MAX_PRIORITY_ITEM_COUNT = 5;
 // Lower than the total, so that a backlog in one source cannot hide the others.
@@ -32,7 +33,6 @@ async function listPriorityItems(context: RequestContext): Promise<PriorityItem[
 }
 
 export async function getHome(context: RequestContext): Promise<Home> {
-  return {
-    priorityItems: await listPriorityItems(context),
-  };
+  const [unreadCounts, priorityItems] = await Promise.all([getUnreadCounts(context), listPriorityItems(context)]);
+  return { unreadCounts, priorityItems };
 }

@@ -6,7 +6,6 @@ import type { IconName } from '@/components/display/icon';
 import { IconTile } from '@/components/display/icon-tile';
 import { Card } from '@/components/layout/card';
 import { Row } from '@/components/layout/stack';
-import { SkeletonBlock } from '@/components/states/skeleton';
 import type { Tone } from '@/styles/theme';
 import { useStyles } from './unread-tile.styles';
 
@@ -14,8 +13,7 @@ interface UnreadTileProps {
   icon: IconName;
   tone: Tone;
   label: string;
-  /** Undefined while it loads. */
-  count: number | undefined;
+  count: number;
   onPress: () => void;
 }
 
@@ -30,13 +28,9 @@ export function UnreadTile({ icon, tone, label, count, onPress }: UnreadTileProp
     >
       <Row>
         <IconTile icon={icon} tone={tone} size={32} />
-        {count === undefined ? (
-          <SkeletonBlock width={20} height={20} />
-        ) : (
-          <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
-            {formatBadgeCount(count)}
-          </AppText>
-        )}
+        <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          {formatBadgeCount(count)}
+        </AppText>
       </Row>
       <AppText variant="bodySmall" weight="semibold" numberOfLines={1}>
         {label}

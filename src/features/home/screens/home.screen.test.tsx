@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildHome, buildPriorityItem } from '@test/factories/home.factory';
+import { buildHome, buildPriorityItem, buildUnreadCounts } from '@test/factories/home.factory';
 import { DROPPED_CONNECTION } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
 import { server } from '@test/test-session';
@@ -11,7 +11,7 @@ describe('HomeScreen', () => {
   });
 
   it('shows the unread count on the bell', async () => {
-    server.respondTo('GET /notifications/counts', { unread: 3 });
+    server.respondTo('GET /home', buildHome({ unreadCounts: buildUnreadCounts({ notifications: 3 }) }));
 
     await renderScreen(HomeScreen);
 
