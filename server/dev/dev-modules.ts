@@ -1,6 +1,7 @@
 import type { ServerModule } from '../src/infrastructure/server-module.ts';
 import { devPageModule } from './dev-page/dev-page.module.ts';
 import { emailPanelModule } from './email/email-panel.module.ts';
+import { mailPanelModule } from './mail/mail-panel.module.ts';
 import { shopModule } from './shop/shop.module.ts';
 import { testCompaniesModule } from './test-companies.module.ts';
 import { whatsappPanelModule } from './whatsapp/whatsapp-panel.module.ts';
@@ -14,4 +15,5 @@ export const devModules: ServerModule[] = [
   devPageModule,
   emailPanelModule,
   whatsappPanelModule,
+  mailPanelModule,
 ];

@@ -13,6 +13,7 @@ import { createDatabaseIfMissing, createTemporaryDatabaseUrl, dropDatabase } fro
 import { loadDevConfig } from './dev-config.ts';
 import { devModules } from './dev-modules.ts';
 import logins from './logins.json' with { type: 'json' };
+import { fakeMailer } from './mail/fake-mailer.ts';
 import { seedEmptyDatabase } from './seed/seed.ts';
 
 // Browser tests pass this flag to get an empty database and file storage, which are deleted at exit.
@@ -38,6 +39,7 @@ await runEntryPoint(async () => {
     channelClients,
     logger,
     clock: systemClock,
+    mailer: fakeMailer,
     pushSender: socketPushSender,
     fileStorage: createLocalFileStorage(config.STORAGE_DIRECTORY),
   };

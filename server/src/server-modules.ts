@@ -18,6 +18,7 @@ import { emailModule } from './modules/email/email.module.ts';
 import { healthModule } from './modules/health/health.module.ts';
 import { homeModule } from './modules/home/home.module.ts';
 import { inboxAutomationsModule } from './modules/inbox-automations/inbox-automations.module.ts';
+import { mailModule } from './modules/mail/mail.module.ts';
 import { membersModule } from './modules/members/members.module.ts';
 import { messagesModule } from './modules/messages/messages.module.ts';
 import { newConversationsModule } from './modules/new-conversations/new-conversations.module.ts';
@@ -43,6 +44,7 @@ export const serverModules: ServerModule[] = [
   membersModule,
   teamsModule,
   filesModule,
+  mailModule,
   notificationsModule,
   businessHoursModule,
   homeModule,

@@ -25,4 +25,10 @@ export const devPanels: DevPanel[] = [
     description: 'Send text, files, a location or an order through the signed webhook.',
     color: '#1da851',
   },
+  {
+    path: '/dev/mail',
+    title: 'Sent mail',
+    description: 'Open the sign-up links, invitations, password resets and digests that Kontor sends.',
+    color: '#955500',
+  },
 ];

@@ -12,6 +12,8 @@ const configSchema = z.object({
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
   TOKEN_SECRET: z.string().min(32),
   ENCRYPTION_SECRET: z.string().min(32),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().includes('@').optional(),
   ALLOW_PRIVATE_ADDRESSES: z.stringbool().default(false),
   WHATSAPP_API_URL: z.url({ protocol: /^https?$/ }).default('https://graph.facebook.com/v24.0'),
   HOST: z.string().default('localhost'),

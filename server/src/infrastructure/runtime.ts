@@ -5,6 +5,7 @@ import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
 import type { DB } from './database/schema.generated.ts';
 import type { RateLimiter } from './http/rate-limiter.ts';
+import type { Mailer } from './mail/mailer.ts';
 import type { PushSender } from './push/push-sender.ts';
 import type { FileStorage } from './storage/file-storage.ts';
 
@@ -13,6 +14,7 @@ export interface Dependencies {
   config: Config;
   fileStorage: FileStorage;
   clock: Clock;
+  mailer: Mailer;
   pushSender: PushSender;
   logger: Logger;
 }

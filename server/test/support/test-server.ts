@@ -4,6 +4,7 @@ import path from 'node:path';
 import { inject, onTestFinished } from 'vitest';
 import { createDatabaseIfMissing, createTemporaryDatabaseUrl, dropDatabase } from '../../dev/database-admin.ts';
 import { loadDevConfig } from '../../dev/dev-config.ts';
+import { fakeMailer } from '../../dev/mail/fake-mailer.ts';
 import { createApp } from '../../src/app.ts';
 import { channelClients } from '../../src/channel-clients.ts';
 import { createLogger } from '../../src/infrastructure/logger.ts';
@@ -26,6 +27,7 @@ async function startInstance(environment) {
     config,
     channelClients,
     clock,
+    mailer: fakeMailer,
     pushSender: fakePushSender,
     fileStorage: createLocalFileStorage(config.STORAGE_DIRECTORY),
     logger: createLogger(config, { write: recordLogLine }),

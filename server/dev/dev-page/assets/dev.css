@@ -213,3 +213,25 @@ nav {
     border-top: 1px solid var(--border);
   }
 }
+
+.mail-list {
+  gap: 0;
+  padding: 8px;
+  a {
+    display: grid;
+    padding: 10px 12px;
+    border-radius: 8px;
+    overflow-wrap: anywhere;
+  }
+  a:hover,
+  a[aria-current] {
+    background: var(--primary-tint);
+  }
+}
+
+.mail-preview {
+  width: 100%;
+  height: 640px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+}

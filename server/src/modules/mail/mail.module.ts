@@ -1,0 +1,4 @@
+import type { ServerModule } from '../../infrastructure/server-module.ts';
+import { sendMailHandler } from './mail.jobs.ts';
+
+export const mailModule: ServerModule = { jobHandlers: [sendMailHandler] };

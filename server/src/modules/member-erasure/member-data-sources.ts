@@ -1,0 +1,8 @@
+import type { MemberDataSource } from './member-data-source.ts';
+import { createOwnedRowsSource } from './owned-rows.repository.ts';
+
+export const memberDataSources: MemberDataSource[] = [
+  // One per line: every kind of record that holds a member's personal data. They run in this order.
+  createOwnedRowsSource('authSessions'),
+  createOwnedRowsSource('teamMembers'),
+];
