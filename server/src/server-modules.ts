@@ -1,4 +1,5 @@
 import type { ServerModule } from './infrastructure/server-module.ts';
+import { attendanceModule } from './modules/attendance/attendance.module.ts';
 import { authModule } from './modules/auth/auth.module.ts';
 import { automationsModule } from './modules/automations/automations.module.ts';
 import { cannedResponsesModule } from './modules/canned-responses/canned-responses.module.ts';
@@ -47,6 +48,7 @@ export const serverModules: ServerModule[] = [
   mailModule,
   notificationsModule,
   businessHoursModule,
+  attendanceModule,
   homeModule,
   channelsModule,
   tagsModule,

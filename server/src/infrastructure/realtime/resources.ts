@@ -1,6 +1,9 @@
 /** The kinds of record that clients cache and refetch when they change. */
 export const RESOURCES = [
   // One per line; the app names them in its queries.
+  'attendance',
+  'team_attendance',
+  'shift',
   'automation',
   'canned_response',
   'contact_notes',

@@ -1,0 +1,94 @@
+import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import type { Context } from '../../infrastructure/context.ts';
+import type { AttendanceSessions, DB } from '../../infrastructure/database/schema.generated.ts';
+import type { AttendanceSession } from './attendance.schemas.ts';
+
+export type OpenSession = Pick<AttendanceSession, 'id' | 'memberId' | 'checkInAt' | 'flag'> & { cutoffAt: Date };
+
+const lateMinutes = sql<number | null>`(
+  select late_minutes from shifts
+  where member_id = attendance_sessions.member_id and arrived_at = check_in_at
+    and start_at between check_in_at - interval '26 hours' and check_in_at + interval '26 hours'
+  order by start_at limit 1
+)`;
+
+const hasPendingCorrection = sql<boolean>`exists (
+  select from attendance_corrections
+  where company_id = attendance_sessions.company_id and session_id = attendance_sessions.id and status = 'pending'
+)`;
+
+export function buildSessionQuery(context: Context): SelectQueryBuilder<DB, 'attendanceSessions', AttendanceSession> {
+  return context.database
+    .selectFrom('attendanceSessions')
+    .select(['id', 'memberId', 'date', 'checkInAt', 'checkOutAt', 'source', 'minutes', 'flag'])
+    .select([lateMinutes.as('lateMinutes'), hasPendingCorrection.as('hasPendingCorrection')])
+    .where('companyId', '=', context.companyId);
+}
+
+export function findSession(context: Context, sessionId: string): Promise<AttendanceSession | undefined> {
+  return buildSessionQuery(context).where('id', '=', sessionId).executeTakeFirst();
+}
+
+/** Selects the sessions of `date`, and the open session whatever its date. */
+export function selectCurrentSessions(context: Context, memberId: string, date: string): Promise<AttendanceSession[]> {
+  return buildSessionQuery(context)
+    .where('memberId', '=', memberId)
+    .where((where) => where.or([where('date', '=', date), where('checkOutAt', 'is', null)]))
+    .orderBy('checkInAt')
+    .execute();
+}
+
+export function findOpenSession(context: Context, memberId: string): Promise<OpenSession | undefined> {
+  return context.database
+    .selectFrom('attendanceSessions')
+    .select(['id', 'memberId', 'checkInAt', 'cutoffAt', 'flag'])
+    .where('companyId', '=', context.companyId)
+    .where('memberId', '=', memberId)
+    .where('checkOutAt', 'is', null)
+    .executeTakeFirst();
+}
+
+/** Returns false when `values` is an open session and the member already has one. */
+export async function insertSession(
+  context: Context,
+  values: Omit<Insertable<AttendanceSessions>, 'companyId'>,
+): Promise<boolean> {
+  const result = await context.database
+    .insertInto('attendanceSessions')
+    .values({ ...values, companyId: context.companyId })
+    .onConflict((conflict) => conflict.columns(['companyId', 'memberId']).where('checkOutAt', 'is', null).doNothing())
+    .executeTakeFirst();
+  return result.numInsertedOrUpdatedRows === 1n;
+}
+
+export async function updateSessionRow(
+  context: Context,
+  sessionId: string,
+  values: Updateable<AttendanceSessions>,
+): Promise<void> {
+  await context.database
+    .updateTable('attendanceSessions')
+    .set(values)
+    .where('companyId', '=', context.companyId)
+    .where('id', '=', sessionId)
+    .execute();
+}
+
+/** A condition on a query of `members`. A member whose check-out is missing is not checked in. */
+export const isMemberCheckedIn: RawBuilder<boolean> = sql`exists (
+  select from attendance_sessions
+  where company_id = members.company_id and member_id = members.id
+    and check_out_at is null and flag is distinct from 'missing_check_out'
+)`;
+
+export async function selectCheckedInMemberIds(context: Context): Promise<string[]> {
+  const members = await context.database
+    .selectFrom('members')
+    .select('id')
+    .where('companyId', '=', context.companyId)
+    .where('status', '=', 'active')
+    .where(isMemberCheckedIn)
+    .orderBy('id')
+    .execute();
+  return members.map(({ id }) => id);
+}

@@ -1,0 +1,23 @@
+import type { Context } from '../../infrastructure/context.ts';
+import type { MemberStatus } from '../../infrastructure/database/schema.generated.ts';
+import { requireRecord } from '../../infrastructure/http/api-error.ts';
+
+export interface LockedMember {
+  id: string;
+  status: MemberStatus;
+  /** The company's time zone. */
+  timeZone: string;
+}
+
+/** The member's row lock serializes every write to that member's shifts, sessions and corrections. */
+export async function lockMember(context: Context, memberId: string): Promise<LockedMember> {
+  const member = await context.database
+    .selectFrom('members')
+    .innerJoin('companies', 'companies.id', 'members.companyId')
+    .select(['members.id', 'members.status', 'companies.timeZone'])
+    .where('members.companyId', '=', context.companyId)
+    .where('members.id', '=', memberId)
+    .forNoKeyUpdate('members')
+    .executeTakeFirst();
+  return requireRecord(member, 'Member');
+}

@@ -1,0 +1,35 @@
+import { subHours } from 'date-fns';
+import { sql } from 'kysely';
+import type { Context } from '../../infrastructure/context.ts';
+import type { TimeRange } from './company-days.ts';
+import { MAX_SHIFT_HOURS } from './shifts.repository.ts';
+
+/** A shift that starts at most this long after 23:59 is a night shift, so that its member can check in early. */
+export const NIGHT_SHIFT_LEAD_HOURS = 1;
+
+// A forgotten session ends at its cutoff here: it must not count as the arrival for the next day's shift.
+const arrivalTime = sql<Date | null>`(
+  select min(check_in_at) from attendance_sessions
+  where member_id = shifts.member_id
+    and date between shifts.start_at::date - 2 and shifts.end_at::date + 1
+    and check_in_at < shifts.end_at
+    and shifts.start_at < least(
+      check_out_at,
+      case when check_out_at is null or flag is not null
+        then cutoff_at + make_interval(hours => ${sql.lit(NIGHT_SHIFT_LEAD_HOURS)})
+      end
+    )
+)`;
+
+/** Recalculates `arrived_at` for the members' shifts that overlap `range`. */
+export async function updateShiftArrivals(context: Context, memberIds: string[], range: TimeRange): Promise<void> {
+  await context.database
+    .updateTable('shifts')
+    .set({ arrivedAt: arrivalTime })
+    .where('companyId', '=', context.companyId)
+    .where(sql<boolean>`member_id = any(${memberIds})`)
+    .where('startAt', '>', subHours(range.start, MAX_SHIFT_HOURS))
+    .where('startAt', '<', range.end)
+    .where('endAt', '>', range.start)
+    .execute();
+}
