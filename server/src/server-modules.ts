@@ -5,6 +5,7 @@ import { automationsModule } from './modules/automations/automations.module.ts';
 import { cannedResponsesModule } from './modules/canned-responses/canned-responses.module.ts';
 import { businessHoursModule } from './modules/business-hours/business-hours.module.ts';
 import { channelsModule } from './modules/channels/channels.module.ts';
+import { chatModule } from './modules/chat/chat.module.ts';
 import { companyAutomationsModule } from './modules/company-automations/company-automations.module.ts';
 import { contactAutomationsModule } from './modules/contact-automations/contact-automations.module.ts';
 import { contactFieldsModule } from './modules/contact-fields/contact-fields.module.ts';
@@ -69,6 +70,7 @@ export const serverModules: ServerModule[] = [
   notesModule,
   cannedResponsesModule,
   searchModule,
+  chatModule,
   automationsModule,
   // The catalogue lists automation definitions in the order of their modules.
   inboxAutomationsModule,

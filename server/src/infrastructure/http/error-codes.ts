@@ -21,6 +21,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   last_admin: 409,
   reply_conflict: 409,
   deletion_window_expired: 409,
+  chat_group_full: 409,
   rating_not_requested: 409,
   contact_address_conflict: 409,
   merge_not_undoable: 409,

@@ -8,6 +8,7 @@ export const RESOURCES = [
   'canned_response',
   'contact_notes',
   'channel',
+  'chat_thread',
   'contact',
   'contact_field',
   'contact_import',

@@ -8,18 +8,10 @@ import { getConversationForUpdate } from '../conversations/conversations.service
 import { getInitialDeliveryState, submitReply } from '../delivery/delivery-queue.service.ts';
 import { resolveReplyContent } from '../whatsapp/templates.service.ts';
 import { attachMessageFiles } from './message-attachments.service.ts';
+import { assertQuoteExists } from './messages.policy.ts';
 import { findColleagueReply, findMessage } from './messages.repository.ts';
 import type { CustomerMessage, NewReply } from './messages.schemas.ts';
 import { appendMessage } from './messages.service.ts';
-
-function assertQuoteExists({ lastSequence }: ConversationRow, { quotedSequence = 0 }: NewReply): void {
-  if (quotedSequence > lastSequence) {
-    throw new ApiError(
-      'invalid_input',
-      `quotedSequence: expected at most ${lastSequence}, received ${quotedSequence}.`,
-    );
-  }
-}
 
 async function assertNoUnseenReply(context: Context, conversation: ConversationRow, reply: NewReply): Promise<void> {
   const { lastSeenSequence = conversation.lastSequence } = reply;

@@ -1,4 +1,3 @@
-import { addHours, isAfter } from 'date-fns';
 import type { RequestContext } from '../../infrastructure/context.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
@@ -6,19 +5,16 @@ import type { ConversationRow } from '../conversations/conversations.repository.
 import { getConversationForUpdate } from '../conversations/conversations.service.ts';
 import { emitVisitorMessageUpdate } from '../webchat/webchat.events.ts';
 import { emitUpdatedMessage } from './messages.events.ts';
+import { assertWithinDeletionWindow } from './messages.policy.ts';
 import { findMessage, incrementQuotingMessageVersions, updateMessageAsDeleted } from './messages.repository.ts';
 import type { CustomerMessage } from './messages.schemas.ts';
-
-const DELETION_WINDOW_HOURS = 24;
 
 function assertCanDeleteReply(context: RequestContext, conversation: ConversationRow, message: CustomerMessage): void {
   if (message.authorId !== context.actor.id) throw new ApiError('forbidden', 'Only its author can delete a reply.');
   if (conversation.channel !== 'webchat') {
     throw new ApiError('forbidden', `A reply on the channel ${conversation.channel} cannot be recalled.`);
   }
-  if (isAfter(context.clock.now(), addHours(message.sentAt, DELETION_WINDOW_HOURS))) {
-    throw new ApiError('deletion_window_expired', `A message can be deleted for ${DELETION_WINDOW_HOURS} hours.`);
-  }
+  assertWithinDeletionWindow(context, message.sentAt);
 }
 
 export async function deleteReply(

@@ -27,6 +27,7 @@ export const en = {
   contact_field_name_conflict: 'A field with this name already exists.',
   contact_field_limit_reached: 'You can have up to 30 contact fields.',
   last_admin: 'A company needs at least one admin.',
+  chat_group_full: 'A group can have up to 500 members.',
   reply_conflict: 'A colleague replied first.',
   deletion_window_expired: 'A message can only be deleted within 24 hours.',
   rating_not_requested: 'This conversation can’t be rated now.',

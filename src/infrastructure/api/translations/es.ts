@@ -28,6 +28,7 @@ export const es: TranslationOf<typeof en> = {
   contact_field_name_conflict: 'Ya existe un campo con este nombre.',
   contact_field_limit_reached: 'Puedes tener hasta 30 campos de contacto.',
   last_admin: 'Una empresa necesita al menos un administrador.',
+  chat_group_full: 'Un grupo puede tener hasta 500 miembros.',
   reply_conflict: 'Alguien del equipo respondió antes.',
   deletion_window_expired: 'Un mensaje solo se puede eliminar durante 24 horas.',
   rating_not_requested: 'Esta conversación no se puede valorar ahora.',

@@ -1,0 +1,95 @@
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import type { Context } from '../../infrastructure/context.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import { createPage, decodeCursor, type Page, sequenceCursorSchema } from '../../infrastructure/http/pagination.ts';
+import { attachmentsColumn } from '../files/files.repository.ts';
+import type { MessagePageQuery } from '../messages/messages.schemas.ts';
+import type { ChatMessage, ChatMessagePreview } from './chat-messages.schemas.ts';
+
+type MessageQuery = SelectQueryBuilder<DB, 'chatMessages', ChatMessage>;
+
+function getAuthorNameSql(tableAlias: string): string {
+  return `coalesce(
+    (select name from members where members.id = ${tableAlias}.author_id),
+    (select name from automations where automations.id = ${tableAlias}.automation_id)
+  )`;
+}
+
+/** A quote or list preview is read from the message's row, so deleting the message leaves no copy of its text. */
+export function buildMessagePreview(
+  threadIdColumn: string,
+  sequenceColumn: string,
+): RawBuilder<ChatMessagePreview | null> {
+  return sql.raw(`case when ${sequenceColumn} is not null then (
+    select json_build_object(
+      'sequence', source.sequence,
+      'type', source.type,
+      'authorId', source.author_id,
+      'authorName', ${getAuthorNameSql('source')},
+      'details', source.details,
+      'text', left(case
+        when source.body = '' and source.type = 'file' then coalesce(source.attachments -> 0 ->> 'name', '')
+        else source.body
+      end, 140),
+      'durationSec', source.attachments -> 0 -> 'durationSec',
+      'isDeleted', source.deleted_at is not null
+    )
+    from chat_messages source
+    where source.thread_id = ${threadIdColumn} and source.sequence = ${sequenceColumn}
+  ) end`);
+}
+
+const reactions = sql<ChatMessage['reactions']>`(
+  select coalesce(json_agg(json_build_object('memberId', member_id, 'emoji', emoji) order by reaction.created_at), '[]')
+  from chat_reactions reaction
+  where reaction.thread_id = chat_messages.thread_id and reaction.sequence = chat_messages.sequence
+)`;
+
+export const chatMessageColumns = [
+  'id',
+  'threadId',
+  'sequence',
+  'version',
+  'type',
+  'authorId',
+  sql.raw<string | null>(getAuthorNameSql('chat_messages')).as('authorName'),
+  'body',
+  attachmentsColumn,
+  sql<ChatMessage['mentions']>`mentions`.as('mentions'),
+  sql<ChatMessage['details']>`details`.as('details'),
+  reactions.as('reactions'),
+  buildMessagePreview('chat_messages.thread_id', 'chat_messages.quoted_sequence').as('quote'),
+  'createdAt',
+  'deletedAt',
+] as const;
+
+function buildMessageQuery(context: Context): MessageQuery {
+  return context.database
+    .selectFrom('chatMessages')
+    .select(chatMessageColumns)
+    .where('companyId', '=', context.companyId);
+}
+
+export function findChatMessage(context: Context, messageId: string): Promise<ChatMessage | undefined> {
+  return buildMessageQuery(context).where('id', '=', messageId).executeTakeFirst();
+}
+
+/** Newest first. The page is empty unless the actor is a member of the thread. */
+export async function selectChatMessagePage(
+  context: Context,
+  threadId: string,
+  { cursor, limit, maxSequence, hasFiles }: MessagePageQuery & { hasFiles?: true },
+): Promise<Page<ChatMessage>> {
+  const isThreadMember = sql<boolean>`exists (
+    select from chat_thread_members where thread_id = ${threadId} and member_id = ${context.actor.id}
+  )`;
+  let query = buildMessageQuery(context).where('threadId', '=', threadId).where(isThreadMember);
+  if (cursor) query = query.where('sequence', '<', decodeCursor(cursor, sequenceCursorSchema)[0]);
+  if (maxSequence) query = query.where('sequence', '<=', maxSequence);
+  if (hasFiles) query = query.where(sql<boolean>`type in ('image', 'file') and attachments <> '[]'`);
+  const rows = await query
+    .orderBy('sequence', 'desc')
+    .limit(sql.lit(limit + 1))
+    .execute();
+  return createPage(rows, limit, ({ sequence }) => [sequence]);
+}

@@ -1,0 +1,98 @@
+import { type RawBuilder, sql } from 'kysely';
+import type { RequestContext } from '../../infrastructure/context.ts';
+import {
+  createPage,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+  timeCursorSchema,
+} from '../../infrastructure/http/pagination.ts';
+import { buildTextMatch } from '../../infrastructure/search/text-match.repository.ts';
+import { buildMessagePreview } from './chat-message-view.repository.ts';
+import type { ChatCounts, ChatThread, ChatThreadDetail } from './chat-threads.schemas.ts';
+
+// Badges show "99+" from here on.
+const MAX_UNREAD_COUNT = sql.lit(100);
+
+// The fragments below read `thread`: a row of `buildOwnThreads`.
+const peerId = sql`(array_remove(thread.direct_member_ids, thread.member_id))[1]`;
+
+const peer = sql`(select json_build_object('id', id, 'name', name, 'isActive', status = 'active') from members where id = ${peerId})`;
+
+const unreadMessages = sql`
+  select from chat_messages
+  where thread.last_sequence > thread.last_read_sequence
+    and thread_id = thread.id and sequence > thread.last_read_sequence
+    and author_id is distinct from thread.member_id and type <> 'activity' and deleted_at is null
+  order by sequence limit ${MAX_UNREAD_COUNT}`;
+
+const threadColumns = sql`
+  thread.id, thread.kind, thread.name, thread.is_muted, thread.last_message_at, ${peer} as peer,
+  (select count(*)::integer from (${unreadMessages}) unread) as unread_count,
+  ${buildMessagePreview('thread.id', 'thread.last_sequence')} as last_message`;
+
+/** The actor's threads, each with the actor's membership. It ends in a WHERE clause that the caller can extend. */
+function buildOwnThreads({ companyId, actor }: RequestContext): RawBuilder<unknown> {
+  return sql`
+    select * from (
+      select chat_threads.*, member_id, last_read_sequence, is_muted
+      from chat_thread_members join chat_threads on chat_threads.id = thread_id
+    ) thread
+    where company_id = ${companyId} and member_id = ${actor.id}`;
+}
+
+function buildListFilters(cursor: string | undefined, term: string | undefined): RawBuilder<unknown>[] {
+  // A direct thread is listed from its first message on.
+  const filters = [sql`last_sequence > 0`];
+  if (cursor) filters.push(sql`(last_message_at, id) < (${sql.join(decodeCursor(cursor, timeCursorSchema))})`);
+  if (term) {
+    const title = sql`coalesce(thread.name, (select name from members where id = ${peerId}))`;
+    filters.push(buildTextMatch(sql<string>`normalize_search_text(${title})`, term));
+  }
+  return filters;
+}
+
+/** Latest activity first. `term` matches a group's name or the other member's. */
+export async function selectChatThreadPage(
+  context: RequestContext,
+  { cursor, limit, term }: PageQuery & { term?: string },
+): Promise<Page<ChatThread>> {
+  const { rows } = await sql<ChatThread>`
+    select ${threadColumns}
+    from (
+      ${buildOwnThreads(context)} and ${sql.join(buildListFilters(cursor, term), sql` and `)}
+      order by last_message_at desc, id desc limit ${sql.lit(limit + 1)}
+    ) thread
+    order by last_message_at desc, id desc
+  `.execute(context.database);
+  return createPage(rows, limit, ({ lastMessageAt, id }) => [lastMessageAt, id]);
+}
+
+export async function findChatThreadDetail(
+  context: RequestContext,
+  threadId: string,
+): Promise<ChatThreadDetail | undefined> {
+  const { rows } = await sql<ChatThreadDetail>`
+    select ${threadColumns}, thread.created_by, thread.last_read_sequence, (
+      select json_agg(json_build_object(
+        'id', members.id, 'name', members.name, 'isActive', members.status = 'active',
+        'joinedSequence', membership.joined_sequence, 'lastReadSequence', membership.last_read_sequence
+      ) order by members.name, members.id)
+      from chat_thread_members membership join members on members.id = membership.member_id
+      where membership.thread_id = thread.id
+    ) as members
+    from (${buildOwnThreads(context)} and id = ${threadId}) thread
+  `.execute(context.database);
+  return rows[0];
+}
+
+export async function selectChatCounts(context: RequestContext): Promise<ChatCounts> {
+  const { rows } = await sql<ChatCounts>`
+    select count(*)::integer as unread
+    from (
+      select from (${buildOwnThreads(context)} and not is_muted) thread, lateral (${unreadMessages}) message
+      limit ${MAX_UNREAD_COUNT}
+    ) unread
+  `.execute(context.database);
+  return rows[0] ?? { unread: 0 };
+}
