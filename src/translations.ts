@@ -3,6 +3,7 @@ import { reorderingTranslations } from '@/components/lists/reordering-translatio
 import { selectionTranslations } from '@/components/lists/translations';
 import { commonTranslations } from '@/components/translations';
 import { attachmentsTranslations } from '@/domains/attachments/translations';
+import { shiftCardTranslations } from '@/domains/attendance/translations';
 import { channelsTranslations } from '@/domains/channels/translations';
 import { contactsTranslations } from '@/domains/contacts/translations';
 import { cannedResponsesTranslations } from '@/domains/canned-responses/translations';
@@ -44,6 +45,7 @@ export const translations = {
   reordering: reorderingTranslations,
   errors: errorsTranslations,
   attachments: attachmentsTranslations,
+  shiftCard: shiftCardTranslations,
   channels: channelsTranslations,
   contacts: contactsTranslations,
   followUps: followUpsTranslations,

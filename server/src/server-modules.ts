@@ -1,4 +1,5 @@
 import type { ServerModule } from './infrastructure/server-module.ts';
+import { attendanceCorrectionsModule } from './modules/attendance-corrections/attendance-corrections.module.ts';
 import { attendanceModule } from './modules/attendance/attendance.module.ts';
 import { authModule } from './modules/auth/auth.module.ts';
 import { automationsModule } from './modules/automations/automations.module.ts';
@@ -50,6 +51,7 @@ export const serverModules: ServerModule[] = [
   notificationsModule,
   businessHoursModule,
   attendanceModule,
+  attendanceCorrectionsModule,
   homeModule,
   channelsModule,
   tagsModule,

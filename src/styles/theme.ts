@@ -6,6 +6,8 @@ const sharedColors = {
   badge: '#D92D2D',
   gradientStart: '#00338D',
   gradientEnd: '#0A5FCB',
+  gradientAccent: '#4DD4FF',
+  gradientSuccess: '#4ADBA2',
   whatsapp: '#1DA851',
   email: '#6A3FC2',
   webchat: '#0087FF',

@@ -7,6 +7,8 @@ declare module '../../infrastructure/events/domain-event.ts' {
     'member.checked_in': { sessionId: string };
     'member.checked_out': { sessionId: string };
     'member.check_out_missed': { sessionId: string; checkInAt: string };
+    'attendance_correction.requested': { memberId: string };
+    'attendance_correction.reviewed': { memberId: string };
   }
 }
 

@@ -1,0 +1,27 @@
+import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
+import { radii, sizes, spacing } from '@/styles/tokens';
+
+export const useStyles = createStyleHook(({ colors }) => ({
+  card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.bubble },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  summary: { flexGrow: 1, flexShrink: 1 },
+  status: {
+    minHeight: sizes.pill,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.onFillTint,
+  },
+  statusDot: { width: 6, height: 6, borderRadius: radii.full, backgroundColor: colors.gradientSuccess },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.button,
+    paddingHorizontal: 18,
+    borderRadius: radii.card,
+    backgroundColor: colors.onFill,
+  },
+  wideButton: { width: '100%' },
+  buttonLabel: { flexShrink: 1 },
+}));

@@ -1,0 +1,11 @@
+import { t } from 'i18next';
+import { showToast } from '@/components/overlays/toast.store';
+import { createAttendanceCorrection, type NewAttendanceCorrection } from '@/infrastructure/api/generated';
+import { runMutation } from '@/infrastructure/cache/optimistic-mutation';
+
+/** Sends the correction, and says whether it took effect or waits for a manager. Rethrows a failure. */
+export async function submitCorrection(body: NewAttendanceCorrection): Promise<void> {
+  const request = createAttendanceCorrection({ body });
+  const { status } = await runMutation({ request, changes: { resource: 'attendance' } });
+  showToast({ message: status === 'pending' ? t('shiftCard.correctionSent') : t('shiftCard.correctionSaved') });
+}

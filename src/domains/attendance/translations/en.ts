@@ -1,0 +1,26 @@
+export const en = {
+  todayShift: 'Today’s shift · {{start}}–{{end}}',
+  tomorrowShift: 'Next shift · tomorrow, {{time}}',
+  nextShift: 'Next shift · {{day}}, {{time}}',
+  noShift: 'No shift today',
+  checkedIn: 'Checked in',
+  checkIn: 'Check in',
+  checkOut: 'Check out',
+  noConnection: 'No connection — try again',
+  workedToday: 'worked today',
+  workedOvernight: 'worked this shift',
+  progress: 'Share of the shift worked',
+  forgotten: {
+    title: 'You didn’t check out',
+    message: '{{day}}, in at {{time}}',
+    action: 'Enter your end time',
+  },
+  endTime: {
+    title: 'When did you finish?',
+    message: 'These hours count once a manager approves them. You can check in again straight away.',
+    reason: 'Forgot to check out',
+  },
+  sendForApproval: 'Send for approval',
+  correctionSent: 'Sent to your manager',
+  correctionSaved: 'Hours updated',
+} as const;

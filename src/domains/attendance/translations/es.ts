@@ -1,0 +1,29 @@
+import type { TranslationOf } from '@/infrastructure/i18n/i18n';
+import type { en } from './en';
+
+export const es: TranslationOf<typeof en> = {
+  todayShift: 'Turno de hoy · {{start}}–{{end}}',
+  tomorrowShift: 'Próximo turno · mañana, {{time}}',
+  nextShift: 'Próximo turno · {{day}}, {{time}}',
+  noShift: 'Hoy no tienes turno',
+  checkedIn: 'Dentro',
+  checkIn: 'Entrar',
+  checkOut: 'Salir',
+  noConnection: 'Sin conexión: inténtalo de nuevo',
+  workedToday: 'trabajado hoy',
+  workedOvernight: 'trabajado en este turno',
+  progress: 'Parte del turno trabajada',
+  forgotten: {
+    title: 'No fichaste la salida',
+    message: '{{day}}, entrada a las {{time}}',
+    action: 'Indicar la hora de salida',
+  },
+  endTime: {
+    title: '¿A qué hora terminaste?',
+    message: 'Estas horas cuentan cuando un responsable las aprueba. Puedes volver a fichar enseguida.',
+    reason: 'Olvidé fichar la salida',
+  },
+  sendForApproval: 'Enviar para aprobar',
+  correctionSent: 'Enviado a tu responsable',
+  correctionSaved: 'Horas actualizadas',
+};
