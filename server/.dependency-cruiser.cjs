@@ -25,6 +25,19 @@ module.exports = {
       from: { path: '\\.service\\.ts$' },
       to: { path: '\\.routes\\.ts$' },
     },
+    {
+      name: 'no-import-between-website-features',
+      severity: 'error',
+      from: { path: '^website/features/([^/]+)/' },
+      to: { path: '^website/features/', pathNot: '^website/features/$1/' },
+    },
+    {
+      name: 'no-feature-in-shared-website-code',
+      severity: 'error',
+      from: { path: '^website/(api|components|i18n|shell|theme)/' },
+      to: { path: '^website/features/' },
+    },
+    { name: 'no-server-code-in-website', severity: 'error', from: { path: '^website/' }, to: { path: '^src/' } },
   ],
   options: { doNotFollow: { path: 'node_modules' }, exclude: { path: '/generated/' }, tsPreCompilationDeps: true },
 };

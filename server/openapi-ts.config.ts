@@ -19,4 +19,14 @@ export default defineConfig([
     parser: { filters: { schemas: { include: ['/^Visitor.*SocketEvents$/'] }, orphans: true } },
     plugins: ['@hey-api/typescript'],
   },
+  {
+    input: './openapi.json',
+    output: 'website/generated',
+    plugins: [
+      { name: '@hey-api/client-fetch', throwOnError: true },
+      '@hey-api/typescript',
+      { name: 'zod', compatibilityVersion: 'mini', requests: false, responses: false },
+      '@hey-api/sdk',
+    ],
+  },
 ]);

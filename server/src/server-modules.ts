@@ -39,6 +39,7 @@ import { ticketNotificationsModule } from './modules/ticket-notifications/ticket
 import { ticketsModule } from './modules/tickets/tickets.module.ts';
 import { ticketAutomationsModule } from './modules/ticket-automations/ticket-automations.module.ts';
 import { webchatModule } from './modules/webchat/webchat.module.ts';
+import { websiteModule } from './modules/website/website.module.ts';
 import { whatsappModule } from './modules/whatsapp/whatsapp.module.ts';
 
 export const serverModules: ServerModule[] = [
@@ -46,6 +47,7 @@ export const serverModules: ServerModule[] = [
   authModule,
   membersModule,
   teamsModule,
+  websiteModule,
   filesModule,
   mailModule,
   notificationsModule,

@@ -1,0 +1,15 @@
+export const en = {
+  network_error: 'Couldn’t reach Kontor. Check your connection and try again.',
+  invalid_input: 'Some of the details aren’t valid. Check them and try again.',
+  invalid_credentials: 'Email or password is incorrect',
+  session_revoked: 'You’ve been signed out. Sign in again.',
+  member_disabled: 'Your account has been disabled. Ask your admin for access.',
+  forbidden: 'Your role doesn’t allow this.',
+  not_found: 'This is no longer available.',
+  last_admin: 'A company needs at least one active admin. Make someone else an admin first.',
+  payload_too_large: 'That’s too large to save.',
+  file_too_large: 'Files can be up to 50 MB.',
+  upload_not_found: 'The file didn’t finish uploading. Please try again.',
+  rate_limited: 'Too many attempts. Wait a while and try again.',
+  internal_error: 'Something went wrong on our side. Please try again.',
+};

@@ -1,0 +1,18 @@
+import type { TranslationOf } from '../../i18n/i18n.ts';
+import type { en } from './en.ts';
+
+export const es: TranslationOf<typeof en> = {
+  network_error: 'No se pudo conectar con Kontor. Revisa tu conexión e inténtalo de nuevo.',
+  invalid_input: 'Algunos datos no son válidos. Revísalos e inténtalo de nuevo.',
+  invalid_credentials: 'El correo o la contraseña no son correctos',
+  session_revoked: 'Tu sesión se ha cerrado. Vuelve a iniciarla.',
+  member_disabled: 'Tu cuenta está desactivada. Pide acceso a tu administrador.',
+  forbidden: 'Tu rol no permite hacer esto.',
+  not_found: 'Esto ya no está disponible.',
+  last_admin: 'Una empresa necesita al menos un administrador activo. Nombra antes a otra persona.',
+  payload_too_large: 'Es demasiado grande para guardarlo.',
+  file_too_large: 'Los archivos pueden ocupar hasta 50 MB.',
+  upload_not_found: 'El archivo no terminó de subirse. Inténtalo de nuevo.',
+  rate_limited: 'Demasiados intentos. Espera un rato e inténtalo de nuevo.',
+  internal_error: 'Algo falló de nuestro lado. Inténtalo de nuevo.',
+};

@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IoBanOutline, IoCheckmarkCircleOutline, IoCreateOutline } from 'react-icons/io5';
+import { ConfirmationDialog } from '../../components/confirmation-dialog.tsx';
+import { type RowAction, RowMenu } from '../../components/row-menu.tsx';
+import { showErrorToast, showSuccessToast } from '../../components/toasts.ts';
+import { type Member, updateMember } from '../../generated/index.ts';
+import { MemberPanel } from './member-panel.tsx';
+
+function DisableMemberDialog({ member, onClose }: { member: Member; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const mutation = useMutation({
+    mutationFn: () => updateMember({ path: { memberId: member.id }, body: { status: 'disabled' } }),
+    onSuccess: onClose,
+  });
+
+  return (
+    <ConfirmationDialog
+      title={t('members.disable.title', { name: member.name })}
+      description={t('members.disable.description')}
+      confirmLabel={t('members.disable.action')}
+      mutation={mutation}
+      onConfirm={() => mutation.mutate()}
+      onClose={onClose}
+    />
+  );
+}
+
+export function MemberActions({ member }: { member: Member }): ReactElement {
+  const { t } = useTranslation();
+  const [openDialog, setOpenDialog] = useState<'edit' | 'disable' | null>(null);
+  const closeDialog = (): void => setOpenDialog(null);
+  const enableMutation = useMutation({
+    mutationFn: () => updateMember({ path: { memberId: member.id }, body: { status: 'active' } }),
+    onSuccess: () => showSuccessToast(t('members.enable.success', { name: member.name })),
+    onError: showErrorToast,
+  });
+
+  const editAction = {
+    label: t('common.edit'),
+    icon: IoCreateOutline,
+    onSelect: () => setOpenDialog('edit'),
+  } satisfies RowAction;
+  const statusAction: RowAction =
+    member.status === 'active'
+      ? {
+          label: t('members.disable.action'),
+          icon: IoBanOutline,
+          isDestructive: true,
+          onSelect: () => setOpenDialog('disable'),
+        }
+      : { label: t('members.enable.action'), icon: IoCheckmarkCircleOutline, onSelect: () => enableMutation.mutate() };
+
+  return (
+    <>
+      <RowMenu name={member.name} actions={[editAction, statusAction]} />
+      {openDialog === 'edit' && <MemberPanel member={member} onClose={closeDialog} />}
+      {openDialog === 'disable' && <DisableMemberDialog member={member} onClose={closeDialog} />}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { TextInput } from '@mantine/core';
+import { isNotEmpty, useForm } from '@mantine/form';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TeamsSelect } from '../../components/directory-selects.tsx';
+import { FormPanel } from '../../components/form-panel.tsx';
+import { showSuccessToast } from '../../components/toasts.ts';
+import { type Member, updateMember } from '../../generated/index.ts';
+import { RoleField } from './role-field.tsx';
+
+export function MemberPanel({ member, onClose }: { member: Member; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({
+    initialValues: { name: member.name, role: member.role, teamIds: member.teamIds },
+    validate: { name: isNotEmpty(t('common.required')) },
+  });
+  const mutation = useMutation({
+    mutationFn: () => updateMember({ path: { memberId: member.id }, body: form.values }),
+    onSuccess: () => {
+      showSuccessToast(t('common.saved'));
+      onClose();
+    },
+  });
+
+  return (
+    <FormPanel
+      title={t('members.edit')}
+      isDirty={form.isDirty()}
+      mutation={mutation}
+      onSubmit={form.onSubmit(() => mutation.mutate())}
+      onClose={onClose}
+    >
+      <TextInput data-autofocus label={t('members.name')} description={member.email} {...form.getInputProps('name')} />
+      <RoleField {...form.getInputProps('role')} />
+      <TeamsSelect label={t('members.teams')} {...form.getInputProps('teamIds')} />
+    </FormPanel>
+  );
+}

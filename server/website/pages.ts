@@ -1,0 +1,7 @@
+import { membersPage } from './features/members/members.routes.ts';
+import type { PageDefinition } from './shell/page-definition.ts';
+
+export const pages: PageDefinition[] = [
+  // The navigation sorts these by `navigationIndex`.
+  membersPage,
+];

@@ -1,0 +1,20 @@
+import { errorsTranslations } from './api/translations/index.ts';
+import { commonTranslations } from './components/translations/index.ts';
+import { authTranslations } from './features/auth/translations/index.ts';
+import { membersTranslations } from './features/members/translations/index.ts';
+import { shellTranslations } from './shell/translations/index.ts';
+
+/** Each key is the first segment of its texts' keys: `t('members.title')`. */
+export const translations = {
+  common: commonTranslations,
+  errors: errorsTranslations,
+  shell: shellTranslations,
+  auth: authTranslations,
+  members: membersTranslations,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: { [Prefix in keyof typeof translations]: (typeof translations)[Prefix]['en'] } };
+  }
+}
