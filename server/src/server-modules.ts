@@ -16,6 +16,7 @@ import { contactMergesModule } from './modules/contact-merges/contact-merges.mod
 import { contactsModule } from './modules/contacts/contacts.module.ts';
 import { conversationsModule } from './modules/conversations/conversations.module.ts';
 import { deliveryModule } from './modules/delivery/delivery.module.ts';
+import { documentsModule } from './modules/documents/documents.module.ts';
 import { filesModule } from './modules/files/files.module.ts';
 import { emailModule } from './modules/email/email.module.ts';
 import { healthModule } from './modules/health/health.module.ts';
@@ -75,6 +76,7 @@ export const serverModules: ServerModule[] = [
   cannedResponsesModule,
   searchModule,
   chatModule,
+  documentsModule,
   automationsModule,
   // The catalogue lists automation definitions in the order of their modules.
   inboxAutomationsModule,

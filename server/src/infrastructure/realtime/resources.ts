@@ -14,6 +14,8 @@ export const RESOURCES = [
   'contact_import',
   'conversation',
   'conversation_rating',
+  'document',
+  'document_view',
   'member',
   'sla_policy',
   'tag',
