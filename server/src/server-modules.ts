@@ -23,6 +23,9 @@ import { healthModule } from './modules/health/health.module.ts';
 import { homeModule } from './modules/home/home.module.ts';
 import { inboxAutomationsModule } from './modules/inbox-automations/inbox-automations.module.ts';
 import { mailModule } from './modules/mail/mail.module.ts';
+import { learningModule } from './modules/learning/learning.module.ts';
+import { learningAutomationsModule } from './modules/learning-automations/learning-automations.module.ts';
+import { memberAutomationsModule } from './modules/member-automations/member-automations.module.ts';
 import { membersModule } from './modules/members/members.module.ts';
 import { messagesModule } from './modules/messages/messages.module.ts';
 import { newConversationsModule } from './modules/new-conversations/new-conversations.module.ts';
@@ -77,11 +80,14 @@ export const serverModules: ServerModule[] = [
   searchModule,
   chatModule,
   documentsModule,
+  learningModule,
   automationsModule,
   // The catalogue lists automation definitions in the order of their modules.
   inboxAutomationsModule,
   contactAutomationsModule,
   ticketAutomationsModule,
+  memberAutomationsModule,
+  learningAutomationsModule,
   companyAutomationsModule,
   slaPoliciesModule,
   ticketCategoriesModule,

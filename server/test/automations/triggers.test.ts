@@ -4,6 +4,7 @@ import { buildRule, buildStep, createTestAutomation, listRunsAfter } from '../fa
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestContact } from '../factories/contact.factory.ts';
 import { createTestConversation, sendTestReply } from '../factories/conversation.factory.ts';
+import { completeTestLessons, createAssignedCourse } from '../factories/course.factory.ts';
 import { createTestTag } from '../factories/tag.factory.ts';
 import { createTestTicket, postTestComment } from '../factories/ticket.factory.ts';
 import { createTestWhatsappChannel, listOpenConversations } from '../factories/whatsapp.factory.ts';
@@ -87,6 +88,15 @@ const TRIGGER_CASES = [
       const { path, version } = await createTestContact(company);
       await company.agent.client.patch(path, { stage: 'customer', version });
     },
+  },
+  {
+    type: 'enrollment.completed',
+    causeTrigger: async (company) => completeTestLessons(company.member, (await createAssignedCourse(company)).lessons),
+  },
+  {
+    type: 'enrollment.overdue',
+    causeTrigger: (company) => createAssignedCourse(company, { dueDate: '2027-01-12' }),
+    delayMinutes: 24 * 60,
   },
   { type: 'ticket.created', causeTrigger: ({ member }) => createTestTicket(member) },
   {

@@ -34,6 +34,7 @@ export type StackParams = {
   AutomationDryRun: { automation: NewAutomation };
   AutomationHistory: { automationId: string };
   AutomationRun: { runId: string };
+  Course: { courseId: string };
   CannedResponses: undefined;
   CannedResponseForm: { cannedResponseId?: string } | undefined;
   NewConversation: { contactId?: string; unverifiedEmail?: string } | undefined;

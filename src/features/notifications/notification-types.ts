@@ -28,6 +28,10 @@ function getContactNotesTarget(contactId: string): NotificationTarget {
   return { name: 'Contact', params: { contactId, tab: 'notes' } };
 }
 
+function getCourseTarget(courseId: string): NotificationTarget {
+  return { name: 'Course', params: { courseId } };
+}
+
 function getTicketTarget(ticketId: string): NotificationTarget {
   return { name: 'Ticket', params: { ticketId } };
 }
@@ -63,6 +67,8 @@ export const NOTIFICATION_DEFINITIONS: Record<NotificationType, NotificationDefi
     getTarget: (contactId) => ({ name: 'Contact', params: { contactId } }),
   },
   automation_ticket: { category: 'helpdesk', icon: 'flash', tone: 'violet', getTarget: getTicketTarget },
+  automation_member: { category: 'calendar', icon: 'flash', tone: 'violet' },
+  automation_course: { category: 'learning', icon: 'flash', tone: 'violet', getTarget: getCourseTarget },
   automation_reminder: { category: 'calendar', icon: 'flash', tone: 'violet' },
   automation_disabled: {
     category: 'inbox',
@@ -70,6 +76,9 @@ export const NOTIFICATION_DEFINITIONS: Record<NotificationType, NotificationDefi
     tone: 'danger',
     getTarget: (automationId) => ({ name: 'AutomationHistory', params: { automationId } }),
   },
+  course_assigned: { category: 'learning', icon: 'school', tone: 'success', getTarget: getCourseTarget },
+  course_due_soon: { category: 'learning', icon: 'school', tone: 'warning', getTarget: getCourseTarget },
+  course_overdue: { category: 'learning', icon: 'school', tone: 'danger', getTarget: getCourseTarget },
   follow_up_due: { category: 'inbox', icon: 'alarm', tone: 'warning', getTarget: getConversationTarget },
   delivery_failed: { category: 'inbox', icon: 'alert-circle', tone: 'danger', getTarget: getConversationTarget },
   channel_broken: { category: 'inbox', icon: 'warning', tone: 'danger' },

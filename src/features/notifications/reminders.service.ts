@@ -9,7 +9,12 @@ import { eraseLocalNotifications, scheduleReminders } from './notification-sched
 // Not persisted: after an offline start, the system's schedule stays as it is.
 const remindersQuery: Query<{ items: Reminder[] }> = {
   key: 'reminders',
-  dependsOn: [{ resource: 'notification_prefs' }, { resource: 'conversation' }],
+  dependsOn: [
+    { resource: 'notification_prefs' },
+    { resource: 'conversation' },
+    { resource: 'course' },
+    { resource: 'course_enrollments' },
+  ],
   fetchData: () => listReminders(),
 };
 

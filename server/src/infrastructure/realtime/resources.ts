@@ -16,6 +16,8 @@ export const RESOURCES = [
   'conversation_rating',
   'document',
   'document_view',
+  'course',
+  'course_enrollments',
   'member',
   'sla_policy',
   'tag',

@@ -15,8 +15,8 @@ interface NotifySettings<TType extends RecordType, TRecord = AutomationRecords[T
   notificationType: NotificationType;
   /** Recipients by their relation to the record, such as its assignee. */
   roles: Record<string, { label: LocalizedText; getMemberId: (record: TRecord) => string | null }>;
-  /** Defaults to the subject's id. */
-  getTarget?: (record: TRecord, automation: NewAutomation) => { entityId: string; subject: string };
+  /** Defaults to the subject's id. `sourceId` is the record whose erasure deletes the notification. */
+  getTarget?: (record: TRecord, automation: NewAutomation) => { entityId: string; subject: string; sourceId?: string };
   /** Needed when the notification type's minimum role does not decide who sees the record. */
   canViewRecord?: (member: MemberSummary, record: TRecord) => boolean;
 }

@@ -1,3 +1,4 @@
+import { memberRunsDataSource } from '../member-automations/run-member-data.repository.ts';
 import type { MemberDataSource } from './member-data-source.ts';
 import { createOwnedRowsSource } from './owned-rows.repository.ts';
 
@@ -5,4 +6,7 @@ export const memberDataSources: MemberDataSource[] = [
   // One per line: every kind of record that holds a member's personal data. They run in this order.
   createOwnedRowsSource('authSessions'),
   createOwnedRowsSource('teamMembers'),
+  // It finds runs through the member's enrollments, so it precedes their deletion.
+  memberRunsDataSource,
+  createOwnedRowsSource('enrollments'),
 ];

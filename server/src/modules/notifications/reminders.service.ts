@@ -1,5 +1,6 @@
 import type { RequestContext } from '../../infrastructure/context.ts';
 import { selectOwnFollowUps } from '../conversations/own-follow-ups.repository.ts';
+import { listCourseReminders } from '../learning/enrollment-notifications.service.ts';
 import { getNotificationPrefs } from './notification-prefs.service.ts';
 import { getNotificationDefinition, listVisibleTypes } from './notification-types.ts';
 import type { Reminder } from './notifications.schemas.ts';
@@ -21,7 +22,7 @@ async function listFollowUpReminders(context: RequestContext, limit: number): Pr
   }));
 }
 
-const REMINDER_SOURCES: ReminderSource[] = [listFollowUpReminders];
+const REMINDER_SOURCES: ReminderSource[] = [listFollowUpReminders, listCourseReminders];
 
 /** Lists what the actor's phone schedules as local notifications, earliest first. */
 export async function listReminders(context: RequestContext): Promise<{ items: Reminder[] }> {

@@ -1,0 +1,27 @@
+import { sql } from 'kysely';
+import type { Context } from '../../infrastructure/context.ts';
+import type { Member } from '../members/members.schemas.ts';
+import type { CourseAssignment } from './enrollments.schemas.ts';
+
+/** Selects the named members and the members of the named teams, each once. */
+export function selectAssignees(
+  context: Context,
+  { memberIds, teamIds }: CourseAssignment,
+): Promise<Pick<Member, 'id' | 'status'>[]> {
+  const teamMemberIds = sql`select member_id from team_members where team_id = any(${teamIds}::uuid[])`;
+  return context.database
+    .selectFrom('members')
+    .select(['id', 'status'])
+    .where('companyId', '=', context.companyId)
+    .where(sql<boolean>`(id = any(${memberIds}::uuid[]) or id in (${teamMemberIds}))`)
+    .execute();
+}
+
+export function selectExistingTeams(context: Context, teamIds: string[]): Promise<{ id: string }[]> {
+  return context.database
+    .selectFrom('teams')
+    .select('id')
+    .where('companyId', '=', context.companyId)
+    .where('id', '=', sql<string>`any(${teamIds}::uuid[])`)
+    .execute();
+}
