@@ -3,6 +3,8 @@ import { draftsService } from '@/domains/messaging/drafts.store';
 import { noteOutboxKind } from '@/domains/notes/notes.service';
 import { profileSyncService } from '@/domains/session/profile-sync.service';
 import { ticketCommentOutboxKind } from '@/features/helpdesk/thread/comments.service';
+import { chatMessageOutboxKind } from '@/features/chat/chat-messages.service';
+import { chatRealtimeService } from '@/features/chat/chat-realtime.service';
 import { inboxRealtimeService } from '@/features/inbox/inbox-realtime.service';
 import { replyOutboxKind } from '@/features/inbox/replies.service';
 import { deviceRegistrationService } from '@/features/notifications/device-registration.service';
@@ -17,6 +19,7 @@ const outboxKinds: OutboxKind[] = [
   // Each kind of write that can be queued offline.
   replyOutboxKind,
   noteOutboxKind,
+  chatMessageOutboxKind,
   ticketCommentOutboxKind,
 ];
 
@@ -30,6 +33,7 @@ export const sessionServices: SessionService[] = [
   deviceRegistrationService,
   remindersService,
   inboxRealtimeService,
+  chatRealtimeService,
   // Last, so that every listener is registered before the first event.
   socketService,
 ];

@@ -5,6 +5,7 @@ import { commonTranslations } from '@/components/translations';
 import { attachmentsTranslations } from '@/domains/attachments/translations';
 import { shiftCardTranslations } from '@/domains/attendance/translations';
 import { channelsTranslations } from '@/domains/channels/translations';
+import { chatTranslations } from '@/domains/chat/translations';
 import { contactsTranslations } from '@/domains/contacts/translations';
 import { cannedResponsesTranslations } from '@/domains/canned-responses/translations';
 import { followUpsTranslations } from '@/domains/follow-ups/translations';
@@ -47,6 +48,7 @@ export const translations = {
   attachments: attachmentsTranslations,
   shiftCard: shiftCardTranslations,
   channels: channelsTranslations,
+  chat: chatTranslations,
   contacts: contactsTranslations,
   followUps: followUpsTranslations,
   email: emailTranslations,

@@ -6,6 +6,7 @@ import { automationsModule } from './modules/automations/automations.module.ts';
 import { cannedResponsesModule } from './modules/canned-responses/canned-responses.module.ts';
 import { businessHoursModule } from './modules/business-hours/business-hours.module.ts';
 import { channelsModule } from './modules/channels/channels.module.ts';
+import { chatAutomationsModule } from './modules/chat-automations/chat-automations.module.ts';
 import { chatModule } from './modules/chat/chat.module.ts';
 import { companyAutomationsModule } from './modules/company-automations/company-automations.module.ts';
 import { contactAutomationsModule } from './modules/contact-automations/contact-automations.module.ts';
@@ -88,6 +89,7 @@ export const serverModules: ServerModule[] = [
   ticketAutomationsModule,
   memberAutomationsModule,
   learningAutomationsModule,
+  chatAutomationsModule,
   companyAutomationsModule,
   slaPoliciesModule,
   ticketCategoriesModule,

@@ -3,6 +3,7 @@ import { attachmentsRoutes } from '@/features/attachments/attachments.routes';
 import { authRoutes } from '@/features/auth/auth.routes';
 import { automationsRoutes } from '@/features/automations/automations.routes';
 import { cannedResponsesRoutes } from '@/features/canned-responses/canned-responses.routes';
+import { chatRoutes } from '@/features/chat/chat.routes';
 import { contactMergeRoutes } from '@/features/contact-merge/contact-merge.routes';
 import { contactImportRoutes } from '@/features/contact-import/contact-import.routes';
 import { contactSettingsRoutes } from '@/features/contact-settings/contact-settings.routes';
@@ -23,6 +24,7 @@ export const screenRoutes: ScreenRoute[] = [
   { name: 'Tabs', component: TabNavigator, access: 'member' },
   ...authRoutes,
   ...inboxRoutes,
+  ...chatRoutes,
   ...contactsRoutes,
   ...contactMergeRoutes,
   ...contactImportRoutes,

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 export function buildUnreadCounts(overrides = {}) {
   return {
     inbox: 0,
+    chat: 0,
     helpdesk: 0,
     notifications: 0,
     ...overrides,

@@ -4,6 +4,7 @@ import { seedAttachments } from './attachments.seed.ts';
 import { seedAutomations } from './automations.seed.ts';
 import { seedBusinessHours } from './business-hours.seed.ts';
 import { seedCannedResponses } from './canned-responses.seed.ts';
+import { seedChat } from './chat.seed.ts';
 import { seedContacts } from './contacts.seed.ts';
 import { seedContactImport } from './contact-imports.seed.ts';
 import { seedConversations } from './conversations.seed.ts';
@@ -24,6 +25,7 @@ const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   seedNotes,
   seedAttachments,
   seedCannedResponses,
+  seedChat,
   seedInboxTriage,
   seedWhatsapp,
   seedTickets,

@@ -11,6 +11,8 @@ function createChatCase(getRequest = (_owner) => ({})) {
 
 export const accessCases = {
   listChatThreads: createChatCase(() => ({ privateText: 'Payroll planning' })),
+  searchChatMessages: createChatCase(() => ({ query: { term: 'bonus' }, privateText: 'is approved' })),
+  getOnlineMembers: 'no_record_id',
   getChatCounts: 'no_record_id',
   openDirectThread: createChatCase(),
   createChatGroup: (owner) => ({

@@ -4,6 +4,7 @@ import { useTheme } from '@/infrastructure/theme/use-theme.hook';
 import type { Tone } from '@/styles/theme';
 import { AppText } from './app-text';
 import { useStyles } from './avatar.styles';
+import { Icon, type IconName } from './icon';
 import { getInitials } from './initials';
 
 const AVATAR_TONES: Tone[] = ['primary', 'success', 'warning', 'danger', 'violet', 'teal'];
@@ -12,14 +13,16 @@ const MIN_FONT_SIZE = 10;
 interface AvatarProps {
   id: string;
   name: string;
+  /** Replaces the initials, as for a group. */
+  icon?: IconName;
   size?: number;
 }
 
-function getAvatarTone(id: string): Tone {
+export function getAvatarTone(id: string): Tone {
   return AVATAR_TONES[parseInt(id.slice(-4), 16) % AVATAR_TONES.length] ?? 'primary';
 }
 
-export function Avatar({ id, name, size = 48 }: AvatarProps): ReactElement {
+export function Avatar({ id, name, icon, size = 48 }: AvatarProps): ReactElement {
   const styles = useStyles();
   const tone = getAvatarTone(id);
   const backgroundColor = useTheme().colors[`${tone}Tint`];
@@ -27,9 +30,18 @@ export function Avatar({ id, name, size = 48 }: AvatarProps): ReactElement {
 
   return (
     <View style={[styles.circle, { width: size, height: size, backgroundColor }]} aria-hidden>
-      <AppText weight="semibold" color={tone} allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.3 }}>
-        {getInitials(name)}
-      </AppText>
+      {icon ? (
+        <Icon name={icon} size={Math.round(size * 0.46)} color={tone} />
+      ) : (
+        <AppText
+          weight="semibold"
+          color={tone}
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: fontSize * 1.3 }}
+        >
+          {getInitials(name)}
+        </AppText>
+      )}
     </View>
   );
 }

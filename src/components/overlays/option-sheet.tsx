@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
 import type { IconName } from '../display/icon';
 import { Card } from '../layout/card';
@@ -7,6 +7,8 @@ import { Sheet, type SheetControlProps } from './sheet';
 
 interface OptionSheetProps<TValue> extends SheetControlProps {
   title?: string;
+  /** Goes between the title and the options. */
+  header?: ReactNode;
   options: { value: TValue; label: string; description?: string; icon?: IconName; isDestructive?: boolean }[];
   /** With it the sheet is a picker; without it, a menu. */
   selectedValue?: string;
@@ -14,6 +16,7 @@ interface OptionSheetProps<TValue> extends SheetControlProps {
 }
 
 export function OptionSheet<TValue extends string>({
+  header,
   options,
   selectedValue,
   onSelect,
@@ -27,6 +30,7 @@ export function OptionSheet<TValue extends string>({
 
   return (
     <Sheet {...sheetProps}>
+      {header}
       <Card hasDividers>
         {options.map(({ value, label, description, icon, isDestructive }) => (
           <ListRow

@@ -6,7 +6,7 @@ import { subscribeToDraft } from './drafts.store';
 
 export type ThreadReference = Pick<ThreadActivity, 'threadType' | 'threadId'>;
 
-type ActivityName = 'presence' | 'typing';
+export type ActivityName = 'presence' | 'typing';
 
 // The server stores no activity. Senders repeat it, and receivers drop it when a repeat is overdue.
 const REPEAT_INTERVALS_MS: Record<ActivityName, number> = { presence: 20_000, typing: 3000 };

@@ -14,6 +14,7 @@ export interface TicketSourceParams {
 export type TabParams = {
   Home: undefined;
   Inbox: { filter?: ConversationFilter } | undefined;
+  Chat: undefined;
   Helpdesk: undefined;
   More: undefined;
 };
@@ -25,6 +26,12 @@ export type StackParams = {
   Camera: { draftKey: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Conversation: { conversationId: string; messageSequence?: number; tab?: 'messages' | 'notes' };
+  ChatThread: { threadId: string; messageSequence?: number };
+  ChatDetails: { threadId: string };
+  ChatFiles: { threadId: string };
+  AddChatMembers: { threadId: string };
+  NewChat: undefined;
+  ChatSearch: undefined;
   Search: undefined;
   SearchResults: { section: 'contacts' | 'messages' | 'notes'; term: string };
   ThreadSearch: { conversationId: string };

@@ -8,6 +8,7 @@ export const homeQuery: Query<Home> = {
     // One line per resource that Home shows.
     { resource: 'conversation' },
     { resource: 'business_hours' },
+    { resource: 'chat_thread' },
     { resource: 'ticket' },
     { resource: 'ticket_comments' },
     { resource: 'notification' },

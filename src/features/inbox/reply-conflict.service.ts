@@ -1,4 +1,3 @@
-import { saveQuotedSequence } from '@/domains/messaging/quote-draft';
 import { moveEntriesToDraft } from '@/domains/messaging/restore-draft';
 import { retryOutboxEntry } from '@/infrastructure/outbox/outbox.service';
 import { removeOutboxEntry } from '@/infrastructure/outbox/outbox.store';
@@ -26,9 +25,5 @@ export async function discardReplies(entries: OutboxEntry[]): Promise<void> {
 
 /** Puts the replies back in the composer, before anything that was typed since. */
 export async function moveRepliesToDraft(conversationId: string, entries: OutboxEntry<ReplyPayload>[]): Promise<void> {
-  const draftKey = getReplyDraftKey(conversationId);
-  const payloads = entries.map(({ payload }) => payload);
-  const quotingPayload = payloads.find(({ quotedSequence }) => quotedSequence !== undefined);
-  if (quotingPayload) saveQuotedSequence(draftKey, quotingPayload.quotedSequence);
-  await moveEntriesToDraft(draftKey, entries);
+  await moveEntriesToDraft(getReplyDraftKey(conversationId), entries);
 }

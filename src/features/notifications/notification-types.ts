@@ -20,6 +20,10 @@ function getConversationTarget(conversationId: string): NotificationTarget {
   return { name: 'Conversation', params: { conversationId } };
 }
 
+function getChatTarget(threadId: string): NotificationTarget {
+  return { name: 'ChatThread', params: { threadId } };
+}
+
 function getNotesTarget(conversationId: string): NotificationTarget {
   return { name: 'Conversation', params: { conversationId, tab: 'notes' } };
 }
@@ -57,6 +61,9 @@ export const NOTIFICATION_DEFINITIONS: Record<NotificationType, NotificationDefi
   ticket_original_closed: { category: 'helpdesk', icon: 'close-circle', tone: 'warning', getTarget: getTicketTarget },
   ticket_deadline_near: { category: 'helpdesk', icon: 'time', tone: 'warning', getTarget: getTicketTarget },
   ticket_deadline_missed: { category: 'helpdesk', icon: 'alert-circle', tone: 'danger', getTarget: getTicketTarget },
+  chat_direct_message: { category: 'chat', icon: 'chatbubbles', tone: 'teal', getTarget: getChatTarget },
+  chat_group_message: { category: 'chat', icon: 'people', tone: 'teal', getTarget: getChatTarget },
+  chat_mention: { category: 'chat', icon: 'at', tone: 'violet', getTarget: getChatTarget },
   customer_message: { category: 'inbox', icon: 'chatbubble', tone: 'primary', getTarget: getConversationTarget },
   conversation_assigned: { category: 'inbox', icon: 'person-add', tone: 'teal', getTarget: getConversationTarget },
   automation_conversation: { category: 'inbox', icon: 'flash', tone: 'violet', getTarget: getConversationTarget },

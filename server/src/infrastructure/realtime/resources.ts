@@ -19,6 +19,7 @@ export const RESOURCES = [
   'course',
   'course_enrollments',
   'member',
+  'online_members',
   'sla_policy',
   'tag',
   'ticket',

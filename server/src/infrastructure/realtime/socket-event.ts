@@ -34,12 +34,17 @@ export function emitSocketEvent<TPayload>(
   runAfterCommit(context, () => context.socketServer.of(event.namespace).to(rooms).emit(event.name, declaredPayload));
 }
 
-/** Passes a client's event on to the other sockets of `room`, at once and on every instance. */
+/** Passes a client's event on to the other sockets of `rooms`, at once and on every instance. */
 export function relaySocketEvent<TPayload>(
   sender: Socket,
   event: SocketEvent<TPayload>,
-  room: string,
+  rooms: string | string[],
   payload: NoInfer<TPayload>,
 ): void {
-  sender.nsp.server.of(event.namespace).to(room).except(sender.id).emit(event.name, event.payloadSchema.parse(payload));
+  if (rooms.length === 0) return;
+  sender.nsp.server
+    .of(event.namespace)
+    .to(rooms)
+    .except(sender.id)
+    .emit(event.name, event.payloadSchema.parse(payload));
 }

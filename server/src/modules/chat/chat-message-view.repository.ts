@@ -45,6 +45,8 @@ const reactions = sql<ChatMessage['reactions']>`(
   where reaction.thread_id = chat_messages.thread_id and reaction.sequence = chat_messages.sequence
 )`;
 
+export const authorNameColumn = sql.raw<string | null>(getAuthorNameSql('chat_messages')).as('authorName');
+
 export const chatMessageColumns = [
   'id',
   'threadId',
@@ -52,7 +54,7 @@ export const chatMessageColumns = [
   'version',
   'type',
   'authorId',
-  sql.raw<string | null>(getAuthorNameSql('chat_messages')).as('authorName'),
+  authorNameColumn,
   'body',
   attachmentsColumn,
   sql<ChatMessage['mentions']>`mentions`.as('mentions'),

@@ -10,6 +10,7 @@ import type { MessagePageQuery } from '../messages/messages.schemas.ts';
 import { findChatMessage, selectChatMessagePage } from './chat-message-view.repository.ts';
 import { insertChatMessage } from './chat-messages.repository.ts';
 import type { ChatMessage, NewChatMessage } from './chat-messages.schemas.ts';
+import { scheduleChatNotifications } from './chat-notifications.service.ts';
 import type { ChatThreadRow } from './chat-threads.repository.ts';
 import { getChatThreadForUpdate, getChatThreadRow } from './chat-threads.service.ts';
 import { listChatRooms, messageNewEvent } from './chat.events.ts';
@@ -69,6 +70,7 @@ export async function postChatMessage(
   });
   if (!message) return requireRetry(await findChatMessage(context, id), thread, authorId);
 
+  scheduleChatNotifications(context, thread);
   emitSocketEvent(context, messageNewEvent, listChatRooms(thread), message);
   return message;
 }

@@ -17,7 +17,9 @@ const MAX_UNREAD_COUNT = sql.lit(100);
 // The fragments below read `thread`: a row of `buildOwnThreads`.
 const peerId = sql`(array_remove(thread.direct_member_ids, thread.member_id))[1]`;
 
-const peer = sql`(select json_build_object('id', id, 'name', name, 'isActive', status = 'active') from members where id = ${peerId})`;
+export const threadPeer = sql`(
+  select json_build_object('id', id, 'name', name, 'isActive', status = 'active') from members where id = ${peerId}
+)`;
 
 const unreadMessages = sql`
   select from chat_messages
@@ -27,12 +29,13 @@ const unreadMessages = sql`
   order by sequence limit ${MAX_UNREAD_COUNT}`;
 
 const threadColumns = sql`
-  thread.id, thread.kind, thread.name, thread.is_muted, thread.last_message_at, ${peer} as peer,
+  thread.id, thread.kind, thread.name, thread.is_muted, thread.last_sequence, thread.last_read_sequence,
+  thread.last_message_at, ${threadPeer} as peer,
   (select count(*)::integer from (${unreadMessages}) unread) as unread_count,
   ${buildMessagePreview('thread.id', 'thread.last_sequence')} as last_message`;
 
 /** The actor's threads, each with the actor's membership. It ends in a WHERE clause that the caller can extend. */
-function buildOwnThreads({ companyId, actor }: RequestContext): RawBuilder<unknown> {
+export function buildOwnThreads({ companyId, actor }: RequestContext): RawBuilder<unknown> {
   return sql`
     select * from (
       select chat_threads.*, member_id, last_read_sequence, is_muted
@@ -42,8 +45,8 @@ function buildOwnThreads({ companyId, actor }: RequestContext): RawBuilder<unkno
 }
 
 function buildListFilters(cursor: string | undefined, term: string | undefined): RawBuilder<unknown>[] {
-  // A direct thread is listed from its first message on.
-  const filters = [sql`last_sequence > 0`];
+  // Until its first message, a direct thread is listed only for the member who opened it.
+  const filters = [sql`(last_sequence > 0 or created_by = member_id)`];
   if (cursor) filters.push(sql`(last_message_at, id) < (${sql.join(decodeCursor(cursor, timeCursorSchema))})`);
   if (term) {
     const title = sql`coalesce(thread.name, (select name from members where id = ${peerId}))`;
@@ -73,7 +76,7 @@ export async function findChatThreadDetail(
   threadId: string,
 ): Promise<ChatThreadDetail | undefined> {
   const { rows } = await sql<ChatThreadDetail>`
-    select ${threadColumns}, thread.created_by, thread.last_read_sequence, (
+    select ${threadColumns}, thread.created_by, (
       select json_agg(json_build_object(
         'id', members.id, 'name', members.name, 'isActive', members.status = 'active',
         'joinedSequence', membership.joined_sequence, 'lastReadSequence', membership.last_read_sequence

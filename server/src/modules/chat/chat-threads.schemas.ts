@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { nameSchema, timestampSchema } from '../../infrastructure/http/common.schemas.ts';
-import { chatMessagePreviewSchema } from './chat-messages.schemas.ts';
+import { excerptSchema } from '../../infrastructure/search/search.schemas.ts';
+import { chatMessagePreviewSchema, chatMessageSchema } from './chat-messages.schemas.ts';
 
 export const MAX_GROUP_MEMBER_COUNT = 500;
 
@@ -17,7 +18,7 @@ const chatThreadMemberSchema = chatPeerSchema
   })
   .meta({ id: 'ChatThreadMember' });
 
-export const chatThreadIdentitySchema = z
+const chatThreadIdentitySchema = z
   .object({
     id: z.uuid(),
     kind: z.enum(['direct', 'group']),
@@ -29,6 +30,8 @@ export const chatThreadIdentitySchema = z
 export const chatThreadSchema = chatThreadIdentitySchema
   .extend({
     isMuted: z.boolean(),
+    lastSequence: z.int32(),
+    lastReadSequence: z.int32(),
     unreadCount: z.int32().meta({ description: 'At most 100.' }),
     lastMessage: chatMessagePreviewSchema.nullable(),
     lastMessageAt: timestampSchema,
@@ -36,7 +39,7 @@ export const chatThreadSchema = chatThreadIdentitySchema
   .meta({ id: 'ChatThread' });
 
 export const chatThreadDetailSchema = chatThreadSchema
-  .extend({ createdBy: z.uuid().nullable(), lastReadSequence: z.int32(), members: z.array(chatThreadMemberSchema) })
+  .extend({ createdBy: z.uuid().nullable(), members: z.array(chatThreadMemberSchema) })
   .meta({ id: 'ChatThreadDetail' });
 
 export const newChatGroupSchema = z
@@ -55,6 +58,12 @@ export const chatReadReceiptSchema = z
   .object({ threadId: z.uuid(), memberId: z.uuid(), lastReadSequence: z.int32() })
   .meta({ id: 'ChatReadReceipt' });
 
+export const chatMessageMatchSchema = chatMessageSchema
+  .pick({ id: true, sequence: true, authorId: true, authorName: true, createdAt: true })
+  .extend({ thread: chatThreadIdentitySchema, excerpt: excerptSchema })
+  .meta({ id: 'ChatMessageMatch' });
+
+export type ChatMessageMatch = z.infer<typeof chatMessageMatchSchema>;
 export type ChatThread = z.infer<typeof chatThreadSchema>;
 export type ChatThreadDetail = z.infer<typeof chatThreadDetailSchema>;
 export type NewChatGroup = z.infer<typeof newChatGroupSchema>;

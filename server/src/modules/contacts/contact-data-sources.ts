@@ -1,4 +1,5 @@
 import { automationRunDataSource } from '../automations/run-contact-data.repository.ts';
+import { chatContactDataSource } from '../chat/chat-erasure.repository.ts';
 import { exportDataSource } from '../contact-exports/contact-exports.repository.ts';
 import { importDataSource } from '../contact-imports/import-contact-data.repository.ts';
 import { conversationDataSource } from '../conversations/conversation-contact-data.repository.ts';
@@ -17,6 +18,7 @@ export const contactDataSources: ContactDataSource[] = [
   noteDataSource,
   automationRunDataSource,
   ticketDataSource,
+  chatContactDataSource,
   importDataSource,
   exportDataSource,
   notificationDataSource,

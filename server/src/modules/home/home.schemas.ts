@@ -14,6 +14,7 @@ const priorityItemSchema = z
 const unreadCountsSchema = z
   .object({
     inbox: z.int32().nullable().meta({ description: 'Null without inbox access.' }),
+    chat: z.int32(),
     helpdesk: z.int32(),
     notifications: z.int32(),
   })

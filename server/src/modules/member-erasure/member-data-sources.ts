@@ -1,4 +1,5 @@
 import { memberRunsDataSource } from '../member-automations/run-member-data.repository.ts';
+import { chatMemberDataSource } from '../chat/chat-erasure.service.ts';
 import type { MemberDataSource } from './member-data-source.ts';
 import { createOwnedRowsSource } from './owned-rows.repository.ts';
 
@@ -9,4 +10,5 @@ export const memberDataSources: MemberDataSource[] = [
   // It finds runs through the member's enrollments, so it precedes their deletion.
   memberRunsDataSource,
   createOwnedRowsSource('enrollments'),
+  chatMemberDataSource,
 ];

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const threadActivitySchema = z
   .object({
-    threadType: z.enum(['conversation']).meta({ id: 'ThreadType' }),
+    threadType: z.enum(['conversation', 'chat']).meta({ id: 'ThreadType' }),
     threadId: z.uuid(),
     isActive: z.boolean().meta({ description: 'Repeated while it holds; receivers let it expire otherwise.' }),
   })

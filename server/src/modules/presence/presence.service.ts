@@ -41,8 +41,8 @@ export async function relayPresence(context: RequestContext, socket: Socket, act
     return;
   }
 
-  await authorizeThread(context, activity);
-  if (socket.disconnected) return;
+  const { memberRooms } = await authorizeThread(context, activity);
+  if (memberRooms || socket.disconnected) return;
   if (!isViewing) joinThread(context, socket, activity);
   relaySocketEvent(socket, presenceEvent, room, {
     ...describeActivity(context, socket, activity),
@@ -51,8 +51,9 @@ export async function relayPresence(context: RequestContext, socket: Socket, act
 }
 
 export async function relayTyping(context: RequestContext, socket: Socket, activity: ThreadActivity): Promise<void> {
-  const { visitorId } = await authorizeThread(context, activity);
-  relaySocketEvent(socket, typingEvent, getThreadRoom(activity), describeActivity(context, socket, activity));
+  const { visitorId, memberRooms } = await authorizeThread(context, activity);
+  const rooms = memberRooms ?? getThreadRoom(activity);
+  relaySocketEvent(socket, typingEvent, rooms, describeActivity(context, socket, activity));
   if (!visitorId) return;
   const agentName = getPublicName(context.actor.name);
   relaySocketEvent(socket, agentTypingEvent, getVisitorRoom(visitorId), { agentName, isActive: activity.isActive });

@@ -6,7 +6,7 @@ import { getConversationRow } from '../conversations/conversations.service.ts';
 import { selectMessageMatchPage, selectNoteMatchPage, selectThreadMatchPage } from './search.repository.ts';
 import type { MessageMatch, MessageSearchQuery, NoteMatch, SearchQuery } from './search.schemas.ts';
 
-function replaceBodiesWithExcerpts<TRow extends { body: string }>(
+export function replaceBodiesWithExcerpts<TRow extends { body: string }>(
   page: Page<TRow>,
   term: string,
 ): Page<Omit<TRow, 'body'> & { excerpt: Excerpt }> {

@@ -33,6 +33,8 @@ export interface BubbleQuote extends Quote {
 interface MessageBubbleProps extends PropsWithChildren {
   body: string;
   bodyRanges?: FormattedRange[];
+  /** The first line inside the bubble, such as the author's name in a group. */
+  heading?: ReactNode;
   quote?: BubbleQuote;
   /** Goes inside the bubble, above the text. */
   content?: ReactNode;
@@ -40,7 +42,8 @@ interface MessageBubbleProps extends PropsWithChildren {
   /** Set for a queued message, which then shows the progress of its attachments. */
   onCancelUpload?: () => void;
   sentAt: string;
-  authorName?: string;
+  /** Goes before the time, such as the name of the agent who replied. */
+  captionPrefix?: string;
   /** Set for an outgoing message, which is drawn on the right. */
   deliveryStatus?: DeliveryStatus;
   /** Draws the bubble close to the one above it. */
@@ -54,12 +57,13 @@ interface MessageBubbleProps extends PropsWithChildren {
 export function MessageBubble({
   body,
   bodyRanges,
+  heading,
   quote,
   content,
   attachments = [],
   onCancelUpload,
   sentAt,
-  authorName,
+  captionPrefix,
   deliveryStatus,
   isGrouped,
   isDeleted,
@@ -76,7 +80,7 @@ export function MessageBubble({
   const caption =
     deliveryStatus === 'queued'
       ? t('messaging.status.queued')
-      : [authorName, formatTime(sentAt)].filter(Boolean).join(' · ');
+      : [captionPrefix, formatTime(sentAt)].filter(Boolean).join(' · ');
 
   const hasMenu = onOpenMenu !== undefined && !isDeleted;
   const menuActionProps = hasMenu && {
@@ -98,6 +102,7 @@ export function MessageBubble({
         onLongPress={handleLongPress}
         style={({ pressed }) => [styles.bubble, styles[variant], pressed && hasMenu && styles.pressed]}
       >
+        {heading}
         {quote && (
           <Touchable
             accessibilityHint={t('messaging.quote.jumpHint')}

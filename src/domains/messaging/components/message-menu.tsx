@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { copyText } from '../clipboard.service';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +10,15 @@ import { useCurrentTime } from '@/infrastructure/use-current-time.hook';
 
 const DELETION_WINDOW_HOURS = 24;
 
-type MessageAction = 'quote' | 'copy' | 'raise_ticket' | 'delete';
+type MessageAction = 'quote' | 'copy' | 'info' | 'raise_ticket' | 'delete';
 
 interface MessageMenuProps extends SheetControlProps {
   body: string;
   sentAt: string;
+  /** Goes above the actions. */
+  header?: ReactNode;
   onQuote?: () => void;
+  onShowInfo?: () => void;
   onRaiseTicket?: () => void;
   /** Set it for the member's own message. The menu offers it for 24 hours, and asks before calling it. */
   onDelete?: () => Promise<void>;
@@ -25,9 +28,10 @@ export function MessageMenu({
   body,
   sentAt,
   onQuote,
+  onShowInfo,
   onRaiseTicket,
   onDelete,
-  ...controlProps
+  ...sheetProps
 }: MessageMenuProps): ReactElement {
   const { t } = useTranslation();
   const isWithinDeletionWindow = differenceInHours(useCurrentTime(), sentAt) < DELETION_WINDOW_HOURS;
@@ -35,6 +39,7 @@ export function MessageMenu({
   const options: ComponentProps<typeof OptionSheet<MessageAction>>['options'] = [];
   if (onQuote) options.push({ value: 'quote', icon: 'arrow-undo-outline', label: t('messaging.menu.quote') });
   if (body !== '') options.push({ value: 'copy', icon: 'copy-outline', label: t('messaging.menu.copy') });
+  if (onShowInfo) options.push({ value: 'info', icon: 'checkmark-done-outline', label: t('messaging.menu.info') });
   if (onRaiseTicket) options.push({ value: 'raise_ticket', icon: 'help-buoy-outline', label: t('tickets.raise') });
   if (onDelete && isWithinDeletionWindow) {
     options.push({ value: 'delete', icon: 'trash-outline', label: t('common.delete'), isDestructive: true });
@@ -53,9 +58,10 @@ export function MessageMenu({
   function runAction(action: MessageAction): void {
     if (action === 'quote') onQuote?.();
     if (action === 'copy') copyText(body).catch(showErrorToast);
+    if (action === 'info') onShowInfo?.();
     if (action === 'raise_ticket') onRaiseTicket?.();
     if (action === 'delete') deleteMessage().catch(showErrorToast);
   }
 
-  return <OptionSheet {...controlProps} title={t('messaging.menu.title')} options={options} onSelect={runAction} />;
+  return <OptionSheet {...sheetProps} title={t('messaging.menu.title')} options={options} onSelect={runAction} />;
 }

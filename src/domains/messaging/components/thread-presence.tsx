@@ -4,10 +4,11 @@ import { AppText } from '@/components/display/app-text';
 import { Icon } from '@/components/display/icon';
 import { Row } from '@/components/layout/stack';
 import { useThreadPresence } from '../hooks/use-thread-presence.hook';
+import { formatPresence } from '../presence-format';
 import type { ThreadReference } from '../presence.service';
 import { useStyles } from './thread-presence.styles';
 
-interface ThreadPresenceProps extends ThreadReference {
+export interface ThreadPresenceProps extends ThreadReference {
   /** Changes of this draft count as typing. */
   draftKey: string;
 }
@@ -18,19 +19,15 @@ export function ThreadPresence({ draftKey, ...thread }: ThreadPresenceProps): Re
   const styles = useStyles();
   const { viewingNames, typingNames } = useThreadPresence(thread, draftKey);
   const isTyping = typingNames.length > 0;
-  const names = isTyping ? typingNames : viewingNames;
-  const [name, secondName = ''] = names;
-  if (name === undefined) return null;
+  const text = formatPresence(t, 'typing', typingNames) ?? formatPresence(t, 'viewing', viewingNames);
+  if (text === null) return null;
 
-  const activity = isTyping ? 'typing' : 'viewing';
   const color = isTyping ? 'primary' : 'textMuted';
   return (
     <Row gap="xs" aria-live="polite" style={styles.line}>
       <Icon name={isTyping ? 'chatbubble-ellipses-outline' : 'eye-outline'} size={15} color={color} />
       <AppText variant="caption" color={color} numberOfLines={1}>
-        {names.length > 2
-          ? t(`messaging.presence.${activity}Group`, { name, otherCount: names.length - 1 })
-          : t(`messaging.presence.${activity}`, { name, secondName, count: names.length })}
+        {text}
       </AppText>
     </Row>
   );

@@ -5,7 +5,7 @@ export const en = {
   showNewer: 'Show newer messages',
   deleted: 'Message deleted',
   linkError: 'No app on this phone can open that.',
-  menu: { title: 'Message actions', quote: 'Reply', copy: 'Copy text', copied: 'Copied' },
+  menu: { title: 'Message actions', quote: 'Reply', copy: 'Copy text', copied: 'Copied', info: 'Message info' },
   quote: {
     replyingTo: 'Replying to {{name}}',
     remove: 'Remove the quote',

@@ -8,7 +8,13 @@ export const es: TranslationOf<typeof en> = {
   showNewer: 'Ver mensajes más recientes',
   deleted: 'Mensaje eliminado',
   linkError: 'Ninguna aplicación de este teléfono puede abrirlo.',
-  menu: { title: 'Acciones del mensaje', quote: 'Responder', copy: 'Copiar texto', copied: 'Copiado' },
+  menu: {
+    title: 'Acciones del mensaje',
+    quote: 'Responder',
+    copy: 'Copiar texto',
+    copied: 'Copiado',
+    info: 'Información del mensaje',
+  },
   quote: {
     replyingTo: 'Respondiendo a {{name}}',
     remove: 'Quitar la cita',

@@ -21,6 +21,13 @@ export function UnreadTiles({ counts }: { counts: UnreadCounts }): ReactElement 
         />
       )}
       <UnreadTile
+        icon="chatbubbles"
+        tone="teal"
+        label={t('chat.title')}
+        count={counts.chat}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Chat' })}
+      />
+      <UnreadTile
         icon="help-buoy"
         tone="violet"
         label={t('helpdesk.title')}

@@ -1,8 +1,5 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '@/components/layout/stack';
-import { ConnectionBanner } from '@/components/states/connection-banner';
-import { QueryView } from '@/components/states/query-view';
 import { CannedResponseButton } from '@/domains/canned-responses/components/canned-response-button';
 import { CannedResponseSuggestions } from '@/domains/canned-responses/components/canned-response-suggestions';
 import { Composer } from '@/domains/messaging/components/composer';
@@ -10,8 +7,7 @@ import { ReplyHeadersBar } from '@/domains/email/components/reply-headers-bar';
 import { VisitorLeftBanner } from '@/domains/email/components/visitor-left-banner';
 import { useReplyHeaders } from '@/domains/email/hooks/use-reply-headers.hook';
 import { ThreadList, type ThreadListHandle } from '@/domains/messaging/components/thread-list';
-import { ThreadPresence } from '@/domains/messaging/components/thread-presence';
-import { ThreadSkeleton } from '@/domains/messaging/components/thread-skeleton';
+import { ThreadPane } from '@/domains/messaging/components/thread-pane';
 import { ReplyWindowGate } from '@/domains/whatsapp/components/reply-window-gate';
 import { getWhatsappComposerProps } from '@/domains/whatsapp/whatsapp-composer-props';
 import { splitIntoWhatsappMessages } from '@/domains/whatsapp/whatsapp-limits';
@@ -22,7 +18,6 @@ import type { ConversationItem } from '../conversation-items';
 import { useConversationThread } from '../hooks/use-conversation-thread.hook';
 import { useReplyQueue } from '../hooks/use-reply-queue.hook';
 import { getReplyDraftKey, type ReplyPayload } from '../replies.service';
-import { useStyles } from './conversation-thread.styles';
 import { CustomerMessageBubble } from './customer-message-bubble';
 import { MessageActionsProvider } from './message-actions-provider';
 import { RatingCard } from './rating-card';
@@ -51,14 +46,11 @@ interface ConversationThreadProps {
 
 export function ConversationThread({ conversation, messageSequence }: ConversationThreadProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const listRef = useRef<ThreadListHandle>(null);
   const thread = useConversationThread(conversation, messageSequence);
   const { query, items, firstUnreadId, displayedSequence } = thread;
   const enqueueReply = useReplyQueue(conversation.id, Math.max(displayedSequence, conversation.lastReadSequence));
   const replyHeaders = useReplyHeaders(conversation);
-  // Unsent replies show even when the history could not be loaded.
-  const itemsQuery = { ...query, data: items.length > 0 ? items : undefined };
 
   async function queueReply(payload: ReplyPayload, files?: LocalFile[]): Promise<void> {
     await enqueueReply({ ...payload, details: replyHeaders && { email: replyHeaders.headers } }, files);
@@ -72,25 +64,23 @@ export function ConversationThread({ conversation, messageSequence }: Conversati
 
   return (
     <MessageActionsProvider conversation={conversation} onJumpToMessage={thread.jumpToMessage}>
-      <Column isFlexible style={styles.thread}>
-        <ConnectionBanner query={query} offlineMessage={t('inbox.offlineReplies')} />
-        <QueryView query={itemsQuery} skeleton={<ThreadSkeleton />} errorTitle={t('inbox.conversationLoadError')}>
-          {() => (
-            <ThreadList
-              {...thread.listProps}
-              ref={listRef}
-              items={items}
-              renderItem={renderConversationItem}
-              firstUnreadId={firstUnreadId}
-            />
-          )}
-        </QueryView>
-        <ThreadPresence
-          threadType="conversation"
-          threadId={conversation.id}
-          draftKey={getReplyDraftKey(conversation.id)}
+      <ThreadPane
+        threadType="conversation"
+        threadId={conversation.id}
+        draftKey={getReplyDraftKey(conversation.id)}
+        query={query}
+        hasItems={items.length > 0}
+        offlineMessage={t('inbox.offlineReplies')}
+        errorTitle={t('inbox.conversationLoadError')}
+      >
+        <ThreadList
+          {...thread.listProps}
+          ref={listRef}
+          items={items}
+          renderItem={renderConversationItem}
+          firstUnreadId={firstUnreadId}
         />
-      </Column>
+      </ThreadPane>
       <ReplyConflictNotice conversationId={conversation.id} />
       <VisitorLeftBanner conversation={conversation} />
       {replyHeaders && <ReplyHeadersBar {...replyHeaders} />}

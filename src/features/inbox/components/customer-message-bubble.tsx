@@ -46,7 +46,7 @@ export const CustomerMessageBubble = memo(function CustomerMessageBubble({
       quote={quote}
       attachments={message.attachments}
       sentAt={message.sentAt}
-      authorName={message.authorName ? getFirstName(message.authorName) : message.details.automation?.name}
+      captionPrefix={message.authorName ? getFirstName(message.authorName) : message.details.automation?.name}
       deliveryStatus={message.direction === 'out' ? getDeliveryStatus(message) : undefined}
       isGrouped={isGrouped}
       isDeleted={message.deletedAt !== null}

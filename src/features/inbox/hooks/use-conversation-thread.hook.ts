@@ -1,7 +1,6 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useFirstUnreadId } from '@/domains/messaging/hooks/use-first-unread-id.hook';
 import { useReadMarker } from '@/domains/messaging/hooks/use-read-marker.hook';
 import { type ThreadWindow, useThreadWindow } from '@/domains/messaging/hooks/use-thread-window.hook';
-import { getOldestSequence } from '@/domains/messaging/merge-messages';
 import { useProfile } from '@/domains/session/session.store';
 import type { Conversation, CustomerMessage } from '@/infrastructure/api/generated';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
@@ -14,8 +13,6 @@ import { createMessagesQuery } from '../messages.service';
 import { createRatingsQuery } from '../ratings.service';
 import { replyOutboxKind } from '../replies.service';
 
-const MAX_PRELOADED_MESSAGE_COUNT = 300;
-
 interface ConversationThread extends ThreadWindow<CustomerMessage> {
   items: ConversationItem[];
   firstUnreadId: string | undefined;
@@ -26,7 +23,7 @@ export function useConversationThread(conversation: Conversation, messageSequenc
     (anchorSequence) => createMessagesQuery(conversation.id, anchorSequence),
     messageSequence,
   );
-  const { query, messages, displayedSequence, hasJumped } = threadWindow;
+  const { messages, displayedSequence } = threadWindow;
   const outboxEntries = useOutboxEntries(replyOutboxKind, conversation.id);
   const activities = useConversationActivity(conversation.id, messages.at(-1)?.sentAt);
   const ratingsQuery = useQuery(createRatingsQuery(conversation.id), { isEnabled: conversation.channel === 'webchat' });
@@ -38,22 +35,11 @@ export function useConversationThread(conversation: Conversation, messageSequenc
     markRead: (sequence) => saveReadState(conversation.id, sequence),
   });
 
-  // Opening the thread marks it as read, so the unread range is taken from the first render.
-  const [{ lastReadSequence, lastSequence }] = useState(conversation);
-  const hasUnloadedUnread =
-    !hasJumped && getOldestSequence(messages) > lastReadSequence + 1 && messages.length < MAX_PRELOADED_MESSAGE_COUNT;
-  const loadOlderMessages = useEffectEvent(() => void query.loadNextPage());
-  useEffect(() => {
-    if (hasUnloadedUnread) loadOlderMessages();
-  }, [hasUnloadedUnread, messages.length]);
-
-  const unreadMessages = messages.filter(
-    ({ direction, sequence }) => direction === 'in' && sequence > lastReadSequence && sequence <= lastSequence,
-  );
+  const firstUnreadId = useFirstUnreadId(threadWindow, conversation, ({ direction }) => direction === 'in');
   const items = buildConversationItems(messages, threadWindow.listProps.hasNewerItems ? [] : outboxEntries, memberId);
   return {
     ...threadWindow,
     items: insertActivityItems(items, activities, ratingsQuery.data ?? [], threadWindow.listProps),
-    firstUnreadId: hasJumped || hasUnloadedUnread ? undefined : unreadMessages.at(-1)?.id,
+    firstUnreadId,
   };
 }

@@ -5,6 +5,7 @@ import { DetailHeader } from '@/components/layout/screen-header';
 import { QueryView } from '@/components/states/query-view';
 import { HiddenWhileTyping } from '@/domains/messaging/components/hidden-while-typing';
 import { ThreadSkeleton } from '@/domains/messaging/components/thread-skeleton';
+import { parseSequenceParam } from '@/domains/messaging/sequence-param';
 import type { ScreenProps } from '@/domains/routes/route-params';
 import { ContactHeading } from '../components/contact-heading';
 import { ConversationChips } from '../components/conversation-chips';
@@ -16,8 +17,7 @@ import { useConversation } from '../hooks/use-conversation.hook';
 export function ConversationScreen({ route, navigation }: ScreenProps<'Conversation'>): ReactElement {
   const { t } = useTranslation();
   const query = useConversation(route.params.conversationId);
-  // A deep link's parameters are strings.
-  const messageSequence = Math.max(0, Math.trunc(Number(route.params.messageSequence))) || undefined;
+  const messageSequence = parseSequenceParam(route.params.messageSequence);
 
   return (
     <Screen

@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import type { Context } from '../../infrastructure/context.ts';
+import type { Mention } from '../mentions/mentions.schemas.ts';
+import type { ChatThreadRow } from './chat-threads.repository.ts';
+
+export interface UnnotifiedMessage {
+  id: string;
+  sequence: number;
+  authorId: string | null;
+  authorName: string | null;
+  preview: string;
+  mentions: Mention[];
+  createdAt: Date;
+}
+
+export interface Recipient {
+  memberId: string;
+  lastReadSequence: number;
+  isMuted: boolean;
+}
+
+/** Oldest first. */
+export function selectUnnotifiedMessages(context: Context, thread: ChatThreadRow): Promise<UnnotifiedMessage[]> {
+  return context.database
+    .selectFrom('chatMessages')
+    .select(['id', 'sequence', 'authorId', 'createdAt'])
+    .select([
+      sql<string | null>`(select name from members where members.id = author_id)`.as('authorName'),
+      sql<string>`coalesce(nullif(body, ''), attachments -> 0 ->> 'name', '')`.as('preview'),
+      sql<Mention[]>`mentions`.as('mentions'),
+    ])
+    .where('companyId', '=', context.companyId)
+    .where('threadId', '=', thread.id)
+    .where('sequence', '>', thread.lastNotifiedSequence)
+    .where(sql<boolean>`type not in ('call', 'activity') and deleted_at is null`)
+    .orderBy('sequence')
+    .execute();
+}
+
+export function selectRecipients(context: Context, threadId: string): Promise<Recipient[]> {
+  return context.database
+    .selectFrom('chatThreadMembers')
+    .select(['memberId', 'lastReadSequence', 'isMuted'])
+    .where('companyId', '=', context.companyId)
+    .where('threadId', '=', threadId)
+    .execute();
+}

@@ -1,0 +1,16 @@
+import type { TFunction } from 'i18next';
+import { formatAudioTime, formatMessagePreview } from '@/domains/attachments/attachment-format';
+import type { ChatMessagePreview, ChatThreadIdentity } from '@/infrastructure/api/generated';
+
+export function getThreadTitle({ name, peer }: ChatThreadIdentity): string {
+  return name ?? peer?.name ?? '';
+}
+
+/** A message in one line, for the chat list and for quotes: "Voice note · 0:24". */
+export function formatChatPreview(t: TFunction, preview: ChatMessagePreview): string {
+  const { type, text, durationSec, details } = preview;
+  if (preview.isDeleted) return t('messaging.deleted');
+  if (details.activity) return t(`chat.activityPreviews.${details.activity.type}`);
+  if (type === 'voice') return formatMessagePreview(t, text || formatAudioTime(durationSec ?? 0), 'audio');
+  return formatMessagePreview(t, text, type === 'image' || type === 'file' ? type : null);
+}
