@@ -1,6 +1,7 @@
 import type { ServerModule } from './infrastructure/server-module.ts';
 import { attendanceCorrectionsModule } from './modules/attendance-corrections/attendance-corrections.module.ts';
 import { attendanceModule } from './modules/attendance/attendance.module.ts';
+import { accountModule } from './modules/account/account.module.ts';
 import { authModule } from './modules/auth/auth.module.ts';
 import { automationsModule } from './modules/automations/automations.module.ts';
 import { cannedResponsesModule } from './modules/canned-responses/canned-responses.module.ts';
@@ -16,8 +17,10 @@ import { contactImportsModule } from './modules/contact-imports/contact-imports.
 import { contactMergesModule } from './modules/contact-merges/contact-merges.module.ts';
 import { contactsModule } from './modules/contacts/contacts.module.ts';
 import { conversationsModule } from './modules/conversations/conversations.module.ts';
+import { deletionRequestsModule } from './modules/deletion-requests/deletion-requests.module.ts';
 import { deliveryModule } from './modules/delivery/delivery.module.ts';
 import { documentsModule } from './modules/documents/documents.module.ts';
+import { digestsModule } from './modules/digests/digests.module.ts';
 import { filesModule } from './modules/files/files.module.ts';
 import { emailModule } from './modules/email/email.module.ts';
 import { healthModule } from './modules/health/health.module.ts';
@@ -55,6 +58,9 @@ export const serverModules: ServerModule[] = [
   websiteModule,
   filesModule,
   mailModule,
+  accountModule,
+  deletionRequestsModule,
+  digestsModule,
   notificationsModule,
   businessHoursModule,
   attendanceModule,

@@ -8,6 +8,7 @@ import { seedChat } from './chat.seed.ts';
 import { seedContacts } from './contacts.seed.ts';
 import { seedContactImport } from './contact-imports.seed.ts';
 import { seedConversations } from './conversations.seed.ts';
+import { seedDeletionRequests } from './deletion-requests.seed.ts';
 import { seedEmail } from './email.seed.ts';
 import { seedNotes } from './notes.seed.ts';
 import { seedInboxTriage } from './inbox-triage.seed.ts';
@@ -32,6 +33,7 @@ const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   seedEmail,
   seedContacts,
   seedContactImport,
+  seedDeletionRequests,
   seedAutomations,
 ];
 

@@ -1,3 +1,10 @@
+import type { Language } from '../../infrastructure/database/schema.generated.ts';
+
+export interface MailRecipient {
+  email: string;
+  language: Language;
+}
+
 export interface MailLink {
   label: string;
   url: string;

@@ -1,20 +1,14 @@
-import type { Language } from '../../infrastructure/database/schema.generated.ts';
 import { encryptSecret } from '../../infrastructure/encryption.ts';
 import type { JobPayload } from '../../infrastructure/jobs/job.ts';
 import { insertJobs } from '../../infrastructure/jobs/jobs.repository.ts';
 import type { Mail } from '../../infrastructure/mail/mailer.ts';
 import type { Runtime } from '../../infrastructure/runtime.ts';
-import type { MailContent } from './mail-content.ts';
+import type { MailContent, MailRecipient } from './mail-content.ts';
 import { renderMailHtml, renderMailText } from './mail-layout.ts';
 import { type QueuedMail, sendMailJob } from './mail.jobs.ts';
 
 // Every job has a scope, but a sign-up or a password reset belongs to no company.
 const NIL_COMPANY_ID = '00000000-0000-0000-0000-000000000000';
-
-interface MailRecipient {
-  email: string;
-  language: Language;
-}
 
 /**
  * Enqueues the mail in the caller's transaction, if there is one. It is stored encrypted, because its links can

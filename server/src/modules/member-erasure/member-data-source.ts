@@ -1,5 +1,7 @@
 import type { Context } from '../../infrastructure/context.ts';
 
+export const ERASED_MEMBER_NAME = 'Deleted member';
+
 /** The member as it was before the erasure. */
 export interface ErasedMember {
   id: string;

@@ -1,7 +1,10 @@
 import { memberRunsDataSource } from '../member-automations/run-member-data.repository.ts';
 import { chatMemberDataSource } from '../chat/chat-erasure.service.ts';
 import type { MemberDataSource } from './member-data-source.ts';
+import { memberReferenceSource } from './member-references.repository.ts';
+import { mentionSource } from './mention-erasure.service.ts';
 import { createOwnedRowsSource } from './owned-rows.repository.ts';
+import { personalTicketSource } from './personal-tickets.service.ts';
 
 export const memberDataSources: MemberDataSource[] = [
   // One per line: every kind of record that holds a member's personal data. They run in this order.
@@ -11,4 +14,13 @@ export const memberDataSources: MemberDataSource[] = [
   memberRunsDataSource,
   createOwnedRowsSource('enrollments'),
   chatMemberDataSource,
+  createOwnedRowsSource('notifications'),
+  createOwnedRowsSource('notificationPrefs'),
+  createOwnedRowsSource('digestSettings'),
+  createOwnedRowsSource('conversationReads'),
+  createOwnedRowsSource('ticketReads'),
+  createOwnedRowsSource('automaticAssignments'),
+  memberReferenceSource,
+  personalTicketSource,
+  mentionSource,
 ];

@@ -1,10 +1,9 @@
 import type { Context } from '../../infrastructure/context.ts';
 import { updateMemberRow } from '../members/members.repository.ts';
 import { updateMember } from '../members/members.service.ts';
+import { ERASED_MEMBER_NAME } from './member-data-source.ts';
 import { memberDataSources } from './member-data-sources.ts';
 import { deleteUserWithoutMemberships, findUserIdForUpdate } from './member-erasure.repository.ts';
-
-const ERASED_MEMBER_NAME = 'Deleted member';
 
 /** Erases the member's personal data, and the account with its last membership. See docs/privacy.md. */
 export async function eraseMember(context: Context, memberId: string): Promise<void> {
@@ -17,6 +16,7 @@ export async function eraseMember(context: Context, memberId: string): Promise<v
   await updateMemberRow(context, memberId, {
     name: ERASED_MEMBER_NAME,
     email: '',
+    avatarKey: null,
     authUserId: null,
     erasedAt: context.clock.now(),
   });

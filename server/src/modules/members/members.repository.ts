@@ -15,6 +15,7 @@ function buildMemberQuery(context: Context): SelectQueryBuilder<DB, 'members', M
     .selectFrom('members')
     .select(['id', 'companyId', 'name', 'email', 'role', 'status'])
     .select(sql<string[]>`array(select team_id from team_members where member_id = members.id)`.as('teamIds'))
+    .select(sql<string | null>`${context.config.PUBLIC_URL} || '/avatars/' || avatar_key`.as('avatarUrl'))
     .where('companyId', '=', context.companyId);
 }
 
@@ -22,8 +23,12 @@ export function findMember(context: Context, memberId: string): Promise<Member |
   return buildMemberQuery(context).where('id', '=', memberId).executeTakeFirst();
 }
 
+export function findUnerasedMember(context: Context, memberId: string): Promise<Member | undefined> {
+  return buildMemberQuery(context).where('id', '=', memberId).where('erasedAt', 'is', null).executeTakeFirst();
+}
+
 export async function selectMemberPage(context: Context, { cursor, limit }: PageQuery): Promise<Page<Member>> {
-  let query = buildMemberQuery(context).orderBy('name').orderBy('id');
+  let query = buildMemberQuery(context).where('erasedAt', 'is', null).orderBy('name').orderBy('id');
   if (cursor) {
     const [name, id] = decodeCursor(cursor, textCursorSchema);
     query = query.where(sql<boolean>`(name, id) > (${name}, ${id})`);

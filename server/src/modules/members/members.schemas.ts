@@ -13,6 +13,7 @@ export const memberSchema = z
     role: memberRoleSchema,
     status: z.enum(['invited', 'active', 'disabled']),
     teamIds: z.array(z.uuid()),
+    avatarUrl: z.string().nullish(),
   })
   .meta({ id: 'Member' });
 

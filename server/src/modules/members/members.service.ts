@@ -5,7 +5,7 @@ import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts'
 import { emitResourceChanged } from '../../infrastructure/realtime/resource-changed.ts';
 import { getCompanyRoom, getMemberRoom } from '../../infrastructure/realtime/rooms.ts';
 import { setMemberTeams } from '../teams/teams.service.ts';
-import { findMember, hasActiveAdmin, insertMember, updateMemberRow } from './members.repository.ts';
+import { findMember, findUnerasedMember, hasActiveAdmin, insertMember, updateMemberRow } from './members.repository.ts';
 import type { Member, MemberChanges } from './members.schemas.ts';
 
 export type NewMember = Pick<Member, 'name' | 'email' | 'role'> & { authUserId: string };
@@ -24,7 +24,7 @@ export async function createMember(context: Context, values: NewMember): Promise
 export async function updateMember(context: Context, memberId: string, changes: MemberChanges): Promise<Member> {
   // Without the lock, two admins could demote each other at once and leave none.
   await acquireAdvisoryLock(context, 'members');
-  const member = await getMember(context, memberId);
+  const member = requireRecord(await findUnerasedMember(context, memberId), 'Member');
   const { name = member.name, role = member.role, status = member.status, teamIds } = changes;
 
   await updateMemberRow(context, memberId, { name, role, status });

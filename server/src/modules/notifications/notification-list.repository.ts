@@ -43,6 +43,18 @@ export function selectNotification(context: Context, notificationId: string): Pr
   return buildViewQuery(context).where('id', '=', notificationId).executeTakeFirstOrThrow();
 }
 
+/** Selects those of `notificationIds` that have one of `types`, newest first. */
+export function selectNotifications(
+  context: Context,
+  notificationIds: string[],
+  types: NotificationType[],
+): Promise<MemberNotification[]> {
+  return buildViewQuery(context)
+    .where(sql<boolean>`id = any(${notificationIds}) and type = any(${types})`)
+    .orderBy('createdAt', 'desc')
+    .execute();
+}
+
 export async function selectNotificationPage(
   context: RequestContext,
   { cursor, limit }: PageQuery,

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import { findDigestCategory } from '../digests/digest-types.ts';
 import { getNotificationDefinition, type NotificationType } from './notification-types.ts';
 import type { NotificationFilter } from './notifications.schemas.ts';
 
@@ -39,15 +40,16 @@ export async function upsertNotifications(
   const { entity, minimumRole, isCollapsible = false } = getNotificationDefinition(type);
   const conversationId = entity === 'conversation' ? entityId : null;
   const contactId = entity === 'contact' ? entityId : null;
+  const digestPendingSince = findDigestCategory(type) ? context.clock.now() : null;
   // The order makes concurrent upserts lock their rows in the same sequence.
   const { rows } = await sql<NotificationReference>`
     insert into notifications (
       company_id, member_id, actor_id, type, entity_id, conversation_id, contact_id,
-      subject, preview, source_id, is_collapsible, created_at
+      subject, preview, source_id, is_collapsible, created_at, digest_pending_since
     )
     select
       recipient.company_id, recipient.id, actor.id, ${type}, ${entityId}, ${conversationId}, ${contactId},
-      left(${subject}, 200), left(${preview}, 200), ${sourceId}, ${isCollapsible}, ${createdAt}
+      left(${subject}, 200), left(${preview}, 200), ${sourceId}, ${isCollapsible}, ${createdAt}, ${digestPendingSince}
     from members recipient
     left join members actor on actor.company_id = recipient.company_id and actor.id = ${actorId}
     where recipient.company_id = ${context.companyId} and recipient.id = any(${memberIds})
@@ -56,7 +58,8 @@ export async function upsertNotifications(
     on conflict (entity_id, member_id, type) where is_collapsible and read_at is null do update set
       actor_id = excluded.actor_id, subject = excluded.subject, preview = excluded.preview,
       source_id = excluded.source_id, created_at = greatest(notifications.created_at, excluded.created_at),
-      event_count = notifications.event_count + 1
+      event_count = notifications.event_count + 1,
+      digest_pending_since = coalesce(notifications.digest_pending_since, excluded.digest_pending_since)
     returning id, member_id`.execute(context.database);
   return rows;
 }
