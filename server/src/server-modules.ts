@@ -47,6 +47,10 @@ import { ticketNotificationsModule } from './modules/ticket-notifications/ticket
 import { ticketsModule } from './modules/tickets/tickets.module.ts';
 import { ticketAutomationsModule } from './modules/ticket-automations/ticket-automations.module.ts';
 import { webchatModule } from './modules/webchat/webchat.module.ts';
+import { companiesModule } from './modules/companies/companies.module.ts';
+import { invitationsModule } from './modules/invitations/invitations.module.ts';
+import { passwordsModule } from './modules/passwords/passwords.module.ts';
+import { signUpModule } from './modules/sign-up/sign-up.module.ts';
 import { websiteModule } from './modules/website/website.module.ts';
 import { whatsappModule } from './modules/whatsapp/whatsapp.module.ts';
 
@@ -55,6 +59,10 @@ export const serverModules: ServerModule[] = [
   authModule,
   membersModule,
   teamsModule,
+  signUpModule,
+  passwordsModule,
+  companiesModule,
+  invitationsModule,
   websiteModule,
   filesModule,
   mailModule,

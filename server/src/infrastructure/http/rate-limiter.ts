@@ -18,11 +18,11 @@ export class RateLimiter {
     this.#pool = pool;
   }
 
-  /** Counts one attempt for `key`, and throws `rate_limited` when it exceeds the limit. */
-  async consumeAttempt(limit: RateLimit, key: string): Promise<void> {
+  /** Counts attempts for `key`, and throws `rate_limited` when they exceed the limit. */
+  async consumeAttempt(limit: RateLimit, key: string, attemptCount = 1): Promise<void> {
     try {
       // Hashing bounds the key's length and keeps email addresses out of the table.
-      await this.#getCounter(limit).consume(hashSecretToken(key));
+      await this.#getCounter(limit).consume(hashSecretToken(key), attemptCount);
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) throw rejection;
       throw new ApiError('rate_limited', `Limit of ${limit.maxCount} per ${limit.windowSeconds} seconds exceeded.`, {

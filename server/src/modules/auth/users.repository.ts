@@ -16,6 +16,23 @@ export function insertUser(context: UnscopedContext, values: Insertable<Users>):
   return context.database.insertInto('users').values(values).returningAll().executeTakeFirstOrThrow();
 }
 
+/** Returns undefined when the email already has an account. */
+export function insertUserIfAbsent(
+  context: UnscopedContext,
+  values: Omit<Insertable<Users>, 'createdAt'>,
+): Promise<UserRow | undefined> {
+  return context.database
+    .insertInto('users')
+    .values({ ...values, createdAt: context.clock.now() })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export function selectUser(context: UnscopedContext, userId: string): Promise<UserRow> {
+  return context.database.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+}
+
 export function findUserByEmail(context: UnscopedContext, email: string): Promise<UserRow | undefined> {
   return context.database.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }

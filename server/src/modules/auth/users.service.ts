@@ -1,5 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
+import type { RateLimit } from '../../infrastructure/http/rate-limiter.ts';
 import type { Runtime } from '../../infrastructure/runtime.ts';
 import type { Credentials } from './auth.schemas.ts';
 import { findUserByEmail, type UserRow } from './users.repository.ts';
@@ -13,19 +14,22 @@ async function isPasswordCorrect(user: UserRow | undefined, password: string): P
   return false;
 }
 
+function getAccountLimit({ config }: Runtime): RateLimit {
+  return { name: 'login_account', maxCount: config.LOGIN_ATTEMPTS_PER_ACCOUNT, windowSeconds: LOGIN_WINDOW_SECONDS };
+}
+
+export function resetLoginAttempts(runtime: Runtime, email: string): Promise<void> {
+  return runtime.rateLimiter.resetAttempts(getAccountLimit(runtime), email);
+}
+
 export async function verifyCredentials(runtime: Runtime, { email, password }: Credentials): Promise<UserRow> {
-  const accountLimit = {
-    name: 'login_account',
-    maxCount: runtime.config.LOGIN_ATTEMPTS_PER_ACCOUNT,
-    windowSeconds: LOGIN_WINDOW_SECONDS,
-  };
-  await runtime.rateLimiter.consumeAttempt(accountLimit, email);
+  await runtime.rateLimiter.consumeAttempt(getAccountLimit(runtime), email);
 
   const user = await findUserByEmail(runtime, email);
   if (!(await isPasswordCorrect(user, password)) || !user) {
     throw new ApiError('invalid_credentials', 'Email or password is incorrect.');
   }
 
-  await runtime.rateLimiter.resetAttempts(accountLimit, email);
+  await resetLoginAttempts(runtime, email);
   return user;
 }

@@ -5,7 +5,7 @@ import { dispatchEvents, dispatchJob } from './engine/dispatch.service.ts';
 import { performExternalCall } from './engine/external-call.service.ts';
 import { externalCallJob } from './engine/run-outcome.service.ts';
 import { deleteExpiredRuns, runRetentionJob } from './engine/run-retention.service.ts';
-import { runSchedule, scheduleJob } from './engine/schedule.service.ts';
+import { rescheduleAutomations, runSchedule, scheduleJob } from './engine/schedule.service.ts';
 import { runTimer, timerJob } from './engine/timer.service.ts';
 
 export const automationJobHandlers = [
@@ -20,4 +20,12 @@ export const defaultAutomationsSubscriber = defineSubscriber({
   name: 'automations.install_defaults',
   eventTypes: ['company.created'],
   handler: installDefaultAutomations,
+});
+
+export const timeZoneSubscriber = defineSubscriber({
+  name: 'automations.reschedule',
+  eventTypes: ['company.updated'],
+  handler: async (context, { data }) => {
+    if (data.changedFields.includes('timeZone')) await rescheduleAutomations(context);
+  },
 });

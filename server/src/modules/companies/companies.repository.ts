@@ -1,4 +1,4 @@
-import type { Insertable, Selectable } from 'kysely';
+import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import type { Companies } from '../../infrastructure/database/schema.generated.ts';
 
@@ -21,4 +21,18 @@ export function selectCurrentCompany(context: Context): Promise<CompanyRow> {
     .selectAll()
     .where('id', '=', context.companyId)
     .executeTakeFirstOrThrow();
+}
+
+export function updateCompanyRow(context: Context, values: Updateable<Companies>): Promise<CompanyRow> {
+  return context.database
+    .updateTable('companies')
+    .set(values)
+    .where('id', '=', context.companyId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function selectTimeZoneNames(context: Context): Promise<string[]> {
+  const { rows } = await sql<{ name: string }>`select name from pg_timezone_names`.execute(context.database);
+  return rows.map(({ name }) => name);
 }

@@ -1,27 +1,56 @@
 import { randomUUID } from 'node:crypto';
-import { SYSTEM_ACTOR } from '../../infrastructure/context.ts';
+import { type Context, SYSTEM_ACTOR } from '../../infrastructure/context.ts';
 import { runInTransaction } from '../../infrastructure/database/transaction.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import type { Runtime } from '../../infrastructure/runtime.ts';
 import type { Member } from '../members/members.schemas.ts';
 import { createMember, type NewMember } from '../members/members.service.ts';
 import { createDefaultTicketCategories } from '../ticket-categories/ticket-categories.service.ts';
-import { insertCompany } from './companies.repository.ts';
-import type { Company } from './companies.schemas.ts';
+import { emitCompanyChanged } from './companies.events.ts';
+import { insertCompany, selectCurrentCompany, updateCompanyRow } from './companies.repository.ts';
+import { type Company, type CompanySettings, companySettingsSchema } from './companies.schemas.ts';
+import { resolveTimeZone } from './time-zones.service.ts';
 
 const DEFAULT_PLAN = 'standard';
 
-/** Creates a company with its first admin. */
+type FirstAdmin = Omit<NewMember, 'role'>;
+
+interface CreatedCompany {
+  company: Company;
+  admin: Member;
+}
+
+/** Creates the company `context.companyId` with its first admin, in the caller's transaction. */
+export async function initializeCompany(
+  context: Context,
+  settings: CompanySettings,
+  firstAdmin: FirstAdmin,
+): Promise<CreatedCompany> {
+  const timeZone = await resolveTimeZone(context, settings.timeZone);
+  const company = await insertCompany(context, { ...settings, timeZone, plan: DEFAULT_PLAN });
+  recordDomainEvent(context, { type: 'company.created', entityId: company.id, data: { plan: company.plan } });
+  const admin = await createMember(context, { ...firstAdmin, role: 'admin' });
+  await createDefaultTicketCategories(context, company.country);
+  return { company, admin };
+}
+
 export function createCompany(
   runtime: Runtime,
-  values: Pick<Company, 'name' | 'country' | 'timeZone'>,
-  firstAdmin: Omit<NewMember, 'role'>,
-): Promise<{ company: Company; admin: Member }> {
-  return runInTransaction(runtime, { companyId: randomUUID(), actor: SYSTEM_ACTOR }, async (context) => {
-    const company = await insertCompany(context, { ...values, plan: DEFAULT_PLAN });
-    recordDomainEvent(context, { type: 'company.created', entityId: company.id, data: { plan: company.plan } });
-    const admin = await createMember(context, { ...firstAdmin, role: 'admin' });
-    await createDefaultTicketCategories(context, company.country);
-    return { company, admin };
-  });
+  settings: CompanySettings,
+  firstAdmin: FirstAdmin,
+): Promise<CreatedCompany> {
+  return runInTransaction(runtime, { companyId: randomUUID(), actor: SYSTEM_ACTOR }, (context) =>
+    initializeCompany(context, settings, firstAdmin),
+  );
+}
+
+export async function updateCompany(context: Context, settings: CompanySettings): Promise<Company> {
+  const previousCompany = await selectCurrentCompany(context);
+  const timeZone = await resolveTimeZone(context, settings.timeZone);
+  const company = await updateCompanyRow(context, { ...settings, timeZone });
+
+  const changedFields = companySettingsSchema.keyof().options.filter((key) => company[key] !== previousCompany[key]);
+  recordDomainEvent(context, { type: 'company.updated', entityId: company.id, data: { changedFields } });
+  emitCompanyChanged(context);
+  return company;
 }

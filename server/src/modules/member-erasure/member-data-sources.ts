@@ -9,6 +9,7 @@ import { personalTicketSource } from './personal-tickets.service.ts';
 export const memberDataSources: MemberDataSource[] = [
   // One per line: every kind of record that holds a member's personal data. They run in this order.
   createOwnedRowsSource('authSessions'),
+  createOwnedRowsSource('invitations'),
   createOwnedRowsSource('teamMembers'),
   // It finds runs through the member's enrollments, so it precedes their deletion.
   memberRunsDataSource,

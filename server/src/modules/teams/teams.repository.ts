@@ -9,10 +9,10 @@ import {
 } from '../../infrastructure/http/pagination.ts';
 import type { Team } from './teams.schemas.ts';
 
-export function insertTeam(context: Context, name: string): Promise<Team> {
+export function insertTeam(context: Context, name: string, id?: string): Promise<Team> {
   return context.database
     .insertInto('teams')
-    .values({ companyId: context.companyId, name })
+    .values({ id, companyId: context.companyId, name })
     .returning(['id', 'name'])
     .executeTakeFirstOrThrow();
 }

@@ -3,6 +3,8 @@ import { definePublicRoute } from '../../infrastructure/http/route.ts';
 import { credentialsSchema } from '../auth/auth.schemas.ts';
 import { logIn, selectCompany } from '../auth/auth.service.ts';
 import { defineAccountRoute } from '../auth/define-route.ts';
+import { acceptInvitation } from '../invitations/invitation-acceptance.service.ts';
+import { invitationAcceptanceSchema } from '../invitations/invitations.schemas.ts';
 import { browserSessionSchema } from './browser-sessions.schemas.ts';
 import { endBrowserSession, refreshBrowserSession, startBrowserSession } from './browser-sessions.service.ts';
 
@@ -13,6 +15,15 @@ export const logInBrowserRoute = definePublicRoute({
   body: credentialsSchema,
   response: browserSessionSchema,
   handler: async (context, { body }) => startBrowserSession(context, await logIn(context, body)),
+});
+
+export const acceptBrowserInvitationRoute = definePublicRoute({
+  operationId: 'acceptBrowserInvitation',
+  method: 'post',
+  path: '/auth/browser/accept-invite',
+  body: invitationAcceptanceSchema,
+  response: browserSessionSchema,
+  handler: async (context, { body }) => startBrowserSession(context, await acceptInvitation(context, body)),
 });
 
 export const selectBrowserCompanyRoute = defineAccountRoute({

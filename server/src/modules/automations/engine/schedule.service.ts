@@ -2,7 +2,7 @@ import { max, subMilliseconds } from 'date-fns';
 import type { Context } from '../../../infrastructure/context.ts';
 import { defineJob, enqueueJob } from '../../../infrastructure/jobs/job.ts';
 import { selectCurrentCompany } from '../../companies/companies.repository.ts';
-import { type AutomationRow, findAutomationRow } from '../automations.repository.ts';
+import { type AutomationRow, findAutomationRow, selectAutomationIds } from '../automations.repository.ts';
 import { getDefinition } from '../definitions/registry.ts';
 import { createEvaluator, lockSubject } from './evaluator.ts';
 import { runAutomation, wasEnabledAt } from './live-run.service.ts';
@@ -31,6 +31,13 @@ export async function scheduleNextRun(
   if (!runAt) return;
   const scheduledRun = { automationId: automation.id, dueAt: runAt.toISOString() };
   enqueueJob(context, scheduleJob, scheduledRun, { runAt, jobKey: `automation_schedule:${automation.id}` });
+}
+
+export async function rescheduleAutomations(context: Context): Promise<void> {
+  for (const automationId of await selectAutomationIds(context)) {
+    const automation = await findAutomationRow(context, automationId);
+    if (automation) await scheduleNextRun(context, automation);
+  }
 }
 
 /** After an outage that spans several scheduled times, the automation runs once. */

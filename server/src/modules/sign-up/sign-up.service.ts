@@ -1,0 +1,75 @@
+import { hash } from '@node-rs/argon2';
+import { addHours } from 'date-fns';
+import { secondsInDay } from 'date-fns/constants';
+import { SYSTEM_ACTOR } from '../../infrastructure/context.ts';
+import { runInTransaction } from '../../infrastructure/database/transaction.ts';
+import { ApiError } from '../../infrastructure/http/api-error.ts';
+import type { PublicContext } from '../../infrastructure/http/route.ts';
+import type { Runtime } from '../../infrastructure/runtime.ts';
+import { findUserByEmail, insertUserIfAbsent, selectMemberships, selectUser } from '../auth/users.repository.ts';
+import { initializeCompany } from '../companies/companies.service.ts';
+import type { LinkRequest } from '../email-tokens/email-tokens.schemas.ts';
+import {
+  consumeEmailToken,
+  consumeLinkAttempt,
+  getEmailToken,
+  issueEmailToken,
+} from '../email-tokens/email-tokens.service.ts';
+import { enqueueMail } from '../mail/mail.service.ts';
+import { EXISTING_ACCOUNT_MAILS, SIGN_UP_MAILS } from './sign-up.mail.ts';
+import type { NewCompany, SignUpCompletion } from './sign-up.schemas.ts';
+
+const LINK_LIFETIME_HOURS = 24;
+
+function assertSignUpOpen({ config }: Runtime): void {
+  if (!config.ALLOW_SIGN_UP) throw new ApiError('sign_up_closed', 'ALLOW_SIGN_UP is false on this server.');
+}
+
+/** Gives the same answer whether or not `email` has an account; only the mail differs. */
+export async function requestSignUp(context: PublicContext, recipient: LinkRequest): Promise<void> {
+  const { email, language } = recipient;
+  assertSignUpOpen(context);
+  await consumeLinkAttempt(context, email);
+
+  const websiteUrl = `${context.config.PUBLIC_URL}/web`;
+  if (await findUserByEmail(context, email)) {
+    return enqueueMail(context, recipient, EXISTING_ACCOUNT_MAILS[language](`${websiteUrl}/sign-in`));
+  }
+  const expiresAt = addHours(context.clock.now(), LINK_LIFETIME_HOURS);
+  const token = await issueEmailToken(context, { purpose: 'sign_up', email, userId: null, expiresAt });
+  await enqueueMail(context, recipient, SIGN_UP_MAILS[language](`${websiteUrl}/sign-up/${token}`, LINK_LIFETIME_HOURS));
+}
+
+/** The password is chosen after the email is verified, so nobody can register an address that is not theirs. */
+export async function completeSignUp(
+  runtime: Runtime,
+  { token, password, language, company }: SignUpCompletion,
+): Promise<void> {
+  assertSignUpOpen(runtime);
+  const emailToken = await getEmailToken(runtime, 'sign_up', token);
+  const { email } = emailToken;
+  const passwordHash = await hash(password);
+
+  await runInTransaction(runtime, { companyId: company.id, actor: SYSTEM_ACTOR }, async (context) => {
+    await consumeEmailToken(context, emailToken);
+    const user = await insertUserIfAbsent(context, { email, passwordHash, language });
+    if (!user) throw new ApiError('account_exists', 'An account was created for this email after the link was sent.');
+    await initializeCompany(context, company.settings, { authUserId: user.id, email, name: company.adminName });
+  });
+}
+
+export async function createAdditionalCompany(runtime: Runtime, userId: string, company: NewCompany): Promise<void> {
+  const memberships = await selectMemberships(runtime, userId);
+  const isRepeat = memberships.some(({ id, role }) => id === company.id && role === 'admin');
+  if (isRepeat) return;
+
+  assertSignUpOpen(runtime);
+  await runtime.rateLimiter.consumeAttempt(
+    { name: 'company_creation', maxCount: runtime.config.COMPANIES_PER_ACCOUNT, windowSeconds: secondsInDay },
+    userId,
+  );
+  const { email } = await selectUser(runtime, userId);
+  await runInTransaction(runtime, { companyId: company.id, actor: SYSTEM_ACTOR }, (context) =>
+    initializeCompany(context, company.settings, { authUserId: userId, email, name: company.adminName }),
+  );
+}
