@@ -1,6 +1,7 @@
 import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import parseTimestamp from 'postgres-date';
 import { StartupError } from '../startup-error.ts';
 import { SnakeCaseDialect } from './identifier-case.ts';
 import { adaptPoolForKysely } from './pool-adapter.ts';
@@ -10,6 +11,8 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 
 // A calendar day stays "YYYY-MM-DD". pg's default converts it to midnight in the process's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, (day) => day);
+// pg ships version 1 of this parser, which is several times slower.
+pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
 
 export function createPool(databaseUrl: string, maxConnections: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({

@@ -1,5 +1,5 @@
-import { PostgresDialect, PostgresQueryCompiler, type QueryCompiler } from 'kysely';
-import type pg from 'pg';
+import { type IdentifierNode, PostgresDialect, PostgresQueryCompiler, type QueryCompiler } from 'kysely';
+import pg from 'pg';
 
 // Code uses camelCase and PostgreSQL snake_case. Kysely's CamelCasePlugin does the same conversion by
 // copying every query tree and every row, which costs as much as building the query.
@@ -16,14 +16,16 @@ function memoizeConversion(convertName: (name: string) => string): (name: string
   };
 }
 
-const convertToSnakeCase = memoizeConversion((name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
+const quoteAsSnakeCase = memoizeConversion((name) =>
+  pg.escapeIdentifier(name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)),
+);
 const convertToCamelCase = memoizeConversion((name) =>
   name.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase()),
 );
 
-class SnakeCaseQueryCompiler extends PostgresQueryCompiler {
-  protected override sanitizeIdentifier(identifier: string): string {
-    return super.sanitizeIdentifier(convertToSnakeCase(identifier));
+export class SnakeCaseQueryCompiler extends PostgresQueryCompiler {
+  protected override visitIdentifier({ name }: IdentifierNode): void {
+    this.append(quoteAsSnakeCase(name));
   }
 }
 

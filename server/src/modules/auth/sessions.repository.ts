@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { type Expression, type ExpressionBuilder, type Insertable, sql, type SqlBool } from 'kysely';
 import type { UnscopedContext } from '../../infrastructure/context.ts';
 import type { AuthSessions, DB, MemberRole, MemberStatus } from '../../infrastructure/database/schema.generated.ts';
@@ -9,6 +10,9 @@ export interface Session {
 }
 
 type SessionFilter = (builder: ExpressionBuilder<DB, 'authSessions'>) => Expression<SqlBool>;
+type SessionLoader = DataLoader<string, Session | undefined>;
+
+const sessionLoaders = new WeakMap<UnscopedContext['database'], SessionLoader>();
 
 const sessionMember = sql<Session['member']>`(
   select json_build_object('id', id, 'companyId', company_id, 'name', name, 'role', role, 'status', status)
@@ -19,21 +23,33 @@ function matchRefreshToken(tokenHash: string): SessionFilter {
   return (builder) => builder('refreshTokenHash', '=', tokenHash).or('previousRefreshTokenHash', '=', tokenHash);
 }
 
-function findUnexpiredSession(context: UnscopedContext, filter: SessionFilter): Promise<Session | undefined> {
+function selectUnexpiredSessions(context: UnscopedContext, filter: SessionFilter): Promise<Session[]> {
   return context.database
     .selectFrom('authSessions')
     .select(['id', 'userId', sessionMember.as('member')])
     .where(filter)
     .where('expiresAt', '>', context.clock.now())
-    .executeTakeFirst();
+    .execute();
 }
 
+function createSessionLoader({ database, clock }: UnscopedContext): SessionLoader {
+  async function loadSessions(sessionIds: readonly string[]): Promise<(Session | undefined)[]> {
+    const sessions = await selectUnexpiredSessions({ database, clock }, () => sql`id = any(${sessionIds})`);
+    return sessionIds.map((sessionId) => sessions.find(({ id }) => id === sessionId));
+  }
+
+  return new DataLoader(loadSessions, { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate });
+}
+
+/** Requests that arrive in the same turn of the event loop share one query. Nothing is cached. */
 export function findSessionById(context: UnscopedContext, sessionId: string): Promise<Session | undefined> {
-  return findUnexpiredSession(context, (builder) => builder('id', '=', sessionId));
+  const loader = sessionLoaders.get(context.database) ?? createSessionLoader(context);
+  sessionLoaders.set(context.database, loader);
+  return loader.load(sessionId);
 }
 
-export function findSessionByRefreshToken(context: UnscopedContext, tokenHash: string): Promise<Session | undefined> {
-  return findUnexpiredSession(context, matchRefreshToken(tokenHash));
+export async function findSessionByRefreshToken(context: UnscopedContext, tokenHash: string): Promise<Session | undefined> {
+  return (await selectUnexpiredSessions(context, matchRefreshToken(tokenHash)))[0];
 }
 
 export function insertSession(context: UnscopedContext, values: Insertable<AuthSessions>): Promise<{ id: string }> {

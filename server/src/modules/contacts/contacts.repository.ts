@@ -1,5 +1,6 @@
 import { type RawBuilder, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import { type Context, getActorMemberId } from '../../infrastructure/context.ts';
+import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
 import type { ContactAddressType, Contacts, DB } from '../../infrastructure/database/schema.generated.ts';
 import type { Contact, ContactAddress, ContactDetail, ContactValues } from './contacts.schemas.ts';
 
@@ -9,6 +10,9 @@ type ContactColumns = Pick<Contact, 'name' | 'org' | 'phone' | 'email' | 'stage'
 };
 
 const ownerName = sql<string | null>`(select name from members where id = contacts.owner_id)`.as('ownerName');
+
+const contactColumns = precompileColumns(['id', 'name', 'sortName', 'org', 'phone', 'email', 'stage', 'ownerId','lastActivityAt', 'blockedAt', 'deletedAt',
+sql<string[]>`array(select tag_id from contact_tags where contact_id = contacts.id)`.as('tagIds')]);
 
 /** The caller also writes `values.phones` and `values.emails` to contact_addresses. */
 export function buildContactColumns(values: ContactValues): ContactColumns {
@@ -29,9 +33,7 @@ export function buildContactColumns(values: ContactValues): ContactColumns {
 export function buildContactQuery(context: Context): SelectQueryBuilder<DB, 'contacts', Contact> {
   return context.database
     .selectFrom('contacts')
-    .select(['id', 'name', 'sortName', 'org', 'phone', 'email', 'stage', 'ownerId'])
-    .select(['lastActivityAt', 'blockedAt', 'deletedAt'])
-    .select(sql<string[]>`array(select tag_id from contact_tags where contact_id = contacts.id)`.as('tagIds'))
+    .select(contactColumns)
     .where('companyId', '=', context.companyId)
     .where('mergedIntoId', 'is', null);
 }

@@ -1,6 +1,7 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
 import { hideJoinedTables } from '../../infrastructure/database/hide-joined-tables.ts';
+import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { AttachmentKind } from '../files/files.schemas.ts';
 import type { Conversation, ConversationDetail } from './conversations.schemas.ts';
@@ -34,25 +35,7 @@ const linkedTicket = sql<Conversation['linkedTicket']>`(
   order by tickets.number desc limit 1
 )`;
 
-/** Selects the company's conversations as the actor sees them, with the actor's own read state. */
-export function buildConversationViewQuery(
-  context: RequestContext,
-): SelectQueryBuilder<DB, 'conversations', Conversation> {
-  const query = context.database
-    .selectFrom('conversations')
-    .innerJoin('contacts', 'contacts.id', 'conversations.contactId')
-    .innerJoin('customerMessages as lastMessage', (join) =>
-      join
-        .onRef('lastMessage.conversationId', '=', 'conversations.id')
-        .onRef('lastMessage.sequence', '=', 'conversations.lastSequence'),
-    )
-    .leftJoin('members as assignee', 'assignee.id', 'conversations.assigneeId')
-    .leftJoin('conversationReads', (join) =>
-      join
-        .onRef('conversationReads.conversationId', '=', 'conversations.id')
-        .on('conversationReads.memberId', '=', context.actor.id),
-    )
-    .select([
+const conversationColumns = precompileColumns([
       'conversations.id',
       'conversations.channel',
       'conversations.channelId',
@@ -78,7 +61,27 @@ export function buildConversationViewQuery(
       lastReadSequence.as('lastReadSequence'),
       unreadCount.as('unreadCount'),
       isMarkedUnread.as('isMarkedUnread'),
-    ])
+    ]);
+
+/** Selects the company's conversations as the actor sees them, with the actor's own read state. */
+export function buildConversationViewQuery(
+  context: RequestContext,
+): SelectQueryBuilder<DB, 'conversations', Conversation> {
+  const query = context.database
+    .selectFrom('conversations')
+    .innerJoin('contacts', 'contacts.id', 'conversations.contactId')
+    .innerJoin('customerMessages as lastMessage', (join) =>
+      join
+        .onRef('lastMessage.conversationId', '=', 'conversations.id')
+        .onRef('lastMessage.sequence', '=', 'conversations.lastSequence'),
+    )
+    .leftJoin('members as assignee', 'assignee.id', 'conversations.assigneeId')
+    .leftJoin('conversationReads', (join) =>
+      join
+        .onRef('conversationReads.conversationId', '=', 'conversations.id')
+        .on('conversationReads.memberId', '=', context.actor.id),
+    )
+    .select(conversationColumns)
     .where('conversations.companyId', '=', context.companyId);
   return hideJoinedTables<'conversations', Conversation>(query);
 }

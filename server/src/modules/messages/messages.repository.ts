@@ -1,5 +1,6 @@
 import { type Insertable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
 import type { CustomerMessages, DB } from '../../infrastructure/database/schema.generated.ts';
 import { createPage, decodeCursor, type Page, sequenceCursorSchema } from '../../infrastructure/http/pagination.ts';
 import { attachmentsColumn } from '../files/files.repository.ts';
@@ -21,7 +22,7 @@ const quote = sql<CustomerMessage['quote']>`case when customer_messages.quoted_s
     and quoted.sequence = customer_messages.quoted_sequence
 ) end`;
 
-const messageColumns = [
+const messageColumns = precompileColumns([
   'id',
   'conversationId',
   'sequence',
@@ -40,7 +41,7 @@ const messageColumns = [
   'deliveredAt',
   'readAt',
   'deletedAt',
-] as const;
+]);
 
 function buildMessageQuery(context: Context): SelectQueryBuilder<DB, 'customerMessages', CustomerMessage> {
   return context.database

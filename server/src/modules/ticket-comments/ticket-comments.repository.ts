@@ -1,5 +1,6 @@
 import { type Insertable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
 import type { DB, TicketComments } from '../../infrastructure/database/schema.generated.ts';
 import { buildAuthorName } from '../../infrastructure/events/actor-name.repository.ts';
 import { createPage, decodeCursor, type Page, sequenceCursorSchema } from '../../infrastructure/http/pagination.ts';
@@ -7,7 +8,7 @@ import { attachmentsColumn } from '../files/files.repository.ts';
 import type { Mention } from '../mentions/mentions.schemas.ts';
 import type { CommentQuery, TicketComment } from './ticket-comments.schemas.ts';
 
-const commentColumns = [
+const commentColumns = precompileColumns([
   'id',
   'ticketId',
   'visibility',
@@ -23,7 +24,7 @@ const commentColumns = [
   attachmentsColumn,
   'createdAt',
   'deletedAt',
-] as const;
+]);
 
 function buildCommentQuery(context: Context): SelectQueryBuilder<DB, 'ticketComments', TicketComment> {
   return context.database

@@ -1,10 +1,11 @@
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
+import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { hasManagerRights } from './tickets.policy.ts';
 import type { Ticket, TicketReadState } from './tickets.schemas.ts';
 
-const ticketColumns = [
+const ticketColumns = precompileColumns([
   'id',
   'number',
   'title',
@@ -21,7 +22,7 @@ const ticketColumns = [
   'resolvedAt',
   'dueAt',
   'warningAt',
-] as const;
+]);
 
 export function buildParticipantCondition({ actor }: RequestContext): RawBuilder<boolean> {
   return sql`(tickets.raised_by = ${actor.id} or tickets.assignee_id = ${actor.id})`;

@@ -1,0 +1,43 @@
+import express, { type RequestHandler, Router } from 'express';
+import { z } from 'zod';
+import type { Runtime } from '../runtime.ts';
+import type { Route } from './route.ts';
+
+const parseJsonBody = express.json({ limit: '1mb' });
+
+function createRouteHandler(runtime: Runtime, route: Route): RequestHandler {
+  const responseSchema = route.response && z.compile(route.response);
+  return async (request, response) => {
+    response.setHeader('Cache-Control', 'no-store');
+    const result = await route.execute({ ...runtime, request, response });
+    // Parsing strips undeclared properties, so that a column added to a query cannot leak.
+    if (responseSchema) response.json(responseSchema.parse(result));
+    else response.status(204).end();
+  };
+}
+
+function countPathParams(route: Route): number {
+  return route.path.split('/:').length - 1;
+}
+
+function getFirstSegment(path: string): string {
+  return path.split('/', 2)[1] ?? '';
+}
+
+/** Express tries a router's routes one by one, so each first path segment gets a router of its own. */
+export function createApiRouter(runtime: Runtime, routes: Route[]): RequestHandler {
+  const routersBySegment = new Map<string, Router>();
+  // Express takes the first match, so /conversations/counts must precede /conversations/:conversationId.
+  for (const route of routes.toSorted((first, second) => countPathParams(first) - countPathParams(second))) {
+    const segment = getFirstSegment(route.path);
+    const router = routersBySegment.get(segment) ?? Router();
+    router[route.method](route.path, parseJsonBody, createRouteHandler(runtime, route));
+    routersBySegment.set(segment, router);
+  }
+
+  return (request, response, next) => {
+    const router = routersBySegment.get(getFirstSegment(request.path));
+    if (router) router(request, response, next);
+    else next();
+  };
+}
