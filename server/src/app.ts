@@ -6,6 +6,7 @@ import { createHttpApp } from './infrastructure/http/http-app.ts';
 import { RateLimiter } from './infrastructure/http/rate-limiter.ts';
 import type { JobHandler } from './infrastructure/jobs/job.ts';
 import { startJobWorker } from './infrastructure/jobs/job-worker.ts';
+import { Broadcaster } from './infrastructure/realtime/broadcaster.ts';
 import { attachClientEvents } from './infrastructure/realtime/client-event.ts';
 import { createSocketServer } from './infrastructure/realtime/socket-server.ts';
 import type { Dependencies, Runtime } from './infrastructure/runtime.ts';
@@ -39,10 +40,12 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
   const subscribers = modules.flatMap((module) => module.subscribers ?? []);
   const jobHandlers = [...modules.flatMap((module) => module.jobHandlers ?? []), ...subscribers];
 
+  const socketServer = createSocketServer(auxiliaryPool, logger);
   const runtime: Runtime = {
     ...dependencies,
     database: createDatabase(queryPool),
-    socketServer: createSocketServer(auxiliaryPool, logger),
+    socketServer,
+    broadcaster: new Broadcaster(socketServer),
     rateLimiter: new RateLimiter(auxiliaryPool),
     downloadPolicies: modules.flatMap((module) => module.downloadPolicies ?? []),
     automationRegistry: createAutomationRegistry(modules),
@@ -77,6 +80,7 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
       await Promise.all([stopJobWorker?.(), Promise.allSettled(backgroundServices)]);
       // This also closes the HTTP server and waits for its open requests.
       await runtime.socketServer.close();
+      runtime.broadcaster.flushBatch();
       await queryPool.end();
       // Not awaited: an adapter that is closed while it is still connecting never releases its client.
       void auxiliaryPool.end();

@@ -1,5 +1,4 @@
-import type { Insertable } from 'kysely';
-import type { DomainEvents, MemberRole } from './database/schema.generated.ts';
+import type { MemberRole } from './database/schema.generated.ts';
 import type { Runtime } from './runtime.ts';
 
 export interface MemberActor {
@@ -29,6 +28,19 @@ export interface MemberScope extends Scope {
   sessionId: string;
 }
 
+export interface PendingDomainEvent {
+  id: string;
+  companyId: string;
+  type: string;
+  entityId: string;
+  actorType: Actor['type'];
+  actorId: string | null;
+  causeId: string | undefined;
+  isHistoryOnly: boolean;
+  data: unknown;
+  occurredAt: Date;
+}
+
 export interface PendingJob {
   name: string;
   payload: unknown;
@@ -39,7 +51,7 @@ export interface PendingJob {
 
 /** What a transaction has produced besides row changes. A rollback discards all of it. */
 export interface PendingEffects {
-  domainEvents: Insertable<DomainEvents>[];
+  domainEvents: PendingDomainEvent[];
   jobs: PendingJob[];
   afterCommitCallbacks: (() => void)[];
 }

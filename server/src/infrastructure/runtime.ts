@@ -7,6 +7,7 @@ import type { DB } from './database/schema.generated.ts';
 import type { RateLimiter } from './http/rate-limiter.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { PushSender } from './push/push-sender.ts';
+import type { Broadcaster } from './realtime/broadcaster.ts';
 import type { FileStorage } from './storage/file-storage.ts';
 
 /** What an entry point hands in: the real implementations in production, fakes in dev and tests. */
@@ -23,6 +24,7 @@ export interface Dependencies {
 export interface Runtime extends Dependencies {
   database: Kysely<DB>;
   socketServer: SocketServer;
+  broadcaster: Broadcaster;
   rateLimiter: RateLimiter;
   /** The modules' `DownloadPolicy` values. That type refers to `Context`, which is built from this one. */
   downloadPolicies: {

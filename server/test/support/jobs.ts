@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import { executeJob } from '../../src/infrastructure/jobs/job-worker.ts';
+import { moveOutboxJobs } from '../../src/infrastructure/jobs/jobs.repository.ts';
 import { clock, server } from './test-server.ts';
 
 async function dequeueDueJob() {
+  await moveOutboxJobs(server.runtime);
   const { rows } = await sql`
     with due as (
       select id, task_identifier from graphile_worker.jobs where run_at <= ${clock.now()} order by run_at, id limit 1
@@ -21,6 +23,7 @@ export async function runDueJobs() {
 }
 
 export async function deletePendingJobs() {
+  await server.runtime.database.deleteFrom('subscriberOutbox').execute();
   await sql`select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
     server.runtime.database,
   );

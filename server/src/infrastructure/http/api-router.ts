@@ -1,18 +1,26 @@
-import express, { type RequestHandler, Router } from 'express';
+import express, { type RequestHandler, type Response, Router } from 'express';
 import { z } from 'zod';
 import type { Runtime } from '../runtime.ts';
 import type { Route } from './route.ts';
+import { SerializedJson } from './serialized-json.ts';
 
 const parseJsonBody = express.json({ limit: '1mb' });
+
+// Express's response.json() copies the body once more, for an ETag that the API does not send.
+function sendJson(response: Response, json: string): void {
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.end(json);
+}
 
 function createRouteHandler(runtime: Runtime, route: Route): RequestHandler {
   const responseSchema = route.response && z.compile(route.response);
   return async (request, response) => {
     response.setHeader('Cache-Control', 'no-store');
     const result = await route.execute({ ...runtime, request, response });
+    if (!responseSchema) response.status(204).end();
+    else if (result instanceof SerializedJson) sendJson(response, result.text);
     // Parsing strips undeclared properties, so that a column added to a query cannot leak.
-    if (responseSchema) response.json(responseSchema.parse(result));
-    else response.status(204).end();
+    else sendJson(response, JSON.stringify(responseSchema.parse(result)));
   };
 }
 

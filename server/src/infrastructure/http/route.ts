@@ -5,6 +5,7 @@ import type { MemberRole } from '../database/schema.generated.ts';
 import { runInTransaction } from '../database/transaction.ts';
 import type { Runtime } from '../runtime.ts';
 import { parseInput } from './api-error.ts';
+import type { SerializedJson } from './serialized-json.ts';
 
 /** Who may call a route: anyone, any signed-in account, a web chat visitor, or a member with at least this role. */
 export type RouteAccess = 'public' | 'account' | 'visitor' | MemberRole;
@@ -26,7 +27,10 @@ export interface RouteDefinition<TContext, TParams, TQuery, TBody, TResponse> ex
   TBody,
   TResponse
 > {
-  handler: (context: TContext, input: { params: TParams; query: TQuery; body: TBody }) => Promise<NoInfer<TResponse>>;
+  handler: (
+    context: TContext,
+    input: { params: TParams; query: TQuery; body: TBody },
+  ) => Promise<NoInfer<TResponse | SerializedJson<TResponse>>>;
 }
 
 export interface ScopedRouteDefinition<TScope extends Scope, TParams, TQuery, TBody, TResponse> extends RouteDefinition<
@@ -90,7 +94,7 @@ export function createScopedRoute<TScope extends Scope, TParams, TQuery, TBody, 
 ): Route {
   const { handler, isTransactional = definition.method !== 'get', ...contract } = definition;
 
-  async function executeRoute(publicContext: PublicContext): Promise<TResponse> {
+  async function executeRoute(publicContext: PublicContext): Promise<unknown> {
     const scope = await authenticate(publicContext);
     const input = parseRequest(contract, publicContext.request);
     return isTransactional

@@ -1,14 +1,16 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger as WorkerLogger, run as runWorker, type TaskList, type WorkerEvents } from 'graphile-worker';
 import { createReadContext, SYSTEM_ACTOR } from '../context.ts';
 import { createPool } from '../database/connection.ts';
 import { runInTransaction } from '../database/transaction.ts';
 import type { Runtime } from '../runtime.ts';
 import type { JobHandler, JobPayload } from './job.ts';
-import { unlockJobsOfExpiredWorkers, upsertHeartbeat } from './jobs.repository.ts';
+import { moveOutboxJobs, unlockJobsOfExpiredWorkers, upsertHeartbeat } from './jobs.repository.ts';
 
 const CONCURRENCY = 5;
 const POLL_INTERVAL_MS = 500;
+const OUTBOX_POLL_INTERVAL_MS = 50;
 const HEARTBEAT_INTERVAL_MS = 5000;
 const HEARTBEAT_TIMEOUT_SECONDS = 30;
 
@@ -34,6 +36,18 @@ async function sendHeartbeat(runtime: Runtime, workerPoolId: string): Promise<vo
     await unlockJobsOfExpiredWorkers(runtime, HEARTBEAT_TIMEOUT_SECONDS);
   } catch (error) {
     runtime.logger.warn({ err: error }, 'Worker heartbeat failed');
+  }
+}
+
+async function pollOutbox(runtime: Runtime, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      await moveOutboxJobs(runtime);
+      await sleep(OUTBOX_POLL_INTERVAL_MS);
+    } catch (error) {
+      runtime.logger.warn({ err: error }, 'Moving jobs from subscriber_outbox failed');
+      await sleep(POLL_INTERVAL_MS);
+    }
   }
 }
 
@@ -67,8 +81,12 @@ export async function startJobWorker(runtime: Runtime, handlers: JobHandler[]): 
     }),
   });
 
+  const outboxController = new AbortController();
+  const outboxPolling = pollOutbox(runtime, outboxController.signal);
+
   return async () => {
-    await runner.stop();
+    outboxController.abort();
+    await Promise.all([outboxPolling, runner.stop()]);
     clearInterval(heartbeatTimer);
     await pgPool.end();
   };

@@ -1,7 +1,9 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { PendingJob, UnscopedContext } from '../context.ts';
 
-export async function insertJobs(context: UnscopedContext, jobs: PendingJob[]): Promise<void> {
+const OUTBOX_BATCH_SIZE = 1000;
+
+function serializeJobSpecs(jobs: PendingJob[]): string {
   const jobSpecs = jobs.map((job) => ({
     identifier: job.name,
     payload: job.payload,
@@ -9,10 +11,33 @@ export async function insertJobs(context: UnscopedContext, jobs: PendingJob[]): 
     job_key: job.jobKey,
     max_attempts: job.maxAttempts,
   }));
+  return JSON.stringify(jobSpecs);
+}
+
+export async function insertJobs(context: UnscopedContext, jobs: PendingJob[]): Promise<void> {
   await sql`
     select from graphile_worker.add_jobs(array(
-      select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(jobSpecs)})
+      select json_populate_recordset(null::graphile_worker.job_spec, ${serializeJobSpecs(jobs)})
     ))`.execute(context.database);
+}
+
+/**
+ * Adding a job sends NOTIFY, and PostgreSQL commits such transactions one at a time. Most writes have a subscriber,
+ * so subscribers' jobs go to an outbox, which workers move to the queue in batches.
+ */
+export function buildOutboxInsert(jobs: PendingJob[]): RawBuilder<unknown> {
+  return sql`insert into subscriber_outbox (job_spec) select json_array_elements(${serializeJobSpecs(jobs)})`;
+}
+
+export async function moveOutboxJobs(context: UnscopedContext): Promise<void> {
+  await sql`
+    with moved as (
+      delete from subscriber_outbox
+      where id = any(array(select id from subscriber_outbox order by id limit ${OUTBOX_BATCH_SIZE} for update skip locked))
+      returning id, json_populate_record(null::graphile_worker.job_spec, job_spec) as spec
+    )
+    select (graphile_worker.add_jobs(array_agg(spec order by id))).id from moved having count(*) > 0
+  `.execute(context.database);
 }
 
 export async function upsertHeartbeat(context: UnscopedContext, workerPoolId: string): Promise<void> {

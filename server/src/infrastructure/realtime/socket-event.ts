@@ -30,8 +30,9 @@ export function emitSocketEvent<TPayload>(
 ): void {
   // Socket.IO treats an empty room list as "every socket".
   if (rooms.length === 0) return;
-  const declaredPayload = event.payloadSchema.parse(payload);
-  runAfterCommit(context, () => context.socketServer.of(event.namespace).to(rooms).emit(event.name, declaredPayload));
+  const { namespace, name: eventName, payloadSchema } = event;
+  const broadcast = { namespace, rooms, eventName, payload: payloadSchema.parse(payload) };
+  runAfterCommit(context, () => context.broadcaster.emitBroadcast(broadcast));
 }
 
 /** Passes a client's event on to the other sockets of `rooms`, at once and on every instance. */

@@ -34,7 +34,9 @@ function selectUnexpiredSessions(context: UnscopedContext, filter: SessionFilter
 
 function createSessionLoader({ database, clock }: UnscopedContext): SessionLoader {
   async function loadSessions(sessionIds: readonly string[]): Promise<(Session | undefined)[]> {
-    const sessions = await selectUnexpiredSessions({ database, clock }, () => sql`id = any(${sessionIds})`);
+    // The subquery hides the array's length, for which PostgreSQL would replan every execution.
+    const hasId = sql<boolean>`id = any(array(select unnest(${sessionIds}::uuid[])))`;
+    const sessions = await selectUnexpiredSessions({ database, clock }, () => hasId);
     return sessionIds.map((sessionId) => sessions.find(({ id }) => id === sessionId));
   }
 
@@ -48,7 +50,10 @@ export function findSessionById(context: UnscopedContext, sessionId: string): Pr
   return loader.load(sessionId);
 }
 
-export async function findSessionByRefreshToken(context: UnscopedContext, tokenHash: string): Promise<Session | undefined> {
+export async function findSessionByRefreshToken(
+  context: UnscopedContext,
+  tokenHash: string,
+): Promise<Session | undefined> {
   return (await selectUnexpiredSessions(context, matchRefreshToken(tokenHash)))[0];
 }
 

@@ -1,7 +1,7 @@
 import type { Context } from '../../infrastructure/context.ts';
 import type { SubjectDefinition } from '../automations/definitions/subject.ts';
 import { defineVariable, getFirstName } from '../automations/definitions/variable.ts';
-import { selectContactPage } from '../contacts/contact-list.repository.ts';
+import { selectMatchingContacts } from '../contacts/contact-list.repository.ts';
 import { findContactDetail, lockContactForEdit } from '../contacts/contacts.repository.ts';
 import type { ContactDetail } from '../contacts/contacts.schemas.ts';
 import { selectContactNames } from './contact-names.repository.ts';
@@ -23,7 +23,7 @@ export async function findVisibleContact(context: Context, contactId: string): P
 }
 
 export async function searchContactIds(context: Context, search: string, limit: number): Promise<string[]> {
-  const { items } = await selectContactPage(context, { search, sort: 'name', limit });
+  const items = await selectMatchingContacts(context, search, limit);
   return items.map(({ id }) => id);
 }
 

@@ -1,21 +1,17 @@
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import { createJsonPageSelector, type JsonPage } from '../../infrastructure/database/json-page.repository.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
-import {
-  createPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  textCursorSchema,
-  timeCursorSchema,
-} from '../../infrastructure/http/pagination.ts';
+import { decodeCursor, textCursorSchema, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
 import { buildTextMatch } from '../../infrastructure/search/text-match.repository.ts';
 import { selectCurrentCompany } from '../companies/companies.repository.ts';
 import { buildContactQuery } from './contacts.repository.ts';
-import type { Contact, ContactCounts, ContactQuery } from './contacts.schemas.ts';
+import { type Contact, type ContactCounts, type ContactQuery, contactSchema } from './contacts.schemas.ts';
 import { getPhoneSearchDigits, isPhoneSearch } from './phone-number.ts';
 
 const MAX_SEARCH_WORD_COUNT = 5;
+
+const selectJsonPage = createJsonPageSelector(contactSchema);
 
 type ContactQueryBuilder = SelectQueryBuilder<DB, 'contacts', Contact>;
 
@@ -53,32 +49,37 @@ function buildFilteredQuery(
   return query;
 }
 
-async function selectPageByName(query: ContactQueryBuilder, { cursor, limit }: PageQuery): Promise<Page<Contact>> {
-  let pageQuery = query.orderBy('sortName').orderBy('id');
-  if (cursor) {
-    const [sortName, id] = decodeCursor(cursor, textCursorSchema);
-    pageQuery = pageQuery.where(sql<boolean>`(sort_name, id) > (${sortName}, ${id})`);
-  }
-  const rows = await pageQuery.limit(sql.lit(limit + 1)).execute();
-  return createPage(rows, limit, ({ sortName, id }) => [sortName, id]);
+function orderByName(query: ContactQueryBuilder, cursor: string | undefined): ContactQueryBuilder {
+  const orderedQuery = query.orderBy('sortName').orderBy('id');
+  if (!cursor) return orderedQuery;
+  const [sortName, id] = decodeCursor(cursor, textCursorSchema);
+  return orderedQuery.where(sql<boolean>`(sort_name, id) > (${sortName}, ${id})`);
 }
 
-async function selectPageByActivity(query: ContactQueryBuilder, { cursor, limit }: PageQuery): Promise<Page<Contact>> {
-  let pageQuery = query.orderBy('lastActivityAt', 'desc').orderBy('id', 'desc');
-  if (cursor) {
-    const [lastActivityAt, id] = decodeCursor(cursor, timeCursorSchema);
-    pageQuery = pageQuery.where(sql<boolean>`(last_activity_at, id) < (${lastActivityAt}, ${id})`);
-  }
-  const rows = await pageQuery.limit(sql.lit(limit + 1)).execute();
-  return createPage(rows, limit, ({ lastActivityAt, id }) => [lastActivityAt, id]);
+function orderByActivity(query: ContactQueryBuilder, cursor: string | undefined): ContactQueryBuilder {
+  const orderedQuery = query.orderBy('lastActivityAt', 'desc').orderBy('id', 'desc');
+  if (!cursor) return orderedQuery;
+  const [lastActivityAt, id] = decodeCursor(cursor, timeCursorSchema);
+  return orderedQuery.where(sql<boolean>`(last_activity_at, id) < (${lastActivityAt}, ${id})`);
 }
 
-export async function selectContactPage(context: Context, contactQuery: ContactQuery): Promise<Page<Contact>> {
-  let query = buildFilteredQuery(context, contactQuery);
-  if (contactQuery.search) query = await applySearch(context, query, contactQuery.search);
-  return contactQuery.sort === 'name'
-    ? selectPageByName(query, contactQuery)
-    : selectPageByActivity(query, contactQuery);
+export async function selectContactPage(context: Context, contactQuery: ContactQuery): Promise<JsonPage<Contact>> {
+  const { search, sort, cursor, limit } = contactQuery;
+  let query = buildFilteredQuery(context, contactQuery).limit(sql.lit(limit + 1));
+  if (search) query = await applySearch(context, query, search);
+  return sort === 'name'
+    ? selectJsonPage(context, orderByName(query, cursor), limit, ({ sortName, id }) => [sortName, id])
+    : selectJsonPage(context, orderByActivity(query, cursor), limit, ({ lastActivityAt, id }) => [lastActivityAt, id]);
+}
+
+/** Returns the first `limit` contacts by name, of those that match `search` if it is given. */
+export async function selectMatchingContacts(
+  context: Context,
+  search: string | undefined,
+  limit: number,
+): Promise<Contact[]> {
+  const query = orderByName(buildFilteredQuery(context, { sort: 'name', limit }), undefined).limit(limit);
+  return (search ? await applySearch(context, query, search) : query).execute();
 }
 
 export function selectContactCounts(context: RequestContext): Promise<ContactCounts> {

@@ -11,8 +11,20 @@ type ContactColumns = Pick<Contact, 'name' | 'org' | 'phone' | 'email' | 'stage'
 
 const ownerName = sql<string | null>`(select name from members where id = contacts.owner_id)`.as('ownerName');
 
-const contactColumns = precompileColumns(['id', 'name', 'sortName', 'org', 'phone', 'email', 'stage', 'ownerId','lastActivityAt', 'blockedAt', 'deletedAt',
-sql<string[]>`array(select tag_id from contact_tags where contact_id = contacts.id)`.as('tagIds')]);
+const contactColumns = precompileColumns([
+  'id',
+  'name',
+  'sortName',
+  'org',
+  'phone',
+  'email',
+  'stage',
+  'ownerId',
+  'lastActivityAt',
+  'blockedAt',
+  'deletedAt',
+  sql<string[]>`array(select tag_id from contact_tags where contact_id = contacts.id)`.as('tagIds'),
+]);
 
 /** The caller also writes `values.phones` and `values.emails` to contact_addresses. */
 export function buildContactColumns(values: ContactValues): ContactColumns {

@@ -7,7 +7,7 @@ import { emitConversationChanged } from './conversations.events.ts';
 import {
   type ConversationRow,
   selectUnfinishedConversationsForUpdate,
-  updateConversationRow,
+  setConversationColumns,
 } from './conversations.repository.ts';
 
 /** `conversation` must be locked. Returns the updated row. */
@@ -27,7 +27,8 @@ export async function assignConversation(
     data: { assigneeId, previousAssigneeId: conversation.assigneeId },
   });
   emitConversationChanged(context, conversation.id);
-  return updateConversationRow(context, conversation.id, { assigneeId });
+  await setConversationColumns(context, conversation.id, { assigneeId });
+  return { ...conversation, assigneeId };
 }
 
 /** Unassigns the open and snoozed conversations of a member who no longer has inbox access. */

@@ -1,10 +1,18 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
-import { createPage, decodeCursor, type Page, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
+import { createJsonPageSelector, type JsonPage } from '../../infrastructure/database/json-page.repository.ts';
+import { decodeCursor, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
 import { buildConversationViewQuery } from './conversation-view.repository.ts';
-import type { Conversation, ConversationCounts, ConversationQuery } from './conversations.schemas.ts';
+import {
+  type Conversation,
+  type ConversationCounts,
+  type ConversationQuery,
+  conversationSchema,
+} from './conversations.schemas.ts';
 
 type ListFilter = Pick<ConversationQuery, 'filter' | 'status'>;
+
+const selectJsonPage = createJsonPageSelector(conversationSchema);
 
 const SORT_ORDERS = {
   last_activity: { field: 'lastMessageAt', direction: 'desc', cursorOperator: '<' },
@@ -54,7 +62,7 @@ function buildListCondition(context: RequestContext, query: ConversationQuery): 
 export async function selectConversationPage(
   context: RequestContext,
   query: ConversationQuery,
-): Promise<Page<Conversation>> {
+): Promise<JsonPage<Conversation>> {
   const { field, direction, cursorOperator } = SORT_ORDERS[query.sort ?? 'last_activity'];
   const sortColumn = `conversations.${field}` as const;
 
@@ -71,12 +79,11 @@ export async function selectConversationPage(
     idQuery = idQuery.where(sql`(${sql.ref(sortColumn)}, conversations.id)`, cursorOperator, sql`(${time}, ${id})`);
   }
   // With LIMIT as a parameter, PostgreSQL replans this five-table join on every execution.
-  const rows = await buildConversationViewQuery(context)
+  const pageQuery = buildConversationViewQuery(context)
     .where('conversations.id', 'in', idQuery.limit(sql.lit(query.limit + 1)))
     .orderBy(sortColumn, direction)
-    .orderBy('conversations.id', direction)
-    .execute();
-  return createPage(rows, query.limit, (conversation) => [conversation[field], conversation.id]);
+    .orderBy('conversations.id', direction);
+  return selectJsonPage(context, pageQuery, query.limit, (conversation) => [conversation[field], conversation.id]);
 }
 
 export function selectConversationCounts(context: RequestContext): Promise<ConversationCounts> {

@@ -1,6 +1,6 @@
 import type { Context } from '../../infrastructure/context.ts';
 import type { MessageDirection } from '../../infrastructure/database/schema.generated.ts';
-import { type ConversationRow, updateConversationRow } from './conversations.repository.ts';
+import { type ConversationRow, setConversationColumns } from './conversations.repository.ts';
 import { clearFollowUp, hasPendingFollowUp } from './follow-up.service.ts';
 
 interface AppendedMessage {
@@ -24,13 +24,13 @@ export async function applyMessageToConversation(
 
   if (direction === 'in') {
     const waitingSince = conversation.waitingSince ?? now;
-    await updateConversationRow(context, conversation.id, { ...values, lastInboundSequence: sequence, waitingSince });
+    await setConversationColumns(context, conversation.id, { ...values, lastInboundSequence: sequence, waitingSince });
     // An out-of-office answer is not the reply that the follow-up waits for.
     if (conversation.isFollowUpConditional && !isAutomatic) await clearFollowUp(context, conversation);
   } else if (authorId === null) {
-    await updateConversationRow(context, conversation.id, values);
+    await setConversationColumns(context, conversation.id, values);
   } else {
-    await updateConversationRow(context, conversation.id, { ...values, waitingSince: null });
+    await setConversationColumns(context, conversation.id, { ...values, waitingSince: null });
     if (!hasPendingFollowUp(context, conversation)) await clearFollowUp(context, conversation);
   }
 }

@@ -1,5 +1,6 @@
 import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
 import type { Conversations, DB } from '../../infrastructure/database/schema.generated.ts';
 
 /** A stored conversation, with the address of the one identity that receives its replies. */
@@ -16,7 +17,7 @@ const isChannelDisconnected = sql<boolean>`(
   select disconnected_at is not null from channels where channels.id = conversations.channel_id
 )`.as('isChannelDisconnected');
 
-const derivedColumns = [identityExternalId, isChannelDisconnected];
+const derivedColumns = precompileColumns([identityExternalId, isChannelDisconnected]);
 
 function buildRowQuery(context: Context): SelectQueryBuilder<DB, 'conversations', ConversationRow> {
   return context.database
@@ -89,4 +90,18 @@ export function updateConversationRow(
     .returningAll()
     .returning(derivedColumns)
     .executeTakeFirstOrThrow();
+}
+
+/** Cheaper than `updateConversationRow` for a caller that does not need the updated row. */
+export async function setConversationColumns(
+  context: Context,
+  conversationId: string,
+  values: Updateable<Conversations>,
+): Promise<void> {
+  await context.database
+    .updateTable('conversations')
+    .set(values)
+    .where('companyId', '=', context.companyId)
+    .where('id', '=', conversationId)
+    .execute();
 }

@@ -1,15 +1,10 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import { createJsonPageSelector, type JsonPage } from '../../infrastructure/database/json-page.repository.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
-import {
-  createPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  timeCursorSchema,
-} from '../../infrastructure/http/pagination.ts';
+import { decodeCursor, type PageQuery, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
 import { listVisibleTypes, type NotificationType } from './notification-types.ts';
-import type { MemberNotification } from './notifications.schemas.ts';
+import { type MemberNotification, notificationSchema } from './notifications.schemas.ts';
 
 // Badges show "99+" from here on.
 const MAX_UNREAD_COUNT = 100;
@@ -23,6 +18,8 @@ const subject = sql<string | null>`coalesce((
 ), notifications.subject)`;
 
 const actorName = sql<string | null>`(select name from members where members.id = notifications.actor_id)`;
+
+const selectJsonPage = createJsonPageSelector(notificationSchema);
 
 function buildViewQuery(context: Context): SelectQueryBuilder<DB, 'notifications', MemberNotification> {
   return context.database
@@ -55,17 +52,16 @@ export function selectNotifications(
     .execute();
 }
 
-export async function selectNotificationPage(
+export function selectNotificationPage(
   context: RequestContext,
   { cursor, limit }: PageQuery,
-): Promise<Page<MemberNotification>> {
+): Promise<JsonPage<MemberNotification>> {
   let query = buildOwnViewQuery(context).orderBy('createdAt', 'desc').orderBy('id', 'desc');
   if (cursor) {
     const [createdAt, id] = decodeCursor(cursor, timeCursorSchema);
     query = query.where(sql<boolean>`(created_at, id) < (${createdAt}, ${id})`);
   }
-  const rows = await query.limit(sql.lit(limit + 1)).execute();
-  return createPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
+  return selectJsonPage(context, query.limit(sql.lit(limit + 1)), limit, ({ createdAt, id }) => [createdAt, id]);
 }
 
 export function selectNotificationCounts(context: RequestContext): Promise<{ unread: number }> {

@@ -1,30 +1,44 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
-import { createPage, decodeCursor, type Page, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
+import {
+  createJsonPageSelector,
+  type JsonPage,
+  type SortKeyGetter,
+} from '../../infrastructure/database/json-page.repository.ts';
+import { decodeCursor, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
 import type { TicketQuery } from './ticket-input.schemas.ts';
 import { buildParticipantCondition, buildTicketViewQuery, buildUnreadCondition } from './ticket-view.repository.ts';
 import { hasManagerRights, isFinishedStatus } from './tickets.policy.ts';
-import type { Ticket, TicketCounts } from './tickets.schemas.ts';
+import { type Ticket, type TicketCounts, ticketSchema } from './tickets.schemas.ts';
 
 type ListFilter = Pick<TicketQuery, 'filter' | 'status'>;
 
 /** Sorts the tickets without a running deadline last. The index on the deadline has the same literal. */
 const MAX_DUE_AT = '9999-01-01T00:00:00.000Z';
 
-const SORT_ORDERS = {
+interface SortOrder {
+  sortKey: RawBuilder<unknown>;
+  direction: 'asc' | 'desc';
+  cursorOperator: '<' | '>';
+  getCursor: SortKeyGetter<Ticket>;
+}
+
+const selectJsonPage = createJsonPageSelector(ticketSchema);
+
+const SORT_ORDERS: Record<'last_activity' | 'deadline', SortOrder> = {
   last_activity: {
     sortKey: sql`last_activity_at`,
     direction: 'desc',
     cursorOperator: '<',
-    getCursor: ({ lastActivityAt, id }: Ticket) => [lastActivityAt, id],
+    getCursor: ({ lastActivityAt, id }) => [lastActivityAt, id],
   },
   deadline: {
     sortKey: sql`coalesce(due_at, ${sql.lit(MAX_DUE_AT)})`,
     direction: 'asc',
     cursorOperator: '>',
-    getCursor: ({ dueAt, id }: Ticket) => [dueAt ?? MAX_DUE_AT, id],
+    getCursor: ({ dueAt, id }) => [dueAt ?? MAX_DUE_AT, id],
   },
-} as const;
+};
 
 const isOpen = sql<boolean>`status <> 'closed' and status <> 'resolved'`;
 
@@ -66,7 +80,7 @@ function getSortName({ sort, filter, status }: TicketQuery): keyof typeof SORT_O
   return sort === 'deadline' && hasDeadlines ? 'deadline' : 'last_activity';
 }
 
-export async function selectTicketPage(context: RequestContext, query: TicketQuery): Promise<Page<Ticket>> {
+export function selectTicketPage(context: RequestContext, query: TicketQuery): Promise<JsonPage<Ticket>> {
   const { categoryId, priority, assigneeId, cursor, limit } = query;
   const { sortKey, direction, cursorOperator, getCursor } = SORT_ORDERS[getSortName(query)];
 
@@ -82,7 +96,7 @@ export async function selectTicketPage(context: RequestContext, query: TicketQue
     const [time, id] = decodeCursor(cursor, timeCursorSchema);
     pageQuery = pageQuery.where(sql`(${sortKey}, id)`, cursorOperator, sql`(${time}, ${id})`);
   }
-  return createPage(await pageQuery.limit(sql.lit(limit + 1)).execute(), limit, getCursor);
+  return selectJsonPage(context, pageQuery.limit(sql.lit(limit + 1)), limit, getCursor);
 }
 
 export function selectTicketCounts(context: RequestContext): Promise<TicketCounts> {

@@ -1,6 +1,7 @@
 import type { Context } from '../../infrastructure/context.ts';
 import type { TicketCloseReason, TicketStatus } from '../../infrastructure/database/schema.generated.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
+import { ApiError } from '../../infrastructure/http/api-error.ts';
 import { defineJob, enqueueJob } from '../../infrastructure/jobs/job.ts';
 import { emitConversationChanged } from '../conversations/conversations.events.ts';
 import { endPause, startPause } from './sla-timer.ts';
@@ -63,7 +64,7 @@ export async function applyTicketStatus(context: Context, ticket: TicketRow, sta
 export async function setTicketStatus(context: Context, ticket: TicketRow, status: TicketStatus): Promise<TicketRow> {
   if (status === ticket.status) return ticket;
   const transitionError = findTransitionError(context, ticket, status);
-  if (transitionError) throw transitionError;
+  if (transitionError) throw new ApiError(transitionError.code, transitionError.message);
   return applyTicketStatus(context, ticket, status);
 }
 

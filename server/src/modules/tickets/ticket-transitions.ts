@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns';
 import type { Actor, Context } from '../../infrastructure/context.ts';
 import type { TicketStatus } from '../../infrastructure/database/schema.generated.ts';
-import { ApiError } from '../../infrastructure/http/api-error.ts';
+import type { ApiError } from '../../infrastructure/http/api-error.ts';
 import { canManageTicket, hasManagerRights, isRaiser } from './tickets.policy.ts';
 import type { TicketRow } from './tickets.repository.ts';
 import { ticketStatusSchema } from './tickets.schemas.ts';
@@ -24,17 +24,21 @@ export function getReopenWindowEnd({ status, resolvedAt }: TicketRow): Date | nu
   return status === 'resolved' && resolvedAt ? addHours(resolvedAt, REOPEN_WINDOW_DAYS * 24) : null;
 }
 
-export function findTransitionError(context: Context, ticket: TicketRow, status: TicketStatus): ApiError | undefined {
+export function findTransitionError(
+  context: Context,
+  ticket: TicketRow,
+  status: TicketStatus,
+): Pick<ApiError, 'code' | 'message'> | undefined {
   const permissions = TRANSITIONS[ticket.status][status];
   if (!permissions) {
-    return new ApiError('ticket_transition_invalid', `status cannot change from ${ticket.status} to ${status}.`);
+    return { code: 'ticket_transition_invalid', message: `status cannot change from ${ticket.status} to ${status}.` };
   }
   if (!permissions.some((isGranted) => isGranted(context.actor, ticket))) {
-    return new ApiError('forbidden', `The actor may not change status from ${ticket.status} to ${status}.`);
+    return { code: 'forbidden', message: `The actor may not change status from ${ticket.status} to ${status}.` };
   }
   const reopenWindowEnd = getReopenWindowEnd(ticket);
   if (status === 'in_progress' && reopenWindowEnd && context.clock.now() > reopenWindowEnd) {
-    return new ApiError('reopen_window_expired', `A ticket can be reopened for ${REOPEN_WINDOW_DAYS} days.`);
+    return { code: 'reopen_window_expired', message: `A ticket can be reopened for ${REOPEN_WINDOW_DAYS} days.` };
   }
   return undefined;
 }

@@ -1,0 +1,10 @@
+/** A response body that is already the JSON of a `TValue`. It is sent as it is. */
+export class SerializedJson<TValue> {
+  /** Never set; it carries `TValue` for the check against the route's response schema. */
+  declare readonly valueType: TValue;
+  readonly text: string;
+
+  constructor(text: string) {
+    this.text = text;
+  }
+}

@@ -1,0 +1,39 @@
+import type { Server } from 'socket.io';
+
+const BATCH_EVENT_NAME = 'broadcasts';
+const BATCH_DELAY_MS = 10;
+
+interface Broadcast {
+  namespace: string;
+  rooms: string | string[];
+  eventName: string;
+  payload: unknown;
+}
+
+/** Emits to this instance's sockets at once, and to other instances in batches, since each relay costs a query. */
+export class Broadcaster {
+  readonly #socketServer: Server;
+  readonly #pendingBroadcasts: Broadcast[] = [];
+
+  constructor(socketServer: Server) {
+    this.#socketServer = socketServer;
+    socketServer.on(BATCH_EVENT_NAME, (broadcasts: Broadcast[]) => {
+      for (const broadcast of broadcasts) this.#emitLocally(broadcast);
+    });
+  }
+
+  emitBroadcast(broadcast: Broadcast): void {
+    this.#emitLocally(broadcast);
+    if (this.#pendingBroadcasts.length === 0) setTimeout(() => this.flushBatch(), BATCH_DELAY_MS);
+    this.#pendingBroadcasts.push(broadcast);
+  }
+
+  flushBatch(): void {
+    const broadcasts = this.#pendingBroadcasts.splice(0);
+    if (broadcasts.length > 0) this.#socketServer.serverSideEmit(BATCH_EVENT_NAME, broadcasts);
+  }
+
+  #emitLocally({ namespace, rooms, eventName, payload }: Broadcast): void {
+    this.#socketServer.of(namespace).local.to(rooms).emit(eventName, payload);
+  }
+}
