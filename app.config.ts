@@ -18,7 +18,11 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'app.kontor.mobile',
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: isDevelopmentBuild } },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: isDevelopmentBuild },
+      // Keeps a call running while the phone is locked or another app is open.
+      UIBackgroundModes: ['audio'],
+    },
   },
   android: {
     package: 'app.kontor.mobile',
@@ -47,6 +51,7 @@ const config: ExpoConfig = {
     ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
+    ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
     // Android would otherwise mirror the English layout on a phone with a right-to-left language.
     ['expo-localization', { supportedLocales: ['en', 'es'], supportsRTL: false }],
     ['expo-notifications', { icon: './assets/monochrome-icon.png', color: '#00338D' }],

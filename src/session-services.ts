@@ -1,4 +1,5 @@
 import { attachmentsService } from '@/domains/attachments/attachments-session.service';
+import { callsService } from '@/domains/calls/calls-session.service';
 import { draftsService } from '@/domains/messaging/drafts.store';
 import { noteOutboxKind } from '@/domains/notes/notes.service';
 import { profileSyncService } from '@/domains/session/profile-sync.service';
@@ -32,6 +33,7 @@ export const sessionServices: SessionService[] = [
   profileSyncService,
   deviceRegistrationService,
   remindersService,
+  callsService,
   inboxRealtimeService,
   chatRealtimeService,
   // Last, so that every listener is registered before the first event.

@@ -4,6 +4,7 @@ import { selectionTranslations } from '@/components/lists/translations';
 import { commonTranslations } from '@/components/translations';
 import { attachmentsTranslations } from '@/domains/attachments/translations';
 import { shiftCardTranslations } from '@/domains/attendance/translations';
+import { callsTranslations } from '@/domains/calls/translations';
 import { channelsTranslations } from '@/domains/channels/translations';
 import { chatTranslations } from '@/domains/chat/translations';
 import { contactsTranslations } from '@/domains/contacts/translations';
@@ -47,6 +48,7 @@ export const translations = {
   errors: errorsTranslations,
   attachments: attachmentsTranslations,
   shiftCard: shiftCardTranslations,
+  calls: callsTranslations,
   channels: channelsTranslations,
   chat: chatTranslations,
   contacts: contactsTranslations,

@@ -4,6 +4,7 @@ import { attendanceModule } from './modules/attendance/attendance.module.ts';
 import { accountModule } from './modules/account/account.module.ts';
 import { authModule } from './modules/auth/auth.module.ts';
 import { automationsModule } from './modules/automations/automations.module.ts';
+import { callsModule } from './modules/calls/calls.module.ts';
 import { cannedResponsesModule } from './modules/canned-responses/canned-responses.module.ts';
 import { businessHoursModule } from './modules/business-hours/business-hours.module.ts';
 import { channelsModule } from './modules/channels/channels.module.ts';
@@ -96,6 +97,7 @@ export const serverModules: ServerModule[] = [
   chatModule,
   documentsModule,
   learningModule,
+  callsModule,
   automationsModule,
   // The catalogue lists automation definitions in the order of their modules.
   inboxAutomationsModule,

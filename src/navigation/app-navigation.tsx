@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { ConfirmationHost } from '@/components/overlays/confirmation-host';
 import { ToastHost } from '@/components/overlays/toast-host';
 import { useSessionStore } from '@/domains/session/session.store';
+import { CallHost } from '@/features/calls/components/call-host';
 import { ReplyFailureNotifier } from '@/features/inbox/components/reply-failure-notifier';
 import { createLinkingOptions } from './linking';
 import { StackNavigator } from './stack-navigator';
@@ -18,11 +19,13 @@ export function AppNavigation(): ReactElement {
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
-      {/* The key unmounts every screen and sheet of the previous company. */}
-      <BottomSheetModalProvider key={companySwitchCount}>
-        <StackNavigator />
-        <ConfirmationHost />
-      </BottomSheetModalProvider>
+      <CallHost>
+        {/* The key unmounts every screen and sheet of the previous company. */}
+        <BottomSheetModalProvider key={companySwitchCount}>
+          <StackNavigator />
+          <ConfirmationHost />
+        </BottomSheetModalProvider>
+      </CallHost>
       <ToastHost />
       <ReplyFailureNotifier />
     </NavigationContainer>

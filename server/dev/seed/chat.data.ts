@@ -1,4 +1,5 @@
 import type { Duration } from 'date-fns';
+import type { CallSummary } from '../../src/modules/calls/calls.schemas.ts';
 import type { ReactionEmoji } from '../../src/modules/chat/chat-messages.schemas.ts';
 import type { MemberKey } from './members.data.ts';
 
@@ -7,6 +8,7 @@ export interface SampleChatMessage {
   age: Duration;
   body?: string;
   file?: 'catalogue' | 'photo' | 'voiceNote';
+  call?: CallSummary;
   quotesPrevious?: boolean;
   reactions?: [MemberKey, ReactionEmoji][];
 }
@@ -50,6 +52,7 @@ export const SAMPLE_CHAT_THREADS: SampleChatThread[] = [
       },
       { author: 'maya', age: { minutes: 61 }, body: 'Looks great. Can someone cover the floor at 11?' },
       { author: 'daniel', age: { minutes: 49 }, file: 'voiceNote' },
+      { author: 'daniel', age: { minutes: 30 }, call: { kind: 'video', endReason: 'no_answer', durationSec: 0 } },
       { author: 'grace', age: { minutes: 25 }, body: '@Maya Ortiz I can take it until one.' },
     ],
   },
@@ -90,6 +93,11 @@ export const SAMPLE_CHAT_THREADS: SampleChatThread[] = [
       { author: 'priya', age: { days: 1, hours: 2 }, body: 'May I offer the hotel 15% on the chairs?' },
       { author: 'maya', age: { days: 1, minutes: 110 }, body: 'Yes, from ten pieces.' },
       { author: 'priya', age: { days: 1, minutes: 105 }, body: 'Perfect, the quote is on its way.' },
+      {
+        author: 'priya',
+        age: { days: 1, minutes: 40 },
+        call: { kind: 'audio', endReason: 'completed', durationSec: 254 },
+      },
     ],
   },
   {

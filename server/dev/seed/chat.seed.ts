@@ -26,7 +26,7 @@ async function seedMessage(
   lastSequence: number,
   sample: SampleChatMessage,
 ): Promise<number> {
-  const { author, age, body = '', file, quotesPrevious, reactions = [] } = sample;
+  const { author, age, body = '', file, call, quotesPrevious, reactions = [] } = sample;
   const sentAt = sub(seed.runtime.clock.now(), age);
   const { id: messageId, sequence } = await runAsMemberAt(seed, seed.members[author], sentAt, async (context) =>
     postChatMessage(context, threadId, {
@@ -34,6 +34,7 @@ async function seedMessage(
       body,
       storageKeys: file && [await uploadSampleFile(context, file)],
       quotedSequence: quotesPrevious ? lastSequence : undefined,
+      ...(call && { type: 'call', details: { call } }),
     }),
   );
   for (const [memberKey, emoji] of reactions) {

@@ -7,6 +7,15 @@ export const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
 const rateLimitSchema = z.coerce.number().int().positive();
 
+/** Parses a comma-separated list of ICE server URLs, such as `turn:relay.example.com:3478?transport=udp`. */
+function createIceUrlsSchema(scheme: 'stun' | 'turn'): z.ZodType<string[]> {
+  const urlSchema = z.string().regex(new RegExp(`^${scheme}s?:[^/\\s]+$`), `Expected ${scheme}:host:port`);
+  return z
+    .string()
+    .transform((list) => list.split(',').map((url) => url.trim()))
+    .pipe(z.array(urlSchema));
+}
+
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
@@ -17,6 +26,9 @@ const configSchema = z.object({
   ALLOW_SIGN_UP: z.stringbool().default(true),
   ALLOW_PRIVATE_ADDRESSES: z.stringbool().default(false),
   WHATSAPP_API_URL: z.url({ protocol: /^https?$/ }).default('https://graph.facebook.com/v24.0'),
+  STUN_URLS: createIceUrlsSchema('stun').optional(),
+  TURN_URLS: createIceUrlsSchema('turn').optional(),
+  TURN_SECRET: z.string().min(32).optional(),
   HOST: z.string().default('localhost'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   RUN_JOBS: z.stringbool().default(true),
@@ -49,5 +61,6 @@ export function loadEnvironment(): Environment {
 export function parseConfig(environment: Environment): Config {
   const result = configSchema.safeParse(environment);
   if (!result.success) throw new StartupError(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  if (result.data.TURN_URLS && !result.data.TURN_SECRET) throw new StartupError('TURN_URLS requires TURN_SECRET.');
   return result.data;
 }

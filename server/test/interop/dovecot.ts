@@ -2,20 +2,13 @@ import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { chmod, mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { connect, createServer } from 'node:net';
+import { connect } from 'node:net';
 import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
 import { inject, onTestFinished, vi } from 'vitest';
+import { findFreePorts } from './free-ports.ts';
 
 const MAILDIR_DIRECTORIES = ['mail', 'mail/tmp', 'mail/new', 'mail/cur'];
-
-async function findFreePorts(portCount) {
-  const listeners = Array.from({ length: portCount }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(listeners.map((listener) => once(listener, 'listening')));
-  const ports = listeners.map((listener) => listener.address().port);
-  await Promise.all(listeners.map((listener) => once(listener.close(), 'close')));
-  return ports;
-}
 
 /** Dovecot refuses to run its workers as root, so root uses the accounts that the package creates. */
 function getAccounts() {

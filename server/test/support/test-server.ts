@@ -58,6 +58,8 @@ export async function stopTestServer() {
 export async function startSecondInstance(environment = {}) {
   const { DATABASE_URL, STORAGE_DIRECTORY } = server.runtime.config;
   const instance = await startInstance({ DATABASE_URL, STORAGE_DIRECTORY, ...environment });
-  onTestFinished(instance.shutDown);
-  return instance;
+  let pendingShutdown;
+  const shutDown = () => (pendingShutdown ??= instance.shutDown());
+  onTestFinished(shutDown);
+  return { ...instance, shutDown };
 }

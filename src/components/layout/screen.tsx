@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/infrastructure/theme/use-theme.hook';
 import { useStyles } from './screen.styles';
+import { ScreenTopOffsetContext } from './screen-top-offset';
 import { Column } from './stack';
 
 interface ScreenProps extends PropsWithChildren {
@@ -21,12 +22,13 @@ export function Screen({ header, background = 'screenBackground', footer, childr
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const topOffset = use(ScreenTopOffsetContext);
 
   return (
     // The open keyboard covers the bottom inset, so the offset subtracts it.
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+      keyboardVerticalOffset={topOffset - bottomInset}
       style={[styles.screen, { backgroundColor, paddingTop: insets.top }]}
     >
       {header}

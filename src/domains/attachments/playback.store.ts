@@ -2,6 +2,7 @@ import { type AudioPlayer, type AudioStatus, createAudioPlayer, setAudioModeAsyn
 import { t } from 'i18next';
 import { create } from 'zustand';
 import { showErrorToast, showToast } from '@/components/overlays/toast.store';
+import { ensureNoOngoingCall } from '../calls/audio-session-guard';
 import type { AttachmentFile } from './attachment-file';
 import { loadFileUri, shareAttachment } from './downloads.service';
 
@@ -60,6 +61,7 @@ function handlePlayerStatus(file: AttachmentFile, status: AudioStatus): void {
 }
 
 async function startPlayback(file: AttachmentFile, positionSec: number): Promise<void> {
+  if (!ensureNoOngoingCall()) return;
   stopPlayback();
   const { storageKey, durationSec } = file;
   const playback: Playback = { storageKey, state: 'loading', positionSec, durationSec: durationSec ?? 0 };

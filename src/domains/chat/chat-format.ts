@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { formatAudioTime, formatMessagePreview } from '@/domains/attachments/attachment-format';
+import { formatCallPreview } from '@/domains/calls/call-summary';
 import type { ChatMessagePreview, ChatThreadIdentity } from '@/infrastructure/api/generated';
 
 export function getThreadTitle({ name, peer }: ChatThreadIdentity): string {
@@ -11,6 +12,7 @@ export function formatChatPreview(t: TFunction, preview: ChatMessagePreview): st
   const { type, text, durationSec, details } = preview;
   if (preview.isDeleted) return t('messaging.deleted');
   if (details.activity) return t(`chat.activityPreviews.${details.activity.type}`);
+  if (details.call) return formatCallPreview(t, details.call);
   if (type === 'voice') return formatMessagePreview(t, text || formatAudioTime(durationSec ?? 0), 'audio');
   return formatMessagePreview(t, text, type === 'image' || type === 'file' ? type : null);
 }

@@ -14,6 +14,8 @@ interface NotificationDefinition {
   tone: Tone;
   /** The screen that a tap opens. Without one, it opens the notification list. */
   getTarget?: (entityId: string) => NotificationTarget;
+  /** Set when the open app announces the event itself. */
+  isBackgroundOnly?: boolean;
 }
 
 function getConversationTarget(conversationId: string): NotificationTarget {
@@ -66,6 +68,8 @@ export const NOTIFICATION_DEFINITIONS: Record<NotificationType, NotificationDefi
   chat_mention: { category: 'chat', icon: 'at', tone: 'violet', getTarget: getChatTarget },
   customer_message: { category: 'inbox', icon: 'chatbubble', tone: 'primary', getTarget: getConversationTarget },
   conversation_assigned: { category: 'inbox', icon: 'person-add', tone: 'teal', getTarget: getConversationTarget },
+  call_incoming: { category: 'calls', icon: 'call', tone: 'success', getTarget: getChatTarget, isBackgroundOnly: true },
+  call_missed: { category: 'calls', icon: 'call', tone: 'danger', getTarget: getChatTarget },
   automation_conversation: { category: 'inbox', icon: 'flash', tone: 'violet', getTarget: getConversationTarget },
   automation_contact: {
     category: 'inbox',

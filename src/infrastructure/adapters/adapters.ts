@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
+import type { CallMedia } from './call-media';
 import type { FileTransfer } from './file-transfer';
 import type { LocalNotifier } from './local-notifier';
 import type { PdfViewer } from './pdf-viewer';
@@ -8,6 +9,7 @@ import type { SecureStorage } from './secure-storage';
 
 /** The libraries that run only on a phone. The entry point hands in their implementations. */
 export interface Adapters {
+  callMedia: CallMedia;
   fileTransfer: FileTransfer;
   PdfViewer: PdfViewer;
   pushGateway: PushGateway;

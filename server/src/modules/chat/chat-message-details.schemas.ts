@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { callSummarySchema } from '../calls/calls.schemas.ts';
 
 const chatActivitySchema = z
   .object({
@@ -12,6 +13,7 @@ const chatActivitySchema = z
 export const chatMessageDetailsSchema = z
   .object({
     activity: chatActivitySchema.optional(),
+    call: callSummarySchema.optional(),
   })
   .meta({ id: 'ChatMessageDetails' });
 

@@ -1,5 +1,6 @@
 import { memberRunsDataSource } from '../member-automations/run-member-data.repository.ts';
 import { chatMemberDataSource } from '../chat/chat-erasure.service.ts';
+import { callMemberDataSource } from '../calls/call-member-data.service.ts';
 import type { MemberDataSource } from './member-data-source.ts';
 import { memberReferenceSource } from './member-references.repository.ts';
 import { mentionSource } from './mention-erasure.service.ts';
@@ -8,6 +9,8 @@ import { personalTicketSource } from './personal-tickets.service.ts';
 
 export const memberDataSources: MemberDataSource[] = [
   // One per line: every kind of record that holds a member's personal data. They run in this order.
+  callMemberDataSource,
+  createOwnedRowsSource('callParticipants'),
   createOwnedRowsSource('authSessions'),
   createOwnedRowsSource('invitations'),
   createOwnedRowsSource('teamMembers'),

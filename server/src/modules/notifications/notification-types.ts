@@ -44,6 +44,8 @@ const DEFINITIONS = {
   chat_mention: { category: 'chat', minimumRole: 'member' },
   customer_message: { category: 'inbox', minimumRole: 'agent', entity: 'conversation', isCollapsible: true },
   conversation_assigned: { category: 'inbox', minimumRole: 'agent', entity: 'conversation' },
+  call_incoming: { category: 'calls', minimumRole: 'member' },
+  call_missed: { category: 'calls', minimumRole: 'member', isCollapsible: true },
   automation_conversation: { category: 'inbox', minimumRole: 'agent', entity: 'conversation' },
   automation_contact: { category: 'inbox', minimumRole: 'agent', entity: 'contact' },
   automation_ticket: { category: 'helpdesk', minimumRole: 'member' },

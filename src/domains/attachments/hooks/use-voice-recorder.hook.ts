@@ -4,6 +4,8 @@ import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, 
 import { t } from 'i18next';
 import { AppState } from 'react-native';
 import { showToast } from '@/components/overlays/toast.store';
+import { ensureNoOngoingCall } from '../../calls/audio-session-guard';
+import { findIncomingCall } from '../../calls/known-calls.store';
 import { ensurePermission } from '../../permissions/permissions.service';
 import type { PickedFile } from '../attachment-file';
 import { stopPlayback } from '../playback.store';
@@ -50,6 +52,7 @@ export function useVoiceRecorder({ maxDurationSec, onInterrupted }: VoiceRecorde
   const pendingStartRef = useRef<Promise<boolean>>(null);
 
   async function openMicrophone(): Promise<boolean> {
+    if (!ensureNoOngoingCall()) return false;
     if (!(await ensurePermission('microphone', requestRecordingPermissionsAsync))) return false;
     stopPlayback();
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
@@ -98,7 +101,7 @@ export function useVoiceRecorder({ maxDurationSec, onInterrupted }: VoiceRecorde
   const pollRecorder = useEffectEvent(async () => {
     const { durationMillis, metering } = recorder.getStatus();
     setMeter(({ levels }) => ({ durationSec: durationMillis / 1000, levels: [...levels, convertToLevel(metering)] }));
-    const isVisible = isFocused && AppState.currentState !== 'background';
+    const isVisible = isFocused && AppState.currentState !== 'background' && !findIncomingCall();
     if (isVisible && durationMillis < maxDurationSec * 1000) return;
 
     const recording = await stopRecording();

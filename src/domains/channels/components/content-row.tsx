@@ -11,18 +11,21 @@ interface ContentRowProps {
   tone: Tone;
   title: string;
   subtitle?: string;
+  isOnFill?: boolean;
 }
 
 /** Stands in a bubble for something that is neither text nor a file. */
-export function ContentRow({ icon, tone, title, subtitle }: ContentRowProps): ReactElement {
+export function ContentRow({ icon, tone, title, subtitle, isOnFill }: ContentRowProps): ReactElement {
   const styles = useStyles();
   return (
     <Row style={styles.row}>
       <IconTile icon={icon} tone={tone} />
       <Column style={styles.texts}>
-        <AppText weight="semibold">{title}</AppText>
+        <AppText weight="semibold" color={isOnFill ? 'onFill' : 'text'}>
+          {title}
+        </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="bodySmall" color="textMuted">
+          <AppText variant="bodySmall" color={isOnFill ? 'onFillMuted' : 'textMuted'}>
             {subtitle}
           </AppText>
         )}

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import type { ChatMessage } from '@/infrastructure/api/generated';
+import { CallEntry } from './call-entry';
 
 interface MessageContentProps {
   message: ChatMessage;
@@ -11,6 +12,7 @@ interface MessageContentProps {
 
 const CONTENT_VIEWS: ComponentType<MessageContentProps>[] = [
   // One per line. Each draws one key of `message.details`, and returns null for a message without it.
+  CallEntry,
 ];
 
 /** What a bubble shows besides text and files. */

@@ -8,6 +8,7 @@ import { zPushMessage } from '@/infrastructure/api/generated/zod.gen';
 import { combineCleanups } from '@/infrastructure/session-service';
 import { isTargetOnScreen, openNotification } from '../notification-navigation';
 import { showPush } from '../notification-scheduler';
+import { NOTIFICATION_DEFINITIONS } from '../notification-types';
 
 const tapDataSchema = zPushMessage.pick({ type: true, entityId: true });
 
@@ -18,8 +19,9 @@ export function usePushNotifications(): void {
 
   useEffect(() => {
     function handlePush(message: PushMessage): void {
-      const isTargetVisible = AppState.currentState === 'active' && isTargetOnScreen(navigation, message);
-      if (!isTargetVisible) void showPush(message);
+      const isShownInApp =
+        NOTIFICATION_DEFINITIONS[message.type].isBackgroundOnly ?? isTargetOnScreen(navigation, message);
+      if (AppState.currentState !== 'active' || !isShownInApp) void showPush(message);
     }
 
     function handleTap(data: unknown): void {

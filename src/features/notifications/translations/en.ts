@@ -32,6 +32,8 @@ export const en = {
   types: {
     customer_message: 'New message',
     conversation_assigned: '{{actor}} assigned this to you',
+    call_incoming: 'Call from {{actor}}',
+    call_missed: 'Missed call from {{actor}}',
     automation_conversation: 'From an automation',
     automation_contact: 'From an automation',
     automation_ticket: 'From an automation',

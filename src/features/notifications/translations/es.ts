@@ -35,6 +35,8 @@ export const es: TranslationOf<typeof en> = {
   types: {
     customer_message: 'Mensaje nuevo',
     conversation_assigned: '{{actor}} te asignó esta conversación',
+    call_incoming: 'Llamada de {{actor}}',
+    call_missed: 'Llamada perdida de {{actor}}',
     automation_conversation: 'De una automatización',
     automation_contact: 'De una automatización',
     automation_ticket: 'De una automatización',

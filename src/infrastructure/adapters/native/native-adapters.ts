@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { Adapters } from '../adapters';
+import { nativeCallMedia } from './native-call-media';
 import { nativeFileTransfer } from './native-file-transfer';
 import { nativeLocalNotifier } from './native-local-notifier';
 import { NativePdfViewer } from './native-pdf-viewer';
@@ -7,6 +8,7 @@ import { nativeSecureStorage } from './native-secure-storage';
 import { socketPushGateway } from './socket-push-gateway';
 
 export const nativeAdapters: Adapters = {
+  callMedia: nativeCallMedia,
   fileTransfer: nativeFileTransfer,
   PdfViewer: NativePdfViewer,
   pushGateway: socketPushGateway,
