@@ -11,6 +11,7 @@ import { contactsTranslations } from '@/domains/contacts/translations';
 import { cannedResponsesTranslations } from '@/domains/canned-responses/translations';
 import { followUpsTranslations } from '@/domains/follow-ups/translations';
 import { emailTranslations } from '@/domains/email/translations';
+import { handoverTranslations } from '@/domains/handover/translations';
 import { membersTranslations } from '@/domains/members/translations';
 import { mentionsTranslations } from '@/domains/mentions/translations';
 import { messagingTranslations } from '@/domains/messaging/translations';
@@ -22,6 +23,7 @@ import { ticketsTranslations } from '@/domains/tickets/translations';
 import { whatsappTranslations } from '@/domains/whatsapp/translations';
 import { authTranslations } from '@/features/auth/translations';
 import { businessHoursTranslations } from '@/features/business-hours/translations';
+import { calendarTranslations } from '@/features/calendar/translations';
 import { contactImportTranslations } from '@/features/contact-import/translations';
 import { contactMergeTranslations } from '@/features/contact-merge/translations';
 import { contactSettingsTranslations } from '@/features/contact-settings/translations';
@@ -70,6 +72,8 @@ export const translations = {
   contactSettings: contactSettingsTranslations,
   automations: automationsTranslations,
   home: homeTranslations,
+  calendar: calendarTranslations,
+  handover: handoverTranslations,
   inbox: inboxTranslations,
   triage: triageTranslations,
   tickets: ticketsTranslations,

@@ -7,6 +7,7 @@ import { automationsModule } from './modules/automations/automations.module.ts';
 import { callsModule } from './modules/calls/calls.module.ts';
 import { cannedResponsesModule } from './modules/canned-responses/canned-responses.module.ts';
 import { businessHoursModule } from './modules/business-hours/business-hours.module.ts';
+import { calendarModule } from './modules/calendar/calendar.module.ts';
 import { channelsModule } from './modules/channels/channels.module.ts';
 import { chatAutomationsModule } from './modules/chat-automations/chat-automations.module.ts';
 import { chatModule } from './modules/chat/chat.module.ts';
@@ -24,6 +25,7 @@ import { documentsModule } from './modules/documents/documents.module.ts';
 import { digestsModule } from './modules/digests/digests.module.ts';
 import { filesModule } from './modules/files/files.module.ts';
 import { emailModule } from './modules/email/email.module.ts';
+import { handoversModule } from './modules/handovers/handovers.module.ts';
 import { healthModule } from './modules/health/health.module.ts';
 import { homeModule } from './modules/home/home.module.ts';
 import { inboxAutomationsModule } from './modules/inbox-automations/inbox-automations.module.ts';
@@ -75,6 +77,8 @@ export const serverModules: ServerModule[] = [
   attendanceModule,
   attendanceCorrectionsModule,
   homeModule,
+  calendarModule,
+  handoversModule,
   channelsModule,
   tagsModule,
   contactsModule,

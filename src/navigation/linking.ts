@@ -16,6 +16,7 @@ export function createLinkingOptions(): LinkingOptions<StackParams> {
           screens: {
             Home: '',
             Inbox: 'inbox',
+            Calendar: 'schedule',
             Helpdesk: 'helpdesk',
             More: 'more',
           },

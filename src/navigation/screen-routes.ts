@@ -2,12 +2,14 @@ import type { ScreenRoute } from '@/domains/routes/screen-route';
 import { attachmentsRoutes } from '@/features/attachments/attachments.routes';
 import { authRoutes } from '@/features/auth/auth.routes';
 import { automationsRoutes } from '@/features/automations/automations.routes';
+import { calendarRoutes } from '@/features/calendar/calendar.routes';
 import { cannedResponsesRoutes } from '@/features/canned-responses/canned-responses.routes';
 import { chatRoutes } from '@/features/chat/chat.routes';
 import { contactMergeRoutes } from '@/features/contact-merge/contact-merge.routes';
 import { contactImportRoutes } from '@/features/contact-import/contact-import.routes';
 import { contactSettingsRoutes } from '@/features/contact-settings/contact-settings.routes';
 import { contactsRoutes } from '@/features/contacts/contacts.routes';
+import { handoverRoutes } from '@/features/handover/handover.routes';
 import { helpdeskSettingsRoutes } from '@/features/helpdesk-settings/helpdesk-settings.routes';
 import { helpdeskRoutes } from '@/features/helpdesk/helpdesk.routes';
 import { inboxRoutes } from '@/features/inbox/inbox.routes';
@@ -37,6 +39,8 @@ export const screenRoutes: ScreenRoute[] = [
   ...settingsRoutes,
   ...notificationsRoutes,
   ...moreRoutes,
+  ...calendarRoutes,
+  ...handoverRoutes,
   ...businessHoursRoutes,
   ...helpdeskRoutes,
   ...helpdeskSettingsRoutes,

@@ -10,6 +10,7 @@ import { conversationCountsQuery } from '@/domains/conversations/conversation-qu
 import type { TabParams } from '@/domains/routes/route-params';
 import { useHasRole } from '@/domains/session/session.store';
 import { ticketCountsQuery } from '@/domains/tickets/tickets.service';
+import { CalendarTabScreen } from '@/features/calendar/screens/calendar.screen';
 import { TicketListScreen } from '@/features/helpdesk/screens/ticket-list.screen';
 import { HomeScreen } from '@/features/home/screens/home.screen';
 import { InboxScreen } from '@/features/inbox/screens/inbox.screen';
@@ -47,11 +48,18 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions(t('home.title'), 'home')} />
-      {hasInbox && (
+      {hasInbox ? (
         <Tab.Screen
           name="Inbox"
           component={InboxScreen}
           options={createTabOptions(t('inbox.title'), 'file-tray', inboxCounts?.unread)}
+        />
+      ) : (
+        // Named like the stack's screen, so that the other tabs' links to the calendar open this tab.
+        <Tab.Screen
+          name="Calendar"
+          component={CalendarTabScreen}
+          options={createTabOptions(t('calendar.title'), 'calendar')}
         />
       )}
       <Tab.Screen

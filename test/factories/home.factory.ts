@@ -12,8 +12,10 @@ export function buildUnreadCounts(overrides = {}) {
 
 export function buildHome(overrides = {}) {
   return {
+    attendance: { date: '2027-01-12', shift: null, nextShift: null, sessions: [] },
     unreadCounts: buildUnreadCounts(),
     priorityItems: [],
+    nextEvent: null,
     ...overrides,
   };
 }

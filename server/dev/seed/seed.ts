@@ -3,6 +3,7 @@ import { seedAccounts } from './accounts.seed.ts';
 import { seedAttachments } from './attachments.seed.ts';
 import { seedAutomations } from './automations.seed.ts';
 import { seedBusinessHours } from './business-hours.seed.ts';
+import { seedCalendar } from './calendar.seed.ts';
 import { seedCannedResponses } from './canned-responses.seed.ts';
 import { seedChat } from './chat.seed.ts';
 import { seedContacts } from './contacts.seed.ts';
@@ -34,6 +35,7 @@ const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   seedContacts,
   seedContactImport,
   seedDeletionRequests,
+  seedCalendar,
   seedAutomations,
 ];
 

@@ -23,7 +23,7 @@ const MONDAY_INDEX = 1;
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 /** Sunday is 0. expo-localization counts from 1. */
-function getFirstWeekdayIndex(): number {
+export function getFirstWeekdayIndex(): number {
   const { firstWeekday } = getCalendars()[0];
   return firstWeekday ? firstWeekday - 1 : MONDAY_INDEX;
 }

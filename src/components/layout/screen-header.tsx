@@ -7,7 +7,8 @@ import { useStyles } from './screen-header.styles';
 import { Column, Row } from './stack';
 
 interface TabHeaderProps {
-  title: string;
+  /** A text, or an element such as a button that opens a picker. */
+  title: ReactNode;
   overline?: string;
   actions?: ReactNode;
 }
@@ -23,9 +24,13 @@ export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactEl
             {overline}
           </AppText>
         )}
-        <AppText variant="screenTitle" color="primary" role="heading" numberOfLines={2}>
-          {title}
-        </AppText>
+        {typeof title === 'string' ? (
+          <AppText variant="screenTitle" color="primary" role="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+        ) : (
+          title
+        )}
       </Column>
       {actions}
     </Row>

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '../display/icon';
 import { Column } from '../layout/stack';
 import { useStyles } from './list-row.styles';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   subtitle?: string;
   /** Muted text at the end of the row. */
@@ -17,6 +17,8 @@ interface ListRowProps {
   hasChevron?: boolean;
   /** Setting it makes the row one choice of a group. */
   isSelected?: boolean;
+  /** Setting it makes the row a checkbox. */
+  isChecked?: boolean;
   isDestructive?: boolean;
   /** Limits the title to one line and the subtitle to two. */
   isCompact?: boolean;
@@ -33,6 +35,7 @@ export function ListRow({
   trailing,
   hasChevron,
   isSelected,
+  isChecked,
   isDestructive,
   isCompact,
   onPress,
@@ -40,6 +43,7 @@ export function ListRow({
   const styles = useStyles();
   const selectionColor = isSelected ? 'primary' : undefined;
   const emphasisColor = isDestructive ? 'danger' : selectionColor;
+  const selectionRole = isSelected === undefined ? 'button' : 'radio';
 
   const content = (
     <>
@@ -61,6 +65,8 @@ export function ListRow({
       )}
       {trailing}
       {isSelected && <Icon name="checkmark-circle" color="primary" />}
+      {isChecked === true && <Icon name="checkbox" color="primary" />}
+      {isChecked === false && <Icon name="square-outline" />}
       {hasChevron && <Icon name="chevron-forward" size={17} />}
     </>
   );
@@ -68,8 +74,8 @@ export function ListRow({
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
-      aria-checked={isSelected}
+      role={isChecked === undefined ? selectionRole : 'checkbox'}
+      aria-checked={isChecked ?? isSelected}
       feedback="highlight"
       onPress={() => onPress()}
       style={styles.row}

@@ -15,6 +15,7 @@ export type TabParams = {
   Home: undefined;
   Inbox: { filter?: ConversationFilter } | undefined;
   Chat: undefined;
+  Calendar: undefined;
   Helpdesk: undefined;
   More: undefined;
 };
@@ -45,6 +46,11 @@ export type StackParams = {
   CannedResponses: undefined;
   CannedResponseForm: { cannedResponseId?: string } | undefined;
   NewConversation: { contactId?: string; unverifiedEmail?: string } | undefined;
+  Calendar: { day?: string } | undefined;
+  Event: { eventId: string };
+  NewEvent: { start?: string } | undefined;
+  EditEvent: { eventId: string };
+  Handover: undefined;
   Settings: undefined;
   Notifications: undefined;
   NotificationSettings: undefined;

@@ -1,6 +1,7 @@
-import { getHome, type Home } from '@/infrastructure/api/generated';
+import { type AttendanceToday, getHome, type Home } from '@/infrastructure/api/generated';
 import { zHome } from '@/infrastructure/api/generated/zod.gen';
 import type { Query } from '@/infrastructure/cache/query';
+import { getQueryController } from '@/infrastructure/cache/query-registry';
 
 export const homeQuery: Query<Home> = {
   key: 'home',
@@ -12,8 +13,15 @@ export const homeQuery: Query<Home> = {
     { resource: 'ticket' },
     { resource: 'ticket_comments' },
     { resource: 'notification' },
+    { resource: 'attendance' },
+    { resource: 'shift' },
+    { resource: 'calendar_event' },
     { resource: 'member' },
   ],
   fetchData: () => getHome(),
   persistSchema: zHome,
 };
+
+export function updateCachedAttendance(attendance: AttendanceToday): void {
+  getQueryController(homeQuery).updateData((home) => ({ ...home, attendance }));
+}

@@ -7,6 +7,7 @@ export interface MoreTile extends ScreenLink {
 
 export const WORK_TILES: MoreTile[] = [
   // One tile per line, in display order.
+  { route: 'Calendar', titleKey: 'calendar.title', icon: 'calendar', tone: 'danger', minimumRole: 'member' },
   { route: 'Contacts', titleKey: 'contacts.title', icon: 'people', tone: 'primary', minimumRole: 'agent' },
 ];
 

@@ -38,6 +38,14 @@ function getCourseTarget(courseId: string): NotificationTarget {
   return { name: 'Course', params: { courseId } };
 }
 
+function getEventTarget(eventId: string): NotificationTarget {
+  return { name: 'Event', params: { eventId } };
+}
+
+function getCalendarTarget(): NotificationTarget {
+  return { name: 'Calendar', params: undefined };
+}
+
 function getTicketTarget(ticketId: string): NotificationTarget {
   return { name: 'Ticket', params: { ticketId } };
 }
@@ -81,6 +89,12 @@ export const NOTIFICATION_DEFINITIONS: Record<NotificationType, NotificationDefi
   automation_member: { category: 'calendar', icon: 'flash', tone: 'violet' },
   automation_course: { category: 'learning', icon: 'flash', tone: 'violet', getTarget: getCourseTarget },
   automation_reminder: { category: 'calendar', icon: 'flash', tone: 'violet' },
+  event_invited: { category: 'calendar', icon: 'calendar', tone: 'primary', getTarget: getEventTarget },
+  event_rescheduled: { category: 'calendar', icon: 'calendar', tone: 'warning', getTarget: getEventTarget },
+  event_updated: { category: 'calendar', icon: 'calendar', tone: 'primary', getTarget: getEventTarget },
+  event_uninvited: { category: 'calendar', icon: 'person-remove', tone: 'neutral', getTarget: getCalendarTarget },
+  event_cancelled: { category: 'calendar', icon: 'close-circle', tone: 'danger', getTarget: getCalendarTarget },
+  event_reminder: { category: 'calendar', icon: 'alarm', tone: 'primary', getTarget: getEventTarget },
   automation_disabled: {
     category: 'inbox',
     icon: 'flash-off',

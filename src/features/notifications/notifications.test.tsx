@@ -158,6 +158,16 @@ describe('reminders', () => {
     await waitForTriggerTimes(['2099-01-13T09:00:00.000Z']);
   });
 
+  it('says how soon an event starts', async () => {
+    const times = { triggerAt: '2099-01-13T08:50:00.000Z', startsAt: '2099-01-13T09:00:00.000Z' };
+
+    await changeReminders([{ ...reminder, ...times, type: 'event_reminder', preview: 'Showroom' }]);
+
+    await waitFor(() =>
+      expect(adapters.localNotifier.scheduledNotifications).toMatchObject([{ body: 'Starts in 10 min: Showroom' }]),
+    );
+  });
+
   it('cancels a reminder that the server no longer lists', async () => {
     await changeReminders([]);
 

@@ -12,6 +12,7 @@ const remindersQuery: Query<{ items: Reminder[] }> = {
   dependsOn: [
     { resource: 'notification_prefs' },
     { resource: 'conversation' },
+    { resource: 'calendar_event' },
     { resource: 'course' },
     { resource: 'course_enrollments' },
   ],

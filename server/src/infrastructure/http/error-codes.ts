@@ -40,6 +40,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   contact_field_limit_reached: 409,
   recipient_blocked: 409,
   assignee_unavailable: 409,
+  attendee_unavailable: 409,
+  colleague_not_checked_in: 409,
   whatsapp_text_too_long: 400,
   whatsapp_file_unsupported: 400,
   whatsapp_file_too_large: 413,

@@ -5,6 +5,7 @@ export const RESOURCES = [
   'team_attendance',
   'shift',
   'automation',
+  'calendar_event',
   'canned_response',
   'contact_notes',
   'channel',

@@ -17,6 +17,11 @@ const NO_CANDIDATE: ActionOutcome = {
   status: 'failed',
   explanation: { text: { en: 'Nobody in the team can take it', es: 'Nadie del equipo puede encargarse' } },
 };
+// Not a failure: it is normal at night, and five failures in a row turn an automation off.
+const NOBODY_CHECKED_IN: ActionOutcome = {
+  status: 'skipped',
+  explanation: { text: { en: 'Nobody in the team is checked in', es: 'Nadie del equipo ha fichado la entrada' } },
+};
 const ALREADY_ASSIGNED_TEXT = { en: '{{member}} already has it', es: '{{member}} ya se encarga' };
 
 const TEAM_LABELS: Record<string, LocalizedText> = { any: { en: 'any team', es: 'cualquier equipo' } };
@@ -29,6 +34,8 @@ const teamFields = {
       labels: {
         round_robin: { en: 'the next person in turn', es: 'la siguiente persona por turno' },
         least_open: { en: 'the least busy person', es: 'la persona menos ocupada' },
+        checked_in_round_robin: { en: 'the next checked-in person', es: 'la siguiente persona presente' },
+        checked_in_least_open: { en: 'the least busy checked-in person', es: 'la persona presente menos ocupada' },
       },
       defaultValue: 'round_robin',
     },
@@ -62,15 +69,22 @@ function defineTeamAction<TType extends RecordType>(settings: AssignmentSettings
       await acquireAdvisoryLock(context, 'automatic-assignment');
       const poolKey = `${recordType}:${params.teamId}`;
       const teamId = params.teamId === 'any' ? null : params.teamId;
-      const workload = params.strategy === 'least_open' ? settings.workload : undefined;
-      const candidateIds = await selectCandidateIds(context, { poolKey, minimumRole, teamId, workload });
+      const isCheckInRequired = params.strategy.startsWith('checked_in');
+      const workload = params.strategy.endsWith('least_open') ? settings.workload : undefined;
+      const candidateIds = await selectCandidateIds(context, {
+        poolKey,
+        minimumRole,
+        teamId,
+        isCheckInRequired,
+        workload,
+      });
 
       const assigneeId = getAssigneeId(record);
       if (assigneeId !== null && candidateIds.includes(assigneeId)) {
         return { status: 'skipped', explanation: { text: ALREADY_ASSIGNED_TEXT, memberId: assigneeId } };
       }
       const [memberId] = candidateIds;
-      if (memberId === undefined) return NO_CANDIDATE;
+      if (memberId === undefined) return isCheckInRequired ? NOBODY_CHECKED_IN : NO_CANDIDATE;
 
       await assignRecord(context, record, memberId);
       await upsertAssignment(context, poolKey, memberId);

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { timestampSchema } from '../../infrastructure/http/common.schemas.ts';
+import { attendanceTodaySchema } from '../attendance/attendance.schemas.ts';
+import { calendarEventSchema } from '../calendar/calendar.schemas.ts';
 
 const priorityItemSchema = z
   .object({
@@ -22,8 +24,10 @@ const unreadCountsSchema = z
 
 export const homeSchema = z
   .object({
+    attendance: attendanceTodaySchema,
     unreadCounts: unreadCountsSchema,
     priorityItems: z.array(priorityItemSchema).meta({ description: 'Earliest dueAt first.' }),
+    nextEvent: calendarEventSchema.nullable(),
   })
   .meta({ id: 'Home' });
 

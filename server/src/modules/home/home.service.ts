@@ -1,5 +1,7 @@
 import type { RequestContext } from '../../infrastructure/context.ts';
 import type { MemberRole } from '../../infrastructure/database/schema.generated.ts';
+import { getAttendanceToday } from '../attendance/attendance-today.service.ts';
+import { findNextEvent } from '../calendar/event-view.repository.ts';
 import { hasRole } from '../members/members.policy.ts';
 import type { Home, PriorityItem } from './home.schemas.ts';
 import { listDueFollowUpItems, listWaitingCustomerItems } from './inbox-priority-items.service.ts';
@@ -33,6 +35,11 @@ async function listPriorityItems(context: RequestContext): Promise<PriorityItem[
 }
 
 export async function getHome(context: RequestContext): Promise<Home> {
-  const [unreadCounts, priorityItems] = await Promise.all([getUnreadCounts(context), listPriorityItems(context)]);
-  return { unreadCounts, priorityItems };
+  const [attendance, unreadCounts, priorityItems, nextEvent = null] = await Promise.all([
+    getAttendanceToday(context),
+    getUnreadCounts(context),
+    listPriorityItems(context),
+    findNextEvent(context),
+  ]);
+  return { attendance, unreadCounts, priorityItems, nextEvent };
 }

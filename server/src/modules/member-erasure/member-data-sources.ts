@@ -1,6 +1,7 @@
 import { memberRunsDataSource } from '../member-automations/run-member-data.repository.ts';
 import { chatMemberDataSource } from '../chat/chat-erasure.service.ts';
 import { callMemberDataSource } from '../calls/call-member-data.service.ts';
+import { ownedEventsDataSource } from '../calendar/event-member-data.repository.ts';
 import type { MemberDataSource } from './member-data-source.ts';
 import { memberReferenceSource } from './member-references.repository.ts';
 import { mentionSource } from './mention-erasure.service.ts';
@@ -27,4 +28,6 @@ export const memberDataSources: MemberDataSource[] = [
   memberReferenceSource,
   personalTicketSource,
   mentionSource,
+  ownedEventsDataSource,
+  createOwnedRowsSource('calendarEventMembers'),
 ];

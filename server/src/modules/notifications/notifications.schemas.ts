@@ -23,7 +23,12 @@ export const notificationSchema = pushMessageSchema
   })
   .meta({ id: 'MemberNotification' });
 
-export const reminderSchema = pushMessageSchema.extend({ triggerAt: timestampSchema }).meta({ id: 'Reminder' });
+export const reminderSchema = pushMessageSchema
+  .extend({
+    triggerAt: timestampSchema,
+    startsAt: timestampSchema.optional().meta({ description: 'The start of the event that it announces.' }),
+  })
+  .meta({ id: 'Reminder' });
 
 export const notificationFilterSchema = z
   .object({ entityId: z.uuid(), type: notificationTypeSchema })

@@ -1,4 +1,5 @@
 import type { RequestContext } from '../../infrastructure/context.ts';
+import { listEventReminders } from '../calendar/event-reminders.service.ts';
 import { selectOwnFollowUps } from '../conversations/own-follow-ups.repository.ts';
 import { listCourseReminders } from '../learning/enrollment-notifications.service.ts';
 import { getNotificationPrefs } from './notification-prefs.service.ts';
@@ -22,7 +23,7 @@ async function listFollowUpReminders(context: RequestContext, limit: number): Pr
   }));
 }
 
-const REMINDER_SOURCES: ReminderSource[] = [listFollowUpReminders, listCourseReminders];
+const REMINDER_SOURCES: ReminderSource[] = [listFollowUpReminders, listEventReminders, listCourseReminders];
 
 /** Lists what the actor's phone schedules as local notifications, earliest first. */
 export async function listReminders(context: RequestContext): Promise<{ items: Reminder[] }> {

@@ -14,6 +14,7 @@ export function AssigneeSheet({ isOpen, onClose, title, onSelect, ...pickerProps
       <MemberPicker
         {...pickerProps}
         minimumRole="member"
+        isAttendanceShown
         onSelect={(member) => {
           playSelectionHaptic();
           onClose();

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildCalendarEvent } from '@test/factories/calendar.factory';
+import { buildAttendanceSession, buildHandoverOffer } from '@test/factories/handover.factory';
 import { buildHome, buildPriorityItem, buildUnreadCounts } from '@test/factories/home.factory';
 import { DROPPED_CONNECTION } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
@@ -44,5 +46,55 @@ describe('HomeScreen', () => {
     await renderScreen(HomeScreen);
 
     expect(await screen.findByText('Couldn’t load your day')).toBeOnTheScreen();
+  });
+
+  it('opens the next event', async () => {
+    const nextEvent = buildCalendarEvent();
+    server.respondTo('GET /home', buildHome({ nextEvent }));
+    const { navigationActions } = await renderScreen(HomeScreen);
+
+    fireEvent.press(await screen.findByText('Weekly workshop review'));
+
+    expect(navigationActions).toMatchObject([{ payload: { name: 'Event', params: { eventId: nextEvent.id } } }]);
+  });
+
+  it('has no Inbox tile without inbox access', async () => {
+    server.respondTo('GET /home', buildHome({ unreadCounts: buildUnreadCounts({ inbox: null }) }));
+
+    await renderScreen(HomeScreen);
+
+    await screen.findByLabelText('Helpdesk');
+    expect(screen.queryByLabelText('Inbox')).toBeNull();
+  });
+});
+
+describe('a check-out on Home', () => {
+  async function checkOutWithOffer(offer) {
+    const session = buildAttendanceSession();
+    const home = buildHome();
+    server.respondTo('GET /home', { ...home, attendance: { ...home.attendance, sessions: [session] } });
+    server.respondTo('POST /attendance/check-out', { ...session, checkOutAt: new Date().toISOString(), minutes: 0 });
+    server.respondTo('GET /handover', offer);
+    const { navigationActions } = await renderScreen(HomeScreen);
+    fireEvent.press(await screen.findByText('Check out'));
+    return navigationActions;
+  }
+
+  it('opens the handover when a customer is waiting', async () => {
+    const navigationActions = await checkOutWithOffer(buildHandoverOffer());
+
+    await waitFor(() => expect(navigationActions).toMatchObject([{ payload: { name: 'Handover' } }]));
+  });
+
+  it('says so when no colleague is checked in', async () => {
+    await checkOutWithOffer(buildHandoverOffer({ colleagueIds: [] }));
+
+    expect(await screen.findByText('Checked out. No one is in to take over your conversation.')).toBeOnTheScreen();
+  });
+
+  it('reports a failure to load the offer', async () => {
+    await checkOutWithOffer(DROPPED_CONNECTION);
+
+    expect(await screen.findByText('Checked out. We couldn’t look for waiting customers.')).toBeOnTheScreen();
   });
 });

@@ -18,5 +18,6 @@ export const en = {
       follow_up: 'Due {{duration}} ago',
     },
   },
+  nextEvent: { title: 'Next event', emptyTitle: 'Nothing coming up' },
   empty: { title: 'You’re all caught up', message: 'Anything that needs you will show up here.' },
 } as const;

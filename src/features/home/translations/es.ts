@@ -21,5 +21,6 @@ export const es: TranslationOf<typeof en> = {
       follow_up: 'Hace {{duration}}',
     },
   },
+  nextEvent: { title: 'Próximo evento', emptyTitle: 'Nada a la vista' },
   empty: { title: 'Estás al día', message: 'Aquí aparecerá todo lo que necesite tu atención.' },
 };

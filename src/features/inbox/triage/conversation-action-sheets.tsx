@@ -35,6 +35,7 @@ export function ConversationActionSheets({ action, targets, onClose, onSubmitted
       <Sheet isOpen={action === 'assign'} onClose={onClose} title={t('inbox.assignTitle')}>
         <MemberPicker
           minimumRole="agent"
+          isAttendanceShown
           selectedMemberId={assigneeIds.length === 1 ? assigneeIds[0] : undefined}
           noneLabel={t('inbox.unassigned')}
           onSelect={(member) => submitAction(() => assignConversations(targets, member))}

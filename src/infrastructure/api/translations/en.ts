@@ -65,6 +65,8 @@ export const en = {
   shortcut_taken: 'Another saved reply already has this shortcut.',
   recipient_blocked: 'This contact is blocked. Unblock them to write to them.',
   assignee_unavailable: 'That person can’t be assigned. Choose someone else.',
+  attendee_unavailable: 'Someone you invited is no longer in the team. Remove them and save again.',
+  colleague_not_checked_in: 'That colleague is no longer checked in. Choose someone else.',
   whatsapp_text_too_long: 'WhatsApp allows 4,096 characters, or 1,024 with a file.',
   whatsapp_file_unsupported: 'WhatsApp doesn’t accept this kind of file.',
   whatsapp_file_too_large: 'WhatsApp allows 5 MB for a photo and 16 MB for audio or video.',

@@ -66,6 +66,8 @@ export const es: TranslationOf<typeof en> = {
   shortcut_taken: 'Otra respuesta guardada ya tiene este atajo.',
   recipient_blocked: 'Este contacto está bloqueado. Desbloquéalo para escribirle.',
   assignee_unavailable: 'No se puede asignar a esa persona. Elige a otra.',
+  attendee_unavailable: 'Una persona invitada ya no está en el equipo. Quítala y guarda de nuevo.',
+  colleague_not_checked_in: 'Esa persona ya ha fichado la salida. Elige a otra.',
   whatsapp_text_too_long: 'WhatsApp admite 4096 caracteres, o 1024 con un archivo.',
   whatsapp_file_unsupported: 'WhatsApp no admite este tipo de archivo.',
   whatsapp_file_too_large: 'WhatsApp admite 5 MB por foto y 16 MB por audio o vídeo.',

@@ -1,0 +1,68 @@
+import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
+import { test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+test('calendar views', async ({ page, seededCompany }) => {
+  await signIn(page, seededCompany, 'maya');
+  await openPath(page, '/calendar');
+  await getVisibleText(page, 'Supplier call').waitFor();
+  await captureScreen(page, 'calendar-day');
+
+  await openTab(page, 'Week');
+  await captureScreen(page, 'calendar-week');
+
+  await openTab(page, 'List');
+  await captureScreen(page, 'calendar-list');
+
+  await page.getByRole('button', { name: 'Go to a date' }).click();
+  await captureScreen(page, 'calendar-month-picker');
+});
+
+test('calendar with an all-day event, offline', async ({ page, seededCompany }) => {
+  const stocktakeDay = new Date(Date.now() + 3 * 86_400_000).toLocaleDateString('en-CA', { timeZone: 'Europe/London' });
+  await signIn(page, seededCompany, 'maya');
+  await openPath(page, `/calendar?day=${stocktakeDay}`);
+  await getVisibleText(page, 'Stocktake').waitFor();
+  await captureScreen(page, 'calendar-all-day');
+
+  await openTab(page, 'Week');
+  await goOffline(page);
+  await captureScreen(page, 'calendar-offline');
+});
+
+test('calendar event', async ({ page, seededCompany }) => {
+  await signIn(page, seededCompany, 'maya');
+  await openPath(page, '/calendar');
+  await getVisibleText(page, 'Weekly workshop review').click();
+  await getVisibleText(page, 'Organiser').waitFor();
+  await captureScreen(page, 'event');
+
+  await getButton(page, 'Edit').click();
+  await captureScreen(page, 'event-form');
+
+  await getButton(page, 'Invite people').click();
+  await captureScreen(page, 'event-attendees');
+});
+
+test('calendar tab of a new member', async ({ page, company }) => {
+  await signIn(page, company, 'jonas');
+  const restoreApi = await interceptApi(page, '/calendar', 'failure');
+  await openTab(page, 'Calendar');
+  await captureScreen(page, 'calendar-error');
+
+  await restoreApi();
+  await getButton(page, 'Try again').click();
+  await openTab(page, 'List');
+  await captureScreen(page, 'calendar-empty');
+
+  await getButton(page, 'Add an event').click();
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'event-form-error');
+});
+
+test('calendar while loading', async ({ page, company }) => {
+  await signIn(page, company, 'jonas');
+  await interceptApi(page, '/calendar', 'no_response');
+  await openTab(page, 'Calendar');
+  await captureScreen(page, 'calendar-loading');
+});
