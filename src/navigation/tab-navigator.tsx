@@ -6,11 +6,13 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Icon, type IconName } from '@/components/display/icon';
+import { chatCountsQuery } from '@/domains/chat/chat-queries';
 import { conversationCountsQuery } from '@/domains/conversations/conversation-queries';
 import type { TabParams } from '@/domains/routes/route-params';
 import { useHasRole } from '@/domains/session/session.store';
 import { ticketCountsQuery } from '@/domains/tickets/tickets.service';
 import { CalendarTabScreen } from '@/features/calendar/screens/calendar.screen';
+import { ChatListScreen } from '@/features/chat/screens/chat-list.screen';
 import { TicketListScreen } from '@/features/helpdesk/screens/ticket-list.screen';
 import { HomeScreen } from '@/features/home/screens/home.screen';
 import { InboxScreen } from '@/features/inbox/screens/inbox.screen';
@@ -42,6 +44,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const hasInbox = useHasRole('agent');
   const inboxCounts = useQuery(conversationCountsQuery, { isEnabled: hasInbox }).data;
+  const chatCounts = useQuery(chatCountsQuery).data;
   const ticketCounts = useQuery(ticketCountsQuery).data;
   usePushNotifications();
 
@@ -62,6 +65,11 @@ export function TabNavigator(): ReactElement {
           options={createTabOptions(t('calendar.title'), 'calendar')}
         />
       )}
+      <Tab.Screen
+        name="Chat"
+        component={ChatListScreen}
+        options={createTabOptions(t('chat.title'), 'chatbubbles', chatCounts?.unread)}
+      />
       <Tab.Screen
         name="Helpdesk"
         component={TicketListScreen}
