@@ -3,6 +3,7 @@ import { callsService } from '@/domains/calls/calls-session.service';
 import { draftsService } from '@/domains/messaging/drafts.store';
 import { noteOutboxKind } from '@/domains/notes/notes.service';
 import { profileSyncService } from '@/domains/session/profile-sync.service';
+import { offlineCopiesService } from '@/features/documents/offline-copies.service';
 import { ticketCommentOutboxKind } from '@/features/helpdesk/thread/comments.service';
 import { chatMessageOutboxKind } from '@/features/chat/chat-messages.service';
 import { chatRealtimeService } from '@/features/chat/chat-realtime.service';
@@ -30,6 +31,7 @@ export const sessionServices: SessionService[] = [
   draftsService,
   createOutboxService(outboxKinds),
   attachmentsService,
+  offlineCopiesService,
   profileSyncService,
   deviceRegistrationService,
   remindersService,

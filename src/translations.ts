@@ -9,6 +9,7 @@ import { channelsTranslations } from '@/domains/channels/translations';
 import { chatTranslations } from '@/domains/chat/translations';
 import { contactsTranslations } from '@/domains/contacts/translations';
 import { cannedResponsesTranslations } from '@/domains/canned-responses/translations';
+import { documentsTranslations } from '@/domains/documents/translations';
 import { followUpsTranslations } from '@/domains/follow-ups/translations';
 import { emailTranslations } from '@/domains/email/translations';
 import { handoverTranslations } from '@/domains/handover/translations';
@@ -54,6 +55,7 @@ export const translations = {
   channels: channelsTranslations,
   chat: chatTranslations,
   contacts: contactsTranslations,
+  documents: documentsTranslations,
   followUps: followUpsTranslations,
   email: emailTranslations,
   members: membersTranslations,

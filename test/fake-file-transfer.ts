@@ -14,6 +14,7 @@ export function createFakeFileTransfer() {
       for (const path of documentPaths) if (path.startsWith(pathPrefix)) documentPaths.delete(path);
     },
     uploadDocument: jest.fn(async () => ({ status: 204 })),
+    downloadDocument: jest.fn(async (_url, documentPath) => void documentPaths.add(documentPath)),
     findDownload: async (cachePath) => downloadUris.get(cachePath) ?? null,
     downloadFile: jest.fn(async (_url, cachePath) => {
       downloadUris.set(cachePath, `file:///cache/${cachePath}`);
@@ -22,5 +23,7 @@ export function createFakeFileTransfer() {
     saveTextDownload: jest.fn(async (_text, cachePath) => `file:///cache/${cachePath}`),
     clearDownloads: async () => downloadUris.clear(),
     shareFile: jest.fn(async () => undefined),
+    shareLink: jest.fn(async () => undefined),
+    openFile: jest.fn(async () => undefined),
   };
 }

@@ -1,7 +1,10 @@
 import axios from 'axios';
-import type { FileTransfer } from '@/infrastructure/adapters/file-transfer';
+import { copyText } from '@/domains/messaging/clipboard.service';
+import type { FileTransfer, TransferOptions } from '@/infrastructure/adapters/file-transfer';
 
 const downloadUris = new Map<string, string>();
+// An object URL has no file name of its own.
+const fileNamesByUri = new Map<string, string | undefined>();
 
 // Cache Storage survives a reload, as a phone's document directory survives a restart.
 function openDocumentStore(): Promise<Cache> {
@@ -14,15 +17,36 @@ async function readDocument(documentPath: string): Promise<Blob> {
   return response.blob();
 }
 
-/** Keeps files in the browser. Sharing a file saves it. */
+async function writeDocument(documentPath: string, content: Blob): Promise<void> {
+  await (await openDocumentStore()).put(`/${documentPath}`, new Response(content));
+}
+
+async function downloadContent(url: string, { onProgress, signal }: TransferOptions): Promise<Blob> {
+  const response = await axios.get<Blob>(url, {
+    signal,
+    responseType: 'blob',
+    onDownloadProgress: ({ progress = 0 }) => onProgress?.(progress),
+  });
+  return response.data;
+}
+
+function saveFile(uri: string, name = ''): Promise<void> {
+  return Promise.resolve(Object.assign(document.createElement('a'), { href: uri, download: name }).click());
+}
+
+/** Keeps files in the browser. Sharing or opening a file saves it, and sharing a link copies it. */
 export const browserFileTransfer: FileTransfer = {
   copyToDocuments: async (sourceUri, documentPath) => {
     const content = await (await fetch(sourceUri)).blob();
-    await (await openDocumentStore()).put(`/${documentPath}`, new Response(content));
+    await writeDocument(documentPath, content);
     return content.size;
   },
 
-  getDocumentUri: async (documentPath) => URL.createObjectURL(await readDocument(documentPath)),
+  getDocumentUri: async (documentPath) => {
+    const uri = URL.createObjectURL(await readDocument(documentPath));
+    fileNamesByUri.set(uri, documentPath.split('/').at(-1));
+    return uri;
+  },
 
   deleteDocument: async (documentPath) => {
     const store = await openDocumentStore();
@@ -38,15 +62,13 @@ export const browserFileTransfer: FileTransfer = {
       onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
     }),
 
+  downloadDocument: async (url, documentPath, options) =>
+    writeDocument(documentPath, await downloadContent(url, options)),
+
   findDownload: (cachePath) => Promise.resolve(downloadUris.get(cachePath) ?? null),
 
-  downloadFile: async (url, cachePath, { onProgress, signal }) => {
-    const { data: content } = await axios.get<Blob>(url, {
-      signal,
-      responseType: 'blob',
-      onDownloadProgress: ({ progress = 0 }) => onProgress?.(progress),
-    });
-    const uri = URL.createObjectURL(content);
+  downloadFile: async (url, cachePath, options) => {
+    const uri = URL.createObjectURL(await downloadContent(url, options));
     downloadUris.set(cachePath, uri);
     return uri;
   },
@@ -55,6 +77,9 @@ export const browserFileTransfer: FileTransfer = {
 
   clearDownloads: () => Promise.resolve(downloadUris.clear()),
 
-  shareFile: (uri, { name }) =>
-    Promise.resolve(Object.assign(document.createElement('a'), { href: uri, download: name }).click()),
+  shareFile: (uri, { name }) => saveFile(uri, name),
+
+  shareLink: copyText,
+
+  openFile: (uri) => saveFile(uri, fileNamesByUri.get(uri)),
 };

@@ -1,6 +1,7 @@
 import { createBrowserRouter } from 'react-router';
 import { CompanyPickerPage } from './features/auth/company-picker.page.tsx';
 import { SignInPage } from './features/auth/sign-in.page.tsx';
+import { SharedDocumentPage } from './features/documents/shared-document.page.tsx';
 import { pages } from './pages.ts';
 import { CompanyLayout } from './shell/company-layout.tsx';
 import { CrashPage } from './shell/crash.page.tsx';
@@ -11,6 +12,7 @@ export const router = createBrowserRouter(
     {
       ErrorBoundary: CrashPage,
       children: [
+        { path: 'shared/documents/:documentId', Component: SharedDocumentPage },
         { path: 'sign-in', Component: SignInPage },
         {
           Component: SessionGuard,

@@ -1,6 +1,7 @@
 import { errorsTranslations } from './api/translations/index.ts';
 import { commonTranslations } from './components/translations/index.ts';
 import { authTranslations } from './features/auth/translations/index.ts';
+import { documentsTranslations } from './features/documents/translations/index.ts';
 import { membersTranslations } from './features/members/translations/index.ts';
 import { shellTranslations } from './shell/translations/index.ts';
 
@@ -11,6 +12,7 @@ export const translations = {
   shell: shellTranslations,
   auth: authTranslations,
   members: membersTranslations,
+  documents: documentsTranslations,
 };
 
 declare module 'i18next' {

@@ -10,6 +10,7 @@ import { contactImportRoutes } from '@/features/contact-import/contact-import.ro
 import { contactSettingsRoutes } from '@/features/contact-settings/contact-settings.routes';
 import { contactsRoutes } from '@/features/contacts/contacts.routes';
 import { handoverRoutes } from '@/features/handover/handover.routes';
+import { documentsRoutes } from '@/features/documents/documents.routes';
 import { helpdeskSettingsRoutes } from '@/features/helpdesk-settings/helpdesk-settings.routes';
 import { helpdeskRoutes } from '@/features/helpdesk/helpdesk.routes';
 import { inboxRoutes } from '@/features/inbox/inbox.routes';
@@ -35,6 +36,7 @@ export const screenRoutes: ScreenRoute[] = [
   ...cannedResponsesRoutes,
   ...automationsRoutes,
   ...attachmentsRoutes,
+  ...documentsRoutes,
   ...newConversationRoutes,
   ...settingsRoutes,
   ...notificationsRoutes,

@@ -10,6 +10,7 @@ import { seedContacts } from './contacts.seed.ts';
 import { seedContactImport } from './contact-imports.seed.ts';
 import { seedConversations } from './conversations.seed.ts';
 import { seedDeletionRequests } from './deletion-requests.seed.ts';
+import { seedDocuments } from './documents.seed.ts';
 import { seedEmail } from './email.seed.ts';
 import { seedNotes } from './notes.seed.ts';
 import { seedInboxTriage } from './inbox-triage.seed.ts';
@@ -36,6 +37,7 @@ const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   seedContactImport,
   seedDeletionRequests,
   seedCalendar,
+  seedDocuments,
   seedAutomations,
 ];
 

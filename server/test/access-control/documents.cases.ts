@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { openTestDirectThread } from '../factories/chat.factory.ts';
 import { createTestDirectory, createTestDocument } from '../factories/document.factory.ts';
 import { uploadTestFile } from '../factories/file.factory.ts';
 
@@ -26,6 +27,10 @@ export const accessCases = {
   },
   getDocument: createDocumentCase(),
   recordDocumentView: createDocumentCase(),
+  shareDocument: async (owner) => ({
+    params: { documentId: (await createTestDocument(owner.admin)).id },
+    body: { id: randomUUID(), threadId: (await openTestDirectThread(owner.admin, owner.member)).id },
+  }),
   createDocument: async (owner) => ({
     body: {
       id: randomUUID(),

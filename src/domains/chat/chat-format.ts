@@ -11,6 +11,7 @@ export function getThreadTitle({ name, peer }: ChatThreadIdentity): string {
 export function formatChatPreview(t: TFunction, preview: ChatMessagePreview): string {
   const { type, text, durationSec, details } = preview;
   if (preview.isDeleted) return t('messaging.deleted');
+  if (details.document) return t('documents.document');
   if (details.activity) return t(`chat.activityPreviews.${details.activity.type}`);
   if (details.call) return formatCallPreview(t, details.call);
   if (type === 'voice') return formatMessagePreview(t, text || formatAudioTime(durationSec ?? 0), 'audio');

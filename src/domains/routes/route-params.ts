@@ -24,6 +24,10 @@ export type StackParams = {
   SignIn: undefined;
   CompanyPicker: undefined;
   AttachmentViewer: { file: AttachmentFile };
+  Documents: { directoryId?: string; directoryName?: string } | undefined;
+  Document: { documentId: string };
+  DocumentUpload: { directoryId?: string } | undefined;
+  OfflineDocuments: undefined;
   Camera: { draftKey: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Conversation: { conversationId: string; messageSequence?: number; tab?: 'messages' | 'notes' };

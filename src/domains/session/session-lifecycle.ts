@@ -11,6 +11,7 @@ import {
 import { getCacheKeyPrefix } from '@/infrastructure/cache/cache-persistence';
 import type { Cleanup, SessionService } from '@/infrastructure/session-service';
 import { removeStoredValues } from '@/infrastructure/storage/device-storage';
+import { eraseOfflineCopies } from '../documents/offline-copies.store';
 import { getCurrentProfile, useSessionStore } from './session.store';
 import { readStoredSession, removeProfile, removeRefreshToken, saveRefreshToken } from './session-storage';
 
@@ -31,6 +32,7 @@ export async function removeSessionData(memberId: string): Promise<void> {
     removeRefreshToken(memberId),
     removeStoredValues(getCacheKeyPrefix(memberId)),
     getAdapters().fileTransfer.clearDownloads(),
+    eraseOfflineCopies(memberId),
   ]);
 }
 

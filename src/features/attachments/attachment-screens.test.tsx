@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { INITIAL_ZOOM, panZoom, scaleZoom } from '@/domains/attachments/zoom';
 import { buildAttachment, buildFileDownload } from '@test/factories/attachment.factory';
 import { renderScreen } from '@test/render-screen';
 import { adapters, server } from '@test/test-session';
 import { AttachmentViewerScreen } from './screens/attachment-viewer.screen';
 import { CameraScreen } from './screens/camera.screen';
-import { INITIAL_ZOOM, panZoom, scaleZoom } from './zoom';
 
 jest.mock('expo-camera', () => ({ useCameraPermissions: () => [{ granted: false }, jest.fn(), jest.fn()] }));
 

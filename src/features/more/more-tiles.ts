@@ -8,6 +8,7 @@ export interface MoreTile extends ScreenLink {
 export const WORK_TILES: MoreTile[] = [
   // One tile per line, in display order.
   { route: 'Calendar', titleKey: 'calendar.title', icon: 'calendar', tone: 'danger', minimumRole: 'member' },
+  { route: 'Documents', titleKey: 'documents.title', icon: 'folder', tone: 'warning', minimumRole: 'member' },
   { route: 'Contacts', titleKey: 'contacts.title', icon: 'people', tone: 'primary', minimumRole: 'agent' },
 ];
 

@@ -16,6 +16,7 @@ export interface FileTransfer {
   deleteDocument: (documentPath: string) => Promise<void>;
   /** Sends the file as the body of a PUT request. Rejects only when there is no response. */
   uploadDocument: (documentPath: string, url: string, options: TransferOptions) => Promise<{ status: number }>;
+  downloadDocument: (url: string, documentPath: string, options: TransferOptions) => Promise<void>;
   /** Returns the URI of a complete download, or null. */
   findDownload: (cachePath: string) => Promise<string | null>;
   /** Returns the URI of the downloaded file. */
@@ -25,4 +26,7 @@ export interface FileTransfer {
   clearDownloads: () => Promise<void>;
   /** Opens the system's share sheet. */
   shareFile: (uri: string, file: { name: string; mime: string }) => Promise<void>;
+  shareLink: (url: string) => Promise<void>;
+  /** Opens the system's viewer. */
+  openFile: (uri: string, mime: string) => Promise<void>;
 }

@@ -12,6 +12,7 @@ const chatActivitySchema = z
 /** What a message carries besides text and files, with one key per kind of content. Only the server writes it. */
 export const chatMessageDetailsSchema = z
   .object({
+    document: z.object({ id: z.uuid() }).optional(),
     activity: chatActivitySchema.optional(),
     call: callSummarySchema.optional(),
   })

@@ -52,8 +52,14 @@ export const newDocumentSchema = documentInputSchema.extend({ id: z.uuid().toLow
 
 export const documentChangesSchema = documentInputSchema.partial().meta({ id: 'DocumentChanges' });
 
+export const documentShareSchema = z.object({
+  id: z.uuid().meta({ description: "The chat message's id." }),
+  threadId: z.uuid(),
+});
+
 export type Document = z.infer<typeof documentSchema>;
 export type DocumentFormat = z.infer<typeof documentFormatSchema>;
 export type DocumentSearch = z.infer<typeof documentSearchSchema>;
+export type DocumentShare = z.infer<typeof documentShareSchema>;
 export type NewDocument = z.infer<typeof newDocumentSchema>;
 export type DocumentChanges = z.infer<typeof documentChangesSchema>;

@@ -15,6 +15,7 @@ export const memberDataSources: MemberDataSource[] = [
   createOwnedRowsSource('authSessions'),
   createOwnedRowsSource('invitations'),
   createOwnedRowsSource('teamMembers'),
+  createOwnedRowsSource('documentViews'),
   // It finds runs through the member's enrollments, so it precedes their deletion.
   memberRunsDataSource,
   createOwnedRowsSource('enrollments'),

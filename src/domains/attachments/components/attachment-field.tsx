@@ -62,7 +62,7 @@ function UploadCard({ file, onRemove }: { file: LocalFile; onRemove: () => void 
  * A form's attachments, which upload while the form is filled in and survive a restart. On submit, the form
  * awaits `uploadFiles` for its `useDraftFiles`, and after success calls `removeDraftFiles`.
  */
-export function AttachmentField({ draftKey }: { draftKey: string }): ReactElement {
+export function AttachmentField({ draftKey, label }: { draftKey: string; label?: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const files = useDraftFiles(draftKey);
@@ -70,7 +70,7 @@ export function AttachmentField({ draftKey }: { draftKey: string }): ReactElemen
   return (
     <Column gap="sm">
       <AppText variant="bodySmall" weight="semibold">
-        {t('attachments.title')}
+        {label ?? t('attachments.title')}
       </AppText>
       {files.map((file) => (
         <UploadCard key={file.storageKey} file={file} onRemove={() => removeDraftFiles(draftKey, [file])} />

@@ -4,11 +4,11 @@ import { IconButton } from '@/components/controls/icon-button';
 import { Screen } from '@/components/layout/screen';
 import { DetailHeader } from '@/components/layout/screen-header';
 import { ErrorView } from '@/components/states/error-view';
+import { DownloadProgress } from '@/domains/attachments/components/download-progress';
+import { FilePreview } from '@/domains/attachments/components/file-preview';
 import { shareAttachment } from '@/domains/attachments/downloads.service';
 import { useFileUri } from '@/domains/attachments/hooks/use-file-uri.hook';
 import type { ScreenProps } from '@/domains/routes/route-params';
-import { DownloadProgress } from '../components/download-progress';
-import { FilePreview } from '../components/file-preview';
 
 export function AttachmentViewerScreen({ route }: ScreenProps<'AttachmentViewer'>): ReactElement {
   const { file } = route.params;

@@ -1,4 +1,5 @@
 import type { ComponentType, ReactElement } from 'react';
+import { DocumentMessageContent } from '@/domains/documents/components/document-message-content';
 import type { ChatMessage } from '@/infrastructure/api/generated';
 import { CallEntry } from './call-entry';
 
@@ -13,6 +14,7 @@ interface MessageContentProps {
 const CONTENT_VIEWS: ComponentType<MessageContentProps>[] = [
   // One per line. Each draws one key of `message.details`, and returns null for a message without it.
   CallEntry,
+  DocumentMessageContent,
 ];
 
 /** What a bubble shows besides text and files. */

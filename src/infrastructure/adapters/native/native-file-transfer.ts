@@ -1,7 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { FileTransfer } from '../file-transfer';
+import { Platform, Share } from 'react-native';
+import type { FileTransfer, TransferOptions } from '../file-transfer';
+import { openInSystemViewer } from './native-system-viewer';
 
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 
@@ -18,6 +20,23 @@ function deleteEntry(parentDirectory: Directory, relativePath: string): Promise<
   const { exists, isDirectory } = Paths.info(uri);
   if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
   return Promise.resolve();
+}
+
+async function downloadToFile(
+  url: string,
+  destination: File,
+  { onProgress, signal }: TransferOptions,
+): Promise<string> {
+  // Android writes straight to the target, where an interrupted download would pass for a complete one.
+  const temporaryFile = getDownloadFile(randomUUID());
+  createParentDirectory(temporaryFile);
+  const downloadedFile = await File.downloadFileAsync(url, temporaryFile, {
+    signal,
+    onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+  });
+  createParentDirectory(destination);
+  await downloadedFile.move(destination, { overwrite: true });
+  return destination.uri;
 }
 
 export const nativeFileTransfer: FileTransfer = {
@@ -39,22 +58,16 @@ export const nativeFileTransfer: FileTransfer = {
       onProgress: ({ bytesSent, totalBytes }) => onProgress?.(totalBytes > 0 ? bytesSent / totalBytes : 0),
     }),
 
+  downloadDocument: async (url, documentPath, options) => {
+    await downloadToFile(url, new File(Paths.document, documentPath), options);
+  },
+
   findDownload: (cachePath) => {
     const file = getDownloadFile(cachePath);
     return Promise.resolve(file.exists ? file.uri : null);
   },
 
-  downloadFile: async (url, cachePath, { onProgress, signal }) => {
-    const destination = getDownloadFile(cachePath);
-    createParentDirectory(destination);
-    // Android writes straight to the target, where an interrupted download would pass for a complete one.
-    const temporaryFile = await File.downloadFileAsync(url, getDownloadFile(randomUUID()), {
-      signal,
-      onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
-    });
-    await temporaryFile.move(destination, { overwrite: true });
-    return destination.uri;
-  },
+  downloadFile: (url, cachePath, options) => downloadToFile(url, getDownloadFile(cachePath), options),
 
   saveTextDownload: (text, cachePath) => {
     const file = getDownloadFile(cachePath);
@@ -66,4 +79,11 @@ export const nativeFileTransfer: FileTransfer = {
   clearDownloads: () => deleteEntry(Paths.cache, DOWNLOAD_DIRECTORY_NAME),
 
   shareFile: (uri, { name, mime }) => shareAsync(uri, { mimeType: mime, dialogTitle: name }),
+
+  shareLink: async (url) => {
+    // Android ignores `url`.
+    await Share.share(Platform.OS === 'ios' ? { url } : { message: url });
+  },
+
+  openFile: openInSystemViewer,
 };

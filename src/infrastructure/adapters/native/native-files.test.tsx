@@ -1,9 +1,11 @@
 import { render, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
+import { Share } from 'react-native';
 import { nativeFileTransfer } from './native-file-transfer';
 import { NativePdfViewer } from './native-pdf-viewer';
 
 jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('react-native-blob-util', () => ({}));
 
 const FILE_URL = 'https://kontor.test/file';
 
@@ -48,6 +50,23 @@ describe('nativeFileTransfer', () => {
     const uri = await nativeFileTransfer.downloadFile(FILE_URL, 'complete/Plan #2.pdf', {});
 
     expect(await nativeFileTransfer.findDownload('complete/Plan #2.pdf')).toBe(uri);
+  });
+
+  it('keeps a downloaded document when the cache is cleared', async () => {
+    mockDownload({ isInterrupted: false });
+    await nativeFileTransfer.downloadDocument(FILE_URL, 'offline-copies/Plan.pdf', {});
+
+    await nativeFileTransfer.clearDownloads();
+
+    expect(await new File(Paths.document, 'offline-copies/Plan.pdf').text()).toBe('content');
+  });
+
+  it('shares a link without any other text', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValueOnce({ action: 'sharedAction' });
+
+    await nativeFileTransfer.shareLink(FILE_URL);
+
+    expect(Object.values(share.mock.lastCall[0])).toEqual([FILE_URL]);
   });
 
   it('replaces a saved text download', async () => {

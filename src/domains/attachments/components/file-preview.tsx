@@ -3,9 +3,9 @@ import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/states/empty-state';
-import { type AttachmentFile, KIND_APPEARANCE } from '@/domains/attachments/attachment-file';
-import { formatFileSize } from '@/domains/attachments/attachment-format';
-import { shareAttachment } from '@/domains/attachments/downloads.service';
+import { type AttachmentFile, KIND_APPEARANCE } from '../attachment-file';
+import { formatFileSize } from '../attachment-format';
+import { shareAttachment } from '../downloads.service';
 import { getAdapters } from '@/infrastructure/adapters/adapters';
 import { useStyles } from './file-preview.styles';
 import { ZoomableImage } from './zoomable-image';
@@ -19,8 +19,15 @@ function VideoPreview({ uri, onError }: { uri: string; onError: () => void }): R
   return <VideoView player={player} nativeControls style={styles.media} />;
 }
 
-/** Shows a downloaded file. One that cannot be shown is offered to other apps. */
-export function FilePreview({ file, uri }: { file: AttachmentFile; uri: string }): ReactElement {
+interface FilePreviewProps {
+  file: AttachmentFile;
+  uri: string;
+  /** For a file that cannot be shown. The default offers it to other apps. */
+  fallback?: ReactElement;
+}
+
+/** Shows a downloaded file. */
+export function FilePreview({ file, uri, fallback }: FilePreviewProps): ReactElement {
   const { t } = useTranslation();
   const [hasFailed, setHasFailed] = useState(false);
   const { PdfViewer } = getAdapters();
@@ -36,6 +43,7 @@ export function FilePreview({ file, uri }: { file: AttachmentFile; uri: string }
     case 'audio':
       return <VideoPreview {...viewerProps} />;
     case 'file':
+      if (fallback) return fallback;
       return (
         <EmptyState
           {...KIND_APPEARANCE[file.kind]}

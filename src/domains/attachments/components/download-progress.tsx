@@ -4,8 +4,8 @@ import { AppText } from '@/components/display/app-text';
 import { IconTile } from '@/components/display/icon-tile';
 import { Column } from '@/components/layout/stack';
 import { ProgressBar } from '@/components/states/progress-bar';
-import { type AttachmentFile, KIND_APPEARANCE } from '@/domains/attachments/attachment-file';
-import { formatFileSize } from '@/domains/attachments/attachment-format';
+import { type AttachmentFile, KIND_APPEARANCE } from '../attachment-file';
+import { formatFileSize } from '../attachment-format';
 import { useStyles } from './file-preview.styles';
 
 export function DownloadProgress({ file, percent }: { file: AttachmentFile; percent: number }): ReactElement {

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
+import { attachFiles, CSV_FILE, PHOTO_FILE } from '../support/attachments';
+import { dropFile, getEntry, selectTeam } from '../support/documents';
+import { captureScreen } from '../support/screenshots';
+import { captureWebsite, selectRowAction, test } from '../support/website';
+
+async function captureWhenVisible(page, text, name) {
+  await getVisibleText(page, text).first().waitFor();
+  await captureScreen(page, name);
+}
+
+test('documents', async ({ page, seededCompany }) => {
+  await signIn(page, seededCompany, 'maya');
+  await openPath(page, '/documents');
+  await captureWhenVisible(page, 'Recent', 'documents');
+
+  await getEntry(page, 'Price list.pdf').click();
+  await page.getByTitle('PDF').waitFor();
+  await captureScreen(page, 'document-pdf');
+  await getButton(page, 'Back').click();
+
+  await getEntry(page, 'Sales').click();
+  await captureWhenVisible(page, 'Care guide.pdf', 'documents-directory');
+
+  await getEntry(page, 'Showroom layout.png').click();
+  await page.getByRole('img', { name: 'Showroom layout.png' }).waitFor();
+  await captureScreen(page, 'document-image');
+  await getButton(page, 'Back').click();
+
+  await getEntry(page, 'Delivery zones.xlsx').click();
+  await captureWhenVisible(page, 'opens in your phone’s viewer', 'document-system-viewer');
+  await getButton(page, 'Back').click();
+
+  await interceptApi(page, '/files', 'no_response');
+  await getEntry(page, 'Care guide.pdf').click();
+  await captureWhenVisible(page, 'Downloading', 'document-downloading');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Share Quote template.docx').click();
+  await captureWhenVisible(page, 'Sales, Showroom', 'document-share');
+
+  await openPath(page, '/documents');
+  await page.getByLabel('Search all documents').fill('list');
+  await captureWhenVisible(page, 'Delivery checklist.pdf', 'documents-search');
+
+  await goOffline(page);
+  await openPath(page, '/documents');
+  await captureWhenVisible(page, 'Offline.', 'documents-offline');
+  await getButton(page, 'Available offline').click();
+  await captureWhenVisible(page, 'Price list.pdf', 'documents-offline-copies');
+});
+
+test('document cards', async ({ page, seededCompany }) => {
+  await signIn(page, seededCompany, 'jonas');
+  await openTab(page, 'Chat');
+  await page.getByRole('button', { name: /^Elena Alder/ }).click();
+  await captureWhenVisible(page, 'Document not available', 'document-cards');
+});
+
+test('document states', async ({ page, company }) => {
+  await signIn(page, company, 'maya');
+  for (const [outcome, name] of [
+    ['no_response', 'documents-loading'],
+    ['failure', 'documents-error'],
+  ]) {
+    const restoreApi = await interceptApi(page, '/document-directories', outcome);
+    await openPath(page, '/documents');
+    await captureWhenVisible(page, 'Documents', name);
+    await restoreApi();
+  }
+
+  await openPath(page, '/documents');
+  await captureWhenVisible(page, 'No documents yet', 'documents-empty');
+
+  await getButton(page, 'Upload documents').first().click();
+  await attachFiles(page, 'File', CSV_FILE);
+  await page.getByRole('checkbox', { name: 'Sales' }).click();
+  await captureWhenVisible(page, '1 KB', 'document-upload');
+});
+
+test('website documents', async ({ seededCompany, openWebsite }) => {
+  const page = await openWebsite(seededCompany, 'maya', '/documents');
+  await getEntry(page, 'Sales').click();
+  await getEntry(page, 'Care guide.pdf').waitFor();
+  await captureWebsite(page, 'documents');
+
+  await selectRowAction(page, 'Care guide.pdf', 'Move');
+  await captureWebsite(page, 'documents-move');
+  await getButton(page, 'Cancel').click();
+
+  await dropFile(page, { ...CSV_FILE, name: 'Price list.pdf' });
+  await page.getByRole('dialog').locator('input[type=file]').setInputFiles([CSV_FILE, PHOTO_FILE]);
+  await selectTeam(page, 'Sales');
+  await page.route('**/file-content/upload/*', (route) =>
+    route.request().headers()['content-type'] === PHOTO_FILE.mimeType ? undefined : route.continue(),
+  );
+  await getButton(page, 'Upload').click();
+  await page.getByRole('progressbar', { name: PHOTO_FILE.name }).waitFor({ state: 'attached' });
+  await captureWebsite(page, 'documents-upload');
+
+  await page.goto(`${process.env.E2E_API_URL}/web/shared/documents/${randomUUID()}`);
+  await page.getByRole('link', { name: 'Open in Kontor' }).waitFor();
+  await captureWebsite(page, 'shared-document');
+});

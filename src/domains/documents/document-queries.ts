@@ -1,0 +1,15 @@
+import { type Document, getDocument } from '@/infrastructure/api/generated';
+import type { Query, ResourceReference } from '@/infrastructure/cache/query';
+
+/** A change to a member's role or teams changes which documents that member sees. */
+export function listDocumentDependencies(documentId?: string): ResourceReference[] {
+  return [{ resource: 'document', id: documentId }, { resource: 'member' }];
+}
+
+export function createDocumentQuery(documentId: string): Query<Document> {
+  return {
+    key: `document:${documentId}`,
+    dependsOn: listDocumentDependencies(documentId),
+    fetchData: () => getDocument({ path: { documentId } }),
+  };
+}

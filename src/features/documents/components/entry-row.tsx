@@ -1,0 +1,79 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/controls/icon-button';
+import { Touchable } from '@/components/controls/touchable';
+import { AppText } from '@/components/display/app-text';
+import { HighlightedText } from '@/components/display/highlighted-text';
+import { Icon, type IconName } from '@/components/display/icon';
+import { IconTile } from '@/components/display/icon-tile';
+import { Column, Row } from '@/components/layout/stack';
+import { Skeleton, SkeletonBlock } from '@/components/states/skeleton';
+import type { Tone } from '@/styles/theme';
+import { radii } from '@/styles/tokens';
+import { ICON_SIZE, useStyles } from './entry-row.styles';
+
+const SKELETON_TITLE_WIDTHS = ['46%', '34%', '62%', '54%', '40%', '58%'] as const;
+
+interface EntryRowProps {
+  icon: IconName;
+  tone: Tone;
+  name: string;
+  details: string;
+  searchTerm?: string;
+  onPress: () => void;
+  /** A row without a button shows a chevron. */
+  button?: Pick<ComponentProps<typeof IconButton>, 'icon' | 'label' | 'onPress'>;
+}
+
+export function EntryRow({ icon, tone, name, details, searchTerm, onPress, button }: EntryRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <Row gap="xs" style={styles.row}>
+        <Touchable onPress={() => onPress()} style={styles.link}>
+          <IconTile icon={icon} tone={tone} size={ICON_SIZE} />
+          <Column isFlexible>
+            <HighlightedText text={name} searchTerm={searchTerm} weight="semibold" numberOfLines={2} />
+            <AppText variant="bodySmall" color="textMuted" numberOfLines={2}>
+              {details}
+            </AppText>
+          </Column>
+          {!button && (
+            <View style={styles.chevron}>
+              <Icon name="chevron-forward" size={17} />
+            </View>
+          )}
+        </Touchable>
+        {button && <IconButton variant="muted" {...button} />}
+      </Row>
+      <View style={styles.divider} />
+    </>
+  );
+}
+
+export function SectionLabel({ title }: { title: string }): ReactElement {
+  return (
+    <AppText variant="caption" weight="semibold" color="textMuted" role="heading" style={useStyles().sectionLabel}>
+      {title}
+    </AppText>
+  );
+}
+
+export function EntryListSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Skeleton>
+      {SKELETON_TITLE_WIDTHS.map((titleWidth) => (
+        <Row key={titleWidth}>
+          <View style={styles.link}>
+            <SkeletonBlock width={ICON_SIZE} height={ICON_SIZE} borderRadius={radii.card} />
+            <Column gap="sm" isFlexible>
+              <SkeletonBlock width={titleWidth} height={14} />
+              <SkeletonBlock width="30%" height={12} />
+            </Column>
+          </View>
+        </Row>
+      ))}
+    </Skeleton>
+  );
+}

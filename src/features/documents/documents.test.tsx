@@ -1,0 +1,230 @@
+import { randomUUID } from 'node:crypto';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { DocumentMessageContent } from '@/domains/documents/components/document-message-content';
+import { deactivateSession } from '@/domains/session/session-lifecycle';
+import { buildFileDownload, buildUpload } from '@test/factories/attachment.factory';
+import { buildDirectory, buildDocument } from '@test/factories/document.factory';
+import { buildProfile } from '@test/factories/member.factory';
+import { buildPage } from '@test/factories/page.factory';
+import { createErrorResponse, DROPPED_CONNECTION } from '@test/fake-server';
+import { renderScreen } from '@test/render-screen';
+import { adapters, server, setOnline } from '@test/test-session';
+import { offlineCopiesService } from './offline-copies.service';
+import { DocumentScreen } from './screens/document.screen';
+import { DocumentUploadScreen } from './screens/document-upload.screen';
+import { DocumentsScreen } from './screens/documents.screen';
+import { OfflineDocumentsScreen } from './screens/offline-documents.screen';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const services = [offlineCopiesService];
+
+function renderRoot(entries, role = 'member') {
+  server.respondTo('GET /document-directories/entries', buildPage(entries));
+  return renderScreen(DocumentsScreen, { services, profile: buildProfile({ role }) });
+}
+
+function renderViewer(document, response = document) {
+  server.respondTo(`GET /documents/${document.id}`, response);
+  server.respondTo(`GET /files/${document.storageKey}`, buildFileDownload());
+  return renderScreen(DocumentScreen, { services, params: { documentId: document.id } });
+}
+
+describe('the list', () => {
+  it("shows a document's size and date", async () => {
+    await renderRoot([buildDocument()]);
+
+    expect(await screen.findByText(/^640 KB · .*Mar.* 2020$/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [0, 'Empty'],
+    [100, '99+ documents'],
+  ])('describes a directory with a documentCount of %i', async (documentCount, expectedText) => {
+    await renderRoot([buildDirectory({ documentCount })]);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('offers a member no upload', async () => {
+    await renderRoot([]);
+
+    await screen.findByText('No documents yet');
+    expect(screen.queryByLabelText('Upload documents')).toBeNull();
+  });
+
+  it("names a search result's directory", async () => {
+    server.respondTo('GET /documents', buildPage([buildDocument({ folderPath: '/Sales/Contracts' })]));
+    await renderRoot([]);
+
+    fireEvent.changeText(screen.getByLabelText('Search all documents'), 'price');
+
+    expect(await screen.findByText(/^Sales › Contracts · /)).toBeOnTheScreen();
+  });
+
+  it("hands the document's link to the share sheet", async () => {
+    const document = buildDocument();
+    await renderRoot([document]);
+
+    fireEvent.press(await screen.findByLabelText('Share Price list.pdf'));
+    fireEvent.press(await screen.findByText('Share link'));
+
+    expect(adapters.fileTransfer.shareLink).toHaveBeenCalledWith(document.shareUrl);
+  });
+});
+
+describe('the viewer', () => {
+  it("shows the download's progress", async () => {
+    adapters.fileTransfer.downloadDocument.mockImplementationOnce(
+      (_url, _path, { onProgress }) => new Promise(() => onProgress(0.4)),
+    );
+
+    await renderViewer(buildDocument());
+
+    expect(await screen.findByRole('progressbar', { name: 'Downloading', value: { now: 40 } })).toBeOnTheScreen();
+  });
+
+  it('retries a failed download', async () => {
+    adapters.fileTransfer.downloadDocument.mockRejectedValueOnce(new Error('Connection lost'));
+    await renderViewer(buildDocument());
+
+    fireEvent.press(await screen.findByText('Try again'));
+
+    expect(await screen.findByLabelText('PDF')).toBeOnTheScreen();
+  });
+
+  it("opens a spreadsheet in the system's viewer", async () => {
+    await renderViewer(buildDocument({ name: 'Zones.csv', mime: 'text/csv', kind: 'file', format: 'spreadsheet' }));
+
+    await waitFor(() =>
+      expect(adapters.fileTransfer.openFile).toHaveBeenCalledWith(expect.stringMatching(/Zones\.csv$/), 'text/csv'),
+    );
+  });
+});
+
+describe('an opened document', () => {
+  const document = buildDocument();
+
+  function reconnect() {
+    setOnline(false);
+    setOnline(true);
+  }
+
+  beforeEach(async () => {
+    server.respondTo('POST /documents/lookup', DROPPED_CONNECTION);
+    await renderViewer(document);
+    await screen.findByLabelText('PDF');
+    screen.unmount();
+  });
+
+  it('opens without the server after a restart', async () => {
+    await renderViewer(document, DROPPED_CONNECTION);
+
+    await screen.findByLabelText('PDF');
+    expect(adapters.fileTransfer.downloadDocument).toHaveBeenCalledTimes(1);
+  });
+
+  it('is marked in the list', async () => {
+    await renderRoot([document]);
+
+    expect(await screen.findByText(/ · Available offline$/)).toBeOnTheScreen();
+  });
+
+  it('stays on the phone under its new name', async () => {
+    server.respondTo('POST /documents/lookup', [{ ...document, name: 'Prices.pdf' }]);
+
+    await renderScreen(OfflineDocumentsScreen, { services });
+
+    expect(await screen.findByText('Prices.pdf')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['its file is replaced', [{ ...document, storageKey: randomUUID() }]],
+    ['access is lost', []],
+  ])('is deleted from the phone when %s', async (_description, visibleDocuments) => {
+    server.respondTo('POST /documents/lookup', visibleDocuments);
+
+    reconnect();
+
+    await waitFor(() => expect(adapters.fileTransfer.documentPaths.size).toBe(0));
+  });
+
+  it('is deleted from the phone when the session ends', async () => {
+    await act(() => deactivateSession(null));
+
+    expect(adapters.fileTransfer.documentPaths.size).toBe(0);
+  });
+
+  it('is not shown once the server refuses it', async () => {
+    await renderViewer(document, createErrorResponse(404, 'not_found'));
+
+    await screen.findByText('This isn’t available');
+    expect(screen.queryByText('Price list.pdf')).toBeNull();
+  });
+});
+
+describe('a chat message', () => {
+  it('shows a pasted link as a card', async () => {
+    const document = buildDocument();
+    server.respondTo(`GET /documents/${document.id}`, document);
+
+    await renderScreen(() => <DocumentMessageContent message={{ body: `See ${document.shareUrl}.`, details: {} }} />);
+
+    expect(await screen.findByText('Price list.pdf')).toBeOnTheScreen();
+  });
+
+  it('shows a hidden document as unavailable', async () => {
+    const message = { body: '', details: { document: { id: randomUUID() } } };
+
+    await renderScreen(() => <DocumentMessageContent message={message} />);
+
+    expect(await screen.findByText('Document not available')).toBeOnTheScreen();
+  });
+});
+
+describe('the upload form', () => {
+  const team = { id: randomUUID(), name: 'Sales' };
+
+  beforeEach(async () => {
+    getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///picked.pdf', name: 'Price list.pdf', size: 2048 }] });
+    server.respondTo('GET /teams', buildPage([team]));
+    server.respondTo('POST /uploads', buildUpload);
+    server.respondTo('POST /documents', buildDocument());
+    await renderScreen(DocumentUploadScreen);
+    fireEvent.press(screen.getByText('Add a photo or file'));
+    const fileOption = await screen.findByText('File');
+    await act(async () => fireEvent.press(fileOption));
+    await screen.findByText('Price list.pdf');
+  });
+
+  it('restricts the document to the chosen team', async () => {
+    fireEvent.press(await screen.findByText('Sales'));
+    fireEvent.press(screen.getByLabelText('Upload'));
+
+    await screen.findByText('Document uploaded');
+    expect(server.listRequests('POST /documents')[0].body.visibleToTeamIds).toEqual([team.id]);
+  });
+
+  it('refuses a name with a slash', async () => {
+    fireEvent.changeText(screen.getByLabelText('Name (optional)'), 'Sales/Prices');
+    fireEvent.press(screen.getByLabelText('Upload'));
+
+    expect(await screen.findByText(/^Use up to 100 characters/)).toBeOnTheScreen();
+  });
+
+  it('leaves the teams of a replaced document unchanged', async () => {
+    const document = buildDocument();
+    server.respondTo(
+      'POST /documents',
+      createErrorResponse(409, 'document_name_conflict', { documentId: document.id }),
+    );
+    server.respondTo(`PATCH /documents/${document.id}`, document);
+
+    fireEvent.press(screen.getByLabelText('Upload'));
+    fireEvent.press(await screen.findByText('Replace'));
+
+    await screen.findByText('Document uploaded');
+    expect(server.listRequests(`PATCH /documents/${document.id}`)[0].body).toEqual({ storageKey: expect.any(String) });
+  });
+});
