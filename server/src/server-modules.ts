@@ -1,5 +1,7 @@
 import type { ServerModule } from './infrastructure/server-module.ts';
 import { attendanceCorrectionsModule } from './modules/attendance-corrections/attendance-corrections.module.ts';
+import { attendanceNotificationsModule } from './modules/attendance-notifications/attendance-notifications.module.ts';
+import { attendanceReportsModule } from './modules/attendance-reports/attendance-reports.module.ts';
 import { attendanceModule } from './modules/attendance/attendance.module.ts';
 import { accountModule } from './modules/account/account.module.ts';
 import { authModule } from './modules/auth/auth.module.ts';
@@ -42,6 +44,7 @@ import { searchModule } from './modules/search/search.module.ts';
 import { notificationsModule } from './modules/notifications/notifications.module.ts';
 import { presenceModule } from './modules/presence/presence.module.ts';
 import { ratingsModule } from './modules/ratings/ratings.module.ts';
+import { shiftsModule } from './modules/shifts/shifts.module.ts';
 import { teamsModule } from './modules/teams/teams.module.ts';
 import { slaPoliciesModule } from './modules/sla-policies/sla-policies.module.ts';
 import { ticketCategoriesModule } from './modules/ticket-categories/ticket-categories.module.ts';
@@ -76,6 +79,9 @@ export const serverModules: ServerModule[] = [
   businessHoursModule,
   attendanceModule,
   attendanceCorrectionsModule,
+  attendanceReportsModule,
+  attendanceNotificationsModule,
+  shiftsModule,
   homeModule,
   calendarModule,
   handoversModule,

@@ -1,6 +1,7 @@
 import type { Runtime } from '../../src/infrastructure/runtime.ts';
 import { seedAccounts } from './accounts.seed.ts';
 import { seedAttachments } from './attachments.seed.ts';
+import { seedAttendance } from './attendance.seed.ts';
 import { seedAutomations } from './automations.seed.ts';
 import { seedBusinessHours } from './business-hours.seed.ts';
 import { seedCalendar } from './calendar.seed.ts';
@@ -23,6 +24,7 @@ import { seedWhatsapp } from './whatsapp.seed.ts';
 const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   // One step per line, in the order in which they run.
   seedBusinessHours,
+  seedAttendance,
   seedConversations,
   seedRatings,
   seedNotes,

@@ -1,4 +1,4 @@
-import { buildNewCorrection, checkIn, postCorrection } from '../factories/attendance.factory.ts';
+import { buildNewCorrection, buildNewShift, checkIn, createTestShift, postCorrection } from '../factories/attendance.factory.ts';
 
 async function checkInAdmin(owner) {
   await checkIn(owner.admin);
@@ -7,6 +7,11 @@ async function checkInAdmin(owner) {
 
 async function createCorrectionId(owner) {
   return (await postCorrection(owner.member)).body.id;
+}
+
+async function createShiftCase(owner) {
+  const shift = await createTestShift(owner);
+  return { params: { shiftId: shift.id }, body: shift };
 }
 
 export const accessCases = {
@@ -21,4 +26,17 @@ export const accessCases = {
     body: { status: 'approved' },
   }),
   listAttendanceReviewItems: async (owner) => ({ privateText: await createCorrectionId(owner) }),
+  getAttendanceWeek: (owner) => ({ query: { memberId: owner.member.id } }),
+  listTeamAttendance: checkInAdmin,
+  getTeamAttendanceCounts: async (owner) => ({ ...(await checkInAdmin(owner)), privateText: '"status":"in"' }),
+  exportTimesheet: 'no_record_id',
+  listUpcomingShifts: 'no_record_id',
+  getShiftPlan: async (owner) => ({ privateText: (await createTestShift(owner)).id }),
+  createShifts: (owner) => ({ body: buildNewShift(owner) }),
+  updateShift: createShiftCase,
+  deleteShifts: createShiftCase,
+  copyPreviousWeekShifts: async (owner) => {
+    await createTestShift(owner);
+    return { body: { date: '2027-01-18' }, privateText: '"copiedCount":1' };
+  },
 };

@@ -3,7 +3,7 @@ import type { Context } from '../../infrastructure/context.ts';
 import type { AttendanceCorrections, DB } from '../../infrastructure/database/schema.generated.ts';
 import type { Correction } from './corrections.schemas.ts';
 
-function buildCorrectionQuery(context: Context): SelectQueryBuilder<DB, 'attendanceCorrections', Correction> {
+export function buildCorrectionQuery(context: Context): SelectQueryBuilder<DB, 'attendanceCorrections', Correction> {
   return context.database
     .selectFrom('attendanceCorrections')
     .select(['id', 'memberId', 'sessionId', 'authorId', 'reason', 'originalCheckInAt', 'originalCheckOutAt'])

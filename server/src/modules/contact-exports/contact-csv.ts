@@ -1,32 +1,15 @@
-import Papa from 'papaparse';
+import { BYTE_ORDER_MARK, type CsvFormat, formatCsvLines } from '../../infrastructure/csv.ts';
 import type { ContactField } from '../contact-fields/contact-fields.schemas.ts';
 import { listNumberCandidates } from '../contact-imports/parsing/localized-values.ts';
 import { buildAddressCells, buildAddressHeaders, VALUE_SEPARATOR } from '../contact-imports/parsing/table.ts';
 import type { ContactDetail } from '../contacts/contacts.schemas.ts';
 
-// Without it, Excel reads UTF-8 as the system's legacy encoding.
-const BYTE_ORDER_MARK = '\ufeff';
-// A negative number is no formula. Leading apostrophes get one more, because an import removes one.
-const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)'*[=+\-@\t\r]/;
-
-export interface CsvLayout {
-  decimalSeparator: '.' | ',';
+export interface CsvLayout extends CsvFormat {
   phoneCount: number;
   emailCount: number;
   fields: ContactField[];
   tags: { id: string; name: string }[];
   owners: { id: string; email: string }[];
-}
-
-export function getDecimalSeparator(country: string): CsvLayout['decimalSeparator'] {
-  const { language } = new Intl.Locale(`und-${country}`).maximize();
-  return (0.5).toLocaleString(`${language}-${country}`).includes(',') ? ',' : '.';
-}
-
-function formatLines(rows: string[][], { decimalSeparator }: CsvLayout): string {
-  // Where the decimal separator is a comma, Excel expects semicolons between cells.
-  const delimiter = decimalSeparator === ',' ? ';' : ',';
-  return `${Papa.unparse(rows, { delimiter, quotes: true, escapeFormulae: FORMULA_PATTERN })}\r\n`;
 }
 
 function formatFieldValue(value: string | number | undefined, { decimalSeparator }: CsvLayout): string {
@@ -52,7 +35,7 @@ export function formatHeaderLine(layout: CsvLayout): string {
     'Tags',
     ...layout.fields.map(({ name }) => name),
   ];
-  return BYTE_ORDER_MARK + formatLines([headers], layout);
+  return BYTE_ORDER_MARK + formatCsvLines([headers], layout);
 }
 
 export function formatContactLines(contacts: ContactDetail[], layout: CsvLayout): string {
@@ -66,5 +49,5 @@ export function formatContactLines(contacts: ContactDetail[], layout: CsvLayout)
     formatTagNames(layout.tags.filter(({ id }) => contact.tagIds.includes(id)).map(({ name }) => name)),
     ...layout.fields.map(({ id }) => formatFieldValue(contact.customFields[id], layout)),
   ]);
-  return formatLines(rows, layout);
+  return formatCsvLines(rows, layout);
 }

@@ -3,8 +3,8 @@ import type { Context } from '../../infrastructure/context.ts';
 import type { ContactDataSource } from '../contacts/contact-data-source.ts';
 import { buildContactDetailQuery } from '../contacts/contacts.repository.ts';
 import type { ContactDetail } from '../contacts/contacts.schemas.ts';
+import { deleteExportFiles } from '../files/export-files.repository.ts';
 
-/** The holder id of an export file is its company's id. */
 export const EXPORT_HOLDER_TYPE = 'contact_export';
 
 export function selectContactsAfter(
@@ -33,16 +33,7 @@ export function selectMaxAddressCounts(context: Context): Promise<{ phoneCount: 
     .executeTakeFirstOrThrow();
 }
 
-/** Without `storageKey`, deletes every export file of the company. */
-export async function deleteExportFiles(context: Context, storageKey?: string): Promise<void> {
-  const query = context.database
-    .deleteFrom('files')
-    .where('holderType', '=', EXPORT_HOLDER_TYPE)
-    .where('holderId', '=', context.companyId);
-  await (storageKey ? query.where('storageKey', '=', storageKey) : query).execute();
-}
-
 export const exportDataSource: ContactDataSource = {
   name: 'exports',
-  eraseRecords: (context) => deleteExportFiles(context),
+  eraseRecords: (context) => deleteExportFiles(context, { holderType: EXPORT_HOLDER_TYPE }),
 };

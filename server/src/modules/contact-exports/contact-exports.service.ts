@@ -1,21 +1,16 @@
 import { tz } from '@date-fns/tz';
-import { addHours, format } from 'date-fns';
+import { format } from 'date-fns';
 import type { Context } from '../../infrastructure/context.ts';
-import { runInNewTransaction } from '../../infrastructure/database/new-transaction.ts';
-import { defineJob, enqueueJob } from '../../infrastructure/jobs/job.ts';
+import { getDecimalSeparator } from '../../infrastructure/csv.ts';
 import { selectCurrentCompany } from '../companies/companies.repository.ts';
 import { selectContactFields } from '../contact-fields/contact-fields.repository.ts';
 import { selectAllTags, selectEligibleOwners } from '../contact-imports/contact-lookup.repository.ts';
-import { attachFiles } from '../files/attachments.service.ts';
+import { storeExportFile } from '../files/export-files.service.ts';
 import type { Attachment } from '../files/files.schemas.ts';
-import { storeFile } from '../files/uploads.service.ts';
-import { formatContactLines, formatHeaderLine, getDecimalSeparator } from './contact-csv.ts';
+import { formatContactLines, formatHeaderLine } from './contact-csv.ts';
 import { EXPORT_HOLDER_TYPE, selectContactsAfter, selectMaxAddressCounts } from './contact-exports.repository.ts';
 
 const BATCH_SIZE = 1000;
-const RETENTION_HOURS = 1;
-
-export const deleteExportJob = defineJob<{ storageKey: string }>('contact_exports.delete');
 
 async function* generateCsv(context: Context, country: string): AsyncGenerator<Buffer> {
   const layout = {
@@ -37,22 +32,5 @@ async function* generateCsv(context: Context, country: string): AsyncGenerator<B
 export async function exportContacts(context: Context): Promise<Attachment> {
   const { country, timeZone } = await selectCurrentCompany(context);
   const name = `contacts-${format(context.clock.now(), 'yyyy-MM-dd', { in: tz(timeZone) })}.csv`;
-  const file = await storeFile(context, { name, mime: 'text/csv' }, generateCsv(context, country));
-
-  const { storageKey } = file;
-  await runInNewTransaction(context, async (writeContext) => {
-    await attachFiles(
-      writeContext,
-      { holderType: EXPORT_HOLDER_TYPE, holderId: context.companyId },
-      [storageKey],
-      null,
-    );
-    enqueueJob(
-      writeContext,
-      deleteExportJob,
-      { storageKey },
-      { runAt: addHours(context.clock.now(), RETENTION_HOURS) },
-    );
-  });
-  return file;
+  return storeExportFile(context, { holderType: EXPORT_HOLDER_TYPE, name }, generateCsv(context, country));
 }

@@ -2,6 +2,7 @@ import { memberRunsDataSource } from '../member-automations/run-member-data.repo
 import { chatMemberDataSource } from '../chat/chat-erasure.service.ts';
 import { callMemberDataSource } from '../calls/call-member-data.service.ts';
 import { ownedEventsDataSource } from '../calendar/event-member-data.repository.ts';
+import { attendanceMemberDataSource } from '../attendance-reports/attendance-member-data.repository.ts';
 import type { MemberDataSource } from './member-data-source.ts';
 import { memberReferenceSource } from './member-references.repository.ts';
 import { mentionSource } from './mention-erasure.service.ts';
@@ -31,4 +32,5 @@ export const memberDataSources: MemberDataSource[] = [
   mentionSource,
   ownedEventsDataSource,
   createOwnedRowsSource('calendarEventMembers'),
+  attendanceMemberDataSource,
 ];

@@ -1,10 +1,8 @@
-import { tz, TZDate } from '@date-fns/tz';
-import { addDays, format, parseISO, startOfISOWeek } from 'date-fns';
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { addMinutes } from 'date-fns';
+import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
 
 /* A `date` is a calendar day as YYYY-MM-DD. Arithmetic on it runs in UTC, where every day has the same length. */
-
-const DATE_FORMAT = 'yyyy-MM-dd';
-const IN_UTC = { in: tz('UTC') };
 
 /** Includes `start` and excludes `end`. */
 export interface TimeRange {
@@ -18,18 +16,41 @@ export interface DateRange {
   toDate: string;
 }
 
+function formatLocalIsoTime(timeZone: string, time: Date): string {
+  return addMinutes(time, tzOffset(timeZone, time)).toISOString();
+}
+
 export function getLocalDate(timeZone: string, time: Date): string {
-  return format(time, DATE_FORMAT, { in: tz(timeZone) });
+  return formatLocalIsoTime(timeZone, time).slice(0, 10);
+}
+
+/** Returns HH:mm. */
+export function getLocalClockTime(timeZone: string, time: Date): string {
+  return formatLocalIsoTime(timeZone, time).slice(11, 16);
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {
-  return format(addDays(parseISO(date, IN_UTC), dayCount), DATE_FORMAT);
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+/** Sunday is 0. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay();
+}
+
+export function countDates({ fromDate, toDate }: DateRange): number {
+  return (Date.parse(toDate) - Date.parse(fromDate)) / millisecondsInDay + 1;
+}
+
+export function listDates(range: DateRange): string[] {
+  return Array.from({ length: countDates(range) }, (_value, index) => addDaysToDate(range.fromDate, index));
 }
 
 /** Weeks start on Monday. */
 export function getWeekRange(date: string): DateRange {
-  const fromDate = format(startOfISOWeek(parseISO(date, IN_UTC)), DATE_FORMAT);
-  return { fromDate, toDate: addDaysToDate(fromDate, 6) };
+  const daysSinceMonday = (getWeekday(date) + daysInWeek - 1) % daysInWeek;
+  const fromDate = addDaysToDate(date, -daysSinceMonday);
+  return { fromDate, toDate: addDaysToDate(fromDate, daysInWeek - 1) };
 }
 
 /** `clockTime` is HH:mm. */

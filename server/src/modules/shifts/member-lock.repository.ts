@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import type { MemberStatus } from '../../infrastructure/database/schema.generated.ts';
 import { requireRecord } from '../../infrastructure/http/api-error.ts';
@@ -20,4 +21,11 @@ export async function lockMember(context: Context, memberId: string): Promise<Lo
     .forNoKeyUpdate('members')
     .executeTakeFirst();
   return requireRecord(member, 'Member');
+}
+
+export async function lockMembers(context: Context, memberIds: string[]): Promise<void> {
+  await sql`
+    select from members where company_id = ${context.companyId} and id = any(${memberIds})
+    order by id for no key update
+  `.execute(context.database);
 }

@@ -1,5 +1,5 @@
-import { subHours } from 'date-fns';
-import { sql } from 'kysely';
+import { subHours, subMinutes } from 'date-fns';
+import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import type { TimeRange } from './company-days.ts';
 import { MAX_SHIFT_HOURS } from './shifts.repository.ts';
@@ -7,7 +7,16 @@ import { MAX_SHIFT_HOURS } from './shifts.repository.ts';
 /** A shift that starts at most this long after 23:59 is a night shift, so that its member can check in early. */
 export const NIGHT_SHIFT_LEAD_HOURS = 1;
 
-// A forgotten session ends at its cutoff here: it must not count as the arrival for the next day's shift.
+/** The generated column `shifts.late_minutes` has the same value. */
+export const LATE_TOLERANCE_MINUTES = 5;
+const ABSENCE_MINUTES = 60;
+
+/** A condition on a query of `shifts`. */
+export function buildAbsenceCondition(now: Date): RawBuilder<boolean> {
+  return sql`(arrived_at is null and start_at <= ${subMinutes(now, ABSENCE_MINUTES)})`;
+}
+
+// An open or flagged session ends at its cutoff here: it must not count as the arrival for the next day's shift.
 const arrivalTime = sql<Date | null>`(
   select min(check_in_at) from attendance_sessions
   where member_id = shifts.member_id

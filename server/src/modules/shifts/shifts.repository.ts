@@ -2,13 +2,14 @@ import { subHours } from 'date-fns';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import { createPage, decodeCursor, type Page, type PageQuery, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
 import type { TimeRange } from './company-days.ts';
 import type { Shift } from './shifts.schemas.ts';
 
 /** The table's check constraint. It gives an overlap query a lower bound on the indexed `start_at`. */
 export const MAX_SHIFT_HOURS = 26;
 
-function buildShiftQuery(context: Context): SelectQueryBuilder<DB, 'shifts', Shift> {
+export function buildShiftQuery(context: Context): SelectQueryBuilder<DB, 'shifts', Shift> {
   return context.database
     .selectFrom('shifts')
     .select(['id', 'memberId', 'startAt as start', 'endAt as end'])
@@ -25,11 +26,17 @@ export function selectOverlappingShifts(context: Context, memberId: string, rang
     .execute();
 }
 
-/** Finds the member's first shift that has not started yet. */
-export function findNextShift(context: Context, memberId: string): Promise<Shift | undefined> {
-  return buildShiftQuery(context)
-    .where('memberId', '=', memberId)
-    .where('startAt', '>', context.clock.now())
-    .limit(1)
-    .executeTakeFirst();
+/** Selects the member's shifts that have not started yet. */
+export async function selectUpcomingShiftPage(
+  context: Context,
+  memberId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Shift>> {
+  const [previousStart] = cursor ? decodeCursor(cursor, timeCursorSchema) : [context.clock.now()];
+  const query = buildShiftQuery(context).where('memberId', '=', memberId).where('startAt', '>', previousStart);
+  return createPage(await query.limit(limit + 1).execute(), limit, ({ start, id }) => [start, id]);
+}
+
+export async function findNextShift(context: Context, memberId: string): Promise<Shift | undefined> {
+  return (await selectUpcomingShiftPage(context, memberId, { limit: 1 })).items[0];
 }
