@@ -22,6 +22,7 @@ import { tagsTranslations } from '@/domains/tags/translations';
 import { notesTranslations } from '@/domains/notes/translations';
 import { ticketsTranslations } from '@/domains/tickets/translations';
 import { whatsappTranslations } from '@/domains/whatsapp/translations';
+import { attendanceTranslations } from '@/features/attendance/translations';
 import { authTranslations } from '@/features/auth/translations';
 import { businessHoursTranslations } from '@/features/business-hours/translations';
 import { calendarTranslations } from '@/features/calendar/translations';
@@ -67,6 +68,7 @@ export const translations = {
   cannedResponses: cannedResponsesTranslations,
   search: searchTranslations,
   whatsapp: whatsappTranslations,
+  attendance: attendanceTranslations,
   auth: authTranslations,
   contactImport: contactImportTranslations,
   contactMerge: contactMergeTranslations,

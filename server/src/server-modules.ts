@@ -1,4 +1,5 @@
 import type { ServerModule } from './infrastructure/server-module.ts';
+import { attendanceAutomationsModule } from './modules/attendance-automations/attendance-automations.module.ts';
 import { attendanceCorrectionsModule } from './modules/attendance-corrections/attendance-corrections.module.ts';
 import { attendanceNotificationsModule } from './modules/attendance-notifications/attendance-notifications.module.ts';
 import { attendanceReportsModule } from './modules/attendance-reports/attendance-reports.module.ts';
@@ -114,6 +115,7 @@ export const serverModules: ServerModule[] = [
   contactAutomationsModule,
   ticketAutomationsModule,
   memberAutomationsModule,
+  attendanceAutomationsModule,
   learningAutomationsModule,
   chatAutomationsModule,
   companyAutomationsModule,

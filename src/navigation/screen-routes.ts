@@ -1,5 +1,6 @@
 import type { ScreenRoute } from '@/domains/routes/screen-route';
 import { attachmentsRoutes } from '@/features/attachments/attachments.routes';
+import { attendanceRoutes } from '@/features/attendance/attendance.routes';
 import { authRoutes } from '@/features/auth/auth.routes';
 import { automationsRoutes } from '@/features/automations/automations.routes';
 import { calendarRoutes } from '@/features/calendar/calendar.routes';
@@ -43,6 +44,7 @@ export const screenRoutes: ScreenRoute[] = [
   ...moreRoutes,
   ...calendarRoutes,
   ...handoverRoutes,
+  ...attendanceRoutes,
   ...businessHoursRoutes,
   ...helpdeskRoutes,
   ...helpdeskSettingsRoutes,

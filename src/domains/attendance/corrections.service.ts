@@ -1,7 +1,13 @@
 import { t } from 'i18next';
 import { showToast } from '@/components/overlays/toast.store';
-import { createAttendanceCorrection, type NewAttendanceCorrection } from '@/infrastructure/api/generated';
+import { type AttendanceSession, createAttendanceCorrection, type NewAttendanceCorrection } from '@/infrastructure/api/generated';
 import { runMutation } from '@/infrastructure/cache/optimistic-mutation';
+
+/** Without `session`, the correction adds one that was never recorded. */
+export interface CorrectionTarget {
+  memberId: string;
+  session?: AttendanceSession;
+}
 
 /** Sends the correction, and says whether it took effect or waits for a manager. Rethrows a failure. */
 export async function submitCorrection(body: NewAttendanceCorrection): Promise<void> {

@@ -1,7 +1,13 @@
 import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { min } from 'date-fns/min';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { set } from 'date-fns/set';
 import type { AttendanceSession } from '@/infrastructure/api/generated';
+
+export const TOTAL_REFRESH_INTERVAL_MS = 5000;
+const DEFAULT_SESSION_HOURS = 8;
 
 export function isSessionRunning({ checkOutAt, flag }: AttendanceSession): boolean {
   return checkOutAt === null && flag !== 'missing_check_out';
@@ -15,13 +21,12 @@ export function getWorkedMinutes(sessions: AttendanceSession[], now: Date): numb
     .reduce((totalMinutes, minutes) => totalMinutes + minutes, 0);
 }
 
-/** Returns `day` with the hours and minutes of `clockTime`. */
-export function setClockTime(day: Date, clockTime: Date): Date {
-  return set(day, { hours: clockTime.getHours(), minutes: clockTime.getMinutes(), seconds: 0, milliseconds: 0 });
+export function getDefaultCheckOutTime(checkInAt: string): Date {
+  return min([roundToNearestMinutes(addHours(checkInAt, DEFAULT_SESSION_HOURS), { nearestTo: 30 }), new Date()]);
 }
 
 /** Returns the first time after `checkInAt` that has the hours and minutes of `clockTime`. */
 export function resolveCheckOutTime(checkInAt: Date, clockTime: Date): Date {
-  const sameDayTime = setClockTime(checkInAt, clockTime);
+  const sameDayTime = set(checkInAt, { hours: clockTime.getHours(), minutes: clockTime.getMinutes(), seconds: 0, milliseconds: 0 });
   return sameDayTime > checkInAt ? sameDayTime : addDays(sameDayTime, 1);
 }

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ConversationFilter, NewAutomation } from '@/infrastructure/api/generated';
 import type { AttachmentFile } from '../attachments/attachment-file';
+import type { CorrectionTarget } from '../attendance/corrections.service';
 
 /** What a new ticket is raised from: a conversation or one of its messages, a contact, or a closed ticket. */
 export interface TicketSourceParams {
@@ -60,6 +61,12 @@ export type StackParams = {
   NotificationSettings: undefined;
   Company: undefined;
   BusinessHours: undefined;
+  Attendance: { tab?: 'me' | 'team' } | undefined;
+  AttendanceHistory: { memberId: string; date?: string };
+  AttendanceRecord: { recordId: string };
+  AttendanceCorrection: CorrectionTarget;
+  AttendanceReviews: undefined;
+  CheckedInMembers: undefined;
   Ticket: { ticketId: string };
   NewTicket: TicketSourceParams | undefined;
   TicketSearch: undefined;

@@ -10,6 +10,7 @@ export const WORK_TILES: MoreTile[] = [
   { route: 'Calendar', titleKey: 'calendar.title', icon: 'calendar', tone: 'danger', minimumRole: 'member' },
   { route: 'Documents', titleKey: 'documents.title', icon: 'folder', tone: 'warning', minimumRole: 'member' },
   { route: 'Contacts', titleKey: 'contacts.title', icon: 'people', tone: 'primary', minimumRole: 'agent' },
+  { route: 'Attendance', titleKey: 'attendance.title', icon: 'time', tone: 'success', minimumRole: 'member' },
 ];
 
 export const MANAGE_TILES: MoreTile[] = [

@@ -30,8 +30,8 @@ export const newCorrectionSchema = z
 
 export const correctionReviewSchema = z.object({
   status: z.enum(['approved', 'rejected']),
-  note: z.string().trim().max(MAX_TEXT_LENGTH).default(''),
-});
+  note: z.string().trim().max(MAX_TEXT_LENGTH).optional(),
+}).meta({ id: 'AttendanceCorrectionReview' });
 
 export const correctionSchema = z
   .object({

@@ -60,7 +60,7 @@ async function applyCorrection(context: RequestContext, timeZone: string, correc
 export async function reviewCorrection(
   context: RequestContext,
   correctionId: string,
-  { status, note }: CorrectionReview,
+  { status, note = '' }: CorrectionReview,
 ): Promise<Correction> {
   const { actor } = context;
   const { id: memberId, timeZone } = await lockMember(context, (await getCorrection(context, correctionId)).memberId);
@@ -93,7 +93,7 @@ export async function createCorrection(context: RequestContext, input: NewCorrec
   await assertNoOverlap(context, session, input);
   const originalTimes = { originalCheckInAt: session?.checkInAt, originalCheckOutAt: session?.checkOutAt };
   await insertCorrection(context, { ...input, ...originalTimes, authorId: actor.id });
-  if (canReviewAttendance(actor, memberId)) return reviewCorrection(context, id, { status: 'approved', note: '' });
+  if (canReviewAttendance(actor, memberId)) return reviewCorrection(context, id, { status: 'approved' });
 
   if (session?.flag === 'missing_check_out' && session.checkOutAt === null && input.checkOutAt) {
     // Closing it lets the member check in again. Its flag keeps it out of the totals until the approval.

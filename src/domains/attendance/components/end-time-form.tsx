@@ -1,8 +1,5 @@
 import { type ReactElement, useState, useTransition } from 'react';
-import { addHours } from 'date-fns/addHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { min } from 'date-fns/min';
-import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/button';
@@ -18,17 +15,11 @@ import { formatHoursAndMinutes } from '@/infrastructure/i18n/durations';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { useHasRole } from '../../session/session.store';
 import { submitCorrection } from '../corrections.service';
-import { resolveCheckOutTime } from '../session-minutes';
-
-const DEFAULT_SESSION_HOURS = 8;
+import { getDefaultCheckOutTime, resolveCheckOutTime } from '../session-minutes';
 
 interface EndTimeFormProps {
   session: AttendanceSession;
   onDone: () => void;
-}
-
-function getDefaultEndTime(checkInAt: string): Date {
-  return min([roundToNearestMinutes(addHours(checkInAt, DEFAULT_SESSION_HOURS), { nearestTo: 30 }), new Date()]);
 }
 
 export function EndTimeForm({ session, onDone }: EndTimeFormProps): ReactElement {
@@ -37,7 +28,7 @@ export function EndTimeForm({ session, onDone }: EndTimeFormProps): ReactElement
   const isApprovalNeeded = !useHasRole('admin');
   const { id: sessionId, memberId, checkInAt } = session;
   const [id] = useState(randomUUID);
-  const [clockTime, setClockTime] = useState(() => getDefaultEndTime(checkInAt));
+  const [clockTime, setClockTime] = useState(() => getDefaultCheckOutTime(checkInAt));
   const [errorText, setErrorText] = useState<string>();
   const [isSubmitting, startSubmission] = useTransition();
   const checkOutAt = resolveCheckOutTime(new Date(checkInAt), clockTime).toISOString();

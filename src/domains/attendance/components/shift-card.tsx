@@ -17,13 +17,12 @@ import { useIsOnline } from '@/infrastructure/network/network.store';
 import { useTheme } from '@/infrastructure/theme/use-theme.hook';
 import { useCurrentTime } from '@/infrastructure/use-current-time.hook';
 import { type SessionToggleOptions, useSessionToggle } from '../hooks/use-session-toggle.hook';
-import { getWorkedMinutes, isSessionRunning } from '../session-minutes';
+import { getWorkedMinutes, isSessionRunning, TOTAL_REFRESH_INTERVAL_MS } from '../session-minutes';
 import { EndTimeForm } from './end-time-form';
 import { ShiftCardButton } from './shift-card-button';
 import { useStyles } from './shift-card.styles';
 
 const GRADIENT_DIRECTION = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
-const REFRESH_INTERVAL_MS = 5000;
 
 function ShiftHeading({ today: { shift, nextShift, sessions } }: { today: AttendanceToday }): ReactElement {
   const { t } = useTranslation();
@@ -73,7 +72,7 @@ function WorkedTime({ onPress, ...options }: ShiftCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { date, shift, sessions } = options.today;
-  const workedMinutes = getWorkedMinutes(sessions, useCurrentTime(REFRESH_INTERVAL_MS));
+  const workedMinutes = getWorkedMinutes(sessions, useCurrentTime(TOTAL_REFRESH_INTERVAL_MS));
   const Summary = onPress ? Touchable : View;
 
   return (

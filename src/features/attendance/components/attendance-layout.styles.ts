@@ -1,0 +1,8 @@
+import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
+import { spacing } from '@/styles/tokens';
+
+export const useStyles = createStyleHook(() => ({
+  gutters: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  stepper: { paddingHorizontal: spacing.xs },
+  listHeader: { paddingVertical: spacing.sm },
+}));
