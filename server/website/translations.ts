@@ -3,6 +3,7 @@ import { commonTranslations } from './components/translations/index.ts';
 import { authTranslations } from './features/auth/translations/index.ts';
 import { documentsTranslations } from './features/documents/translations/index.ts';
 import { membersTranslations } from './features/members/translations/index.ts';
+import { shiftsTranslations } from './features/shifts/translations/index.ts';
 import { shellTranslations } from './shell/translations/index.ts';
 
 /** Each key is the first segment of its texts' keys: `t('members.title')`. */
@@ -13,6 +14,7 @@ export const translations = {
   auth: authTranslations,
   members: membersTranslations,
   documents: documentsTranslations,
+  shifts: shiftsTranslations,
 };
 
 declare module 'i18next' {

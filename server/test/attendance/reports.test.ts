@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { insertTeam } from '../../src/modules/teams/teams.repository.ts';
 import {
   advanceTo,
   checkIn,
@@ -7,7 +6,8 @@ import {
   createTestShift,
   postCorrection,
 } from '../factories/attendance.factory.ts';
-import { addTestMember, createTestCompany, runAsSystem } from '../factories/company.factory.ts';
+import { createTestTeam } from '../factories/automation.factory.ts';
+import { addTestMember, createTestCompany } from '../factories/company.factory.ts';
 import { downloadTestFile } from '../factories/file.factory.ts';
 import { eraseTestMember } from '../factories/member-erasure.factory.ts';
 import { listTablesContaining } from '../support/table-search.ts';
@@ -18,12 +18,6 @@ async function listTeam({ manager }, query = '') {
 
 async function findMemberRow(company, query = '') {
   return (await listTeam(company, query)).items.find(({ id }) => id === company.member.id);
-}
-
-async function createTeam(company, member) {
-  const { id } = await runAsSystem(company, (context) => insertTeam(context, 'Workshop'));
-  await company.admin.client.patch(`/members/${member.id}`, { teamIds: [id] });
-  return id;
 }
 
 async function exportTimesheet({ manager }, overrides = {}) {
@@ -142,7 +136,7 @@ describe('the Team tab', () => {
 
   it('filters by team', async () => {
     const company = await createTestCompany();
-    const teamId = await createTeam(company, company.member);
+    const teamId = (await createTestTeam(company, [company.member])).id;
 
     expect((await listTeam(company, `teamId=${teamId}`)).items).toMatchObject([{ name: 'Jonas Meyer' }]);
   });
@@ -176,7 +170,7 @@ describe('the timesheet', () => {
     const company = await createTestCompany();
     await checkIn(company.agent);
 
-    expect(await listTimesheetLines(company, { teamId: await createTeam(company, company.member) })).toEqual([]);
+    expect(await listTimesheetLines(company, { teamId: (await createTestTeam(company, [company.member])).id })).toEqual([]);
   });
 
   it.each(['2027-01-10', '2028-01-12'])('refuses a period from 2027-01-11 to %s', async (toDate) => {

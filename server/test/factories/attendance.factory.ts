@@ -19,7 +19,7 @@ export async function checkOut(member, time = undefined) {
   return member.client.post('/attendance/check-out');
 }
 
-export async function createTestSession(member, checkInTime, checkOutTime) {
+export async function createTestSession(member, checkInTime?, checkOutTime?) {
   await checkIn(member, checkInTime);
   return (await checkOut(member, checkOutTime)).body;
 }

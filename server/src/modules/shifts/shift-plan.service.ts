@@ -69,7 +69,7 @@ export async function getShiftPlan(context: Context, date: string | undefined): 
   const today = getLocalDate(timeZone, context.clock.now());
   const week = getWeekRange(date ?? today);
   const shifts = await selectPlannedShifts(context, convertToTimeRange(timeZone, week));
-  return { today, dates: listDates(week), shifts: shifts.map((shift) => convertToPlannedShift(timeZone, shift)) };
+  return { ...week, today, dates: listDates(week), shifts: shifts.map((shift) => convertToPlannedShift(timeZone, shift)) };
 }
 
 /** Creates the shift and its repetitions, or none of them when one overlaps another shift. */

@@ -1,0 +1,72 @@
+import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab } from '../support/app';
+import { openAttendance } from '../support/attendance';
+import { captureScreen } from '../support/screenshots';
+import { captureWebsite, expect, test } from '../support/website';
+
+async function captureWhenVisible(page, text, name) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, `attendance-${name}`);
+}
+
+test('own attendance', async ({ page, seededCompany }) => {
+  await openAttendance(page, seededCompany, 'maya');
+  await captureWhenVisible(page, 'This week', 'me');
+  await getVisibleText(page, /^\d h$/).last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'attendance-schedule');
+  await getButton(page, 'Earlier weeks and corrections').click();
+  await getButton(page, 'Previous week').click();
+  await captureWhenVisible(page, 'Total', 'history');
+  await page.getByRole('button', { name: 'On time' }).first().click();
+  await captureWhenVisible(page, 'Request a correction', 'session');
+  await getButton(page, 'Request a correction').click();
+  await getButton(page, 'Send for approval').click();
+  await captureWhenVisible(page, 'Say what happened.', 'correction-form');
+  await openPath(page, '/attendance/checked-in');
+  await captureWhenVisible(page, /^In$|No colleagues are in/, 'checked-in');
+});
+
+test('team attendance', async ({ page, seededCompany }) => {
+  await openAttendance(page, seededCompany, 'maya');
+  await openTab(page, 'Team');
+  await captureWhenVisible(page, 'To review', 'team');
+  await page.getByRole('button', { name: /Inês Carvalho.*Correction/ }).click();
+  await captureWhenVisible(page, 'Waiting for approval', 'review');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Export timesheet').click();
+  await captureWhenVisible(page, 'Last month', 'timesheet');
+  await openPath(page, '/attendance/reviews');
+  await captureWhenVisible(page, 'Missing check-out', 'reviews');
+});
+
+test('missing check-out', async ({ page, seededCompany }) => {
+  await openAttendance(page, seededCompany, 'jonas');
+  await captureWhenVisible(page, 'This week', 'missing-check-out');
+  await getButton(page, 'Enter your end time').click();
+  await captureWhenVisible(page, 'When did you finish?', 'end-time');
+});
+
+test('attendance states', async ({ page, company }) => {
+  const restoreResponses = await interceptApi(page, '/attendance', 'no_response');
+  await openAttendance(page, company, 'jonas');
+  await captureScreen(page, 'attendance-loading');
+  await restoreResponses();
+  const restoreApi = await interceptApi(page, '/attendance/week', 'failure');
+  await openPath(page, `/attendance/members/${company.members.jonas.id}`);
+  await captureWhenVisible(page, 'Couldn’t load attendance', 'error');
+  await restoreApi();
+  await page.reload();
+  await captureWhenVisible(page, 'No hours this week', 'history-empty');
+  await openPath(page, '/attendance');
+  await captureWhenVisible(page, 'No upcoming shifts', 'empty');
+  await goOffline(page);
+  await captureScreen(page, 'attendance-offline');
+});
+
+test('shift planner', async ({ seededCompany, openWebsite }) => {
+  const page = await openWebsite(seededCompany, 'maya', '/shifts');
+  await expect(page.getByRole('row', { name: 'Jonas Meyer' })).toBeVisible();
+  await captureWebsite(page, 'shifts');
+  await getButton(page, 'Add shift').click();
+  await page.getByText('Repeat every week').click();
+  await captureWebsite(page, 'shift-form');
+});
