@@ -1,12 +1,21 @@
 import { createMemberClient } from '../support/api';
 import { getButton, getVisibleText, goOffline, goOnline, openTab } from '../support/app';
-import { backdateCheckIn, createMissingCheckOut, DAYTIME_ZONE, moveToDaytimeZone, openAttendance } from '../support/attendance';
+import {
+  backdateCheckIn,
+  createMissingCheckOut,
+  DAYTIME_ZONE,
+  moveToDaytimeZone,
+  openAttendance,
+} from '../support/attendance';
 import { expect, test } from '../support/website';
 
 test.use({ timezoneId: DAYTIME_ZONE });
 test.beforeEach(({ company }) => moveToDaytimeZone(company));
 
-test('acceptance check 8: a second check-in is refused, and a session shows its 90 minutes', async ({ page, company }) => {
+test('acceptance check 8: a second check-in is refused, and a session shows its 90 minutes', async ({
+  page,
+  company,
+}) => {
   await openAttendance(page, company, 'jonas');
   await getButton(page, 'Check in').click();
   await expect(getButton(page, 'Check out')).toBeVisible();

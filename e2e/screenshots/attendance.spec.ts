@@ -11,7 +11,9 @@ async function captureWhenVisible(page, text, name) {
 test('own attendance', async ({ page, seededCompany }) => {
   await openAttendance(page, seededCompany, 'maya');
   await captureWhenVisible(page, 'This week', 'me');
-  await getVisibleText(page, /^\d h$/).last().scrollIntoViewIfNeeded();
+  await getVisibleText(page, /^\d h$/)
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'attendance-schedule');
   await getButton(page, 'Earlier weeks and corrections').click();
   await getButton(page, 'Previous week').click();

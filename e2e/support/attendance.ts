@@ -28,7 +28,13 @@ export async function backdateCheckIn(company, memberKey, minutes) {
   const [{ id, memberId }] = (await (await createMemberClient(company, memberKey)).get('/attendance/today')).sessions;
   const admin = await createMemberClient(company, 'elena');
   const times = { checkInAt: new Date(Date.now() - minutes * 60_000), checkOutAt: null };
-  await admin.post('/attendance/corrections', { ...times, id: randomUUID(), sessionId: id, memberId, reason: 'Arrived earlier.' });
+  await admin.post('/attendance/corrections', {
+    ...times,
+    id: randomUUID(),
+    sessionId: id,
+    memberId,
+    reason: 'Arrived earlier.',
+  });
 }
 
 export async function createMissingCheckOut(company, memberKey) {

@@ -49,7 +49,12 @@ export const DAY_OVERRIDES: DayOverride[] = [
 ];
 
 /** Each moves a late check-in of DAY_OVERRIDES to the start of its shift. */
-export const SAMPLE_CORRECTIONS: { memberKey: MemberKey; dayOffset: number; reason: string; reviewerKey?: MemberKey }[] = [
+export const SAMPLE_CORRECTIONS: {
+  memberKey: MemberKey;
+  dayOffset: number;
+  reason: string;
+  reviewerKey?: MemberKey;
+}[] = [
   { memberKey: 'ines', dayOffset: -2, reason: 'I helped unload the walnut delivery before I got to my phone.' },
   { memberKey: 'maya', dayOffset: -3, reason: 'Opened up on time, but my phone was flat.', reviewerKey: 'elena' },
 ];

@@ -90,10 +90,20 @@ async function seedCorrections(seed: Seed, workdays: Workday[]): Promise<void> {
 /** The history is inserted in bulk: a check-in and a check-out per session would take several seconds. */
 export async function seedAttendance(seed: Seed): Promise<void> {
   const { id: companyId, timeZone } = seed.company;
-  const dayOffsets = Array.from({ length: PAST_DAY_COUNT + FUTURE_DAY_COUNT }, (_value, index) => index - PAST_DAY_COUNT);
-  const workdays = dayOffsets.flatMap((offset) => SAMPLE_MEMBERS.flatMap(({ key }) => buildWorkday(seed, key, offset) ?? []));
+  const dayOffsets = Array.from(
+    { length: PAST_DAY_COUNT + FUTURE_DAY_COUNT },
+    (_value, index) => index - PAST_DAY_COUNT,
+  );
+  const workdays = dayOffsets.flatMap((offset) =>
+    SAMPLE_MEMBERS.flatMap(({ key }) => buildWorkday(seed, key, offset) ?? []),
+  );
   const sessionRows = workdays.flatMap(({ shift: { memberId }, sessions }) =>
-    sessions.map((session) => ({ ...session, ...buildCheckInValues(timeZone, session.checkInAt), companyId, memberId })),
+    sessions.map((session) => ({
+      ...session,
+      ...buildCheckInValues(timeZone, session.checkInAt),
+      companyId,
+      memberId,
+    })),
   );
   const shifts = workdays.map(({ shift }) => shift);
 

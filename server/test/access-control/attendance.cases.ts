@@ -1,4 +1,10 @@
-import { buildNewCorrection, buildNewShift, checkIn, createTestShift, postCorrection } from '../factories/attendance.factory.ts';
+import {
+  buildNewCorrection,
+  buildNewShift,
+  checkIn,
+  createTestShift,
+  postCorrection,
+} from '../factories/attendance.factory.ts';
 
 async function checkInAdmin(owner) {
   await checkIn(owner.admin);

@@ -162,7 +162,11 @@ describe('corrections', () => {
 
   it.each([
     { checkInAt: '2027-01-12T09:30:00Z', checkOutAt: '2027-01-12T11:00:00Z', expectedCode: 'attendance_overlap' },
-    { checkInAt: '2027-01-12T11:00:00Z', checkOutAt: '2027-01-12T12:01:00Z', expectedCode: 'correction_time_in_future' },
+    {
+      checkInAt: '2027-01-12T11:00:00Z',
+      checkOutAt: '2027-01-12T12:01:00Z',
+      expectedCode: 'correction_time_in_future',
+    },
     { checkInAt: '2027-01-12T11:00:00Z', checkOutAt: '2027-01-12T11:00:00Z', expectedCode: 'invalid_input' },
     { checkInAt: '2027-01-01T11:00:00Z', checkOutAt: '2027-01-05T11:00:00Z', expectedCode: 'invalid_input' },
     { checkInAt: '2027-01-12T11:00:00Z', checkOutAt: null, expectedCode: 'invalid_input' },

@@ -82,7 +82,9 @@ describe('a scheduled night shift', () => {
 
     await advanceTo('2027-01-13T08:00');
 
-    expect([...(await listNotifications(member, 'check_out_missed')), ...(await listNotifications(manager))]).toEqual([]);
+    expect([...(await listNotifications(member, 'check_out_missed')), ...(await listNotifications(manager))]).toEqual(
+      [],
+    );
   });
 
   it('notifies the managers two hours after its end', async () => {

@@ -100,7 +100,10 @@ describe('the Team tab', () => {
 
     await advanceTo(time);
 
-    expect(await findMemberRow(company, 'date=2027-01-12')).toMatchObject({ status: expectedStatus, workedMinutes: 480 });
+    expect(await findMemberRow(company, 'date=2027-01-12')).toMatchObject({
+      status: expectedStatus,
+      workedMinutes: 480,
+    });
   });
 
   it('counts the members in each status', async () => {
@@ -170,7 +173,9 @@ describe('the timesheet', () => {
     const company = await createTestCompany();
     await checkIn(company.agent);
 
-    expect(await listTimesheetLines(company, { teamId: (await createTestTeam(company, [company.member])).id })).toEqual([]);
+    expect(await listTimesheetLines(company, { teamId: (await createTestTeam(company, [company.member])).id })).toEqual(
+      [],
+    );
   });
 
   it.each(['2027-01-10', '2028-01-12'])('refuses a period from 2027-01-11 to %s', async (toDate) => {

@@ -71,7 +71,9 @@ describe('planning shifts', () => {
   });
 
   it('refuses to repeat for more than a year', async () => {
-    const response = await postShift(await createTestCompany(), { repetition: { weekdays: [1], untilDate: '2028-02-01' } });
+    const response = await postShift(await createTestCompany(), {
+      repetition: { weekdays: [1], untilDate: '2028-02-01' },
+    });
 
     expect(response.status).toBe(400);
   });

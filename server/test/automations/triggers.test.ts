@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { checkIn, createTestSession, createTestShift } from '../factories/attendance.factory.ts';
 import { buildRule, buildStep, createTestAutomation, listRunsAfter } from '../factories/automation.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestContact } from '../factories/contact.factory.ts';
@@ -81,6 +82,10 @@ const TRIGGER_CASES = [
       changeConversation(company, { followUp: { dueAt: '2027-01-12T10:00:00.000Z', isConditional: false } }),
     delayMinutes: 90,
   },
+  { type: 'member.checked_in', causeTrigger: ({ member }) => checkIn(member) },
+  { type: 'member.checked_out', causeTrigger: ({ member }) => createTestSession(member) },
+  { type: 'member.late', causeTrigger: createTestShift, delayMinutes: 66 },
+  { type: 'member.check_out_missed', causeTrigger: ({ member }) => checkIn(member), delayMinutes: 14 * 60 + 59 },
   { type: 'contact.created', causeTrigger: createTestContact },
   {
     type: 'contact.stage_changed',

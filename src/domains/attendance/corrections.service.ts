@@ -1,6 +1,10 @@
 import { t } from 'i18next';
 import { showToast } from '@/components/overlays/toast.store';
-import { type AttendanceSession, createAttendanceCorrection, type NewAttendanceCorrection } from '@/infrastructure/api/generated';
+import {
+  type AttendanceSession,
+  createAttendanceCorrection,
+  type NewAttendanceCorrection,
+} from '@/infrastructure/api/generated';
 import { runMutation } from '@/infrastructure/cache/optimistic-mutation';
 
 /** Without `session`, the correction adds one that was never recorded. */

@@ -27,6 +27,11 @@ export function getDefaultCheckOutTime(checkInAt: string): Date {
 
 /** Returns the first time after `checkInAt` that has the hours and minutes of `clockTime`. */
 export function resolveCheckOutTime(checkInAt: Date, clockTime: Date): Date {
-  const sameDayTime = set(checkInAt, { hours: clockTime.getHours(), minutes: clockTime.getMinutes(), seconds: 0, milliseconds: 0 });
+  const sameDayTime = set(checkInAt, {
+    hours: clockTime.getHours(),
+    minutes: clockTime.getMinutes(),
+    seconds: 0,
+    milliseconds: 0,
+  });
   return sameDayTime > checkInAt ? sameDayTime : addDays(sameDayTime, 1);
 }

@@ -8,8 +8,18 @@ import { CheckedInMembersScreen } from './screens/checked-in-members.screen';
 
 export const attendanceRoutes: ScreenRoute[] = [
   { name: 'Attendance', component: AttendanceScreen, access: 'member', path: 'attendance' },
-  { name: 'AttendanceHistory', component: AttendanceHistoryScreen, access: 'member', path: 'attendance/members/:memberId' },
-  { name: 'AttendanceRecord', component: AttendanceRecordScreen, access: 'member', path: 'attendance/records/:recordId' },
+  {
+    name: 'AttendanceHistory',
+    component: AttendanceHistoryScreen,
+    access: 'member',
+    path: 'attendance/members/:memberId',
+  },
+  {
+    name: 'AttendanceRecord',
+    component: AttendanceRecordScreen,
+    access: 'member',
+    path: 'attendance/records/:recordId',
+  },
   { name: 'AttendanceCorrection', component: AttendanceCorrectionScreen, access: 'member' },
   { name: 'AttendanceReviews', component: AttendanceReviewsScreen, access: 'manager', path: 'attendance/reviews' },
   { name: 'CheckedInMembers', component: CheckedInMembersScreen, access: 'member', path: 'attendance/checked-in' },

@@ -35,7 +35,8 @@ export function formatLateness(t: TFunction, lateMinutes: number): string {
 export function getSessionAppearance(t: TFunction, session: AttendanceSession): Appearance {
   const { hasPendingCorrection, flag, lateMinutes, checkOutAt } = session;
   if (hasPendingCorrection) return getCorrectionAppearance(t, 'pending');
-  if (flag === 'missing_check_out') return { label: t('attendance.statuses.missing_check_out'), icon: 'moon', tone: 'warning' };
+  if (flag === 'missing_check_out')
+    return { label: t('attendance.statuses.missing_check_out'), icon: 'moon', tone: 'warning' };
   if (lateMinutes) return { label: formatLateness(t, lateMinutes), icon: 'alarm', tone: 'warning' };
 
   const appearance: Appearance = checkOutAt

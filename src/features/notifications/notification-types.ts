@@ -46,6 +46,14 @@ function getCalendarTarget(): NotificationTarget {
   return { name: 'Calendar', params: undefined };
 }
 
+function getAttendanceTarget(): NotificationTarget {
+  return { name: 'Attendance', params: { tab: 'me' } };
+}
+
+function getSessionTarget(recordId: string): NotificationTarget {
+  return { name: 'AttendanceRecord', params: { recordId } };
+}
+
 function getTicketTarget(ticketId: string): NotificationTarget {
   return { name: 'Ticket', params: { ticketId } };
 }
@@ -104,6 +112,15 @@ export const NOTIFICATION_DEFINITIONS: Record<NotificationType, NotificationDefi
   course_assigned: { category: 'learning', icon: 'school', tone: 'success', getTarget: getCourseTarget },
   course_due_soon: { category: 'learning', icon: 'school', tone: 'warning', getTarget: getCourseTarget },
   course_overdue: { category: 'learning', icon: 'school', tone: 'danger', getTarget: getCourseTarget },
+  check_out_missed: { category: 'attendance', icon: 'moon', tone: 'warning', getTarget: getAttendanceTarget },
+  member_check_out_missed: { category: 'attendance', icon: 'moon', tone: 'warning', getTarget: getSessionTarget },
+  correction_requested: { category: 'attendance', icon: 'hourglass', tone: 'violet', getTarget: getSessionTarget },
+  correction_approved: { category: 'attendance', icon: 'time', tone: 'success', getTarget: getSessionTarget },
+  correction_rejected: { category: 'attendance', icon: 'time', tone: 'danger', getTarget: getSessionTarget },
+  attendance_corrected: { category: 'attendance', icon: 'time', tone: 'violet', getTarget: getSessionTarget },
+  shift_added: { category: 'attendance', icon: 'time', tone: 'success', getTarget: getAttendanceTarget },
+  shift_changed: { category: 'attendance', icon: 'time', tone: 'warning', getTarget: getAttendanceTarget },
+  shift_removed: { category: 'attendance', icon: 'time', tone: 'danger', getTarget: getAttendanceTarget },
   follow_up_due: { category: 'inbox', icon: 'alarm', tone: 'warning', getTarget: getConversationTarget },
   delivery_failed: { category: 'inbox', icon: 'alert-circle', tone: 'danger', getTarget: getConversationTarget },
   channel_broken: { category: 'inbox', icon: 'warning', tone: 'danger' },

@@ -28,10 +28,12 @@ export const newCorrectionSchema = z
   )
   .meta({ id: 'NewAttendanceCorrection' });
 
-export const correctionReviewSchema = z.object({
-  status: z.enum(['approved', 'rejected']),
-  note: z.string().trim().max(MAX_TEXT_LENGTH).optional(),
-}).meta({ id: 'AttendanceCorrectionReview' });
+export const correctionReviewSchema = z
+  .object({
+    status: z.enum(['approved', 'rejected']),
+    note: z.string().trim().max(MAX_TEXT_LENGTH).optional(),
+  })
+  .meta({ id: 'AttendanceCorrectionReview' });
 
 export const correctionSchema = z
   .object({

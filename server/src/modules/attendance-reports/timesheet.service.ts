@@ -14,7 +14,18 @@ import {
   type TimesheetSession,
 } from './timesheet.repository.ts';
 
-const HEADERS = ['Name', 'Email', 'Date', 'Check-in', 'Check-out', 'Minutes', 'Hours', 'Minutes late', 'Status', 'Reason'];
+const HEADERS = [
+  'Name',
+  'Email',
+  'Date',
+  'Check-in',
+  'Check-out',
+  'Minutes',
+  'Hours',
+  'Minutes late',
+  'Status',
+  'Reason',
+];
 
 type TimesheetFormat = CsvFormat & { timeZone: string };
 

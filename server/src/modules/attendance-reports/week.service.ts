@@ -32,7 +32,9 @@ export async function getAttendanceWeek(context: RequestContext, query: WeekQuer
       sessions,
       workedMinutes: sumValues(sessions.filter(({ flag }) => flag === null).map(({ minutes }) => minutes ?? 0)),
       scheduledMinutes: sumValues(shifts.map(({ start, end }) => differenceInMinutes(end, start))),
-      missedShifts: shifts.filter(({ isMissed }) => isMissed).map(({ id, start, end }) => ({ id, memberId, start, end })),
+      missedShifts: shifts
+        .filter(({ isMissed }) => isMissed)
+        .map(({ id, start, end }) => ({ id, memberId, start, end })),
       requestedSessions: weekRequests.filter(({ checkInAt }) => getLocalDate(timeZone, checkInAt) === dayDate),
     };
   });

@@ -18,7 +18,12 @@ function getLateTime({ start }: Shift): Date {
 export function scheduleLatenessCheck(context: Context, shift: Shift): void {
   const runAt = getLateTime(shift);
   if (runAt <= context.clock.now()) return;
-  enqueueJob(context, checkLatenessJob, { shiftId: shift.id }, { runAt, jobKey: `${checkLatenessJob.name}:${shift.id}` });
+  enqueueJob(
+    context,
+    checkLatenessJob,
+    { shiftId: shift.id },
+    { runAt, jobKey: `${checkLatenessJob.name}:${shift.id}` },
+  );
 }
 
 export async function checkLateness(context: Context, shiftId: string): Promise<void> {

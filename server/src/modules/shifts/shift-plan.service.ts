@@ -56,7 +56,8 @@ function hasDuration({ start, end }: ShiftRow): boolean {
 }
 
 async function storeAllShifts(context: Context, timeZone: string, shifts: ShiftRow[]): Promise<void> {
-  if (!shifts.every(hasDuration)) throw new ApiError('invalid_input', 'startTime: skipped by a daylight saving change.');
+  if (!shifts.every(hasDuration))
+    throw new ApiError('invalid_input', 'startTime: skipped by a daylight saving change.');
   const storedShifts = await storeShifts(context, shifts);
   const refusedShift = shifts.find((shift) => !storedShifts.includes(shift));
   if (!refusedShift) return;
@@ -69,7 +70,12 @@ export async function getShiftPlan(context: Context, date: string | undefined): 
   const today = getLocalDate(timeZone, context.clock.now());
   const week = getWeekRange(date ?? today);
   const shifts = await selectPlannedShifts(context, convertToTimeRange(timeZone, week));
-  return { ...week, today, dates: listDates(week), shifts: shifts.map((shift) => convertToPlannedShift(timeZone, shift)) };
+  return {
+    ...week,
+    today,
+    dates: listDates(week),
+    shifts: shifts.map((shift) => convertToPlannedShift(timeZone, shift)),
+  };
 }
 
 /** Creates the shift and its repetitions, or none of them when one overlaps another shift. */
@@ -98,7 +104,11 @@ export async function updateShift(context: Context, shiftId: string, values: Shi
   await lockMember(context, shift.memberId);
   const { timeZone } = await lockMember(context, values.memberId);
   const isReassigned = values.memberId !== shift.memberId;
-  const updatedShift = { ...buildShiftRow(timeZone, values), id: shift.id, seriesId: isReassigned ? null : shift.seriesId };
+  const updatedShift = {
+    ...buildShiftRow(timeZone, values),
+    id: shift.id,
+    seriesId: isReassigned ? null : shift.seriesId,
+  };
   if (isDeepStrictEqual(updatedShift, shift)) return;
 
   await deleteShiftRows(context, [shift]);

@@ -2,7 +2,13 @@ import { subHours } from 'date-fns';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
-import { createPage, decodeCursor, type Page, type PageQuery, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
+import {
+  createPage,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+  timeCursorSchema,
+} from '../../infrastructure/http/pagination.ts';
 import type { TimeRange } from './company-days.ts';
 import type { Shift } from './shifts.schemas.ts';
 

@@ -51,7 +51,13 @@ const plannedShiftSchema = z
   .meta({ id: 'PlannedShift' });
 
 export const shiftPlanSchema = z
-  .object({ today: z.iso.date(), fromDate: z.iso.date(), toDate: z.iso.date(), dates: z.array(z.iso.date()), shifts: z.array(plannedShiftSchema) })
+  .object({
+    today: z.iso.date(),
+    fromDate: z.iso.date(),
+    toDate: z.iso.date(),
+    dates: z.array(z.iso.date()),
+    shifts: z.array(plannedShiftSchema),
+  })
   .meta({ id: 'ShiftPlan' });
 
 export const weekCopySchema = z.object({

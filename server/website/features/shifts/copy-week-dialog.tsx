@@ -19,7 +19,9 @@ export function CopyWeekDialog({ plan, team, onClose }: CopyWeekDialogProps): Re
     mutationFn: () => copyPreviousWeekShifts({ body: { date: plan.fromDate, teamId: team?.id } }),
     onSuccess: ({ data: { copiedCount, skippedCount } }) => {
       const copiedText = t('shifts.copy.copied', { count: copiedCount });
-      showSuccessToast(skippedCount > 0 ? `${copiedText}. ${t('shifts.copy.skipped', { count: skippedCount })}` : copiedText);
+      showSuccessToast(
+        skippedCount > 0 ? `${copiedText}. ${t('shifts.copy.skipped', { count: skippedCount })}` : copiedText,
+      );
       onClose();
     },
   });
@@ -27,7 +29,9 @@ export function CopyWeekDialog({ plan, team, onClose }: CopyWeekDialogProps): Re
   return (
     <ConfirmationDialog
       title={t('shifts.copy.title')}
-      description={team ? t('shifts.copy.teamDescription', { week, team: team.name }) : t('shifts.copy.description', { week })}
+      description={
+        team ? t('shifts.copy.teamDescription', { week, team: team.name }) : t('shifts.copy.description', { week })
+      }
       confirmLabel={t('shifts.copy.confirm')}
       isDestructive={false}
       mutation={mutation}

@@ -37,7 +37,11 @@ export function PlanGrid({ plan, members, filter: { team, searchText }, onOpenDr
         {searchText ? (
           <NoResults searchText={searchText} />
         ) : (
-          <EmptyState icon={IoPeople} title={t('shifts.emptyTeam.title')} description={t('shifts.emptyTeam.description')} />
+          <EmptyState
+            icon={IoPeople}
+            title={t('shifts.emptyTeam.title')}
+            description={t('shifts.emptyTeam.description')}
+          />
         )}
       </Paper>
     );
@@ -55,25 +59,47 @@ export function PlanGrid({ plan, members, filter: { team, searchText }, onOpenDr
           <thead>
             <tr>
               <th scope="col">
-                <Text size="sm" fw={600}>{t('shifts.memberCount', { count: matchingMembers.length })}</Text>
-                <Text size="xs" c="dimmed">{formatTotalHours(shifts)}</Text>
+                <Text size="sm" fw={600}>
+                  {t('shifts.memberCount', { count: matchingMembers.length })}
+                </Text>
+                <Text size="xs" c="dimmed">
+                  {formatTotalHours(shifts)}
+                </Text>
               </th>
               {plan.dates.map((date) => (
                 <th key={date} scope="col" aria-current={date === plan.today ? 'date' : undefined}>
-                  <Text size="sm" fw={600}>{formatPlanDate(date, { weekday: 'short', day: 'numeric' })}</Text>
-                  <Text size="xs" c="dimmed">{formatTotalHours(shifts.filter((shift) => shift.date === date))}</Text>
+                  <Text size="sm" fw={600}>
+                    {formatPlanDate(date, { weekday: 'short', day: 'numeric' })}
+                  </Text>
+                  <Text size="xs" c="dimmed">
+                    {formatTotalHours(shifts.filter((shift) => shift.date === date))}
+                  </Text>
                 </th>
               ))}
             </tr>
           </thead>
           <tbody>
             {matchingMembers.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE).map((member) => (
-              <PlanRow key={member.id} member={member} dates={plan.dates} shifts={shifts.filter(({ memberId }) => memberId === member.id)} onOpenDraft={onOpenDraft} />
+              <PlanRow
+                key={member.id}
+                member={member}
+                dates={plan.dates}
+                shifts={shifts.filter(({ memberId }) => memberId === member.id)}
+                onOpenDraft={onOpenDraft}
+              />
             ))}
           </tbody>
         </table>
       </Paper>
-      <Pagination mx="auto" hideWithOnePage withControls={false} size={44} total={pageCount} value={page} onChange={setSelectedPage} />
+      <Pagination
+        mx="auto"
+        hideWithOnePage
+        withControls={false}
+        size={44}
+        total={pageCount}
+        value={page}
+        onChange={setSelectedPage}
+      />
     </>
   );
 }

@@ -27,7 +27,12 @@ export function PlanRow({ member: { id, name }, dates, shifts, onOpenDraft }: Pl
 
   function renderShift(shift: PlannedShift): ReactElement {
     return (
-      <UnstyledButton key={shift.id} className={classes.shift} data-period={getShiftPeriod(shift)} onClick={() => onOpenDraft(shift)}>
+      <UnstyledButton
+        key={shift.id}
+        className={classes.shift}
+        data-period={getShiftPeriod(shift)}
+        onClick={() => onOpenDraft(shift)}
+      >
         {formatShiftTimes(shift)}
       </UnstyledButton>
     );

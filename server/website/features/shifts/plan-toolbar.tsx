@@ -52,11 +52,18 @@ export function PlanToolbar({ plan, filter, onChange }: PlanToolbarProps): React
       <Select
         aria-label={t('shifts.team')}
         w={{ base: '100%', xs: 180 }}
-        data={[{ value: ALL_TEAMS, label: t('shifts.allTeams') }, ...teams.map(({ id, name }) => ({ value: id, label: name }))]}
+        data={[
+          { value: ALL_TEAMS, label: t('shifts.allTeams') },
+          ...teams.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
         value={filter.team?.id ?? ALL_TEAMS}
         onChange={(teamId) => onChange({ ...filter, team: teams.find(({ id }) => id === teamId) })}
       />
-      <SearchField label={t('shifts.search')} value={filter.searchText} onChange={(searchText) => onChange({ ...filter, searchText })} />
+      <SearchField
+        label={t('shifts.search')}
+        value={filter.searchText}
+        onChange={(searchText) => onChange({ ...filter, searchText })}
+      />
     </Group>
   );
 }

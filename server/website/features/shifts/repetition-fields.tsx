@@ -25,7 +25,12 @@ export function RepetitionFields({ form }: { form: ShiftForm }): ReactElement {
               ))}
             </Group>
           </Checkbox.Group>
-          <TextInput type="date" label={t('shifts.form.untilDate')} min={form.values.date} {...form.getInputProps('untilDate')} />
+          <TextInput
+            type="date"
+            label={t('shifts.form.untilDate')}
+            min={form.values.date}
+            {...form.getInputProps('untilDate')}
+          />
         </>
       )}
     </>

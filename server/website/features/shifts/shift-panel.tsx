@@ -17,7 +17,14 @@ export function ShiftPanel({ draft, onClose }: { draft: ShiftDraft; onClose: () 
   const isOvernight = form.values.endTime !== '' && form.values.endTime <= form.values.startTime;
 
   if (isDeletionRequested && draft.id !== undefined) {
-    return <DeleteShiftDialog shiftId={draft.id} isRepeating={draft.isRepeating === true} onDeleted={onClose} onClose={() => setIsDeletionRequested(false)} />;
+    return (
+      <DeleteShiftDialog
+        shiftId={draft.id}
+        isRepeating={draft.isRepeating === true}
+        onDeleted={onClose}
+        onClose={() => setIsDeletionRequested(false)}
+      />
+    );
   }
 
   return (
@@ -46,7 +53,11 @@ export function ShiftPanel({ draft, onClose }: { draft: ShiftDraft; onClose: () 
       <TextInput type="date" label={t('shifts.form.date')} {...form.getInputProps('date')} />
       <Group grow align="flex-start">
         <TextInput type="time" label={t('shifts.form.startTime')} {...form.getInputProps('startTime')} />
-        <TextInput type="time" label={isOvernight ? t('shifts.form.endTimeNextDay') : t('shifts.form.endTime')} {...form.getInputProps('endTime')} />
+        <TextInput
+          type="time"
+          label={isOvernight ? t('shifts.form.endTimeNextDay') : t('shifts.form.endTime')}
+          {...form.getInputProps('endTime')}
+        />
       </Group>
       {isNew && <RepetitionFields form={form} />}
     </FormPanel>

@@ -33,7 +33,10 @@ export function ShiftsPage(): ReactElement {
         <Button variant="default" leftSection={<IoCopyOutline size={18} />} onClick={() => setIsCopyRequested(true)}>
           {t('shifts.copy.action')}
         </Button>
-        <Button leftSection={<IoAdd size={20} />} onClick={() => setDraft({ date: dates.includes(today) ? today : fromDate })}>
+        <Button
+          leftSection={<IoAdd size={20} />}
+          onClick={() => setDraft({ date: dates.includes(today) ? today : fromDate })}
+        >
           {t('shifts.add')}
         </Button>
       </>
@@ -41,7 +44,11 @@ export function ShiftsPage(): ReactElement {
   }
 
   return (
-    <Page title={t('shifts.title')} description={t('shifts.description', { timeZone })} actions={planResult.data && renderActions(planResult.data)}>
+    <Page
+      title={t('shifts.title')}
+      description={t('shifts.description', { timeZone })}
+      actions={planResult.data && renderActions(planResult.data)}
+    >
       <QueryView query={planResult}>
         {(plan) => (
           <>
@@ -49,7 +56,9 @@ export function ShiftsPage(): ReactElement {
             <QueryView query={membersResult}>
               {(members) => <PlanGrid plan={plan} members={members} filter={filter} onOpenDraft={setDraft} />}
             </QueryView>
-            {isCopyRequested && <CopyWeekDialog plan={plan} team={filter.team} onClose={() => setIsCopyRequested(false)} />}
+            {isCopyRequested && (
+              <CopyWeekDialog plan={plan} team={filter.team} onClose={() => setIsCopyRequested(false)} />
+            )}
           </>
         )}
       </QueryView>

@@ -29,7 +29,10 @@ function findOverlapDate(error: unknown): string | undefined {
   return response?.code === 'shift_overlap' ? String(response.details?.date) : undefined;
 }
 
-export function useShiftForm(draft: ShiftDraft, onSaved: () => void): { form: ShiftForm; mutation: MutationState; saveShift: () => void } {
+export function useShiftForm(
+  draft: ShiftDraft,
+  onSaved: () => void,
+): { form: ShiftForm; mutation: MutationState; saveShift: () => void } {
   const { t } = useTranslation();
   const [newId] = useState(() => createUuid());
   const { memberId = '', date, startTime = '09:00', endTime = '17:00' } = draft;
@@ -56,7 +59,8 @@ export function useShiftForm(draft: ShiftDraft, onSaved: () => void): { form: Sh
       date: requireValue,
       startTime: requireValue,
       endTime: requireValue,
-      weekdays: (weekdays, { isRepeating }) => (isRepeating && weekdays.length === 0 ? t('shifts.form.weekdayRequired') : null),
+      weekdays: (weekdays, { isRepeating }) =>
+        isRepeating && weekdays.length === 0 ? t('shifts.form.weekdayRequired') : null,
       untilDate: validateUntilDate,
     },
   });

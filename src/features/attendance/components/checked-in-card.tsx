@@ -39,7 +39,10 @@ export function CheckedInCard({ colleagues }: { colleagues: Member[] }): ReactEl
           onPress={() => navigation.navigate('CheckedInMembers')}
         />
       ) : (
-        <ListRow leading={<IconTile icon="people" tone="neutral" size={36} />} title={t('attendance.checkedIn.emptyTitle')} />
+        <ListRow
+          leading={<IconTile icon="people" tone="neutral" size={36} />}
+          title={t('attendance.checkedIn.emptyTitle')}
+        />
       )}
     </Card>
   );

@@ -60,14 +60,27 @@ export function CorrectionCard({ correction }: { correction: AttendanceCorrectio
       </Row>
       <AppText>{reason}</AppText>
       <Row gap="md" style={styles.comparison}>
-        <TimesColumn label={t('attendance.record.before')} color="text" checkInAt={correction.originalCheckInAt} checkOutAt={correction.originalCheckOutAt} />
+        <TimesColumn
+          label={t('attendance.record.before')}
+          color="text"
+          checkInAt={correction.originalCheckInAt}
+          checkOutAt={correction.originalCheckOutAt}
+        />
         <Icon name="arrow-forward" size={18} />
-        <TimesColumn label={t('attendance.record.after')} color="primary" checkInAt={correction.checkInAt} checkOutAt={correction.checkOutAt} />
+        <TimesColumn
+          label={t('attendance.record.after')}
+          color="primary"
+          checkInAt={correction.checkInAt}
+          checkOutAt={correction.checkOutAt}
+        />
       </Row>
       <Row style={styles.status}>
         <Pill {...getCorrectionAppearance(t, status)} />
         {reviewedAt && (
-          <AppText variant="bodySmall" color="textMuted">{`${getMemberName(reviewerId)} · ${formatDay(reviewedAt)}`}</AppText>
+          <AppText
+            variant="bodySmall"
+            color="textMuted"
+          >{`${getMemberName(reviewerId)} · ${formatDay(reviewedAt)}`}</AppText>
         )}
       </Row>
       {reviewNote !== null && <AppText>{reviewNote}</AppText>}

@@ -59,7 +59,11 @@ export function OwnAttendance({ today }: { today: AttendanceToday }): ReactEleme
         {(week) => (
           <Card hasDividers>
             <WeekChart title={t('attendance.periods.thisWeek')} week={week} todayDate={today.date} />
-            <ListRow title={t('attendance.week.openHistory')} hasChevron onPress={() => navigation.navigate('AttendanceHistory', { memberId })} />
+            <ListRow
+              title={t('attendance.week.openHistory')}
+              hasChevron
+              onPress={() => navigation.navigate('AttendanceHistory', { memberId })}
+            />
           </Card>
         )}
       </CardQueryView>

@@ -20,7 +20,12 @@ export function PeriodStepper({ period, label, canStepForward, onStep }: PeriodS
       <AppText variant="heading" aria-live="polite" isCentered isFlexible>
         {label}
       </AppText>
-      <IconButton icon="chevron-forward" label={t(`attendance.next.${period}`)} isDisabled={!canStepForward} onPress={() => onStep(1)} />
+      <IconButton
+        icon="chevron-forward"
+        label={t(`attendance.next.${period}`)}
+        isDisabled={!canStepForward}
+        onPress={() => onStep(1)}
+      />
     </Row>
   );
 }

@@ -33,16 +33,36 @@ export function ReviewActions({ correctionId }: { correctionId: string }): React
   }
 
   function rejectCorrection(): void {
-    startRejection(() => submitReview({ status: 'rejected', note }).catch((error: unknown) => setErrorText(getErrorText(error))));
+    startRejection(() =>
+      submitReview({ status: 'rejected', note }).catch((error: unknown) => setErrorText(getErrorText(error))),
+    );
   }
 
   return (
     <Row>
-      <Button variant="secondary" label={t('attendance.review.reject')} isFlexible isDisabled={isApproving} onPress={rejectionSheet.openSheet} />
+      <Button
+        variant="secondary"
+        label={t('attendance.review.reject')}
+        isFlexible
+        isDisabled={isApproving}
+        onPress={rejectionSheet.openSheet}
+      />
       <Button label={t('attendance.review.approve')} isFlexible isLoading={isApproving} onPress={approveCorrection} />
       <Sheet {...rejectionSheet.controlProps} title={t('attendance.review.rejectionTitle')}>
-        <TextField label={t('attendance.review.note')} value={note} onChangeText={setNote} errorMessage={errorText} maxLength={MAX_NOTE_LENGTH} multiline />
-        <Button variant="destructive" label={t('attendance.review.confirmRejection')} isLoading={isRejecting} onPress={rejectCorrection} />
+        <TextField
+          label={t('attendance.review.note')}
+          value={note}
+          onChangeText={setNote}
+          errorMessage={errorText}
+          maxLength={MAX_NOTE_LENGTH}
+          multiline
+        />
+        <Button
+          variant="destructive"
+          label={t('attendance.review.confirmRejection')}
+          isLoading={isRejecting}
+          onPress={rejectCorrection}
+        />
       </Sheet>
     </Row>
   );

@@ -24,7 +24,9 @@ export function SessionRow({ session }: { session: AttendanceSession }): ReactEl
       title={formatSessionTimes(session)}
       subtitle={label}
       trailing={
-        session.flag !== 'missing_check_out' && <AppText weight="semibold">{formatHoursAndMinutes(workedMinutes)}</AppText>
+        session.flag !== 'missing_check_out' && (
+          <AppText weight="semibold">{formatHoursAndMinutes(workedMinutes)}</AppText>
+        )
       }
       hasChevron
       onPress={() => navigation.navigate('AttendanceRecord', { recordId: session.id })}

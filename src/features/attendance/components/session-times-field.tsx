@@ -45,7 +45,16 @@ export function SessionTimesField({ times, errorMessage, onChange }: SessionTime
       setEditedPart(part);
       sheet.openSheet();
     }
-    return <ListRow icon={PART_ICONS[part]} title={t(`attendance.form.${part}`)} subtitle={subtitle} value={value} hasChevron onPress={openPicker} />;
+    return (
+      <ListRow
+        icon={PART_ICONS[part]}
+        title={t(`attendance.form.${part}`)}
+        subtitle={subtitle}
+        value={value}
+        hasChevron
+        onPress={openPicker}
+      />
+    );
   }
 
   return (
@@ -53,12 +62,19 @@ export function SessionTimesField({ times, errorMessage, onChange }: SessionTime
       <Card hasDividers>
         {renderRow('day', formatWeekdayDate(checkInAt))}
         {renderRow('checkIn', formatTime(checkInAt))}
-        {checkOutAt && renderRow('checkOut', formatTime(checkOutAt), isSameDay(checkInAt, checkOutAt) ? undefined : t('attendance.form.nextDay'))}
+        {checkOutAt &&
+          renderRow(
+            'checkOut',
+            formatTime(checkOutAt),
+            isSameDay(checkInAt, checkOutAt) ? undefined : t('attendance.form.nextDay'),
+          )}
         {checkOutAt && (
           <ListRow
             icon="time-outline"
             title={t('attendance.history.total')}
-            trailing={<AppText weight="semibold">{formatHoursAndMinutes(differenceInMinutes(checkOutAt, checkInAt))}</AppText>}
+            trailing={
+              <AppText weight="semibold">{formatHoursAndMinutes(differenceInMinutes(checkOutAt, checkInAt))}</AppText>
+            }
           />
         )}
       </Card>
@@ -69,7 +85,9 @@ export function SessionTimesField({ times, errorMessage, onChange }: SessionTime
         mode={editedPart === 'day' ? 'date' : 'time'}
         maxDate={new Date()}
         initialValue={editedPart === 'checkOut' && checkOutAt ? checkOutAt : checkInAt}
-        onSelect={(value) => (editedPart === 'checkOut' ? changeTimes(checkInAt, value) : changeTimes(value, checkOutAt))}
+        onSelect={(value) =>
+          editedPart === 'checkOut' ? changeTimes(checkInAt, value) : changeTimes(value, checkOutAt)
+        }
       />
     </Column>
   );

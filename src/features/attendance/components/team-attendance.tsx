@@ -94,7 +94,10 @@ export function TeamAttendance({ todayDate, team, onSelectTeam }: TeamAttendance
       <OptionSheet
         {...teamSheet.controlProps}
         title={t('attendance.tabs.team')}
-        options={[{ value: ALL_TEAMS, label: t('attendance.team.allTeams') }, ...teams.map(({ id, name }) => ({ value: id, label: name }))]}
+        options={[
+          { value: ALL_TEAMS, label: t('attendance.team.allTeams') },
+          ...teams.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
         selectedValue={team?.id ?? ALL_TEAMS}
         onSelect={(teamId) => onSelectTeam(teams.find(({ id }) => id === teamId))}
       />

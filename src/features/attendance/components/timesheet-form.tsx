@@ -68,7 +68,12 @@ export function TimesheetForm({ todayDate, team, onDone }: TimesheetFormProps): 
         ))}
       </Card>
       <FieldError message={errorText} />
-      <Button label={t('attendance.timesheet.action')} icon="share-outline" isLoading={isExporting} onPress={() => startExport(shareTimesheet)} />
+      <Button
+        label={t('attendance.timesheet.action')}
+        icon="share-outline"
+        isLoading={isExporting}
+        onPress={() => startExport(shareTimesheet)}
+      />
     </>
   );
 }

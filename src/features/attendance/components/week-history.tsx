@@ -48,9 +48,12 @@ export function WeekHistory({ memberId, todayDate, initialDate, onAddSession }: 
             <Card hasDividers>
               <WeekChart title={t('attendance.history.total')} week={week} todayDate={todayDate} />
             </Card>
-            {week.days.filter(hasRecords).reverse().map((day) => (
-              <DaySection key={day.date} day={day} />
-            ))}
+            {week.days
+              .filter(hasRecords)
+              .reverse()
+              .map((day) => (
+                <DaySection key={day.date} day={day} />
+              ))}
             {!week.days.some(hasRecords) && (
               <EmptyState
                 icon="time"

@@ -22,7 +22,9 @@ export function AttendanceCorrectionScreen({ route }: ScreenProps<'AttendanceCor
   return (
     <Screen
       background="surface"
-      header={<DetailHeader title={route.params.session ? t('attendance.form.editTitle') : t('attendance.form.addTitle')} />}
+      header={
+        <DetailHeader title={route.params.session ? t('attendance.form.editTitle') : t('attendance.form.addTitle')} />
+      }
       footer={<Button label={submitLabel} isLoading={form.formState.isSubmitting} onPress={submitForm} />}
     >
       <ScrollContent>

@@ -26,11 +26,20 @@ export function AttendanceHistoryScreen({ route, navigation }: ScreenProps<'Atte
     navigation.navigate('AttendanceCorrection', { memberId });
   }
 
-  const addButton = <IconButton variant="filled" icon="add" label={t('attendance.form.addTitle')} onPress={openSessionForm} />;
+  const addButton = (
+    <IconButton variant="filled" icon="add" label={t('attendance.form.addTitle')} onPress={openSessionForm} />
+  );
   return (
     <Screen header={<DetailHeader title={title} actions={addButton} />}>
       <QueryView query={query} skeleton={<AttendanceSkeleton />} errorTitle={t('attendance.loadError')}>
-        {({ date }) => <WeekHistory memberId={memberId} todayDate={date} initialDate={linkedDate ?? date} onAddSession={openSessionForm} />}
+        {({ date }) => (
+          <WeekHistory
+            memberId={memberId}
+            todayDate={date}
+            initialDate={linkedDate ?? date}
+            onAddSession={openSessionForm}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -21,7 +21,14 @@ export function AttendanceReviewsScreen(): ReactElement {
         query={query}
         errorTitle={t('attendance.loadError')}
         contentContainerStyle={styles.gutters}
-        emptyState={<EmptyState icon="checkmark-done" tone="success" title={t('attendance.reviews.emptyTitle')} message={t('attendance.reviews.emptyMessage')} />}
+        emptyState={
+          <EmptyState
+            icon="checkmark-done"
+            tone="success"
+            title={t('attendance.reviews.emptyTitle')}
+            message={t('attendance.reviews.emptyMessage')}
+          />
+        }
         renderItem={({ item, index }) => (
           <CardListItem index={index} itemCount={query.data?.items.length ?? 0}>
             <ReviewItemRow item={item} />

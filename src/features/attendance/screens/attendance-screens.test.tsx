@@ -181,7 +181,9 @@ describe('corrections', () => {
   }
 
   async function submitForm(reason) {
-    await renderScreen(AttendanceCorrectionScreen, { params: { memberId: CURRENT_MEMBER_ID, session: buildSession() } });
+    await renderScreen(AttendanceCorrectionScreen, {
+      params: { memberId: CURRENT_MEMBER_ID, session: buildSession() },
+    });
     fireEvent.changeText(await screen.findByLabelText('Reason'), reason);
     fireEvent.press(screen.getByText('Send for approval'));
   }

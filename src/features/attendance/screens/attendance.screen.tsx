@@ -32,7 +32,12 @@ export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'
   const isTeamTab = isManager && route.params?.tab === 'team';
 
   const exportButton = isTeamTab && query.data && (
-    <IconButton variant="outlined" icon="download-outline" label={t('attendance.timesheet.title')} onPress={exportSheet.openSheet} />
+    <IconButton
+      variant="outlined"
+      icon="download-outline"
+      label={t('attendance.timesheet.title')}
+      onPress={exportSheet.openSheet}
+    />
   );
 
   function renderTab(today: AttendanceToday): ReactElement {

@@ -32,7 +32,13 @@ export function CheckedInMembersScreen(): ReactElement {
 
   function renderList(colleagues: Member[]): ReactElement {
     if (colleagues.length === 0) {
-      return <EmptyState icon="people" title={t('attendance.checkedIn.emptyTitle')} message={t('attendance.checkedIn.emptyMessage')} />;
+      return (
+        <EmptyState
+          icon="people"
+          title={t('attendance.checkedIn.emptyTitle')}
+          message={t('attendance.checkedIn.emptyMessage')}
+        />
+      );
     }
     return (
       <FlashList

@@ -39,7 +39,8 @@ export const en = {
     action: 'Copy last week',
     title: 'Copy last week’s shifts?',
     description: 'Everyone’s shifts from the week before are added to {{week}}. Any that would overlap are skipped.',
-    teamDescription: 'The shifts of {{team}} from the week before are added to {{week}}. Any that would overlap are skipped.',
+    teamDescription:
+      'The shifts of {{team}} from the week before are added to {{week}}. Any that would overlap are skipped.',
     confirm: 'Copy shifts',
     copied_zero: 'There was nothing new to copy',
     copied_one: '{{count}} shift copied',
