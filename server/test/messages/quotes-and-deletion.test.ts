@@ -52,6 +52,20 @@ describe('a page with maxSequence', () => {
 });
 
 describe('deleting a reply', () => {
+  it("restores waitingSince when it was the customer's only answer", async () => {
+    await company.agent.client.delete(replyPath);
+
+    expect((await company.agent.client.get(conversation.path)).body.waitingSince).toBe('2027-01-12T09:00:00.000Z');
+  });
+
+  it('leaves waitingSince null while another reply remains', async () => {
+    await sendTestReply(company.manager, conversation);
+
+    await company.agent.client.delete(replyPath);
+
+    expect((await company.agent.client.get(conversation.path)).body.waitingSince).toBeNull();
+  });
+
   it('sends the visitor the message without its text', async () => {
     const event = waitForEvent(await conversation.visitor.connectSocket(), 'message:updated');
 

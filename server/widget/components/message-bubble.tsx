@@ -4,6 +4,7 @@ import { formatTime } from '../date-format.ts';
 import type { VisitorMessage } from '../generated/index.ts';
 import { texts } from '../translations/locale.ts';
 import { Icon } from './icon.tsx';
+import { LinkedText } from './linked-text.tsx';
 import { MessageAttachment } from './message-attachment.tsx';
 import { MessageQuote } from './message-quote.tsx';
 
@@ -38,7 +39,7 @@ export function MessageBubble({ token, message, isHighlighted, onJumpToMessage }
         <MessageAttachment key={attachment.storageKey} token={token} attachment={attachment} />
       ))}
       <p class="bubble-body" dir="auto">
-        {deletedAt ? texts.messageDeleted : message.body}
+        {deletedAt ? texts.messageDeleted : <LinkedText text={message.body} />}
       </p>
       <p class="bubble-footer">
         {message.authorName && `${message.authorName} · `}

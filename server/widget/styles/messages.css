@@ -55,6 +55,10 @@
   white-space: pre-wrap;
 }
 
+.bubble-body a {
+  color: inherit;
+}
+
 .bubble-footer {
   display: flex;
   gap: 4px;

@@ -17,8 +17,8 @@ export class Broadcaster {
 
   constructor(socketServer: Server) {
     this.#socketServer = socketServer;
-    socketServer.on(BATCH_EVENT_NAME, (broadcasts: Broadcast[]) => {
-      for (const broadcast of broadcasts) this.#emitLocally(broadcast);
+    socketServer.on(BATCH_EVENT_NAME, (batch: string) => {
+      for (const broadcast of JSON.parse(batch) as Broadcast[]) this.#emitLocally(broadcast);
     });
   }
 
@@ -30,7 +30,8 @@ export class Broadcaster {
 
   flushBatch(): void {
     const broadcasts = this.#pendingBroadcasts.splice(0);
-    if (broadcasts.length > 0) this.#socketServer.serverSideEmit(BATCH_EVENT_NAME, broadcasts);
+    // The adapter encodes a large object with MessagePack, which would turn undefined into null.
+    if (broadcasts.length > 0) this.#socketServer.serverSideEmit(BATCH_EVENT_NAME, JSON.stringify(broadcasts));
   }
 
   #emitLocally({ namespace, rooms, eventName, payload }: Broadcast): void {

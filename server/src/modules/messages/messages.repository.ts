@@ -151,3 +151,21 @@ export function incrementQuotingMessageVersions(
     .returning(messageColumns)
     .execute();
 }
+
+/** Returns the first customer message that no remaining reply of a member follows. */
+export function findFirstUnansweredMessage(
+  context: Context,
+  conversationId: string,
+): Promise<CustomerMessage | undefined> {
+  const lastReplySequence = sql<number>`(
+    select coalesce(max(sequence), 0) from customer_messages
+    where conversation_id = ${conversationId} and author_id is not null and deleted_at is null
+  )`;
+  return buildMessageQuery(context)
+    .where('conversationId', '=', conversationId)
+    .where('direction', '=', 'in')
+    .where('sequence', '>', lastReplySequence)
+    .orderBy('sequence')
+    .limit(1)
+    .executeTakeFirst();
+}

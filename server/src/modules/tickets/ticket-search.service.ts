@@ -41,9 +41,10 @@ export async function searchTickets(context: RequestContext, query: TicketSearch
   const ticketIds = matches.map(({ ticketId }) => ticketId);
   const tickets = await selectTicketViews(context, ticketIds);
 
-  const items = matches.flatMap(({ id, ticketId, text, visibility }) => {
+  const items = matches.flatMap(({ ticketId, text, visibility }) => {
     const ticket = tickets.find((candidate) => candidate.id === ticketId);
-    return ticket ? { id, ticket, visibility, excerpt: createExcerpt(text, query.term) } : [];
+    // With the ticket's id, a client drops the match that a later page has for the same ticket.
+    return ticket ? { id: ticket.id, ticket, visibility, excerpt: createExcerpt(text, query.term) } : [];
   });
   return { items, nextCursor: textPage.nextCursor };
 }
