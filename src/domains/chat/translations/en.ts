@@ -16,6 +16,12 @@ export const en = {
   inactivePeer: '{{name}} is no longer active and can’t receive messages.',
   empty: { title: 'No chats yet', message: 'Message a colleague, or start a group for your team.' },
   emptyThread: { title: 'No messages yet', message: 'Say hello to {{name}}. Only the two of you can read this chat.' },
+  failedMessages: {
+    banner_one: '{{count}} message wasn’t sent.',
+    banner_other: '{{count}} messages weren’t sent.',
+    title: 'Unsent messages',
+    unavailableThread: 'Chat not available',
+  },
   picker: { search: 'Search people and groups', noMatches: 'No person or group has that name' },
   search: {
     placeholder: 'Search people and messages',

@@ -19,6 +19,12 @@ export const es: TranslationOf<typeof en> = {
   inactivePeer: 'La cuenta de {{name}} está inactiva y no puede recibir mensajes.',
   empty: { title: 'Aún no hay chats', message: 'Escribe a alguien del equipo o crea un grupo.' },
   emptyThread: { title: 'Aún no hay mensajes', message: 'Saluda a {{name}}. Nadie más puede leer este chat.' },
+  failedMessages: {
+    banner_one: '{{count}} mensaje no se envió.',
+    banner_other: '{{count}} mensajes no se enviaron.',
+    title: 'Mensajes sin enviar',
+    unavailableThread: 'Chat no disponible',
+  },
   picker: { search: 'Buscar personas y grupos', noMatches: 'No hay personas ni grupos con ese nombre' },
   search: {
     placeholder: 'Buscar personas y mensajes',

@@ -11,6 +11,7 @@ import { createChatListQuery } from '@/domains/chat/chat-queries';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
 import { ChatListItem } from '../list/chat-list-item';
+import { FailedMessagesBanner } from '../list/failed-messages-banner';
 import { useStyles } from './chat-list.styles';
 
 export function ChatListScreen(): ReactElement {
@@ -32,6 +33,7 @@ export function ChatListScreen(): ReactElement {
       <Row style={styles.searchBar}>
         <SearchButton label={t('chat.search.placeholder')} onPress={() => navigation.navigate('ChatSearch')} />
       </Row>
+      <FailedMessagesBanner />
       <PaginatedList
         query={threadsQuery}
         renderItem={({ item }) => <ChatListItem thread={item} />}

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildChatGroup,
   buildChatMessage,
@@ -11,6 +11,8 @@ import { buildPage } from '@test/factories/page.factory';
 import { createErrorResponse } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
 import { server } from '@test/test-session';
+import { createOutboxService, enqueueOutboxEntry } from '@/infrastructure/outbox/outbox.service';
+import { chatMessageOutboxKind } from '../chat-messages.service';
 import { chatRealtimeService } from '../chat-realtime.service';
 import { ChatDetailsScreen } from './chat-details.screen';
 import { ChatListScreen } from './chat-list.screen';
@@ -55,6 +57,15 @@ describe('the chat list', () => {
     await server.sockets.replayEvents(['message:new', buildChatMessage({ threadId: group.id })]);
 
     expect(await screen.findByLabelText(/^Showroom team, 2 unread/)).toBeTruthy();
+  });
+
+  it('keeps an unsent message reachable after the member loses access to its thread', async () => {
+    await renderScreen(ChatListScreen, { services: [createOutboxService([chatMessageOutboxKind])] });
+    await act(() => enqueueOutboxEntry(chatMessageOutboxKind, buildChatGroup().id, { body: 'Van is booked' }));
+
+    fireEvent.press(await screen.findByText('Show'));
+
+    expect(await screen.findByText('Van is booked')).toBeTruthy();
   });
 
   it('marks a colleague who is online', async () => {
