@@ -17,6 +17,7 @@ export function createLinkingOptions(): LinkingOptions<StackParams> {
             Home: '',
             Inbox: 'inbox',
             Calendar: 'schedule',
+            Chat: 'chat',
             Helpdesk: 'helpdesk',
             More: 'more',
           },
