@@ -28,6 +28,7 @@ const expoEnvironment = {
 
 console.log(`App in a browser  http://${HOST}:${PREVIEW_PORT}`);
 console.log(`Metro for phones  http://${HOST}:${METRO_PORT}`);
+console.log(`Company website   http://${HOST}:${PORT}/web/`);
 console.log(`Sample shop       http://${HOST}:${PORT}/dev/shop\n`);
 
 const { result } = concurrently(

@@ -49,6 +49,7 @@ export default async function startServers() {
       HOST: '127.0.0.1',
       PORT: String(port),
       PUBLIC_URL: process.env.E2E_API_URL,
+      EMAIL_LINKS_PER_ADDRESS: UNLIMITED,
       LOGIN_ATTEMPTS_PER_ADDRESS: UNLIMITED,
       WEBCHAT_SESSIONS_PER_ADDRESS: UNLIMITED,
     },

@@ -20,7 +20,9 @@ import { seedEmptyDatabase } from './seed/seed.ts';
 const isTemporary = process.argv.includes('--temporary-database');
 
 function printStartupSummary(publicUrl: string): void {
-  console.log(`\nAPI          ${publicUrl}\nDev page     ${publicUrl}/dev\n\nTest logins`);
+  console.log(
+    `\nAPI          ${publicUrl}\nWebsite      ${publicUrl}/web/\nDev page     ${publicUrl}/dev\n\nTest logins`,
+  );
   for (const { role, email, password, note = '' } of logins) {
     console.log(`  ${role.padEnd(8)} ${email.padEnd(28)} ${password}  ${note}`);
   }

@@ -2,6 +2,10 @@ import { errorsTranslations } from './api/translations/index.ts';
 import { commonTranslations } from './components/translations/index.ts';
 import { authTranslations } from './features/auth/translations/index.ts';
 import { documentsTranslations } from './features/documents/translations/index.ts';
+import { overviewTranslations } from './features/overview/translations/index.ts';
+import { teamsTranslations } from './features/teams/translations/index.ts';
+import { channelsTranslations } from './features/channels/translations/index.ts';
+import { companyTranslations } from './features/company/translations/index.ts';
 import { membersTranslations } from './features/members/translations/index.ts';
 import { shiftsTranslations } from './features/shifts/translations/index.ts';
 import { shellTranslations } from './shell/translations/index.ts';
@@ -12,6 +16,10 @@ export const translations = {
   errors: errorsTranslations,
   shell: shellTranslations,
   auth: authTranslations,
+  overview: overviewTranslations,
+  teams: teamsTranslations,
+  channels: channelsTranslations,
+  company: companyTranslations,
   members: membersTranslations,
   documents: documentsTranslations,
   shifts: shiftsTranslations,

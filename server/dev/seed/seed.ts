@@ -13,6 +13,7 @@ import { seedConversations } from './conversations.seed.ts';
 import { seedDeletionRequests } from './deletion-requests.seed.ts';
 import { seedDocuments } from './documents.seed.ts';
 import { seedEmail } from './email.seed.ts';
+import { seedInvitations } from './invitations.seed.ts';
 import { seedNotes } from './notes.seed.ts';
 import { seedInboxTriage } from './inbox-triage.seed.ts';
 import { seedRatings } from './ratings.seed.ts';
@@ -23,6 +24,7 @@ import { seedWhatsapp } from './whatsapp.seed.ts';
 /** Each step calls the real services, and may use what the steps before it created. */
 const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   // One step per line, in the order in which they run.
+  seedInvitations,
   seedBusinessHours,
   seedAttendance,
   seedConversations,

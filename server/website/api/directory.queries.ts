@@ -1,13 +1,15 @@
 import { queryOptions } from '@tanstack/react-query';
-import { listMembers, listTeams } from '../generated/index.ts';
+import { listMembers, listTeams, type Member, type Team } from '../generated/index.ts';
 import { fetchAllPages } from './pagination.ts';
 
-export const membersQuery = queryOptions({
-  queryKey: ['members'],
-  queryFn: () => fetchAllPages((query) => listMembers({ query })),
-});
+export function fetchMembers(): Promise<Member[]> {
+  return fetchAllPages((query) => listMembers({ query }));
+}
 
-export const teamsQuery = queryOptions({
-  queryKey: ['teams'],
-  queryFn: () => fetchAllPages((query) => listTeams({ query })),
-});
+export function fetchTeams(): Promise<Team[]> {
+  return fetchAllPages((query) => listTeams({ query }));
+}
+
+export const membersQuery = queryOptions({ queryKey: ['members'], queryFn: fetchMembers });
+
+export const teamsQuery = queryOptions({ queryKey: ['teams'], queryFn: fetchTeams });

@@ -1,5 +1,12 @@
 import { queryOptions } from '@tanstack/react-query';
-import { type BrowserSession, logOutBrowser, refreshBrowserSession, selectBrowserCompany } from '../generated/index.ts';
+import {
+  type BrowserSession,
+  type Credentials,
+  logInBrowser,
+  logOutBrowser,
+  refreshBrowserSession,
+  selectBrowserCompany,
+} from '../generated/index.ts';
 import { accountQueryClient } from './query-client.ts';
 
 /** Null when signed out. It refetches on focus, which picks up a sign-out or a company switch in another tab. */
@@ -22,6 +29,10 @@ export async function setSession(session: BrowserSession | null): Promise<void> 
 /** Concurrent callers share one request. */
 export function refreshSession(): Promise<BrowserSession | null> {
   return accountQueryClient.fetchQuery(sessionQuery);
+}
+
+export async function signIn(credentials: Credentials): Promise<void> {
+  await setSession((await logInBrowser({ body: credentials })).data);
 }
 
 export async function switchCompany(companyId: string): Promise<void> {

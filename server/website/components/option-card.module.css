@@ -10,3 +10,7 @@
   border-color: var(--kontor-primary);
   background: var(--kontor-primary-tint);
 }
+
+.indicator:not([data-checked]) {
+  border-color: var(--kontor-text-muted);
+}

@@ -13,7 +13,7 @@ export function OptionCard({ value, label, description }: OptionCardProps): Reac
   return (
     <Radio.Card value={value} className={classes.card}>
       <Group gap="sm" wrap="nowrap">
-        <Radio.Indicator />
+        <Radio.Indicator className={classes.indicator} />
         <div>
           <Text size="sm" fw={600}>
             {label}

@@ -7,6 +7,10 @@ export function showSuccessToast(message: string): void {
   notifications.show({ ...TOAST_PROPS, message, color: 'success', role: 'status' });
 }
 
+export function showFailureToast(message: string): void {
+  notifications.show({ ...TOAST_PROPS, message, color: 'danger' });
+}
+
 export function showErrorToast(error: unknown): void {
-  notifications.show({ ...TOAST_PROPS, message: getErrorText(error), color: 'danger' });
+  showFailureToast(getErrorText(error));
 }

@@ -1,12 +1,13 @@
 import { Box, Menu, Text, UnstyledButton } from '@mantine/core';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoCheckmark, IoChevronDown } from 'react-icons/io5';
-import { useNavigate } from 'react-router';
+import { IoAdd, IoCheckmark, IoChevronDown } from 'react-icons/io5';
+import { Link, useNavigate } from 'react-router';
 import { useProfile } from '../api/profile-context.ts';
 import { accountQueryClient } from '../api/query-client.ts';
 import { switchCompany } from '../api/session.ts';
+import { signUpStatusQuery } from '../api/sign-up-status.query.ts';
 import { Logo } from '../components/logo.tsx';
 import { Person } from '../components/person.tsx';
 import { showErrorToast } from '../components/toasts.ts';
@@ -16,6 +17,7 @@ export function CompanyMenu(): ReactElement {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const { company, companies } = useProfile();
+  const { data: signUpStatus } = useQuery(signUpStatusQuery);
   const switchMutation = useMutation(
     { mutationFn: switchCompany, onSuccess: () => navigate('/'), onError: showErrorToast },
     accountQueryClient,
@@ -46,6 +48,14 @@ export function CompanyMenu(): ReactElement {
             <Person id={id} name={name} detail={t(`common.roles.${role}`)} size={32} />
           </Menu.Item>
         ))}
+        {signUpStatus?.isOpen && (
+          <>
+            <Menu.Divider />
+            <Menu.Item component={Link} to="/companies/new" leftSection={<IoAdd size={20} />}>
+              {t('shell.createCompany')}
+            </Menu.Item>
+          </>
+        )}
       </Menu.Dropdown>
     </Menu>
   );

@@ -42,19 +42,25 @@ export const channelSchema = z
 /** Absent `credentials` keep the stored ones; a new or disconnected channel has none to keep. */
 export const channelInputSchema = z
   .discriminatedUnion('type', [
-    z.object({ type: z.literal('webchat'), name: nameSchema, settings: webchatSettingsSchema }),
-    z.object({
-      type: z.literal('email'),
-      name: nameSchema,
-      settings: emailSettingsSchema,
-      credentials: emailCredentialsSchema.optional(),
-    }),
-    z.object({
-      type: z.literal('whatsapp'),
-      name: nameSchema,
-      settings: whatsappSettingsSchema,
-      credentials: whatsappCredentialsSchema.optional(),
-    }),
+    z
+      .object({ type: z.literal('webchat'), name: nameSchema, settings: webchatSettingsSchema })
+      .meta({ id: 'WebchatChannelInput' }),
+    z
+      .object({
+        type: z.literal('email'),
+        name: nameSchema,
+        settings: emailSettingsSchema,
+        credentials: emailCredentialsSchema.optional(),
+      })
+      .meta({ id: 'EmailChannelInput' }),
+    z
+      .object({
+        type: z.literal('whatsapp'),
+        name: nameSchema,
+        settings: whatsappSettingsSchema,
+        credentials: whatsappCredentialsSchema.optional(),
+      })
+      .meta({ id: 'WhatsappChannelInput' }),
   ])
   .meta({ id: 'ChannelInput' });
 

@@ -10,6 +10,13 @@ export const es: TranslationOf<typeof en> = {
   forbidden: 'Tu rol no permite hacer esto.',
   not_found: 'Esto ya no está disponible.',
   last_admin: 'Una empresa necesita al menos un administrador activo. Nombra antes a otra persona.',
+  sign_up_closed: 'Aquí no se pueden crear empresas. Pide una invitación a tu administrador.',
+  account_exists: 'Este correo ya tiene una cuenta. Inicia sesión para crear una empresa.',
+  link_expired:
+    'El enlace ha caducado o ya se ha usado. Pide otro enlace, o inicia sesión si ya completaste este paso.',
+  invitation_expired: 'Pide una invitación nueva a tu administrador',
+  invitation_used: 'Esta invitación ya se ha aceptado. Inicia sesión con tu correo y tu contraseña.',
+  team_name_conflict: 'Ya hay otro equipo con este nombre.',
   payload_too_large: 'Es demasiado grande para guardarlo.',
   file_too_large: 'Los archivos pueden ocupar hasta 50 MB.',
   document_name_conflict: 'Esa carpeta ya tiene un documento con este nombre.',

@@ -1,15 +1,15 @@
-import { Anchor, Button, Stack } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoChevronForward } from 'react-icons/io5';
 import { Navigate, useOutletContext } from 'react-router';
-import { signOut, switchCompany } from '../../api/session.ts';
+import { switchCompany } from '../../api/session.ts';
 import { CardPage } from '../../components/card-page.tsx';
 import { ErrorAlert } from '../../components/error-alert.tsx';
 import { Person } from '../../components/person.tsx';
-import { showErrorToast } from '../../components/toasts.ts';
 import type { BrowserSession } from '../../generated/index.ts';
+import { SignOutLink } from './footer-links.tsx';
 import { useReturnPath } from './use-return-path.hook.ts';
 
 export function CompanyPickerPage(): ReactElement {
@@ -17,17 +17,14 @@ export function CompanyPickerPage(): ReactElement {
   const returnPath = useReturnPath();
   const { email, companies } = useOutletContext<BrowserSession>();
   const mutation = useMutation({ mutationFn: switchCompany });
+  if (companies.length === 0) return <Navigate to="/companies/new" replace />;
   if (mutation.isSuccess) return <Navigate to={returnPath} replace />;
 
   return (
     <CardPage
       title={t('auth.companyPicker.title')}
       description={t('auth.signedInAs', { email })}
-      footer={
-        <Anchor component="button" fw={600} onClick={() => void signOut().catch(showErrorToast)}>
-          {t('shell.signOut')}
-        </Anchor>
-      }
+      footer={<SignOutLink />}
     >
       <Stack gap="xs">
         {companies.map(({ id, name, role }) => (

@@ -2,30 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoBanOutline, IoCheckmarkCircleOutline, IoCreateOutline } from 'react-icons/io5';
-import { ConfirmationDialog } from '../../components/confirmation-dialog.tsx';
+import { MutationDialog } from '../../components/mutation-dialog.tsx';
 import { type RowAction, RowMenu } from '../../components/row-menu.tsx';
 import { showErrorToast, showSuccessToast } from '../../components/toasts.ts';
 import { type Member, updateMember } from '../../generated/index.ts';
 import { MemberPanel } from './member-panel.tsx';
-
-function DisableMemberDialog({ member, onClose }: { member: Member; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const mutation = useMutation({
-    mutationFn: () => updateMember({ path: { memberId: member.id }, body: { status: 'disabled' } }),
-    onSuccess: onClose,
-  });
-
-  return (
-    <ConfirmationDialog
-      title={t('members.disable.title', { name: member.name })}
-      description={t('members.disable.description')}
-      confirmLabel={t('members.disable.action')}
-      mutation={mutation}
-      onConfirm={() => mutation.mutate()}
-      onClose={onClose}
-    />
-  );
-}
 
 export function MemberActions({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
@@ -37,11 +18,11 @@ export function MemberActions({ member }: { member: Member }): ReactElement {
     onError: showErrorToast,
   });
 
-  const editAction = {
+  const editAction: RowAction = {
     label: t('common.edit'),
     icon: IoCreateOutline,
     onSelect: () => setOpenDialog('edit'),
-  } satisfies RowAction;
+  };
   const statusAction: RowAction =
     member.status === 'active'
       ? {
@@ -56,7 +37,15 @@ export function MemberActions({ member }: { member: Member }): ReactElement {
     <>
       <RowMenu name={member.name} actions={[editAction, statusAction]} />
       {openDialog === 'edit' && <MemberPanel member={member} onClose={closeDialog} />}
-      {openDialog === 'disable' && <DisableMemberDialog member={member} onClose={closeDialog} />}
+      {openDialog === 'disable' && (
+        <MutationDialog
+          title={t('members.disable.title', { name: member.name })}
+          description={t('members.disable.description')}
+          confirmLabel={t('members.disable.action')}
+          mutationFn={() => updateMember({ path: { memberId: member.id }, body: { status: 'disabled' } })}
+          onClose={closeDialog}
+        />
+      )}
     </>
   );
 }

@@ -1,19 +1,21 @@
 import { TextInput } from '@mantine/core';
-import { isNotEmpty, useForm } from '@mantine/form';
+import { useForm } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TeamsSelect } from '../../components/directory-selects.tsx';
+import { createFieldValidator } from '../../components/field-validator.ts';
 import { FormPanel } from '../../components/form-panel.tsx';
 import { showSuccessToast } from '../../components/toasts.ts';
 import { type Member, updateMember } from '../../generated/index.ts';
+import { zInvitee } from '../../generated/zod.gen.ts';
 import { RoleField } from './role-field.tsx';
 
 export function MemberPanel({ member, onClose }: { member: Member; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
     initialValues: { name: member.name, role: member.role, teamIds: member.teamIds },
-    validate: { name: isNotEmpty(t('common.required')) },
+    validate: { name: createFieldValidator(zInvitee.shape.name, t('common.nameInvalid')) },
   });
   const mutation = useMutation({
     mutationFn: () => updateMember({ path: { memberId: member.id }, body: form.values }),

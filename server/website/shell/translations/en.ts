@@ -1,6 +1,7 @@
 export const en = {
   menu: 'Menu',
   companies: 'Your companies',
+  createCompany: 'Create a company',
   preferences: 'Theme and language',
   theme: 'Theme',
   colorSchemes: { auto: 'Same as device', light: 'Light', dark: 'Dark' },

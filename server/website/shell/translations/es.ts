@@ -4,6 +4,7 @@ import type { en } from './en.ts';
 export const es: TranslationOf<typeof en> = {
   menu: 'Menú',
   companies: 'Tus empresas',
+  createCompany: 'Crear una empresa',
   preferences: 'Tema e idioma',
   theme: 'Tema',
   colorSchemes: { auto: 'Como el dispositivo', light: 'Claro', dark: 'Oscuro' },

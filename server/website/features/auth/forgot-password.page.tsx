@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { LinkRequestCard } from './link-request-card.tsx';
+
+export function ForgotPasswordPage(): ReactElement {
+  return <LinkRequestCard purpose="forgotPassword" />;
+}
