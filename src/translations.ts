@@ -13,6 +13,7 @@ import { documentsTranslations } from '@/domains/documents/translations';
 import { followUpsTranslations } from '@/domains/follow-ups/translations';
 import { emailTranslations } from '@/domains/email/translations';
 import { handoverTranslations } from '@/domains/handover/translations';
+import { enrollmentsTranslations } from '@/domains/learning/translations';
 import { membersTranslations } from '@/domains/members/translations';
 import { mentionsTranslations } from '@/domains/mentions/translations';
 import { messagingTranslations } from '@/domains/messaging/translations';
@@ -36,6 +37,7 @@ import { automationsTranslations } from '@/features/automations/translations';
 import { homeTranslations } from '@/features/home/translations';
 import { inboxTranslations } from '@/features/inbox/translations';
 import { triageTranslations } from '@/features/inbox/triage/translations';
+import { learningTranslations } from '@/features/learning/translations';
 import { moreTranslations } from '@/features/more/translations';
 import { searchTranslations } from '@/features/search/translations';
 import { notificationsTranslations } from '@/features/notifications/translations';
@@ -83,6 +85,8 @@ export const translations = {
   tickets: ticketsTranslations,
   helpdesk: helpdeskTranslations,
   helpdeskSettings: helpdeskSettingsTranslations,
+  enrollments: enrollmentsTranslations,
+  learning: learningTranslations,
   more: moreTranslations,
   notifications: notificationsTranslations,
   businessHours: businessHoursTranslations,

@@ -3,6 +3,7 @@ import { overviewPage } from './features/overview/overview.routes.ts';
 import { teamsPage } from './features/teams/teams.routes.ts';
 import { channelsPage } from './features/channels/channels.routes.ts';
 import { companyPage } from './features/company/company.routes.ts';
+import { coursesPage } from './features/courses/courses.routes.ts';
 import { membersPage } from './features/members/members.routes.ts';
 import { shiftsPage } from './features/shifts/shifts.routes.ts';
 import type { PageDefinition } from './shell/page-definition.ts';
@@ -16,4 +17,5 @@ export const pages: PageDefinition[] = [
   membersPage,
   documentsPage,
   shiftsPage,
+  coursesPage,
 ];

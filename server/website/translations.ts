@@ -6,6 +6,7 @@ import { overviewTranslations } from './features/overview/translations/index.ts'
 import { teamsTranslations } from './features/teams/translations/index.ts';
 import { channelsTranslations } from './features/channels/translations/index.ts';
 import { companyTranslations } from './features/company/translations/index.ts';
+import { coursesTranslations } from './features/courses/translations/index.ts';
 import { membersTranslations } from './features/members/translations/index.ts';
 import { shiftsTranslations } from './features/shifts/translations/index.ts';
 import { shellTranslations } from './shell/translations/index.ts';
@@ -20,6 +21,7 @@ export const translations = {
   teams: teamsTranslations,
   channels: channelsTranslations,
   company: companyTranslations,
+  courses: coursesTranslations,
   members: membersTranslations,
   documents: documentsTranslations,
   shifts: shiftsTranslations,

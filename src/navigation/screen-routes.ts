@@ -17,6 +17,7 @@ import { helpdeskRoutes } from '@/features/helpdesk/helpdesk.routes';
 import { inboxRoutes } from '@/features/inbox/inbox.routes';
 import { searchRoutes } from '@/features/search/search.routes';
 import { businessHoursRoutes } from '@/features/business-hours/business-hours.routes';
+import { learningRoutes } from '@/features/learning/learning.routes';
 import { moreRoutes } from '@/features/more/more.routes';
 import { notificationsRoutes } from '@/features/notifications/notifications.routes';
 import { newConversationRoutes } from '@/features/new-conversation/new-conversation.routes';
@@ -41,6 +42,7 @@ export const screenRoutes: ScreenRoute[] = [
   ...newConversationRoutes,
   ...settingsRoutes,
   ...notificationsRoutes,
+  ...learningRoutes,
   ...moreRoutes,
   ...calendarRoutes,
   ...handoverRoutes,

@@ -16,6 +16,7 @@ export function buildHome(overrides = {}) {
     unreadCounts: buildUnreadCounts(),
     priorityItems: [],
     nextEvent: null,
+    courses: [],
     ...overrides,
   };
 }

@@ -12,6 +12,7 @@ import { seedContactImport } from './contact-imports.seed.ts';
 import { seedConversations } from './conversations.seed.ts';
 import { seedDeletionRequests } from './deletion-requests.seed.ts';
 import { seedDocuments } from './documents.seed.ts';
+import { seedCourses } from './courses.seed.ts';
 import { seedEmail } from './email.seed.ts';
 import { seedInvitations } from './invitations.seed.ts';
 import { seedNotes } from './notes.seed.ts';
@@ -39,6 +40,7 @@ const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   seedEmail,
   seedContacts,
   seedContactImport,
+  seedCourses,
   seedDeletionRequests,
   seedCalendar,
   seedDocuments,

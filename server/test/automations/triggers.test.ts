@@ -6,6 +6,7 @@ import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestContact } from '../factories/contact.factory.ts';
 import { createTestConversation, sendTestReply } from '../factories/conversation.factory.ts';
 import { completeTestLessons, createAssignedCourse } from '../factories/course.factory.ts';
+import { acceptTestInvitation, createTestInvitation } from '../factories/invitation.factory.ts';
 import { createTestTag } from '../factories/tag.factory.ts';
 import { createTestTicket, postTestComment } from '../factories/ticket.factory.ts';
 import { createTestWhatsappChannel, listOpenConversations } from '../factories/whatsapp.factory.ts';
@@ -94,6 +95,7 @@ const TRIGGER_CASES = [
       await company.agent.client.patch(path, { stage: 'customer', version });
     },
   },
+  { type: 'member.joined', causeTrigger: async (company) => acceptTestInvitation(await createTestInvitation(company)) },
   {
     type: 'enrollment.completed',
     causeTrigger: async (company) => completeTestLessons(company.member, (await createAssignedCourse(company)).lessons),

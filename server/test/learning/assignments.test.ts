@@ -111,6 +111,14 @@ describe('enrollment lists', () => {
     expect(response.body.items.map(({ courseTitle }) => courseTitle)).toEqual(expectedTitles);
   });
 
+  it('puts the unfinished courses on Home', async () => {
+    const { member } = await createListScenario();
+
+    const response = await member.client.get('/home');
+
+    expect(response.body.courses.map(({ courseTitle }) => courseTitle)).toEqual(['Overdue', 'Upcoming', 'Undated']);
+  });
+
   it('continues from a cursor', async () => {
     const { member } = await createListScenario();
     const { nextCursor } = (await member.client.get('/me/enrollments?limit=2')).body;

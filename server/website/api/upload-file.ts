@@ -4,13 +4,17 @@ import { createUpload } from '../generated/index.ts';
 interface UploadOptions {
   /** With the same key, a retry does not send content that has already arrived. */
   storageKey?: string;
+  durationSec?: number;
   signal?: AbortSignal;
   onProgress?: (percent: number) => void;
 }
 
 /** Returns the storage key for the request that attaches the file. An oversized file is refused before it is sent. */
-export async function uploadFile(file: File, { storageKey, signal, onProgress }: UploadOptions = {}): Promise<string> {
-  const body = { id: storageKey, name: file.name, mime: file.type, sizeBytes: file.size };
+export async function uploadFile(
+  file: File,
+  { storageKey, durationSec, signal, onProgress }: UploadOptions = {},
+): Promise<string> {
+  const body = { id: storageKey, name: file.name, mime: file.type, sizeBytes: file.size, durationSec };
   const { data: upload } = await createUpload({ body, signal });
   if (!upload.target) return upload.storageKey;
 

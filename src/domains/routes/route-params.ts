@@ -48,6 +48,11 @@ export type StackParams = {
   AutomationHistory: { automationId: string };
   AutomationRun: { runId: string };
   Course: { courseId: string };
+  CourseAssignment: { courseId: string };
+  CourseCompletion: { courseId: string };
+  CourseProgress: { courseId: string };
+  Learning: undefined;
+  Lesson: { courseId: string; lessonId: string };
   CannedResponses: undefined;
   CannedResponseForm: { cannedResponseId?: string } | undefined;
   NewConversation: { contactId?: string; unverifiedEmail?: string } | undefined;

@@ -17,6 +17,8 @@ export const homeQuery: Query<Home> = {
     { resource: 'shift' },
     { resource: 'calendar_event' },
     { resource: 'member' },
+    { resource: 'course' },
+    { resource: 'course_enrollments' },
   ],
   fetchData: () => getHome(),
   persistSchema: zHome,

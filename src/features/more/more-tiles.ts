@@ -9,6 +9,7 @@ export const WORK_TILES: MoreTile[] = [
   // One tile per line, in display order.
   { route: 'Calendar', titleKey: 'calendar.title', icon: 'calendar', tone: 'danger', minimumRole: 'member' },
   { route: 'Documents', titleKey: 'documents.title', icon: 'folder', tone: 'warning', minimumRole: 'member' },
+  { route: 'Learning', titleKey: 'learning.title', icon: 'school', tone: 'success', minimumRole: 'member' },
   { route: 'Contacts', titleKey: 'contacts.title', icon: 'people', tone: 'primary', minimumRole: 'agent' },
   { route: 'Attendance', titleKey: 'attendance.title', icon: 'time', tone: 'success', minimumRole: 'member' },
 ];

@@ -11,6 +11,8 @@ export interface Formatters {
   locale: string;
   /** "9:38" */
   formatTime: DateFormatter;
+  /** "Tuesday" */
+  formatWeekday: DateFormatter;
   /** "Tue" */
   formatShortWeekday: DateFormatter;
   /** "January 2027" */
@@ -58,6 +60,7 @@ function createFormatters(language: string): Formatters {
     formatTime,
     formatDay,
     formatFullDate,
+    formatWeekday,
     formatShortWeekday: createDateFormatter({ weekday: 'short' }),
     formatMonth: createDateFormatter({ month: 'long', year: 'numeric' }),
     formatWeekdayDate: createDateFormatter({ weekday: 'short', day: 'numeric', month: 'short' }),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 import { attendanceTodaySchema } from '../attendance/attendance.schemas.ts';
 import { calendarEventSchema } from '../calendar/calendar.schemas.ts';
+import { enrollmentSchema } from '../learning/enrollments.schemas.ts';
 
 const priorityItemSchema = z
   .object({
@@ -28,6 +29,7 @@ export const homeSchema = z
     unreadCounts: unreadCountsSchema,
     priorityItems: z.array(priorityItemSchema).meta({ description: 'Earliest dueAt first.' }),
     nextEvent: calendarEventSchema.nullable(),
+    courses: z.array(enrollmentSchema).meta({ description: 'The unfinished courses that are due first.' }),
   })
   .meta({ id: 'Home' });
 

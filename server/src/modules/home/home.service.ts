@@ -2,6 +2,8 @@ import type { RequestContext } from '../../infrastructure/context.ts';
 import type { MemberRole } from '../../infrastructure/database/schema.generated.ts';
 import { getAttendanceToday } from '../attendance/attendance-today.service.ts';
 import { findNextEvent } from '../calendar/event-view.repository.ts';
+import type { Enrollment } from '../learning/enrollments.schemas.ts';
+import { selectMemberEnrollmentPage } from '../learning/enrollment-view.repository.ts';
 import { hasRole } from '../members/members.policy.ts';
 import type { Home, PriorityItem } from './home.schemas.ts';
 import { listDueFollowUpItems, listWaitingCustomerItems } from './inbox-priority-items.service.ts';
@@ -11,6 +13,7 @@ import { getUnreadCounts } from './unread-counts.service.ts';
 const MAX_PRIORITY_ITEM_COUNT = 5;
 // Lower than the total, so that a backlog in one source cannot hide the others.
 const MAX_ITEM_COUNT_PER_SOURCE = 3;
+const MAX_COURSE_COUNT = 3;
 
 interface PrioritySource {
   minimumRole: MemberRole;
@@ -34,12 +37,21 @@ async function listPriorityItems(context: RequestContext): Promise<PriorityItem[
     .slice(0, MAX_PRIORITY_ITEM_COUNT);
 }
 
+async function listCourses(context: RequestContext): Promise<Enrollment[]> {
+  const page = await selectMemberEnrollmentPage(context, context.actor.id, {
+    filter: 'to_do',
+    limit: MAX_COURSE_COUNT,
+  });
+  return page.items;
+}
+
 export async function getHome(context: RequestContext): Promise<Home> {
-  const [attendance, unreadCounts, priorityItems, nextEvent = null] = await Promise.all([
+  const [attendance, unreadCounts, priorityItems, nextEvent = null, courses] = await Promise.all([
     getAttendanceToday(context),
     getUnreadCounts(context),
     listPriorityItems(context),
     findNextEvent(context),
+    listCourses(context),
   ]);
-  return { attendance, unreadCounts, priorityItems, nextEvent };
+  return { attendance, unreadCounts, priorityItems, nextEvent, courses };
 }

@@ -1,5 +1,3 @@
-import { tz } from '@date-fns/tz';
-import { addDays, format } from 'date-fns';
 import type { Context } from '../../infrastructure/context.ts';
 import { defineAction, DONE, skipAction } from '../automations/definitions/action.ts';
 import { createChoiceField } from '../automations/definitions/field.ts';
@@ -7,6 +5,7 @@ import { selectCurrentCompany } from '../companies/companies.repository.ts';
 import { getCourseRow } from '../learning/courses.service.ts';
 import { findEnrollment } from '../learning/enrollment-view.repository.ts';
 import { assignCourse } from '../learning/enrollments.service.ts';
+import { addDaysToDate, getLocalDate } from '../shifts/company-days.ts';
 import { courseField } from './course-fields.ts';
 
 const DUE_IN_DAYS_LABELS = {
@@ -24,7 +23,7 @@ const MEMBER_INACTIVE = skipAction({ en: 'Their account isn’t active', es: 'Su
 
 async function getFutureDate(context: Context, dayCount: number): Promise<string> {
   const { timeZone } = await selectCurrentCompany(context);
-  return format(addDays(context.clock.now(), dayCount, { in: tz(timeZone) }), 'yyyy-MM-dd');
+  return addDaysToDate(getLocalDate(timeZone, context.clock.now()), dayCount);
 }
 
 export const assignCourseAction = defineAction({

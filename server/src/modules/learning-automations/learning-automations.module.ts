@@ -5,6 +5,7 @@ import { assignCourseAction } from './assign-course.action.ts';
 import { courseSource } from './course-fields.ts';
 import { courseCondition, courseTitleVariable, enrollmentSubject } from './enrollment.subject.ts';
 import { enrollmentTriggers } from './enrollment.triggers.ts';
+import { learningTemplates } from './learning.templates.ts';
 
 const notifyAction = defineNotifyAction({
   recordType: 'enrollment',
@@ -26,5 +27,6 @@ export const learningAutomationsModule: ServerModule = {
     actions: [assignCourseAction, notifyAction],
     variables: [courseTitleVariable],
     optionSources: [courseSource],
+    templates: learningTemplates,
   },
 };

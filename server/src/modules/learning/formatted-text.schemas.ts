@@ -1,12 +1,12 @@
 import { z } from 'zod';
+import { COURSE_LIMITS } from './course-limits.schemas.ts';
 
-const MAX_CHARACTER_COUNT = 50_000;
 const MAX_ITEM_COUNT = 1000;
 const MAX_URL_LENGTH = 2000;
 
 const textSpanSchema = z
   .object({
-    text: z.string().min(1).max(MAX_CHARACTER_COUNT),
+    text: z.string().min(1).max(COURSE_LIMITS.maxCharacterCount),
     isBold: z.boolean().optional(),
     isItalic: z.boolean().optional(),
     url: z
@@ -43,8 +43,8 @@ export const formattedTextSchema = z
       .min(1)
       .max(MAX_ITEM_COUNT)
       .refine(
-        (blocks) => getPlainText(blocks).length <= MAX_CHARACTER_COUNT,
-        `expected at most ${MAX_CHARACTER_COUNT} characters`,
+        (blocks) => getPlainText(blocks).length <= COURSE_LIMITS.maxCharacterCount,
+        `expected at most ${COURSE_LIMITS.maxCharacterCount} characters`,
       ),
   })
   .meta({ id: 'FormattedText' });

@@ -3,6 +3,7 @@ import type { Context } from '../../infrastructure/context.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
 import { attachFiles } from '../files/attachments.service.ts';
 import type { Attachment } from '../files/files.schemas.ts';
+import { COURSE_LIMITS } from './course-limits.schemas.ts';
 import { updateCourseRow } from './courses.repository.ts';
 import { getCourseRow, getCourseSummary } from './courses.service.ts';
 import { getPlainText } from './formatted-text.schemas.ts';
@@ -14,7 +15,7 @@ import {
   updateLessonOrder,
   upsertLesson,
 } from './lessons.repository.ts';
-import { type LessonInput, type LessonReference, type LessonSource, MAX_LESSON_COUNT } from './lessons.schemas.ts';
+import { type LessonInput, type LessonReference, type LessonSource } from './lessons.schemas.ts';
 import { getLessonSource } from './lessons.service.ts';
 import { deleteLessonPositions } from './playback-positions.repository.ts';
 import { recalculateProgress } from './progress.service.ts';
@@ -55,8 +56,8 @@ export async function saveLesson(
   const { courseId, lessonId } = reference;
   const { lessonCount } = await getCourseRow(context, courseId, 'exclusive');
   const previousLesson = await findLessonSource(context, reference);
-  if (!previousLesson && lessonCount >= MAX_LESSON_COUNT) {
-    throw new ApiError('lesson_limit_reached', `A course has at most ${MAX_LESSON_COUNT} lessons.`);
+  if (!previousLesson && lessonCount >= COURSE_LIMITS.maxLessonCount) {
+    throw new ApiError('lesson_limit_reached', `A course has at most ${COURSE_LIMITS.maxLessonCount} lessons.`);
   }
 
   const lesson: LessonSource =

@@ -2,10 +2,9 @@ import { secondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { nameSchema } from '../../infrastructure/http/common.schemas.ts';
 import { attachmentSchema } from '../files/files.schemas.ts';
+import { COURSE_LIMITS } from './course-limits.schemas.ts';
 import { formattedTextSchema } from './formatted-text.schemas.ts';
 import { quizQuestionSchema, quizSourceSchema } from './quiz.schemas.ts';
-
-export const MAX_LESSON_COUNT = 100;
 
 export const lessonParamsSchema = z.object({ courseId: z.uuid(), lessonId: z.uuid().toLowerCase() });
 
@@ -15,7 +14,7 @@ const quizLessonSchema = z.object({
   type: z.literal('quiz'),
   title: nameSchema,
   content: quizSourceSchema,
-  passMark: z.int32().min(1).max(100),
+  passMark: z.int32().min(1).max(100).meta({ id: 'PassMark' }),
 });
 
 /** What an author edits. */
@@ -52,7 +51,7 @@ export const lessonSummarySchema = z
   })
   .meta({ id: 'LessonSummary' });
 
-export const lessonOrderSchema = z.object({ lessonIds: z.array(z.uuid()).max(MAX_LESSON_COUNT) });
+export const lessonOrderSchema = z.object({ lessonIds: z.array(z.uuid()).max(COURSE_LIMITS.maxLessonCount) });
 
 export type Lesson = z.infer<typeof lessonSchema>;
 export type LessonSource = z.infer<typeof lessonSourceSchema>;

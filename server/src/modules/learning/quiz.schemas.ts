@@ -1,8 +1,6 @@
 import { z } from 'zod';
+import { COURSE_LIMITS } from './course-limits.schemas.ts';
 import { enrollmentSchema } from './enrollments.schemas.ts';
-
-const MAX_QUESTION_COUNT = 50;
-const MAX_OPTION_COUNT = 8;
 
 const uniqueIdsCheck = z.refine<{ id: string }[]>(
   (items) => new Set(items.map(({ id }) => id)).size === items.length,
@@ -24,9 +22,9 @@ export const quizQuestionSchema = z
 const questionSourceSchema = quizQuestionSchema
   .extend({
     options: z
-      .array(optionSchema.extend({ isCorrect: z.boolean() }))
-      .min(2)
-      .max(MAX_OPTION_COUNT)
+      .array(optionSchema.extend({ isCorrect: z.boolean() }).meta({ id: 'OptionSource' }))
+      .min(COURSE_LIMITS.minOptionCount)
+      .max(COURSE_LIMITS.maxOptionCount)
       .check(uniqueIdsCheck),
     explanation: z.string().trim().max(1000).meta({ description: 'Shown after a wrong answer.' }),
   })
@@ -40,14 +38,14 @@ const questionSourceSchema = quizQuestionSchema
   .meta({ id: 'QuestionSource' });
 
 export const quizSourceSchema = z
-  .object({ questions: z.array(questionSourceSchema).min(1).max(MAX_QUESTION_COUNT).check(uniqueIdsCheck) })
+  .object({ questions: z.array(questionSourceSchema).min(1).max(COURSE_LIMITS.maxQuestionCount).check(uniqueIdsCheck) })
   .meta({ id: 'QuizSource' });
 
 const quizAnswerSchema = z
-  .object({ questionId: z.uuid(), optionIds: z.array(z.uuid()).min(1).max(MAX_OPTION_COUNT) })
+  .object({ questionId: z.uuid(), optionIds: z.array(z.uuid()).min(1).max(COURSE_LIMITS.maxOptionCount) })
   .meta({ id: 'QuizAnswer' });
 
-export const quizAttemptSchema = z.object({ answers: z.array(quizAnswerSchema).max(MAX_QUESTION_COUNT) });
+export const quizAttemptSchema = z.object({ answers: z.array(quizAnswerSchema).max(COURSE_LIMITS.maxQuestionCount) });
 
 export const quizResultSchema = z
   .object({

@@ -2,6 +2,7 @@ import type { ServerModule } from '../../infrastructure/server-module.ts';
 import { defineNotifyAction } from '../company-automations/notify.action.ts';
 import { memberConditions } from './member.conditions.ts';
 import { memberSubject, memberVariables } from './member.subject.ts';
+import { memberTriggers } from './member.triggers.ts';
 
 const notifyAction = defineNotifyAction({
   recordType: 'member',
@@ -13,6 +14,7 @@ const notifyAction = defineNotifyAction({
 export const memberAutomationsModule: ServerModule = {
   automationDefinitions: {
     subjects: [memberSubject],
+    triggers: memberTriggers,
     conditions: memberConditions,
     actions: [notifyAction],
     variables: memberVariables,

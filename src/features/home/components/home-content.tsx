@@ -4,6 +4,7 @@ import { useHandoverOffer } from '@/domains/handover/use-handover-offer.hook';
 import type { Home } from '@/infrastructure/api/generated';
 import { updateCachedAttendance } from '../home.service';
 import { NextEventSection } from './next-event-section';
+import { CoursesSection } from './courses-section';
 import { PrioritySection } from './priority-section';
 import { UnreadTiles } from './unread-tiles';
 
@@ -16,6 +17,7 @@ export function HomeContent({ home, now }: { home: Home; now: Date }): ReactElem
       <UnreadTiles counts={home.unreadCounts} />
       <PrioritySection items={home.priorityItems} now={now} />
       <NextEventSection event={home.nextEvent} now={now} />
+      <CoursesSection enrollments={home.courses} />
     </>
   );
 }

@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/controls/button';
+import { Screen } from '@/components/layout/screen';
+import { DetailHeader } from '@/components/layout/screen-header';
+import { Row } from '@/components/layout/stack';
+import type { Lesson, QuizAnswer, QuizQuestion } from '@/infrastructure/api/generated';
+import { playFailureHaptic, playSuccessHaptic } from '@/infrastructure/haptics';
+import { saveQuizAttempt } from '../learning.service';
+import { type LessonProps, useLessonFlow } from '../lesson/use-lesson-flow.hook';
+import { QuizForm } from './quiz-form';
+import { type GradedAttempt, QuizReview } from './quiz-review';
+
+interface QuizLessonProps extends LessonProps {
+  lesson: Extract<Lesson, { type: 'quiz' }>;
+  banner: ReactElement;
+}
+
+/** Changes, and so restarts the attempt, when an author adds or removes a question or an option. */
+function getStructureKey(questions: QuizQuestion[]): string {
+  return questions.flatMap(({ options }) => options.map(({ id }) => id)).join();
+}
+
+export function QuizLesson({ course, lessonId, lesson, banner }: QuizLessonProps): ReactElement {
+  const { t } = useTranslation();
+  const { openNextStep, nextStepLabelKey } = useLessonFlow({ course, lessonId });
+  const [attempt, setAttempt] = useState<GradedAttempt | null>(null);
+  const { questions } = lesson.content;
+
+  async function submitAnswers(answers: QuizAnswer[]): Promise<void> {
+    const result = await saveQuizAttempt({ courseId: course.id, lessonId }, answers);
+    if (result.isPassed) playSuccessHaptic();
+    else playFailureHaptic();
+    setAttempt({ questions, answers, result });
+  }
+
+  if (!attempt) {
+    const structureKey = getStructureKey(questions);
+    return (
+      <QuizForm
+        key={structureKey}
+        title={lesson.title}
+        questions={questions}
+        banner={banner}
+        onSubmit={submitAnswers}
+      />
+    );
+  }
+
+  const { isPassed, wrongAnswers, enrollment } = attempt.result;
+  return (
+    <Screen
+      header={<DetailHeader title={lesson.title} />}
+      footer={
+        <Row align="stretch">
+          {wrongAnswers.length > 0 && (
+            <Button
+              isFlexible
+              variant={isPassed ? 'secondary' : 'primary'}
+              label={t('common.tryAgain')}
+              onPress={() => setAttempt(null)}
+            />
+          )}
+          {isPassed && <Button isFlexible label={t(nextStepLabelKey)} onPress={() => openNextStep(enrollment)} />}
+        </Row>
+      }
+    >
+      <QuizReview {...attempt} />
+    </Screen>
+  );
+}
