@@ -9,7 +9,7 @@ import {
   submitSignInForm,
 } from '../support/app';
 import { attachFiles, chooseFiles, CSV_FILE, PHOTO_FILE } from '../support/attachments';
-import { createDocument, dropFile, getEntry, selectTeam } from '../support/documents';
+import { createDocument, dropFile, getEntry, openDirectChat, selectTeam } from '../support/documents';
 import { expect, selectRowAction, test } from '../support/website';
 
 function getPhoto(page) {
@@ -78,8 +78,7 @@ test('a chat card stops naming a document when its reader loses access', async (
 
   const readerPage = await openDevice();
   await signIn(readerPage, company, 'jonas');
-  await openTab(readerPage, 'Chat');
-  await readerPage.getByRole('button', { name: /Maya Ortiz.*Document/ }).click();
+  await openDirectChat(readerPage, company, 'jonas', 'Maya Ortiz');
   await expect(getEntry(readerPage, 'Logo.png')).toBeVisible();
 
   await restrictToSales(await openWebsite(company, 'maya', '/documents'));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
+import { getButton, getVisibleText, goOffline, interceptApi, openPath, signIn } from '../support/app';
 import { attachFiles, CSV_FILE, PHOTO_FILE } from '../support/attachments';
-import { dropFile, getEntry, selectTeam } from '../support/documents';
+import { dropFile, getEntry, openDirectChat, selectTeam } from '../support/documents';
 import { captureScreen } from '../support/screenshots';
 import { captureWebsite, selectRowAction, test } from '../support/website';
 
@@ -53,8 +53,7 @@ test('documents', async ({ page, seededCompany }) => {
 
 test('document cards', async ({ page, seededCompany }) => {
   await signIn(page, seededCompany, 'jonas');
-  await openTab(page, 'Chat');
-  await page.getByRole('button', { name: /^Elena Alder/ }).click();
+  await openDirectChat(page, seededCompany, 'jonas', 'Elena Alder');
   await captureWhenVisible(page, 'Document not available', 'document-cards');
 });
 

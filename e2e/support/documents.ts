@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createMemberClient } from './api';
+import { openPath } from './app';
 import { PHOTO_FILE } from './attachments';
 
 /** Uploads a document to the root as Maya, a manager. */
@@ -8,6 +9,12 @@ export async function createDocument(company, { name, mimeType, buffer } = PHOTO
   const { storageKey, target } = await client.post('/uploads', { name, mime: mimeType, sizeBytes: buffer.length });
   await fetch(target.url, { method: 'PUT', body: buffer });
   return client.post('/documents', { id: randomUUID(), storageKey, directoryId: null, visibleToTeamIds: [] });
+}
+
+export async function openDirectChat(page, company, memberKey, peerName) {
+  const { items: threads } = await (await createMemberClient(company, memberKey)).get('/chat/threads');
+  const thread = threads.find(({ peer }) => peer?.name === peerName);
+  await openPath(page, `/chat/threads/${thread.id}`);
 }
 
 /** The row or card that opens a directory or a document, in the app or on the website. */

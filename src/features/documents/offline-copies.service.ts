@@ -25,6 +25,7 @@ export async function loadDocumentUri(document: Document, options: TransferOptio
   if (copy?.document.storageKey === document.storageKey) return fileTransfer.getDocumentUri(copy.documentPath);
 
   const documentPath = `${getCopyDirectory(document)}/${document.name}`;
+  await deleteOfflineCopy(document.id);
   const { url } = (await getFileDownload({ path: { key: document.storageKey }, signal: options.signal })).data;
   await fileTransfer.downloadDocument(url, documentPath, options).catch(() => Promise.reject(createTransferError()));
   // A sign-out aborts the download, and may already have erased the member's other copies.
@@ -33,7 +34,6 @@ export async function loadDocumentUri(document: Document, options: TransferOptio
     throw createTransferError();
   }
 
-  await deleteOfflineCopy(document.id);
   await saveOfflineCopy({ document, documentPath });
   return fileTransfer.getDocumentUri(documentPath);
 }

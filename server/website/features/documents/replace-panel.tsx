@@ -42,7 +42,7 @@ export function ReplacePanel({ document, onClose }: { document: Document; onClos
             description={t('documents.upload.limit')}
             onDrop={queue.addFiles}
           />
-          <Input.Error role="alert">{form.errors.file}</Input.Error>
+          {form.errors.file && <Input.Error role="alert">{form.errors.file}</Input.Error>}
         </>
       )}
     </FormPanel>

@@ -77,7 +77,7 @@ export function UploadPanel({ directoryId, files, onClose }: UploadPanelProps): 
           onDrop={queue.addFiles}
         />
       )}
-      {queue.uploads.length === 0 && <Input.Error role="alert">{form.errors.files}</Input.Error>}
+      {queue.uploads.length === 0 && form.errors.files && <Input.Error role="alert">{form.errors.files}</Input.Error>}
       {queue.uploads.map((upload) => (
         <UploadRow
           key={upload.storageKey}
