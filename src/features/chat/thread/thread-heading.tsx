@@ -28,7 +28,7 @@ export function ThreadHeading({ thread }: { thread: ChatThreadDetail }): ReactEl
             {getThreadTitle(thread)}
           </AppText>
           {subtitle !== null && (
-            <AppText variant="bodySmall" color="textMuted" numberOfLines={1}>
+            <AppText variant="caption" color="textMuted" numberOfLines={1}>
               {subtitle}
             </AppText>
           )}
