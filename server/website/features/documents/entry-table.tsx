@@ -60,7 +60,7 @@ export function EntryTable({ entries, hasPaths, emptyState, onOpenDirectory }: E
   const columns: TableColumn<DirectoryEntry>[] = [
     { header: t('documents.name'), renderCell: renderName },
     {
-      header: t('documents.visibility.label'),
+      header: t('documents.access'),
       width: '24%',
       renderCell: (entry) => entry.type === 'document' && <VisibilityBadges teamIds={entry.visibleToTeamIds} />,
     },

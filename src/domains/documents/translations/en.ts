@@ -48,7 +48,7 @@ export const en = {
   },
   upload: {
     title: 'Upload documents',
-    location: 'Folder',
+    location: 'Your files go in this folder',
     files: 'Files',
     missingFile: 'Add a photo or file first.',
     name: 'Name (optional)',

@@ -51,7 +51,7 @@ export const es: TranslationOf<typeof en> = {
   },
   upload: {
     title: 'Subir documentos',
-    location: 'Carpeta',
+    location: 'Tus archivos irán a esta carpeta',
     files: 'Archivos',
     missingFile: 'Añade primero una foto o un archivo.',
     name: 'Nombre (opcional)',

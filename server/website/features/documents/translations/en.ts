@@ -6,6 +6,7 @@ export const en = {
   path: 'Folder path',
   name: 'Name',
   invalidName: 'Enter a name of up to 100 characters, without / or \\.',
+  access: 'Access',
   size: 'Size',
   updated: 'Updated',
   documentCount_zero: 'Empty',

@@ -9,6 +9,7 @@ export const es: TranslationOf<typeof en> = {
   path: 'Ruta de la carpeta',
   name: 'Nombre',
   invalidName: 'Escribe un nombre de hasta 100 caracteres, sin / ni \\.',
+  access: 'Acceso',
   size: 'Tamaño',
   updated: 'Actualizado',
   documentCount_zero: 'Vacía',
