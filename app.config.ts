@@ -5,6 +5,7 @@ const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 
 const cameraPermission = 'Kontor uses the camera to take photos and make video calls.';
 const microphonePermission = 'Kontor uses the microphone to record your voice and make calls.';
+const faceIDPermission = 'Kontor uses Face ID to unlock the app.';
 const photosPermission = 'Kontor opens your photos so that you can choose which ones to send.';
 
 const config: ExpoConfig = {
@@ -29,7 +30,8 @@ const config: ExpoConfig = {
     allowBackup: false,
     // Without it, Android 12 and later may delay a follow-up reminder by up to an hour.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // expo-screen-capture declares READ_MEDIA_IMAGES only to detect screenshots, which the app does not do.
+    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES', 'android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -40,6 +42,7 @@ const config: ExpoConfig = {
     es: {
       ios: {
         NSCameraUsageDescription: 'Kontor usa la cámara para hacer fotos y videollamadas.',
+        NSFaceIDUsageDescription: 'Kontor usa Face ID para desbloquear la app.',
         NSMicrophoneUsageDescription: 'Kontor usa el micrófono para grabar tu voz y hacer llamadas.',
         NSPhotoLibraryUsageDescription: 'Kontor abre tus fotos para que elijas cuáles enviar.',
       },
@@ -54,8 +57,9 @@ const config: ExpoConfig = {
     ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
     // Android would otherwise mirror the English layout on a phone with a right-to-left language.
     ['expo-localization', { supportedLocales: ['en', 'es'], supportsRTL: false }],
+    ['expo-local-authentication', { faceIDPermission }],
     ['expo-notifications', { icon: './assets/monochrome-icon.png', color: '#00338D' }],
-    ['expo-secure-store', { configureAndroidBackup: false }],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission }],
     [
       'expo-splash-screen',
       { image: './assets/logo.png', imageWidth: 96, backgroundColor: '#FFFFFF', dark: { backgroundColor: '#151B2E' } },

@@ -1,5 +1,7 @@
+import { appLockService } from '@/domains/account/app-lock.service';
 import { attachmentsService } from '@/domains/attachments/attachments-session.service';
 import { callsService } from '@/domains/calls/calls-session.service';
+import { memberPhotosService } from '@/domains/members/member-photos.service';
 import { draftsService } from '@/domains/messaging/drafts.store';
 import { noteOutboxKind } from '@/domains/notes/notes.service';
 import { profileSyncService } from '@/domains/session/profile-sync.service';
@@ -11,6 +13,7 @@ import { inboxRealtimeService } from '@/features/inbox/inbox-realtime.service';
 import { replyOutboxKind } from '@/features/inbox/replies.service';
 import { deviceRegistrationService } from '@/features/notifications/device-registration.service';
 import { remindersService } from '@/features/notifications/reminders.service';
+import { deviceDescriptionService } from '@/features/settings/devices.service';
 import { cacheService } from '@/infrastructure/cache/cache.service';
 import { createOutboxService } from '@/infrastructure/outbox/outbox.service';
 import type { OutboxKind } from '@/infrastructure/outbox/outbox-entry';
@@ -27,12 +30,15 @@ const outboxKinds: OutboxKind[] = [
 
 /** Started in this order when a member signs in, and stopped when the session ends. */
 export const sessionServices: SessionService[] = [
+  appLockService,
   cacheService,
   draftsService,
   createOutboxService(outboxKinds),
   attachmentsService,
   offlineCopiesService,
   profileSyncService,
+  memberPhotosService,
+  deviceDescriptionService,
   deviceRegistrationService,
   remindersService,
   callsService,

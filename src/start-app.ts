@@ -2,6 +2,7 @@ import { restoreSession } from '@/domains/session/session-lifecycle';
 import { type Adapters, setAdapters } from '@/infrastructure/adapters/adapters';
 import { configureApiClient } from '@/infrastructure/api/api-client';
 import { initializeI18n } from '@/infrastructure/i18n/i18n';
+import { lockAppIfEnabled } from '@/infrastructure/lock/app-lock.store';
 import { startNetworkMonitor } from '@/infrastructure/network/network.store';
 import { loadPreferences } from '@/infrastructure/preferences/preferences.store';
 import { sessionServices } from '@/session-services';
@@ -20,4 +21,5 @@ export async function startApp({ adapters, apiUrl }: AppOptions): Promise<void> 
   await loadPreferences();
   await initializeI18n(translations);
   await restoreSession(sessionServices);
+  lockAppIfEnabled();
 }

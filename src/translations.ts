@@ -2,6 +2,7 @@ import { dateTimeTranslations } from '@/components/date-time/translations';
 import { reorderingTranslations } from '@/components/lists/reordering-translations';
 import { selectionTranslations } from '@/components/lists/translations';
 import { commonTranslations } from '@/components/translations';
+import { accountTranslations } from '@/domains/account/translations';
 import { attachmentsTranslations } from '@/domains/attachments/translations';
 import { shiftCardTranslations } from '@/domains/attendance/translations';
 import { callsTranslations } from '@/domains/calls/translations';
@@ -38,6 +39,7 @@ import { homeTranslations } from '@/features/home/translations';
 import { inboxTranslations } from '@/features/inbox/translations';
 import { triageTranslations } from '@/features/inbox/triage/translations';
 import { learningTranslations } from '@/features/learning/translations';
+import { lockTranslations } from '@/features/lock/translations';
 import { moreTranslations } from '@/features/more/translations';
 import { searchTranslations } from '@/features/search/translations';
 import { notificationsTranslations } from '@/features/notifications/translations';
@@ -72,6 +74,8 @@ export const translations = {
   whatsapp: whatsappTranslations,
   attendance: attendanceTranslations,
   auth: authTranslations,
+  account: accountTranslations,
+  lock: lockTranslations,
   contactImport: contactImportTranslations,
   contactMerge: contactMergeTranslations,
   contactRecord: contactRecordTranslations,

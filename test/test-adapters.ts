@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 import { FakeLocalNotifier } from '../dev/fakes/fake-local-notifier';
 import { FakePushGateway } from '../dev/fakes/fake-push-gateway';
 import { fakeSecureStorage } from '../dev/fakes/fake-secure-storage';
+import { createFakeBiometricAuthenticator } from './fake-biometric-authenticator';
 import { createFakeCallMedia } from './fake-call-media';
 import { createFakeFileTransfer } from './fake-file-transfer';
 
@@ -13,6 +14,8 @@ export function createTestAdapters() {
     PdfViewer: (props) => createElement(View, { ...props, 'aria-label': 'PDF' }),
     pushGateway: new FakePushGateway(),
     localNotifier: new FakeLocalNotifier(),
+    appSwitcherProtection: { enableProtection: jest.fn(), disableProtection: jest.fn() },
+    biometricAuthenticator: createFakeBiometricAuthenticator(),
     secureStorage: fakeSecureStorage,
     SheetTextInput: TextInput,
   };

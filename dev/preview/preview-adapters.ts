@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 import type { Adapters } from '@/infrastructure/adapters/adapters';
+import { browserBiometricAuthenticator } from '../fakes/browser-biometric-authenticator';
 import { browserCallMedia } from '../fakes/browser-call-media';
 import { browserFileTransfer } from '../fakes/browser-file-transfer';
 import { BrowserPdfViewer } from '../fakes/browser-pdf-viewer';
@@ -13,6 +14,8 @@ export const previewAdapters: Adapters = {
   PdfViewer: BrowserPdfViewer,
   pushGateway: new FakePushGateway(),
   localNotifier: previewNotifier,
+  appSwitcherProtection: { enableProtection: () => Promise.resolve(), disableProtection: () => Promise.resolve() },
+  biometricAuthenticator: browserBiometricAuthenticator,
   secureStorage: fakeSecureStorage,
   SheetTextInput: TextInput,
 };

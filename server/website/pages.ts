@@ -4,6 +4,7 @@ import { teamsPage } from './features/teams/teams.routes.ts';
 import { channelsPage } from './features/channels/channels.routes.ts';
 import { companyPage } from './features/company/company.routes.ts';
 import { coursesPage } from './features/courses/courses.routes.ts';
+import { deletionRequestsPage } from './features/deletion-requests/deletion-requests.routes.ts';
 import { membersPage } from './features/members/members.routes.ts';
 import { shiftsPage } from './features/shifts/shifts.routes.ts';
 import type { PageDefinition } from './shell/page-definition.ts';
@@ -18,4 +19,5 @@ export const pages: PageDefinition[] = [
   documentsPage,
   shiftsPage,
   coursesPage,
+  deletionRequestsPage,
 ];

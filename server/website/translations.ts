@@ -7,6 +7,7 @@ import { teamsTranslations } from './features/teams/translations/index.ts';
 import { channelsTranslations } from './features/channels/translations/index.ts';
 import { companyTranslations } from './features/company/translations/index.ts';
 import { coursesTranslations } from './features/courses/translations/index.ts';
+import { deletionRequestsTranslations } from './features/deletion-requests/translations/index.ts';
 import { membersTranslations } from './features/members/translations/index.ts';
 import { shiftsTranslations } from './features/shifts/translations/index.ts';
 import { shellTranslations } from './shell/translations/index.ts';
@@ -25,6 +26,7 @@ export const translations = {
   members: membersTranslations,
   documents: documentsTranslations,
   shifts: shiftsTranslations,
+  deletionRequests: deletionRequestsTranslations,
 };
 
 declare module 'i18next' {

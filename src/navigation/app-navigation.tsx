@@ -7,6 +7,7 @@ import { ToastHost } from '@/components/overlays/toast-host';
 import { useSessionStore } from '@/domains/session/session.store';
 import { CallHost } from '@/features/calls/components/call-host';
 import { ReplyFailureNotifier } from '@/features/inbox/components/reply-failure-notifier';
+import { LockGate } from '@/features/lock/components/lock-gate';
 import { createLinkingOptions } from './linking';
 import { StackNavigator } from './stack-navigator';
 import { useNavigationTheme } from './use-navigation-theme.hook';
@@ -20,11 +21,13 @@ export function AppNavigation(): ReactElement {
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       <CallHost>
-        {/* The key unmounts every screen and sheet of the previous company. */}
-        <BottomSheetModalProvider key={companySwitchCount}>
-          <StackNavigator />
-          <ConfirmationHost />
-        </BottomSheetModalProvider>
+        <LockGate>
+          {/* The key unmounts every screen and sheet of the previous company. */}
+          <BottomSheetModalProvider key={companySwitchCount}>
+            <StackNavigator />
+            <ConfirmationHost />
+          </BottomSheetModalProvider>
+        </LockGate>
       </CallHost>
       <ToastHost />
       <ReplyFailureNotifier />

@@ -3,6 +3,7 @@ import { createTestDeletionRequest, createTestDevice } from '../factories/accoun
 export const accessCases = {
   updateProfile: 'no_record_id',
   verifyPassword: 'no_record_id',
+  changePassword: 'no_record_id',
   describeDevice: 'no_record_id',
   listSignedInDevices: async (owner) => ({ privateText: (await createTestDevice(owner.admin)).id }),
   signOutDevice: async (owner) => ({ params: { sessionId: (await createTestDevice(owner.admin)).id } }),

@@ -1,5 +1,8 @@
 import { Avatar, Box, Group, Text } from '@mantine/core';
-import type { ReactElement } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, use } from 'react';
+import { membersQuery } from '../api/directory.queries.ts';
+import { ProfileContext } from '../api/profile-context.ts';
 import type { Tone } from '../theme/tokens.ts';
 
 // The app derives the same tone from the same id.
@@ -13,7 +16,13 @@ interface PersonProps {
 
 export function PersonAvatar({ id, name, size = 40 }: PersonProps): ReactElement {
   const tone = AVATAR_TONES[parseInt(id.slice(-4), 16) % AVATAR_TONES.length];
-  return <Avatar aria-hidden name={name} color={tone} size={size} />;
+  const { data: photoUrl } = useQuery({
+    ...membersQuery,
+    enabled: use(ProfileContext) !== null,
+    refetchOnMount: false,
+    select: (members) => members.find((member) => member.id === id)?.avatarUrl,
+  });
+  return <Avatar aria-hidden src={photoUrl} alt="" name={name} color={tone} size={size} />;
 }
 
 export function Person({ detail, ...person }: PersonProps & { detail?: string }): ReactElement {

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { Image } from 'expo-image';
 import { View } from 'react-native';
 import { useTheme } from '@/infrastructure/theme/use-theme.hook';
 import type { Tone } from '@/styles/theme';
 import { AppText } from './app-text';
 import { useStyles } from './avatar.styles';
 import { Icon, type IconName } from './icon';
+import { useAvatarPhotosStore } from './avatar-photos.store';
 import { getInitials } from './initials';
 
 const AVATAR_TONES: Tone[] = ['primary', 'success', 'warning', 'danger', 'violet', 'teal'];
@@ -24,6 +26,7 @@ export function getAvatarTone(id: string): Tone {
 
 export function Avatar({ id, name, icon, size = 48 }: AvatarProps): ReactElement {
   const styles = useStyles();
+  const photoUrl = useAvatarPhotosStore((photoUrls) => photoUrls[id]);
   const tone = getAvatarTone(id);
   const backgroundColor = useTheme().colors[`${tone}Tint`];
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size * 0.36));
@@ -42,6 +45,15 @@ export function Avatar({ id, name, icon, size = 48 }: AvatarProps): ReactElement
           {getInitials(name)}
         </AppText>
       )}
+      {photoUrl ? (
+        <Image
+          source={photoUrl}
+          recyclingKey={id}
+          cachePolicy="memory-disk"
+          accessibilityLabel=""
+          style={styles.photo}
+        />
+      ) : null}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type Control, Controller, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './text-field';
 
-interface FormTextFieldProps<TValues extends FieldValues> extends TextFieldProps {
+export interface FormTextFieldProps<TValues extends FieldValues> extends TextFieldProps {
   control: Control<TValues>;
   name: FieldPathByValue<TValues, string>;
 }

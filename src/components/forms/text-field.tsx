@@ -10,6 +10,8 @@ import { useStyles } from './text-field.styles';
 
 export interface TextFieldProps extends AppTextInputProps {
   label: string;
+  /** A link at the end of the label's row. */
+  labelAction?: ReactNode;
   icon?: IconName;
   hint?: string;
   errorMessage?: string;
@@ -21,6 +23,7 @@ export interface TextFieldProps extends AppTextInputProps {
 
 export function TextField({
   label,
+  labelAction,
   icon,
   hint,
   errorMessage,
@@ -35,9 +38,12 @@ export function TextField({
 
   return (
     <Column style={styles.field}>
-      <AppText variant="bodySmall" weight="semibold">
-        {label}
-      </AppText>
+      <Row>
+        <AppText variant="bodySmall" weight="semibold" isFlexible>
+          {label}
+        </AppText>
+        {labelAction}
+      </Row>
       <Row
         style={[
           styles.box,

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppLockStore } from '@/infrastructure/lock/app-lock.store';
 import { TRANSITION_DURATION_MS } from '@/styles/tokens';
 import { Touchable } from '../controls/touchable';
 import { AppText } from '../display/app-text';
@@ -16,6 +17,7 @@ const BOTTOM_OFFSET = 76;
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const { toast } = useToastStore();
+  const isLocked = useAppLockStore((lock) => lock.isLocked);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
 
@@ -25,7 +27,7 @@ export function ToastHost(): ReactElement | null {
     return () => clearTimeout(hideTimer);
   }, [toast]);
 
-  if (!toast) return null;
+  if (!toast || isLocked) return null;
   const { message, isError, action } = toast;
 
   return (

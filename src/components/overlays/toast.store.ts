@@ -2,6 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { getErrorText } from '@/infrastructure/api/request-error';
 import { playFailureHaptic, playSuccessHaptic } from '@/infrastructure/haptics';
+import { useAppLockStore } from '@/infrastructure/lock/app-lock.store';
 
 interface Toast {
   message: string;
@@ -15,7 +16,7 @@ export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: nul
 export function showToast(toast: Toast): void {
   if (toast.isError) playFailureHaptic();
   else playSuccessHaptic();
-  AccessibilityInfo.announceForAccessibility(toast.message);
+  if (!useAppLockStore.getState().isLocked) AccessibilityInfo.announceForAccessibility(toast.message);
   useToastStore.setState({ toast });
 }
 

@@ -24,6 +24,7 @@ export type TabParams = {
 export type StackParams = {
   SignIn: undefined;
   CompanyPicker: undefined;
+  Invitation: { token: string };
   AttachmentViewer: { file: AttachmentFile };
   Documents: { directoryId?: string; directoryName?: string } | undefined;
   Document: { documentId: string };
@@ -62,6 +63,10 @@ export type StackParams = {
   EditEvent: { eventId: string };
   Handover: undefined;
   Settings: undefined;
+  Profile: undefined;
+  ChangePassword: undefined;
+  Devices: undefined;
+  DataDeletion: undefined;
   Notifications: undefined;
   NotificationSettings: undefined;
   Company: undefined;

@@ -20,16 +20,21 @@ export async function startSession({ accessToken, refreshToken }: TokenPair): Pr
   await activateSession(profile, { accessToken, refreshToken });
 }
 
-/** `companyId` must differ from the current company. */
-export async function switchCompany(companyId: string): Promise<void> {
+/** Moves the signed-in account to a session in another of its companies. */
+export async function replaceSession(tokens: TokenPair): Promise<void> {
   const previousMemberId = getCurrentProfile().member.id;
   const previousSession = getTokenSession();
 
-  const { data: tokens } = await selectCompany({ body: { companyId } });
   await startSession(tokens);
 
   revokeRefreshToken(previousSession?.refreshToken);
   await removeSessionData(previousMemberId);
+}
+
+/** `companyId` must differ from the current company. */
+export async function switchCompany(companyId: string): Promise<void> {
+  const { data: tokens } = await selectCompany({ body: { companyId } });
+  await replaceSession(tokens);
 }
 
 function listOwnMemberIds(): string[] {

@@ -3,6 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import isDeepEqual from 'fast-deep-equal';
 import type { StackParams } from '@/domains/routes/route-params';
 import type { PushMessage } from '@/infrastructure/api/generated';
+import { useAppLockStore } from '@/infrastructure/lock/app-lock.store';
 import { getNotificationTarget } from './notification-types';
 import { saveReadState } from './notifications.service';
 
@@ -10,6 +11,7 @@ type StackNavigation = NativeStackNavigationProp<StackParams>;
 type NotificationReference = Pick<PushMessage, 'type' | 'entityId'>;
 
 export function isTargetOnScreen(navigation: StackNavigation, { type, entityId }: NotificationReference): boolean {
+  if (useAppLockStore.getState().isLocked) return false;
   const { name, params } = getNotificationTarget(type, entityId);
   const route = navigation.getState().routes.at(-1);
   const routeParams: Record<string, unknown> = { ...route?.params };

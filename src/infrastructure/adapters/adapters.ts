@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
+import type { AppSwitcherProtection } from './app-switcher-protection';
+import type { BiometricAuthenticator } from './biometric-authenticator';
 import type { CallMedia } from './call-media';
 import type { FileTransfer } from './file-transfer';
 import type { LocalNotifier } from './local-notifier';
@@ -14,6 +16,8 @@ export interface Adapters {
   PdfViewer: PdfViewer;
   pushGateway: PushGateway;
   localNotifier: LocalNotifier;
+  appSwitcherProtection: AppSwitcherProtection;
+  biometricAuthenticator: BiometricAuthenticator;
   secureStorage: SecureStorage;
   /** The text input that moves a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;

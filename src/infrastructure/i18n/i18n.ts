@@ -12,7 +12,7 @@ export type TranslationOf<TTexts> = {
   [Key in keyof TTexts]: TTexts[Key] extends string ? string : TranslationOf<TTexts[Key]>;
 };
 
-function getPreferredLanguage(): Language {
+export function getPreferredLanguage(): Language {
   const { language } = usePreferencesStore.getState();
   if (language !== 'system') return language;
   return getLocales()[0].languageCode === 'es' ? 'es' : 'en';

@@ -4,6 +4,7 @@ export const RESOURCES = [
   'attendance',
   'team_attendance',
   'shift',
+  'auth_session',
   'automation',
   'calendar_event',
   'canned_response',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { nameSchema, timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 import { credentialsSchema } from '../auth/auth.schemas.ts';
+import { newPasswordSchema } from '../passwords/passwords.schemas.ts';
 
 const platformSchema = z.enum(['ios', 'android']);
 
@@ -13,6 +14,10 @@ export const profileChangesSchema = z
   .meta({ id: 'ProfileChanges' });
 
 export const passwordConfirmationSchema = z.object({ password: credentialsSchema.shape.password });
+
+export const passwordChangeSchema = z
+  .object({ currentPassword: credentialsSchema.shape.password, newPassword: newPasswordSchema })
+  .meta({ id: 'PasswordChange' });
 
 export const deviceDescriptionSchema = z.object({
   name: nameSchema.nullable(),
@@ -32,5 +37,6 @@ export const signedInDeviceSchema = z
   .meta({ id: 'SignedInDevice' });
 
 export type ProfileChanges = z.infer<typeof profileChangesSchema>;
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 export type DeviceDescription = z.infer<typeof deviceDescriptionSchema>;
 export type SignedInDevice = z.infer<typeof signedInDeviceSchema>;

@@ -5,7 +5,7 @@ import { Column } from '@/components/layout/stack';
 import logoImage from '../../../../assets/logo.png';
 import { useStyles } from './auth-heading.styles';
 
-export function AuthHeading({ title, subtitle }: { title: string; subtitle: string }): ReactElement {
+export function AuthHeading({ title, subtitle }: { title: string; subtitle?: string }): ReactElement {
   const styles = useStyles();
   return (
     <Column gap="xs">
@@ -13,7 +13,7 @@ export function AuthHeading({ title, subtitle }: { title: string; subtitle: stri
       <AppText variant="screenTitle" color="primary" role="heading">
         {title}
       </AppText>
-      <AppText color="textMuted">{subtitle}</AppText>
+      {subtitle !== undefined && <AppText color="textMuted">{subtitle}</AppText>}
     </Column>
   );
 }

@@ -5,8 +5,10 @@ import { FormTextField } from '@/components/forms/form-text-field';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { Column } from '@/components/layout/stack';
+import { CurrentPasswordField } from '@/domains/account/components/current-password-field';
 import { AuthHeading } from '../components/auth-heading';
 import { SignInNotice } from '../components/sign-in-notice';
+import { SignUpLink } from '../components/sign-up-link';
 import { useSignInForm } from '../hooks/use-sign-in-form.hook';
 import { useStyles } from './sign-in.styles';
 
@@ -34,20 +36,12 @@ export function SignInScreen(): ReactElement {
               submitBehavior="submit"
               onSubmitEditing={() => form.setFocus('password')}
             />
-            <FormTextField
-              control={form.control}
-              name="password"
-              label={t('auth.password')}
-              icon="lock-closed-outline"
-              isPassword
-              autoComplete="current-password"
-              returnKeyType="go"
-              onSubmitEditing={submitForm}
-            />
+            <CurrentPasswordField control={form.control} name="password" onSubmitEditing={submitForm} />
             {noticeCode && <SignInNotice code={noticeCode} onRetry={submitForm} />}
             <Button label={t('auth.submit')} isLoading={form.formState.isSubmitting} onPress={submitForm} />
           </Column>
         </Column>
+        <SignUpLink />
       </ScrollContent>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { getAdapters } from '@/infrastructure/adapters/adapters';
 import type { PushMessage } from '@/infrastructure/api/generated';
 import { zPushMessage } from '@/infrastructure/api/generated/zod.gen';
+import { runWhenUnlocked } from '@/infrastructure/lock/app-lock.store';
 import { combineCleanups } from '@/infrastructure/session-service';
 import { isTargetOnScreen, openNotification } from '../notification-navigation';
 import { showPush } from '../notification-scheduler';
@@ -27,8 +28,10 @@ export function usePushNotifications(): void {
     function handleTap(data: unknown): void {
       const result = tapDataSchema.safeParse(data);
       if (!result.success) return;
-      dismissSheets();
-      openNotification(navigation, result.data);
+      runWhenUnlocked(() => {
+        dismissSheets();
+        openNotification(navigation, result.data);
+      });
     }
 
     const { pushGateway, localNotifier } = getAdapters();

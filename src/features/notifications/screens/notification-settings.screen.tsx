@@ -17,6 +17,7 @@ import { notificationPrefsQuery } from '@/domains/notifications/notification-que
 import { type NotificationCategory, NOTIFICATION_CATEGORIES } from '@/domains/notifications/notification-categories';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import type { Tone } from '@/styles/theme';
+import { DigestSection } from '../components/digest-section';
 import { PermissionBanner } from '../components/permission-banner';
 import { saveNotificationPrefs } from '../notifications.service';
 
@@ -64,6 +65,7 @@ export function NotificationSettingsScreen(): ReactElement {
             </Section>
           )}
         </QueryView>
+        {query.data && <DigestSection />}
       </ScrollContent>
     </Screen>
   );

@@ -1,5 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { Adapters } from '../adapters';
+import { nativeAppSwitcherProtection } from './native-app-switcher-protection';
+import { nativeBiometricAuthenticator } from './native-biometric-authenticator';
 import { nativeCallMedia } from './native-call-media';
 import { nativeFileTransfer } from './native-file-transfer';
 import { nativeLocalNotifier } from './native-local-notifier';
@@ -13,6 +15,8 @@ export const nativeAdapters: Adapters = {
   PdfViewer: NativePdfViewer,
   pushGateway: socketPushGateway,
   localNotifier: nativeLocalNotifier,
+  appSwitcherProtection: nativeAppSwitcherProtection,
+  biometricAuthenticator: nativeBiometricAuthenticator,
   secureStorage: nativeSecureStorage,
   SheetTextInput: BottomSheetTextInput,
 };

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createErrorResponse, DROPPED_CONNECTION } from '@test/fake-server';
+import { renderScreen } from '@test/render-screen';
+import { server } from '@test/test-session';
+import { InvitationScreen } from './invitation.screen';
+import { SignInScreen } from './sign-in.screen';
+
+const invitation = {
+  email: 'maya@example.com',
+  name: null,
+  role: 'agent',
+  companyName: 'Harbour Ceramics',
+  inviter: { id: randomUUID(), name: 'Priya Nair', role: 'admin' },
+  hasAccount: true,
+};
+
+function renderInvitation(response) {
+  server.respondTo('POST /auth/preview-invite', response);
+  return renderScreen(InvitationScreen, { params: { token: 'invitation-token' } });
+}
+
+describe('InvitationScreen', () => {
+  it.each([
+    { response: invitation, expectedText: 'Admin at Harbour Ceramics' },
+    { response: { ...invitation, email: 'rosa@example.com' }, expectedText: 'Sign out to continue' },
+    { response: createErrorResponse(410, 'invitation_expired'), expectedText: 'Ask your admin for a new invitation' },
+    { response: createErrorResponse(409, 'invitation_used'), expectedText: 'You’ve already joined' },
+    { response: DROPPED_CONNECTION, expectedText: 'Try again' },
+  ])('shows "$expectedText"', async ({ response, expectedText }) => {
+    await renderInvitation(response);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    { hasAccount: false, label: 'Choose a password', expectedText: 'Use at least 10 characters' },
+    { hasAccount: true, label: 'Password', expectedText: 'That password isn’t right' },
+  ])('answers a short password with "$expectedText"', async ({ hasAccount, label, expectedText }) => {
+    server.respondTo('POST /auth/accept-invite', createErrorResponse(401, 'invalid_credentials'));
+    await renderInvitation({ ...invitation, hasAccount });
+
+    fireEvent.changeText(await screen.findByLabelText(label), 'short');
+    fireEvent.press(screen.getByText('Join the team'));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('SignInScreen', () => {
+  it.each([
+    { linkText: 'Forgot password?', expectedPath: '/web/forgot-password' },
+    { linkText: 'set up your company', expectedPath: '/web/sign-up' },
+  ])('opens $expectedPath', async ({ linkText, expectedPath }) => {
+    await renderScreen(SignInScreen);
+
+    fireEvent.press(screen.getByText(linkText));
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(server.url + expectedPath);
+  });
+});

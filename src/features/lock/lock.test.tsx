@@ -1,0 +1,171 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Linking } from 'react-native';
+import { createErrorResponse } from '@test/fake-server';
+import { renderApp } from '@test/render-app';
+import { adapters, server, startTestSession } from '@test/test-session';
+import { setLockEnabled } from '@/domains/account/app-lock.service';
+
+const HOME_TEXT = /^Alder & Oak · /;
+const LOCK_TEXT = 'Kontor is locked';
+
+/** Replaces `emitter.addEventListener`, and returns the function that emits an event. */
+function mockEvents(emitter) {
+  const listeners = new Set();
+  emitter.addEventListener = (_eventName, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  };
+  return (event) => act(async () => [...listeners].forEach((listener) => listener(event)));
+}
+
+const emitAppState = mockEvents(AppState);
+const emitLink = mockEvents(Linking);
+
+function setAppState(appState) {
+  AppState.currentState = appState;
+  return emitAppState(appState);
+}
+
+async function suspendApp(durationMinutes) {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() - durationMinutes * 60_000);
+  const completion = setAppState('background');
+  clock.mockRestore();
+  await completion;
+}
+
+async function answerPrompt(outcome) {
+  await waitFor(() => expect(adapters.biometricAuthenticator.openPrompts).toHaveLength(1));
+  await act(async () => adapters.biometricAuthenticator.openPrompts.pop()(outcome));
+}
+
+async function failPrompts(failureCount) {
+  for (let index = 0; index < failureCount; index += 1) {
+    fireEvent.press(await screen.findByText('Unlock with fingerprint'));
+    await answerPrompt('failure');
+  }
+}
+
+async function launchLockedApp() {
+  await startTestSession();
+  await setLockEnabled(true);
+  renderApp();
+  await screen.findByText(LOCK_TEXT);
+}
+
+async function launchUnlockedApp() {
+  await launchLockedApp();
+  await answerPrompt('success');
+  await screen.findByText(HOME_TEXT);
+}
+
+function submitPassword() {
+  fireEvent.press(screen.getByText('Use password'));
+  fireEvent.changeText(screen.getByLabelText('Password'), 'password');
+  fireEvent.press(screen.getByText('Unlock'));
+}
+
+describe('a locked launch', () => {
+  it('mounts no screen', async () => {
+    await launchLockedApp();
+
+    expect(screen.queryByText(HOME_TEXT, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('hides the content in the app switcher', async () => {
+    await launchLockedApp();
+
+    expect(adapters.appSwitcherProtection.enableProtection).toHaveBeenCalled();
+  });
+
+  it.each(['cancelled', 'unavailable'])('asks for the password after the outcome %s', async (outcome) => {
+    await launchLockedApp();
+
+    await answerPrompt(outcome);
+
+    expect(screen.getByLabelText('Password')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { failureCount: 2, expectedButton: 'Unlock with fingerprint' },
+    { failureCount: 3, expectedButton: 'Unlock' },
+  ])('offers only "$expectedButton" after $failureCount failures', async ({ failureCount, expectedButton }) => {
+    await launchLockedApp();
+
+    await failPrompts(failureCount);
+
+    expect(screen.getByText(/^Unlock/)).toHaveTextContent(expectedButton);
+  });
+
+  it('unlocks with the password', async () => {
+    server.respondTo('POST /me/password-check');
+    await launchLockedApp();
+
+    submitPassword();
+
+    expect(await screen.findByText(HOME_TEXT)).toBeOnTheScreen();
+  });
+
+  it('refuses a wrong password', async () => {
+    server.respondTo('POST /me/password-check', createErrorResponse(401, 'invalid_credentials'));
+    await launchLockedApp();
+
+    submitPassword();
+
+    expect(await screen.findByText('That password isn’t right')).toBeOnTheScreen();
+  });
+
+  it('can sign out', async () => {
+    await launchLockedApp();
+    await answerPrompt('cancelled');
+
+    fireEvent.press(screen.getByText('Sign out'));
+    fireEvent.press(await screen.findByText('Sign out now'));
+
+    expect(await screen.findByText('Sign in to Kontor')).toBeOnTheScreen();
+  });
+
+  it('opens a link that arrived before the unlock', async () => {
+    await launchLockedApp();
+    await emitLink({ url: 'kontor://settings' });
+
+    await answerPrompt('success');
+
+    expect(await screen.findByText('Preferences')).toBeOnTheScreen();
+  });
+});
+
+describe('returning from the background', () => {
+  it.each([
+    { durationMinutes: 4, expectedText: HOME_TEXT },
+    { durationMinutes: 5, expectedText: LOCK_TEXT },
+    { durationMinutes: -60, expectedText: LOCK_TEXT },
+  ])('shows $expectedText after $durationMinutes minutes', async ({ durationMinutes, expectedText }) => {
+    await launchUnlockedApp();
+    await suspendApp(durationMinutes);
+
+    await setAppState('active');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('hides an open sheet from screen readers', async () => {
+    await launchUnlockedApp();
+    await emitLink({ url: 'kontor://settings' });
+    fireEvent.press(await screen.findByText('Language'));
+    await screen.findByText('Español');
+    await suspendApp(6);
+
+    await setAppState('active');
+
+    expect(screen.queryByText('Español')).toBeNull();
+  });
+
+  it('defers a link that is delivered before the app is active', async () => {
+    await launchUnlockedApp();
+    await suspendApp(6);
+
+    await emitLink({ url: 'kontor://settings' });
+
+    expect(screen.queryByText('Preferences', { includeHiddenElements: true })).toBeNull();
+  });
+});

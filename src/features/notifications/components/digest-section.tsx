@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/display/app-text';
+import { IconTile } from '@/components/display/icon-tile';
+import { SwitchRow } from '@/components/forms/switch-row';
+import { Card } from '@/components/layout/card';
+import { Section } from '@/components/layout/section';
+import { showErrorToast } from '@/components/overlays/toast.store';
+import { QueryView } from '@/components/states/query-view';
+import { RowCardSkeleton } from '@/components/states/row-card-skeleton';
+import { useQuery } from '@/infrastructure/cache/use-query.hook';
+import { digestSettingsQuery, saveDigestSettings } from '../digest.service';
+
+export function DigestSection(): ReactElement {
+  const { t } = useTranslation();
+  const query = useQuery(digestSettingsQuery);
+
+  return (
+    <Section title={t('settings.digest.heading')}>
+      <QueryView
+        query={query}
+        skeleton={<RowCardSkeleton rowCount={1} />}
+        errorTitle={t('notifications.settings.loadError')}
+      >
+        {({ isEnabled }) => (
+          <Card hasDividers>
+            <SwitchRow
+              label={t('settings.digest.title')}
+              description={t('settings.digest.description')}
+              leading={<IconTile icon="mail" tone="violet" size={34} />}
+              isOn={isEnabled}
+              onChange={(isOn) => void saveDigestSettings({ isEnabled: isOn }).catch(showErrorToast)}
+            />
+          </Card>
+        )}
+      </QueryView>
+      <AppText variant="caption" color="textMuted">
+        {t('settings.digest.hint')}
+      </AppText>
+    </Section>
+  );
+}
