@@ -9,6 +9,15 @@ import type { AttendanceSession } from '@/infrastructure/api/generated';
 export const TOTAL_REFRESH_INTERVAL_MS = 5000;
 const DEFAULT_SESSION_HOURS = 8;
 
+export function isSessionOpen({ checkOutAt }: AttendanceSession): boolean {
+  return checkOutAt === null;
+}
+
+/** A session takes one correction at a time. With another one pending, a plain check-out closes it instead. */
+export function isEndTimeNeeded({ checkOutAt, flag, hasPendingCorrection }: AttendanceSession): boolean {
+  return checkOutAt === null && flag === 'missing_check_out' && !hasPendingCorrection;
+}
+
 export function isSessionRunning({ checkOutAt, flag }: AttendanceSession): boolean {
   return checkOutAt === null && flag !== 'missing_check_out';
 }

@@ -17,7 +17,13 @@ import { useIsOnline } from '@/infrastructure/network/network.store';
 import { useTheme } from '@/infrastructure/theme/use-theme.hook';
 import { useCurrentTime } from '@/infrastructure/use-current-time.hook';
 import { type SessionToggleOptions, useSessionToggle } from '../hooks/use-session-toggle.hook';
-import { getWorkedMinutes, isSessionRunning, TOTAL_REFRESH_INTERVAL_MS } from '../session-minutes';
+import {
+  getWorkedMinutes,
+  isEndTimeNeeded,
+  isSessionOpen,
+  isSessionRunning,
+  TOTAL_REFRESH_INTERVAL_MS,
+} from '../session-minutes';
 import { EndTimeForm } from './end-time-form';
 import { ShiftCardButton } from './shift-card-button';
 import { useStyles } from './shift-card.styles';
@@ -58,7 +64,7 @@ function SessionButton(options: SessionToggleOptions): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { isPending, toggleSession } = useSessionToggle(options);
-  const label = options.today.sessions.some(isSessionRunning) ? t('shiftCard.checkOut') : t('shiftCard.checkIn');
+  const label = options.today.sessions.some(isSessionOpen) ? t('shiftCard.checkOut') : t('shiftCard.checkIn');
   const offlineProps = { label: t('shiftCard.noConnection'), icon: 'cloud-offline-outline', isWide: true } as const;
   return <ShiftCardButton {...(isOnline ? { label } : offlineProps)} isLoading={isPending} onPress={toggleSession} />;
 }
@@ -128,7 +134,7 @@ function EndTimePrompt({ session }: { session: AttendanceSession }): ReactElemen
 export function ShiftCard(props: ShiftCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const flaggedSession = props.today.sessions.find((session) => !session.checkOutAt && !isSessionRunning(session));
+  const flaggedSession = props.today.sessions.find(isEndTimeNeeded);
 
   return (
     <LinearGradient {...GRADIENT_DIRECTION} colors={[colors.gradientStart, colors.gradientEnd]} style={styles.card}>

@@ -5,7 +5,7 @@ import { type AttendanceToday, checkIn, checkOut } from '@/infrastructure/api/ge
 import { parseRequestError } from '@/infrastructure/api/request-error';
 import { runMutation } from '@/infrastructure/cache/optimistic-mutation';
 import { playSuccessHaptic } from '@/infrastructure/haptics';
-import { isSessionRunning } from '../session-minutes';
+import { isSessionOpen } from '../session-minutes';
 
 export interface SessionToggleOptions {
   today: AttendanceToday;
@@ -24,7 +24,7 @@ export function useSessionToggle({ today, onChange, onCheckedOut }: SessionToggl
   const [isPending, startRequest] = useTransition();
 
   async function sendRequest(): Promise<void> {
-    const isCheckedIn = today.sessions.some(isSessionRunning);
+    const isCheckedIn = today.sessions.some(isSessionOpen);
     try {
       const request = isCheckedIn ? checkOut() : checkIn();
       const session = await runMutation({ request, changes: { resource: 'attendance' } });

@@ -106,6 +106,12 @@ describe('own attendance', () => {
     ]);
   });
 
+  it('offers a plain check-out when a pending correction blocks the end time', async () => {
+    await renderOwnAttendance([buildOpenSession({ flag: 'missing_check_out', hasPendingCorrection: true })]);
+
+    expect(await screen.findByText('Check out')).toBeOnTheScreen();
+  });
+
   it('counts the colleagues who are in', async () => {
     await renderOwnAttendance();
 
