@@ -11,7 +11,15 @@ interface FileDropzoneProps extends DropzoneProps {
 
 export function FileDropzone({ title, description, ...dropzoneProps }: FileDropzoneProps): ReactElement {
   return (
-    <Dropzone role="button" aria-label={title} p="lg" className={classes.dropzone} {...dropzoneProps}>
+    // The file input works the same in every browser; only Chromium has the File System Access picker.
+    <Dropzone
+      role="button"
+      aria-label={title}
+      useFsAccessApi={false}
+      p="lg"
+      className={classes.dropzone}
+      {...dropzoneProps}
+    >
       <Stack align="center" ta="center" gap={4}>
         <ThemeIcon variant="light" size={48} radius="lg" mb="xs">
           <IoCloudUpload size={24} />
