@@ -47,7 +47,7 @@ export function CardPage({ title, description, footer, children }: CardPageProps
               key={code}
               lang={code}
               fz="sm"
-              color="neutral"
+              color={code === i18n.language ? 'primary' : 'neutral'}
               variant={code === i18n.language ? 'light' : 'subtle'}
               aria-pressed={code === i18n.language}
               onClick={() => setLanguage(code)}

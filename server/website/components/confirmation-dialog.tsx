@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorAlert } from './error-alert.tsx';
 
+const BUTTON_FLEX = { base: 'auto', xs: 'none' };
+
 export interface MutationState {
   isPending: boolean;
   error: unknown;
@@ -32,10 +34,15 @@ export function ConfirmationDialog(props: ConfirmationDialogProps): ReactElement
         </Text>
         <ErrorAlert error={mutation?.error} />
         <Group justify="flex-end" gap="xs" mt="xs">
-          <Button variant="default" data-autofocus onClick={onClose}>
+          <Button flex={BUTTON_FLEX} variant="default" data-autofocus onClick={onClose}>
             {cancelLabel ?? t('common.cancel')}
           </Button>
-          <Button color={isDestructive ? 'danger' : 'primary'} loading={mutation?.isPending} onClick={onConfirm}>
+          <Button
+            flex={BUTTON_FLEX}
+            color={isDestructive ? 'danger' : 'primary'}
+            loading={mutation?.isPending}
+            onClick={onConfirm}
+          >
             {confirmLabel}
           </Button>
         </Group>

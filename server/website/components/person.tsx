@@ -1,6 +1,7 @@
 import { Avatar, Box, Group, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, use } from 'react';
+import { getInitials } from '../../widget/initials.ts';
 import { membersQuery } from '../api/directory.queries.ts';
 import { ProfileContext } from '../api/profile-context.ts';
 import type { Tone } from '../theme/tokens.ts';
@@ -22,7 +23,11 @@ export function PersonAvatar({ id, name, size = 40 }: PersonProps): ReactElement
     refetchOnMount: false,
     select: (members) => members.find((member) => member.id === id)?.avatarUrl,
   });
-  return <Avatar aria-hidden src={photoUrl} alt="" name={name} color={tone} size={size} />;
+  return (
+    <Avatar aria-hidden src={photoUrl} alt="" color={tone} size={size}>
+      {getInitials(name)}
+    </Avatar>
+  );
 }
 
 export function Person({ detail, ...person }: PersonProps & { detail?: string }): ReactElement {

@@ -2,7 +2,7 @@ import { AppShell, Box, Burger, Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavLink } from 'react-router';
+import { NavLink, ScrollRestoration } from 'react-router';
 import { useProfile } from '../api/profile-context.ts';
 import { Logo } from '../components/logo.tsx';
 import { AccountMenu } from './account-menu.tsx';
@@ -52,6 +52,7 @@ export function Shell({ pages, children }: { pages: PageDefinition[]; children: 
       </AppShell.Navbar>
       <AppShell.Main>
         <Box className={classes.content}>{children}</Box>
+        <ScrollRestoration />
       </AppShell.Main>
     </AppShell>
   );

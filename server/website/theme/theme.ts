@@ -72,6 +72,7 @@ export const theme = createTheme({
     },
     MultiSelect: MEDIUM_SIZE,
     NumberInput: MEDIUM_SIZE,
+    Overlay: { defaultProps: { color: DARK_COLORS['screen-background'] } },
     PasswordInput: MEDIUM_SIZE,
     Select: { defaultProps: { size: 'md', allowDeselect: false, checkIconPosition: 'right' } },
     TagsInput: MEDIUM_SIZE,

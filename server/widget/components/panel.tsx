@@ -1,5 +1,6 @@
 import type { ComponentChildren, VNode } from 'preact';
 import { useLayoutEffect, useRef } from 'preact/hooks';
+import { getInitials } from '../initials.ts';
 import { locale, texts } from '../translations/locale.ts';
 import { Icon } from './icon.tsx';
 
@@ -12,11 +13,6 @@ interface PanelProps {
   isOpen: boolean;
   onClose: () => void;
   children: ComponentChildren;
-}
-
-function getInitials(name: string): string {
-  const initials = name.split(' ').flatMap((word) => /^[\p{L}\p{N}]/u.exec(word) ?? []);
-  return initials.slice(0, 2).join('').toUpperCase();
 }
 
 function getSubtitle(replyTargetMinutes: number | null): string {

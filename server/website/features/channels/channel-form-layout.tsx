@@ -83,7 +83,9 @@ export function ChannelFormLayout<TValues>(props: ChannelFormLayoutProps<TValues
         {form.isDirty() && <UnsavedChangesGuard />}
       </Grid.Col>
       <Grid.Col span={{ base: 12, lg: 5 }}>
-        <Stack>{sidebar}</Stack>
+        <Stack pos="sticky" top="var(--mantine-spacing-md)">
+          {sidebar}
+        </Stack>
       </Grid.Col>
     </Grid>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoArrowUp } from 'react-icons/io5';
 import { createBrandColors } from '../../../../widget/brand-colors.ts';
+import { getInitials } from '../../../../widget/initials.ts';
 import { useProfile } from '../../../api/profile-context.ts';
 import { LIGHT_COLORS } from '../../../theme/tokens.ts';
 import classes from './widget-preview.module.css';
@@ -15,7 +16,9 @@ export function WidgetPreview({ greeting, color }: { greeting: string; color: st
   return (
     <div className={classes.panel} style={brandColors}>
       <Group gap="sm" wrap="nowrap" className={classes.header}>
-        <Avatar aria-hidden name={company.name} size={44} classNames={{ placeholder: classes.avatar }} />
+        <Avatar aria-hidden size={44} classNames={{ placeholder: classes.avatar }}>
+          {getInitials(company.name)}
+        </Avatar>
         <Box miw={0}>
           <Text fw={600} truncate>
             {company.name}
