@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { addDays } from 'date-fns/addDays';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SegmentedControl } from '@/components/controls/segmented-control';
@@ -32,17 +33,23 @@ function CalendarViews({ initialDay, isTab }: { initialDay?: Date; isTab: boolea
   const { member } = useProfile();
   const now = useCurrentTime();
   const [view, setView] = useState<CalendarView>('day');
-  const [selectedDay, setSelectedDay] = useState(initialDay ?? now);
+  // Undefined follows the current day, since the tab stays mounted past midnight.
+  const [fixedDay, setFixedDay] = useState(initialDay);
+  const selectedDay = fixedDay ?? now;
   const query = useQuery(createCalendarQuery(selectedDay));
   const entries = query.data ? listCalendarEntries(query.data, member.id) : [];
   const viewProps = { entries, days: listVisibleDays(view, selectedDay), onRefresh: query.refetch };
 
+  function selectDay(day: Date): void {
+    setFixedDay(isSameDay(day, now) ? undefined : day);
+  }
+
   function movePage(pageView: CalendarView, direction: 1 | -1): void {
-    setSelectedDay((day) => addDays(day, direction * VIEW_DAY_COUNTS[pageView]));
+    selectDay(addDays(selectedDay, direction * VIEW_DAY_COUNTS[pageView]));
   }
 
   function openDay(day: Date): void {
-    setSelectedDay(day);
+    selectDay(day);
     if (view === 'week') setView('day');
   }
 
@@ -57,7 +64,7 @@ function CalendarViews({ initialDay, isTab }: { initialDay?: Date; isTab: boolea
         <CalendarHeader
           selectedDay={selectedDay}
           isTab={isTab}
-          onSelectDay={setSelectedDay}
+          onSelectDay={selectDay}
           onCreateEvent={openNewEvent}
         />
       }

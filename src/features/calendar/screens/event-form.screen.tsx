@@ -5,6 +5,7 @@ import { DetailHeader } from '@/components/layout/screen-header';
 import { ErrorView } from '@/components/states/error-view';
 import { ListSkeleton } from '@/components/states/list-skeleton';
 import type { ScreenProps } from '@/domains/routes/route-params';
+import { useProfile } from '@/domains/session/session.store';
 import { EventForm } from '../form/event-form';
 import { convertToFormValues, createFormValues, getDefaultStart } from '../form/event-form-values';
 import { useCalendarEvent } from '../hooks/use-calendar-event.hook';
@@ -18,9 +19,14 @@ export function NewEventScreen({ route }: ScreenProps<'NewEvent'>): ReactElement
 
 export function EditEventScreen({ route }: ScreenProps<'EditEvent'>): ReactElement {
   const { t } = useTranslation();
-  const { data: event, error, refetch } = useCalendarEvent(route.params.eventId);
+  const { member } = useProfile();
+  const { data: event, error: loadError, refetch } = useCalendarEvent(route.params.eventId);
 
-  if (event) return <EventForm key={event.id} eventId={event.id} initialValues={convertToFormValues(event)} />;
+  if (event?.ownerId === member.id) {
+    return <EventForm key={event.id} eventId={event.id} initialValues={convertToFormValues(event)} />;
+  }
+
+  const error = event ? ({ code: 'forbidden' } as const) : loadError;
   return (
     <Screen background="surface" header={<DetailHeader title={t('calendar.form.editTitle')} />}>
       {error ? (
