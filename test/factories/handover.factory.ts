@@ -14,15 +14,3 @@ export function buildHandoverItem(overrides = {}) {
 export function buildHandoverOffer(overrides = {}) {
   return { items: [buildHandoverItem()], hasMoreItems: false, colleagueIds: [randomUUID()], ...overrides };
 }
-
-export function buildAttendanceSession() {
-  const emptyValues = { checkOutAt: null, minutes: null, flag: null, lateMinutes: null, hasPendingCorrection: false };
-  return {
-    ...emptyValues,
-    id: randomUUID(),
-    memberId: randomUUID(),
-    date: '2027-01-12',
-    checkInAt: new Date().toISOString(),
-    source: 'app',
-  };
-}

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildToday } from './attendance.factory';
 
 export function buildUnreadCounts(overrides = {}) {
   return {
@@ -12,7 +13,7 @@ export function buildUnreadCounts(overrides = {}) {
 
 export function buildHome(overrides = {}) {
   return {
-    attendance: { date: '2027-01-12', shift: null, nextShift: null, sessions: [] },
+    attendance: buildToday(),
     unreadCounts: buildUnreadCounts(),
     priorityItems: [],
     nextEvent: null,

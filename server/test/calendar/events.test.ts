@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createTestShift } from '../factories/attendance.factory.ts';
 import {
   buildEventInput,
   createTestEvent,
@@ -8,7 +9,6 @@ import {
 } from '../factories/calendar-event.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestConversation } from '../factories/conversation.factory.ts';
-import { createTestShift } from '../factories/shift-row.factory.ts';
 
 const NEXT_WEEK_TIMES = { start: '2027-01-19T11:00:00.000Z', end: '2027-01-19T12:00:00.000Z' };
 
@@ -160,8 +160,8 @@ describe('the calendar', () => {
   });
 
   it("lists only the member's own shifts", async () => {
-    await createTestShift(company, owner);
-    await createTestShift(company, attendee);
+    await createTestShift(company, { memberId: owner.id });
+    await createTestShift(company, { memberId: attendee.id });
 
     expect((await getTestCalendar(owner)).shifts).toMatchObject([{ memberId: owner.id }]);
   });

@@ -1,8 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { checkIn } from '../factories/attendance.factory.ts';
+import { checkIn, checkOut, createTestShift } from '../factories/attendance.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestConversation, sendTestReply } from '../factories/conversation.factory.ts';
-import { createTestShift } from '../factories/shift-row.factory.ts';
 import { listNotifications } from '../factories/notification.factory.ts';
 import { runDueJobs } from '../support/jobs.ts';
 import { clock } from '../support/test-server.ts';
@@ -57,7 +56,7 @@ describe('the handover offer', () => {
     ['2027-01-15T07:59:00.000Z', ['follow_up']],
     ['2027-01-15T08:00:00.000Z', []],
   ])('with the next shift on the 15th at 8:00, lists a follow-up at %s as %j', async (dueAt, expectedReasons) => {
-    await createTestShift(company, agent, { start: '2027-01-15T08:00:00.000Z', end: '2027-01-15T16:00:00.000Z' });
+    await createTestShift(company, { memberId: agent.id, date: '2027-01-15', startTime: '08:00' });
 
     await replyWithFollowUp(dueAt);
 
@@ -145,7 +144,7 @@ describe('a handover', () => {
 
   it('returns the first result when it is repeated after the colleague checked out', async () => {
     await submitHandover();
-    await colleague.client.post('/attendance/check-out');
+    await checkOut(colleague);
 
     expect((await submitHandover()).body).toEqual({ reassignedCount: 1 });
   });
@@ -159,7 +158,7 @@ describe('a handover', () => {
   });
 
   it('refuses a colleague who has checked out', async () => {
-    await colleague.client.post('/attendance/check-out');
+    await checkOut(colleague);
 
     expect((await submitHandover()).body.code).toBe('colleague_not_checked_in');
   });

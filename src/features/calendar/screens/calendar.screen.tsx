@@ -61,12 +61,7 @@ function CalendarViews({ initialDay, isTab }: { initialDay?: Date; isTab: boolea
     <Screen
       background="surface"
       header={
-        <CalendarHeader
-          selectedDay={selectedDay}
-          isTab={isTab}
-          onSelectDay={selectDay}
-          onCreateEvent={openNewEvent}
-        />
+        <CalendarHeader selectedDay={selectedDay} isTab={isTab} onSelectDay={selectDay} onCreateEvent={openNewEvent} />
       }
     >
       <View style={styles.viewSwitch}>

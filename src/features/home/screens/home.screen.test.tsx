@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildOpenSession, buildToday } from '@test/factories/attendance.factory';
 import { buildCalendarEvent } from '@test/factories/calendar.factory';
-import { buildAttendanceSession, buildHandoverOffer } from '@test/factories/handover.factory';
+import { buildHandoverOffer } from '@test/factories/handover.factory';
 import { buildHome, buildPriorityItem, buildUnreadCounts } from '@test/factories/home.factory';
 import { DROPPED_CONNECTION } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
@@ -70,9 +71,8 @@ describe('HomeScreen', () => {
 
 describe('a check-out on Home', () => {
   async function checkOutWithOffer(offer) {
-    const session = buildAttendanceSession();
-    const home = buildHome();
-    server.respondTo('GET /home', { ...home, attendance: { ...home.attendance, sessions: [session] } });
+    const session = buildOpenSession();
+    server.respondTo('GET /home', buildHome({ attendance: buildToday([session]) }));
     server.respondTo('POST /attendance/check-out', { ...session, checkOutAt: new Date().toISOString(), minutes: 0 });
     server.respondTo('GET /handover', offer);
     const { navigationActions } = await renderScreen(HomeScreen);
