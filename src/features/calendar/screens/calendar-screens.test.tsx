@@ -47,7 +47,7 @@ describe('CalendarScreen', () => {
 
     fireEvent.press(screen.getByText(view));
 
-    expect(await screen.findByText('Weekly workshop review')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Weekly workshop review/ })).toBeOnTheScreen();
   });
 
   it('shows an invitation when it arrives', async () => {

@@ -12,7 +12,7 @@ interface EntryCardProps {
   entry: CalendarEntry;
   day: Date;
   lineCount: number;
-  /** For a column of the week view, which has room for the title only. */
+  /** For a column of the week view, which has room for the name only. */
   isNarrow: boolean;
 }
 
@@ -30,15 +30,25 @@ export function EntryCard({ entry, day, lineCount, isNarrow }: EntryCardProps): 
       onPress={openEntry}
       style={[styles.card, isNarrow && styles.narrowCard, lineCount === 1 && styles.singleLine, { backgroundColor }]}
     >
-      <AppText
-        {...textProps}
-        variant="bodySmall"
-        weight="semibold"
-        numberOfLines={hasDetails ? lineCount - 1 : lineCount}
-        style={isNarrow && styles.narrowTitle}
-      >
-        {title}
-      </AppText>
+      {isNarrow ? (
+        // One word a line: wrapping would break the longer words in the middle.
+        entry.name.split(' ', lineCount + 1).map((word, index) => (
+          <AppText
+            key={index}
+            {...textProps}
+            weight="semibold"
+            numberOfLines={1}
+            ellipsizeMode="clip"
+            style={styles.narrowTitle}
+          >
+            {word}
+          </AppText>
+        ))
+      ) : (
+        <AppText {...textProps} variant="bodySmall" weight="semibold" numberOfLines={hasDetails ? lineCount - 1 : 1}>
+          {title}
+        </AppText>
+      )}
       {hasDetails && (
         <AppText {...textProps} variant="caption" numberOfLines={1}>
           {details}
