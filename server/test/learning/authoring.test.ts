@@ -107,6 +107,15 @@ describe('lessons', () => {
     expect(response.body.content.blocks[0].lines).toEqual([[{ text: '<b>Oak</b>', isBold: true }]]);
   });
 
+  it('accepts a text that ends in half an emoji', async () => {
+    const response = await putNewLesson(
+      await createAuthoringScenario(),
+      buildTextLesson('Cut', { text: 'Oak \ud83c' }),
+    );
+
+    expect(response.status).toBe(200);
+  });
+
   const longBlock = { type: 'paragraph', lines: [[{ text: 'a'.repeat(25_001) }]] };
   const question = buildQuestion();
 

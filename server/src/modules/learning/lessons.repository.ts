@@ -35,13 +35,18 @@ export function findLessonReference(context: Context, lessonId: string): Promise
     .executeTakeFirst();
 }
 
+/** jsonb refuses an unpaired surrogate. The UTF-8 round trip replaces it with U+FFFD, as in a text column. */
+function replaceUnpairedSurrogates(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? Buffer.from(value).toString() : value;
+}
+
 /** Appends the lesson, or replaces it in place. Returns false when the id has another course or another type. */
 export async function upsertLesson(
   context: Context,
   { courseId, lessonId }: LessonReference,
   lesson: LessonSource & { durationSec: number | null },
 ): Promise<boolean> {
-  const values = { ...lesson, content: JSON.stringify(lesson.content) };
+  const values = { ...lesson, content: JSON.stringify(lesson.content, replaceUnpairedSurrogates) };
   const sortIndex = sql<number>`(select coalesce(max(sort_index), 0) + 1 from lessons where course_id = ${courseId})`;
   const row = await context.database
     .insertInto('lessons')

@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { useEventListener } from 'expo';
 import { VideoView } from 'expo-video';
 import { useTranslation } from 'react-i18next';
@@ -35,6 +36,11 @@ function Player({
     // A failed report must not interrupt playback; the next one replaces it.
     savePlaybackPosition({ path, body: { positionSec } }).catch(() => undefined);
   });
+  const isFocused = useIsFocused();
+  // A screen that opens on top, such as an incoming call, leaves this one mounted.
+  useEffect(() => {
+    if (!isFocused) player.pause();
+  }, [isFocused, player]);
   useEventListener(player, 'playToEnd', onEnd);
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();

@@ -40,9 +40,9 @@ export function LessonScreen({ route: { params } }: ScreenProps<'Lesson'>): Reac
   if (course && lesson) {
     const props = { course, lessonId: params.lessonId, banner: <ConnectionBanner query={lessonQuery} /> };
     return lesson.type === 'quiz' ? (
-      <QuizLesson {...props} lesson={lesson} />
+      <QuizLesson key={params.lessonId} {...props} lesson={lesson} />
     ) : (
-      <ContentLesson {...props} lesson={lesson} />
+      <ContentLesson key={params.lessonId} {...props} lesson={lesson} />
     );
   }
 
