@@ -68,7 +68,7 @@ test('shifts planned on the website reach the member', async ({ page, company, o
 
   await test.step('repeat a shift', async () => {
     await row.getByRole('button', { name: 'Add a shift' }).first().click();
-    await website.getByText('Repeat every week').click();
+    await website.getByRole('switch', { name: 'Repeat every week' }).check();
     await website.getByRole('checkbox', { name: 'Tue' }).check();
     await getButton(website, 'Save').click();
     await expect(getButton(row, '09:00–17:00')).toHaveCount(2);

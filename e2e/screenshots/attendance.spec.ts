@@ -69,6 +69,6 @@ test('shift planner', async ({ seededCompany, openWebsite }) => {
   await expect(page.getByRole('row', { name: 'Jonas Meyer' })).toBeVisible();
   await captureWebsite(page, 'shifts');
   await getButton(page, 'Add shift').click();
-  await page.getByText('Repeat every week').click();
+  await page.getByRole('switch', { name: 'Repeat every week' }).check();
   await captureWebsite(page, 'shift-form');
 });
