@@ -12,5 +12,5 @@ export const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: spacing.sm,
     backgroundColor: colors.inputBackground,
   },
-  bar: { backgroundColor: colors.primaryFill },
+  bar: { borderRadius: spacing.sm, backgroundColor: colors.primaryFill },
 }));
