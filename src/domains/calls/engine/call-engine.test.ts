@@ -32,6 +32,14 @@ async function joinCallWith(peerId) {
   return { callServer, connection: adapters.callMedia.connections[0] };
 }
 
+async function connectAsOfferer() {
+  const { callServer, connection } = await joinCallWith(ANSWERING_PEER_ID);
+  await callServer.emitSignals(ANSWERING_PEER_ID, ANSWER);
+  await waitFor(() => expect(connection.remoteDescription).not.toBeNull());
+  connection.setConnectionState('connected');
+  return { callServer, connection };
+}
+
 function waitForSignal(callServer, signal) {
   return waitFor(() => expect(callServer.listReceivedSignals()).toContainEqual(signal));
 }
@@ -97,17 +105,32 @@ describe('negotiation', () => {
 });
 
 describe('recovery', () => {
+  it('repeats an unanswered offer instead of replacing it', async () => {
+    const { callServer } = await joinCallWith(ANSWERING_PEER_ID);
+
+    await callServer.emitSignals(ANSWERING_PEER_ID, { type: 'restart' });
+
+    await waitFor(() => expect(callServer.listReceivedSignals()[1]).toEqual(OFFER));
+  });
+
+  it('repeats its answer for a repeated offer', async () => {
+    const { callServer } = await joinCallWith(OFFERING_PEER_ID);
+
+    await callServer.emitSignals(OFFERING_PEER_ID, OFFER, OFFER);
+
+    await waitFor(() => expect(callServer.listReceivedSignals()).toEqual([ANSWER, ANSWER]));
+  });
+
   it('restarts ICE when the connection fails', async () => {
-    const { callServer, connection } = await joinCallWith(ANSWERING_PEER_ID);
+    const { callServer, connection } = await connectAsOfferer();
 
     connection.setConnectionState('failed');
-    connection.setConnectionState('connected');
 
     await waitFor(() => expect(callServer.listReceivedSignals()).toEqual([OFFER, RESTART_OFFER]));
   });
 
   it("restarts ICE with the last heartbeat's TURN credentials", async () => {
-    const { callServer, connection } = await joinCallWith(ANSWERING_PEER_ID);
+    const { callServer, connection } = await connectAsOfferer();
     callServer.iceServers = [{ urls: ['turn:relay.example'], username: 'renewed', credential: 'signature' }];
     callServer.applyChanges({ participants: [buildParticipant({ isMuted: true }), callServer.ownParticipant] });
     await server.sockets.replayEvents(['call:ping', { callId: CALL_ID }]);

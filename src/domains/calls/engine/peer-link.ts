@@ -9,8 +9,8 @@ import type {
 import type { CallSignal } from '@/infrastructure/api/generated';
 import { createTaskQueue } from './task-queue';
 
-const FIRST_RESTART_DELAY_MS = 4000;
-const MAX_RESTART_DELAY_MS = 16_000;
+const FIRST_RETRY_DELAY_MS = 4000;
+const MAX_RETRY_DELAY_MS = 16_000;
 
 type SignalOfType<TType> = Extract<CallSignal, { type: TType }>;
 
@@ -30,7 +30,7 @@ interface PeerLinkOptions {
 
 /**
  * The connection to one other participant. Audio and video are both negotiated at the start, so turning
- * the camera on needs no new offer. Any lost signal or failed step is repaired by the next ICE restart.
+ * the camera on needs no new offer. Lost signals are sent again, and a lost connection restarts ICE.
  */
 export class PeerLink {
   state: PeerState = { status: 'connecting', video: null };
@@ -42,15 +42,16 @@ export class PeerLink {
   private offerNumber = 0;
   private remoteDescriptionNumber = 0;
   private earlyCandidates: SignalOfType<'candidate'>[] = [];
-  private restartTimer: ReturnType<typeof setTimeout> | undefined;
-  private restartDelayMs = FIRST_RESTART_DELAY_MS;
+  /** This side's description and candidates for the current offer. */
+  private sentSignals: CallSignal[] = [];
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private retryDelayMs = FIRST_RETRY_DELAY_MS;
   private isClosed = false;
 
   constructor(options: PeerLinkOptions) {
     this.options = options;
     this.connection = getAdapters().callMedia.createPeerConnection(options.getConfiguration(), {
-      onIceCandidate: (candidate) =>
-        options.sendSignal({ type: 'candidate', offerNumber: this.offerNumber, candidate }),
+      onIceCandidate: (candidate) => this.sendSignal({ type: 'candidate', offerNumber: this.offerNumber, candidate }),
       onConnectionStateChange: () => this.handleConnectionState(),
       onRemoteSource: (source) => this.addRemoteSource(source),
     });
@@ -81,12 +82,12 @@ export class PeerLink {
 
   close(): void {
     this.isClosed = true;
-    clearTimeout(this.restartTimer);
+    clearTimeout(this.retryTimer);
     for (const source of this.remoteSources.splice(0)) source.release();
     this.connection.close();
   }
 
-  /** A failed step leaves the link unconnected, which the offerer's restart timer handles. */
+  /** A failed step leaves the link unconnected, which the offerer's retry timer handles. */
   private runStep(step: () => Promise<void>): Promise<void> {
     return this.enqueueTask(async () => {
       if (!this.isClosed) await step();
@@ -98,37 +99,68 @@ export class PeerLink {
     else this.options.sendSignal({ type: 'restart' });
   }
 
-  private scheduleRestart(): void {
-    clearTimeout(this.restartTimer);
-    this.restartTimer = setTimeout(() => this.restartUnlessConnected(), this.restartDelayMs);
-    this.restartDelayMs = Math.min(this.restartDelayMs * 2, MAX_RESTART_DELAY_MS);
+  private scheduleRetry(): void {
+    clearTimeout(this.retryTimer);
+    this.retryTimer = setTimeout(() => void this.runStep(() => this.retryNegotiation()), this.retryDelayMs);
+    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  private async retryNegotiation(): Promise<void> {
+    if (this.state.status === 'connected') return;
+    const isFirstAttemptPending = this.state.status === 'connecting' && this.connection.connectionState !== 'failed';
+    if (!isFirstAttemptPending || !this.hasSentDescription()) return this.sendOffer();
+    this.scheduleRetry();
+    this.resendSignals();
+  }
+
+  private sendSignal(signal: CallSignal): void {
+    this.sentSignals.push(signal);
+    this.options.sendSignal(signal);
+  }
+
+  private resendSignals(): void {
+    for (const signal of this.sentSignals) this.options.sendSignal(signal);
+  }
+
+  private hasSentDescription(): boolean {
+    return this.sentSignals.some(({ type }) => type !== 'candidate');
   }
 
   private async sendOffer(): Promise<void> {
-    this.scheduleRestart();
+    this.scheduleRetry();
+    // A new offer would discard an answer that is only slow.
+    if (this.hasSentDescription() && this.remoteDescriptionNumber < this.offerNumber) return this.resendSignals();
+
     const iceRestart = this.offerNumber > 0;
     // The TURN credentials of the first offer may have expired.
     if (iceRestart) this.connection.setConfiguration(this.options.getConfiguration());
     await this.attachLocalTracks();
     const { sdp = '' } = await this.connection.createOffer({ iceRestart });
     this.offerNumber += 1;
+    this.sentSignals = [];
     await this.connection.setLocalDescription({ type: 'offer', sdp });
-    this.options.sendSignal({ type: 'offer', offerNumber: this.offerNumber, sdp });
+    this.sendSignal({ type: 'offer', offerNumber: this.offerNumber, sdp });
   }
 
   private async answerOffer(offer: SignalOfType<'offer'>): Promise<void> {
-    if (offer.offerNumber <= this.offerNumber) return;
+    if (offer.offerNumber < this.offerNumber) return;
+    if (offer.offerNumber === this.offerNumber && this.hasSentDescription()) return this.resendSignals();
+
     if (this.offerNumber > 0) this.connection.setConfiguration(this.options.getConfiguration());
     this.offerNumber = offer.offerNumber;
+    this.sentSignals = [];
     await this.applyRemoteDescription(offer);
     await this.attachLocalTracks();
     const { sdp = '' } = await this.connection.createAnswer();
     await this.connection.setLocalDescription({ type: 'answer', sdp });
-    this.options.sendSignal({ type: 'answer', offerNumber: offer.offerNumber, sdp });
+    this.sendSignal({ type: 'answer', offerNumber: offer.offerNumber, sdp });
   }
 
   private async acceptAnswer(answer: SignalOfType<'answer'>): Promise<void> {
-    if (answer.offerNumber === this.offerNumber) await this.applyRemoteDescription(answer);
+    if (answer.offerNumber !== this.offerNumber || answer.offerNumber === this.remoteDescriptionNumber) return;
+    await this.applyRemoteDescription(answer);
+    // The connectivity checks start now, and get a full delay of their own.
+    this.scheduleRetry();
   }
 
   private async applyRemoteDescription({ type, sdp, offerNumber }: SignalOfType<'offer' | 'answer'>): Promise<void> {
@@ -161,13 +193,13 @@ export class PeerLink {
     if (this.isClosed) return;
     const { connectionState } = this.connection;
     if (connectionState === 'connected') {
-      this.restartDelayMs = FIRST_RESTART_DELAY_MS;
+      this.retryDelayMs = FIRST_RETRY_DELAY_MS;
       return this.updateState({ status: 'connected' });
     }
     if (this.state.status === 'connected') this.updateState({ status: 'reconnecting' });
     if (connectionState === 'failed') this.startNegotiation();
     // "disconnected" often recovers by itself within seconds.
-    if (connectionState === 'disconnected' && this.options.isOfferer) this.scheduleRestart();
+    if (connectionState === 'disconnected' && this.options.isOfferer) this.scheduleRetry();
   }
 
   private updateState(changes: Partial<PeerState>): void {
