@@ -17,6 +17,10 @@ export const en = {
   selfView: 'Your camera',
   videoOf: 'Video of {{name}}',
   isMuted: '{{name}} is muted',
+  permissionRefused: {
+    microphone: 'Kontor needs the microphone for calls.',
+    camera: 'Kontor needs the camera for video.',
+  },
   cameraUnavailable: 'The camera could not start. Another app may be using it.',
   controls: {
     mute: 'Mute',

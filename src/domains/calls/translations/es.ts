@@ -17,6 +17,10 @@ export const es = {
   selfView: 'Tu cámara',
   videoOf: 'Vídeo de {{name}}',
   isMuted: '{{name}} ha silenciado su micrófono',
+  permissionRefused: {
+    microphone: 'Permite el micrófono para poder hablar.',
+    camera: 'Permite la cámara para enviar vídeo.',
+  },
   cameraUnavailable: 'No se pudo iniciar la cámara. Puede que otra app la esté usando.',
   controls: {
     mute: 'Silenciar',

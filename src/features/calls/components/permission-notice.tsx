@@ -11,7 +11,7 @@ export function PermissionNotice({ device }: { device: CaptureDevice }): ReactEl
     <Banner
       icon={device === 'camera' ? 'videocam-off' : 'mic-off'}
       tone="warning"
-      message={t(`permissions.${device}.reason`)}
+      message={t(`calls.permissionRefused.${device}`)}
       action={{ label: t('permissions.openSettings'), onPress: () => void openSystemSettings() }}
       isRounded
     />
