@@ -9,7 +9,7 @@ export const es: TranslationOf<typeof en> = {
   checkedIn: 'Dentro',
   checkIn: 'Entrar',
   checkOut: 'Salir',
-  noConnection: 'Sin conexión: inténtalo de nuevo',
+  noConnection: 'Sin conexión: reinténtalo',
   workedToday: 'trabajado hoy',
   workedOvernight: 'trabajado en este turno',
   progress: 'Parte del turno trabajada',

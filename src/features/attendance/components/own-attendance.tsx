@@ -6,6 +6,7 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { Section } from '@/components/layout/section';
 import { ListRow } from '@/components/lists/list-row';
 import { ShiftCard } from '@/domains/attendance/components/shift-card';
+import { isEndTimeNeeded } from '@/domains/attendance/session-minutes';
 import { useHandoverOffer } from '@/domains/handover/use-handover-offer.hook';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { useProfile } from '@/domains/session/session.store';
@@ -32,6 +33,8 @@ export function OwnAttendance({ today }: { today: AttendanceToday }): ReactEleme
   const weekResult = useQuery(currentWeekQuery);
   const scheduleResult = useQuery(scheduleQuery);
   const colleaguesResult = useCheckedInColleagues();
+  // The shift card shows an earlier day's session that lacks its end time.
+  const sessions = today.sessions.filter((session) => !isEndTimeNeeded(session));
 
   function refetchQueries(): Promise<unknown> {
     const queries = [getQueryController(todayQuery), weekResult, scheduleResult, colleaguesResult];
@@ -43,10 +46,10 @@ export function OwnAttendance({ today }: { today: AttendanceToday }): ReactEleme
       <ShiftCard today={today} onChange={cacheToday} onCheckedOut={offerHandover} />
       <Section title={t('attendance.today.title')}>
         <Card hasDividers>
-          {today.sessions.map((session) => (
+          {sessions.map((session) => (
             <SessionRow key={session.id} session={session} />
           ))}
-          {today.sessions.length === 0 && (
+          {sessions.length === 0 && (
             <ListRow
               leading={<IconTile icon="log-in" tone="neutral" size={36} />}
               title={t('attendance.today.emptyTitle')}
