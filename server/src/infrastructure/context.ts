@@ -47,6 +47,8 @@ export interface PendingJob {
   runAt: Date;
   jobKey?: string;
   maxAttempts?: number;
+  /** For a frequent job without a `jobKey`: it reaches the queue through the outbox, up to 50 ms later. */
+  isBatched?: boolean;
 }
 
 /** What a transaction has produced besides row changes. A rollback discards all of it. */

@@ -23,7 +23,7 @@ export async function runDueJobs() {
 }
 
 export async function deletePendingJobs() {
-  await server.runtime.database.deleteFrom('subscriberOutbox').execute();
+  await server.runtime.database.deleteFrom('jobOutbox').execute();
   await sql`select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
     server.runtime.database,
   );

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { type Context, getPendingEffects } from '../context.ts';
 import type { ActorType } from '../database/schema.generated.ts';
+import { enqueueJob } from '../jobs/job.ts';
 
 /**
  * Maps each event type to its data. A module adds its own types by declaration merging in its
@@ -26,8 +27,9 @@ export type DomainEvent<TType extends DomainEventType = DomainEventType> = NewDo
 
 /** Appends the event and enqueues one job per subscriber, when the transaction commits. */
 export function recordDomainEvent(context: Context, event: NewDomainEvent): void {
+  const eventId = randomUUID();
   getPendingEffects(context).domainEvents.push({
-    id: randomUUID(),
+    id: eventId,
     companyId: context.companyId,
     type: event.type,
     entityId: event.entityId,
@@ -38,4 +40,8 @@ export function recordDomainEvent(context: Context, event: NewDomainEvent): void
     data: event.data,
     occurredAt: context.clock.now(),
   });
+  if (context.isHistoryOnly) return;
+  for (const name of context.listSubscriberNames(event.type)) {
+    enqueueJob(context, { name }, { eventId }, { isBatched: true });
+  }
 }

@@ -1,20 +1,16 @@
 import { sql } from 'kysely';
 import type { Context, PendingDomainEvent, PendingJob } from '../context.ts';
-import type { JobPayload } from '../jobs/job.ts';
 import { buildOutboxInsert } from '../jobs/jobs.repository.ts';
 import type { DomainEvent, DomainEventType } from './domain-event.ts';
 
-function listSubscriberJobs(context: Context, event: PendingDomainEvent): PendingJob[] {
-  if (event.isHistoryOnly) return [];
-  const payload: JobPayload = { companyId: event.companyId, causeId: event.causeId, data: { eventId: event.id } };
-  return context.listSubscriberNames(event.type).map((name) => ({ name, payload, runAt: event.occurredAt }));
-}
-
-/** Inserts the events, and in the same statement one job for each of their subscribers. */
-export async function insertDomainEvents(context: Context, events: PendingDomainEvent[]): Promise<void> {
-  const subscriberJobs = events.flatMap((event) => listSubscriberJobs(context, event));
+/** Also inserts `batchedJobs`, which saves most writes a statement. */
+export async function insertDomainEvents(
+  context: Context,
+  events: PendingDomainEvent[],
+  batchedJobs: PendingJob[],
+): Promise<void> {
   await sql`
-    with subscriber_jobs as (${buildOutboxInsert(subscriberJobs)})
+    with outbox_jobs as (${buildOutboxInsert(batchedJobs)})
     insert into domain_events
       (id, company_id, type, entity_id, actor_type, actor_id, cause_id, is_history_only, data, occurred_at)
     select * from json_to_recordset(${JSON.stringify(events)}) as (

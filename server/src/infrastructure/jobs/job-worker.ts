@@ -45,7 +45,7 @@ async function pollOutbox(runtime: Runtime, signal: AbortSignal): Promise<void> 
       await moveOutboxJobs(runtime);
       await sleep(OUTBOX_POLL_INTERVAL_MS);
     } catch (error) {
-      runtime.logger.warn({ err: error }, 'Moving jobs from subscriber_outbox failed');
+      runtime.logger.warn({ err: error }, 'Moving jobs from job_outbox failed');
       await sleep(POLL_INTERVAL_MS);
     }
   }

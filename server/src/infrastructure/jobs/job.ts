@@ -39,7 +39,7 @@ export function enqueueJob<TData extends object>(
   context: Context,
   job: JobDefinition<TData>,
   data: NoInfer<TData>,
-  options: Partial<Pick<PendingJob, 'runAt' | 'jobKey' | 'maxAttempts'>> = {},
+  options: Partial<Omit<PendingJob, 'name' | 'payload'>> = {},
 ): void {
   const effects = getPendingEffects(context);
   const payload: JobPayload = { companyId: context.companyId, causeId: context.causeId, data };

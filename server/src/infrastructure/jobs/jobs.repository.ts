@@ -21,19 +21,20 @@ export async function insertJobs(context: UnscopedContext, jobs: PendingJob[]): 
     ))`.execute(context.database);
 }
 
-/**
- * Adding a job sends NOTIFY, and PostgreSQL commits such transactions one at a time. Most writes have a subscriber,
- * so subscribers' jobs go to an outbox, which workers move to the queue in batches.
- */
+/** Adding a job to the queue sends NOTIFY, and PostgreSQL commits such transactions one at a time. The outbox does not. */
 export function buildOutboxInsert(jobs: PendingJob[]): RawBuilder<unknown> {
-  return sql`insert into subscriber_outbox (job_spec) select json_array_elements(${serializeJobSpecs(jobs)})`;
+  return sql`insert into job_outbox (job_spec) select json_array_elements(${serializeJobSpecs(jobs)})`;
+}
+
+export async function insertOutboxJobs(context: UnscopedContext, jobs: PendingJob[]): Promise<void> {
+  await buildOutboxInsert(jobs).execute(context.database);
 }
 
 export async function moveOutboxJobs(context: UnscopedContext): Promise<void> {
   await sql`
     with moved as (
-      delete from subscriber_outbox
-      where id = any(array(select id from subscriber_outbox order by id limit ${OUTBOX_BATCH_SIZE} for update skip locked))
+      delete from job_outbox
+      where id = any(array(select id from job_outbox order by id limit ${OUTBOX_BATCH_SIZE} for update skip locked))
       returning id, json_populate_record(null::graphile_worker.job_spec, job_spec) as spec
     )
     select (graphile_worker.add_jobs(array_agg(spec order by id))).id from moved having count(*) > 0

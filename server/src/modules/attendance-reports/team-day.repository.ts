@@ -2,14 +2,22 @@ import { subHours, subMinutes } from 'date-fns';
 import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context.ts';
-import { createPage, decodeCursor, type Page } from '../../infrastructure/http/pagination.ts';
+import { createJsonPageSelector, type JsonPage } from '../../infrastructure/database/json-page.repository.ts';
+import { decodeCursor } from '../../infrastructure/http/pagination.ts';
 import type { TimeRange } from '../shifts/company-days.ts';
 import { buildAbsenceCondition, LATE_TOLERANCE_MINUTES } from '../shifts/shift-arrivals.repository.ts';
 import { buildTeamCondition } from '../shifts/shift-plan.repository.ts';
 import { MAX_SHIFT_HOURS } from '../shifts/shifts.repository.ts';
-import { type MemberAttendance, TEAM_STATUSES, type TeamCounts, type TeamListQuery } from './reports.schemas.ts';
+import {
+  type MemberAttendance,
+  memberAttendanceSchema,
+  TEAM_STATUSES,
+  type TeamCounts,
+  type TeamListQuery,
+} from './reports.schemas.ts';
 
 const cursorSchema = z.tuple([z.enum(TEAM_STATUSES), z.string(), z.uuid()]);
+const selectJsonPage = createJsonPageSelector(memberAttendanceSchema);
 
 export interface TeamDay extends TimeRange {
   date: string;
@@ -21,6 +29,8 @@ function buildMemberDayQuery(context: Context, { date, start, end, teamId }: Tea
   const { companyId } = context;
   const now = context.clock.now();
   const isToday = start <= now && now < end;
+  const earliestShiftStart = isToday ? subHours(now, MAX_SHIFT_HOURS) : start;
+  // The subqueries hide the range of start_at, for which PostgreSQL would replan every execution.
   return sql`
     with day_shifts as (
       select member_id,
@@ -30,7 +40,7 @@ function buildMemberDayQuery(context: Context, { date, start, end, teamId }: Tea
         bool_or(${buildAbsenceCondition(now)}) as is_absent
       from shifts
       where company_id = ${companyId}
-        and start_at >= ${isToday ? subHours(now, MAX_SHIFT_HOURS) : start} and start_at < ${end}
+        and start_at >= (select ${earliestShiftStart}::timestamptz) and start_at < (select ${end}::timestamptz)
         and (start_at >= ${start} or end_at > ${now})
       group by member_id
     ), day_sessions as (
@@ -64,24 +74,24 @@ function buildMemberDayQuery(context: Context, { date, start, end, teamId }: Tea
       )`;
 }
 
-export async function selectMemberAttendancePage(
+export function selectMemberAttendancePage(
   context: Context,
   day: TeamDay,
   { status, cursor, limit }: TeamListQuery,
-): Promise<Page<MemberAttendance>> {
+): Promise<JsonPage<MemberAttendance>> {
   const sortKey = sql`array_position(${TEAM_STATUSES}, status), name, id`;
   const conditions = [status ? sql`status = ${status}` : sql`true`];
   if (cursor) {
     const [lastStatus, name, id] = decodeCursor(cursor, cursorSchema);
     conditions.push(sql`(${sortKey}) > (${TEAM_STATUSES.indexOf(lastStatus) + 1}, ${name}, ${id})`);
   }
-  const { rows } = await sql<MemberAttendance>`
+  const pageQuery = sql<MemberAttendance>`(
     select * from (${buildMemberDayQuery(context, day)}) as member_days
     where ${sql.join(conditions, sql` and `)}
     order by ${sortKey}
-    limit ${limit + 1}
-  `.execute(context.database);
-  return createPage(rows, limit, (row) => [row.status, row.name, row.id]);
+    limit ${sql.lit(limit + 1)}
+  )`;
+  return selectJsonPage(context, pageQuery, limit, (row) => [row.status, row.name, row.id]);
 }
 
 /** Leaves out a status that no member has. */

@@ -1,5 +1,5 @@
 import type { Context } from '../../infrastructure/context.ts';
-import type { Page } from '../../infrastructure/http/pagination.ts';
+import type { JsonPage } from '../../infrastructure/database/json-page.repository.ts';
 import { selectCurrentCompany } from '../companies/companies.repository.ts';
 import { convertToTimeRange, getLocalDate } from '../shifts/company-days.ts';
 import type { MemberAttendance, TeamCounts, TeamDayQuery, TeamListQuery } from './reports.schemas.ts';
@@ -11,7 +11,7 @@ async function resolveTeamDay(context: Context, query: TeamDayQuery): Promise<Te
   return { date, teamId, ...convertToTimeRange(timeZone, { fromDate: date, toDate: date }) };
 }
 
-export async function listTeamAttendance(context: Context, query: TeamListQuery): Promise<Page<MemberAttendance>> {
+export async function listTeamAttendance(context: Context, query: TeamListQuery): Promise<JsonPage<MemberAttendance>> {
   return selectMemberAttendancePage(context, await resolveTeamDay(context, query), query);
 }
 

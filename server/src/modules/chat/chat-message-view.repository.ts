@@ -1,5 +1,6 @@
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { createPage, decodeCursor, type Page, sequenceCursorSchema } from '../../infrastructure/http/pagination.ts';
 import { attachmentsColumn } from '../files/files.repository.ts';
@@ -47,7 +48,7 @@ const reactions = sql<ChatMessage['reactions']>`(
 
 export const authorNameColumn = sql.raw<string | null>(getAuthorNameSql('chat_messages')).as('authorName');
 
-export const chatMessageColumns = [
+export const chatMessageColumns = precompileColumns([
   'id',
   'threadId',
   'sequence',
@@ -63,7 +64,7 @@ export const chatMessageColumns = [
   buildMessagePreview('chat_messages.thread_id', 'chat_messages.quoted_sequence').as('quote'),
   'createdAt',
   'deletedAt',
-] as const;
+]);
 
 function buildMessageQuery(context: Context): MessageQuery {
   return context.database

@@ -9,9 +9,7 @@ type NewChatMessageRow = Pick<
   'id' | 'threadId' | 'sequence' | 'type' | 'authorId' | 'body' | 'attachments' | 'mentions' | 'details'
 > & { quotedSequence: number | null };
 
-const returnedColumns = sql.join(
-  chatMessageColumns.map((column) => (typeof column === 'string' ? sql.ref(column) : column)),
-);
+const returnedColumns = sql.join(chatMessageColumns);
 
 /**
  * One statement inserts the message, advances the thread, and advances the read state of an author who had read

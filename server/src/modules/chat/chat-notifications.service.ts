@@ -15,7 +15,7 @@ const notificationJob = defineJob<{ threadId: string }>('chat.notify');
 /** `thread` is the locked row from before the new message. A pending job also covers the messages after its own. */
 export function scheduleChatNotifications(context: Context, thread: ChatThreadRow): void {
   const hasPendingJob = thread.lastNotifiedSequence < thread.lastSequence;
-  if (!hasPendingJob) enqueueJob(context, notificationJob, { threadId: thread.id });
+  if (!hasPendingJob) enqueueJob(context, notificationJob, { threadId: thread.id }, { isBatched: true });
 }
 
 function isUnreadBy(message: UnnotifiedMessage, { memberId, lastReadSequence }: Recipient): boolean {
