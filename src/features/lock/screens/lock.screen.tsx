@@ -51,7 +51,7 @@ export function LockScreen(): ReactElement {
           </AppText>
         </Column>
         <Column gap="sm" style={styles.actions}>
-          {canPrompt && lastOutcome === 'failure' && (
+          {!isPasswordShown && lastOutcome === 'failure' && (
             <Banner isRounded icon="alert-circle-outline" tone="danger" message={t('lock.notRecognized')} />
           )}
           {isPasswordShown && <PasswordUnlockForm />}
