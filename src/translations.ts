@@ -3,6 +3,7 @@ import { reorderingTranslations } from '@/components/lists/reordering-translatio
 import { selectionTranslations } from '@/components/lists/translations';
 import { commonTranslations } from '@/components/translations';
 import { accountTranslations } from '@/domains/account/translations';
+import { assistantTranslations } from '@/domains/assistant/translations';
 import { attachmentsTranslations } from '@/domains/attachments/translations';
 import { shiftCardTranslations } from '@/domains/attendance/translations';
 import { callsTranslations } from '@/domains/calls/translations';
@@ -82,6 +83,7 @@ export const translations = {
   contactSettings: contactSettingsTranslations,
   automations: automationsTranslations,
   home: homeTranslations,
+  assistant: assistantTranslations,
   calendar: calendarTranslations,
   handover: handoverTranslations,
   inbox: inboxTranslations,

@@ -9,6 +9,7 @@ import { createLogger } from '../src/infrastructure/logger.ts';
 import { registerShutdownHandler, runEntryPoint } from '../src/infrastructure/process-lifecycle.ts';
 import { socketPushSender } from '../src/infrastructure/push/push-sender.ts';
 import { createLocalFileStorage } from '../src/infrastructure/storage/local-file-storage.ts';
+import { createDevModelClients } from './assistant/dev-model-clients.ts';
 import { createDatabaseIfMissing, createTemporaryDatabaseUrl, dropDatabase } from './database-admin.ts';
 import { loadDevConfig } from './dev-config.ts';
 import { devModules } from './dev-modules.ts';
@@ -39,6 +40,7 @@ await runEntryPoint(async () => {
   const dependencies = {
     config,
     channelClients,
+    ...createDevModelClients(config),
     logger,
     clock: systemClock,
     mailer: fakeMailer,

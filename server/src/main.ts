@@ -5,6 +5,7 @@ import { loadEnvironment, parseConfig } from './infrastructure/config.ts';
 import { assertDatabaseReachable } from './infrastructure/database/connection.ts';
 import { createLogger } from './infrastructure/logger.ts';
 import { createSmtpMailer } from './infrastructure/mail/smtp-mailer.ts';
+import { createModelClients } from './infrastructure/models/model-clients.ts';
 import { registerShutdownHandler, runEntryPoint } from './infrastructure/process-lifecycle.ts';
 import { socketPushSender } from './infrastructure/push/push-sender.ts';
 import { createLocalFileStorage } from './infrastructure/storage/local-file-storage.ts';
@@ -18,6 +19,7 @@ await runEntryPoint(async () => {
   const app = createApp({
     config,
     channelClients,
+    ...createModelClients(config),
     logger,
     clock: systemClock,
     mailer: createSmtpMailer(config),

@@ -10,6 +10,7 @@ import { automationsModule } from './modules/automations/automations.module.ts';
 import { callsModule } from './modules/calls/calls.module.ts';
 import { cannedResponsesModule } from './modules/canned-responses/canned-responses.module.ts';
 import { businessHoursModule } from './modules/business-hours/business-hours.module.ts';
+import { assistantModule } from './modules/assistant/assistant.module.ts';
 import { calendarModule } from './modules/calendar/calendar.module.ts';
 import { channelsModule } from './modules/channels/channels.module.ts';
 import { chatAutomationsModule } from './modules/chat-automations/chat-automations.module.ts';
@@ -85,6 +86,7 @@ export const serverModules: ServerModule[] = [
   shiftsModule,
   homeModule,
   calendarModule,
+  assistantModule,
   handoversModule,
   channelsModule,
   tagsModule,

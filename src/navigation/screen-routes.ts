@@ -1,4 +1,5 @@
 import type { ScreenRoute } from '@/domains/routes/screen-route';
+import { assistantRoutes } from '@/features/assistant/assistant.routes';
 import { attachmentsRoutes } from '@/features/attachments/attachments.routes';
 import { attendanceRoutes } from '@/features/attendance/attendance.routes';
 import { authRoutes } from '@/features/auth/auth.routes';
@@ -45,6 +46,7 @@ export const screenRoutes: ScreenRoute[] = [
   ...learningRoutes,
   ...moreRoutes,
   ...calendarRoutes,
+  ...assistantRoutes,
   ...handoverRoutes,
   ...attendanceRoutes,
   ...businessHoursRoutes,

@@ -1,5 +1,6 @@
 import type { Runtime } from '../../src/infrastructure/runtime.ts';
 import { seedAccounts } from './accounts.seed.ts';
+import { seedAssistant } from './assistant.seed.ts';
 import { seedAttachments } from './attachments.seed.ts';
 import { seedAttendance } from './attendance.seed.ts';
 import { seedAutomations } from './automations.seed.ts';
@@ -44,6 +45,7 @@ const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   seedDeletionRequests,
   seedCalendar,
   seedDocuments,
+  seedAssistant,
   seedAutomations,
 ];
 

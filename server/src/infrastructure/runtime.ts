@@ -6,12 +6,13 @@ import type { Config } from './config.ts';
 import type { DB } from './database/schema.generated.ts';
 import type { RateLimiter } from './http/rate-limiter.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { ModelClients } from './models/model-clients.ts';
 import type { PushSender } from './push/push-sender.ts';
 import type { Broadcaster } from './realtime/broadcaster.ts';
 import type { FileStorage } from './storage/file-storage.ts';
 
 /** What an entry point hands in: the real implementations in production, fakes in dev and tests. */
-export interface Dependencies {
+export interface Dependencies extends ModelClients {
   config: Config;
   fileStorage: FileStorage;
   clock: Clock;

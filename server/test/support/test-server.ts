@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { inject, onTestFinished } from 'vitest';
+import { createDevModelClients } from '../../dev/assistant/dev-model-clients.ts';
 import { createDatabaseIfMissing, createTemporaryDatabaseUrl, dropDatabase } from '../../dev/database-admin.ts';
 import { loadDevConfig } from '../../dev/dev-config.ts';
 import { fakeMailer } from '../../dev/mail/fake-mailer.ts';
@@ -26,6 +27,7 @@ async function startInstance(environment) {
   const app = createApp({
     config,
     channelClients,
+    ...createDevModelClients(config),
     clock,
     mailer: fakeMailer,
     pushSender: fakePushSender,

@@ -20,7 +20,7 @@ export function convertToApiDay(day: Date): string {
   return `${format(day, DAY_FORMAT)}T00:00:00.000Z`;
 }
 
-export function getEventTimes({ start, end, isAllDay }: CalendarEvent): EventTimes {
+export function getEventTimes({ start, end, isAllDay }: Pick<CalendarEvent, keyof EventTimes>): EventTimes {
   const parseTime = (time: string): Date => parseISO(isAllDay ? time.slice(0, DAY_FORMAT.length) : time);
   return { start: parseTime(start), end: parseTime(end), isAllDay };
 }

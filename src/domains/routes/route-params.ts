@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ConversationFilter, NewAutomation } from '@/infrastructure/api/generated';
+import type { ConversationFilter, NewAutomation, NewCalendarEvent } from '@/infrastructure/api/generated';
 import type { AttachmentFile } from '../attachments/attachment-file';
 import type { CorrectionTarget } from '../attendance/corrections.service';
 
@@ -60,6 +60,8 @@ export type StackParams = {
   Calendar: { day?: string } | undefined;
   Event: { eventId: string };
   NewEvent: { start?: string } | undefined;
+  EventDraft: { draft: Omit<NewCalendarEvent, 'isAllDay' | 'reminderMinutes'> };
+  Assistant: undefined;
   EditEvent: { eventId: string };
   Handover: undefined;
   Settings: undefined;

@@ -15,7 +15,3 @@ export const replyOutboxKind: OutboxKind<ReplyPayload> = {
     applyCustomerMessage(message);
   },
 };
-
-export function getReplyDraftKey(conversationId: string): string {
-  return `reply:${conversationId}`;
-}

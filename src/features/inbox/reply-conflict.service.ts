@@ -1,8 +1,9 @@
+import { getReplyDraftKey } from '@/domains/conversations/reply-draft-key';
 import { moveEntriesToDraft } from '@/domains/messaging/restore-draft';
 import { retryOutboxEntry } from '@/infrastructure/outbox/outbox.service';
 import { removeOutboxEntry } from '@/infrastructure/outbox/outbox.store';
 import type { OutboxEntry } from '@/infrastructure/outbox/outbox-entry';
-import { getReplyDraftKey, type ReplyPayload } from './replies.service';
+import { type ReplyPayload } from './replies.service';
 
 export function hasReplyConflict({ error }: OutboxEntry): boolean {
   return error?.code === 'reply_conflict';

@@ -12,6 +12,7 @@ export const WORK_TILES: MoreTile[] = [
   { route: 'Learning', titleKey: 'learning.title', icon: 'school', tone: 'success', minimumRole: 'member' },
   { route: 'Contacts', titleKey: 'contacts.title', icon: 'people', tone: 'primary', minimumRole: 'agent' },
   { route: 'Attendance', titleKey: 'attendance.title', icon: 'time', tone: 'success', minimumRole: 'member' },
+  { route: 'Assistant', titleKey: 'assistant.title', icon: 'sparkles', tone: 'violet', minimumRole: 'member' },
 ];
 
 export const MANAGE_TILES: MoreTile[] = [

@@ -1,3 +1,4 @@
+import { assistantContactDataSource } from '../assistant/erasure.service.ts';
 import { automationRunDataSource } from '../automations/run-contact-data.repository.ts';
 import { chatContactDataSource } from '../chat/chat-erasure.repository.ts';
 import { exportDataSource } from '../contact-exports/contact-exports.repository.ts';
@@ -19,6 +20,7 @@ export const contactDataSources: ContactDataSource[] = [
   automationRunDataSource,
   ticketDataSource,
   chatContactDataSource,
+  assistantContactDataSource,
   importDataSource,
   exportDataSource,
   notificationDataSource,

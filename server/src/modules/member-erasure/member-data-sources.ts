@@ -1,3 +1,4 @@
+import { assistantMemberDataSource } from '../assistant/erasure.service.ts';
 import { memberRunsDataSource } from '../member-automations/run-member-data.repository.ts';
 import { chatMemberDataSource } from '../chat/chat-erasure.service.ts';
 import { callMemberDataSource } from '../calls/call-member-data.service.ts';
@@ -33,4 +34,6 @@ export const memberDataSources: MemberDataSource[] = [
   ownedEventsDataSource,
   createOwnedRowsSource('calendarEventMembers'),
   attendanceMemberDataSource,
+  assistantMemberDataSource,
+  createOwnedRowsSource('assistantUsage'),
 ];

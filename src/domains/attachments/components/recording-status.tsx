@@ -6,11 +6,8 @@ import { AppText } from '@/components/display/app-text';
 import { Icon } from '@/components/display/icon';
 import { Row } from '@/components/layout/stack';
 import { formatAudioTime } from '../attachment-format';
-import { WAVEFORM_BAR_COUNT } from '../waveform';
+import { LevelMeter } from './level-meter';
 import { useStyles } from './voice-note-control.styles';
-import { WaveformBars } from './waveform-bars';
-
-const SILENT_LEVELS = new Array<number>(WAVEFORM_BAR_COUNT).fill(0);
 
 interface RecordingStatusProps {
   durationSec: number;
@@ -30,7 +27,6 @@ export function RecordingStatus({
 }: RecordingStatusProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const recentLevels = [...SILENT_LEVELS, ...levels].slice(-WAVEFORM_BAR_COUNT);
 
   return (
     <Row gap="xs" isFlexible>
@@ -51,7 +47,7 @@ export function RecordingStatus({
           </Row>
         ) : (
           <>
-            <WaveformBars levels={recentLevels} playedFraction={1} color="primary" />
+            <LevelMeter levels={levels} />
             <IconButton icon="stop-circle" label={t('attachments.voice.stop')} onPress={onStop} />
           </>
         )}

@@ -20,6 +20,12 @@ import { GrowingTextInput } from './growing-text-input';
 
 const DEFAULT_MAX_LENGTH = 10_000;
 
+interface ComposerControls {
+  inputControls: ReactElement;
+  sendButton: ReactElement;
+  isEmpty: boolean;
+}
+
 interface ComposerProps {
   draftKey: string;
   placeholder: string;
@@ -41,8 +47,19 @@ interface ComposerProps {
   renderHeader?: (input: ComposerInput) => ReactNode;
   /** Buttons at the end of the input. */
   renderInputActions?: (input: ComposerInput) => ReactNode;
+  /** Arranges the input's row, to replace the input or the send button. Ignored with `canRecord`. */
+  renderControls?: (controls: ComposerControls) => ReactNode;
   /** Goes under the input; usually a `ComposerHint`. */
   footer?: ReactNode;
+}
+
+function renderDefaultControls({ inputControls, sendButton }: ComposerControls): ReactElement {
+  return (
+    <>
+      {inputControls}
+      {sendButton}
+    </>
+  );
 }
 
 /** Holds its text in the drafts store, so a keystroke renders nothing else on the screen. */
@@ -59,6 +76,7 @@ export function Composer({
   onTyping,
   renderHeader,
   renderInputActions,
+  renderControls = renderDefaultControls,
   footer,
 }: ComposerProps): ReactElement {
   const { t } = useTranslation();
@@ -132,10 +150,7 @@ export function Composer({
               {inputControls}
             </VoiceNoteControl>
           ) : (
-            <>
-              {inputControls}
-              {sendButton}
-            </>
+            renderControls({ inputControls, sendButton, isEmpty })
           )}
         </Row>
         {limitError ? <FieldError message={limitError} /> : footer}

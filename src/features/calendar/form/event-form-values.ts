@@ -8,7 +8,7 @@ import { setHours } from 'date-fns/setHours';
 import { startOfHour } from 'date-fns/startOfHour';
 import { z } from 'zod';
 import { convertToApiDay, type EventTimes, getEventTimes } from '@/domains/calendar/event-times';
-import type { CalendarEvent, CalendarEventInput } from '@/infrastructure/api/generated';
+import type { CalendarEventInput } from '@/infrastructure/api/generated';
 import { zCalendarEventInput } from '@/infrastructure/api/generated/zod.gen';
 import { getDefaultReminder } from '../event-reminders';
 
@@ -49,7 +49,7 @@ function convertToFormTimes({ start, end, isAllDay }: EventTimes): EventTimes {
   };
 }
 
-export function convertToFormValues(event: CalendarEvent): EventFormValues {
+export function convertToFormValues(event: CalendarEventInput): EventFormValues {
   const { title, location, attendeeIds, reminderMinutes } = event;
   return { ...convertToFormTimes(getEventTimes(event)), title, location: location ?? '', attendeeIds, reminderMinutes };
 }

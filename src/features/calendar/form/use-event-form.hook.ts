@@ -13,6 +13,8 @@ import { convertToEventInput, eventFormSchema, type EventFormValues } from './ev
 export interface EventFormOptions {
   /** Without it, the form creates an event. */
   eventId?: string;
+  /** The id of the event that the form creates. Defaults to a random one. */
+  draftId?: string;
   initialValues: EventFormValues;
 }
 
@@ -24,12 +26,12 @@ function getIssueText(issue: z.core.$ZodRawIssue): string {
   return t(issue.code === 'too_small' ? 'calendar.form.missingTitle' : 'calendar.form.endBeforeStart');
 }
 
-export function useEventForm({ eventId, initialValues }: EventFormOptions): {
+export function useEventForm({ eventId, draftId, initialValues }: EventFormOptions): {
   form: UseFormReturn<EventFormValues>;
   submitForm: () => void;
 } {
   const navigation = useAppNavigation();
-  const [newEventId] = useState(randomUUID);
+  const [newEventId] = useState(() => draftId ?? randomUUID());
   const form = useForm<EventFormValues>({
     defaultValues: initialValues,
     resolver: zodResolver(eventFormSchema, { error: getIssueText }),

@@ -6,6 +6,7 @@ import { ErrorView } from '@/components/states/error-view';
 import { ListSkeleton } from '@/components/states/list-skeleton';
 import type { ScreenProps } from '@/domains/routes/route-params';
 import { useProfile } from '@/domains/session/session.store';
+import { getDefaultReminder } from '../event-reminders';
 import { EventForm } from '../form/event-form';
 import { convertToFormValues, createFormValues, getDefaultStart } from '../form/event-form-values';
 import { useCalendarEvent } from '../hooks/use-calendar-event.hook';
@@ -15,6 +16,12 @@ export function NewEventScreen({ route }: ScreenProps<'NewEvent'>): ReactElement
   const [now] = useState(() => new Date());
   const start = parseTimeParam(route.params?.start) ?? getDefaultStart(now, now);
   return <EventForm initialValues={createFormValues(start)} />;
+}
+
+export function EventDraftScreen({ route }: ScreenProps<'EventDraft'>): ReactElement {
+  const { id, ...draft } = route.params.draft;
+  const initialValues = convertToFormValues({ ...draft, isAllDay: false, reminderMinutes: getDefaultReminder(false) });
+  return <EventForm draftId={id} initialValues={initialValues} />;
 }
 
 export function EditEventScreen({ route }: ScreenProps<'EditEvent'>): ReactElement {

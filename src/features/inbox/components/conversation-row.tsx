@@ -9,6 +9,7 @@ import { CountBadge } from '@/components/display/count-badge';
 import { Pill } from '@/components/display/pill';
 import { Column, Row } from '@/components/layout/stack';
 import { SelectionMark } from '@/components/lists/selection-mark';
+import { getReplyDraftKey } from '@/domains/conversations/reply-draft-key';
 import { formatMessagePreview } from '@/domains/attachments/attachment-format';
 import { getDeliveryFailureTitle } from '@/domains/channels/delivery-failure-title';
 import { ChannelAvatar } from '@/domains/conversations/components/channel-avatar';
@@ -22,7 +23,7 @@ import { getPreviewText } from '@/domains/whatsapp/displayed-text';
 import type { Conversation } from '@/infrastructure/api/generated';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { useOutboxEntries } from '@/infrastructure/outbox/outbox.store';
-import { getReplyDraftKey, replyOutboxKind } from '../replies.service';
+import { replyOutboxKind } from '../replies.service';
 import { isConversationUnread } from '../triage/conversation-actions.service';
 import { useStyles } from './conversation-row.styles';
 

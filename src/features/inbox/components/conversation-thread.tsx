@@ -1,5 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WritingButton } from '@/domains/assistant/components/writing-button';
+import { getReplyDraftKey } from '@/domains/conversations/reply-draft-key';
 import { CannedResponseButton } from '@/domains/canned-responses/components/canned-response-button';
 import { CannedResponseSuggestions } from '@/domains/canned-responses/components/canned-response-suggestions';
 import { Composer } from '@/domains/messaging/components/composer';
@@ -17,7 +19,7 @@ import { ConversationActivityLine } from '../activity/conversation-activity-line
 import type { ConversationItem } from '../conversation-items';
 import { useConversationThread } from '../hooks/use-conversation-thread.hook';
 import { useReplyQueue } from '../hooks/use-reply-queue.hook';
-import { getReplyDraftKey, type ReplyPayload } from '../replies.service';
+import { type ReplyPayload } from '../replies.service';
 import { CustomerMessageBubble } from './customer-message-bubble';
 import { MessageActionsProvider } from './message-actions-provider';
 import { RatingCard } from './rating-card';
@@ -99,7 +101,12 @@ export function ConversationThread({ conversation, messageSequence }: Conversati
               recipient={{ name: conversation.contactName, org: conversation.contactOrg }}
             />
           )}
-          renderInputActions={(input) => <CannedResponseButton input={input} />}
+          renderInputActions={(input) => (
+            <>
+              <CannedResponseButton input={input} />
+              <WritingButton conversationId={conversation.id} />
+            </>
+          )}
         />
       </ReplyWindowGate>
     </MessageActionsProvider>

@@ -1,4 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useMemo, useState } from 'react';
+import { getReplyDraftKey } from '@/domains/conversations/reply-draft-key';
 import { MessageMenu } from '@/domains/messaging/components/message-menu';
 import { saveQuotedSequence } from '@/domains/messaging/quote-draft';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
@@ -6,7 +7,6 @@ import { useProfile } from '@/domains/session/session.store';
 import type { Conversation, CustomerMessage } from '@/infrastructure/api/generated';
 import { MessageActionsContext } from '../message-actions-context';
 import { deleteCustomerMessage } from '../messages.service';
-import { getReplyDraftKey } from '../replies.service';
 
 interface MessageActionsProviderProps extends PropsWithChildren {
   conversation: Conversation;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { getReplyDraftKey } from '@/domains/conversations/reply-draft-key';
 import { ComposerQuote } from '@/domains/messaging/components/composer-quote';
 import { saveQuotedSequence, useQuotedSequence } from '@/domains/messaging/quote-draft';
 import { useUnsentQuote } from '../hooks/use-quote.hook';
-import { getReplyDraftKey } from '../replies.service';
 
 export function ReplyQuote({ conversationId }: { conversationId: string }): ReactElement | null {
   const draftKey = getReplyDraftKey(conversationId);

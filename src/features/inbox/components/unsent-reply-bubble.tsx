@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
+import { getReplyDraftKey } from '@/domains/conversations/reply-draft-key';
 import { UnsentBubble } from '@/domains/messaging/components/unsent-bubble';
 import type { OutboxEntry } from '@/infrastructure/outbox/outbox-entry';
 import { useUnsentQuote } from '../hooks/use-quote.hook';
-import { getReplyDraftKey, type ReplyPayload } from '../replies.service';
+import { type ReplyPayload } from '../replies.service';
 import { hasReplyConflict } from '../reply-conflict.service';
 
 interface UnsentReplyBubbleProps {

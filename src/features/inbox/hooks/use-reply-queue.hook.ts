@@ -1,9 +1,10 @@
 import { useEffect, useRef } from 'react';
+import { getReplyDraftKey } from '@/domains/conversations/reply-draft-key';
 import { subscribeToDraft } from '@/domains/messaging/drafts.store';
 import { getQuotedSequence, saveQuotedSequence } from '@/domains/messaging/quote-draft';
 import type { LocalFile } from '@/infrastructure/outbox/local-file';
 import { enqueueOutboxEntry } from '@/infrastructure/outbox/outbox.service';
-import { getReplyDraftKey, replyOutboxKind, type ReplyPayload } from '../replies.service';
+import { replyOutboxKind, type ReplyPayload } from '../replies.service';
 
 /**
  * Returns the function that queues a reply with the draft's quote and `lastSeenSequence`. That sequence is the one at

@@ -4,9 +4,10 @@ import { buildConversation, buildCustomerMessage } from '@test/factories/convers
 import { buildPage } from '@test/factories/page.factory';
 import { renderScreen } from '@test/render-screen';
 import { adapters, server, setOnline } from '@test/test-session';
+import { getReplyDraftKey } from '@/domains/conversations/reply-draft-key';
 import { attachPickedFiles } from '@/domains/attachments/draft-files.store';
 import { createOutboxService } from '@/infrastructure/outbox/outbox.service';
-import { getReplyDraftKey, replyOutboxKind } from '../replies.service';
+import { replyOutboxKind } from '../replies.service';
 import { ConversationScreen } from './conversation.screen';
 
 const conversation = buildConversation();

@@ -1,0 +1,3 @@
+export function getReplyDraftKey(conversationId: string): string {
+  return `reply:${conversationId}`;
+}
