@@ -45,7 +45,7 @@ function Player({
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
   });
-  return <VideoView player={player} nativeControls style={styles.video} />;
+  return <VideoView player={player} nativeControls fullscreenOptions={{ enable: true }} style={styles.video} />;
 }
 
 export function LessonVideo(props: LessonVideoProps): ReactElement {

@@ -57,7 +57,7 @@ export function QuizLesson({ course, lessonId, lesson, banner }: QuizLessonProps
             <Button
               isFlexible
               variant={isPassed ? 'secondary' : 'primary'}
-              label={t('common.tryAgain')}
+              label={t('learning.quiz.tryAgain')}
               onPress={() => setAttempt(null)}
             />
           )}

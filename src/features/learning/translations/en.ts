@@ -41,6 +41,7 @@ export const en = {
     previous: 'Previous',
     next: 'Next',
     submit: 'Check answers',
+    tryAgain: 'Try again',
     passed: 'You passed',
     failed: 'Not quite yet',
     summary: '{{correctCount}} of {{total}} correct. The pass mark is {{passMark}}%.',

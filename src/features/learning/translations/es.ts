@@ -47,6 +47,7 @@ export const es: TranslationOf<typeof en> = {
     previous: 'Anterior',
     next: 'Siguiente',
     submit: 'Corregir',
+    tryAgain: 'Repetir',
     passed: 'Has aprobado',
     failed: 'Todavía no',
     summary: 'Aciertos: {{correctCount}} de {{total}}. La nota mínima es {{passMark}} %.',
