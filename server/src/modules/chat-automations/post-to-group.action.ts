@@ -22,12 +22,12 @@ export const postToGroupAction = defineAction({
     threadId: createChoiceField({ en: 'Group', es: 'Grupo' }, { source: groupSource.name }),
     body: createMessageField({ en: 'Message', es: 'Mensaje' }),
   },
-  execute: async (context, { subject: { contactId }, params }) => {
+  execute: async (context, { subject: { id: subjectId, contactId = null }, params }) => {
     const body = params.body.trim();
     if (body === '') return skipAction({ en: 'The message was empty', es: 'El mensaje estaba vacío' });
 
     const message = await postChatMessage(context, params.threadId, { id: randomUUID(), body });
-    if (contactId) await updateChatMessageRow(context, message.id, { contactId });
+    await updateChatMessageRow(context, message.id, { subjectId, contactId });
     return DONE;
   },
 });

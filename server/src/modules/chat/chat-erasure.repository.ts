@@ -30,6 +30,11 @@ export function eraseAuthoredMessages(context: Context, memberId: string): Promi
   return eraseMessages(context, sql`author_id = ${memberId} and type not in ('call', 'activity')`);
 }
 
+/** Erases the messages that automations posted about `subjectIds`. */
+export function eraseMessagesOfSubjects(context: Context, subjectIds: string[]): Promise<void> {
+  return eraseMessages(context, sql`subject_id = any(${subjectIds})`);
+}
+
 export async function deleteMemberReactions({ database, companyId }: Context, memberId: string): Promise<void> {
   await sql`
     with reaction as (

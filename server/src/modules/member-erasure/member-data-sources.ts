@@ -18,9 +18,6 @@ export const memberDataSources: MemberDataSource[] = [
   createOwnedRowsSource('invitations'),
   createOwnedRowsSource('teamMembers'),
   createOwnedRowsSource('documentViews'),
-  // It finds runs through the member's enrollments, so it precedes their deletion.
-  memberRunsDataSource,
-  createOwnedRowsSource('enrollments'),
   chatMemberDataSource,
   createOwnedRowsSource('notifications'),
   createOwnedRowsSource('notificationPrefs'),
@@ -29,7 +26,9 @@ export const memberDataSources: MemberDataSource[] = [
   createOwnedRowsSource('ticketReads'),
   createOwnedRowsSource('automaticAssignments'),
   memberReferenceSource,
+  // It finds copies through the member's enrollments and attendance events, so it precedes their deletion.
   personalTicketSource,
+  createOwnedRowsSource('enrollments'),
   mentionSource,
   ownedEventsDataSource,
   createOwnedRowsSource('calendarEventMembers'),

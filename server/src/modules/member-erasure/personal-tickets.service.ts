@@ -1,10 +1,11 @@
 import type { Context } from '../../infrastructure/context.ts';
 import { emitResourceChanged } from '../../infrastructure/realtime/resource-changed.ts';
 import { getCompanyRoom } from '../../infrastructure/realtime/rooms.ts';
+import { eraseMessagesOfSubjects } from '../chat/chat-erasure.repository.ts';
 import { emitNotificationsChanged } from '../notifications/notifications.events.ts';
 import { applyTicketStatus } from '../tickets/ticket-status.service.ts';
 import { getTicketForUpdate } from '../tickets/tickets.service.ts';
-import { deleteRelatedNotifications, deleteRunsOfSubjects } from './copied-text.repository.ts';
+import { deleteRelatedNotifications, deleteRunsOfSubjects, selectEnrollmentIds } from './copied-text.repository.ts';
 import type { MemberDataSource } from './member-data-source.ts';
 import { redactTickets, selectDerivedTicketIds, selectPersonalTicketIds } from './personal-tickets.repository.ts';
 
@@ -22,11 +23,12 @@ async function eraseTickets(context: Context, ticketIds: string[]): Promise<void
 export const personalTicketSource: MemberDataSource = {
   eraseRecords: async (context, member) => {
     const personalTicketIds = await selectPersonalTicketIds(context, member.id);
-    const derivedTicketIds = await selectDerivedTicketIds(context, [member.id, ...personalTicketIds]);
-    const ticketIds = [...personalTicketIds, ...derivedTicketIds];
-    await eraseTickets(context, ticketIds);
+    const subjectIds = [member.id, ...personalTicketIds, ...(await selectEnrollmentIds(context, member.id))];
+    const derivedTicketIds = await selectDerivedTicketIds(context, subjectIds);
+    await eraseTickets(context, [...personalTicketIds, ...derivedTicketIds]);
 
-    const erasedRecordIds = [member.id, ...ticketIds];
+    const erasedRecordIds = [...subjectIds, ...derivedTicketIds];
+    await eraseMessagesOfSubjects(context, erasedRecordIds);
     await deleteRunsOfSubjects(context, erasedRecordIds);
     emitNotificationsChanged(context, await deleteRelatedNotifications(context, member.id, erasedRecordIds));
   },
