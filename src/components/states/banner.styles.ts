@@ -4,6 +4,6 @@ import { radii, sizes, spacing } from '@/styles/tokens';
 export const useStyles = createStyleHook(() => ({
   banner: { paddingHorizontal: spacing.lg },
   rounded: { borderRadius: radii.card },
-  message: { paddingVertical: 10 },
+  message: { minWidth: 0, paddingVertical: 10 },
   action: { justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
 }));

@@ -15,13 +15,11 @@ export async function setLockEnabled(isEnabled: boolean): Promise<void> {
   useAppLockStore.setState({ isEnabled });
 }
 
+/** Stopping it keeps the lock's state, because a company switch can complete in the background or behind the lock. */
 export const appLockService: SessionService = async () => {
+  const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
   const storedSettings = await Promise.all(listSettingKeys().map((key) => readStoredValue(key, z.boolean())));
   if (storedSettings.includes(true)) await setLockEnabled(true);
 
-  const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
-  return () => {
-    appStateSubscription.remove();
-    useAppLockStore.setState(useAppLockStore.getInitialState());
-  };
+  return () => appStateSubscription.remove();
 };

@@ -9,6 +9,7 @@ import {
   TokenSession,
 } from '@/infrastructure/api/token-session';
 import { getCacheKeyPrefix } from '@/infrastructure/cache/cache-persistence';
+import { resetAppLock } from '@/infrastructure/lock/app-lock.store';
 import type { Cleanup, SessionService } from '@/infrastructure/session-service';
 import { removeStoredValues } from '@/infrastructure/storage/device-storage';
 import { eraseOfflineCopies } from '../documents/offline-copies.store';
@@ -39,6 +40,7 @@ export async function removeSessionData(memberId: string): Promise<void> {
 export async function deactivateSession(endReason: SessionEndReason | null): Promise<void> {
   stopSessionServices();
   useSessionStore.setState({ isSignedIn: false, endReason });
+  resetAppLock();
   await Promise.all([removeProfile(), removeSessionData(getCurrentProfile().member.id)]);
 }
 
@@ -70,5 +72,6 @@ export async function restoreSession(services: SessionService[]): Promise<void> 
   sessionServices = services;
   const storedSession = await readStoredSession();
   useSessionStore.setState({ isSignedIn: false, endReason: null });
+  resetAppLock();
   if (storedSession) await activateSession(storedSession.profile, { refreshToken: storedSession.refreshToken });
 }

@@ -1,9 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
+import { buildProfile } from '@test/factories/member.factory';
+import { serveCall } from '@test/fake-call-server';
 import { createErrorResponse } from '@test/fake-server';
 import { renderApp } from '@test/render-app';
 import { adapters, server, startTestSession } from '@test/test-session';
 import { setLockEnabled } from '@/domains/account/app-lock.service';
+import { replaceSession } from '@/domains/session/session.service';
 
 const HOME_TEXT = /^Alder & Oak · /;
 const LOCK_TEXT = 'Kontor is locked';
@@ -124,6 +127,17 @@ describe('a locked launch', () => {
     expect(await screen.findByText('Sign in to Kontor')).toBeOnTheScreen();
   });
 
+  it('returns to the lock screen after a declined call', async () => {
+    const callServer = serveCall(server, {});
+    await launchLockedApp();
+    await waitFor(() => expect(server.listRequests('GET /calls/live')).toHaveLength(1));
+    await callServer.emitChanges();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Decline' }));
+
+    expect(await screen.findByText(LOCK_TEXT)).toBeOnTheScreen();
+  });
+
   it('opens a link that arrived before the unlock', async () => {
     await launchLockedApp();
     await emitLink({ url: 'kontor://settings' });
@@ -167,5 +181,33 @@ describe('returning from the background', () => {
     await emitLink({ url: 'kontor://settings' });
 
     expect(screen.queryByText('Preferences', { includeHiddenElements: true })).toBeNull();
+  });
+});
+
+describe('a company switch', () => {
+  function completeCompanySwitch() {
+    server.respondTo('GET /me', buildProfile());
+    server.respondTo('POST /auth/logout');
+    return act(() => replaceSession({ accessToken: 'access-2', refreshToken: 'refresh-2' }));
+  }
+
+  it('keeps the background timestamp', async () => {
+    await launchUnlockedApp();
+    await suspendApp(6);
+    await completeCompanySwitch();
+
+    await setAppState('active');
+
+    expect(screen.getByText(LOCK_TEXT)).toBeOnTheScreen();
+  });
+
+  it('does not unlock the app', async () => {
+    await launchUnlockedApp();
+    await suspendApp(6);
+    await setAppState('active');
+
+    await completeCompanySwitch();
+
+    expect(screen.getByText(LOCK_TEXT)).toBeOnTheScreen();
   });
 });

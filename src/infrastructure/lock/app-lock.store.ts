@@ -27,6 +27,10 @@ export function unlockApp(): void {
   useAppLockStore.setState({ isLocked: false });
 }
 
+export function resetAppLock(): void {
+  useAppLockStore.setState(useAppLockStore.getInitialState());
+}
+
 function lockAppIfTimedOut(): void {
   const { backgroundedAtMs } = useAppLockStore.getState();
   if (backgroundedAtMs === null) return;

@@ -1,7 +1,9 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent } from 'react';
+import { Fragment, type PropsWithChildren, type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StatusBar } from 'expo-status-bar';
 import { BackHandler, Keyboard } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { TopLayer } from '@/components/overlays/top-layer';
+import { useAppLockStore } from '@/infrastructure/lock/app-lock.store';
 import { ThemeOverrideContext } from '@/infrastructure/theme/use-theme.hook';
 import { TRANSITION_DURATION_MS } from '@/styles/tokens';
 import { useStyles } from './call-overlay.styles';
@@ -15,6 +17,8 @@ interface CallOverlayProps extends PropsWithChildren {
 /** Covers the app, in the dark theme. */
 export function CallOverlay({ label, onBack, children }: CallOverlayProps): ReactElement {
   const styles = useStyles();
+  // A call replaces the lock screen, so it must cover whatever that covered.
+  const Layer = useAppLockStore((lock) => lock.isLocked) ? TopLayer : Fragment;
 
   const handleBackPress = useEffectEvent(() => {
     onBack?.();
@@ -27,16 +31,18 @@ export function CallOverlay({ label, onBack, children }: CallOverlayProps): Reac
   }, []);
 
   return (
-    <Animated.View
-      role="dialog"
-      aria-modal
-      aria-label={label}
-      onAccessibilityEscape={onBack}
-      entering={FadeIn.duration(TRANSITION_DURATION_MS)}
-      style={styles.overlay}
-    >
-      <StatusBar style="light" />
-      <ThemeOverrideContext value="dark">{children}</ThemeOverrideContext>
-    </Animated.View>
+    <Layer>
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onBack}
+        entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+        style={styles.overlay}
+      >
+        <StatusBar style="light" />
+        <ThemeOverrideContext value="dark">{children}</ThemeOverrideContext>
+      </Animated.View>
+    </Layer>
   );
 }

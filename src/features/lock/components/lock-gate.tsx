@@ -1,15 +1,12 @@
-import { Fragment, type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
-import { Platform, View } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { TopLayer } from '@/components/overlays/top-layer';
 import { useVisibleCalls } from '@/domains/calls/use-visible-calls.hook';
 import { getAdapters } from '@/infrastructure/adapters/adapters';
 import { runDeferredAction, useAppLockStore } from '@/infrastructure/lock/app-lock.store';
 import { LockScreen } from '../screens/lock.screen';
 import { useStyles } from './lock-gate.styles';
 import { LockLogo } from './lock-logo';
-
-// iOS presents the share sheet, pickers and full-screen video above the root view.
-const TopLayer = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 
 /** Hides its children from sight, touch and screen readers while the app is locked. They keep their state. */
 export function LockGate({ children }: PropsWithChildren): ReactElement {
