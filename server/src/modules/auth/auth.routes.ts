@@ -26,7 +26,7 @@ export const selectCompanyRoute = defineAccountRoute({
   path: '/auth/select-company',
   body: z.object({ companyId: z.uuid() }),
   response: loginResultSchema,
-  handler: (context, { body }) => selectCompany(context, context.userId, body.companyId),
+  handler: (context, { body }) => selectCompany(context, context.account, body.companyId),
 });
 
 export const refreshSessionRoute = definePublicRoute({

@@ -6,7 +6,7 @@ import type { Runtime } from '../../infrastructure/runtime.ts';
 import { selectCurrentCompany } from '../companies/companies.repository.ts';
 import { getMember } from '../members/members.service.ts';
 import type { Credentials, LoginResult, Profile } from './auth.schemas.ts';
-import { createSession } from './sessions.service.ts';
+import { createVerifiedSession, type IdentityProof } from './sessions.service.ts';
 import { type Membership, selectMemberships } from './users.repository.ts';
 import { LOGIN_WINDOW_SECONDS, verifyCredentials } from './users.service.ts';
 
@@ -28,15 +28,16 @@ export async function logIn(context: PublicContext, credentials: Credentials): P
   }
 
   const onlyCompany = companies.length === 1 ? companies[0] : undefined;
-  return { ...(await createSession(context, user.id, onlyCompany?.memberId ?? null)), companies };
+  const proof = { userId: user.id, passwordHash: user.passwordHash };
+  return { ...(await createVerifiedSession(context, proof, onlyCompany?.memberId ?? null)), companies };
 }
 
 /** A session never changes company: this starts another, so a lost response leaves the caller's session intact. */
-export async function selectCompany(runtime: Runtime, userId: string, companyId: string): Promise<LoginResult> {
-  const companies = (await selectMemberships(runtime, userId)).filter(isActiveMembership);
+export async function selectCompany(runtime: Runtime, proof: IdentityProof, companyId: string): Promise<LoginResult> {
+  const companies = (await selectMemberships(runtime, proof.userId)).filter(isActiveMembership);
   const selectedCompany = companies.find(({ id }) => id === companyId);
   const { memberId } = requireRecord(selectedCompany, 'Company');
-  return { ...(await createSession(runtime, userId, memberId)), companies };
+  return { ...(await createVerifiedSession(runtime, proof, memberId)), companies };
 }
 
 export async function getProfile(context: RequestContext): Promise<Profile> {

@@ -12,6 +12,8 @@ import {
 import { assertHasRole } from '../members/members.policy.ts';
 import { authenticateMember, authenticateSession } from './sessions.service.ts';
 
+type AccountContext = PublicContext & { account: { userId: string; sessionId: string } };
+
 /** Declares a route for signed-in members. The declaration drives authorization, validation, types and OpenAPI. */
 export function defineRoute<TParams, TQuery, TBody, TResponse>({
   minimumRole,
@@ -26,10 +28,10 @@ export function defineRoute<TParams, TQuery, TBody, TResponse>({
 
 /** Declares a route for a signed-in account that need not have selected a company. */
 export function defineAccountRoute<TParams, TQuery, TBody, TResponse>(
-  definition: RouteDefinition<PublicContext & { userId: string }, TParams, TQuery, TBody, TResponse>,
+  definition: RouteDefinition<AccountContext, TParams, TQuery, TBody, TResponse>,
 ): Route {
   return createAuthenticatedRoute(definition, 'account', async (context) => {
-    const { userId } = await authenticateSession(context, getBearerToken(context.request));
-    return { ...context, userId };
+    const { id: sessionId, userId } = await authenticateSession(context, getBearerToken(context.request));
+    return { ...context, account: { userId, sessionId } };
   });
 }

@@ -85,3 +85,7 @@ export function deleteSessionByRefreshToken(
     .returning('id')
     .executeTakeFirst();
 }
+
+export async function deleteMemberSessions(context: UnscopedContext, memberId: string): Promise<void> {
+  await context.database.deleteFrom('authSessions').where('memberId', '=', memberId).execute();
+}

@@ -1,5 +1,7 @@
 import { addDays, addHours } from 'date-fns';
+import { ACCOUNT_SCOPE } from '../../infrastructure/account-scope.ts';
 import type { MemberScope } from '../../infrastructure/context.ts';
+import { runInTransaction } from '../../infrastructure/database/transaction.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
 import { getSessionRoom } from '../../infrastructure/realtime/rooms.ts';
 import type { Runtime } from '../../infrastructure/runtime.ts';
@@ -14,9 +16,13 @@ import {
   rotateRefreshToken,
   type Session,
 } from './sessions.repository.ts';
+import { findPasswordHashForShare } from './users.repository.ts';
 
 const IDLE_TIMEOUT_DAYS = 60;
 const UNSCOPED_IDLE_TIMEOUT_HOURS = 1;
+
+/** What the request was authenticated against: the account's password, or one of its sessions. */
+export type IdentityProof = { userId: string; passwordHash: string } | { userId: string; sessionId: string };
 
 function getExpiryTime(now: Date, hasCompany: boolean): Date {
   return hasCompany ? addDays(now, IDLE_TIMEOUT_DAYS) : addHours(now, UNSCOPED_IDLE_TIMEOUT_HOURS);
@@ -42,6 +48,23 @@ export async function createSession(runtime: Runtime, userId: string, memberId: 
     expiresAt: getExpiryTime(now, memberId !== null),
   });
   return { accessToken: await signAccessToken(runtime, session.id), refreshToken };
+}
+
+/** Checks `proof` again under the account's row lock, so that no session outlives a concurrent password change. */
+export function createVerifiedSession(
+  runtime: Runtime,
+  proof: IdentityProof,
+  memberId: string | null,
+): Promise<TokenPair> {
+  return runInTransaction(runtime, ACCOUNT_SCOPE, async (context) => {
+    const currentPasswordHash = await findPasswordHashForShare(context, proof.userId);
+    if ('sessionId' in proof) {
+      requireUsableSession(await findSessionById(context, proof.sessionId));
+    } else if (proof.passwordHash !== currentPasswordHash) {
+      throw new ApiError('invalid_credentials', 'The password has changed since it was verified.');
+    }
+    return createSession(context, proof.userId, memberId);
+  });
 }
 
 /** The presented token stays valid until its successor is used, so a lost response signs nobody out. */

@@ -37,6 +37,11 @@ export function findUserByEmail(context: UnscopedContext, email: string): Promis
   return context.database.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
+export async function findPasswordHashForShare(context: UnscopedContext, userId: string): Promise<string | undefined> {
+  const query = context.database.selectFrom('users').select('passwordHash').where('id', '=', userId);
+  return (await query.forShare().executeTakeFirst())?.passwordHash;
+}
+
 /** Lists the user's companies, each with the user's member record in it. */
 export function selectMemberships(context: UnscopedContext, userId: string): Promise<Membership[]> {
   return context.database

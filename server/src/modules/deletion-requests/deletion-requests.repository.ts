@@ -71,7 +71,3 @@ export function selectMailRecipients(
     .where((builder) => builder.and({ ...filter, companyId: context.companyId }))
     .execute();
 }
-
-export async function deleteMemberSessions(context: Context, memberId: string): Promise<void> {
-  await context.database.deleteFrom('authSessions').where('memberId', '=', memberId).execute();
-}

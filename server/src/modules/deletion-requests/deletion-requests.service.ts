@@ -3,12 +3,12 @@ import { runInNewTransaction } from '../../infrastructure/database/new-transacti
 import { requireRecord } from '../../infrastructure/http/api-error.ts';
 import { getMemberRoom } from '../../infrastructure/realtime/rooms.ts';
 import { verifyOwnPassword } from '../account/password.service.ts';
+import { deleteMemberSessions } from '../auth/sessions.repository.ts';
 import { selectCurrentCompany } from '../companies/companies.repository.ts';
 import { enqueueMail } from '../mail/mail.service.ts';
 import { eraseMember } from '../member-erasure/member-erasure.service.ts';
 import { DELETION_COMPLETED_MAILS, DELETION_REQUESTED_MAILS } from './deletion-requests.mail.ts';
 import {
-  deleteMemberSessions,
   findDeletionRequest,
   findDeletionRequestOfMember,
   insertDeletionRequest,

@@ -80,5 +80,6 @@ export async function acceptInvitation(
   const memberId = await runInTransaction(runtime, { companyId, actor: SYSTEM_ACTOR }, (context) =>
     joinCompany(context, user, acceptance),
   );
-  return { ...(await selectCompany(runtime, user.id, companyId)), companyId, memberId };
+  const proof = { userId: user.id, passwordHash: user.passwordHash };
+  return { ...(await selectCompany(runtime, proof, companyId)), companyId, memberId };
 }

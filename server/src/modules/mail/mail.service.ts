@@ -1,3 +1,4 @@
+import { ACCOUNT_SCOPE } from '../../infrastructure/account-scope.ts';
 import { encryptSecret } from '../../infrastructure/encryption.ts';
 import type { JobPayload } from '../../infrastructure/jobs/job.ts';
 import { insertJobs } from '../../infrastructure/jobs/jobs.repository.ts';
@@ -6,9 +7,6 @@ import type { Runtime } from '../../infrastructure/runtime.ts';
 import type { MailContent, MailRecipient } from './mail-content.ts';
 import { renderMailHtml, renderMailText } from './mail-layout.ts';
 import { type QueuedMail, sendMailJob } from './mail.jobs.ts';
-
-// Every job has a scope, but a sign-up or a password reset belongs to no company.
-const NIL_COMPANY_ID = '00000000-0000-0000-0000-000000000000';
 
 /**
  * Enqueues the mail in the caller's transaction, if there is one. It is stored encrypted, because its links can
@@ -26,6 +24,6 @@ export async function enqueueMail(runtime: Runtime, recipient: MailRecipient, co
     encryptedMail: await encryptSecret(runtime.config, JSON.stringify(mail)),
     queuedAt: now.toISOString(),
   };
-  const payload: JobPayload = { companyId: NIL_COMPANY_ID, data };
+  const payload: JobPayload = { companyId: ACCOUNT_SCOPE.companyId, data };
   await insertJobs(runtime, [{ name: sendMailJob.name, payload, runAt: now }]);
 }

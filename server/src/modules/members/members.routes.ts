@@ -3,7 +3,7 @@ import { createPageSchema, pageQuerySchema } from '../../infrastructure/http/pag
 import { defineRoute } from '../auth/define-route.ts';
 import { selectMemberPage } from './members.repository.ts';
 import { memberChangesSchema, memberSchema } from './members.schemas.ts';
-import { updateMember } from './members.service.ts';
+import { updateMemberAsAdmin } from './members.service.ts';
 
 export const listMembersRoute = defineRoute({
   operationId: 'listMembers',
@@ -23,5 +23,5 @@ export const updateMemberRoute = defineRoute({
   params: z.object({ memberId: z.uuid() }),
   body: memberChangesSchema,
   response: memberSchema,
-  handler: (context, { params, body }) => updateMember(context, params.memberId, body),
+  handler: (context, { params, body }) => updateMemberAsAdmin(context, params.memberId, body),
 });

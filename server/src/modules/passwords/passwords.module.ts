@@ -1,4 +1,5 @@
 import type { ServerModule } from '../../infrastructure/server-module.ts';
 import * as routes from './passwords.routes.ts';
+import { sendResetLinkHandler } from './passwords.service.ts';
 
-export const passwordsModule: ServerModule = { routes: Object.values(routes) };
+export const passwordsModule: ServerModule = { routes: Object.values(routes), jobHandlers: [sendResetLinkHandler] };

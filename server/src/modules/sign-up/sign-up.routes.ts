@@ -44,5 +44,5 @@ export const createCompanyRoute = defineAccountRoute({
   method: 'post',
   path: '/companies',
   body: newCompanySchema,
-  handler: (context, { body }) => createAdditionalCompany(context, context.userId, body),
+  handler: (context, { body }) => createAdditionalCompany(context, context.account.userId, body),
 });

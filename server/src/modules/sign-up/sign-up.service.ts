@@ -5,40 +5,46 @@ import { SYSTEM_ACTOR } from '../../infrastructure/context.ts';
 import { runInTransaction } from '../../infrastructure/database/transaction.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
 import type { PublicContext } from '../../infrastructure/http/route.ts';
+import { defineJob } from '../../infrastructure/jobs/job.ts';
 import type { Runtime } from '../../infrastructure/runtime.ts';
 import { findUserByEmail, insertUserIfAbsent, selectMemberships, selectUser } from '../auth/users.repository.ts';
 import { initializeCompany } from '../companies/companies.service.ts';
 import type { LinkRequest } from '../email-tokens/email-tokens.schemas.ts';
+import { consumeEmailToken, getEmailToken, issueEmailToken } from '../email-tokens/email-tokens.service.ts';
 import {
-  consumeEmailToken,
-  consumeLinkAttempt,
-  getEmailToken,
-  issueEmailToken,
-} from '../email-tokens/email-tokens.service.ts';
+  enqueueLinkRequest,
+  handleLinkRequestJob,
+  type QueuedLinkRequest,
+} from '../email-tokens/link-requests.jobs.ts';
 import { enqueueMail } from '../mail/mail.service.ts';
 import { EXISTING_ACCOUNT_MAILS, SIGN_UP_MAILS } from './sign-up.mail.ts';
 import type { NewCompany, SignUpCompletion } from './sign-up.schemas.ts';
 
 const LINK_LIFETIME_HOURS = 24;
 
+const sendSignUpLinkJob = defineJob<QueuedLinkRequest>('sign_up.send_link');
+
 function assertSignUpOpen({ config }: Runtime): void {
   if (!config.ALLOW_SIGN_UP) throw new ApiError('sign_up_closed', 'ALLOW_SIGN_UP is false on this server.');
 }
 
-/** Gives the same answer whether or not `email` has an account; only the mail differs. */
-export async function requestSignUp(context: PublicContext, recipient: LinkRequest): Promise<void> {
-  const { email, language } = recipient;
+export async function requestSignUp(context: PublicContext, request: LinkRequest): Promise<void> {
   assertSignUpOpen(context);
-  await consumeLinkAttempt(context, email);
-
-  const websiteUrl = `${context.config.PUBLIC_URL}/web`;
-  if (await findUserByEmail(context, email)) {
-    return enqueueMail(context, recipient, EXISTING_ACCOUNT_MAILS[language](`${websiteUrl}/sign-in`));
-  }
-  const expiresAt = addHours(context.clock.now(), LINK_LIFETIME_HOURS);
-  const token = await issueEmailToken(context, { purpose: 'sign_up', email, userId: null, expiresAt });
-  await enqueueMail(context, recipient, SIGN_UP_MAILS[language](`${websiteUrl}/sign-up/${token}`, LINK_LIFETIME_HOURS));
+  await enqueueLinkRequest(context, sendSignUpLinkJob, request);
 }
+
+async function sendSignUpLink(runtime: Runtime, recipient: LinkRequest): Promise<void> {
+  const { email, language } = recipient;
+  const websiteUrl = `${runtime.config.PUBLIC_URL}/web`;
+  if (await findUserByEmail(runtime, email)) {
+    return enqueueMail(runtime, recipient, EXISTING_ACCOUNT_MAILS[language](`${websiteUrl}/sign-in`));
+  }
+  const expiresAt = addHours(runtime.clock.now(), LINK_LIFETIME_HOURS);
+  const token = await issueEmailToken(runtime, { purpose: 'sign_up', email, userId: null, expiresAt });
+  await enqueueMail(runtime, recipient, SIGN_UP_MAILS[language](`${websiteUrl}/sign-up/${token}`, LINK_LIFETIME_HOURS));
+}
+
+export const sendSignUpLinkHandler = handleLinkRequestJob(sendSignUpLinkJob, sendSignUpLink);
 
 /** The password is chosen after the email is verified, so nobody can register an address that is not theirs. */
 export async function completeSignUp(

@@ -33,7 +33,7 @@ export const selectBrowserCompanyRoute = defineAccountRoute({
   body: z.object({ companyId: z.uuid() }),
   response: browserSessionSchema,
   handler: async (context, { body }) =>
-    startBrowserSession(context, await selectCompany(context, context.userId, body.companyId)),
+    startBrowserSession(context, await selectCompany(context, context.account, body.companyId)),
 });
 
 export const refreshBrowserSessionRoute = definePublicRoute({
