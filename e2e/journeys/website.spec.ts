@@ -104,6 +104,18 @@ test("an admin changes a member's role", async ({ company, openWebsite }) => {
   await expect(page.getByRole('row', { name: 'Jonas Meyer' })).toContainText('Agent');
 });
 
+test('renaming a member keeps a role that was changed meanwhile', async ({ company, openWebsite }) => {
+  const page = await openWebsite(company, 'elena', '/members');
+  await selectRowAction(page, 'Jonas Meyer', 'Edit');
+  const admin = await createMemberClient(company, 'elena');
+  await admin.patch(`/members/${company.members.jonas.id}`, { role: 'agent' });
+
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Jonas Berg');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('row', { name: 'Jonas Berg' })).toContainText('Agent');
+});
+
 test('the last admin cannot be disabled', async ({ company, openWebsite }) => {
   const page = await openWebsite(company, 'elena', '/members');
 

@@ -28,6 +28,7 @@ async function waitUntilHealthy(apiUrl, serverProcess) {
     if (response?.ok) return;
     await sleep(200);
   }
+  serverProcess.kill();
   throw new Error(`The server did not start at ${apiUrl}.`);
 }
 

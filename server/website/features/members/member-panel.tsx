@@ -18,7 +18,11 @@ export function MemberPanel({ member, onClose }: { member: Member; onClose: () =
     validate: { name: createFieldValidator(zInvitee.shape.name, t('common.nameInvalid')) },
   });
   const mutation = useMutation({
-    mutationFn: () => updateMember({ path: { memberId: member.id }, body: form.values }),
+    mutationFn: () => {
+      // An unedited role is omitted, so that it cannot revert a change that another admin has made meanwhile.
+      const role = form.isDirty('role') ? form.values.role : undefined;
+      return updateMember({ path: { memberId: member.id }, body: { ...form.values, role } });
+    },
     onSuccess: () => {
       showSuccessToast(t('common.saved'));
       onClose();

@@ -1,0 +1,30 @@
+import { getButton } from '../support/app';
+import { expect, openWebsitePath, test } from '../support/website';
+import { openNavigationLink } from '../support/website-accounts';
+
+test("a manager's navigation omits the admin's pages", async ({ company, openWebsite }) => {
+  const page = await openWebsite(company, 'maya');
+
+  await expect(page.getByRole('navigation').getByRole('link')).toHaveText(['Shifts', 'Courses', 'Documents']);
+});
+
+test('the phone menu closes once a page is chosen', async ({ company, openWebsite }) => {
+  const page = await openWebsite(company, 'elena');
+  await page.setViewportSize({ width: 360, height: 640 });
+
+  await getButton(page, 'Menu').click();
+  await openNavigationLink(page, 'Company');
+
+  await expect(page).toHaveURL(/\/web\/company$/);
+  await expect(page.getByRole('navigation')).toBeHidden();
+});
+
+test('a page whose address holds a token is not framed, cached or named as a referrer', async ({ openBrowser }) => {
+  const response = await openWebsitePath(await openBrowser(), '/invite/unknown');
+
+  expect(response.headers()).toMatchObject({
+    'content-security-policy': expect.stringMatching(/^default-src 'self';.* frame-ancestors 'none'$/),
+    'cache-control': 'no-store',
+    'referrer-policy': 'no-referrer',
+  });
+});
