@@ -1,5 +1,4 @@
 import { assistantMemberDataSource } from '../assistant/erasure.service.ts';
-import { memberRunsDataSource } from '../member-automations/run-member-data.repository.ts';
 import { chatMemberDataSource } from '../chat/chat-erasure.service.ts';
 import { callMemberDataSource } from '../calls/call-member-data.service.ts';
 import { ownedEventsDataSource } from '../calendar/event-member-data.repository.ts';
