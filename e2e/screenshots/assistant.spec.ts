@@ -15,8 +15,6 @@ async function reloadWithStatus(page, overrides) {
 test('assistant answers', async ({ page, seededCompany }) => {
   await openAssistant(page, seededCompany);
   await startDictation(page);
-  await captureScreen(page, 'assistant-recording');
-
   await getButton(page, 'Finish recording').click();
   await getButton(page, 'Send').click();
   await getButton(page, 'Add').waitFor();
@@ -32,6 +30,10 @@ test('assistant answers', async ({ page, seededCompany }) => {
   await getButton(page, 'Draft a reply').click();
   await getButton(page, 'Insert into conversation').waitFor();
   await captureScreen(page, 'assistant-draft');
+
+  // Captured last: the preview can miss a colour scheme change while the level meter is rendering.
+  await startDictation(page);
+  await captureScreen(page, 'assistant-recording');
 });
 
 test('assistant states', async ({ page, company }) => {
