@@ -22,6 +22,7 @@ export const en = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   offline: 'Offline. Showing what was last loaded.',
+  cardLoadError: 'Couldn’t load this part.',
   refreshFailed: 'Couldn’t refresh. This may be out of date.',
   checkConnection: 'Check your connection and try again.',
   unavailable: {

@@ -25,6 +25,7 @@ export const es: TranslationOf<typeof en> = {
   showPassword: 'Mostrar contraseña',
   hidePassword: 'Ocultar contraseña',
   offline: 'Sin conexión. Ves lo último que se cargó.',
+  cardLoadError: 'No se pudo cargar esta parte.',
   refreshFailed: 'No se pudo actualizar. Puede haber cambios.',
   checkConnection: 'Revisa tu conexión e inténtalo de nuevo.',
   unavailable: { title: 'Esto no está disponible', message: 'Puede que se haya eliminado o que ya no tengas acceso.' },

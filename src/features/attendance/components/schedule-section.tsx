@@ -7,13 +7,13 @@ import { IconTile } from '@/components/display/icon-tile';
 import { Card } from '@/components/layout/card';
 import { Section } from '@/components/layout/section';
 import { ListRow } from '@/components/lists/list-row';
+import { CardQueryView } from '@/components/states/card-query-view';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { Shift } from '@/infrastructure/api/generated';
 import type { Page } from '@/infrastructure/cache/paginated-query';
 import type { QueryResult } from '@/infrastructure/cache/use-query.hook';
 import { formatHoursAndMinutes } from '@/infrastructure/i18n/durations';
 import { useAttendanceFormatters } from '../hooks/use-attendance-formatters.hook';
-import { CardQueryView } from './card-query-view';
 
 export function ScheduleSection({ query }: { query: QueryResult<Page<Shift>> }): ReactElement {
   const { t } = useTranslation();

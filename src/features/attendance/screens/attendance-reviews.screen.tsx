@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/screen';
 import { DetailHeader } from '@/components/layout/screen-header';
+import { CardListItem } from '@/components/lists/card-list-item';
 import { PaginatedList } from '@/components/lists/paginated-list';
 import { EmptyState } from '@/components/states/empty-state';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
 import { reviewItemsQuery } from '../attendance-queries';
 import { useStyles } from '../components/attendance-layout.styles';
-import { CardListItem } from '../components/card-list-item';
 import { ReviewItemRow } from '../components/review-item-row';
 
 export function AttendanceReviewsScreen(): ReactElement {

@@ -5,6 +5,7 @@ import { Avatar } from '@/components/display/avatar';
 import { Pill } from '@/components/display/pill';
 import { Screen } from '@/components/layout/screen';
 import { DetailHeader } from '@/components/layout/screen-header';
+import { CardListItem } from '@/components/lists/card-list-item';
 import { ListRow } from '@/components/lists/list-row';
 import { useRefreshControl } from '@/components/lists/use-refresh-control.hook';
 import { ConnectionBanner } from '@/components/states/connection-banner';
@@ -15,7 +16,6 @@ import { teamsQuery } from '@/domains/members/teams.service';
 import type { Member } from '@/infrastructure/api/generated';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { useStyles } from '../components/attendance-layout.styles';
-import { CardListItem } from '../components/card-list-item';
 import { useCheckedInColleagues } from '../hooks/use-checked-in-colleagues.hook';
 
 export function CheckedInMembersScreen(): ReactElement {

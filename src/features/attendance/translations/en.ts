@@ -1,7 +1,6 @@
 export const en = {
   title: 'Attendance',
   loadError: 'Couldn’t load attendance',
-  cardLoadError: 'Couldn’t load this part.',
   tabs: { me: 'Me', team: 'Team' },
   inAt: 'In at {{time}}',
   untilNow: '{{time}} – now',

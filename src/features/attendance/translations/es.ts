@@ -4,7 +4,6 @@ import type { en } from './en';
 export const es: TranslationOf<typeof en> = {
   title: 'Asistencia',
   loadError: 'No se pudo cargar la asistencia',
-  cardLoadError: 'No se pudo cargar esta parte.',
   tabs: { me: 'Yo', team: 'Equipo' },
   inAt: 'Entró a las {{time}}',
   untilNow: '{{time}} – ahora',

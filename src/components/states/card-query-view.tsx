@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/states/banner';
-import { RowCardSkeleton } from '@/components/states/row-card-skeleton';
 import type { QueryResult } from '@/infrastructure/cache/use-query.hook';
+import { Banner } from './banner';
+import { RowCardSkeleton } from './row-card-skeleton';
 
 interface CardQueryViewProps<TData> {
   query: QueryResult<TData>;
@@ -17,5 +17,5 @@ export function CardQueryView<TData>({ query, skeletonRowCount, children }: Card
   if (!query.error) return <RowCardSkeleton rowCount={skeletonRowCount} />;
 
   const action = { label: t('common.retry'), onPress: () => void query.refetch() };
-  return <Banner icon="cloud-offline-outline" message={t('attendance.cardLoadError')} action={action} isRounded />;
+  return <Banner icon="cloud-offline-outline" message={t('common.cardLoadError')} action={action} isRounded />;
 }
