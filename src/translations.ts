@@ -25,6 +25,7 @@ import { tagsTranslations } from '@/domains/tags/translations';
 import { notesTranslations } from '@/domains/notes/translations';
 import { ticketsTranslations } from '@/domains/tickets/translations';
 import { whatsappTranslations } from '@/domains/whatsapp/translations';
+import { analyticsTranslations } from '@/features/analytics/translations';
 import { attendanceTranslations } from '@/features/attendance/translations';
 import { authTranslations } from '@/features/auth/translations';
 import { businessHoursTranslations } from '@/features/business-hours/translations';
@@ -73,6 +74,7 @@ export const translations = {
   cannedResponses: cannedResponsesTranslations,
   search: searchTranslations,
   whatsapp: whatsappTranslations,
+  analytics: analyticsTranslations,
   attendance: attendanceTranslations,
   auth: authTranslations,
   account: accountTranslations,

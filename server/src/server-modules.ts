@@ -3,6 +3,7 @@ import { attendanceAutomationsModule } from './modules/attendance-automations/at
 import { attendanceCorrectionsModule } from './modules/attendance-corrections/attendance-corrections.module.ts';
 import { attendanceNotificationsModule } from './modules/attendance-notifications/attendance-notifications.module.ts';
 import { attendanceReportsModule } from './modules/attendance-reports/attendance-reports.module.ts';
+import { analyticsModule } from './modules/analytics/analytics.module.ts';
 import { attendanceModule } from './modules/attendance/attendance.module.ts';
 import { accountModule } from './modules/account/account.module.ts';
 import { authModule } from './modules/auth/auth.module.ts';
@@ -110,6 +111,7 @@ export const serverModules: ServerModule[] = [
   chatModule,
   documentsModule,
   learningModule,
+  analyticsModule,
   callsModule,
   automationsModule,
   // The catalogue lists automation definitions in the order of their modules.

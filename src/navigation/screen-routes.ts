@@ -1,5 +1,6 @@
 import type { ScreenRoute } from '@/domains/routes/screen-route';
 import { assistantRoutes } from '@/features/assistant/assistant.routes';
+import { analyticsRoutes } from '@/features/analytics/analytics.routes';
 import { attachmentsRoutes } from '@/features/attachments/attachments.routes';
 import { attendanceRoutes } from '@/features/attendance/attendance.routes';
 import { authRoutes } from '@/features/auth/auth.routes';
@@ -44,6 +45,7 @@ export const screenRoutes: ScreenRoute[] = [
   ...settingsRoutes,
   ...notificationsRoutes,
   ...learningRoutes,
+  ...analyticsRoutes,
   ...moreRoutes,
   ...calendarRoutes,
   ...assistantRoutes,

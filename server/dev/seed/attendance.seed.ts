@@ -10,7 +10,8 @@ import { DAY_OVERRIDES, SAMPLE_CORRECTIONS, WEEKLY_SHIFTS } from './attendance.d
 import { type MemberKey, SAMPLE_MEMBERS } from './members.data.ts';
 import { runAsMemberAt, runAsSystemAt, type Seed } from './seed-context.ts';
 
-const PAST_DAY_COUNT = 90;
+// With today, the longest range of analytics.
+const PAST_DAY_COUNT = 89;
 const FUTURE_DAY_COUNT = 14;
 const OVERRIDE_LATE_MINUTES = 17;
 const LUNCH_BREAK_MINUTES = 35;

@@ -51,6 +51,9 @@ async function moveConversation(
     ), moved_event as (
       update domain_events set data = data || '{"channel": "email"}'
       from moved where entity_id = moved.id and type = 'conversation.created'
+    ), moved_first_replies as (
+      update domain_events set data = data || ${JSON.stringify({ channelId })}::jsonb
+      from moved where entity_id = moved.id and type = 'conversation.first_replied'
     )
     update customer_messages set channel_id = ${channelId}, delivered_at = null, read_at = null,
       details = jsonb_strip_nulls(jsonb_build_object('email', jsonb_build_object(

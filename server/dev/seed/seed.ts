@@ -10,6 +10,8 @@ import { seedCannedResponses } from './canned-responses.seed.ts';
 import { seedChat } from './chat.seed.ts';
 import { seedContacts } from './contacts.seed.ts';
 import { seedContactImport } from './contact-imports.seed.ts';
+import { seedConversationHistory } from './history/conversation-history.seed.ts';
+import { seedTicketHistory } from './history/ticket-history.seed.ts';
 import { seedConversations } from './conversations.seed.ts';
 import { seedDeletionRequests } from './deletion-requests.seed.ts';
 import { seedDocuments } from './documents.seed.ts';
@@ -47,6 +49,8 @@ const contentSteps: ((seed: Seed) => Promise<void>)[] = [
   seedDocuments,
   seedAssistant,
   seedAutomations,
+  seedConversationHistory,
+  seedTicketHistory,
 ];
 
 export async function seedContent(seed: Seed): Promise<void> {

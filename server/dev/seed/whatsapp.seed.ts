@@ -44,6 +44,9 @@ async function moveConversations(context: Context, channelId: string, conversati
     ), moved_events as (
       update domain_events set data = data || '{"channel": "whatsapp"}'
       from moved where entity_id = moved.id and type = 'conversation.created'
+    ), moved_first_replies as (
+      update domain_events set data = data || ${JSON.stringify({ channelId })}::jsonb
+      from moved where entity_id = moved.id and type = 'conversation.first_replied'
     )
     update customer_messages set channel_id = ${channelId}, details = '{"whatsapp": {"content": {"type": "text"}}}'
     from moved where conversation_id = moved.id`.execute(context.database);

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ConversationFilter, NewAutomation, NewCalendarEvent } from '@/infrastructure/api/generated';
+import type { MetricGroupFilter, MetricRecordFilter, MetricSelection } from '../analytics/metric-filters';
 import type { AttachmentFile } from '../attachments/attachment-file';
 import type { CorrectionTarget } from '../attendance/corrections.service';
 
@@ -72,6 +73,10 @@ export type StackParams = {
   Notifications: undefined;
   NotificationSettings: undefined;
   Company: undefined;
+  Analytics: undefined;
+  Metric: MetricSelection;
+  MetricGroups: MetricGroupFilter;
+  MetricRecords: MetricRecordFilter;
   BusinessHours: undefined;
   Attendance: { tab?: 'me' | 'team' } | undefined;
   AttendanceHistory: { memberId: string; date?: string };

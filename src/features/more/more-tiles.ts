@@ -16,6 +16,7 @@ export const WORK_TILES: MoreTile[] = [
 ];
 
 export const MANAGE_TILES: MoreTile[] = [
+  { route: 'Analytics', titleKey: 'analytics.title', icon: 'stats-chart', tone: 'primary', minimumRole: 'manager' },
   { route: 'Automations', titleKey: 'automations.title', icon: 'flash', tone: 'warning', minimumRole: 'manager' },
   { route: 'Company', titleKey: 'more.company', icon: 'business', tone: 'teal', minimumRole: 'manager' },
 ];

@@ -17,6 +17,8 @@ export interface Formatters {
   formatShortWeekday: DateFormatter;
   /** "January 2027" */
   formatMonth: DateFormatter;
+  /** "12 Jan" */
+  formatDayAndMonth: DateFormatter;
   /** "Tue 12 Jan" */
   formatWeekdayDate: DateFormatter;
   /** "18 Dec 2026" */
@@ -59,6 +61,7 @@ function createFormatters(language: string): Formatters {
     locale,
     formatTime,
     formatDay,
+    formatDayAndMonth,
     formatFullDate,
     formatWeekday,
     formatShortWeekday: createDateFormatter({ weekday: 'short' }),

@@ -1,5 +1,6 @@
 import type { Context } from '../../infrastructure/context.ts';
 import type { MessageDirection } from '../../infrastructure/database/schema.generated.ts';
+import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { type ConversationRow, setConversationColumns } from './conversations.repository.ts';
 import { clearFollowUp, hasPendingFollowUp } from './follow-up.service.ts';
 
@@ -8,6 +9,12 @@ interface AppendedMessage {
   direction: MessageDirection;
   authorId: string | null;
   isAutomatic: boolean;
+}
+
+function recordFirstReply(context: Context, { id, channelId, hasFirstReply, waitingSince }: ConversationRow): void {
+  if (hasFirstReply || waitingSince === null) return;
+  const data = { channelId, waitMs: context.clock.now().getTime() - waitingSince.getTime() };
+  recordDomainEvent(context, { type: 'conversation.first_replied', entityId: id, data });
 }
 
 /**
@@ -30,7 +37,9 @@ export async function applyMessageToConversation(
   } else if (authorId === null) {
     await setConversationColumns(context, conversation.id, values);
   } else {
-    await setConversationColumns(context, conversation.id, { ...values, waitingSince: null });
+    recordFirstReply(context, conversation);
+    const hasFirstReply = conversation.hasFirstReply || conversation.waitingSince !== null;
+    await setConversationColumns(context, conversation.id, { ...values, waitingSince: null, hasFirstReply });
     if (!hasPendingFollowUp(context, conversation)) await clearFollowUp(context, conversation);
   }
 }

@@ -24,8 +24,8 @@ export async function setConversationStatus(
 
   // Messages from before the close await no reply once the customer writes again.
   const isReopenedByCustomer = previousStatus === 'closed' && context.actor.type === 'contact';
-  const waitingSince = isReopenedByCustomer ? null : conversation.waitingSince;
-  const updatedConversation = await updateConversationRow(context, conversation.id, { status, waitingSince });
+  const values = isReopenedByCustomer ? { status, waitingSince: null, hasFirstReply: false } : { status };
+  const updatedConversation = await updateConversationRow(context, conversation.id, values);
   recordDomainEvent(context, {
     type: 'conversation.status_changed',
     entityId: conversation.id,

@@ -8,6 +8,8 @@ declare module '../../infrastructure/events/domain-event.ts' {
     'conversation.created': { channel: ChannelType };
     'conversation.assigned': { assigneeId: string | null; previousAssigneeId: string | null };
     'conversation.status_changed': { status: ConversationStatus; previousStatus: ConversationStatus };
+    /** A member answered the customer's first or reopening message. `waitMs` includes time outside business hours. */
+    'conversation.first_replied': { channelId: string; waitMs: number };
     'conversation.tag_added': { tagId: string };
     'conversation.tag_removed': { tagId: string };
     'conversation.follow_up_set': { followUpAt: string };

@@ -1,16 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/display/avatar';
-import { Icon, type IconName } from '@/components/display/icon';
+import { Icon } from '@/components/display/icon';
 import type { ChannelType } from '@/infrastructure/api/generated';
 import { useTheme } from '@/infrastructure/theme/use-theme.hook';
+import { CHANNEL_ICONS } from '../channel-icons';
 import { useStyles } from './channel-avatar.styles';
-
-const CHANNEL_ICONS: Record<ChannelType, IconName> = {
-  webchat: 'chatbubble',
-  email: 'mail',
-  whatsapp: 'logo-whatsapp',
-};
 
 interface ChannelAvatarProps {
   contactId: string;

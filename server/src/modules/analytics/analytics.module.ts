@@ -1,0 +1,4 @@
+import type { ServerModule } from '../../infrastructure/server-module.ts';
+import * as routes from './analytics.routes.ts';
+
+export const analyticsModule: ServerModule = { routes: Object.values(routes) };
