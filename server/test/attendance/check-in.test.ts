@@ -89,6 +89,40 @@ describe("today's shift", () => {
 
     expect((await getToday(company.member)).shift.id).toBe(shift.id);
   });
+
+  it('stays the night shift during overtime that follows a break after midnight', async () => {
+    const company = await createTestCompany();
+    const shift = await createTestShift(company, { startTime: '22:00', endTime: '06:00' });
+    await checkIn(company.member, '2027-01-13T02:30');
+
+    await advanceTo('2027-01-13T06:30');
+
+    expect((await getToday(company.member)).shift.id).toBe(shift.id);
+  });
+
+  it('is the midnight shift that its member checked in early for', async () => {
+    const company = await createTestCompany();
+    const shift = await createTestShift(company, { date: '2027-01-13', startTime: '00:00', endTime: '08:00' });
+
+    await checkIn(company.member, '2027-01-12T23:50');
+
+    expect((await getToday(company.member)).shift.id).toBe(shift.id);
+  });
+});
+
+describe("today's sessions", () => {
+  it.each([
+    { time: '2027-01-13T02:15', expectedMinutes: [240] },
+    { time: '2027-01-13T07:00', expectedMinutes: [] },
+  ])('have $expectedMinutes minutes of a 22:00 to 06:00 shift at $time', async ({ time, expectedMinutes }) => {
+    const company = await createTestCompany();
+    await createTestShift(company, { startTime: '22:00', endTime: '06:00' });
+    await createTestSession(company.member, '2027-01-12T22:00', '2027-01-13T02:00');
+
+    await advanceTo(time);
+
+    expect((await getToday(company.member)).sessions.map(({ minutes }) => minutes)).toEqual(expectedMinutes);
+  });
 });
 
 describe('the week', () => {

@@ -114,6 +114,29 @@ describe('a scheduled night shift', () => {
     expect((await checkOut(member, time)).body.flag).toBe(expectedFlag);
   });
 
+  it.each([
+    { checkInTime: '2027-01-12T17:59', expectedFlag: 'missing_check_out' },
+    { checkInTime: '2027-01-12T18:00', expectedFlag: null },
+  ])('leaves the flag $expectedFlag after a check-in at $checkInTime', async ({ checkInTime, expectedFlag }) => {
+    const { member } = await createNightSession({ checkInTime });
+
+    expect((await checkOut(member, '2027-01-13T06:00')).body.flag).toBe(expectedFlag);
+  });
+
+  it('does not cover a session left open from the previous night', async () => {
+    const repetition = { weekdays: [3], untilDate: '2027-01-13' };
+    const { member } = await createNightSession({ repetition, checkInTime: '2027-01-13T02:30' });
+
+    expect((await checkOut(member, '2027-01-14T06:00')).body.flag).toBe('missing_check_out');
+  });
+
+  it('covers a session that spans a double shift', async () => {
+    const company = await createNightSession({ checkInTime: '2027-01-12T14:00' });
+    await createTestShift(company, { startTime: '14:00', endTime: '22:00' });
+
+    expect((await checkOut(company.member, '2027-01-13T06:00')).body.flag).toBeNull();
+  });
+
   it('can start at midnight, after its member has checked in', async () => {
     const shift = { date: '2027-01-13', startTime: '00:00', endTime: '08:00' };
     const { member } = await createNightSession({ ...shift, checkInTime: '2027-01-12T23:50' });

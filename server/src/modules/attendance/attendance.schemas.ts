@@ -25,9 +25,13 @@ export const attendanceSessionSchema = z
 export const attendanceTodaySchema = z
   .object({
     date: z.iso.date(),
-    shift: shiftSchema.nullable().meta({ description: "The running shift, else today's next, else today's last." }),
+    shift: shiftSchema
+      .nullable()
+      .meta({ description: "The attended or running shift, else today's next, else today's last." }),
     nextShift: shiftSchema.nullable().meta({ description: 'The first shift that has not started.' }),
-    sessions: z.array(attendanceSessionSchema).meta({ description: "Today's, and an open one from an earlier day." }),
+    sessions: z
+      .array(attendanceSessionSchema)
+      .meta({ description: "Today's, and earlier ones that are open or part of shift." }),
   })
   .meta({ id: 'AttendanceToday' });
 

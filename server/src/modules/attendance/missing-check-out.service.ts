@@ -5,10 +5,13 @@ import { defineJob, enqueueJob } from '../../infrastructure/jobs/job.ts';
 import { lockMember } from '../shifts/member-lock.repository.ts';
 import { NIGHT_SHIFT_LEAD_HOURS } from '../shifts/shift-arrivals.repository.ts';
 import { selectOverlappingShifts } from '../shifts/shifts.repository.ts';
+import type { Shift } from '../shifts/shifts.schemas.ts';
 import { emitAttendanceChanged } from './attendance.events.ts';
 import { findOpenSession, type OpenSession, updateSessionRow } from './sessions.repository.ts';
 
 const NIGHT_SHIFT_GRACE_HOURS = 2;
+/** A session that was open and unscheduled for longer before a night shift is left over from earlier work. */
+const MAX_UNSCHEDULED_HOURS = 4;
 
 export const flagSessionJob = defineJob<{ memberId: string }>('attendance.flag_session');
 
@@ -16,11 +19,20 @@ export function scheduleFlagJob(context: Context, memberId: string, runAt: Date)
   enqueueJob(context, flagSessionJob, { memberId }, { runAt, jobKey: `${flagSessionJob.name}:${memberId}` });
 }
 
+async function findNightShift(context: Context, session: OpenSession): Promise<Shift | undefined> {
+  const { memberId, checkInAt, cutoffAt } = session;
+  const range = { start: checkInAt, end: addHours(cutoffAt, NIGHT_SHIFT_LEAD_HOURS) };
+  const [lastShift, previousShift] = (await selectOverlappingShifts(context, memberId, range)).reverse();
+  if (!lastShift || lastShift.end <= cutoffAt) return undefined;
+
+  const unscheduledSince = previousShift?.end ?? checkInAt;
+  return lastShift.start <= addHours(unscheduledSince, MAX_UNSCHEDULED_HOURS) ? lastShift : undefined;
+}
+
 /** Returns the first time at which the session's check-out counts as missing. */
-async function getCheckOutDeadline(context: Context, { memberId, cutoffAt }: OpenSession): Promise<Date> {
-  const nightRange = { start: cutoffAt, end: addHours(cutoffAt, NIGHT_SHIFT_LEAD_HOURS) };
-  const nightShift = (await selectOverlappingShifts(context, memberId, nightRange)).at(-1);
-  return nightShift ? new Date(addHours(nightShift.end, NIGHT_SHIFT_GRACE_HOURS).getTime() + 1) : cutoffAt;
+async function getCheckOutDeadline(context: Context, session: OpenSession): Promise<Date> {
+  const nightShift = await findNightShift(context, session);
+  return nightShift ? new Date(addHours(nightShift.end, NIGHT_SHIFT_GRACE_HOURS).getTime() + 1) : session.cutoffAt;
 }
 
 /** Stores and returns the flag that the open session has at the current time. Requires the member's lock. */

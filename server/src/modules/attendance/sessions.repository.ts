@@ -29,11 +29,15 @@ export function findSession(context: Context, sessionId: string): Promise<Attend
   return buildSessionQuery(context).where('id', '=', sessionId).executeTakeFirst();
 }
 
-/** Selects the sessions of `date`, and the open session whatever its date. */
-export function selectCurrentSessions(context: Context, memberId: string, date: string): Promise<AttendanceSession[]> {
+/** Selects the sessions since `fromDate`, and the open session whatever its date. */
+export function selectRecentSessions(
+  context: Context,
+  memberId: string,
+  fromDate: string,
+): Promise<AttendanceSession[]> {
   return buildSessionQuery(context)
     .where('memberId', '=', memberId)
-    .where((where) => where.or([where('date', '=', date), where('checkOutAt', 'is', null)]))
+    .where((where) => where.or([where('date', '>=', fromDate), where('checkOutAt', 'is', null)]))
     .orderBy('checkInAt')
     .execute();
 }
