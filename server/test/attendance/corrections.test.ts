@@ -149,6 +149,23 @@ describe('corrections', () => {
     expect((await getToday(company.member)).sessions).toMatchObject([{ lateMinutes: 0, checkOutAt: null }]);
   });
 
+  it('refuses to move the check-in of a running session back by over 48 hours', async () => {
+    const { member } = await createTestCompany();
+    const session = (await checkIn(member)).body;
+    const values = { sessionId: session.id, checkInAt: '2027-01-10T08:59:00Z', checkOutAt: null };
+
+    expect((await postCorrection(member, values)).body.code).toBe('invalid_input');
+  });
+
+  it("can start in the minute of another session's check-out", async () => {
+    const { member } = await createTestCompany();
+    await createTestSession(member, '2027-01-12T09:00', '2027-01-12T13:00:40');
+    await advanceTo('2027-01-12T18:00');
+    const times = { checkInAt: '2027-01-12T13:00:00Z', checkOutAt: '2027-01-12T17:00:00Z' };
+
+    expect((await postCorrection(member, times)).status).toBe(200);
+  });
+
   it('keeps a check-out that follows the request for an earlier check-in', async () => {
     const { member, manager } = await createTestCompany();
     const session = (await checkIn(member)).body;

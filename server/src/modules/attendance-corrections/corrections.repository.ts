@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns';
 import { type Insertable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import type { AttendanceCorrections, DB } from '../../infrastructure/database/schema.generated.ts';
@@ -42,7 +43,10 @@ export async function updateCorrectionRow(
     .execute();
 }
 
-/** A null check-out, of the correction or of another session, is an unbounded end. */
+/**
+ * Compares whole minutes, as the app shows them: a correction can start at 13:00 after a check-out at 13:00:40.
+ * A null check-out, of the correction or of another session, is an unbounded end.
+ */
 export async function hasOverlappingSession(
   context: Context,
   {
@@ -52,13 +56,15 @@ export async function hasOverlappingSession(
     checkOutAt,
   }: Pick<Correction, 'memberId' | 'sessionId' | 'checkInAt' | 'checkOutAt'>,
 ): Promise<boolean> {
+  const sessionRange = sql`tstzrange(date_trunc('minute', check_in_at), date_trunc('minute', check_out_at))`;
+  const correctedRange = sql`tstzrange(${startOfMinute(checkInAt)}, ${checkOutAt && startOfMinute(checkOutAt)})`;
   const session = await context.database
     .selectFrom('attendanceSessions')
     .select('id')
     .where('companyId', '=', context.companyId)
     .where('memberId', '=', memberId)
     .where('id', 'is distinct from', sessionId)
-    .where(sql<boolean>`tstzrange(check_in_at, check_out_at) && tstzrange(${checkInAt}, ${checkOutAt})`)
+    .where(sql<boolean>`${sessionRange} && ${correctedRange}`)
     .limit(1)
     .executeTakeFirst();
   return session !== undefined;

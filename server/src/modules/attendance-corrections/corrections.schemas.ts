@@ -5,7 +5,7 @@ import { timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 import { attendanceSessionSchema } from '../attendance/attendance.schemas.ts';
 
 const MAX_TEXT_LENGTH = 500;
-const MAX_SESSION_MINUTES = 2 * minutesInDay;
+export const MAX_SESSION_MINUTES = 2 * minutesInDay;
 
 const instantSchema = z.iso
   .datetime()

@@ -1,4 +1,4 @@
-import { max } from 'date-fns';
+import { differenceInMinutes, max } from 'date-fns';
 import type { RequestContext } from '../../infrastructure/context.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
@@ -13,7 +13,13 @@ import {
   selectSessionCorrections,
   updateCorrectionRow,
 } from './corrections.repository.ts';
-import type { AttendanceRecord, Correction, CorrectionReview, NewCorrection } from './corrections.schemas.ts';
+import {
+  type AttendanceRecord,
+  type Correction,
+  type CorrectionReview,
+  MAX_SESSION_MINUTES,
+  type NewCorrection,
+} from './corrections.schemas.ts';
 import { assertNoOverlap, saveSessionValues } from './session-correction.service.ts';
 
 async function getCorrection(context: RequestContext, correctionId: string): Promise<Correction> {
@@ -40,6 +46,9 @@ function assertCanCorrect(session: AttendanceSession | null, input: NewCorrectio
   const isRunning = session?.checkOutAt === null && session.flag !== 'missing_check_out';
   if (input.checkOutAt === null && !isRunning) {
     throw new ApiError('invalid_input', 'checkOutAt: expected a time unless the session is running.');
+  }
+  if (input.checkOutAt === null && differenceInMinutes(now, input.checkInAt) > MAX_SESSION_MINUTES) {
+    throw new ApiError('invalid_input', `checkInAt: expected a time in the last ${MAX_SESSION_MINUTES} minutes.`);
   }
   if ((input.checkOutAt ?? input.checkInAt) > now) {
     throw new ApiError('correction_time_in_future', 'checkInAt and checkOutAt must not be in the future.');
