@@ -25,10 +25,14 @@ async function exportTimesheet({ manager }, overrides = {}) {
   return (await manager.client.post('/attendance/timesheets', filter)).body;
 }
 
-async function listTimesheetLines(company, overrides = {}) {
+async function downloadTimesheet(company, overrides = {}) {
   const { storageKey } = await exportTimesheet(company, overrides);
   const response = await downloadTestFile(company.manager, storageKey);
-  return (await response.text()).trim().split('\r\n').slice(1);
+  return response.text();
+}
+
+async function listTimesheetLines(company, overrides = {}) {
+  return (await downloadTimesheet(company, overrides)).trim().split('\r\n').slice(1);
 }
 
 describe('the Team tab', () => {
@@ -153,6 +157,20 @@ describe('the timesheet', () => {
     expect(await listTimesheetLines(company)).toEqual([
       `"Jonas Meyer";"${company.member.email}";"2027-01-12";"2027-01-12 10:00";"2027-01-12 11:30";"90";"1,50";"";"Complete";""`,
     ]);
+  });
+
+  it.each([
+    { language: 'en', expectedHeader: '"Check-in (Europe/London)"' },
+    { language: 'es', expectedHeader: '"Entrada (Europe/London)"' },
+  ])('has the header $expectedHeader for the language $language', async ({ language, expectedHeader }) => {
+    expect(await downloadTimesheet(await createTestCompany(), { language })).toContain(expectedHeader);
+  });
+
+  it('writes a status in the requested language', async () => {
+    const company = await createTestCompany();
+    await checkIn(company.member);
+
+    expect((await listTimesheetLines(company, { language: 'es' }))[0]).toContain('"Dentro"');
   });
 
   it('gives a flagged session no minutes', async () => {

@@ -60,7 +60,12 @@ export const memberAttendanceSchema = z
 export const teamCountsSchema = z.object({ items: z.array(z.object({ status: teamStatusSchema, count: z.int32() })) });
 
 export const timesheetFilterSchema = z
-  .object({ fromDate: companyDateSchema, toDate: companyDateSchema, teamId: z.uuid().optional() })
+  .object({
+    fromDate: companyDateSchema,
+    toDate: companyDateSchema,
+    teamId: z.uuid().optional(),
+    language: z.enum(['en', 'es']).default('en').meta({ description: 'Of the headers and statuses.' }),
+  })
   .refine((range) => countDates(range) >= 1 && countDates(range) <= MAX_TIMESHEET_DAYS, {
     path: ['toDate'],
     error: `expected one of the ${MAX_TIMESHEET_DAYS} days from fromDate`,

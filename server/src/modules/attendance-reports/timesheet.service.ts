@@ -13,27 +13,15 @@ import {
   type TimesheetMember,
   type TimesheetSession,
 } from './timesheet.repository.ts';
+import { buildTimesheetHeaders, TIMESHEET_STATUS_TEXTS, type TimesheetStatus } from './timesheet-texts.ts';
 
-const HEADERS = [
-  'Name',
-  'Email',
-  'Date',
-  'Check-in',
-  'Check-out',
-  'Minutes',
-  'Hours',
-  'Minutes late',
-  'Status',
-  'Reason',
-];
+type TimesheetFormat = CsvFormat & Pick<TimesheetFilter, 'language'> & { timeZone: string };
 
-type TimesheetFormat = CsvFormat & { timeZone: string };
-
-function getStatusText({ flag, checkOutAt, hasPendingCorrection, correctionReason }: TimesheetSession): string {
-  if (flag === 'missing_check_out') return 'Missing check-out';
-  if (checkOutAt === null) return 'Checked in';
-  if (hasPendingCorrection) return 'Correction pending';
-  return correctionReason === null ? 'Complete' : 'Corrected';
+function getStatus({ flag, checkOutAt, hasPendingCorrection, correctionReason }: TimesheetSession): TimesheetStatus {
+  if (flag === 'missing_check_out') return flag;
+  if (checkOutAt === null) return 'checked_in';
+  if (hasPendingCorrection) return 'correction_pending';
+  return correctionReason === null ? 'complete' : 'corrected';
 }
 
 function formatLocalTime(timeZone: string, time: Date | null): string {
@@ -51,15 +39,15 @@ function buildRow(member: TimesheetMember, session: TimesheetSession, format: Ti
     String(minutes ?? ''),
     minutes === null ? '' : (minutes / minutesInHour).toFixed(2).replace('.', format.decimalSeparator),
     String(session.lateMinutes ?? ''),
-    getStatusText(session),
+    TIMESHEET_STATUS_TEXTS[getStatus(session)][format.language],
     session.correctionReason ?? '',
   ];
 }
 
 async function* generateCsv(context: Context, filter: TimesheetFilter): AsyncGenerator<Buffer> {
   const { country, timeZone } = await selectCurrentCompany(context);
-  const format = { timeZone, decimalSeparator: getDecimalSeparator(country) };
-  yield Buffer.from(BYTE_ORDER_MARK + formatCsvLines([HEADERS], format));
+  const format = { timeZone, language: filter.language, decimalSeparator: getDecimalSeparator(country) };
+  yield Buffer.from(BYTE_ORDER_MARK + formatCsvLines([buildTimesheetHeaders(timeZone, filter.language)], format));
 
   for (const member of await selectTimesheetMembers(context, filter.teamId)) {
     const sessions = await selectTimesheetSessions(context, member.id, filter);

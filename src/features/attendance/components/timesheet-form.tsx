@@ -8,6 +8,7 @@ import { ListRow } from '@/components/lists/list-row';
 import { shareAttachment } from '@/domains/attachments/downloads.service';
 import { exportTimesheet, type Team } from '@/infrastructure/api/generated';
 import { getErrorText } from '@/infrastructure/api/request-error';
+import { getPreferredLanguage } from '@/infrastructure/i18n/i18n';
 import { addDaysToDate, type DateRange, getMonthRange, getWeekRange } from '../company-dates';
 import { useAttendanceFormatters } from '../hooks/use-attendance-formatters.hook';
 
@@ -43,7 +44,7 @@ export function TimesheetForm({ todayDate, team, onDone }: TimesheetFormProps): 
 
   async function shareTimesheet(): Promise<void> {
     try {
-      const body = { ...ranges[selectedPeriod], teamId: team?.id };
+      const body = { ...ranges[selectedPeriod], teamId: team?.id, language: getPreferredLanguage() };
       await shareAttachment((await exportTimesheet({ body, timeout: EXPORT_TIMEOUT_MS })).data);
       onDone();
     } catch (error) {
