@@ -1,10 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isAfter } from 'date-fns/isAfter';
 import { min } from 'date-fns/min';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { set } from 'date-fns/set';
-import type { AttendanceSession } from '@/infrastructure/api/generated';
+import type { AttendanceSession, Shift } from '@/infrastructure/api/generated';
 
 export const TOTAL_REFRESH_INTERVAL_MS = 5000;
 const DEFAULT_SESSION_HOURS = 8;
@@ -28,6 +29,12 @@ export function getWorkedMinutes(sessions: AttendanceSession[], now: Date): numb
     .filter(({ flag }) => flag !== 'missing_check_out')
     .map(({ minutes, checkInAt }) => minutes ?? Math.max(0, differenceInMinutes(now, checkInAt)))
     .reduce((totalMinutes, minutes) => totalMinutes + minutes, 0);
+}
+
+/** Leaves out the sessions that ended before `shift`, such as the second half of the previous night's. */
+export function getShiftProgressPercent(shift: Shift, sessions: AttendanceSession[], now: Date): number {
+  const shiftSessions = sessions.filter(({ checkOutAt }) => isAfter(checkOutAt ?? now, shift.start));
+  return Math.min(100, (getWorkedMinutes(shiftSessions, now) / differenceInMinutes(shift.end, shift.start)) * 100);
 }
 
 export function getDefaultCheckOutTime(checkInAt: string): Date {

@@ -11,6 +11,8 @@ export interface Formatters {
   locale: string;
   /** "9:38" */
   formatTime: DateFormatter;
+  /** Like `formatTime`, in an IANA time zone. */
+  formatZonedTime: (date: DateInput, timeZone: string) => string;
   /** "Tuesday" */
   formatWeekday: DateFormatter;
   /** "Tue" */
@@ -42,11 +44,24 @@ function createFormatters(language: string): Formatters {
   }
 
   const hourCycle = getCalendars()[0].uses24hourClock ? 'h23' : undefined;
-  const formatTime = createDateFormatter({ hour: 'numeric', minute: '2-digit', hourCycle });
+  const timeOptions: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit', hourCycle };
+  const timeFormattersByZone = new Map<string, DateFormatter>();
+  const formatTime = createDateFormatter(timeOptions);
   const formatWeekday = createDateFormatter({ weekday: 'long' });
   const formatDayAndMonth = createDateFormatter({ day: 'numeric', month: 'short' });
   const formatFullDate = createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
   const numberFormat = new Intl.NumberFormat(locale);
+
+  function formatZonedTime(date: DateInput, timeZone: string): string {
+    try {
+      const formatter = timeFormattersByZone.get(timeZone) ?? createDateFormatter({ ...timeOptions, timeZone });
+      timeFormattersByZone.set(timeZone, formatter);
+      return formatter(date);
+    } catch {
+      // An old operating system rejects a recent `timeZone` name, such as Europe/Kyiv.
+      return formatTime(date);
+    }
+  }
 
   function formatDay(date: DateInput): string {
     const ageDays = differenceInCalendarDays(new Date(), date);
@@ -60,6 +75,7 @@ function createFormatters(language: string): Formatters {
   return {
     locale,
     formatTime,
+    formatZonedTime,
     formatDay,
     formatDayAndMonth,
     formatFullDate,

@@ -15,6 +15,7 @@ import { formatHoursAndMinutes } from '@/infrastructure/i18n/durations';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { useHasRole } from '../../session/session.store';
 import { submitCorrection } from '../corrections.service';
+import { useCompanyTimeFormatter } from '../hooks/use-company-time-formatter.hook';
 import { getDefaultCheckOutTime, resolveCheckOutTime } from '../session-minutes';
 
 interface EndTimeFormProps {
@@ -25,6 +26,7 @@ interface EndTimeFormProps {
 export function EndTimeForm({ session, onDone }: EndTimeFormProps): ReactElement {
   const { t } = useTranslation();
   const { formatWeekdayDate, formatTime } = useFormatters();
+  const formatCompanyTime = useCompanyTimeFormatter();
   const isApprovalNeeded = !useHasRole('admin');
   const { id: sessionId, memberId, checkInAt } = session;
   const [id] = useState(randomUUID);
@@ -50,7 +52,7 @@ export function EndTimeForm({ session, onDone }: EndTimeFormProps): ReactElement
         <ListRow
           leading={<IconTile icon="time" size={36} />}
           title={`${formatTime(checkInAt)} – ${formatTime(checkOutAt)}`}
-          subtitle={formatWeekdayDate(checkInAt)}
+          subtitle={[formatWeekdayDate(checkInAt), formatCompanyTime(checkInAt, checkOutAt)].filter(Boolean).join('\n')}
           value={formatHoursAndMinutes(differenceInMinutes(checkOutAt, checkInAt))}
         />
       </Card>

@@ -4,6 +4,7 @@ import { radii, sizes, spacing } from '@/styles/tokens';
 export const useStyles = createStyleHook(({ colors }) => ({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.bubble },
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  shiftText: { flexShrink: 1 },
   summary: { flexGrow: 1, flexShrink: 1 },
   status: {
     minHeight: sizes.pill,

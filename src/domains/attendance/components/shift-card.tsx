@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isTomorrow } from 'date-fns/isTomorrow';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +15,10 @@ import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { useIsOnline } from '@/infrastructure/network/network.store';
 import { useTheme } from '@/infrastructure/theme/use-theme.hook';
 import { useCurrentTime } from '@/infrastructure/use-current-time.hook';
+import { useCompanyTimeFormatter } from '../hooks/use-company-time-formatter.hook';
 import { type SessionToggleOptions, useSessionToggle } from '../hooks/use-session-toggle.hook';
 import {
+  getShiftProgressPercent,
   getWorkedMinutes,
   isEndTimeNeeded,
   isSessionOpen,
@@ -34,6 +35,10 @@ function ShiftHeading({ today: { shift, nextShift, sessions } }: { today: Attend
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime, formatWeekdayDate } = useFormatters();
+  const formatCompanyTime = useCompanyTimeFormatter();
+  const companyTime = shift
+    ? formatCompanyTime(shift.start, shift.end)
+    : nextShift && formatCompanyTime(nextShift.start);
 
   function getShiftText(): string {
     if (shift) return t('shiftCard.todayShift', { start: formatTime(shift.start), end: formatTime(shift.end) });
@@ -45,9 +50,16 @@ function ShiftHeading({ today: { shift, nextShift, sessions } }: { today: Attend
 
   return (
     <Row style={styles.wrappingRow}>
-      <AppText variant="bodySmall" weight="medium" color="onFill">
-        {getShiftText()}
-      </AppText>
+      <Column style={styles.shiftText}>
+        <AppText variant="bodySmall" weight="medium" color="onFill">
+          {getShiftText()}
+        </AppText>
+        {companyTime && (
+          <AppText variant="caption" color="onFillMuted">
+            {companyTime}
+          </AppText>
+        )}
+      </Column>
       {sessions.some(isSessionRunning) && (
         <Row gap="xs" style={styles.status}>
           <View style={styles.statusDot} />
@@ -78,7 +90,7 @@ function WorkedTime({ onPress, ...options }: ShiftCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { date, shift, sessions } = options.today;
-  const workedMinutes = getWorkedMinutes(sessions, useCurrentTime(TOTAL_REFRESH_INTERVAL_MS));
+  const now = useCurrentTime(TOTAL_REFRESH_INTERVAL_MS);
   const Summary = onPress ? Touchable : View;
 
   return (
@@ -86,7 +98,7 @@ function WorkedTime({ onPress, ...options }: ShiftCardProps): ReactElement {
       <Row gap="md" style={styles.wrappingRow}>
         <Summary {...(onPress && { onPress: () => onPress() })} style={styles.summary}>
           <AppText variant="metricValue" color="onFill">
-            {formatHoursAndMinutes(workedMinutes)}
+            {formatHoursAndMinutes(getWorkedMinutes(sessions, now))}
           </AppText>
           <AppText variant="bodySmall" color="onFillMuted">
             {sessions.some((session) => session.date < date)
@@ -98,7 +110,7 @@ function WorkedTime({ onPress, ...options }: ShiftCardProps): ReactElement {
       </Row>
       {shift && (
         <ProgressBar
-          percent={Math.min(100, (workedMinutes / differenceInMinutes(shift.end, shift.start)) * 100)}
+          percent={getShiftProgressPercent(shift, sessions, now)}
           label={t('shiftCard.progress')}
           color="gradientAccent"
         />

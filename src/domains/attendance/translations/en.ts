@@ -2,6 +2,7 @@ export const en = {
   todayShift: 'Today’s shift · {{start}}–{{end}}',
   tomorrowShift: 'Next shift · tomorrow, {{time}}',
   nextShift: 'Next shift · {{day}}, {{time}}',
+  companyTime: '{{times}} {{city}} time',
   noShift: 'No shift today',
   checkedIn: 'Checked in',
   checkIn: 'Check in',

@@ -5,6 +5,7 @@ export const es: TranslationOf<typeof en> = {
   todayShift: 'Turno de hoy · {{start}}–{{end}}',
   tomorrowShift: 'Próximo turno · mañana, {{time}}',
   nextShift: 'Próximo turno · {{day}}, {{time}}',
+  companyTime: '{{times}}, hora de {{city}}',
   noShift: 'Hoy no tienes turno',
   checkedIn: 'Dentro',
   checkIn: 'Entrar',

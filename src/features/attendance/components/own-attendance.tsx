@@ -47,7 +47,7 @@ export function OwnAttendance({ today }: { today: AttendanceToday }): ReactEleme
       <Section title={t('attendance.today.title')}>
         <Card hasDividers>
           {sessions.map((session) => (
-            <SessionRow key={session.id} session={session} />
+            <SessionRow key={session.id} session={session} isDateShown={session.date !== today.date} />
           ))}
           {sessions.length === 0 && (
             <ListRow

@@ -11,10 +11,16 @@ import { useCurrentTime } from '@/infrastructure/use-current-time.hook';
 import { useAttendanceFormatters } from '../hooks/use-attendance-formatters.hook';
 import { getSessionAppearance } from '../session-appearance';
 
-export function SessionRow({ session }: { session: AttendanceSession }): ReactElement {
+interface SessionRowProps {
+  session: AttendanceSession;
+  /** For a session that is listed under a later day than its own. */
+  isDateShown?: boolean;
+}
+
+export function SessionRow({ session, isDateShown }: SessionRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatSessionTimes } = useAttendanceFormatters();
+  const { formatCompanyDate, formatSessionTimes } = useAttendanceFormatters();
   const workedMinutes = getWorkedMinutes([session], useCurrentTime(TOTAL_REFRESH_INTERVAL_MS));
   const { label, icon, tone } = getSessionAppearance(t, session);
 
@@ -22,7 +28,7 @@ export function SessionRow({ session }: { session: AttendanceSession }): ReactEl
     <ListRow
       leading={<IconTile icon={icon} tone={tone} size={36} />}
       title={formatSessionTimes(session)}
-      subtitle={label}
+      subtitle={isDateShown ? `${formatCompanyDate(session.date)} · ${label}` : label}
       trailing={
         session.flag !== 'missing_check_out' && (
           <AppText weight="semibold">{formatHoursAndMinutes(workedMinutes)}</AppText>

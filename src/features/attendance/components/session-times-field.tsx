@@ -9,6 +9,7 @@ import { Card } from '@/components/layout/card';
 import { Column } from '@/components/layout/stack';
 import { ListRow } from '@/components/lists/list-row';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
+import { useCompanyTimeFormatter } from '@/domains/attendance/hooks/use-company-time-formatter.hook';
 import { resolveCheckOutTime } from '@/domains/attendance/session-minutes';
 import { formatHoursAndMinutes } from '@/infrastructure/i18n/durations';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
@@ -28,6 +29,7 @@ interface SessionTimesFieldProps {
 export function SessionTimesField({ times, errorMessage, onChange }: SessionTimesFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatWeekdayDate, formatTime } = useFormatters();
+  const formatCompanyTime = useCompanyTimeFormatter();
   const sheet = useSheet();
   const [editedPart, setEditedPart] = useState<Part>('day');
   const checkInAt = new Date(times.checkInAt);
@@ -38,6 +40,12 @@ export function SessionTimesField({ times, errorMessage, onChange }: SessionTime
       checkInAt: newCheckInAt.toISOString(),
       checkOutAt: checkOutClockTime && resolveCheckOutTime(newCheckInAt, checkOutClockTime).toISOString(),
     });
+  }
+
+  function describeCheckOut(time: Date): string | undefined {
+    const companyTime = formatCompanyTime(time);
+    if (isSameDay(checkInAt, time)) return companyTime;
+    return [t('attendance.form.nextDay'), companyTime].filter(Boolean).join(' · ');
   }
 
   function renderRow(part: Part, value: string, subtitle?: string): ReactElement {
@@ -61,13 +69,8 @@ export function SessionTimesField({ times, errorMessage, onChange }: SessionTime
     <Column gap="sm">
       <Card hasDividers>
         {renderRow('day', formatWeekdayDate(checkInAt))}
-        {renderRow('checkIn', formatTime(checkInAt))}
-        {checkOutAt &&
-          renderRow(
-            'checkOut',
-            formatTime(checkOutAt),
-            isSameDay(checkInAt, checkOutAt) ? undefined : t('attendance.form.nextDay'),
-          )}
+        {renderRow('checkIn', formatTime(checkInAt), formatCompanyTime(checkInAt))}
+        {checkOutAt && renderRow('checkOut', formatTime(checkOutAt), describeCheckOut(checkOutAt))}
         {checkOutAt && (
           <ListRow
             icon="time-outline"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
 import { Row } from '@/components/layout/stack';
+import type { TeamAttendanceStatus } from '@/infrastructure/api/generated';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
 import { useTheme } from '@/infrastructure/theme/use-theme.hook';
@@ -10,7 +11,7 @@ import { createTeamCountsQuery, type TeamFilter } from '../attendance-queries';
 import { STATUS_TONES } from '../session-appearance';
 import { useStyles } from './status-tiles.styles';
 
-const TILE_STATUSES = ['in', 'late', 'absent', 'off'] as const;
+const PERMANENT_STATUSES = ['in', 'late', 'absent', 'off'] as const;
 
 interface StatusTilesProps {
   filter: TeamFilter;
@@ -24,11 +25,17 @@ export function StatusTiles({ filter, isPastDay, onSelect }: StatusTilesProps): 
   const styles = useStyles();
   const { colors } = useTheme();
   const counts = useQuery(createTeamCountsQuery(filter)).data?.items;
+  const hasMissingCheckOuts = counts?.some(({ status }) => status === 'missing_check_out') ?? false;
 
-  function renderTile(status: (typeof TILE_STATUSES)[number]): ReactElement {
+  function getLabel(status: TeamAttendanceStatus): string {
+    if (status === 'missing_check_out') return t('attendance.team.unclosed');
+    return t(`attendance.statuses.${status === 'in' && isPastDay ? 'worked' : status}`);
+  }
+
+  function renderTile(status: TeamAttendanceStatus): ReactElement {
     const tone = STATUS_TONES[status];
     const isSelected = status === filter.status;
-    const label = t(`attendance.statuses.${status === 'in' && isPastDay ? 'worked' : status}`);
+    const label = getLabel(status);
     const count = counts ? (counts.find((item) => item.status === status)?.count ?? 0) : '–';
     return (
       <Touchable
@@ -52,5 +59,10 @@ export function StatusTiles({ filter, isPastDay, onSelect }: StatusTilesProps): 
     );
   }
 
-  return <Row>{TILE_STATUSES.map(renderTile)}</Row>;
+  return (
+    <Row gap="xs">
+      {PERMANENT_STATUSES.map(renderTile)}
+      {(hasMissingCheckOuts || filter.status === 'missing_check_out') && renderTile('missing_check_out')}
+    </Row>
+  );
 }

@@ -20,6 +20,7 @@ import { PeriodStepper } from './period-stepper';
 import { ReviewSection } from './review-section';
 import { StatusTiles } from './status-tiles';
 import { TeamMemberRow } from './team-member-row';
+import { TimeZoneBanner } from './time-zone-banner';
 
 const ALL_TEAMS = 'all';
 
@@ -70,6 +71,7 @@ export function TeamAttendance({ todayDate, team, onSelectTeam }: TeamAttendance
         )}
         ListHeaderComponent={
           <Column gap="lg" style={styles.listHeader}>
+            <TimeZoneBanner />
             {!status && <ReviewSection />}
             <Section
               title={status ? t('attendance.team.filtered') : t('attendance.team.everyone')}

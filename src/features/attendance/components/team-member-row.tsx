@@ -23,6 +23,8 @@ export const TeamMemberRow = memo(function TeamMemberRow({ attendance, date }: T
     if (shiftStart && isAwaited) return t('attendance.team.shiftBegan', { time: formatTime(shiftStart) });
     if (shiftStart && status === 'off') return t('attendance.team.shiftStarts', { time: formatTime(shiftStart) });
     if (!checkInAt) return t('attendance.team.noShift');
+    // During a break after midnight, the night shift's closed session belongs to the previous day.
+    if (status === 'off' && !checkOutAt) return t('attendance.checkedOut');
     if (status !== 'missing_check_out') return formatTimeRange(checkInAt, checkOutAt);
     return `${formatDay(checkInAt)}, ${formatTime(checkInAt)}`;
   }

@@ -14,6 +14,7 @@ import { useAttendanceFormatters } from '../hooks/use-attendance-formatters.hook
 import { AttendanceSkeleton } from './attendance-skeleton';
 import { DaySection } from './day-section';
 import { PeriodStepper } from './period-stepper';
+import { TimeZoneBanner } from './time-zone-banner';
 import { WeekChart } from './week-chart';
 
 interface WeekHistoryProps {
@@ -45,6 +46,7 @@ export function WeekHistory({ memberId, todayDate, initialDate, onAddSession }: 
       <QueryView query={query} skeleton={<AttendanceSkeleton />} errorTitle={t('attendance.loadError')}>
         {(week) => (
           <ScrollContent onRefresh={query.refetch}>
+            <TimeZoneBanner />
             <Card hasDividers>
               <WeekChart title={t('attendance.history.total')} week={week} todayDate={todayDate} />
             </Card>

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildCorrection,
@@ -112,6 +113,22 @@ describe('own attendance', () => {
     expect(await screen.findByText('Check out')).toBeOnTheScreen();
   });
 
+  it("leaves the previous night out of a shift's progress", async () => {
+    const shift = { id: randomUUID(), memberId: CURRENT_MEMBER_ID, start: getTimeAt('10:00'), end: getTimeAt('16:00') };
+    const nightSession = buildSession({ checkInAt: getTimeAt('02:00'), checkOutAt: getTimeAt('03:30') });
+    server.respondTo('GET /attendance/today', { ...buildToday([nightSession, buildSession()]), shift });
+
+    await renderScreen(AttendanceScreen);
+
+    expect(await screen.findByLabelText('Share of the shift worked')).toHaveAccessibilityValue({ now: 25 });
+  });
+
+  it('dates a session of an earlier day', async () => {
+    await renderOwnAttendance([buildOpenSession({ date: '2020-01-13', flag: 'night_shift' })]);
+
+    expect(await screen.findByText(/13 Jan · Checked in/)).toBeOnTheScreen();
+  });
+
   it('counts the colleagues who are in', async () => {
     await renderOwnAttendance();
 
@@ -137,7 +154,12 @@ describe('own attendance', () => {
 describe('the Team tab', () => {
   function renderTeamTab(attendance = {}) {
     server.respondTo('GET /attendance/team', buildPage([buildMemberAttendance(attendance)]));
-    server.respondTo('GET /attendance/team/counts', { items: [{ status: 'late', count: 1 }] });
+    server.respondTo('GET /attendance/team/counts', {
+      items: [
+        { status: 'late', count: 1 },
+        { status: 'missing_check_out', count: 2 },
+      ],
+    });
     server.respondTo('GET /attendance/review-items', buildPage());
     server.respondTo('GET /teams', buildPage());
     return renderScreen(AttendanceScreen, { params: { tab: 'team' } });
@@ -147,7 +169,8 @@ describe('the Team tab', () => {
     { status: 'late', checkInAt: getTimeAt('10:17'), lateMinutes: 17, expectedText: '17 min late' },
     { status: 'absent', shiftStart: getTimeAt('10:00'), expectedText: 'Shift began at 10:00' },
     { status: 'off', shiftStart: getTimeAt('14:00'), expectedText: 'Shift starts at 14:00' },
-  ])('describes a member who is $status', async ({ expectedText, ...attendance }) => {
+    { status: 'off', checkInAt: getTimeAt('22:00'), expectedText: 'Checked out' },
+  ])('describes a member who is $status with "$expectedText"', async ({ expectedText, ...attendance }) => {
     await renderTeamTab(attendance);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
@@ -155,6 +178,7 @@ describe('the Team tab', () => {
 
   it.each([
     { label: 'Late: 1', expectedQuery: { date: '2020-01-14', status: 'late' } },
+    { label: 'Unclosed: 2', expectedQuery: { status: 'missing_check_out' } },
     { label: 'Previous day', expectedQuery: { date: '2020-01-13' } },
   ])('filters the list with "$label"', async ({ label, expectedQuery }) => {
     await renderTeamTab();
@@ -193,6 +217,24 @@ describe('corrections', () => {
     fireEvent.changeText(await screen.findByLabelText('Reason'), reason);
     fireEvent.press(screen.getByText('Send for approval'));
   }
+
+  it.each([
+    { timeZone: 'Asia/Kathmandu', expectedCount: 1 },
+    { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone, expectedCount: 0 },
+    { timeZone: 'Unknown/Zone', expectedCount: 0 },
+  ])(
+    'adds $expectedCount company time to a check-in for a company in $timeZone',
+    async ({ timeZone, expectedCount }) => {
+      const profile = buildProfile();
+      profile.company.timeZone = timeZone;
+      const params = { memberId: CURRENT_MEMBER_ID, session: buildOpenSession() };
+
+      await renderScreen(AttendanceCorrectionScreen, { profile, params });
+
+      await screen.findByText('Check-in');
+      expect(screen.queryAllByText(/\d:\d\d .+ time$/)).toHaveLength(expectedCount);
+    },
+  );
 
   it('requires a reason', async () => {
     await submitForm('  ');

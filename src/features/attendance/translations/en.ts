@@ -4,6 +4,7 @@ export const en = {
   tabs: { me: 'Me', team: 'Team' },
   inAt: 'In at {{time}}',
   untilNow: '{{time}} – now',
+  timeZone: 'Times follow your phone. It’s {{companyTime}}.',
   onTime: 'On time',
   lateBy: '{{duration}} late',
   checkedOut: 'Checked out',
@@ -36,6 +37,7 @@ export const en = {
     emptyMessage: 'They’ll appear here as they check in.',
   },
   team: {
+    unclosed: 'Unclosed',
     everyone: 'Everyone',
     filtered: 'Matches',
     allTeams: 'All teams',

@@ -7,6 +7,7 @@ export const es: TranslationOf<typeof en> = {
   tabs: { me: 'Yo', team: 'Equipo' },
   inAt: 'Entró a las {{time}}',
   untilNow: '{{time}} – ahora',
+  timeZone: 'Ves la hora de tu teléfono. Ahora: {{companyTime}}.',
   onTime: 'Puntual',
   lateBy: '{{duration}} tarde',
   checkedOut: 'Salida fichada',
@@ -39,6 +40,7 @@ export const es: TranslationOf<typeof en> = {
     emptyMessage: 'Aparecerán aquí cuando fichen.',
   },
   team: {
+    unclosed: 'Sin salida',
     everyone: 'Todos',
     filtered: 'Resultados',
     allTeams: 'Todos los equipos',

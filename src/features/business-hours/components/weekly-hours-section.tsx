@@ -6,6 +6,7 @@ import { SwitchRow } from '@/components/forms/switch-row';
 import { Card } from '@/components/layout/card';
 import { Section } from '@/components/layout/section';
 import type { BusinessHours, WeeklyInterval } from '@/infrastructure/api/generated';
+import { formatTimeZoneCity } from '@/infrastructure/i18n/time-zones';
 import { replaceDayIntervals, WEEKDAYS } from '../weekly-intervals';
 import { WeekdayRow } from './weekday-row';
 
@@ -45,7 +46,7 @@ export function WeeklyHoursSection({ hours, errorMessage, onChange }: WeeklyHour
       </Card>
       <FieldError message={errorMessage} />
       <AppText variant="caption" color="textMuted">
-        {t('businessHours.timeZoneHint', { city: timeZone.replace(/^.*\//, '').replace(/_/g, ' ') })}
+        {t('businessHours.timeZoneHint', { city: formatTimeZoneCity(timeZone) })}
       </AppText>
     </Section>
   );
