@@ -7,11 +7,11 @@ export interface MoreTile extends ScreenLink {
 
 export const WORK_TILES: MoreTile[] = [
   // One tile per line, in display order.
-  { route: 'Calendar', titleKey: 'calendar.title', icon: 'calendar', tone: 'danger', minimumRole: 'member' },
-  { route: 'Documents', titleKey: 'documents.title', icon: 'folder', tone: 'warning', minimumRole: 'member' },
-  { route: 'Learning', titleKey: 'learning.title', icon: 'school', tone: 'success', minimumRole: 'member' },
-  { route: 'Contacts', titleKey: 'contacts.title', icon: 'people', tone: 'primary', minimumRole: 'agent' },
   { route: 'Attendance', titleKey: 'attendance.title', icon: 'time', tone: 'success', minimumRole: 'member' },
+  { route: 'Calendar', titleKey: 'calendar.title', icon: 'calendar', tone: 'danger', minimumRole: 'member' },
+  { route: 'Learning', titleKey: 'learning.title', icon: 'school', tone: 'success', minimumRole: 'member' },
+  { route: 'Documents', titleKey: 'documents.title', icon: 'folder', tone: 'warning', minimumRole: 'member' },
+  { route: 'Contacts', titleKey: 'contacts.title', icon: 'people', tone: 'teal', minimumRole: 'agent' },
   { route: 'Assistant', titleKey: 'assistant.title', icon: 'sparkles', tone: 'violet', minimumRole: 'member' },
 ];
 

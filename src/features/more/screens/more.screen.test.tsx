@@ -23,6 +23,20 @@ describe('MoreScreen', () => {
     expect(screen.queryAllByText('Saved replies')).toHaveLength(rowCount);
   });
 
+  it('lists the work tiles in display order', async () => {
+    await renderScreen(MoreScreen);
+
+    const titles = screen.getAllByText(/^(Attendance|Calendar|Contacts|Documents|Learning)$/);
+
+    expect(titles.flatMap(({ children }) => children)).toEqual([
+      'Attendance',
+      'Calendar',
+      'Learning',
+      'Documents',
+      'Contacts',
+    ]);
+  });
+
   it('hides Switch company for an account with one company', async () => {
     await renderScreen(MoreScreen);
 
