@@ -30,9 +30,12 @@ test('analytics: overview and drill-down', async ({ page, seededCompany }) => {
   await getButton(page, 'Clear').click();
   await page.getByRole('button', { name: /Priya Nair.*first replies/ }).click();
   await captureWhenLoaded(page, 'analytics-records');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
+});
 
+test('analytics: other metrics', async ({ page, seededCompany }) => {
+  await signIn(page, seededCompany, 'maya');
+  await openPath(page, '/analytics');
+  await openTab(page, '30 days');
   await getMetricCard(page, 'Deadlines met').click();
   await getButton(page, 'See all').waitFor();
   await scrollToHeading(page, 'Breakdown');
