@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createTestGroup, sendTestChatMessage } from '../factories/chat.factory.ts';
 
-function createChatCase(getRequest = (_owner) => ({})) {
+function createChatCase(getRequest = () => ({})) {
   return async (owner) => {
     const group = await createTestGroup(owner.admin, [owner.agent, owner.member], 'Payroll planning');
     const message = await sendTestChatMessage(owner.admin, group, { body: 'The bonus is approved.' });

@@ -28,7 +28,7 @@ export async function setSession(session: BrowserSession | null): Promise<void> 
 
 /** Concurrent callers share one request. */
 export function refreshSession(): Promise<BrowserSession | null> {
-  return accountQueryClient.fetchQuery(sessionQuery);
+  return accountQueryClient.query(sessionQuery);
 }
 
 export async function signIn(credentials: Credentials): Promise<void> {

@@ -1,7 +1,7 @@
 /** A response body that is already the JSON of a `TValue`. It is sent as it is. */
 export class SerializedJson<TValue> {
   /** Never set; it carries `TValue` for the check against the route's response schema. */
-  declare readonly valueType: TValue;
+  declare readonly valueType: Readonly<TValue>;
   readonly text: string;
 
   constructor(text: string) {

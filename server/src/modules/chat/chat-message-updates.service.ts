@@ -2,7 +2,6 @@ import type { Context, RequestContext } from '../../infrastructure/context.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
 import { assertWithinDeletionWindow } from '../messages/messages.policy.ts';
 import { deleteNotifications } from '../notifications/notifications.service.ts';
-import type { ChatMessageDetails } from './chat-message-details.schemas.ts';
 import { findChatMessage } from './chat-message-view.repository.ts';
 import {
   buildDeletedValues,
@@ -29,19 +28,6 @@ async function getMessageForUpdate(
   const message = await findChatMessage(context, messageId);
   if (message?.threadId !== thread.id) throw new ApiError('not_found', 'Chat message not found.');
   return { thread, message };
-}
-
-/** Replaces the message's details and sends the new version to the thread's members. */
-export async function updateChatMessageDetails(
-  context: Context,
-  reference: MessageReference,
-  details: ChatMessageDetails,
-): Promise<ChatMessage> {
-  const { thread, message } = await getMessageForUpdate(context, reference);
-  if (message.deletedAt) return message;
-  const updatedMessage = await updateChatMessageRow(context, message.id, { details: JSON.stringify(details) });
-  emitChatMessageUpdated(context, thread, updatedMessage);
-  return updatedMessage;
 }
 
 export async function deleteChatMessage(context: RequestContext, reference: MessageReference): Promise<ChatMessage> {

@@ -53,7 +53,6 @@ export const acceptedInvitationSchema = loginResultSchema
   .extend({ companyId: z.uuid(), memberId: z.uuid() })
   .meta({ id: 'AcceptedInvitation', description: 'The session belongs to the inviting company.' });
 
-export type Invitee = z.infer<typeof inviteeSchema>;
 export type NewInvitations = z.infer<typeof newInvitationsSchema>;
 export type InvitationResult = z.infer<typeof invitationResultSchema>;
 export type Invitation = z.infer<typeof invitationSchema>;
