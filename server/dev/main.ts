@@ -49,7 +49,7 @@ await runEntryPoint(async () => {
   };
   const app = createApp(dependencies, devModules);
   if (!isTemporary) await seedEmptyDatabase(app.runtime);
-  await app.startJobs();
+  app.startJobs();
   await app.startListening();
 
   registerShutdownHandler(async () => {

@@ -25,7 +25,7 @@ export interface App {
   /** Starts accepting requests and returns the port. */
   startListening: () => Promise<number>;
   /** Starts the job worker and the modules' background services. */
-  startJobs: () => Promise<void>;
+  startJobs: () => void;
   /** Finishes the requests and jobs in progress, then closes every connection. */
   shutDown: () => Promise<void>;
 }
@@ -70,8 +70,8 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
       await once(httpServer.listen(config.PORT, config.HOST), 'listening');
       return (httpServer.address() as AddressInfo).port;
     },
-    startJobs: async () => {
-      stopJobWorker = await startJobWorker(runtime, jobHandlers);
+    startJobs: () => {
+      stopJobWorker = startJobWorker(runtime, jobHandlers);
       const { signal } = shutdownController;
       backgroundServices = modules.flatMap((module) => module.runBackgroundService?.(runtime, signal) ?? []);
     },

@@ -26,7 +26,7 @@ await runEntryPoint(async () => {
     pushSender: socketPushSender,
     fileStorage: createLocalFileStorage(config.STORAGE_DIRECTORY),
   });
-  if (config.RUN_JOBS) await app.startJobs();
+  if (config.RUN_JOBS) app.startJobs();
   const port = await app.startListening();
   registerShutdownHandler(app.shutDown);
   logger.info({ host: config.HOST, port }, 'Server listening');

@@ -5,7 +5,7 @@ import { defineJob, enqueueJob, handleJob } from '../../src/infrastructure/jobs/
 import { startJobWorker } from '../../src/infrastructure/jobs/job-worker.ts';
 import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
 import { listDomainEvents } from '../support/domain-events.ts';
-import { server } from '../support/test-server.ts';
+import { logLines, server } from '../support/test-server.ts';
 
 const sampleJob = defineJob('test.sample');
 const PAST_TIME = new Date('2020-01-01T00:00:00Z');
@@ -15,10 +15,10 @@ async function countSampleJobs() {
   return (await query.execute(server.runtime.database)).rows.length;
 }
 
-async function startSampleWorker() {
+function startSampleWorker() {
   const receivedData = [];
   const handler = handleJob(sampleJob, async (_context, data) => void receivedData.push(data));
-  onTestFinished(await startJobWorker(server.runtime, [handler]));
+  onTestFinished(startJobWorker(server.runtime, [handler]));
   return receivedData;
 }
 
@@ -62,9 +62,25 @@ describe('job queue', () => {
     const company = await createTestCompany();
     await runAsSystem(company, (context) => enqueueJob(context, sampleJob, { count: 1 }, { runAt: PAST_TIME }));
 
-    const receivedData = await startSampleWorker();
+    const receivedData = startSampleWorker();
 
     await vi.waitFor(() => expect(receivedData).toEqual([{ count: 1 }]), { timeout: 15_000 });
+  });
+
+  it('keeps running jobs after it fails to complete one', async () => {
+    const company = await createTestCompany();
+    await sql`
+      create function refuse_deletion() returns trigger language plpgsql as 'begin raise data_exception; end';
+      create trigger refuse_deletion before delete on graphile_worker._private_jobs execute function refuse_deletion()
+    `.execute(server.runtime.database);
+    onTestFinished(() => sql`drop function refuse_deletion cascade`.execute(server.runtime.database));
+    const receivedData = startSampleWorker();
+    await runAsSystem(company, (context) => enqueueJob(context, sampleJob, { count: 3 }, { runAt: PAST_TIME }));
+    await vi.waitFor(() => expect(logLines.join()).toContain('Failed to complete jobs'), { timeout: 15_000 });
+
+    await runAsSystem(company, (context) => enqueueJob(context, sampleJob, { count: 4 }, { runAt: PAST_TIME }));
+
+    await vi.waitFor(() => expect(receivedData).toContainEqual({ count: 4 }), { timeout: 15_000 });
   });
 
   it('runs a job that is locked by a worker whose heartbeat expired', async () => {
@@ -74,7 +90,7 @@ describe('job queue', () => {
       update graphile_worker._private_jobs set locked_by = 'killed', locked_at = now();
       insert into worker_heartbeats values ('killed', now() - interval '31 seconds')`.execute(server.runtime.database);
 
-    const receivedData = await startSampleWorker();
+    const receivedData = startSampleWorker();
 
     await vi.waitFor(() => expect(receivedData).toEqual([{ count: 2 }]), { timeout: 15_000 });
   });

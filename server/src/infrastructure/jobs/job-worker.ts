@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { aborted } from 'node:util';
 import { Logger as WorkerLogger, run as runWorker, type TaskList, type WorkerEvents } from 'graphile-worker';
 import { createReadContext, SYSTEM_ACTOR } from '../context.ts';
 import { createPool } from '../database/connection.ts';
@@ -10,7 +11,8 @@ import { moveOutboxJobs, unlockJobsOfExpiredWorkers, upsertHeartbeat } from './j
 
 const CONCURRENCY = 5;
 const POLL_INTERVAL_MS = 500;
-const OUTBOX_POLL_INTERVAL_MS = 50;
+const REPEAT_DELAY_MS = 50;
+const RETRY_DELAY_MS = 1000;
 const HEARTBEAT_INTERVAL_MS = 5000;
 const HEARTBEAT_TIMEOUT_SECONDS = 30;
 
@@ -39,25 +41,8 @@ async function sendHeartbeat(runtime: Runtime, workerPoolId: string): Promise<vo
   }
 }
 
-async function pollOutbox(runtime: Runtime, signal: AbortSignal): Promise<void> {
-  while (!signal.aborted) {
-    try {
-      await moveOutboxJobs(runtime);
-      await sleep(OUTBOX_POLL_INTERVAL_MS);
-    } catch (error) {
-      runtime.logger.warn({ err: error }, 'Moving jobs from job_outbox failed');
-      await sleep(POLL_INTERVAL_MS);
-    }
-  }
-}
-
-/** Starts processing jobs and returns the function that stops it. */
-export async function startJobWorker(runtime: Runtime, handlers: JobHandler[]): Promise<() => Promise<void>> {
-  const taskList: TaskList = {};
-  for (const handler of handlers) {
-    taskList[handler.name] = (payload): Promise<void> => executeJob(runtime, handler, payload as JobPayload);
-  }
-
+/** Resolves after `signal` aborts, and also when graphile-worker stops itself because it cannot complete a job. */
+async function runJobsUntilStopped(runtime: Runtime, taskList: TaskList, signal: AbortSignal): Promise<void> {
   let heartbeatTimer: NodeJS.Timeout | undefined;
   const events: WorkerEvents = new EventEmitter();
   events.once('pool:create', ({ workerPool }) => {
@@ -66,28 +51,57 @@ export async function startJobWorker(runtime: Runtime, handlers: JobHandler[]): 
   });
 
   const pgPool = createPool(runtime.config.DATABASE_URL, CONCURRENCY + 1, runtime.logger);
-  const runner = await runWorker({
-    pgPool,
-    taskList,
-    events,
-    concurrency: CONCURRENCY,
-    pollInterval: POLL_INTERVAL_MS,
-    noHandleSignals: true,
-    // Compares run_at with this process's time, so that a timer never runs early by the Clock.
-    useNodeTime: true,
-    preset: { worker: BATCHING_OPTIONS },
-    logger: new WorkerLogger(() => (level: string, message) => {
-      runtime.logger[level === 'error' ? 'error' : 'debug'](message);
-    }),
-  });
-
-  const outboxController = new AbortController();
-  const outboxPolling = pollOutbox(runtime, outboxController.signal);
-
-  return async () => {
-    outboxController.abort();
-    await Promise.all([outboxPolling, runner.stop()]);
+  try {
+    const runner = await runWorker({
+      pgPool,
+      taskList,
+      events,
+      concurrency: CONCURRENCY,
+      pollInterval: POLL_INTERVAL_MS,
+      noHandleSignals: true,
+      // Compares run_at with this process's time, so that a timer never runs early by the Clock.
+      useNodeTime: true,
+      preset: { worker: BATCHING_OPTIONS },
+      logger: new WorkerLogger(() => (level: string, message) => {
+        runtime.logger[level === 'error' ? 'error' : 'debug'](message);
+      }),
+    });
+    await Promise.race([runner.promise, aborted(signal, runner)]);
+    if (signal.aborted) await runner.stop();
+  } finally {
     clearInterval(heartbeatTimer);
     await pgPool.end();
+  }
+}
+
+/** Starts processing jobs and returns the function that stops it. Processing resumes after a database outage. */
+export function startJobWorker(runtime: Runtime, handlers: JobHandler[]): () => Promise<void> {
+  const taskList: TaskList = {};
+  for (const handler of handlers) {
+    taskList[handler.name] = (payload): Promise<void> => executeJob(runtime, handler, payload as JobPayload);
+  }
+
+  const controller = new AbortController();
+
+  async function repeatUntilAborted(description: string, operation: () => Promise<void>): Promise<void> {
+    while (!controller.signal.aborted) {
+      try {
+        await operation();
+        await sleep(REPEAT_DELAY_MS);
+      } catch (error) {
+        runtime.logger.warn({ err: error }, `${description} failed`);
+        await sleep(RETRY_DELAY_MS);
+      }
+    }
+  }
+
+  const loops = [
+    repeatUntilAborted('The job worker', () => runJobsUntilStopped(runtime, taskList, controller.signal)),
+    repeatUntilAborted('Moving jobs from job_outbox', () => moveOutboxJobs(runtime)),
+  ];
+
+  return async () => {
+    controller.abort();
+    await Promise.all(loops);
   };
 }
