@@ -92,21 +92,23 @@ describe('the check of participants', () => {
 
     expect((await findLiveCall(caller, call)).state).toBe('active');
   });
+});
 
-  it('ends the call of a member who signs out', async () => {
+describe('a loss of access', () => {
+  it('immediately ends the call of a member who signs out', async () => {
     const call = await createActiveCall(caller, callee);
 
     await callee.client.post('/auth/logout', { refreshToken: callee.refreshToken });
-    await runCallFor(call, 5, [caller]);
+    await runDueJobs();
 
     expect(await findLiveCall(caller, call)).toBeUndefined();
   });
 
-  it('ends the call of a member who is disabled', async () => {
+  it('immediately ends the call of a member who is disabled', async () => {
     const call = await createActiveCall(caller, callee);
 
     await admin.client.patch(`/members/${callee.id}`, { status: 'disabled' });
-    await runCallFor(call, 5, [caller]);
+    await runDueJobs();
 
     expect(await findLiveCall(caller, call)).toBeUndefined();
   });

@@ -10,6 +10,7 @@ import {
 } from '../factories/call.factory.ts';
 import { addTestMember, createTestCompany } from '../factories/company.factory.ts';
 import { eraseTestMember } from '../factories/member-erasure.factory.ts';
+import { runDueJobs } from '../support/jobs.ts';
 import { waitForEvent } from '../support/sockets.ts';
 import { listTablesContaining } from '../support/table-search.ts';
 
@@ -83,12 +84,12 @@ describe('a group call', () => {
     expect(await listParticipantNames(caller, call)).toContain('Jonas Meyer');
   });
 
-  it('tells a member who is removed from the group that they are out of the call', async () => {
+  it('immediately tells a member who is removed from the group that they are out of the call', async () => {
     const call = await createGroupCall(caller, { joinedMembers: [agent, member] });
     const updateEvent = waitForEvent(await member.connectSocket(), 'call:answer');
 
     await caller.client.delete(`/chat/threads/${call.threadId}/members/${member.id}`);
-    await runCallFor(call, 5, []);
+    await runDueJobs();
 
     expect((await updateEvent).participants.map(({ name }) => name)).toEqual(['Maya Ortiz', 'Priya Nair']);
   });

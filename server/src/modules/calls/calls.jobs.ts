@@ -16,6 +16,8 @@ type CallReference = Pick<Call, 'id' | 'threadId'>;
 
 const ringTimeoutJob = defineJob<CallReference>('calls.ring_timeout');
 const participantCheckJob = defineJob<CallReference>('calls.check_participants');
+/** The database function `enqueue_call_participant_removal` enqueues this job. */
+const participantRemovalJob = defineJob<CallReference>('calls.remove_unavailable_participants');
 
 function getRingDeadline({ startedAt }: Call): Date {
   return addSeconds(startedAt, RING_TIMEOUT_SEC);
@@ -51,6 +53,10 @@ export const ringTimeoutHandler = handleJob(ringTimeoutJob, async (context, refe
 
   await stopRinging(context, lockedCall.call);
   await publishOrEndCall(context, lockedCall, 'no_answer');
+});
+
+export const participantRemovalHandler = handleJob(participantRemovalJob, async (context, reference) => {
+  await removeUnavailableParticipants(context, reference);
 });
 
 export const participantCheckHandler = handleJob(participantCheckJob, async (context, reference) => {

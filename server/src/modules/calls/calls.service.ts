@@ -28,7 +28,7 @@ async function addActorToCall(context: RequestContext, callId: string, peer: Cal
   if (joinedSessionId && joinedSessionId !== context.sessionId) {
     throw new ApiError('already_in_call', 'The member is in a call on another device.');
   }
-  // The device restarted, or hung up while offline. Its previous call's next check removes it from there.
+  // The device restarted, or hung up while offline. Clearing its session enqueues its removal from that call.
   if (joinedSessionId) await clearJoinedSession(context);
   await upsertJoinedParticipant(context, callId, peer);
 }
