@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildStep, createTestAutomation, listDryRunResults } from '../factories/automation.factory.ts';
+import { buildRule, buildStep, createTestAutomation, listDryRunResults } from '../factories/automation.factory.ts';
 import { createTestGroup, listTestChatMessages, sendTestChatMessage } from '../factories/chat.factory.ts';
 import { addTestMember, createTestCompany } from '../factories/company.factory.ts';
 import { createTestConversation } from '../factories/conversation.factory.ts';
@@ -111,9 +111,37 @@ describe('the action that posts to a group', () => {
     expect(response.text).not.toContain('Showroom team');
   });
 
-  it('offers every manager a group that a rule already posts to', async () => {
+  it("hides the name of a rule's group from an admin who is not in it", async () => {
     await createTestAutomation(company, buildPostingRule());
 
-    expect((await company.admin.client.get('/automations/catalogue')).text).toContain('Showroom team');
+    const { optionSources } = (await company.admin.client.get('/automations/catalogue')).body;
+
+    expect(optionSources.find(({ name }) => name === 'chat_groups').options).toEqual([
+      { value: group.id, label: { en: 'a private group', es: 'un grupo privado' }, isUnavailable: true },
+    ]);
+  });
+
+  it('reports no problem with the rule to an admin who is not in the group', async () => {
+    const { id } = await createTestAutomation(company, buildPostingRule());
+
+    const { items } = (await company.admin.client.get('/automations')).body;
+
+    expect(items.find((automation) => automation.id === id).problems).toEqual([]);
+  });
+
+  it('refuses a new rule from an admin who is not in the group', async () => {
+    const rule = { id: randomUUID(), ...buildRule(buildPostingRule()) };
+
+    const response = await company.admin.client.post('/automations', rule);
+
+    expect(response.body.code).toBe('chat_membership_required');
+  });
+
+  it('refuses an edit from an admin who is not in the group', async () => {
+    const { path } = await createTestAutomation(company, buildPostingRule());
+
+    const response = await company.admin.client.put(path, buildRule({ ...buildPostingRule(), name: 'Renamed' }));
+
+    expect(response.body.code).toBe('chat_membership_required');
   });
 });

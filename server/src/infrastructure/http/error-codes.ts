@@ -31,6 +31,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   call_full: 409,
   already_in_call: 409,
   chat_group_full: 409,
+  chat_membership_required: 403,
   rating_not_requested: 409,
   contact_address_conflict: 409,
   merge_not_undoable: 409,

@@ -22,10 +22,10 @@ function listOptionSources(context: Context): Promise<Catalogue['optionSources']
   return Promise.all(
     context.automationRegistry.optionSources.map(async ({ name, listOptions }) => ({
       name,
-      options: (await listOptions(context)).map(({ value, label, problem }) => ({
+      options: (await listOptions(context)).map(({ value, label, problem, isRestricted = false }) => ({
         value,
         label,
-        isUnavailable: problem !== undefined,
+        isUnavailable: isRestricted || problem !== undefined,
       })),
     })),
   );

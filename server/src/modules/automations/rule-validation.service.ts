@@ -62,6 +62,8 @@ export async function assertValidRule(context: Context, rule: Rule): Promise<voi
   const actions = registry.actions.filter((action) => fitsSubject(action, subject));
   for (const [index, action] of rule.actions.entries()) {
     const path = `actions.${index}`;
-    assertValidParams(requireDefinition(actions, action.type, path).fields, action, variableNames, path);
+    const { fields, assertCanConfigure } = requireDefinition(actions, action.type, path);
+    assertValidParams(fields, action, variableNames, path);
+    await assertCanConfigure?.(context, action.params);
   }
 }

@@ -8,7 +8,7 @@ import { type ChatThreadRow, findChatThreadRow } from './chat-threads.repository
 export const CHAT_MESSAGE_HOLDER_TYPE = 'chat_message';
 
 /** No role gives a member access to a thread that they are not in. Jobs and automations reach every thread. */
-function canAccessThread({ actor }: Context, thread: ChatThreadRow | undefined): boolean {
+export function canAccessThread({ actor }: Context, thread: ChatThreadRow | undefined): boolean {
   return thread !== undefined && (actor.type !== 'member' || thread.memberIds.includes(actor.id));
 }
 

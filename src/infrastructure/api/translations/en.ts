@@ -36,6 +36,7 @@ export const en = {
   call_ended: 'This call has already ended.',
   call_full: 'This call is full. Up to six people can join.',
   already_in_call: 'You’re already in a call on another device.',
+  chat_membership_required: 'Only the group’s members can save or test an automation that posts to it.',
   chat_group_full: 'A group can have up to 500 members.',
   reply_conflict: 'A colleague replied first.',
   deletion_window_expired: 'A message can only be deleted within 24 hours.',

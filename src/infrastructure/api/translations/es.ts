@@ -37,6 +37,7 @@ export const es: TranslationOf<typeof en> = {
   call_ended: 'Esta llamada ya ha terminado.',
   call_full: 'La llamada está completa. Pueden unirse hasta seis personas.',
   already_in_call: 'Ya estás en una llamada en otro dispositivo.',
+  chat_membership_required: 'Solo los miembros del grupo pueden guardar o probar una automatización que publica en él.',
   chat_group_full: 'Un grupo puede tener hasta 500 miembros.',
   reply_conflict: 'Alguien del equipo respondió antes.',
   deletion_window_expired: 'Un mensaje solo se puede eliminar durante 24 horas.',

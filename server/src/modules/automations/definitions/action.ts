@@ -21,6 +21,8 @@ export interface ActionInput<TParams = Params> {
 interface ActionSettings {
   /** Set for a call to another system. It runs as a job after the run has committed, outside a transaction. */
   isExternal?: boolean;
+  /** Runs as the member who saves or tests a rule, after `params` are validated. Throwing refuses the request. */
+  assertCanConfigure?: (context: Context, params: Params) => Promise<void>;
 }
 
 export interface ActionDefinition extends EntryDefinition, ActionSettings {

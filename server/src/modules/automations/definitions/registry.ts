@@ -10,7 +10,9 @@ import type { VariableDefinition } from './variable.ts';
 
 export interface SourceOption {
   value: string;
-  label: string;
+  label: string | LocalizedText;
+  /** Set for a record that works in another member's rule, but that the actor cannot select. */
+  isRestricted?: boolean;
   /** Why a rule cannot use the option now. */
   problem?: Explanation;
 }
