@@ -80,7 +80,6 @@ test('chat states', async ({ page, company }) => {
   const restoreResponses = await interceptApi(page, '/chat/threads', 'no_response');
   await openTab(page, 'Chat');
   await captureScreen(page, 'chat-list-loading');
-  await restoreResponses();
 
   const restoreApi = await interceptApi(page, '/chat/threads', 'failure');
   await page.reload();
@@ -88,6 +87,7 @@ test('chat states', async ({ page, company }) => {
     .first()
     .waitFor();
   await captureScreen(page, 'chat-list-error');
+  await restoreResponses();
   await restoreApi();
   await page.reload();
   await getVisibleText(page, 'No chats yet').waitFor();

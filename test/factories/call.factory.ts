@@ -7,6 +7,8 @@ export const CALL_TARGET = {
   memberId: '00000000-0000-4000-8000-0000000000a2',
 };
 
+export const CONNECTED_CALL = { target: CALL_TARGET, kind: 'audio', status: 'connected' } as const;
+
 /** The peer with the lower id sends the offers. Any random id lies between these two. */
 export const OFFERING_PEER_ID = '00000000-0000-4000-8000-000000000000';
 export const ANSWERING_PEER_ID = 'ffffffff-ffff-4fff-bfff-ffffffffffff';

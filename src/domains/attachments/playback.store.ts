@@ -7,7 +7,11 @@ import type { AttachmentFile } from './attachment-file';
 import { loadFileUri, shareAttachment } from './downloads.service';
 
 const PLAYBACK_RATES = [1, 1.5, 2];
-const STATUS_INTERVAL_MS = 100;
+const PLAYER_OPTIONS = {
+  updateInterval: 100,
+  // Otherwise iOS deactivates the session 100 ms after a pause, when a call or a recording may already be using it.
+  keepAudioSessionActive: true,
+};
 
 interface Playback {
   storageKey: string;
@@ -71,7 +75,7 @@ async function startPlayback(file: AttachmentFile, positionSec: number): Promise
     // Another playback or a recording started during the download.
     if (findPlayback(storageKey) !== playback) return;
 
-    const createdPlayer = createAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS });
+    const createdPlayer = createAudioPlayer({ uri }, PLAYER_OPTIONS);
     player = createdPlayer;
     createdPlayer.addListener('playbackStatusUpdate', (status) => handlePlayerStatus(file, status));
     await Promise.all([setAudioModeAsync({ playsInSilentMode: true }), createdPlayer.seekTo(positionSec)]);

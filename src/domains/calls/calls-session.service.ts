@@ -2,6 +2,7 @@ import { getAdapters } from '@/infrastructure/adapters/adapters';
 import { listLiveCalls } from '@/infrastructure/api/generated';
 import { subscribeToSocketEvent } from '@/infrastructure/realtime/socket-events';
 import { type Cleanup, combineCleanups, type SessionService } from '@/infrastructure/session-service';
+import { stopPlayback } from '../attachments/playback.store';
 import { UNCONNECTED_TIMEOUT_MS } from './call-status';
 import { hangUpCall } from './calls.service';
 import { closeCurrentCall, findOngoingCall, useCurrentCallStore } from './current-call.store';
@@ -44,6 +45,7 @@ function ringForIncomingCalls(): Cleanup {
     if (ringingCallId) getAdapters().callMedia.stopRingtone();
     ringingCallId = callId;
     if (!callId) return;
+    stopPlayback();
     getAdapters().callMedia.startRingtone();
     ringTimer = setTimeout(() => silenceCall(callId), UNCONNECTED_TIMEOUT_MS);
   }

@@ -10,10 +10,11 @@ interface VisibleCalls {
 }
 
 export function useVisibleCalls(): VisibleCalls {
-  const { call } = useCurrentCallStore();
+  const hasOngoingCall = useCurrentCallStore((state) => findOngoingCall(state) !== null);
+  const isMinimized = useCurrentCallStore(({ call }) => call?.isMinimized);
   const ringingCall = useKnownCallsStore(findIncomingCall);
-  const incomingCall = findOngoingCall({ call }) ? undefined : ringingCall;
-  const hasBar = call?.isMinimized === true;
-  const hasCallScreen = call !== null && !hasBar && !incomingCall;
+  const incomingCall = hasOngoingCall ? undefined : ringingCall;
+  const hasBar = isMinimized === true;
+  const hasCallScreen = isMinimized === false && !incomingCall;
   return { incomingCall, hasBar, hasCallScreen, isFullScreen: hasCallScreen || incomingCall !== undefined };
 }

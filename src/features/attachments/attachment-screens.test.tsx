@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { INITIAL_ZOOM, panZoom, scaleZoom } from '@/domains/attachments/zoom';
+import { closeCurrentCall, openCurrentCall } from '@/domains/calls/current-call.store';
 import { buildAttachment, buildFileDownload } from '@test/factories/attachment.factory';
+import { CONNECTED_CALL } from '@test/factories/call.factory';
 import { renderScreen } from '@test/render-screen';
 import { adapters, server } from '@test/test-session';
 import { AttachmentViewerScreen } from './screens/attachment-viewer.screen';
@@ -15,6 +17,8 @@ function renderViewer(file) {
 }
 
 describe('the attachment viewer', () => {
+  beforeEach(closeCurrentCall);
+
   it('downloads a PDF only the first time that it is opened', async () => {
     const file = buildAttachment();
     await renderViewer(file);
@@ -44,6 +48,14 @@ describe('the attachment viewer', () => {
     fireEvent(await screen.findByLabelText('PDF'), 'error');
 
     expect(screen.getByText('No preview for this file')).toBeOnTheScreen();
+  });
+
+  it('plays no video during a call', async () => {
+    openCurrentCall(CONNECTED_CALL);
+
+    await renderViewer(buildAttachment({ kind: 'video' }));
+
+    expect(await screen.findByText('You can play this when the call ends.')).toBeOnTheScreen();
   });
 
   it('retries a failed download', async () => {

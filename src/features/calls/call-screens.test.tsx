@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildAttachment, buildFileDownload } from '@test/factories/attachment.factory';
 import {
   ANSWERING_PEER_ID,
   buildCall,
@@ -8,9 +9,11 @@ import {
   OFFERING_PEER_ID,
 } from '@test/factories/call.factory';
 import { serveCall } from '@test/fake-call-server';
+import { players } from '@test/fake-expo-audio';
 import { createErrorResponse } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
 import { adapters, server } from '@test/test-session';
+import { togglePlayback } from '@/domains/attachments/playback.store';
 import { CallButtons } from '@/domains/calls/components/call-buttons';
 import { LiveCallBanner } from '@/domains/calls/components/live-call-banner';
 import { callsService } from '@/domains/calls/calls-session.service';
@@ -105,6 +108,18 @@ describe('an incoming call', () => {
     await renderIncomingCall();
 
     expect(adapters.callMedia.isRingtoneOn).toBe(true);
+  });
+
+  it('stops a voice note that is playing', async () => {
+    const voiceNote = buildAttachment({ kind: 'audio' });
+    server.respondTo(`GET /files/${voiceNote.storageKey}`, buildFileDownload());
+    const callServer = await renderChat();
+    togglePlayback(voiceNote);
+    await waitFor(() => expect(players.at(-1)?.status.playing).toBe(true));
+
+    await callServer.emitChanges();
+
+    await waitFor(() => expect(players.at(-1).status.playing).toBe(false));
   });
 
   it('appears when the app connects while it is ringing', async () => {

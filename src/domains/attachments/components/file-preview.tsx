@@ -1,23 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { useEventListener } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/states/empty-state';
 import { type AttachmentFile, KIND_APPEARANCE } from '../attachment-file';
 import { formatFileSize } from '../attachment-format';
 import { shareAttachment } from '../downloads.service';
 import { getAdapters } from '@/infrastructure/adapters/adapters';
-import { useStyles } from './file-preview.styles';
+import { VideoPreview } from './video-preview';
 import { ZoomableImage } from './zoomable-image';
-
-function VideoPreview({ uri, onError }: { uri: string; onError: () => void }): ReactElement {
-  const styles = useStyles();
-  const player = useVideoPlayer(uri, (createdPlayer) => createdPlayer.play());
-  useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error') onError();
-  });
-  return <VideoView player={player} nativeControls style={styles.media} />;
-}
 
 interface FilePreviewProps {
   file: AttachmentFile;

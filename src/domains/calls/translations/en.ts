@@ -10,6 +10,7 @@ export const en = {
   decline: 'Decline',
   hangUp: 'Hang up',
   hangUpFirst: 'Finish your call first.',
+  playbackBlocked: { title: 'You’re on a call', message: 'You can play this when the call ends.' },
   callAgain: 'Call again',
   minimize: 'Minimise the call',
   returnToCall: 'Return to the call',

@@ -10,6 +10,7 @@ export const es = {
   decline: 'Rechazar',
   hangUp: 'Colgar',
   hangUpFirst: 'Termina primero tu llamada.',
+  playbackBlocked: { title: 'Estás en una llamada', message: 'Podrás reproducirlo cuando termine la llamada.' },
   callAgain: 'Volver a llamar',
   minimize: 'Minimizar la llamada',
   returnToCall: 'Volver a la llamada',

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useIsOnline } from '@/infrastructure/network/network.store';
 import { useIsAppActive } from '@/infrastructure/use-is-app-active.hook';
+import { useVisibleCalls } from '@/domains/calls/use-visible-calls.hook';
 
 interface ReadMarkerOptions {
   /** The newest message on screen that has no gap before it. */
@@ -15,7 +16,9 @@ export function useReadMarker({ displayedSequence, lastReadSequence, markRead }:
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const isOnline = useIsOnline();
-  const shouldMarkRead = isFocused && isAppActive && isOnline && displayedSequence > lastReadSequence;
+  const { isFullScreen: isCallOnScreen } = useVisibleCalls();
+  const isVisible = isFocused && isAppActive && !isCallOnScreen;
+  const shouldMarkRead = isVisible && isOnline && displayedSequence > lastReadSequence;
 
   // A failure needs no message: the thread stays unread, and the next visit marks it.
   const sendReadState = useEffectEvent((sequence: number) => void markRead(sequence).catch(() => undefined));

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { CONNECTED_CALL } from '@test/factories/call.factory';
 import {
   buildChatGroup,
   buildChatMessage,
@@ -11,6 +12,7 @@ import { buildPage } from '@test/factories/page.factory';
 import { createErrorResponse } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
 import { server, setOnline } from '@test/test-session';
+import { closeCurrentCall, openCurrentCall } from '@/domains/calls/current-call.store';
 import { createOutboxService } from '@/infrastructure/outbox/outbox.service';
 import { chatMessageOutboxKind } from '../chat-messages.service';
 import { chatRealtimeService } from '../chat-realtime.service';
@@ -59,6 +61,18 @@ describe('a chat thread', () => {
     await renderThread();
 
     await expectRequestBodies(`PUT ${path}/read-state`, [{ lastReadSequence: 2 }]);
+  });
+
+  it('is not marked as read until the call screen closes', async () => {
+    openCurrentCall(CONNECTED_CALL);
+    await renderThread();
+    await server.sockets.replayEvents(['message:new', buildChatMessage({ threadId, sequence: 3, body: 'Van is here' })]);
+    await screen.findByText('Van is here');
+    expect(server.listRequests(`PUT ${path}/read-state`)).toEqual([]);
+
+    act(closeCurrentCall);
+
+    await expectRequestBodies(`PUT ${path}/read-state`, [{ lastReadSequence: 3 }]);
   });
 
   it('shows a message from the socket', async () => {

@@ -8,6 +8,7 @@ import { AppText } from '@/components/display/app-text';
 import { Icon } from '@/components/display/icon';
 import { Banner } from '@/components/states/banner';
 import { Spinner } from '@/components/states/spinner';
+import { useHasCallAudio } from '@/domains/calls/use-has-call-audio.hook';
 import { getFileDownload, getLesson, savePlaybackPosition } from '@/infrastructure/api/generated';
 import type { LessonReference } from '../learning.service';
 import { useStyles } from './lesson-video.styles';
@@ -37,7 +38,7 @@ function Player({
     savePlaybackPosition({ path, body: { positionSec } }).catch(() => undefined);
   });
   const isFocused = useIsFocused();
-  // A screen that opens on top, such as an incoming call, leaves this one mounted.
+  // A screen that opens on top leaves this one mounted.
   useEffect(() => {
     if (!isFocused) player.pause();
   }, [isFocused, player]);
@@ -48,7 +49,7 @@ function Player({
   return <VideoView player={player} nativeControls fullscreenOptions={{ enable: true }} style={styles.video} />;
 }
 
-export function LessonVideo(props: LessonVideoProps): ReactElement {
+function PlayerLoader(props: LessonVideoProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { courseId, lessonId } = props;
@@ -76,6 +77,23 @@ export function LessonVideo(props: LessonVideoProps): ReactElement {
       ) : (
         <AppText color="textMuted">{t('learning.video.hint')}</AppText>
       )}
+    </>
+  );
+}
+
+/** A call unmounts the player, which saves its position. Afterwards the video loads again at that position. */
+export function LessonVideo(props: LessonVideoProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const hasCallAudio = useHasCallAudio();
+  if (!hasCallAudio) return <PlayerLoader {...props} />;
+
+  return (
+    <>
+      <View style={styles.frame}>
+        <Icon name="call" size={40} color="onFill" />
+      </View>
+      <AppText color="textMuted">{t('calls.playbackBlocked.message')}</AppText>
     </>
   );
 }

@@ -3,10 +3,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { EventEmitter } from 'expo';
 import { useVideoPlayer } from 'expo-video';
 import { buildAttachment, buildFileDownload } from '@test/factories/attachment.factory';
+import { CONNECTED_CALL } from '@test/factories/call.factory';
 import { buildCourse, buildEnrollment } from '@test/factories/course.factory';
 import { DROPPED_CONNECTION } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
 import { server } from '@test/test-session';
+import { closeCurrentCall, openCurrentCall } from '@/domains/calls/current-call.store';
 import { LessonScreen } from './lesson.screen';
 
 const NETWORK_ERROR_TEXT = 'Couldn’t reach Kontor. Check your connection and try again.';
@@ -61,6 +63,8 @@ describe('a text lesson', () => {
 });
 
 describe('a video lesson', () => {
+  beforeEach(closeCurrentCall);
+
   async function renderVideo(positionSec) {
     const player = Object.assign(new EventEmitter(), { currentTime: 0, duration: 60 });
     const content = buildAttachment({ kind: 'video' });
@@ -105,6 +109,14 @@ describe('a video lesson', () => {
     screen.unmount();
 
     await waitForSavedPositions([27]);
+  });
+
+  it('releases its player when a call starts', async () => {
+    const { player } = await renderVideo(0);
+
+    act(() => openCurrentCall(CONNECTED_CALL));
+
+    expect(player.listenerCount('timeUpdate')).toBe(0);
   });
 
   it('is done when it plays to its end', async () => {
