@@ -19,4 +19,3 @@ export const chatMessageDetailsSchema = z
   .meta({ id: 'ChatMessageDetails' });
 
 export type ChatActivity = z.infer<typeof chatActivitySchema>;
-export type ChatMessageDetails = z.infer<typeof chatMessageDetailsSchema>;

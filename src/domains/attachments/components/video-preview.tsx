@@ -30,5 +30,7 @@ export function VideoPreview(props: VideoPreviewProps): ReactElement {
   if (hasCallAudio && hasAutoplay) setHasAutoplay(false);
 
   if (!hasCallAudio) return <Player {...props} hasAutoplay={hasAutoplay} />;
-  return <EmptyState icon="call" title={t('calls.playbackBlocked.title')} message={t('calls.playbackBlocked.message')} />;
+  return (
+    <EmptyState icon="call" title={t('calls.playbackBlocked.title')} message={t('calls.playbackBlocked.message')} />
+  );
 }

@@ -66,7 +66,10 @@ describe('a chat thread', () => {
   it('is not marked as read until the call screen closes', async () => {
     openCurrentCall(CONNECTED_CALL);
     await renderThread();
-    await server.sockets.replayEvents(['message:new', buildChatMessage({ threadId, sequence: 3, body: 'Van is here' })]);
+    await server.sockets.replayEvents([
+      'message:new',
+      buildChatMessage({ threadId, sequence: 3, body: 'Van is here' }),
+    ]);
     await screen.findByText('Van is here');
     expect(server.listRequests(`PUT ${path}/read-state`)).toEqual([]);
 
