@@ -41,12 +41,14 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
   const jobHandlers = [...modules.flatMap((module) => module.jobHandlers ?? []), ...subscribers];
 
   const socketServer = createSocketServer(auxiliaryPool, logger);
+  const shutdownController = new AbortController();
   const runtime: Runtime = {
     ...dependencies,
     database: createDatabase(queryPool),
     socketServer,
     broadcaster: new Broadcaster(socketServer),
     rateLimiter: new RateLimiter(auxiliaryPool),
+    shutdownSignal: shutdownController.signal,
     downloadPolicies: modules.flatMap((module) => module.downloadPolicies ?? []),
     automationRegistry: createAutomationRegistry(modules),
     listSubscriberNames: (eventType) =>
@@ -61,7 +63,6 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
 
   let stopJobWorker: (() => Promise<void>) | undefined;
   let backgroundServices: Promise<void>[] = [];
-  const shutdownController = new AbortController();
 
   return {
     runtime,

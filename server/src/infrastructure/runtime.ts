@@ -27,6 +27,8 @@ export interface Runtime extends Dependencies {
   socketServer: SocketServer;
   broadcaster: Broadcaster;
   rateLimiter: RateLimiter;
+  /** Aborts when the instance starts to shut down. */
+  shutdownSignal: AbortSignal;
   /** The modules' `DownloadPolicy` values. That type refers to `Context`, which is built from this one. */
   downloadPolicies: {
     holderType: string;

@@ -1,8 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { listHistoryTexts, postQuestion, spyOnModel } from '../factories/assistant.factory.ts';
+import { callTestTool, listHistoryTexts, postQuestion, spyOnModel } from '../factories/assistant.factory.ts';
+import { createTestEvent } from '../factories/calendar-event.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestContact } from '../factories/contact.factory.ts';
 import { eraseTestMember } from '../factories/member-erasure.factory.ts';
+import { createTestTicket } from '../factories/ticket.factory.ts';
 import { listTablesContaining } from '../support/table-search.ts';
 import { clock } from '../support/test-server.ts';
 
@@ -62,6 +64,27 @@ describe('history', () => {
   });
 });
 
+describe('history after the loss of inbox access', () => {
+  beforeEach(async () => {
+    await createTestContact(company, { name: 'Hiro Sato' });
+    await postQuestion(company.agent, 'Show my requests');
+    await postQuestion(company.agent, 'Who is Hiro?');
+    await company.admin.client.patch(`/members/${company.agent.id}`, { role: 'member' });
+  });
+
+  it('lists only the exchanges without customer data', async () => {
+    expect(await listHistoryTexts(company.agent)).toEqual(['You have no open requests.', 'Show my requests']);
+  });
+
+  it('prompts the model without customer data', async () => {
+    const spy = spyOnModel();
+
+    await postQuestion(company.agent, 'Repeat that');
+
+    expect(JSON.stringify(spy.mock.lastCall[0].messages)).not.toContain('Hiro');
+  });
+});
+
 describe('contact erasure', () => {
   it.each(['Who is Quill?', 'Add a note to Quill: owes a deposit', 'Say hello to Quillon Varga'])(
     'deletes the exchange "%s"',
@@ -74,6 +97,19 @@ describe('contact erasure', () => {
       expect(await listTablesContaining(['Quill'])).toEqual([]);
     },
   );
+
+  it.each([
+    ['get_schedule', { fromDate: '2027-01-12', toDate: '2027-01-12' }],
+    ['propose_event', { title: 'Call Hiro Sato', date: '2027-01-14', time: '14:00' }],
+  ])('deletes an exchange in which only the card of %s names the contact', async (toolName, input) => {
+    const contact = await createTestContact(company, { name: 'Hiro Sato' });
+    await createTestEvent(company.member, { title: 'Fitting with Hiro Sato' });
+    await callTestTool(company.member, toolName, input);
+
+    await eraseContact(contact);
+
+    expect(await listHistoryTexts(company.member)).toEqual([]);
+  });
 
   it('deletes the later exchanges whose prompt contained the contact', async () => {
     const contact = await createTestContact(company, { name: 'Hiro Sato' });
@@ -103,6 +139,11 @@ describe('contact erasure', () => {
 });
 
 describe('member erasure', () => {
+  async function createAssignedTicket(overrides) {
+    const ticket = await createTestTicket(company.agent, overrides);
+    await company.manager.client.patch(ticket.path, { assigneeId: company.manager.id });
+  }
+
   it("deletes the member's history", async () => {
     await postQuestion(company.member, 'Schedule a physiotherapy visit tomorrow at 2');
 
@@ -117,6 +158,34 @@ describe('member erasure', () => {
     await eraseTestMember(company, company.member);
 
     expect(await listTablesContaining([company.member.id])).not.toContain('assistant_usage');
+  });
+
+  it("deletes a colleague's card of the member's event", async () => {
+    await createTestEvent(company.member, { title: 'My physiotherapy', attendeeIds: [company.agent.id] });
+    await postQuestion(company.agent, 'Plan my day');
+
+    await eraseTestMember(company, company.member);
+
+    expect(await listTablesContaining(['physiotherapy'])).toEqual([]);
+  });
+
+  it("deletes a colleague's card of the member's ticket", async () => {
+    await createAssignedTicket({ title: 'Time off for physiotherapy' });
+    await callTestTool(company.manager, 'list_requests', { filter: 'assigned' });
+
+    await eraseTestMember(company, company.agent);
+
+    expect(await listTablesContaining(['physiotherapy'])).toEqual([]);
+  });
+
+  it("still lists a customer's ticket that the member raised", async () => {
+    const contact = await createTestContact(company);
+    await createAssignedTicket({ title: 'Refund the deposit', link: { contactId: contact.id } });
+    await eraseTestMember(company, company.agent);
+
+    const { answer } = await callTestTool(company.manager, 'list_requests', { filter: 'assigned' });
+
+    expect(answer.cards).toMatchObject([{ title: 'Refund the deposit' }]);
   });
 
   it("deletes a colleague's exchange about the member", async () => {

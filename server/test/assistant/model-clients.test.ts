@@ -172,6 +172,15 @@ describe('cancellation', () => {
     await expect.poll(() => getRemainingCount(member), POLL_OPTIONS).toBe(50);
     expect(await listHistoryTexts(member)).toEqual([]);
   });
+
+  it('fails a running request when the instance shuts down', async () => {
+    const { member, requests, instance } = await startWithModelServer([NO_RESPONSE]);
+    const pendingShutdown = vi.waitUntil(() => requests.length === 1, POLL_OPTIONS).then(instance.shutDown);
+
+    const [response] = await Promise.all([postQuestion(member), pendingShutdown]);
+
+    expect(response.body.code).toBe('assistant_unavailable');
+  });
 });
 
 describe('speech recognizer client', () => {

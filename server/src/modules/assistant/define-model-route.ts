@@ -13,17 +13,18 @@ import { assertHasRole } from '../members/members.policy.ts';
 
 type ModelScope = MemberScope & { signal: AbortSignal };
 
-/** `signal` aborts when the client disconnects, or after MODEL_TIMEOUT_SECONDS. */
+/** `signal` aborts when the client disconnects, after MODEL_TIMEOUT_SECONDS, or at shutdown. */
 export type ModelContext = Context<ModelScope>;
 
-function createRequestSignal({ config, response }: PublicContext): AbortSignal {
+function createRequestSignal({ config, response, shutdownSignal }: PublicContext): AbortSignal {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), config.MODEL_TIMEOUT_SECONDS * millisecondsInSecond);
   response.once('close', () => {
     clearTimeout(timer);
     controller.abort();
   });
-  return controller.signal;
+  // A model can outlast the shutdown timeout, and a killed process cannot release the reserved quota.
+  return AbortSignal.any([controller.signal, shutdownSignal]);
 }
 
 /** Declares a member route that waits on a model: it holds no transaction, and it can be cancelled. */

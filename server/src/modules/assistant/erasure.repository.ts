@@ -1,6 +1,10 @@
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 
+const messageContent = sql<string>`concat(
+  text, cards, (select jsonb_agg(action) from assistant_proposals where message_id = assistant_messages.id)
+)`;
+
 /** Returns how many of the ids are contacts or unerased members. The locks make a concurrent erasure wait. */
 export async function lockUnerasedSubjects({ database, companyId }: Context, subjectIds: string[]): Promise<number> {
   const isSubject = sql<boolean>`company_id = ${companyId} and id = any(${subjectIds})`;
@@ -13,6 +17,16 @@ export async function lockUnerasedSubjects({ database, companyId }: Context, sub
     .forShare()
     .execute();
   return contacts.length + members.length;
+}
+
+export async function selectErasedMemberIds({ database, companyId }: Context): Promise<string[]> {
+  const members = await database
+    .selectFrom('members')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('erasedAt', 'is not', null)
+    .execute();
+  return members.map(({ id }) => id);
 }
 
 /** Selects the contacts' names, email addresses and phone numbers. */
@@ -37,7 +51,7 @@ export async function deleteExchangesAbout(
   const matchingIds = database.selectFrom('assistantMessages').select('exchangeId').where('companyId', '=', companyId)
     .where(sql<boolean>`(
       subject_ids && ${subjectIds}::uuid[]
-      or exists (select from unnest(${terms}::text[]) term where strpos(lower(text), lower(term)) > 0)
+      or exists (select from unnest(${terms}::text[]) term where strpos(lower(${messageContent}), lower(term)) > 0)
     )`);
   const messages = await database
     .deleteFrom('assistantMessages')

@@ -8,6 +8,7 @@ import {
   type PageQuery,
   sequenceCursorSchema,
 } from '../../infrastructure/http/pagination.ts';
+import { hasRole } from '../members/members.policy.ts';
 import type { AssistantMessage, Exchange } from './assistant.schemas.ts';
 
 export type MessageRow = AssistantMessage & { sequence: number; subjectIds: string[] };
@@ -17,13 +18,20 @@ const proposalsColumn = sql<AssistantMessage['proposals']>`(
   from assistant_proposals where message_id = assistant_messages.id
 )`.as('proposals');
 
+const hasNoContactSubject = sql<boolean>`not exists (
+  select from assistant_messages answer join contacts on contacts.id = any(answer.subject_ids)
+  where answer.exchange_id = assistant_messages.exchange_id
+)`;
+
+/** A member who has lost inbox access also loses the exchanges that hold customers' data. */
 function buildOwnMessageQuery(context: RequestContext): SelectQueryBuilder<DB, 'assistantMessages', MessageRow> {
   return context.database
     .selectFrom('assistantMessages')
     .select(['id', 'memberId', 'role', 'text', 'isDictated', 'createdAt', 'sequence', 'subjectIds'])
     .select([sql<AssistantMessage['cards']>`cards`.as('cards'), proposalsColumn])
     .where('companyId', '=', context.companyId)
-    .where('memberId', '=', context.actor.id);
+    .where('memberId', '=', context.actor.id)
+    .$if(!hasRole(context.actor, 'agent'), (query) => query.where(hasNoContactSubject));
 }
 
 /** Newest first. */

@@ -9,6 +9,7 @@ import { addDaysToDate, getLocalClockTime, getLocalDate, listDates } from '../sh
 import { MAX_INPUT_LENGTH, type NewAssistantMessage } from './assistant.schemas.ts';
 import type { Card } from './cards.schemas.ts';
 import type { ModelContext } from './define-model-route.ts';
+import { selectErasedMemberIds } from './erasure.repository.ts';
 import type { MessageRow } from './history.repository.ts';
 import { buildSystemMessage } from './prompts.ts';
 import type { ProposedAction } from './proposals.schemas.ts';
@@ -31,12 +32,12 @@ export interface Answer {
   subjectIds: string[];
 }
 
-function buildChatSystemMessage({ actor, clock, language, timeZone }: ToolContext, companyName: string): ModelMessage {
+function buildChatSystemMessage({ actor, clock, question, timeZone }: ToolContext, companyName: string): ModelMessage {
   const today = getLocalDate(timeZone, clock.now());
   const dates = listDates({ fromDate: today, toDate: addDaysToDate(today, 7) });
   return buildSystemMessage({
     task: 'chat',
-    language,
+    language: question.language,
     memberName: actor.name,
     companyName,
     today,
@@ -73,13 +74,13 @@ function listCards(results: ToolResult[]): Card[] {
   return hasDraft ? cards.filter(({ type }) => type !== 'waiting_customer' && type !== 'contact') : cards;
 }
 
-function buildAnswer(text: string, results: ToolResult[], history: MessageRow[]): Answer {
+function buildAnswer(text: string, results: ToolResult[], history: MessageRow[], erasedMemberIds: string[]): Answer {
   const cards = listCards(results);
   const actions = removeDuplicates(results.flatMap((result) => result.action ?? []));
   if (text === '' && cards.length + actions.length === 0) throw new ModelError('The completion is empty.');
 
   // The text can repeat anything in the history, so the answer inherits its subjects.
-  const subjectIds = [...results, ...history].flatMap((source) => source.subjectIds ?? []);
+  const subjectIds = [...results, ...history].flatMap((source) => source.subjectIds ?? []).filter((id) => !erasedMemberIds.includes(id));
   return { text: sanitizeText(text, MAX_INPUT_LENGTH), cards, actions, subjectIds };
 }
 
@@ -91,7 +92,9 @@ export async function generateAnswer(
   question: NewAssistantMessage,
 ): Promise<Answer> {
   const company = await selectCurrentCompany(context);
-  const toolContext = { ...context, timeZone: company.timeZone, language: question.language };
+  // A ticket can outlive its raiser. Only an erasure during the request may invalidate the answer.
+  const erasedMemberIds = await selectErasedMemberIds(context);
+  const toolContext = { ...context, timeZone: company.timeZone, question };
   const tools = ALL_TOOLS.filter(({ minimumRole }) => hasRole(context.actor, minimumRole));
   const definitions = tools.map(({ definition }) => definition);
   const results: ToolResult[] = [];
@@ -104,7 +107,7 @@ export async function generateAnswer(
   for (let roundIndex = 0; roundIndex < MAX_ROUND_COUNT; roundIndex += 1) {
     const completion = await model.createCompletion({ messages, tools: definitions, signal: context.signal });
     const toolCalls = completion.toolCalls.slice(0, MAX_CALLS_PER_ROUND);
-    if (toolCalls.length === 0) return buildAnswer(completion.text, results, history);
+    if (toolCalls.length === 0) return buildAnswer(completion.text, results, history, erasedMemberIds);
 
     messages.push({ role: 'assistant', text: completion.text, toolCalls });
     for (const toolCall of toolCalls) {

@@ -73,15 +73,26 @@ const findContactsTool = defineTool({
   },
 });
 
+/**
+ * The model that calls tools has seen proposed notes, other customers and names that customers chose. Only the
+ * member's own words pass from it into a draft: `guidance` if it quotes `questionText`, or else `questionText`.
+ */
+function getTrustedGuidance(guidance: string, questionText: string): string {
+  return questionText.toLowerCase().includes(guidance.toLowerCase()) ? guidance : questionText;
+}
+
 const draftReplyTool = defineTool({
   name: 'draft_reply',
-  description: "Drafts a reply to a customer's latest conversation. guidance is what the member wants it to say.",
+  description: "Drafts a reply to a customer's latest conversation. guidance quotes, word for word, what it should say.",
   minimumRole: 'agent',
   inputSchema: z.object({ contact: contactInputSchema, guidance: createTextInputSchema(typedTextSchema).nullish() }),
   execute: async (context, { contact, guidance }) => {
     const conversation = await resolveConversation(context, contact);
-    const request = { task: { type: 'draft' as const }, language: context.language, guidance: guidance ?? undefined };
-    const text = await generateText(context, conversation.conversationId, request);
+    const text = await generateText(context, conversation.conversationId, {
+      task: { type: 'draft' },
+      language: context.question.language,
+      guidance: guidance ? getTrustedGuidance(guidance, context.question.text) : undefined,
+    });
     return {
       // The draft derives from the customer's messages, so the model that can call tools never receives it.
       output: { name: conversation.contactName, status: 'The draft is shown to the member. It has not been sent.' },

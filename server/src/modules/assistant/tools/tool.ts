@@ -4,7 +4,7 @@ import type { MemberRole } from '../../../infrastructure/database/schema.generat
 import { parseInput } from '../../../infrastructure/http/api-error.ts';
 import type { ToolDefinition } from '../../../infrastructure/models/language-model.ts';
 import { getLocalClockTime, getLocalDate } from '../../shifts/company-days.ts';
-import type { Language } from '../assistant.schemas.ts';
+import type { NewAssistantMessage } from '../assistant.schemas.ts';
 import type { Card } from '../cards.schemas.ts';
 import type { ModelContext } from '../define-model-route.ts';
 import type { ProposedAction } from '../proposals.schemas.ts';
@@ -18,7 +18,7 @@ export const LIST_QUERY_LIMIT = MAX_LIST_LENGTH + 1;
 export const dateInputSchema = z.string().describe('YYYY-MM-DD').pipe(z.iso.date().startsWith('2'));
 export const timeInputSchema = z.string().describe('HH:mm, 24-hour').pipe(z.iso.time());
 
-export type ToolContext = ModelContext & { timeZone: string; language: Language };
+export type ToolContext = ModelContext & { timeZone: string; question: NewAssistantMessage };
 
 export interface ToolResult {
   /** What the model receives, as JSON. */
@@ -72,7 +72,7 @@ export function formatLocalTime({ timeZone }: ToolContext, time: Date): string {
 export interface ListEntry {
   output: object;
   card: Card;
-  subjectId?: string;
+  subjectId?: string | null;
 }
 
 export function buildListResult(entries: ListEntry[]): ToolResult {

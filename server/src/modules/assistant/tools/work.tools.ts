@@ -22,7 +22,7 @@ import {
 } from './tool.ts';
 
 const ticketPageSchema = createPageSchema(
-  ticketSchema.pick({ id: true, number: true, title: true, status: true, priority: true }),
+  ticketSchema.pick({ id: true, number: true, title: true, status: true, priority: true, raisedBy: true }),
 );
 
 /** An all-day event is stored in UTC days, so its instants can overlap a company day that it is not on. */
@@ -33,7 +33,7 @@ function isOnDates({ isAllDay, start, end }: CalendarEvent, dates: DateRange): b
 
 function buildEventEntry(
   context: ToolContext,
-  { id, title, start, end, isAllDay, location }: CalendarEvent,
+  { id, title, start, end, isAllDay, location, ownerId }: CalendarEvent,
 ): ListEntry {
   const times = isAllDay
     ? { start: getLocalDate('UTC', start), isAllDay }
@@ -41,6 +41,7 @@ function buildEventEntry(
   return {
     output: { type: 'event', title, ...times, location },
     card: { type: 'event', id, title, start: start.toISOString(), end: end.toISOString(), isAllDay },
+    subjectId: ownerId,
   };
 }
 
@@ -101,9 +102,10 @@ const listTicketsTool = defineTool({
   execute: async (context, { filter }) => {
     const page = await selectTicketPage(context, { filter, limit: LIST_QUERY_LIMIT });
     return buildListResult(
-      ticketPageSchema.parse(JSON.parse(page.text)).items.map(({ id, priority, ...ticket }) => ({
+      ticketPageSchema.parse(JSON.parse(page.text)).items.map(({ id, priority, raisedBy, ...ticket }) => ({
         output: { ...ticket, priority },
         card: { type: 'ticket', id, ...ticket },
+        subjectId: raisedBy,
       })),
     );
   },
