@@ -6,50 +6,35 @@ import { Row } from '@/components/layout/stack';
 import { Spinner } from '@/components/states/spinner';
 import { formatAudioTime } from '@/domains/attachments/attachment-format';
 import { LevelMeter } from '@/domains/attachments/components/level-meter';
-import { useVoiceRecorder } from '@/domains/attachments/hooks/use-voice-recorder.hook';
-import { useTranscription } from '../hooks/use-transcription.hook';
+import type { Dictation } from '../hooks/use-dictation.hook';
 import { useStyles } from './dictation-control.styles';
 
 const COUNTDOWN_WARNING_SEC = 10;
 
 interface DictationControlProps extends PropsWithChildren {
-  maxDurationSec: number;
+  dictation: Dictation;
   canStart: boolean;
   /** Replaces the microphone when `canStart` is false. */
   fallbackButton: ReactElement;
-  onTranscript: (text: string) => void;
 }
 
 /** `children` is the text input, which a recording and its transcription replace. */
-export function DictationControl({
-  maxDurationSec,
-  canStart,
-  fallbackButton,
-  onTranscript,
-  children,
-}: DictationControlProps): ReactElement {
+export function DictationControl({ dictation, canStart, fallbackButton, children }: DictationControlProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isTranscribing, startTranscription, cancelTranscription } = useTranscription(onTranscript);
-  const recorder = useVoiceRecorder({ maxDurationSec, onInterrupted: startTranscription });
+  const { isRecording, isTranscribing, remainingSec, levels } = dictation;
 
-  async function finishRecording(): Promise<void> {
-    const recording = await recorder.stopRecording();
-    if (recording) startTranscription(recording);
-  }
-
-  if (recorder.isActive) {
-    const remainingSec = Math.max(Math.ceil(maxDurationSec - recorder.durationSec), 0);
+  if (isRecording) {
     return (
       <>
         <IconButton
           variant="tinted"
           icon="trash-outline"
           label={t('attachments.voice.discard')}
-          onPress={() => void recorder.stopRecording()}
+          onPress={dictation.discardRecording}
         />
         <Row isFlexible gap="md" style={styles.status}>
-          <LevelMeter levels={recorder.levels} />
+          <LevelMeter levels={levels} />
           <AppText
             role="timer"
             variant="bodySmall"
@@ -64,7 +49,7 @@ export function DictationControl({
           variant="filled"
           icon="checkmark"
           label={t('assistant.voice.finish')}
-          onPress={() => void finishRecording()}
+          onPress={dictation.finishRecording}
         />
       </>
     );
@@ -79,7 +64,7 @@ export function DictationControl({
             {t('assistant.voice.transcribing')}
           </AppText>
         </Row>
-        <IconButton variant="filled" icon="stop" label={t('assistant.stop')} onPress={cancelTranscription} />
+        <IconButton variant="filled" icon="stop" label={t('assistant.stop')} onPress={dictation.cancelTranscription} />
       </>
     );
   }
@@ -88,7 +73,7 @@ export function DictationControl({
     <>
       {children}
       {canStart ? (
-        <IconButton variant="filled" icon="mic" label={t('assistant.voice.record')} onPress={recorder.startRecording} />
+        <IconButton variant="filled" icon="mic" label={t('assistant.voice.record')} onPress={dictation.startRecording} />
       ) : (
         fallbackButton
       )}

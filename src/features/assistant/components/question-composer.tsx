@@ -5,6 +5,7 @@ import { Composer } from '@/domains/messaging/components/composer';
 import { subscribeToDraft } from '@/domains/messaging/drafts.store';
 import type { AssistantStatus } from '@/infrastructure/api/generated';
 import { appendToDraft, QUESTION_DRAFT_KEY } from '../drafts';
+import { useDictation } from '../hooks/use-dictation.hook';
 import { DictationControl } from './dictation-control';
 import { SuggestionChips } from './suggestion-chips';
 
@@ -18,6 +19,8 @@ interface QuestionComposerProps {
 export function QuestionComposer({ status, isAnswering, onSend, onCancel }: QuestionComposerProps): ReactElement {
   const { t } = useTranslation();
   const [isDictated, setIsDictated] = useState(false);
+  const dictation = useDictation(status.maxClipDurationSec, insertTranscript);
+  const isBusy = isAnswering || dictation.isRecording || dictation.isTranscribing;
   useEffect(
     () => subscribeToDraft(QUESTION_DRAFT_KEY, (text) => setIsDictated((wasDictated) => wasDictated && text !== '')),
     [],
@@ -43,7 +46,7 @@ export function QuestionComposer({ status, isAnswering, onSend, onCancel }: Ques
       onSend={sendDraft}
       renderHeader={(input) =>
         input.text === '' &&
-        !isAnswering && (
+        !isBusy && (
           <SuggestionChips
             onSend={(text) => onSend(text, false)}
             onPrefill={(text) => input.replaceRange(0, 0, text)}
@@ -52,10 +55,9 @@ export function QuestionComposer({ status, isAnswering, onSend, onCancel }: Ques
       }
       renderControls={({ inputControls, sendButton, isEmpty }) => (
         <DictationControl
-          maxDurationSec={status.maxClipDurationSec}
+          dictation={dictation}
           canStart={status.canTranscribe && isEmpty && !isAnswering}
           fallbackButton={isAnswering ? stopButton : sendButton}
-          onTranscript={insertTranscript}
         >
           {inputControls}
         </DictationControl>

@@ -183,6 +183,15 @@ describe('voice', () => {
     expect(await screen.findByText('0:42 left')).toBeOnTheScreen();
   });
 
+  it('hides the suggestions while recording', async () => {
+    await renderAssistant();
+    await screen.findByText('Plan my day');
+
+    await recordClip(3000);
+
+    expect(screen.queryByText('Plan my day')).toBeNull();
+  });
+
   it('puts the transcript in the composer without sending it', async () => {
     await renderAssistant();
     await recordClip(3000);

@@ -24,9 +24,9 @@ export const es: TranslationOf<typeof en> = {
   },
   channels: { webchat: 'Chat web', email: 'Correo', whatsapp: 'WhatsApp' },
   replyPlaceholders: {
-    webchat: 'Responder por chat',
-    email: 'Responder por correo',
-    whatsapp: 'Enviar por WhatsApp',
+    webchat: 'Escribir por chat',
+    email: 'Escribir un correo',
+    whatsapp: 'Enviar WhatsApp',
   },
   ownPreview: 'Tú: {{text}}',
   unreadCount_one: '{{count}} mensaje sin leer',
