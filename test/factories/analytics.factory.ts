@@ -31,6 +31,7 @@ export function buildMetricRecord(overrides = {}) {
     contact: { id: randomUUID(), channel: 'webchat' },
     member: { id: randomUUID(), name: 'Priya Nair' },
     occurredAt: '2027-01-12T10:00:00.000Z',
+    date: '2027-01-12',
     value: 4,
     ...overrides,
   };

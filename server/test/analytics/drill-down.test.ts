@@ -24,6 +24,15 @@ describe('analytics periods', () => {
     expect(body.metrics.map(({ value }) => value)).toEqual([null, null, null, null, null, null, null]);
   });
 
+  it("dates a record by the company's day", async () => {
+    const company = await createTestCompany({ timeZone: 'America/New_York' });
+    await createAnsweredConversation(company, '2027-01-08T03:00', '2027-01-08T03:10');
+
+    const { body } = await getDrillDown(company, 'first_reply_time/records');
+
+    expect(body.items).toMatchObject([{ date: '2027-01-07' }]);
+  });
+
   it("follows the company's days across a clock change", async () => {
     const company = await createTestCompany({ timeZone: 'America/New_York' });
     await createAnsweredConversation(company, '2026-11-01T04:00', '2026-11-01T04:10');

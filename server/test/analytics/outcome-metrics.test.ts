@@ -55,6 +55,15 @@ describe('ticket metrics', () => {
     expect((await getTestMetric(company, 'tickets_resolved')).value).toBe(expected);
   });
 
+  it.each([
+    { time: '2027-01-12T14:59', expected: 1 },
+    { time: '2027-01-12T15:00', expected: 2 },
+  ])('compares with the $expected resolved until a week before $time', async ({ time, expected }) => {
+    await createResolvedTicket('2027-01-05T14:00', '2027-01-05T14:10', '2027-01-05T15:00');
+
+    expect((await getTestMetric(company, 'tickets_resolved', { time })).previousValue).toBe(expected);
+  });
+
   it('gives the share that met both deadlines', async () => {
     expect(await getTestMetric(company, 'deadlines_met')).toMatchObject({
       value: 50,
@@ -88,6 +97,15 @@ describe('hours worked', () => {
       previousValue: 120,
       dailyValues: [null, 570, 60, null, null, null, null],
     });
+  });
+
+  it.each([
+    { time: '2027-01-12T14:59', expected: 120 },
+    { time: '2027-01-12T15:00', expected: 360 },
+  ])('compares with the $expected minutes that had ended a week before $time', async ({ time, expected }) => {
+    await createTestSession(company.manager, '2027-01-05T11:00', '2027-01-05T15:00');
+
+    expect((await getTestMetric(company, 'hours_worked', { time })).previousValue).toBe(expected);
   });
 
   it('leaves out a session with a missing check-out', async () => {

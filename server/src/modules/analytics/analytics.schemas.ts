@@ -51,6 +51,7 @@ export const metricRecordSchema = z
     contact: z.object({ id: z.uuid(), channel: channelTypeSchema }).nullable(),
     member: z.object({ id: z.uuid(), name: z.string() }).nullable(),
     occurredAt: timestampSchema,
+    date: z.iso.date().describe('The company day of occurredAt.'),
     value: z.number(),
   })
   .meta({ id: 'MetricRecord' });

@@ -41,8 +41,9 @@ const METRIC_SOURCES: Record<MetricKey, MetricSource> = {
 
 async function getPeriod(context: Context, { range, date }: Pick<DrillDownQuery, 'range' | 'date'>): Promise<Period> {
   const schedule = await getBusinessHours(context);
-  const today = getLocalDate(schedule.timeZone, context.clock.now());
-  return date ? createPeriod(schedule, date, 1) : createPeriod(schedule, today, RANGE_DAY_COUNTS[range]);
+  const now = context.clock.now();
+  const today = getLocalDate(schedule.timeZone, now);
+  return date ? createPeriod(schedule, date, 1, now) : createPeriod(schedule, today, RANGE_DAY_COUNTS[range], now);
 }
 
 async function getMetric(context: Context, key: MetricKey, period: DailyPeriod): Promise<Metric> {

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context.ts';
 import { createPage, decodeCursor, type Page, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
+import { getLocalDate } from '../shifts/company-days.ts';
 import {
   type GroupQuery,
   type MetricDimension,
@@ -73,7 +74,7 @@ export async function selectRecordPage(
     ? sql`(occurred_at, id) < (${sql.join(decodeCursor(cursor, timeCursorSchema))})`
     : sql`true`;
 
-  const { rows } = await sql<MetricRecord>`
+  const { rows } = await sql<Omit<MetricRecord, 'date'>>`
     select id, target_id, occurred_at, value::float8, title, contact,
       (select json_build_object('id', id, 'name', name) from members where id = samples.member_id) as member
     from (
@@ -85,5 +86,6 @@ export async function selectRecordPage(
     ) samples, lateral (${source.recordDetails}) details
     order by occurred_at desc, id desc
   `.execute(context.database);
-  return createPage(rows, limit, ({ occurredAt, id }) => [occurredAt, id]);
+  const records = rows.map((row) => ({ ...row, date: getLocalDate(period.schedule.timeZone, row.occurredAt) }));
+  return createPage(records, limit, ({ occurredAt, id }) => [occurredAt, id]);
 }

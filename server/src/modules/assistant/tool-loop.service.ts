@@ -80,7 +80,9 @@ function buildAnswer(text: string, results: ToolResult[], history: MessageRow[],
   if (text === '' && cards.length + actions.length === 0) throw new ModelError('The completion is empty.');
 
   // The text can repeat anything in the history, so the answer inherits its subjects.
-  const subjectIds = [...results, ...history].flatMap((source) => source.subjectIds ?? []).filter((id) => !erasedMemberIds.includes(id));
+  const subjectIds = [...results, ...history]
+    .flatMap((source) => source.subjectIds ?? [])
+    .filter((id) => !erasedMemberIds.includes(id));
   return { text: sanitizeText(text, MAX_INPUT_LENGTH), cards, actions, subjectIds };
 }
 

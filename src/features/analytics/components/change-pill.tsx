@@ -19,6 +19,15 @@ export function ChangePill({ metric, isCompact }: { metric: Metric; isCompact?: 
   const { unit } = METRIC_TRAITS[metric.key];
   const amount =
     unit === 'percent' ? t('analytics.percentagePoints', { value: change.amount }) : formatValue(change.amount);
+  if (isCompact && unit === 'hours' && metric.previousValue) {
+    const percent = Math.round((100 * change.amount) / metric.previousValue);
+    return (
+      <Pill
+        tone={tone}
+        label={SIGNS[percent === 0 ? 'none' : direction] + t('analytics.percent', { value: percent })}
+      />
+    );
+  }
   if (isCompact) return <Pill tone={tone} label={SIGNS[direction] + amount} />;
   if (direction === 'none') return <Pill label={t('analytics.noChange')} />;
 

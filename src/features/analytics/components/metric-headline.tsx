@@ -15,8 +15,9 @@ interface MetricHeadlineProps {
 
 export function MetricHeadline({ metric, point, isCompact }: MetricHeadlineProps): ReactElement {
   const styles = useStyles();
-  const { formatValue } = useMetricFormatters(metric.key);
+  const { formatValue, formatCompactValue } = useMetricFormatters(metric.key);
   const { value } = point ?? metric;
+  const formatHeadline = isCompact ? formatCompactValue : formatValue;
 
   return (
     <Row gap="xs" style={styles.valueRow}>
@@ -26,7 +27,7 @@ export function MetricHeadline({ metric, point, isCompact }: MetricHeadlineProps
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {value === null ? '–' : formatValue(value)}
+        {value === null ? '–' : formatHeadline(value)}
       </AppText>
       {!point && <ChangePill metric={metric} isCompact={isCompact} />}
     </Row>

@@ -35,12 +35,12 @@ export function MetricTile({ metric, onPress }: { metric: Metric; onPress: () =>
 
   return (
     <Card accessibilityLabel={useMetricSummary(metric)} onPress={onPress} style={styles.tile}>
-      <AppText variant="caption" color="textMuted">
+      <AppText variant="caption" color="textMuted" style={styles.tileTitle}>
         {scrubbedPoint ? formatDate(scrubbedPoint.date) : t(`analytics.metrics.${metric.key}.title`)}
       </AppText>
       <MetricHeadline metric={metric} point={scrubbedPoint} isCompact />
       {metric.value === null ? (
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" style={styles.sparkline}>
           {t('analytics.noData')}
         </AppText>
       ) : (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/display/avatar';
 import { IconTile } from '@/components/display/icon-tile';
@@ -45,7 +46,7 @@ export function RecordRow({ metricKey, record }: RecordRowProps): ReactElement {
   const { formatDayAndMonth } = useFormatters();
   const navigation = useAppNavigation();
   const { recordType } = METRIC_TRAITS[metricKey];
-  const day = formatDayAndMonth(record.occurredAt);
+  const day = formatDayAndMonth(parseISO(record.date));
 
   function openRecord(): void {
     if (recordType === 'ticket') navigation.navigate('Ticket', { ticketId: record.targetId });

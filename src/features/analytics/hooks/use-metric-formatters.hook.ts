@@ -10,6 +10,8 @@ import { METRIC_TRAITS } from '../metric-traits';
 interface MetricFormatters {
   /** "8 min", "612 h", "78%", or "No data" for null */
   formatValue: (value: number | null) => string;
+  /** Like `formatValue`, but whole hours have no unit: "612" */
+  formatCompactValue: (value: number) => string;
   /** "Tue 12 Jan", from YYYY-MM-DD */
   formatDate: (date: string) => string;
   /** "Tue 12 Jan · 8 min" */
@@ -39,9 +41,19 @@ export function useMetricFormatters(metricKey: MetricKey): MetricFormatters {
     }
   }
 
+  function formatCompactValue(value: number): string {
+    const isWholeHours = unit === 'hours' && value >= WHOLE_HOURS_THRESHOLD_MINUTES;
+    return isWholeHours ? formatNumber(Math.round(value / minutesInHour)) : formatValue(value);
+  }
+
   function formatDate(date: string): string {
     return formatWeekdayDate(parseISO(date));
   }
 
-  return { formatValue, formatDate, formatPoint: ({ date, value }) => `${formatDate(date)} · ${formatValue(value)}` };
+  return {
+    formatValue,
+    formatCompactValue,
+    formatDate,
+    formatPoint: ({ date, value }) => `${formatDate(date)} · ${formatValue(value)}`,
+  };
 }

@@ -19,7 +19,12 @@ interface DictationControlProps extends PropsWithChildren {
 }
 
 /** `children` is the text input, which a recording and its transcription replace. */
-export function DictationControl({ dictation, canStart, fallbackButton, children }: DictationControlProps): ReactElement {
+export function DictationControl({
+  dictation,
+  canStart,
+  fallbackButton,
+  children,
+}: DictationControlProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isRecording, isTranscribing, remainingSec, levels } = dictation;
@@ -73,7 +78,12 @@ export function DictationControl({ dictation, canStart, fallbackButton, children
     <>
       {children}
       {canStart ? (
-        <IconButton variant="filled" icon="mic" label={t('assistant.voice.record')} onPress={dictation.startRecording} />
+        <IconButton
+          variant="filled"
+          icon="mic"
+          label={t('assistant.voice.record')}
+          onPress={dictation.startRecording}
+        />
       ) : (
         fallbackButton
       )}

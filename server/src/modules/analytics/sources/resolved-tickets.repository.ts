@@ -8,10 +8,11 @@ const hasMissedDeadline = sql`(
 
 function createResolvedTicketSource(value: SqlFragment, aggregate: SqlFragment): MetricSource {
   return {
-    buildSamples: ({ companyId }, { start, end }) => sql`
+    buildSamples: ({ companyId }, { start, end, cutoffAt }) => sql`
       select id, id as target_id, assignee_id as member_id, category_id, resolved_at as occurred_at, ${value} as value
       from tickets
-      where company_id = ${companyId} and resolved_at >= ${start} and resolved_at < ${end}`,
+      where company_id = ${companyId} and resolved_at >= ${start} and resolved_at < ${end}
+        and resolved_at <= ${cutoffAt}`,
     aggregate,
     dimensions: ['category', 'member', 'team'],
     recordDetails: sql`select title, null as contact from tickets where tickets.id = samples.target_id`,

@@ -83,7 +83,8 @@ function getTrustedGuidance(guidance: string, questionText: string): string {
 
 const draftReplyTool = defineTool({
   name: 'draft_reply',
-  description: "Drafts a reply to a customer's latest conversation. guidance quotes, word for word, what it should say.",
+  description:
+    "Drafts a reply to a customer's latest conversation. guidance quotes, word for word, what it should say.",
   minimumRole: 'agent',
   inputSchema: z.object({ contact: contactInputSchema, guidance: createTextInputSchema(typedTextSchema).nullish() }),
   execute: async (context, { contact, guidance }) => {
