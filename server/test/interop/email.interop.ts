@@ -190,7 +190,7 @@ describe('IMAP against Dovecot', () => {
     await createImapChannel();
     await deletePendingJobs();
 
-    await (await startSecondInstance()).startJobs();
+    (await startSecondInstance()).startJobs();
 
     await expect.poll(dovecot.countLogins).toBe(1);
   });
