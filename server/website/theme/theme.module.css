@@ -51,3 +51,8 @@
   min-height: 44px;
   border-radius: var(--mantine-radius-sm);
 }
+
+/* Mantine centres the loader in its transition, which does not run with reduced motion. */
+.buttonLoader {
+  transform: translate(-50%, -50%);
+}

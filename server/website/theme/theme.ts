@@ -56,7 +56,7 @@ export const theme = createTheme({
   components: {
     Alert: { classNames: { message: classes.alertMessage } },
     Badge: { defaultProps: { variant: 'light' }, classNames: { root: classes.badge } },
-    Button: MEDIUM_SIZE,
+    Button: { ...MEDIUM_SIZE, classNames: { loader: classes.buttonLoader } },
     Checkbox: { defaultProps: { radius: 'xs' } },
     ColorInput: MEDIUM_SIZE,
     Drawer: { classNames: { title: classes.dialogTitle } },
