@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { createMemberClient } from '../support/api';
 import {
   getButton,
   getVisibleText,
@@ -157,4 +159,17 @@ test('uploading a taken name on the website offers to replace that document', as
   await getButton(website, 'Replace').click();
 
   await expect(website.getByRole('row', { name: 'Price list.csv' })).toContainText('3 KB');
+});
+
+test('the website warns before publishing a document whose only team was deleted', async ({ company, openWebsite }) => {
+  const document = await createDocument(company);
+  const client = await createMemberClient(company, 'elena');
+  const team = await client.post('/teams', { id: randomUUID(), name: 'Payroll', memberIds: [] });
+  await client.patch(`/documents/${document.id}`, { visibleToTeamIds: [team.id] });
+  await client.delete(`/teams/${team.id}`);
+  const website = await openWebsite(company, 'maya', '/documents');
+
+  await selectRowAction(website, 'Logo.png', 'Who can see it');
+
+  await expect(getButton(website, 'Show to everyone')).toBeVisible();
 });

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestCompany } from '../factories/company.factory.ts';
-import { createTestDirectory, createTestDocument, listNames, postTestDocument } from '../factories/document.factory.ts';
+import {
+  createRestrictedDocument,
+  createTestDirectory,
+  createTestDocument,
+  listNames,
+  postTestDocument,
+} from '../factories/document.factory.ts';
 import { countStoredObjects, downloadTestFile, uploadTestFile } from '../factories/file.factory.ts';
 import { runDueJobs } from '../support/jobs.ts';
 import { waitForEvent } from '../support/sockets.ts';
@@ -44,6 +50,22 @@ describe('POST /documents', () => {
     const document = await createTestDocument(company.manager);
 
     expect(await createTestDocument(company.manager, { id: document.id })).toEqual(document);
+  });
+
+  it('applies the teams that a retry adds', async () => {
+    const { id } = await createTestDocument(company.admin);
+
+    await createRestrictedDocument(company, { id });
+
+    expect((await company.member.client.get(`/documents/${id}`)).status).toBe(404);
+  });
+
+  it('stays restricted after a retry without teams', async () => {
+    const { id } = await createRestrictedDocument(company);
+
+    await createTestDocument(company.admin, { id });
+
+    expect((await company.member.client.get(`/documents/${id}`)).status).toBe(404);
   });
 
   it("refuses the id of a colleague's document", async () => {

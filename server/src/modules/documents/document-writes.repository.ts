@@ -37,16 +37,6 @@ export function findDocumentWithSameName(
     .executeTakeFirst();
 }
 
-export async function countTeams(context: RequestContext, teamIds: string[]): Promise<number> {
-  const teams = await context.database
-    .selectFrom('teams')
-    .select('id')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', sql<string>`any(${teamIds}::uuid[])`)
-    .execute();
-  return teams.length;
-}
-
 export async function insertDocument(context: RequestContext, values: DocumentValues): Promise<void> {
   await context.database
     .insertInto('documents')

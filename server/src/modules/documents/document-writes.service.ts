@@ -2,11 +2,11 @@ import type { RequestContext } from '../../infrastructure/context.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import { attachFiles } from '../files/attachments.service.ts';
 import type { Attachment } from '../files/files.schemas.ts';
+import { assertTeamsExist } from '../teams/teams.service.ts';
 import { getDirectory } from './directories.service.ts';
 import { createDocumentName, removeExtension } from './document-name.ts';
 import { emitDocumentTreeChanged, lockDocumentTree } from './document-tree.service.ts';
 import {
-  countTeams,
   deleteDocumentRow,
   type DocumentValues,
   findDocumentWithSameName,
@@ -30,9 +30,7 @@ async function attachDocumentFile(
 async function assertReferencesExist(context: RequestContext, input: DocumentChanges): Promise<void> {
   const { directoryId, visibleToTeamIds: teamIds = [] } = input;
   if (directoryId) await getDirectory(context, directoryId);
-  if (teamIds.length > 0 && (await countTeams(context, teamIds)) !== new Set(teamIds).size) {
-    throw new ApiError('not_found', 'Team not found.');
-  }
+  if (teamIds.length > 0) await assertTeamsExist(context, teamIds);
 }
 
 async function assertNameAvailable(context: RequestContext, values: DocumentValues): Promise<void> {
@@ -49,9 +47,14 @@ async function completeDocumentWrite(context: RequestContext, values: DocumentVa
   return getDocument(context, values.id);
 }
 
+/** After a lost response, the user can choose teams before the retry. A retry without teams never publishes. */
+function applyRepeatedCreation(context: RequestContext, { id, visibleToTeamIds }: NewDocument): Promise<Document> {
+  return visibleToTeamIds.length > 0 ? updateDocument(context, id, { visibleToTeamIds }) : getDocument(context, id);
+}
+
 export async function createDocument(context: RequestContext, input: NewDocument): Promise<Document> {
   await lockDocumentTree(context);
-  if (await isCreatedByActor(context, 'documents', input.id)) return getDocument(context, input.id);
+  if (await isCreatedByActor(context, 'documents', input.id)) return applyRepeatedCreation(context, input);
 
   await assertReferencesExist(context, input);
   const file = await attachDocumentFile(context, input.id, input.storageKey);

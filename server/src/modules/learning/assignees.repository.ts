@@ -16,12 +16,3 @@ export function selectAssignees(
     .where(sql<boolean>`(id = any(${memberIds}::uuid[]) or id in (${teamMemberIds}))`)
     .execute();
 }
-
-export function selectExistingTeams(context: Context, teamIds: string[]): Promise<{ id: string }[]> {
-  return context.database
-    .selectFrom('teams')
-    .select('id')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', sql<string>`any(${teamIds}::uuid[])`)
-    .execute();
-}

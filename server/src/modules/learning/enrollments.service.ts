@@ -3,7 +3,8 @@ import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import type { Page, PageQuery } from '../../infrastructure/http/pagination.ts';
 import { deleteNotifications } from '../notifications/notifications.service.ts';
-import { selectAssignees, selectExistingTeams } from './assignees.repository.ts';
+import { assertTeamsExist } from '../teams/teams.service.ts';
+import { selectAssignees } from './assignees.repository.ts';
 import { getCourseRow } from './courses.service.ts';
 import { applyDueSchedule, buildDueSchedule } from './due-dates.service.ts';
 import { findEnrollment, selectCourseEnrollmentPage } from './enrollment-view.repository.ts';
@@ -16,11 +17,11 @@ async function getEnrollment(context: Context, id: string): Promise<Enrollment> 
 }
 
 async function listActiveAssigneeIds(context: Context, assignment: CourseAssignment): Promise<string[]> {
+  await assertTeamsExist(context, assignment.teamIds);
   const members = await selectAssignees(context, assignment);
-  const teams = await selectExistingTeams(context, assignment.teamIds);
-  const existingIds = new Set([...members, ...teams].map(({ id }) => id));
-  const missingId = [...assignment.memberIds, ...assignment.teamIds].find((id) => !existingIds.has(id));
-  if (missingId) throw new ApiError('not_found', `Member or team ${missingId} not found.`);
+  const existingIds = new Set(members.map(({ id }) => id));
+  const missingId = assignment.memberIds.find((id) => !existingIds.has(id));
+  if (missingId) throw new ApiError('not_found', `Member ${missingId} not found.`);
   return members.filter(({ status }) => status === 'active').map(({ id }) => id);
 }
 

@@ -1,7 +1,9 @@
+import { Alert } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IoLockOpen } from 'react-icons/io5';
 import { teamsQuery } from '../../api/directory.queries.ts';
 import { FormPanel } from '../../components/form-panel.tsx';
 import { showSuccessToast } from '../../components/toasts.ts';
@@ -14,6 +16,7 @@ export function VisibilityPanel({ document, onClose }: { document: Document; onC
   const form = useForm({ initialValues: { teamIds: document.visibleToTeamIds } });
   // The document can name a deleted team, which the server would refuse.
   const visibleToTeamIds = form.values.teamIds.filter((teamId) => teams?.some(({ id }) => id === teamId) ?? true);
+  const isPublishing = document.visibleToTeamIds.length > 0 && visibleToTeamIds.length === 0;
   const mutation = useMutation({
     mutationFn: () => updateDocument({ path: { documentId: document.id }, body: { visibleToTeamIds } }),
     onSuccess: () => {
@@ -25,6 +28,7 @@ export function VisibilityPanel({ document, onClose }: { document: Document; onC
   return (
     <FormPanel
       title={document.name}
+      submitLabel={isPublishing ? t('documents.visibility.publish') : undefined}
       isDirty={form.isDirty()}
       mutation={mutation}
       onSubmit={form.onSubmit(() => mutation.mutate())}
@@ -35,6 +39,11 @@ export function VisibilityPanel({ document, onClose }: { document: Document; onC
         isReadOnly={mutation.isPending}
         onChange={(teamIds) => form.setFieldValue('teamIds', teamIds)}
       />
+      {isPublishing && (
+        <Alert color="warning" icon={<IoLockOpen size={20} />}>
+          {t('documents.visibility.publishWarning')}
+        </Alert>
+      )}
     </FormPanel>
   );
 }

@@ -28,6 +28,8 @@ export const en = {
     hint: 'Choose teams, or leave it empty for everyone. Managers and admins always can.',
     everyone: 'Everyone',
     managersOnly: 'Managers only',
+    publish: 'Show to everyone',
+    publishWarning: 'This document is restricted now. Without a team, everyone in the company will see it.',
   },
   upload: {
     title: 'Upload files',

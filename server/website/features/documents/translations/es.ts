@@ -31,6 +31,8 @@ export const es: TranslationOf<typeof en> = {
     hint: 'Elige equipos o déjalo vacío para todos. Los responsables y administradores siempre pueden.',
     everyone: 'Todos',
     managersOnly: 'Solo responsables',
+    publish: 'Mostrar a todos',
+    publishWarning: 'Ahora este documento está restringido. Sin un equipo, lo verá toda la empresa.',
   },
   upload: {
     title: 'Subir archivos',
