@@ -3,6 +3,7 @@ import { getAdapters } from '@/infrastructure/adapters/adapters';
 import type { TransferOptions } from '@/infrastructure/adapters/file-transfer';
 import { getFileDownload } from '@/infrastructure/api/generated';
 import type { AttachmentFile } from './attachment-file';
+import { getLocalFileName } from './local-file-name';
 import { createTransferError } from './transfer-error';
 
 export type FileVariant = 'original' | 'thumbnail';
@@ -17,7 +18,7 @@ export async function loadFileUri(
   if ('documentPath' in file) return fileTransfer.getDocumentUri(file.documentPath);
 
   // The last segment is the name that the share sheet shows.
-  const cachePath = `${variant}/${file.storageKey}/${variant === 'original' ? file.name : 'thumbnail.webp'}`;
+  const cachePath = `${variant}/${file.storageKey}/${variant === 'original' ? getLocalFileName(file.name) : 'thumbnail.webp'}`;
   const cachedUri = await fileTransfer.findDownload(cachePath);
   if (cachedUri) return cachedUri;
 

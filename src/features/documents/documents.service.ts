@@ -1,4 +1,4 @@
-import { listDocumentDependencies } from '@/domains/documents/document-queries';
+import { createDocumentQuery, listDocumentDependencies } from '@/domains/documents/document-queries';
 import {
   type DirectoryEntry,
   type Document,
@@ -11,6 +11,7 @@ import {
 import { zDirectoryEntry, zDocument, zDocumentDirectory } from '@/infrastructure/api/generated/zod.gen';
 import { definePaginatedQuery, type PaginatedQuery } from '@/infrastructure/cache/paginated-query';
 import type { Query } from '@/infrastructure/cache/query';
+import { findQueryController, getQueryController } from '@/infrastructure/cache/query-registry';
 
 const RECENT_DOCUMENT_COUNT = 10;
 
@@ -51,3 +52,14 @@ export const recentDocumentsQuery: Query<Document[]> = {
   },
   persistSchema: zDocument.array(),
 };
+
+/** Queries that are off screen do not refetch, so offline they would keep naming a hidden or deleted document. */
+export function removeDocumentFromCache({ id: documentId, directoryId }: Document): void {
+  const isOtherEntry = ({ id }: DirectoryEntry): boolean => id !== documentId;
+  getQueryController(recentDocumentsQuery).updateData((documents) => documents.filter(isOtherEntry));
+  getQueryController(createDirectoryEntriesQuery(directoryId ?? undefined)).updateData((page) => ({
+    ...page,
+    items: page.items.filter(isOtherEntry),
+  }));
+  void findQueryController(createDocumentQuery(documentId))?.refetch();
+}

@@ -90,6 +90,17 @@ describe('the viewer', () => {
     expect(await screen.findByLabelText('PDF')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Sale: 20% off.pdf', 'Sale_ 20_ off.pdf'],
+    ['Contract [signed].pdf', 'Contract _signed_.pdf'],
+  ])('saves "%s" under a name that the native modules accept', async (name, expectedName) => {
+    await renderViewer(buildDocument({ name }));
+
+    await screen.findByLabelText('PDF');
+    const [, documentPath] = adapters.fileTransfer.downloadDocument.mock.lastCall;
+    expect(documentPath.split('/').at(-1)).toBe(expectedName);
+  });
+
   it("opens a spreadsheet in the system's viewer", async () => {
     await renderViewer(buildDocument({ name: 'Zones.csv', mime: 'text/csv', kind: 'file', format: 'spreadsheet' }));
 
@@ -144,6 +155,23 @@ describe('an opened document', () => {
     restoreConnection();
 
     await waitFor(() => expect(adapters.fileTransfer.documentPaths.size).toBe(0));
+  });
+
+  it('leaves the saved lists when access is lost', async () => {
+    server.respondTo('GET /documents/recent', buildPage([document]));
+    await renderRoot([buildDirectory({ name: 'Workshop' }), document]);
+    await waitFor(() => expect(screen.getAllByText('Price list.pdf')).toHaveLength(2));
+    screen.unmount();
+
+    server.respondTo('POST /documents/lookup', []);
+    restoreConnection();
+    await waitFor(() => expect(adapters.fileTransfer.documentPaths.size).toBe(0));
+
+    server.respondTo('GET /documents/recent', DROPPED_CONNECTION);
+    server.respondTo('GET /document-directories/entries', DROPPED_CONNECTION);
+    await renderScreen(DocumentsScreen, { services });
+    await screen.findByText('Workshop');
+    expect(screen.queryByText('Price list.pdf')).toBeNull();
   });
 
   it('is deleted from the phone when the session ends', async () => {

@@ -1,3 +1,4 @@
+import { getLocalFileName } from '@/domains/attachments/local-file-name';
 import { createTransferError } from '@/domains/attachments/transfer-error';
 import { listDocumentDependencies } from '@/domains/documents/document-queries';
 import {
@@ -15,6 +16,7 @@ import { dependsOnResource, type ResourceReference } from '@/infrastructure/cach
 import { subscribeToResume } from '@/infrastructure/network/network.store';
 import { subscribeToSocketEvent } from '@/infrastructure/realtime/socket-events';
 import { combineCleanups, type SessionService } from '@/infrastructure/session-service';
+import { removeDocumentFromCache } from './documents.service';
 
 const LOOKUP_BATCH_SIZE = 100;
 
@@ -24,7 +26,7 @@ export async function loadDocumentUri(document: Document, options: TransferOptio
   const copy = useOfflineCopiesStore.getState()[document.id];
   if (copy?.document.storageKey === document.storageKey) return fileTransfer.getDocumentUri(copy.documentPath);
 
-  const documentPath = `${getCopyDirectory(document)}/${document.name}`;
+  const documentPath = `${getCopyDirectory(document)}/${getLocalFileName(document.name)}`;
   await deleteOfflineCopy(document.id);
   const { url } = (await getFileDownload({ path: { key: document.storageKey }, signal: options.signal })).data;
   await fileTransfer.downloadDocument(url, documentPath, options).catch(() => Promise.reject(createTransferError()));
@@ -45,9 +47,13 @@ async function revalidateBatch(copies: OfflineCopy[]): Promise<void> {
   for (const { document, documentPath } of copies) {
     // The response does not describe a version that was downloaded during the request.
     if (useOfflineCopiesStore.getState()[document.id]?.documentPath !== documentPath) continue;
-    const unchangedDocument = visibleDocuments.find(({ storageKey }) => storageKey === document.storageKey);
-    if (unchangedDocument) await saveOfflineCopy({ document: unchangedDocument, documentPath });
-    else await deleteOfflineCopy(document.id);
+    const currentDocument = visibleDocuments.find(({ id }) => id === document.id);
+    if (!currentDocument) removeDocumentFromCache(document);
+    if (currentDocument?.storageKey === document.storageKey) {
+      await saveOfflineCopy({ document: currentDocument, documentPath });
+    } else {
+      await deleteOfflineCopy(document.id);
+    }
   }
 }
 

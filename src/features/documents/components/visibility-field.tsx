@@ -4,6 +4,7 @@ import { Chip } from '@/components/controls/chip';
 import { ChipGroup } from '@/components/controls/chip-group';
 import { AppText } from '@/components/display/app-text';
 import { Column } from '@/components/layout/stack';
+import { toggleId } from '@/components/lists/toggle-id';
 import { Banner } from '@/components/states/banner';
 import { teamsQuery } from '@/domains/members/teams.service';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
@@ -17,10 +18,6 @@ interface VisibilityFieldProps {
 export function VisibilityField({ teamIds, onChange }: VisibilityFieldProps): ReactElement {
   const { t } = useTranslation();
   const { data: teams, error, refetch } = useQuery(teamsQuery);
-
-  function toggleTeam(teamId: string): void {
-    onChange(teamIds.includes(teamId) ? teamIds.filter((id) => id !== teamId) : [...teamIds, teamId]);
-  }
 
   return (
     <Column gap="xs">
@@ -41,7 +38,7 @@ export function VisibilityField({ teamIds, onChange }: VisibilityFieldProps): Re
             label={name}
             selectionRole="checkbox"
             isSelected={teamIds.includes(id)}
-            onPress={() => toggleTeam(id)}
+            onPress={() => onChange(toggleId(teamIds, id))}
           />
         ))}
       </ChipGroup>
