@@ -1,4 +1,4 @@
-import { type ReactElement, useState, useTransition } from 'react';
+import { type ReactElement, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/button';
 import { AppText } from '@/components/display/app-text';
@@ -6,11 +6,12 @@ import { useDiscardGuard } from '@/components/forms/use-discard-guard.hook';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { Column, Row } from '@/components/layout/stack';
-import { toggleId } from '@/components/lists/toggle-id';
 import { showErrorToast } from '@/components/overlays/toast.store';
+import { Banner } from '@/components/states/banner';
 import type { QuizAnswer, QuizQuestion } from '@/infrastructure/api/generated';
 import { LessonHeader } from '../lesson/lesson-header';
 import { QuizOption } from './quiz-option';
+import { useQuizAttempt } from './use-quiz-attempt.hook';
 
 interface QuizFormProps {
   title: string;
@@ -22,8 +23,7 @@ interface QuizFormProps {
 /** Asks one question at a time. A failed submission keeps the answers. */
 export function QuizForm({ title, questions, banner, onSubmit }: QuizFormProps): ReactElement | null {
   const { t } = useTranslation();
-  const [questionIndex, setQuestionIndex] = useState(0);
-  const [selections, setSelections] = useState<Record<string, string[]>>({});
+  const { questionIndex, selections, isRestarted, setQuestionIndex, selectOption } = useQuizAttempt(questions);
   const [isSubmitting, startSubmission] = useTransition();
   useDiscardGuard(Object.keys(selections).length > 0);
 
@@ -32,10 +32,6 @@ export function QuizForm({ title, questions, banner, onSubmit }: QuizFormProps):
   const { id: questionId, isMultipleChoice } = question;
   const selectedIds = selections[questionId] ?? [];
   const isLastQuestion = questionIndex === questions.length - 1;
-
-  function selectOption(optionId: string): void {
-    setSelections({ ...selections, [questionId]: isMultipleChoice ? toggleId(selectedIds, optionId) : [optionId] });
-  }
 
   function submitAnswers(): void {
     const answers = questions.map(({ id }) => ({ questionId: id, optionIds: selections[id] ?? [] }));
@@ -67,6 +63,9 @@ export function QuizForm({ title, questions, banner, onSubmit }: QuizFormProps):
     >
       {banner}
       <ScrollContent key={questionId}>
+        {isRestarted && (
+          <Banner isRounded icon="alert-circle-outline" tone="warning" message={t('errors.quiz_changed')} />
+        )}
         <Column gap="sm">
           <AppText variant="title" role="heading">
             {question.prompt}
@@ -82,7 +81,7 @@ export function QuizForm({ title, questions, banner, onSubmit }: QuizFormProps):
               text={text}
               role={isMultipleChoice ? 'checkbox' : 'radio'}
               isSelected={selectedIds.includes(id)}
-              onPress={() => selectOption(id)}
+              onPress={() => selectOption(question, id)}
             />
           ))}
         </Column>

@@ -4,7 +4,7 @@ import { Button } from '@/components/controls/button';
 import { Screen } from '@/components/layout/screen';
 import { DetailHeader } from '@/components/layout/screen-header';
 import { Row } from '@/components/layout/stack';
-import type { Lesson, QuizAnswer, QuizQuestion } from '@/infrastructure/api/generated';
+import type { Lesson, QuizAnswer } from '@/infrastructure/api/generated';
 import { playFailureHaptic, playSuccessHaptic } from '@/infrastructure/haptics';
 import { saveQuizAttempt } from '../learning.service';
 import { type LessonProps, useLessonFlow } from '../lesson/use-lesson-flow.hook';
@@ -14,11 +14,6 @@ import { type GradedAttempt, QuizReview } from './quiz-review';
 interface QuizLessonProps extends LessonProps {
   lesson: Extract<Lesson, { type: 'quiz' }>;
   banner: ReactElement;
-}
-
-/** Changes, and so restarts the attempt, when an author adds or removes a question or an option. */
-function getStructureKey(questions: QuizQuestion[]): string {
-  return questions.flatMap(({ options }) => options.map(({ id }) => id)).join();
 }
 
 export function QuizLesson({ course, lessonId, lesson, banner }: QuizLessonProps): ReactElement {
@@ -35,16 +30,7 @@ export function QuizLesson({ course, lessonId, lesson, banner }: QuizLessonProps
   }
 
   if (!attempt) {
-    const structureKey = getStructureKey(questions);
-    return (
-      <QuizForm
-        key={structureKey}
-        title={lesson.title}
-        questions={questions}
-        banner={banner}
-        onSubmit={submitAnswers}
-      />
-    );
+    return <QuizForm title={lesson.title} questions={questions} banner={banner} onSubmit={submitAnswers} />;
   }
 
   const { isPassed, wrongAnswers, enrollment } = attempt.result;

@@ -7,7 +7,7 @@ import { CONNECTED_CALL } from '@test/factories/call.factory';
 import { buildCourse, buildEnrollment } from '@test/factories/course.factory';
 import { DROPPED_CONNECTION } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
-import { server } from '@test/test-session';
+import { server, setOnline } from '@test/test-session';
 import { closeCurrentCall, openCurrentCall } from '@/domains/calls/current-call.store';
 import { LessonScreen } from './lesson.screen';
 
@@ -139,7 +139,7 @@ describe('a video lesson', () => {
 
 describe('a quiz', () => {
   const options = ['Oak', 'Ash'].map((text) => ({ id: randomUUID(), text }));
-  const question = { id: randomUUID(), prompt: 'Which wood?', options };
+  const question = { id: randomUUID(), prompt: 'Which wood?', isMultipleChoice: false, options };
   const failedResult = {
     score: 0,
     passMark: 80,
@@ -169,6 +169,19 @@ describe('a quiz', () => {
     fireEvent.press(await screen.findByText('Try again'));
 
     expect(screen.getByLabelText('Check answers')).toBeDisabled();
+  });
+
+  it('explains a restart that an edit of the quiz causes', async () => {
+    const lesson = { type: 'quiz', title: 'Woods', passMark: 80, content: { questions: [question] } };
+    await renderLesson(lesson);
+    fireEvent.press(await screen.findByText('Oak'));
+
+    const editedQuestion = { ...question, options: [...options, { id: randomUUID(), text: 'Elm' }] };
+    server.respondTo(`GET ${lessonPath}`, { ...lesson, content: { questions: [editedQuestion] } });
+    setOnline(false);
+    setOnline(true);
+
+    expect(await screen.findByText('This quiz was just changed. Please take it again.')).toBeOnTheScreen();
   });
 
   it('keeps the answers when the attempt cannot be sent', async () => {

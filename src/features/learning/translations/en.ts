@@ -76,7 +76,7 @@ export const en = {
     noDueDate: 'None',
     noDueDateValue: 'No due date',
     teams: 'Teams',
-    hint: 'Anyone who already has the course keeps their progress.',
+    hint: 'Anyone who already has the course keeps their progress, and gets the due date you choose.',
     selectionRequired: 'Choose at least one person, or a team with people in it.',
     submit: 'Assign',
     submitCount_one: 'Assign to {{count}} person',

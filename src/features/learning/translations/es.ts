@@ -82,7 +82,7 @@ export const es: TranslationOf<typeof en> = {
     noDueDate: 'Ninguna',
     noDueDateValue: 'Sin fecha límite',
     teams: 'Equipos',
-    hint: 'Quien ya tiene el curso conserva su progreso.',
+    hint: 'Quien ya tiene el curso conserva su progreso y recibe la fecha límite que elijas.',
     selectionRequired: 'Elige al menos una persona o un equipo con personas.',
     submit: 'Asignar',
     submitCount_one: 'Asignar a {{count}} persona',
