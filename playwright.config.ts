@@ -33,7 +33,7 @@ export default defineConfig({
       args: [
         '--disable-gpu',
         '--disable-quic',
-        '--use-fake-device-for-media-stream',
+        '--use-fake-device-for-media-stream=fps=5',
         '--use-fake-ui-for-media-stream',
         '--allow-loopback-in-peer-connection',
       ],

@@ -113,6 +113,9 @@ test('a manager uploads a document from the phone', async ({ page, company }) =>
   await openPath(page, '/documents');
   await getButton(page, 'Upload documents').first().click();
   await attachFiles(page, 'File', CSV_FILE);
+  await page.getByLabel('Name (optional)').fill('Spring/prices');
+  await getButton(page, 'Upload').click();
+  await page.getByText(/^Use up to 100 characters/).waitFor();
   await page.getByLabel('Name (optional)').fill('Spring prices');
   await getButton(page, 'Upload').click();
 

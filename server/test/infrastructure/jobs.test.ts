@@ -73,7 +73,8 @@ describe('job queue', () => {
       create function refuse_deletion() returns trigger language plpgsql as 'begin raise data_exception; end';
       create trigger refuse_deletion before delete on graphile_worker._private_jobs execute function refuse_deletion()
     `.execute(server.runtime.database);
-    onTestFinished(() => sql`drop function refuse_deletion cascade`.execute(server.runtime.database));
+    const cleanup = sql`drop function refuse_deletion cascade; delete from graphile_worker._private_jobs`;
+    onTestFinished(() => cleanup.execute(server.runtime.database));
     const receivedData = startSampleWorker();
     await runAsSystem(company, (context) => enqueueJob(context, sampleJob, { count: 3 }, { runAt: PAST_TIME }));
     await vi.waitFor(() => expect(logLines.join()).toContain('Failed to complete jobs'), { timeout: 15_000 });

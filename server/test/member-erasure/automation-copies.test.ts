@@ -15,7 +15,7 @@ beforeEach(async () => {
   scenario = await createCourseScenario();
   company = scenario.company;
   member = await addTestMember(company, { name: `Rosa ${randomUUID()}` });
-  group = await createTestGroup(company.manager, [company.agent]);
+  group = await createTestGroup(company.manager, [company.agent, company.admin]);
   await assignTestCourse(company, scenario.course, { memberIds: [member.id] });
 });
 
@@ -32,7 +32,7 @@ async function completeCourse(learner) {
 describe('erasing what automations copied from a member', () => {
   it('removes their name from a request about their course', async () => {
     const [category] = await listTestCategories(company.manager);
-    const params = { title: 'Certificate for {{member.name}}', categoryId: category.id, priority: 'low' };
+    const params = { title: 'Certificate', details: 'For {{member.name}}', categoryId: category.id, priority: 'low' };
     const actions = [buildStep('ticket.create', params)];
     await createTestAutomation(company, { trigger: buildStep('enrollment.completed'), actions });
     await completeCourse(member);
@@ -56,7 +56,7 @@ describe('erasing what automations copied from a member', () => {
   });
 
   it("removes their request's title from a group message", async () => {
-    await createPostingAutomation('ticket.created', 'New request: {{ticket.title}}');
+    await createPostingAutomation('ticket.created', 'New request: {{request.title}}');
     const title = randomUUID();
     await createTestTicket(member, { title });
     await runDueJobs();

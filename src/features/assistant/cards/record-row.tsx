@@ -6,6 +6,7 @@ import { Avatar } from '@/components/display/avatar';
 import { IconTile } from '@/components/display/icon-tile';
 import { ListRow, type ListRowProps } from '@/components/lists/list-row';
 import { ChannelAvatar } from '@/domains/conversations/components/channel-avatar';
+import { useDocument } from '@/domains/documents/use-document.hook';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { getCurrentProfile } from '@/domains/session/session.store';
 import type { AssistantCard } from '@/infrastructure/api/generated';
@@ -15,8 +16,9 @@ import { formatDueTime, formatTimeRange } from './card-format';
 import { LEADING_SIZE } from './card-heading';
 
 type RecordCard = Exclude<AssistantCard, { type: 'draft' }>;
+type StoredRecordCard = Exclude<RecordCard, { type: 'document' }>;
 
-function useRowProps(record: RecordCard): ListRowProps {
+function useRowProps(record: StoredRecordCard): ListRowProps {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const navigation = useAppNavigation();
@@ -71,12 +73,6 @@ function useRowProps(record: RecordCard): ListRowProps {
         subtitle: record.detail ?? undefined,
         onPress: () => navigation.navigate('Contact', { contactId: record.id }),
       };
-    case 'document':
-      return {
-        leading: <IconTile icon="document-text" tone="warning" size={LEADING_SIZE} />,
-        title: record.name,
-        onPress: () => navigation.navigate('Document', { documentId: record.id }),
-      };
     case 'follow_up':
     case 'waiting_customer':
       return {
@@ -88,6 +84,26 @@ function useRowProps(record: RecordCard): ListRowProps {
   }
 }
 
-export function RecordRow({ record }: { record: RecordCard }): ReactElement {
+function StoredRecordRow({ record }: { record: StoredRecordCard }): ReactElement {
   return <ListRow {...useRowProps(record)} hasChevron />;
+}
+
+/** Loads the document, so that its name shows only while the member has access. */
+function DocumentRow({ documentId }: { documentId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { data: document, isUnavailable } = useDocument(documentId);
+
+  return (
+    <ListRow
+      leading={<IconTile icon={isUnavailable ? 'lock-closed' : 'document-text'} tone="warning" size={LEADING_SIZE} />}
+      title={isUnavailable ? t('documents.card.unavailableTitle') : (document?.name ?? t('documents.document'))}
+      onPress={() => navigation.navigate('Document', { documentId })}
+      hasChevron
+    />
+  );
+}
+
+export function RecordRow({ record }: { record: RecordCard }): ReactElement {
+  return record.type === 'document' ? <DocumentRow documentId={record.id} /> : <StoredRecordRow record={record} />;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAssistantMessage, buildAssistantStatus, buildEventProposal } from '@test/factories/assistant.factory';
+import { buildDocument } from '@test/factories/document.factory';
 import { buildPage } from '@test/factories/page.factory';
 import { recorder } from '@test/fake-expo-audio';
 import { createErrorResponse, DROPPED_CONNECTION } from '@test/fake-server';
@@ -133,11 +134,21 @@ describe('cards', () => {
     [{ type: 'document', id, name: 'Record' }, 'Document', { documentId: id }],
     [{ type: 'waiting_customer', ...conversation }, 'Conversation', { conversationId: id }],
   ])('opens the record of card %#', async (card, name, params) => {
+    server.respondTo(`GET /documents/${id}`, buildDocument({ id, name: 'Record' }));
     const { navigationActions } = await renderAssistant({ messages: [buildAssistantMessage({ cards: [card] })] });
 
     fireEvent.press(await screen.findByText('Record'));
 
     expect(navigationActions).toMatchObject([{ payload: { name, params } }]);
+  });
+
+  it('hides the name of a document that the member can no longer see', async () => {
+    server.respondTo(`GET /documents/${id}`, createErrorResponse(404, 'not_found'));
+
+    await renderAssistant({ messages: [buildAssistantMessage({ cards: [{ type: 'document', id, name: 'Record' }] })] });
+    await screen.findByText('Document not available');
+
+    expect(screen.queryByText('Record')).toBeNull();
   });
 
   it("inserts a drafted reply after the conversation's existing draft", async () => {

@@ -40,7 +40,7 @@ describe('the upload form', () => {
   });
 
   it('refuses a name with a slash', async () => {
-    fireEvent.changeText(screen.getByLabelText('Name (optional)'), 'Sales/Prices');
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Name (optional)'), 'Sales/Prices'));
     await pressText('Upload');
 
     expect(await screen.findByText(/^Use up to 100 characters/)).toBeOnTheScreen();
