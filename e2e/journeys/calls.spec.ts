@@ -109,7 +109,8 @@ test('three members hold a group call that outlasts its caller', async ({ page, 
   await getButton(jonasPage, 'Join').click();
 
   for (const callPage of [page, danielPage, jonasPage]) {
-    await expectIncomingMedia(callPage, 'audio', 2);
+    // Every fake microphone plays the same beep, which echo cancellation can remove from a peer's audio.
+    await expectIncomingMedia(callPage, 'audioSamples', 2);
     await expectIncomingMedia(callPage, 'video', 2);
     await expect(callPage.getByRole('img', { name: /^Video of / })).toHaveCount(3);
   }

@@ -40,23 +40,25 @@ export function waitUntilConnected(page) {
   return expect(page.getByText(/^Connected · /)).toBeVisible({ timeout: 45_000 });
 }
 
-/** Returns what each open connection has received: decoded video frames, and the energy of its audio. */
+/** Returns what each open connection has received: decoded video frames and audio samples, and audio energy. */
 function readReceivedMedia(page) {
   return page.evaluate(() => {
     const openConnections = window.peerConnections.filter(({ connectionState }) => connectionState !== 'closed');
     return Promise.all(
       openConnections.map(async (connection) => {
         const reports = [...(await connection.getStats()).values()].filter(({ type }) => type === 'inbound-rtp');
+        const audioReport = reports.find(({ kind }) => kind === 'audio');
         return {
           video: reports.find(({ kind }) => kind === 'video')?.framesDecoded ?? 0,
-          audio: reports.find(({ kind }) => kind === 'audio')?.totalAudioEnergy ?? 0,
+          audio: audioReport?.totalAudioEnergy ?? 0,
+          audioSamples: audioReport ? audioReport.totalSamplesReceived - audioReport.concealedSamples : 0,
         };
       }),
     );
   });
 }
 
-/** Waits until new "audio" or "video" arrives from each of `peerCount` peers. */
+/** Waits until new "audio", "audioSamples" or "video" arrives from each of `peerCount` peers. */
 export async function expectIncomingMedia(page, kind, peerCount = 1) {
   const initialTotals = await readReceivedMedia(page);
   const countSendingPeers = async () =>

@@ -25,7 +25,7 @@ export const cardSchema = z
     }),
     z.object({ type: z.literal('course'), id: z.uuid(), title: z.string(), progressPct: z.int32() }),
     z.object({ type: z.literal('contact'), id: z.uuid(), name: z.string(), detail: z.string().nullable() }),
-    z.object({ type: z.literal('document'), id: z.uuid(), name: z.string() }),
+    z.object({ type: z.literal('document'), id: z.uuid() }),
     conversationReferenceSchema.extend({ type: z.literal('follow_up'), dueAt: z.iso.datetime() }),
     conversationReferenceSchema.extend({ type: z.literal('waiting_customer') }),
     conversationReferenceSchema.extend({ type: z.literal('draft'), text: z.string() }),

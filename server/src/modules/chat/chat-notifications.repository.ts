@@ -21,20 +21,24 @@ export interface Recipient {
 
 /** Oldest first. */
 export function selectUnnotifiedMessages(context: Context, thread: ChatThreadRow): Promise<UnnotifiedMessage[]> {
-  return context.database
-    .selectFrom('chatMessages')
-    .select(['id', 'sequence', 'authorId', 'createdAt'])
-    .select([
-      sql<string | null>`(select name from members where members.id = author_id)`.as('authorName'),
-      sql<string>`coalesce(nullif(body, ''), attachments -> 0 ->> 'name', '')`.as('preview'),
-      sql<Mention[]>`mentions`.as('mentions'),
-    ])
-    .where('companyId', '=', context.companyId)
-    .where('threadId', '=', thread.id)
-    .where('sequence', '>', thread.lastNotifiedSequence)
-    .where(sql<boolean>`type not in ('call', 'activity') and deleted_at is null`)
-    .orderBy('sequence')
-    .execute();
+  return (
+    context.database
+      .selectFrom('chatMessages')
+      .select(['id', 'sequence', 'authorId', 'createdAt'])
+      .select([
+        sql<string | null>`(select name from members where members.id = author_id)`.as('authorName'),
+        sql<string>`coalesce(nullif(body, ''), attachments -> 0 ->> 'name', '')`.as('preview'),
+        sql<Mention[]>`mentions`.as('mentions'),
+      ])
+      .where('companyId', '=', context.companyId)
+      .where('threadId', '=', thread.id)
+      .where('sequence', '>', thread.lastNotifiedSequence)
+      // The upper bound lets PostgreSQL reuse one plan.
+      .where('sequence', '<=', thread.lastSequence)
+      .where(sql<boolean>`type not in ('call', 'activity') and deleted_at is null`)
+      .orderBy('sequence')
+      .execute()
+  );
 }
 
 export function selectRecipients(context: Context, threadId: string): Promise<Recipient[]> {

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/overlays/sheet';
 import { showToast } from '@/components/overlays/toast.store';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
+import { ensureNoOngoingCall } from '../../calls/audio-session-guard';
 import { useAppNavigation } from '../../routes/use-app-navigation.hook';
 import { MAX_FILE_COUNT, MAX_FILE_SIZE_BYTES } from '../attachment-file';
 import { formatFileSize } from '../attachment-format';
@@ -48,8 +49,8 @@ export function AttachmentMenu({ draftKey, renderTrigger }: AttachmentMenuProps)
   function selectSource(source: Source): void {
     playSelectionHaptic();
     closeSheet();
-    if (source === 'camera') navigation.navigate('Camera', { draftKey });
-    else startPicking(() => attachFromPicker(source));
+    if (source !== 'camera') startPicking(() => attachFromPicker(source));
+    else if (ensureNoOngoingCall()) navigation.navigate('Camera', { draftKey });
   }
 
   return (

@@ -131,7 +131,7 @@ describe('cards', () => {
     [{ type: 'ticket', id, number: 7, title: 'Record', status: 'new' }, 'Ticket', { ticketId: id }],
     [{ type: 'course', id, title: 'Record', progressPct: 50 }, 'Course', { courseId: id }],
     [{ type: 'contact', id, name: 'Record', detail: null }, 'Contact', { contactId: id }],
-    [{ type: 'document', id, name: 'Record' }, 'Document', { documentId: id }],
+    [{ type: 'document', id }, 'Document', { documentId: id }],
     [{ type: 'waiting_customer', ...conversation }, 'Conversation', { conversationId: id }],
   ])('opens the record of card %#', async (card, name, params) => {
     server.respondTo(`GET /documents/${id}`, buildDocument({ id, name: 'Record' }));
@@ -142,13 +142,12 @@ describe('cards', () => {
     expect(navigationActions).toMatchObject([{ payload: { name, params } }]);
   });
 
-  it('hides the name of a document that the member can no longer see', async () => {
+  it('marks a document that the member can no longer see', async () => {
     server.respondTo(`GET /documents/${id}`, createErrorResponse(404, 'not_found'));
 
-    await renderAssistant({ messages: [buildAssistantMessage({ cards: [{ type: 'document', id, name: 'Record' }] })] });
-    await screen.findByText('Document not available');
+    await renderAssistant({ messages: [buildAssistantMessage({ cards: [{ type: 'document', id }] })] });
 
-    expect(screen.queryByText('Record')).toBeNull();
+    expect(await screen.findByText('Document not available')).toBeOnTheScreen();
   });
 
   it("inserts a drafted reply after the conversation's existing draft", async () => {

@@ -135,7 +135,7 @@ const findDocumentsTool = defineTool({
   inputSchema: z.object({ search: createTextInputSchema(searchTermSchema) }),
   execute: async (context, { search }) => {
     const { items } = await searchDocuments(context, { term: search, limit: LIST_QUERY_LIMIT });
-    return buildListResult(items.map(({ id, name }) => ({ output: { name }, card: { type: 'document', id, name } })));
+    return buildListResult(items.map(({ id, name }) => ({ output: { name }, card: { type: 'document', id } })));
   },
 });
 
