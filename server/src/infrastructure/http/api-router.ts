@@ -39,7 +39,7 @@ export function createApiRouter(runtime: Runtime, routes: Route[]): RequestHandl
   for (const route of routes.toSorted((first, second) => countPathParams(first) - countPathParams(second))) {
     const segment = getFirstSegment(route.path);
     const router = routersBySegment.get(segment) ?? Router();
-    router[route.method](route.path, parseJsonBody, createRouteHandler(runtime, route));
+    router[route.method](route.path, route.body ? [parseJsonBody] : [], createRouteHandler(runtime, route));
     routersBySegment.set(segment, router);
   }
 

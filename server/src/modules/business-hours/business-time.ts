@@ -1,5 +1,7 @@
 import { TZDate } from '@date-fns/tz';
+import { addMinutes } from 'date-fns';
 import { millisecondsInDay, minutesInDay } from 'date-fns/constants';
+import { convertWallClockToTimeMs } from '../../infrastructure/wall-clock.ts';
 import type { BusinessHours } from './business-hours.schemas.ts';
 
 export type BusinessSchedule = Pick<BusinessHours, 'timeZone' | 'isAlwaysOpen' | 'intervals' | 'holidays'>;
@@ -17,7 +19,7 @@ function getCalendarDay(timeZone: string, timeMs: number): Date {
 }
 
 function convertToTimeMs(timeZone: string, day: Date, minuteOfDay: number): number {
-  return new TZDate(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), 0, minuteOfDay, timeZone).getTime();
+  return convertWallClockToTimeMs(timeZone, addMinutes(day, minuteOfDay));
 }
 
 /** Lists a day's open ranges in wall-clock minutes, with the remainder of the previous day's overnight intervals. */

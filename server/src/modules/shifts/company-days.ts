@@ -1,7 +1,7 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { addMinutes } from 'date-fns';
 import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
-import { LRUCache } from 'lru-cache';
+import { convertWallClockToTimeMs } from '../../infrastructure/wall-clock.ts';
 
 /* A `date` is a calendar day as YYYY-MM-DD. Arithmetic on it runs in UTC, where every day has the same length. */
 
@@ -16,9 +16,6 @@ export interface DateRange {
   fromDate: string;
   toDate: string;
 }
-
-// Constructing a TZDate calls Intl several times, and requests ask for the same few days.
-const dayStartsMs = new LRUCache<string, number>({ max: 10_000 });
 
 function formatLocalIsoTime(timeZone: string, time: Date): string {
   return addMinutes(time, tzOffset(timeZone, time)).toISOString();
@@ -59,18 +56,9 @@ export function getWeekRange(date: string): DateRange {
 
 /** `clockTime` is HH:mm. */
 export function convertToInstant(timeZone: string, date: string, clockTime = '00:00'): Date {
-  const time = new Date(`${date}T${clockTime}Z`);
-  const [year, month, day] = [time.getUTCFullYear(), time.getUTCMonth(), time.getUTCDate()];
-  return new Date(new TZDate(year, month, day, time.getUTCHours(), time.getUTCMinutes(), timeZone).getTime());
-}
-
-function getDayStart(timeZone: string, date: string): Date {
-  const key = `${timeZone} ${date}`;
-  const dayStartMs = dayStartsMs.get(key) ?? convertToInstant(timeZone, date).getTime();
-  dayStartsMs.set(key, dayStartMs);
-  return new Date(dayStartMs);
+  return new Date(convertWallClockToTimeMs(timeZone, new Date(`${date}T${clockTime}Z`)));
 }
 
 export function convertToTimeRange(timeZone: string, { fromDate, toDate }: DateRange): TimeRange {
-  return { start: getDayStart(timeZone, fromDate), end: getDayStart(timeZone, addDaysToDate(toDate, 1)) };
+  return { start: convertToInstant(timeZone, fromDate), end: convertToInstant(timeZone, addDaysToDate(toDate, 1)) };
 }

@@ -1,5 +1,6 @@
 import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
 import type { DB, Tickets } from '../../infrastructure/database/schema.generated.ts';
 import type { Attachment } from '../files/files.schemas.ts';
 import type { Pause } from './sla-timer.ts';
@@ -12,10 +13,10 @@ export interface TicketRow extends Omit<Selectable<Tickets>, 'pauses' | 'attachm
   conversationId: string | null;
 }
 
-const linkColumns = [
+const linkColumns = precompileColumns([
   sql<boolean>`exists (select from ticket_links where ticket_id = tickets.id)`.as('isLinked'),
   sql<string | null>`(select conversation_id from ticket_links where ticket_id = tickets.id)`.as('conversationId'),
-];
+]);
 
 function buildTicketQuery(context: Context): SelectQueryBuilder<DB, 'tickets', TicketRow> {
   return context.database
