@@ -62,6 +62,7 @@ describe('the thread list', () => {
   });
 
   it('continues from its cursor', async () => {
+    clock.advanceTime({ minutes: 1 });
     await sendTestChatMessage(admin, await openTestDirectThread(admin, member));
     const { nextCursor } = (await member.client.get('/chat/threads?limit=1')).body;
 
