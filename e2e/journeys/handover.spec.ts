@@ -1,10 +1,12 @@
 import { createConversation, createMemberClient } from '../support/api';
 import { getButton, getVisibleText, interceptApi, openPath, openTab, signIn } from '../support/app';
+import { moveToDaytimeZone } from '../support/attendance';
 import { expect, test } from '../support/fixtures';
 
 let conversation;
 
 test.beforeEach(async ({ page, company }) => {
+  await moveToDaytimeZone(company);
   conversation = await createConversation(company);
   const agent = await createMemberClient(company, 'daniel');
   await agent.patch(conversation.path, { assigneeId: company.members.daniel.id });

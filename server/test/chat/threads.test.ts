@@ -9,6 +9,7 @@ import {
 import { createTestCompany } from '../factories/company.factory.ts';
 import { uploadTestFile } from '../factories/file.factory.ts';
 import { listTablesContaining } from '../support/table-search.ts';
+import { clock } from '../support/test-server.ts';
 
 let admin, manager, agent, member, group, groupPath;
 
@@ -56,6 +57,7 @@ describe('a direct thread', () => {
 describe('the thread list', () => {
   it('starts with the thread that has the latest message', async () => {
     await sendTestChatMessage(admin, await openTestDirectThread(admin, member), { body: 'Earlier' });
+    clock.advanceTime({ minutes: 1 });
     await sendTestChatMessage(agent, group, { body: 'Later' });
 
     expect((await listThreads(member)).map(({ lastMessage }) => lastMessage.text)).toEqual(['Later', 'Earlier']);

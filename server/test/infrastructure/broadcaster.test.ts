@@ -14,7 +14,9 @@ describe('relaying socket events to another instance', () => {
     const secondInstance = await startSecondInstance();
     const socket = await connectSocket(await company.agent.getAccessToken(), secondInstance.url);
     const changes = [];
-    socket.on('resource:changed', (change) => changes.push(change));
+    socket.on('resource:changed', (change) => {
+      if (change.resource === 'contact') changes.push(change);
+    });
 
     await runAsSystem(company, (context) => {
       for (let index = 0; index < eventCount; index += 1) {

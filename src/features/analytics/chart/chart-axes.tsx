@@ -32,7 +32,11 @@ export function ChartAxes({ points, ticks, scale }: ChartAxesProps): ReactElemen
       {ticks.map(({ value, label }) => (
         <Fragment key={value}>
           <Line x1={scale.left} x2={scale.right} y1={scale.getY(value)} y2={scale.getY(value)} stroke={colors.border} />
-          <Text {...textProps} x={scale.left - spacing.sm} y={scale.getY(value) + FONT_SIZE / 3} textAnchor="end">
+          <Text
+            {...textProps}
+            transform={`translate(${scale.left - spacing.sm} ${scale.getY(value) + FONT_SIZE / 3})`}
+            textAnchor="end"
+          >
             {label}
           </Text>
         </Fragment>
@@ -43,8 +47,7 @@ export function ChartAxes({ points, ticks, scale }: ChartAxesProps): ReactElemen
             <Text
               {...textProps}
               key={date}
-              x={scale.getX(index)}
-              y={scale.bottom + spacing.sm + FONT_SIZE}
+              transform={`translate(${scale.getX(index)} ${scale.bottom + spacing.sm + FONT_SIZE})`}
               textAnchor="middle"
             >
               {formatDay(parseISO(date))}
