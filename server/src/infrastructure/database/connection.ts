@@ -19,6 +19,8 @@ export function createPool(databaseUrl: string, maxConnections: number, logger: 
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Compiling a query and starting parallel workers take longer than they save on queries of this size.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
   });
 
   function logConnectionError(error: Error): void {

@@ -71,7 +71,8 @@ function buildFilterCondition(context: RequestContext, listFilter: ListFilter): 
     case 'raised':
       return sql`${hasStatus} and raised_by = ${context.actor.id}`;
     case 'overdue':
-      return sql`${hasStatus} and ${isOpen} and due_at <= ${context.clock.now()}`;
+      // The subquery hides the time, for which PostgreSQL would replan every execution.
+      return sql`${hasStatus} and ${isOpen} and due_at <= (select ${context.clock.now()}::timestamptz)`;
   }
 }
 
@@ -84,19 +85,28 @@ export function selectTicketPage(context: RequestContext, query: TicketQuery): P
   const { categoryId, priority, assigneeId, cursor, limit } = query;
   const { sortKey, direction, cursorOperator, getCursor } = SORT_ORDERS[getSortName(query)];
 
-  let pageQuery = buildTicketViewQuery(context)
+  // Selecting the page's ids first lets PostgreSQL filter within a covering index.
+  let idQuery = context.database
+    .selectFrom('tickets')
+    .select('id')
+    .where('companyId', '=', context.companyId)
     .where(buildListScope(context))
     .where(buildFilterCondition(context, query))
     .orderBy(sortKey, direction)
-    .orderBy('id', direction);
-  if (categoryId) pageQuery = pageQuery.where('categoryId', '=', categoryId);
-  if (priority) pageQuery = pageQuery.where('priority', '=', priority);
-  if (assigneeId) pageQuery = pageQuery.where('assigneeId', '=', assigneeId);
+    .orderBy('id', direction)
+    .limit(sql.lit(limit + 1));
+  if (categoryId) idQuery = idQuery.where('categoryId', '=', categoryId);
+  if (priority) idQuery = idQuery.where('priority', '=', priority);
+  if (assigneeId) idQuery = idQuery.where('assigneeId', '=', assigneeId);
   if (cursor) {
     const [time, id] = decodeCursor(cursor, timeCursorSchema);
-    pageQuery = pageQuery.where(sql`(${sortKey}, id)`, cursorOperator, sql`(${time}, ${id})`);
+    idQuery = idQuery.where(sql`(${sortKey}, id)`, cursorOperator, sql`(${time}, ${id})`);
   }
-  return selectJsonPage(context, pageQuery.limit(sql.lit(limit + 1)), limit, getCursor);
+  const pageQuery = buildTicketViewQuery(context)
+    .where(sql<boolean>`id = any(array${idQuery})`)
+    .orderBy(sortKey, direction)
+    .orderBy('id', direction);
+  return selectJsonPage(context, pageQuery, limit, getCursor);
 }
 
 export function selectTicketCounts(context: RequestContext): Promise<TicketCounts> {

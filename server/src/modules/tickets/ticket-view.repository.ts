@@ -1,5 +1,6 @@
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
+import { hideJoinedTables } from '../../infrastructure/database/hide-joined-tables.ts';
 import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { hasManagerRights } from './tickets.policy.ts';
@@ -43,12 +44,15 @@ function buildUnreadCommentCount({ actor }: RequestContext): RawBuilder<number> 
 }
 
 /** The raiser and the assignee follow every change. Other managers follow only the arrival of unassigned tickets. */
-export function buildUnreadCondition(context: RequestContext): RawBuilder<boolean> {
+export function buildUnreadCondition(
+  context: RequestContext,
+  unreadCommentCount = buildUnreadCommentCount(context),
+): RawBuilder<boolean> {
   const hasUnseenChange = sql`(
     select has_unseen_change from ticket_reads where ticket_id = tickets.id and member_id = ${context.actor.id}
   )`;
   return sql`case
-    when ${buildParticipantCondition(context)} then ${hasUnseenChange} is true or ${buildUnreadCommentCount(context)} > 0
+    when ${buildParticipantCondition(context)} then ${hasUnseenChange} is true or ${unreadCommentCount} > 0
     when tickets.status = 'new' and tickets.assignee_id is null then ${hasUnseenChange} is null
     else false
   end`;
@@ -57,12 +61,17 @@ export function buildUnreadCondition(context: RequestContext): RawBuilder<boolea
 /** Selects the company's tickets with the actor's own read state. The caller restricts them to visible ones. */
 export function buildTicketViewQuery(context: RequestContext): SelectQueryBuilder<DB, 'tickets', Ticket> {
   const isParticipant = buildParticipantCondition(context);
-  const unreadCount = sql<number>`case when ${isParticipant} then ${buildUnreadCommentCount(context)} else 0 end`;
-  return context.database
-    .selectFrom('tickets')
+  // OFFSET 0 keeps the subquery from being inlined, which would count the comments once per use.
+  const unreadState = sql`lateral (
+    select case when ${isParticipant} then ${buildUnreadCommentCount(context)} else 0 end as comment_count offset 0
+  )`;
+  const unreadCount = sql<number>`unread.comment_count`;
+  const query = context.database
+    .selectFrom(['tickets', unreadState.as('unread')])
     .select(ticketColumns)
-    .select([unreadCount.as('unreadCount'), buildUnreadCondition(context).as('isUnread')])
+    .select([unreadCount.as('unreadCount'), buildUnreadCondition(context, unreadCount).as('isUnread')])
     .where('companyId', '=', context.companyId);
+  return hideJoinedTables<'tickets', Ticket>(query);
 }
 
 export function selectTicketView(
