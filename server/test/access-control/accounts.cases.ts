@@ -3,6 +3,7 @@ import { runAsSystem } from '../factories/company.factory.ts';
 
 export const accessCases = {
   getHealth: 'public',
+  getLiveness: 'public',
   logIn: 'public',
   logOut: 'public',
   refreshSession: 'public',

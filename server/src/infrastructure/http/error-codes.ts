@@ -94,6 +94,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   proposal_decided: 409,
   rate_limited: 429,
   internal_error: 500,
+  service_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
