@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { type Config, type Environment, loadEnvironment, parseConfig } from '../src/infrastructure/config.ts';
 
 /** The settings that production must be given, with values for a developer's machine. */
@@ -13,6 +14,16 @@ export function getDevEnvironment(overrides: Environment = {}): Environment {
     LOG_LEVEL: 'warn',
     ...environment,
   };
+}
+
+/** The dev settings, changed so that the production entry point accepts them on a developer's machine. */
+export function getProductionEnvironment(overrides: Environment = {}): Environment {
+  return getDevEnvironment({
+    PUBLIC_URL: 'https://kontor.example',
+    TOKEN_SECRET: createHash('sha256').update('TOKEN_SECRET').digest('hex'),
+    ENCRYPTION_SECRET: createHash('sha256').update('ENCRYPTION_SECRET').digest('hex'),
+    ...overrides,
+  });
 }
 
 export function loadDevConfig(overrides: Environment = {}): Config {

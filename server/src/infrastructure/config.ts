@@ -5,6 +5,9 @@ import { StartupError } from './startup-error.ts';
 
 export const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const secretSchema = z.string().min(32);
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 const rateLimitSchema = z.coerce.number().int().positive();
 
 /** Parses a comma-separated list of ICE server URLs, such as `turn:relay.example.com:3478?transport=udp`. */
@@ -18,30 +21,37 @@ function createIceUrlsSchema(scheme: 'stun' | 'turn'): z.ZodType<string[]> {
 
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
-  TOKEN_SECRET: z.string().min(32),
-  ENCRYPTION_SECRET: z.string().min(32),
+  PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
+  TOKEN_SECRET: secretSchema,
+  ENCRYPTION_SECRET: secretSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().includes('@').optional(),
   ALLOW_SIGN_UP: z.stringbool().default(true),
   ALLOW_PRIVATE_ADDRESSES: z.stringbool().default(false),
-  WHATSAPP_API_URL: z.url({ protocol: /^https?$/ }).default('https://graph.facebook.com/v24.0'),
+  WHATSAPP_API_URL: httpUrlSchema.default('https://graph.facebook.com/v24.0'),
   STUN_URLS: createIceUrlsSchema('stun').optional(),
   TURN_URLS: createIceUrlsSchema('turn').optional(),
-  TURN_SECRET: z.string().min(32).optional(),
-  LANGUAGE_MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
-  LANGUAGE_MODEL_NAME: z.string().min(1).optional(),
-  LANGUAGE_MODEL_API_KEY: z.string().min(1).optional(),
-  SPEECH_MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
-  SPEECH_MODEL_NAME: z.string().min(1).default('whisper-1'),
-  SPEECH_MODEL_API_KEY: z.string().min(1).optional(),
+  TURN_SECRET: secretSchema.optional(),
+  LANGUAGE_MODEL_URL: httpUrlSchema.optional(),
+  LANGUAGE_MODEL_NAME: z.string().optional(),
+  LANGUAGE_MODEL_API_KEY: z.string().optional(),
+  SPEECH_MODEL_URL: httpUrlSchema.optional(),
+  SPEECH_MODEL_NAME: z.string().default('whisper-1'),
+  SPEECH_MODEL_API_KEY: z.string().optional(),
   MODEL_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(300).default(120),
   HOST: z.string().default('localhost'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PORT: portSchema.default(4000),
+  METRICS_HOST: z.string().default('localhost'),
+  METRICS_PORT: portSchema.optional(),
   RUN_JOBS: z.stringbool().default(true),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-  STORAGE_DIRECTORY: z.string().min(1).default(path.join(SERVER_DIRECTORY, 'storage')),
+  STORAGE_DIRECTORY: z.string().default(path.join(SERVER_DIRECTORY, 'storage')),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: httpUrlSchema.optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   LOGIN_ATTEMPTS_PER_ACCOUNT: rateLimitSchema.default(10),
   LOGIN_ATTEMPTS_PER_ADDRESS: rateLimitSchema.default(1000),
   EMAIL_LINKS_PER_ACCOUNT: rateLimitSchema.default(5),
@@ -66,7 +76,9 @@ export function loadEnvironment(): Environment {
 }
 
 export function parseConfig(environment: Environment): Config {
-  const result = configSchema.safeParse(environment);
+  // An empty HOST would listen on every interface, and an empty PORT would be coerced to 0.
+  const nonEmptyVariables = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = configSchema.safeParse(Object.fromEntries(nonEmptyVariables));
   if (!result.success) throw new StartupError(`Invalid configuration:\n${z.prettifyError(result.error)}`);
   if (result.data.TURN_URLS && !result.data.TURN_SECRET) throw new StartupError('TURN_URLS requires TURN_SECRET.');
   return result.data;

@@ -11,7 +11,7 @@ const mailServerSchema = z
     port: z.int32().min(1).max(65_535),
     security: z
       .enum(['tls', 'starttls', 'none'])
-      .meta({ description: '`none` works only where the operator allows private addresses.' }),
+      .meta({ description: '`none` works only for a loopback host, where the operator allows private addresses.' }),
     username: z.string().trim().max(254).meta({ description: 'Empty for an SMTP relay that needs no login.' }),
   })
   .meta({ id: 'MailServer' });

@@ -1,5 +1,5 @@
 import { isIP } from 'node:net';
-import { PrivateAddressError, resolveAllowedAddress } from '../../infrastructure/address-guard.ts';
+import { isLoopbackHost, PrivateAddressError, resolveAllowedAddress } from '../../infrastructure/address-guard.ts';
 import type { Config } from '../../infrastructure/config.ts';
 import { decryptCredentials } from '../channels/channel-credentials.ts';
 import { ChannelFaultError, TemporaryChannelError } from '../channels/channel-errors.ts';
@@ -32,7 +32,7 @@ export async function resolveMailEndpoint(
   if (!server) throw new ChannelFaultError('invalid_settings');
 
   const host = await resolveHost(config, server.host);
-  if (server.security === 'none' && !config.ALLOW_PRIVATE_ADDRESSES) throw new ChannelFaultError('insecure_connection');
+  if (server.security === 'none' && !isLoopbackHost(host)) throw new ChannelFaultError('insecure_connection');
 
   const credentials = await decryptCredentials(config, channel, emailCredentialsSchema);
   return {

@@ -97,4 +97,5 @@ export const en = {
   proposal_decided: 'You’ve already confirmed or dismissed this.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   internal_error: 'Something went wrong on our side. Please try again.',
+  service_unavailable: 'Kontor is unavailable right now. Try again in a moment.',
 } as const satisfies Record<RequestErrorCode, string>;

@@ -98,4 +98,5 @@ export const es: TranslationOf<typeof en> = {
   proposal_decided: 'Ya lo confirmaste o descartaste.',
   rate_limited: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
   internal_error: 'Algo falló de nuestro lado. Inténtalo de nuevo.',
+  service_unavailable: 'Kontor no está disponible ahora. Inténtalo de nuevo en un momento.',
 };
