@@ -119,6 +119,14 @@ describe('hours worked', () => {
     ]);
   });
 
+  it('orders the breakdown by minutes, not by session count', async () => {
+    await createTestSession(company.manager, '2027-01-11T08:00', '2027-01-11T18:00');
+
+    const groups = await listTestGroups(company, 'hours_worked', 'member');
+
+    expect(groups.map(([, minutes]) => minutes)).toEqual([600, 540, 90]);
+  });
+
   it('counts a member in each of their teams', async () => {
     const { admin, agent, member } = company;
     await admin.client.post('/teams', { id: randomUUID(), name: 'Workshop', memberIds: [member.id, agent.id] });

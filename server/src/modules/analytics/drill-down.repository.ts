@@ -11,7 +11,7 @@ import {
   type RecordQuery,
   UNGROUPED_ID,
 } from './analytics.schemas.ts';
-import type { MetricSource, SqlFragment } from './metric-source.repository.ts';
+import { AGGREGATES, type MetricSource, type SqlFragment } from './metric-source.repository.ts';
 import type { Period } from './period.ts';
 
 const groupCursorSchema = z.tuple([z.int32(), z.string()]);
@@ -32,7 +32,7 @@ function buildSampleTable(samples: SqlFragment, dimension: MetricDimension | und
     : sql`(${samples}) samples`;
 }
 
-/** The groups with the most records come first. */
+/** Largest first: by value for a metric that is a sum, and otherwise by record count. */
 export async function selectGroupPage(
   context: Context,
   source: MetricSource,
@@ -41,8 +41,10 @@ export async function selectGroupPage(
 ): Promise<Page<MetricGroup>> {
   const { column, labels } = DIMENSIONS[dimension];
   const groupId = sql`coalesce(group_id::text, ${sql.lit(UNGROUPED_ID)})`;
+  const isSum = source.aggregate === AGGREGATES.sum;
+  const sortKey = isSum ? sql`value` : sql`record_count`;
   const isAfterCursor = cursor
-    ? sql`(record_count, ${groupId}) < (${sql.join(decodeCursor(cursor, groupCursorSchema))})`
+    ? sql`(${sortKey}, ${groupId}) < (${sql.join(decodeCursor(cursor, groupCursorSchema))})`
     : sql`true`;
 
   const { rows } = await sql<MetricGroup>`
@@ -54,10 +56,10 @@ export async function selectGroupPage(
     ) totals
     left join (${labels} where company_id = ${context.companyId}) labels (group_id, name, channel) using (group_id)
     where ${isAfterCursor}
-    order by record_count desc, id desc
+    order by ${sortKey} desc, id desc
     limit ${limit + 1}
   `.execute(context.database);
-  return createPage(rows, limit, ({ recordCount, id }) => [recordCount, id]);
+  return createPage(rows, limit, ({ value, recordCount, id }) => [isSum ? value : recordCount, id]);
 }
 
 /** Newest first. */
