@@ -319,6 +319,17 @@ describe('ticket actions', () => {
       link: { excerpt: 'From Tom Becker' },
     });
   });
+
+  it('names the automation as the raiser of a ticket that it creates', async () => {
+    const [{ id: categoryId }] = await listTestCategories(agent);
+    const actions = [buildStep('ticket.create', { title: 'Complaint', categoryId, priority: 'high' })];
+    await createTestAutomation(company, { name: 'Escalate complaints', actions });
+    await createTestConversation(company);
+
+    const [{ id }] = (await getRecord('/tickets')).items;
+
+    expect(await getRecord(`/tickets/${id}`)).toMatchObject({ raisedBy: null, raiserName: 'Escalate complaints' });
+  });
 });
 
 it('notifies managers on a schedule', async () => {

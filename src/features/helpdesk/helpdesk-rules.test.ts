@@ -3,6 +3,7 @@ import { buildPage } from '@test/factories/page.factory';
 import { buildTicket, buildTicketComment, buildTicketDeadline } from '@test/factories/ticket.factory';
 import '@test/test-session';
 import { getDeadlineStatus, getNextDeadlineStatus } from './deadline-status';
+import { listReachedStatuses } from './detail/reached-statuses';
 import { buildThreadItems, findFirstUnreadId } from './thread/thread-items';
 
 const NOW = new Date('2027-01-12T09:00:00Z');
@@ -29,6 +30,21 @@ describe('deadline labels', () => {
     [{ dueAt: getTime(-5) }, 'closed', 'Timer stopped'],
   ])('%j in the status %s is "%s"', (deadline, status, expected) => {
     expect(getDeadlineStatus(t, buildTicketDeadline(deadline), status, NOW).label).toBe(expected);
+  });
+});
+
+describe('listReachedStatuses', () => {
+  function listStatusesAfter(history) {
+    const activities = history.map((status) => ({ type: 'status_changed', data: { status } }));
+    return listReachedStatuses(history.at(-1), activities);
+  }
+
+  it.each([
+    { history: ['closed'], expected: ['new', 'closed'] },
+    { history: ['in_progress', 'resolved', 'closed'], expected: ['new', 'in_progress', 'resolved', 'closed'] },
+    { history: ['resolved', 'in_progress'], expected: ['new', 'in_progress'] },
+  ])('returns $expected after $history', ({ history, expected }) => {
+    expect(listStatusesAfter(history)).toEqual(expected);
   });
 });
 

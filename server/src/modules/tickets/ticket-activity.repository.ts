@@ -40,3 +40,15 @@ export async function selectTicketActivityPage(
     .execute();
   return createPage(rows, limit, ({ id }) => [id]);
 }
+
+/** The current name of the automation that raised the ticket. Null once that automation is deleted. */
+export async function selectRaisingAutomationName(context: Context, ticketId: string): Promise<string | null> {
+  const event = await context.database
+    .selectFrom('domainEvents')
+    .select(domainEventActorName.as('actorName'))
+    .where('companyId', '=', context.companyId)
+    .where('entityId', '=', ticketId)
+    .where('type', '=', 'ticket.created')
+    .executeTakeFirst();
+  return event?.actorName ?? null;
+}

@@ -1,4 +1,5 @@
 import type { RequestContext } from '../../infrastructure/context.ts';
+import { selectRaisingAutomationName } from './ticket-activity.repository.ts';
 import { getTicketLink } from './ticket-links.service.ts';
 import { getReopenWindowEnd, listAllowedTransitions } from './ticket-transitions.ts';
 import { selectTicketView } from './ticket-view.repository.ts';
@@ -17,6 +18,7 @@ async function findRelatedTicket(context: RequestContext, ticketId: string | nul
 export async function buildTicketDetail(context: RequestContext, ticket: TicketRow): Promise<TicketDetail> {
   return {
     ...(await selectTicketView(context, ticket.id)),
+    ...(ticket.raisedBy === null && { raiserName: await selectRaisingAutomationName(context, ticket.id) }),
     description: ticket.description,
     attachments: ticket.attachments,
     firstResponse: {

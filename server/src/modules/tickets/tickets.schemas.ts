@@ -76,6 +76,7 @@ export const ticketReadStateSchema = z
 
 export const ticketDetailSchema = ticketSchema
   .extend({
+    raiserName: z.string().nullable().meta({ description: "The member's name, or else the automation's." }),
     description: z.string(),
     attachments: z.array(attachmentSchema),
     firstResponse: deadlineSchema,

@@ -84,7 +84,7 @@ export function TicketSummary({ ticket, onOpenSheet }: TicketControlProps): Reac
         <AppText variant={ticket.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'} selectable>
           {ticket.title}
         </AppText>
-        <StatusProgress status={ticket.status} />
+        <StatusProgress ticket={ticket} />
       </Column>
       {isEditable ? <FieldChips ticket={ticket} onOpenSheet={onOpenSheet} /> : <FieldPills ticket={ticket} />}
     </Column>

@@ -136,6 +136,20 @@ it('offers a linked request on a closed ticket', async () => {
   ]);
 });
 
+it('addresses no comment to the automation that raised the ticket', async () => {
+  await renderTicket({ raisedBy: null, raiserName: 'Escalate complaints' });
+
+  await screen.findByText('Escalate complaints');
+
+  expect(screen.queryByText(/^Comment to/)).toBeNull();
+});
+
+it("does not shorten an erased member's name", async () => {
+  await renderTicket({ raiserName: 'Deleted member' });
+
+  expect(await screen.findByText('Comment to Deleted member')).toBeOnTheScreen();
+});
+
 it('explains a ticket that the member cannot see', async () => {
   await renderScreen(TicketScreen, { params: { ticketId: TICKET_ID } });
 

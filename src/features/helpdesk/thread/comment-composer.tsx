@@ -23,15 +23,16 @@ function canReadComments(member: Member, ticket: TicketDetail, visibility: Comme
 }
 
 export function CommentComposer({ ticket, onSend }: { ticket: TicketDetail; onSend: () => void }): ReactElement {
-  const { id: ticketId, canManage, raiserName } = ticket;
+  const { id: ticketId, canManage } = ticket;
+  const recipientName = ticket.raisedBy === null ? null : ticket.raiserName;
   const { t } = useTranslation();
   const styles = useStyles();
   const isRaiser = useProfile().member.id === ticket.raisedBy;
   const [selectedVisibility, setSelectedVisibility] = useState<CommentVisibility>('public');
   const visibility = canManage ? selectedVisibility : 'public';
   const publicLabel =
-    raiserName && !isRaiser
-      ? t('helpdesk.comments.publicTo', { name: getFirstName(raiserName) })
+    recipientName && !isRaiser
+      ? t('helpdesk.comments.publicTo', { name: getFirstName(recipientName) })
       : t('helpdesk.comments.public');
 
   function queueComment(body: string, files: LocalFile[]): Promise<void> {
@@ -49,7 +50,7 @@ export function CommentComposer({ ticket, onSend }: { ticket: TicketDetail; onSe
       renderHeader={(input) => (
         <>
           <MentionSuggestions input={input} canBeMentioned={(member) => canReadComments(member, ticket, visibility)} />
-          {canManage && <CannedResponseSuggestions input={input} recipient={{ name: raiserName ?? '' }} />}
+          {canManage && <CannedResponseSuggestions input={input} recipient={{ name: recipientName ?? '' }} />}
           {canManage && (
             <View style={styles.visibilitySwitch}>
               <SegmentedControl<CommentVisibility>
