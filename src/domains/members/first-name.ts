@@ -1,3 +1,6 @@
+import { t } from 'i18next';
+
+/** An erased member's placeholder has no first name, and is returned whole. */
 export function getFirstName(fullName: string): string {
-  return fullName.replace(/\s.*/s, '');
+  return fullName === t('account.erasedMember') ? fullName : fullName.replace(/\s.*/s, '');
 }

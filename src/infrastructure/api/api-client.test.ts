@@ -1,9 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
+import { changeLanguage } from 'i18next';
 import { buildProfile } from '@test/factories/member.factory';
+import { buildTicket } from '@test/factories/ticket.factory';
 import { createErrorResponse } from '@test/fake-server';
 import { server, startTestSession } from '@test/test-session';
 import { useSessionStore } from '@/domains/session/session.store';
-import { getProfile } from './generated';
+import { getProfile, getTicket } from './generated';
 
 const renewedTokens = { accessToken: 'access-2', refreshToken: 'refresh-2' };
 
@@ -42,6 +44,20 @@ describe('API client', () => {
     server.respondTo('GET /me', { member: null });
 
     await expect(getProfile()).rejects.toMatchObject({ name: 'ZodError' });
+  });
+
+  it.each([
+    { propertyName: 'raiserName', value: 'Deleted member', expected: 'Miembro eliminado' },
+    { propertyName: 'title', value: 'Deleted request', expected: 'Solicitud eliminada' },
+    { propertyName: 'description', value: 'Deleted member', expected: 'Deleted member' },
+  ])('returns the $propertyName "$value" as "$expected" in Spanish', async ({ propertyName, value, expected }) => {
+    const ticket = buildTicket({ [propertyName]: value });
+    server.respondTo(`GET /tickets/${ticket.id}`, ticket);
+    await changeLanguage('es');
+
+    const { data } = await getTicket({ path: { ticketId: ticket.id } });
+
+    expect(data[propertyName]).toBe(expected);
   });
 });
 

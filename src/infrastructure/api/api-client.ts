@@ -1,4 +1,5 @@
 import axios, { type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import { translateErasurePlaceholders } from '../i18n/erasure-placeholders';
 import { client } from './generated/client.gen';
 import { parseRequestError } from './request-error';
 import { getTokenSession, type TokenSession } from './token-session';
@@ -36,7 +37,12 @@ function sendApiRequest(config: InternalAxiosRequestConfig): Promise<AxiosRespon
 }
 
 export function configureApiClient(apiUrl: string): void {
-  client.setConfig({ baseURL: apiUrl.replace(/\/+$/, ''), timeout: REQUEST_TIMEOUT_MS, adapter: sendApiRequest });
+  client.setConfig({
+    baseURL: apiUrl.replace(/\/+$/, ''),
+    timeout: REQUEST_TIMEOUT_MS,
+    adapter: sendApiRequest,
+    responseTransformer: (data) => Promise.resolve(translateErasurePlaceholders(data)),
+  });
 }
 
 export function getApiUrl(): string {

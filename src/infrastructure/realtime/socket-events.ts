@@ -1,5 +1,6 @@
 import type { ServerSocketEvents } from '../api/generated';
 import { zServerSocketEvents } from '../api/generated/zod.gen';
+import { translateErasurePlaceholders } from '../i18n/erasure-placeholders';
 import type { Cleanup } from '../session-service';
 
 /** The server's events, plus `connect`, which fires on every connection and reconnection. */
@@ -30,5 +31,5 @@ function isServerEventName(eventName: string): eventName is keyof ServerSocketEv
 export function dispatchServerEvent(eventName: string, payload: unknown): void {
   if (!isServerEventName(eventName)) return;
   const result = zServerSocketEvents.shape[eventName].safeParse(payload);
-  if (result.success) notifySubscribers(eventName, result.data);
+  if (result.success) notifySubscribers(eventName, translateErasurePlaceholders(result.data));
 }

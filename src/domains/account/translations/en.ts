@@ -5,6 +5,7 @@ export const en = {
   shortPassword: 'Use at least {{minLength}} characters',
   browserUnavailable: 'Couldn’t open a browser. Go to {{url}}',
   name: 'Your name',
+  erasedMember: 'Deleted member',
   unlockWith: {
     face_id: 'Unlock with Face ID',
     touch_id: 'Unlock with Touch ID',

@@ -8,6 +8,7 @@ export const es: TranslationOf<typeof en> = {
   shortPassword: 'Usa al menos {{minLength}} caracteres',
   browserUnavailable: 'No se pudo abrir el navegador. Ve a {{url}}',
   name: 'Tu nombre',
+  erasedMember: 'Miembro eliminado',
   unlockWith: {
     face_id: 'Desbloquear con Face ID',
     touch_id: 'Desbloquear con Touch ID',

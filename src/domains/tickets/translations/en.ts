@@ -1,6 +1,7 @@
 export const en = {
   name: 'Request',
   numbered: 'Request #{{number}}',
+  erasedTitle: 'Deleted request',
   raise: 'Raise a request',
   search: 'Search requests',
   noMatches: 'No matching requests',

@@ -4,6 +4,7 @@ import type { en } from './en';
 export const es: TranslationOf<typeof en> = {
   name: 'Solicitud',
   numbered: 'Solicitud #{{number}}',
+  erasedTitle: 'Solicitud eliminada',
   raise: 'Crear una solicitud',
   search: 'Buscar solicitudes',
   noMatches: 'Ninguna solicitud coincide',

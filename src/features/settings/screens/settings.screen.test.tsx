@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { z } from 'zod';
 import { renderScreen } from '@test/render-screen';
 import { setOnline } from '@test/test-session';
+import { formatTimeZoneCity } from '@/infrastructure/i18n/time-zones';
 import { createOutboxService, enqueueOutboxEntry } from '@/infrastructure/outbox/outbox.service';
 import { SettingsScreen } from './settings.screen';
 
@@ -13,6 +14,15 @@ describe('SettingsScreen', () => {
     fireEvent.press(await screen.findByText('Español'));
 
     expect(await screen.findByText('Ajustes')).toBeOnTheScreen();
+  });
+
+  it("applies the language to a time zone's city", async () => {
+    await renderScreen(SettingsScreen);
+    fireEvent.press(screen.getByText('Language'));
+
+    fireEvent.press(await screen.findByText('Español'));
+
+    expect(formatTimeZoneCity('America/New_York')).toBe('Nueva York');
   });
 
   it('changes the theme', async () => {

@@ -71,7 +71,7 @@ export const es: TranslationOf<typeof en> = {
     },
     kept: {
       title: 'Qué conserva la empresa',
-      description: 'Tus respuestas a clientes, notas y documentos compartidos, sin tu nombre como autor.',
+      description: 'Tus respuestas a clientes, notas y documentos compartidos, a nombre de «Miembro eliminado».',
     },
     signedOut: {
       title: 'Al solicitarlo',
