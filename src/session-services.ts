@@ -1,13 +1,13 @@
 import { appLockService } from '@/domains/account/app-lock.service';
 import { attachmentsService } from '@/domains/attachments/attachments-session.service';
 import { callsService } from '@/domains/calls/calls-session.service';
+import { chatMessageOutboxKind } from '@/domains/chat/chat-outbox';
 import { memberPhotosService } from '@/domains/members/member-photos.service';
 import { draftsService } from '@/domains/messaging/drafts.store';
 import { noteOutboxKind } from '@/domains/notes/notes.service';
 import { profileSyncService } from '@/domains/session/profile-sync.service';
-import { offlineCopiesService } from '@/features/documents/offline-copies.service';
+import { documentRevalidationService } from '@/features/documents/document-revalidation.service';
 import { ticketCommentOutboxKind } from '@/features/helpdesk/thread/comments.service';
-import { chatMessageOutboxKind } from '@/features/chat/chat-messages.service';
 import { chatRealtimeService } from '@/features/chat/chat-realtime.service';
 import { inboxRealtimeService } from '@/features/inbox/inbox-realtime.service';
 import { replyOutboxKind } from '@/features/inbox/replies.service';
@@ -35,7 +35,7 @@ export const sessionServices: SessionService[] = [
   draftsService,
   createOutboxService(outboxKinds),
   attachmentsService,
-  offlineCopiesService,
+  documentRevalidationService,
   profileSyncService,
   memberPhotosService,
   deviceDescriptionService,

@@ -76,7 +76,7 @@ test('a chat card stops naming a document when its reader loses access', async (
   await getButton(page, 'Share Logo.png').click();
   await getButton(page, 'Send to a chat').click();
   await page.getByRole('button', { name: 'Jonas Meyer' }).click();
-  await expect(getVisibleText(page, 'Sent to Jonas Meyer')).toBeVisible();
+  await expect(getVisibleText(page, 'Sending to Jonas Meyer')).toBeVisible();
 
   const readerPage = await openDevice();
   await signIn(readerPage, company, 'jonas');

@@ -6,6 +6,7 @@ import { ConfirmationHost } from '@/components/overlays/confirmation-host';
 import { ToastHost } from '@/components/overlays/toast-host';
 import { useSessionStore } from '@/domains/session/session.store';
 import { CallHost } from '@/features/calls/components/call-host';
+import { ChatFailureNotifier } from '@/features/chat/chat-failure-notifier';
 import { ReplyFailureNotifier } from '@/features/inbox/components/reply-failure-notifier';
 import { LockGate } from '@/features/lock/components/lock-gate';
 import { createLinkingOptions } from './linking';
@@ -31,6 +32,7 @@ export function AppNavigation(): ReactElement {
       </CallHost>
       <ToastHost />
       <ReplyFailureNotifier />
+      <ChatFailureNotifier />
     </NavigationContainer>
   );
 }

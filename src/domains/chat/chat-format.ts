@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { formatAudioTime, formatMessagePreview } from '@/domains/attachments/attachment-format';
 import { formatCallPreview } from '@/domains/calls/call-summary';
 import type { ChatMessagePreview, ChatThreadIdentity } from '@/infrastructure/api/generated';
+import type { ChatOutboxEntry } from './chat-outbox';
 
 export function getThreadTitle({ name, peer }: ChatThreadIdentity): string {
   return name ?? peer?.name ?? '';
@@ -16,4 +17,8 @@ export function formatChatPreview(t: TFunction, preview: ChatMessagePreview): st
   if (details.call) return formatCallPreview(t, details.call);
   if (type === 'voice') return formatMessagePreview(t, text || formatAudioTime(durationSec ?? 0), 'audio');
   return formatMessagePreview(t, text, type === 'image' || type === 'file' ? type : null);
+}
+
+export function formatUnsentPreview(t: TFunction, { payload, files }: ChatOutboxEntry): string {
+  return payload.documentId ? t('documents.document') : formatMessagePreview(t, payload.body, files[0]?.kind);
 }

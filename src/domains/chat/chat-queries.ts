@@ -9,7 +9,7 @@ import {
 import { zChatCounts, zChatThread, zChatThreadDetail } from '@/infrastructure/api/generated/zod.gen';
 import { definePaginatedQuery, type PaginatedQuery } from '@/infrastructure/cache/paginated-query';
 import type { Query } from '@/infrastructure/cache/query';
-import { getQueryController } from '@/infrastructure/cache/query-registry';
+import { findQueryController, getQueryController } from '@/infrastructure/cache/query-registry';
 
 export const chatCountsQuery: Query<ChatCounts> = {
   key: 'chat-counts',
@@ -39,4 +39,9 @@ export function createChatThreadQuery(threadId: string): Query<ChatThreadDetail>
 
 export function listCachedThreads(): ChatThread[] {
   return getQueryController(createChatListQuery()).getData()?.items ?? [];
+}
+
+export function findCachedThread(threadId: string): ChatThread | undefined {
+  const threadDetail = findQueryController(createChatThreadQuery(threadId))?.getData();
+  return threadDetail ?? listCachedThreads().find(({ id }) => id === threadId);
 }

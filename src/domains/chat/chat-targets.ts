@@ -4,6 +4,7 @@ import { type ChatThreadIdentity, type Member, openDirectThread } from '@/infras
 import { runMutation } from '@/infrastructure/cache/optimistic-mutation';
 import { type QueryResult, useQuery } from '@/infrastructure/cache/use-query.hook';
 import { matchesSearchText } from '@/infrastructure/i18n/search-text';
+import { getThreadTitle } from './chat-format';
 import { createChatListQuery, listCachedThreads } from './chat-queries';
 
 /** A thread, or a colleague with whom there may be none yet. The latter has the colleague's id. */
@@ -27,11 +28,19 @@ export function useColleagues(): QueryResult<Member[]> {
   return { ...query, data: query.data?.filter(({ id, status }) => status === 'active' && id !== currentMemberId) };
 }
 
-/** The recent threads whose name contains `term`, then the other colleagues whose name does. */
+function searchCachedThreads(term: string): ChatThreadIdentity[] | undefined {
+  const threads = listCachedThreads();
+  return threads.length > 0 ? threads.filter((thread) => matchesSearchText(getThreadTitle(thread), term)) : undefined;
+}
+
+/**
+ * The recent threads whose name contains `term`, then the other colleagues whose name does.
+ * When the request fails, the threads come from the cached list.
+ */
 export function useChatTargets(term: string): QueryResult<ChatTarget[]> {
   const threadsQuery = useQuery(createChatListQuery(term));
   const { data: colleagues = [] } = useColleagues();
-  const threads = threadsQuery.data?.items;
+  const threads = threadsQuery.data?.items ?? (threadsQuery.error && searchCachedThreads(term));
   const colleagueTargets = colleagues
     .filter(({ id, name }) => matchesSearchText(name, term) && !threads?.some(({ peer }) => peer?.id === id))
     .map(({ id, name }): ChatTarget => ({

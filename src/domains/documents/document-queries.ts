@@ -1,6 +1,8 @@
 import { type Document, getDocument } from '@/infrastructure/api/generated';
 import type { Query, ResourceReference } from '@/infrastructure/cache/query';
 
+export const DOCUMENT_KEY_PREFIX = 'document:';
+
 /** A change to a member's role or teams changes which documents that member sees. */
 export function listDocumentDependencies(documentId?: string): ResourceReference[] {
   return [{ resource: 'document', id: documentId }, { resource: 'member' }];
@@ -8,7 +10,7 @@ export function listDocumentDependencies(documentId?: string): ResourceReference
 
 export function createDocumentQuery(documentId: string): Query<Document> {
   return {
-    key: `document:${documentId}`,
+    key: DOCUMENT_KEY_PREFIX + documentId,
     dependsOn: listDocumentDependencies(documentId),
     fetchData: () => getDocument({ path: { documentId } }),
   };

@@ -4,7 +4,7 @@ import { type QueryResult, useQuery } from '@/infrastructure/cache/use-query.hoo
 import { createDocumentQuery } from './document-queries';
 import { useOfflineCopiesStore } from './offline-copies.store';
 
-/** Until the server answers, the document's offline copy stands in for the response. */
+/** Until the server responds, `data` falls back to the document's offline copy. */
 export function useDocument(documentId: string): QueryResult<Document> & { isUnavailable: boolean } {
   const query = useQuery(createDocumentQuery(documentId));
   const offlineDocument = useOfflineCopiesStore((copies) => copies[documentId]?.document);

@@ -1,7 +1,7 @@
+import { applyChatMessage } from '@/domains/chat/chat-messages.service';
 import { invalidateQueries } from '@/infrastructure/cache/query-registry';
 import { subscribeToSocketEvent } from '@/infrastructure/realtime/socket-events';
 import { combineCleanups, type SessionService } from '@/infrastructure/session-service';
-import { applyChatMessage } from './chat-messages.service';
 import { applyReadReceipt } from './chat-threads.service';
 
 export const chatRealtimeService: SessionService = (memberId) =>

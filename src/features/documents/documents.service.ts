@@ -1,4 +1,4 @@
-import { createDocumentQuery, listDocumentDependencies } from '@/domains/documents/document-queries';
+import { listDocumentDependencies } from '@/domains/documents/document-queries';
 import {
   type DirectoryEntry,
   type Document,
@@ -11,14 +11,17 @@ import {
 import { zDirectoryEntry, zDocument, zDocumentDirectory } from '@/infrastructure/api/generated/zod.gen';
 import { definePaginatedQuery, type PaginatedQuery } from '@/infrastructure/cache/paginated-query';
 import type { Query } from '@/infrastructure/cache/query';
-import { findQueryController, getQueryController } from '@/infrastructure/cache/query-registry';
 
+export const ENTRIES_KEY_PREFIX = 'directory-entries:';
+export const SEARCH_KEY_PREFIX = 'document-search:';
+/** Replaces the id in the cache keys of the root, which has none. */
+export const ROOT_KEY = 'root';
 const RECENT_DOCUMENT_COUNT = 10;
 
 /** Without `directoryId`, it lists the root. */
 export function createDirectoryEntriesQuery(directoryId: string | undefined): PaginatedQuery<DirectoryEntry> {
   return definePaginatedQuery({
-    key: `directory-entries:${directoryId ?? 'root'}`,
+    key: ENTRIES_KEY_PREFIX + (directoryId ?? ROOT_KEY),
     dependsOn: listDocumentDependencies(),
     fetchPage: (pageQuery) => listDirectoryEntries({ query: { ...pageQuery, directoryId } }),
     persistItemSchema: zDirectoryEntry,
@@ -28,7 +31,7 @@ export function createDirectoryEntriesQuery(directoryId: string | undefined): Pa
 /** The data is null for the root. */
 export function createDirectoryQuery(directoryId: string | undefined): Query<DocumentDirectory | null> {
   return {
-    key: `directory:${directoryId ?? 'root'}`,
+    key: `directory:${directoryId ?? ROOT_KEY}`,
     dependsOn: listDocumentDependencies(),
     fetchData: () => (directoryId ? getDocumentDirectory({ path: { directoryId } }) : Promise.resolve({ data: null })),
     persistSchema: zDocumentDirectory.nullable(),
@@ -37,7 +40,7 @@ export function createDirectoryQuery(directoryId: string | undefined): Query<Doc
 
 export function createDocumentSearchQuery(term: string): PaginatedQuery<Document> {
   return definePaginatedQuery({
-    key: `document-search:${term}`,
+    key: SEARCH_KEY_PREFIX + term,
     dependsOn: listDocumentDependencies(),
     fetchPage: (pageQuery) => searchDocuments({ query: { ...pageQuery, term } }),
   });
@@ -52,14 +55,3 @@ export const recentDocumentsQuery: Query<Document[]> = {
   },
   persistSchema: zDocument.array(),
 };
-
-/** Queries that are off screen do not refetch, so offline they would keep naming a hidden or deleted document. */
-export function removeDocumentFromCache({ id: documentId, directoryId }: Document): void {
-  const isOtherEntry = ({ id }: DirectoryEntry): boolean => id !== documentId;
-  getQueryController(recentDocumentsQuery).updateData((documents) => documents.filter(isOtherEntry));
-  getQueryController(createDirectoryEntriesQuery(directoryId ?? undefined)).updateData((page) => ({
-    ...page,
-    items: page.items.filter(isOtherEntry),
-  }));
-  void findQueryController(createDocumentQuery(documentId))?.refetch();
-}

@@ -1,20 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { chatMessageOutboxKind } from '@/domains/chat/chat-outbox';
 import { DocumentMessageContent } from '@/domains/documents/components/document-message-content';
 import { deactivateSession } from '@/domains/session/session-lifecycle';
+import { createOutboxService } from '@/infrastructure/outbox/outbox.service';
 import { buildFileDownload } from '@test/factories/attachment.factory';
+import { buildChatGroup } from '@test/factories/chat.factory';
 import { buildDirectory, buildDocument } from '@test/factories/document.factory';
 import { buildProfile } from '@test/factories/member.factory';
 import { buildPage } from '@test/factories/page.factory';
 import { createErrorResponse, DROPPED_CONNECTION } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
-import { adapters, server, setOnline } from '@test/test-session';
-import { offlineCopiesService } from './offline-copies.service';
+import { adapters, server, setOnline, startTestSession } from '@test/test-session';
+import { listCachedDocumentIds } from './cached-documents';
+import { documentRevalidationService } from './document-revalidation.service';
 import { DocumentScreen } from './screens/document.screen';
 import { DocumentsScreen } from './screens/documents.screen';
 import { OfflineDocumentsScreen } from './screens/offline-documents.screen';
 
-const services = [offlineCopiesService];
+const services = [documentRevalidationService, createOutboxService([chatMessageOutboxKind])];
 
 function renderRoot(entries, role = 'member') {
   server.respondTo('GET /document-directories/entries', buildPage(entries));
@@ -59,7 +63,7 @@ describe('the list', () => {
     expect(await screen.findByText(/^Sales › Contracts · /)).toBeOnTheScreen();
   });
 
-  it("hands the document's link to the share sheet", async () => {
+  it("passes the document's link to the share sheet", async () => {
     const document = buildDocument();
     await renderRoot([document]);
 
@@ -67,6 +71,64 @@ describe('the list', () => {
     fireEvent.press(await screen.findByText('Share link'));
 
     expect(adapters.fileTransfer.shareLink).toHaveBeenCalledWith(document.shareUrl);
+  });
+});
+
+describe('a persisted directory listing', () => {
+  it('loses a hidden document that was never opened', async () => {
+    const visibleDocument = buildDocument({ name: 'Care guide.pdf' });
+    const options = { services, params: { directoryId: randomUUID() } };
+    server.respondTo('GET /document-directories/entries', buildPage([visibleDocument, buildDocument()]));
+    await renderScreen(DocumentsScreen, options);
+    await screen.findByText('Price list.pdf');
+    screen.unmount();
+
+    server.respondTo('POST /documents/lookup', [visibleDocument]);
+    await startTestSession({ services });
+    await waitFor(() => expect(server.listRequests('POST /documents/lookup')).not.toEqual([]));
+    await waitFor(() => expect(listCachedDocumentIds()).toEqual([visibleDocument.id]));
+
+    server.respondTo('POST /documents/lookup', DROPPED_CONNECTION);
+    server.respondTo('GET /document-directories/entries', DROPPED_CONNECTION);
+    await renderScreen(DocumentsScreen, options);
+    await screen.findByText('Care guide.pdf');
+    expect(screen.queryByText('Price list.pdf')).toBeNull();
+  });
+});
+
+describe('sharing to a chat while offline', () => {
+  const document = buildDocument();
+  const group = buildChatGroup();
+
+  beforeEach(async () => {
+    server.respondTo('GET /chat/threads', buildPage([group, buildChatGroup({ name: 'Deliveries' })]));
+    await renderRoot([document]);
+    fireEvent.press(await screen.findByLabelText('Share Price list.pdf'));
+    fireEvent.press(await screen.findByText('Send to a chat'));
+    await screen.findByText('Showroom team');
+    setOnline(false);
+  });
+
+  it('sends the queued document on reconnect', async () => {
+    fireEvent.press(screen.getByText('Showroom team'));
+    await screen.findByText(/^Queued for Showroom team/);
+
+    setOnline(true);
+
+    await waitFor(() =>
+      expect(server.listRequests(`POST /documents/${document.id}/shares`)).toMatchObject([
+        { body: { threadId: group.id } },
+      ]),
+    );
+  });
+
+  it('searches the cached chats', async () => {
+    server.respondTo('GET /chat/threads', DROPPED_CONNECTION);
+
+    fireEvent.changeText(screen.getByLabelText('Search people and groups'), 'deliv');
+
+    await waitForElementToBeRemoved(() => screen.queryByText('Showroom team'));
+    expect(await screen.findByText('Deliveries')).toBeOnTheScreen();
   });
 });
 

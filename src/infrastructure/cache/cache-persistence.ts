@@ -26,6 +26,10 @@ export function readPersistedData<TData>(key: string, schema: z.ZodType<TData>):
   return schema.safeParse(persistedEntries.get(key)?.data).data;
 }
 
+export function listPersistedKeys(prefix: string): string[] {
+  return [...persistedEntries.keys()].filter((key) => key.startsWith(prefix));
+}
+
 export function removePersistedData(key: string): void {
   if (persistedEntries.delete(key)) void removeStoredValue(keyPrefix + key);
 }

@@ -19,6 +19,7 @@ export const en = {
   failedMessages: {
     banner_one: '{{count}} message wasn’t sent.',
     banner_other: '{{count}} messages weren’t sent.',
+    toast: 'Your message to {{name}} wasn’t sent.',
     title: 'Unsent messages',
     unavailableThread: 'Chat not available',
   },

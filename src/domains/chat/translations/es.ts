@@ -22,6 +22,7 @@ export const es: TranslationOf<typeof en> = {
   failedMessages: {
     banner_one: '{{count}} mensaje no se envió.',
     banner_other: '{{count}} mensajes no se enviaron.',
+    toast: 'Tu mensaje a {{name}} no se envió.',
     title: 'Mensajes sin enviar',
     unavailableThread: 'Chat no disponible',
   },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useIsOnline } from '@/infrastructure/network/network.store';
 import { type MessageEntry, moveEntriesToDraft } from '../restore-draft';
 import { type BubbleQuote, MessageBubble } from './message-bubble';
@@ -9,6 +9,8 @@ interface UnsentBubbleProps {
   /** The draft that a cancelled upload returns to. */
   draftKey: string;
   quote: BubbleQuote | undefined;
+  /** Goes inside the bubble, above the text. */
+  content?: ReactNode;
   isGrouped: boolean;
   /** False when the screen explains this entry's failure elsewhere. */
   hasFailureActions?: boolean;
@@ -19,6 +21,7 @@ export function UnsentBubble({
   entry,
   draftKey,
   quote,
+  content,
   isGrouped,
   hasFailureActions = true,
 }: UnsentBubbleProps): ReactElement {
@@ -28,6 +31,7 @@ export function UnsentBubble({
     <MessageBubble
       body={entry.payload.body}
       quote={quote}
+      content={content}
       attachments={entry.files}
       onCancelUpload={hasFailed ? undefined : () => void moveEntriesToDraft(draftKey, [entry])}
       sentAt={entry.createdAt}

@@ -9,6 +9,7 @@ import { AppText } from '@/components/display/app-text';
 import { Icon } from '@/components/display/icon';
 import { SearchField } from '@/components/forms/search-field';
 import { Column } from '@/components/layout/stack';
+import { toggleId } from '@/components/lists/toggle-id';
 import { ConnectionBanner } from '@/components/states/connection-banner';
 import { EmptyState } from '@/components/states/empty-state';
 import { ListSkeleton } from '@/components/states/list-skeleton';
@@ -84,7 +85,7 @@ export function MemberSelector({ selectedIds, excludedIds = [], hint, onChange }
   function toggleMember(memberId: string): void {
     playSelectionHaptic();
     setSearchText('');
-    onChange(selectedIds.includes(memberId) ? selectedIds.filter((id) => id !== memberId) : [...selectedIds, memberId]);
+    onChange(toggleId(selectedIds, memberId));
   }
 
   if (query.data && candidates.length === 0) {

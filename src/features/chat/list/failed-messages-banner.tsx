@@ -2,19 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/lists/list-row';
 import { showErrorToast } from '@/components/overlays/toast.store';
-import { formatMessagePreview } from '@/domains/attachments/attachment-format';
-import { getThreadTitle } from '@/domains/chat/chat-format';
+import { formatUnsentPreview, getThreadTitle } from '@/domains/chat/chat-format';
+import { chatMessageOutboxKind, type ChatOutboxEntry } from '@/domains/chat/chat-outbox';
 import { ThreadAvatar } from '@/domains/chat/components/thread-avatar';
 import { copyText } from '@/domains/messaging/clipboard.service';
 import { FailedEntriesBanner } from '@/domains/messaging/components/failed-entries-banner';
-import type { MessageEntry } from '@/domains/messaging/restore-draft';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
-import { chatMessageOutboxKind } from '../chat-messages.service';
 import { useChatThread } from '../use-chat-thread.hook';
 
 /** Opens the thread. A member who has lost access to it can copy the text instead. */
-function FailedMessageRow({ entry, onOpen }: { entry: MessageEntry; onOpen: () => void }): ReactElement {
-  const { threadId, payload, files } = entry;
+function FailedMessageRow({ entry, onOpen }: { entry: ChatOutboxEntry; onOpen: () => void }): ReactElement {
+  const { threadId, payload } = entry;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const thread = useChatThread(threadId).data;
@@ -28,7 +26,7 @@ function FailedMessageRow({ entry, onOpen }: { entry: MessageEntry; onOpen: () =
     copyText(payload.body).catch(showErrorToast);
   }
 
-  const subtitle = formatMessagePreview(t, payload.body, files[0]?.kind);
+  const subtitle = formatUnsentPreview(t, entry);
   if (thread) {
     const avatar = <ThreadAvatar thread={thread} size={40} />;
     return <ListRow title={getThreadTitle(thread)} subtitle={subtitle} leading={avatar} onPress={openThread} />;

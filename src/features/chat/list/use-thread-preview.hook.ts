@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { collapseWhitespace } from '@/components/display/collapse-whitespace';
-import { formatMessagePreview } from '@/domains/attachments/attachment-format';
-import { formatChatPreview } from '@/domains/chat/chat-format';
+import { formatChatPreview, formatUnsentPreview } from '@/domains/chat/chat-format';
+import { getChatDraftKey } from '@/domains/chat/chat-messages.service';
+import { chatMessageOutboxKind } from '@/domains/chat/chat-outbox';
 import { getFirstName } from '@/domains/members/first-name';
 import { useDraftOnFocus } from '@/domains/messaging/hooks/use-draft-on-focus.hook';
 import { useParticipantNames } from '@/domains/messaging/hooks/use-participant-names.hook';
@@ -11,7 +12,6 @@ import { useProfile } from '@/domains/session/session.store';
 import type { ChatMessagePreview, ChatThread, ChatThreadIdentity } from '@/infrastructure/api/generated';
 import { useOutboxEntries } from '@/infrastructure/outbox/outbox.store';
 import type { ColorName } from '@/styles/theme';
-import { chatMessageOutboxKind, getChatDraftKey } from '../chat-messages.service';
 
 interface ThreadPreview {
   text: string;
@@ -48,7 +48,7 @@ export function useThreadPreview(thread: ChatThread): ThreadPreview {
         text: `${t(`messaging.status.${entry.state}`)}:`,
         color: entry.state === 'failed' ? 'danger' : 'textMuted',
       },
-      text: formatMessagePreview(t, entry.payload.body, entry.files[0]?.kind),
+      text: formatUnsentPreview(t, entry),
     };
   }
   if (typingText) return { text: typingText, isTyping: true };

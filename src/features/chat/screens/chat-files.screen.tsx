@@ -12,13 +12,13 @@ import { KIND_APPEARANCE } from '@/domains/attachments/attachment-file';
 import { formatFileSize } from '@/domains/attachments/attachment-format';
 import { Thumbnail } from '@/domains/attachments/components/thumbnail';
 import { ViewerLink } from '@/domains/attachments/components/viewer-link';
+import { createChatFilesQuery } from '@/domains/chat/chat-messages.service';
 import { getFirstName } from '@/domains/members/first-name';
 import type { ScreenProps } from '@/domains/routes/route-params';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { Attachment, ChatMessage } from '@/infrastructure/api/generated';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
-import { createChatFilesQuery } from '../chat-messages.service';
 import { useStyles } from './chat-files.styles';
 
 const THUMBNAIL_SIZE = 48;

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { chatMessageOutboxKind } from '@/domains/chat/chat-outbox';
 import {
   buildChatGroup,
   buildChatMessage,
@@ -12,7 +13,7 @@ import { createErrorResponse } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
 import { server } from '@test/test-session';
 import { createOutboxService, enqueueOutboxEntry } from '@/infrastructure/outbox/outbox.service';
-import { chatMessageOutboxKind } from '../chat-messages.service';
+import { ChatFailureNotifier } from '../chat-failure-notifier';
 import { chatRealtimeService } from '../chat-realtime.service';
 import { ChatDetailsScreen } from './chat-details.screen';
 import { ChatListScreen } from './chat-list.screen';
@@ -30,7 +31,7 @@ beforeEach(() => {
 });
 
 describe('the chat list', () => {
-  it('says when there are no chats', async () => {
+  it('shows the empty state without threads', async () => {
     await renderScreen(ChatListScreen);
 
     expect(await screen.findByText('No chats yet')).toBeTruthy();
@@ -78,6 +79,24 @@ describe('the chat list', () => {
   });
 });
 
+describe('a failed message', () => {
+  it('shows a toast while its thread is not on screen', async () => {
+    server.respondTo('GET /chat/threads', buildPage([group]));
+    const ScreenWithNotifier = () => (
+      <>
+        <ChatListScreen />
+        <ChatFailureNotifier />
+      </>
+    );
+    await renderScreen(ScreenWithNotifier, { services: [createOutboxService([chatMessageOutboxKind])] });
+    await screen.findByText('Showroom team');
+
+    await act(() => enqueueOutboxEntry(chatMessageOutboxKind, group.id, { body: 'Van is booked' }));
+
+    expect(await screen.findByText('Your message to Showroom team wasn’t sent.')).toBeTruthy();
+  });
+});
+
 describe('search', () => {
   it('opens a thread at the matching message', async () => {
     const excerpt = { text: 'Walnut delivery is in.', highlights: [] };
@@ -117,7 +136,7 @@ describe('a new chat', () => {
     await waitFor(() => expect(navigationActions).toMatchObject([{ payload: { params: { threadId: thread.id } } }]));
   });
 
-  it('needs a name for two members', async () => {
+  it('requires a name for two members', async () => {
     await selectMembers('Daniel Kim', 'Priya Nair');
 
     fireEvent.press(screen.getByText('Create group'));
@@ -125,7 +144,7 @@ describe('a new chat', () => {
     expect(await screen.findByText('Give the group a name.')).toBeTruthy();
   });
 
-  it('needs no name once the second member is deselected', async () => {
+  it('requires no name once the second member is deselected', async () => {
     await selectMembers('Daniel Kim', 'Priya Nair', 'Remove Priya Nair');
 
     fireEvent.press(screen.getByText('Start chat'));
@@ -150,7 +169,7 @@ describe('group details', () => {
     return renderScreen(ChatDetailsScreen, { params: { threadId: group.id }, profile: buildProfile({ role }) });
   }
 
-  it('turn the mute switch back when the change is refused', async () => {
+  it('roll back the mute switch when the change is refused', async () => {
     server.respondTo(`PUT ${groupPath}/mute`, createErrorResponse(403, 'forbidden'));
     await renderDetails();
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { chatMessageOutboxKind } from '@/domains/chat/chat-outbox';
 import { CONNECTED_CALL } from '@test/factories/call.factory';
 import {
   buildChatGroup,
@@ -7,14 +8,14 @@ import {
   buildThreadMember,
   PEER_ID,
 } from '@test/factories/chat.factory';
+import { buildDocument } from '@test/factories/document.factory';
 import { buildMember, CURRENT_MEMBER_ID } from '@test/factories/member.factory';
 import { buildPage } from '@test/factories/page.factory';
 import { createErrorResponse } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
 import { server, setOnline } from '@test/test-session';
 import { closeCurrentCall, openCurrentCall } from '@/domains/calls/current-call.store';
-import { createOutboxService } from '@/infrastructure/outbox/outbox.service';
-import { chatMessageOutboxKind } from '../chat-messages.service';
+import { createOutboxService, enqueueOutboxEntry } from '@/infrastructure/outbox/outbox.service';
 import { chatRealtimeService } from '../chat-realtime.service';
 import { getReadState } from '../thread/read-state';
 import { ChatThreadScreen } from './chat-thread.screen';
@@ -132,7 +133,7 @@ describe('a chat thread', () => {
 });
 
 describe('sending', () => {
-  it('waits for the connection', async () => {
+  it('queues a text until the connection returns', async () => {
     await renderThread();
     setOnline(false);
     sendText('Two minutes');
@@ -141,6 +142,17 @@ describe('sending', () => {
     setOnline(true);
 
     await expectRequestBodies(`POST ${path}/messages`, [{ body: 'Two minutes' }]);
+  });
+
+  it('shows a queued document as its card', async () => {
+    const document = buildDocument();
+    server.respondTo(`GET /documents/${document.id}`, document);
+    await renderThread();
+    setOnline(false);
+
+    await act(() => enqueueOutboxEntry(chatMessageOutboxKind, threadId, { body: '', documentId: document.id }));
+
+    expect(await screen.findByText('Price list.pdf')).toBeTruthy();
   });
 
   it('offers Retry after a refusal', async () => {
@@ -215,7 +227,7 @@ describe('the message menu', () => {
 });
 
 describe('an updated message', () => {
-  it('lets the member take their reaction back', async () => {
+  it('removes the own reaction on a press of its pill', async () => {
     await renderThread();
     const reactions = [{ memberId: CURRENT_MEMBER_ID, emoji: '👍' }];
     await server.sockets.replayEvents(['chat:updated', { ...incomingMessage, version: 2, reactions }]);

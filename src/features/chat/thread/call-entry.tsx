@@ -4,9 +4,8 @@ import { Touchable } from '@/components/controls/touchable';
 import { formatCallResult, isMissedCall } from '@/domains/calls/call-summary';
 import { startOutgoingCall } from '@/domains/calls/calls.service';
 import { ContentRow } from '@/domains/channels/components/content-row';
-import { createChatThreadQuery } from '@/domains/chat/chat-queries';
-import type { CallKind, ChatMessage, ChatThreadDetail } from '@/infrastructure/api/generated';
-import { getCachedData } from '@/infrastructure/cache/cache.store';
+import { findCachedThread } from '@/domains/chat/chat-queries';
+import type { CallKind, ChatMessage } from '@/infrastructure/api/generated';
 import { getCallTarget } from './call-target';
 
 interface CallEntryProps {
@@ -15,9 +14,9 @@ interface CallEntryProps {
   isOnFill: boolean;
 }
 
-/** Reads the thread at the tap, so that a change to the thread renders no entry again. */
+/** Reads the thread from the cache on press, so that a change to the thread does not re-render every entry. */
 function returnCall(threadId: string, kind: CallKind): void {
-  const thread = getCachedData(createChatThreadQuery(threadId).key) as ChatThreadDetail | undefined;
+  const thread = findCachedThread(threadId);
   if (thread) void startOutgoingCall(getCallTarget(thread), kind);
 }
 

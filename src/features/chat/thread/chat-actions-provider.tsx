@@ -2,11 +2,11 @@ import { type PropsWithChildren, type ReactElement, useMemo, useState } from 're
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/overlays/sheet';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
+import { deleteOwnMessage, getChatDraftKey } from '@/domains/chat/chat-messages.service';
 import { MessageMenu } from '@/domains/messaging/components/message-menu';
 import { saveQuotedSequence } from '@/domains/messaging/quote-draft';
 import { useProfile } from '@/domains/session/session.store';
 import type { ChatMessage, ChatThreadDetail } from '@/infrastructure/api/generated';
-import { deleteOwnMessage, getChatDraftKey } from '../chat-messages.service';
 import { ChatActionsContext } from './chat-actions-context';
 import { MessageReceipts } from './message-receipts';
 import { ReactionPicker } from './reactions';

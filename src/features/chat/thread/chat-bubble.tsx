@@ -4,11 +4,12 @@ import { AppText } from '@/components/display/app-text';
 import { getAvatarTone } from '@/components/display/avatar';
 import { Icon } from '@/components/display/icon';
 import { Row } from '@/components/layout/stack';
+import { getChatDraftKey } from '@/domains/chat/chat-messages.service';
+import type { ChatOutboxEntry } from '@/domains/chat/chat-outbox';
+import { DocumentCard } from '@/domains/documents/components/document-card';
 import { MessageBubble } from '@/domains/messaging/components/message-bubble';
 import { UnsentBubble } from '@/domains/messaging/components/unsent-bubble';
 import type { ChatMessage, ChatThread } from '@/infrastructure/api/generated';
-import type { OutboxEntry } from '@/infrastructure/outbox/outbox-entry';
-import { type ChatMessagePayload, getChatDraftKey } from '../chat-messages.service';
 import { useChatActions } from './chat-actions-context';
 import { MessageContent } from './message-content';
 import { ReactionPills } from './reactions';
@@ -49,13 +50,13 @@ export const ChatBubble = memo(function ChatBubble({
   const isOwn = readCount !== undefined;
   const hasReaders = isOwn && readCount > 0;
   const ownStatus = hasReaders && unreadCount === 0 ? 'read' : 'sent';
-  const openOwnMenu = message.type === 'call' ? undefined : (): void => openMenu(message.id);
+  const openMessageMenu = message.type === 'call' ? undefined : (): void => openMenu(message.id);
 
   return (
     <MessageBubble
       heading={threadKind === 'group' && !isOwn && !isGrouped && <AuthorHeading message={message} />}
       quote={quote}
-      content={<MessageContent message={message} isOnFill={isOwn} onLongPress={openOwnMenu} />}
+      content={<MessageContent message={message} isOnFill={isOwn} onLongPress={openMessageMenu} />}
       attachments={message.attachments}
       body={message.body}
       bodyRanges={message.mentions.map(({ start, end }) => ({ start, end, format: 'mention' }))}
@@ -66,7 +67,7 @@ export const ChatBubble = memo(function ChatBubble({
       deliveryStatus={isOwn ? ownStatus : undefined}
       isGrouped={isGrouped}
       isDeleted={message.deletedAt !== null}
-      onOpenMenu={openOwnMenu}
+      onOpenMenu={openMessageMenu}
     >
       {message.reactions.length > 0 && <ReactionPills message={message} />}
     </MessageBubble>
@@ -74,12 +75,13 @@ export const ChatBubble = memo(function ChatBubble({
 });
 
 interface UnsentChatBubbleProps {
-  entry: OutboxEntry<ChatMessagePayload>;
+  entry: ChatOutboxEntry;
   isGrouped: boolean;
 }
 
 export const UnsentChatBubble = memo(function UnsentChatBubble(props: UnsentChatBubbleProps): ReactElement {
   const { threadId, payload } = props.entry;
   const quote = useUnsentChatQuote(threadId, payload.quotedSequence);
-  return <UnsentBubble {...props} draftKey={getChatDraftKey(threadId)} quote={quote} />;
+  const content = payload.documentId !== undefined && <DocumentCard documentId={payload.documentId} />;
+  return <UnsentBubble {...props} draftKey={getChatDraftKey(threadId)} quote={quote} content={content} />;
 });

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/controls/icon-button';
+import { getChatDraftKey } from '@/domains/chat/chat-messages.service';
+import { chatMessageOutboxKind } from '@/domains/chat/chat-outbox';
 import { MentionButton } from '@/domains/mentions/components/mention-button';
 import { MentionSuggestions } from '@/domains/mentions/components/mention-suggestions';
 import { Composer } from '@/domains/messaging/components/composer';
@@ -11,7 +13,6 @@ import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { ChatThreadDetail, Member } from '@/infrastructure/api/generated';
 import type { LocalFile } from '@/infrastructure/outbox/local-file';
 import { enqueueOutboxEntry } from '@/infrastructure/outbox/outbox.service';
-import { chatMessageOutboxKind, getChatDraftKey } from '../chat-messages.service';
 import { useUnsentChatQuote } from './use-chat-quote.hook';
 
 export function ChatComposer({ thread, onQueued }: { thread: ChatThreadDetail; onQueued: () => void }): ReactElement {

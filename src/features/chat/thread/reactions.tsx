@@ -4,11 +4,11 @@ import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
 import { Row } from '@/components/layout/stack';
 import { showErrorToast } from '@/components/overlays/toast.store';
+import { toggleReaction } from '@/domains/chat/chat-messages.service';
 import { useProfile } from '@/domains/session/session.store';
 import type { ChatMessage, ReactionEmoji } from '@/infrastructure/api/generated';
 import { zReactionEmoji } from '@/infrastructure/api/generated/zod.gen';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
-import { toggleReaction } from '../chat-messages.service';
 import { PILL_HIT_SLOP, useStyles } from './reactions.styles';
 
 interface ReactionOption {

@@ -1,3 +1,5 @@
+import { createChatMessagesQuery } from '@/domains/chat/chat-messages.service';
+import { chatMessageOutboxKind, type ChatMessagePayload } from '@/domains/chat/chat-outbox';
 import { useFirstUnreadId } from '@/domains/messaging/hooks/use-first-unread-id.hook';
 import { useReadMarker } from '@/domains/messaging/hooks/use-read-marker.hook';
 import { type ThreadWindow, useThreadWindow } from '@/domains/messaging/hooks/use-thread-window.hook';
@@ -5,7 +7,6 @@ import { prependUnsentItems, type SentItem, type UnsentItem } from '@/domains/me
 import { useProfile } from '@/domains/session/session.store';
 import type { ChatMessage, ChatThread } from '@/infrastructure/api/generated';
 import { useOutboxEntries } from '@/infrastructure/outbox/outbox.store';
-import { chatMessageOutboxKind, type ChatMessagePayload, createChatMessagesQuery } from '../chat-messages.service';
 import { saveChatReadState } from '../chat-threads.service';
 
 export type ChatItem = SentItem<ChatMessage> | UnsentItem<ChatMessagePayload>;

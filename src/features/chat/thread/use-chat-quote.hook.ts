@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { formatChatPreview } from '@/domains/chat/chat-format';
+import { createChatMessagesQuery } from '@/domains/chat/chat-messages.service';
 import type { BubbleQuote } from '@/domains/messaging/components/message-bubble';
 import { useThreadMessage } from '@/domains/messaging/hooks/use-thread-message.hook';
 import type { ChatMessage, ChatMessagePreview } from '@/infrastructure/api/generated';
-import { createChatMessagesQuery } from '../chat-messages.service';
 import { useChatActions } from './chat-actions-context';
 
 function convertToPreview(message: ChatMessage): ChatMessagePreview {

@@ -8,8 +8,9 @@ import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { createDirectoryEntriesQuery, recentDocumentsQuery } from '../documents.service';
 import { DirectoryRow } from './directory-row';
 import { DocumentRow } from './document-row';
-import { EntryListSkeleton, SectionLabel } from './entry-row';
+import { EntryListSkeleton } from './entry-list-skeleton';
 import { RecentDocuments } from './recent-documents';
+import { SectionLabel } from './section-label';
 
 interface DirectoryContentsProps {
   directoryId: string | undefined;

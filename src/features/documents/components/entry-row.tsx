@@ -7,12 +7,8 @@ import { HighlightedText } from '@/components/display/highlighted-text';
 import { Icon, type IconName } from '@/components/display/icon';
 import { IconTile } from '@/components/display/icon-tile';
 import { Column, Row } from '@/components/layout/stack';
-import { Skeleton, SkeletonBlock } from '@/components/states/skeleton';
 import type { Tone } from '@/styles/theme';
-import { radii } from '@/styles/tokens';
 import { ICON_SIZE, useStyles } from './entry-row.styles';
-
-const SKELETON_TITLE_WIDTHS = ['46%', '34%', '62%', '54%', '40%', '58%'] as const;
 
 interface EntryRowProps {
   icon: IconName;
@@ -48,32 +44,5 @@ export function EntryRow({ icon, tone, name, details, searchTerm, onPress, butto
       </Row>
       <View style={styles.divider} />
     </>
-  );
-}
-
-export function SectionLabel({ title }: { title: string }): ReactElement {
-  return (
-    <AppText variant="caption" weight="semibold" color="textMuted" role="heading" style={useStyles().sectionLabel}>
-      {title}
-    </AppText>
-  );
-}
-
-export function EntryListSkeleton(): ReactElement {
-  const styles = useStyles();
-  return (
-    <Skeleton>
-      {SKELETON_TITLE_WIDTHS.map((titleWidth) => (
-        <Row key={titleWidth}>
-          <View style={styles.link}>
-            <SkeletonBlock width={ICON_SIZE} height={ICON_SIZE} borderRadius={radii.card} />
-            <Column gap="sm" isFlexible>
-              <SkeletonBlock width={titleWidth} height={14} />
-              <SkeletonBlock width="30%" height={12} />
-            </Column>
-          </View>
-        </Row>
-      ))}
-    </Skeleton>
   );
 }

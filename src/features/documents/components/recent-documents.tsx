@@ -8,8 +8,8 @@ import { FORMAT_APPEARANCE } from '@/domains/documents/document-appearance';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { Document } from '@/infrastructure/api/generated';
 import { formatLocation } from '../document-location';
-import { SectionLabel } from './entry-row';
 import { useStyles } from './recent-documents.styles';
+import { SectionLabel } from './section-label';
 
 export function RecentDocuments({ documents }: { documents: Document[] }): ReactElement | null {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import type { Document } from '@/infrastructure/api/generated';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
 import { createDocumentSearchQuery } from '../documents.service';
 import { DocumentRow } from './document-row';
-import { EntryListSkeleton } from './entry-row';
+import { EntryListSkeleton } from './entry-list-skeleton';
 
 interface SearchResultsProps {
   term: string;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/layout/card';
 import { ListRow } from '@/components/lists/list-row';
@@ -8,15 +7,17 @@ import { showErrorToast, showToast } from '@/components/overlays/toast.store';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { Banner } from '@/components/states/banner';
 import { getThreadTitle } from '@/domains/chat/chat-format';
+import { chatMessageOutboxKind } from '@/domains/chat/chat-outbox';
 import { ChatPickerSheet } from '@/domains/chat/components/chat-picker-sheet';
 import { teamsQuery } from '@/domains/members/teams.service';
 import { copyText } from '@/domains/messaging/clipboard.service';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { useProfile } from '@/domains/session/session.store';
 import { getAdapters } from '@/infrastructure/adapters/adapters';
-import { type ChatThreadIdentity, type Document, shareDocument } from '@/infrastructure/api/generated';
-import { runMutation } from '@/infrastructure/cache/optimistic-mutation';
+import type { ChatThreadIdentity, Document } from '@/infrastructure/api/generated';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
+import { useIsOnline } from '@/infrastructure/network/network.store';
+import { enqueueOutboxEntry } from '@/infrastructure/outbox/outbox.service';
 
 function AudienceBanner({ teamIds }: { teamIds: string[] }): ReactElement {
   const { t } = useTranslation();
@@ -38,23 +39,23 @@ export function ShareSheet({ document, ...sheetProps }: SheetControlProps & { do
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const chatPicker = useSheet();
+  const isOnline = useIsOnline();
 
-  function chooseChat(): void {
+  function openChatPicker(): void {
     sheetProps.onClose();
     chatPicker.openSheet();
   }
 
-  function exportLink(receiveLink: (url: string) => Promise<void>): void {
+  function exportLink(exportUrl: (url: string) => Promise<void>): void {
     sheetProps.onClose();
-    receiveLink(document.shareUrl).catch(showErrorToast);
+    exportUrl(document.shareUrl).catch(showErrorToast);
   }
 
   async function sendToChat(thread: ChatThreadIdentity): Promise<void> {
     const threadId = thread.id;
-    const request = shareDocument({ path: { documentId: document.id }, body: { id: randomUUID(), threadId } });
-    await runMutation({ request, changes: { resource: 'chat_thread', id: threadId } });
+    await enqueueOutboxEntry(chatMessageOutboxKind, threadId, { body: '', documentId: document.id });
     showToast({
-      message: t('documents.share.sent', { name: getThreadTitle(thread) }),
+      message: t(isOnline ? 'documents.share.sending' : 'documents.share.queued', { name: getThreadTitle(thread) }),
       action: { label: t('documents.share.viewChat'), onPress: () => navigation.navigate('ChatThread', { threadId }) },
     });
   }
@@ -64,7 +65,12 @@ export function ShareSheet({ document, ...sheetProps }: SheetControlProps & { do
       <Sheet {...sheetProps} title={document.name}>
         <AudienceBanner teamIds={document.visibleToTeamIds} />
         <Card hasDividers>
-          <ListRow icon="chatbubbles-outline" title={t('documents.share.sendToChat')} hasChevron onPress={chooseChat} />
+          <ListRow
+            icon="chatbubbles-outline"
+            title={t('documents.share.sendToChat')}
+            hasChevron
+            onPress={openChatPicker}
+          />
           <ListRow
             icon="share-outline"
             title={t('documents.share.shareLink')}

@@ -15,7 +15,7 @@ import { DirectoryContents } from '../components/directory-contents';
 import { SearchResults } from '../components/search-results';
 import { createDirectoryQuery } from '../documents.service';
 import { useShareSheet } from '../hooks/use-share-sheet.hook';
-import { useStyles } from './documents.screen.styles';
+import { useStyles } from './documents.styles';
 
 export function DocumentsScreen({ route, navigation }: ScreenProps<'Documents'>): ReactElement {
   const { directoryId, directoryName } = route.params ?? {};

@@ -1,5 +1,3 @@
-import { uploadFiles } from '@/domains/attachments/uploads.service';
-import { createChatThreadQuery } from '@/domains/chat/chat-queries';
 import { applyThreadMessage, defineThreadQuery, type ThreadQuery } from '@/domains/messaging/thread-query';
 import {
   type ChatMessage,
@@ -7,19 +5,15 @@ import {
   deleteChatMessage,
   listChatFiles,
   listChatMessages,
-  type NewChatMessage,
   type ReactionEmoji,
   searchChatMessages,
-  sendChatMessage,
   setChatReaction,
 } from '@/infrastructure/api/generated';
-import { zChatMessage, zNewChatMessage } from '@/infrastructure/api/generated/zod.gen';
+import { zChatMessage } from '@/infrastructure/api/generated/zod.gen';
 import { runMutation, updateQueries } from '@/infrastructure/cache/optimistic-mutation';
 import { definePaginatedQuery, type Page, type PaginatedQuery } from '@/infrastructure/cache/paginated-query';
 import { findQueryController, invalidateQueries } from '@/infrastructure/cache/query-registry';
-import type { OutboxKind } from '@/infrastructure/outbox/outbox-entry';
-
-export type ChatMessagePayload = Omit<NewChatMessage, 'id' | 'storageKeys'>;
+import { createChatThreadQuery } from './chat-queries';
 
 export function getChatDraftKey(threadId: string): string {
   return `chat:${threadId}`;
@@ -62,15 +56,6 @@ export function applyChatMessage(message: ChatMessage): void {
   }));
   invalidateQueries({ resource: 'chat_thread', id: threadId });
 }
-
-export const chatMessageOutboxKind: OutboxKind<ChatMessagePayload> = {
-  name: 'chat_message',
-  payloadSchema: zNewChatMessage.omit({ id: true, storageKeys: true }),
-  sendEntry: async ({ id, threadId, payload, files }) => {
-    const body = { ...payload, id, storageKeys: await uploadFiles(files) };
-    applyChatMessage((await sendChatMessage({ path: { threadId }, body })).data);
-  },
-};
 
 export async function deleteOwnMessage({ id: messageId, threadId }: ChatMessage): Promise<void> {
   applyChatMessage((await deleteChatMessage({ path: { threadId, messageId } })).data);
