@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { createDatabase, createPool } from './infrastructure/database/connection.ts';
+import { createPool, createQueryPool } from './infrastructure/database/connection.ts';
+import { createDatabase } from './infrastructure/database/database.ts';
 import { createHttpApp } from './infrastructure/http/http-app.ts';
 import { RateLimiter } from './infrastructure/http/rate-limiter.ts';
 import type { JobHandler } from './infrastructure/jobs/job.ts';
@@ -33,7 +34,7 @@ export interface App {
 export function createApp(dependencies: Dependencies, additionalModules: ServerModule[] = []): App {
   const modules = [...serverModules, ...additionalModules];
   const { config, logger } = dependencies;
-  const queryPool = createPool(config.DATABASE_URL, QUERY_POOL_SIZE, logger);
+  const queryPool = createQueryPool(config.DATABASE_URL, QUERY_POOL_SIZE, logger);
   // Rate limits are counted while a transaction holds a connection; sharing its pool could deadlock.
   const auxiliaryPool = createPool(config.DATABASE_URL, AUXILIARY_POOL_SIZE, logger);
 
@@ -44,6 +45,7 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
   const shutdownController = new AbortController();
   const runtime: Runtime = {
     ...dependencies,
+    queryPool,
     database: createDatabase(queryPool),
     socketServer,
     broadcaster: new Broadcaster(socketServer),

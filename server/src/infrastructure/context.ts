@@ -1,3 +1,5 @@
+import type { Statement } from './database/database.ts';
+import type { PipelinedTransaction } from './database/pipelined-transaction.ts';
 import type { MemberRole } from './database/schema.generated.ts';
 import type { Runtime } from './runtime.ts';
 
@@ -51,8 +53,9 @@ export interface PendingJob {
   isBatched?: boolean;
 }
 
-/** What a transaction has produced besides row changes. A rollback discards all of it. */
+/** What a transaction has yet to write or emit. A rollback discards all of it. */
 export interface PendingEffects {
+  transaction: PipelinedTransaction;
   domainEvents: PendingDomainEvent[];
   jobs: PendingJob[];
   afterCommitCallbacks: (() => void)[];
@@ -82,4 +85,12 @@ export function getActorMemberId({ actor }: Context): string | null {
 
 export function runAfterCommit(context: Context, callback: () => void): void {
   getPendingEffects(context).afterCommitCallbacks.push(callback);
+}
+
+/**
+ * For a write whose result is not needed. It keeps its order among the transaction's queries, but shares the round
+ * trip of the next one, which also receives its error.
+ */
+export function deferQuery(context: Context, statement: Statement): void {
+  getPendingEffects(context).transaction.queueStatement(statement);
 }

@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 import type { Logger } from 'pino';
+import type { Sql } from 'postgres';
 import type { Server as SocketServer } from 'socket.io';
 import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
@@ -23,6 +24,7 @@ export interface Dependencies extends ModelClients {
 
 /** The dependencies and the connections of one running instance. */
 export interface Runtime extends Dependencies {
+  queryPool: Sql;
   database: Kysely<DB>;
   socketServer: SocketServer;
   broadcaster: Broadcaster;

@@ -1,26 +1,48 @@
-import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import parseTimestamp from 'postgres-date';
+import postgres, { type Sql } from 'postgres';
 import { StartupError } from '../startup-error.ts';
-import { SnakeCaseDialect } from './identifier-case.ts';
-import { adaptPoolForKysely } from './pool-adapter.ts';
-import type { DB } from './schema.generated.ts';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+const CONNECTION_TIMEOUT_SECONDS = 10;
+// Compiling a query and starting parallel workers take longer than they save on queries of this size.
+const SESSION_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0';
 
-// A calendar day stays "YYYY-MM-DD". pg's default converts it to midnight in the process's time zone.
-pg.types.setTypeParser(pg.types.builtins.DATE, (day) => day);
-// pg ships version 1 of this parser, which is several times slower.
-pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
+const { DATE: DATE_OID, JSON: JSON_OID, JSONB: JSONB_OID } = pg.types.builtins;
 
+const CUSTOM_TYPES = {
+  // A calendar day stays "YYYY-MM-DD" instead of becoming a Date.
+  day: { to: DATE_OID, from: [DATE_OID], serialize: String, parse: String },
+  // A string is JSON text: Kysely would read an array as a list of parameters, so callers serialize it.
+  json: {
+    to: JSON_OID,
+    from: [JSON_OID, JSONB_OID],
+    serialize: (value: unknown): string => (typeof value === 'string' ? value : JSON.stringify(value)),
+    parse: (text: string): unknown => JSON.parse(text),
+  },
+};
+
+/** The pool for our own queries. Postgres.js prepares each statement once and can send several in one round trip. */
+export function createQueryPool(databaseUrl: string, maxConnections: number, logger: Logger): Sql {
+  return postgres(databaseUrl, {
+    max: maxConnections,
+    // Postgres.js alone would not verify the server's certificate for sslmode=require.
+    ssl: new pg.Client(databaseUrl).ssl,
+    connect_timeout: CONNECTION_TIMEOUT_SECONDS,
+    queue_timeout: CONNECTION_TIMEOUT_SECONDS,
+    connection: { options: SESSION_OPTIONS },
+    types: CUSTOM_TYPES,
+    transform: { undefined: null, column: { from: postgres.toCamel } },
+    onnotice: ({ message }) => logger.debug(message),
+  });
+}
+
+/** A pool for the libraries that require node-postgres: the job queue, the socket adapter and the migrator. */
 export function createPool(databaseUrl: string, maxConnections: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxConnections,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // Compiling a query and starting parallel workers take longer than they save on queries of this size.
-    options: '-c jit=off -c max_parallel_workers_per_gather=0',
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_SECONDS * 1000,
+    options: SESSION_OPTIONS,
   });
 
   function logConnectionError(error: Error): void {
@@ -33,12 +55,11 @@ export function createPool(databaseUrl: string, maxConnections: number, logger: 
   return pool;
 }
 
-export function createDatabase(pool: pg.Pool): Kysely<DB> {
-  return new Kysely<DB>({ dialect: new SnakeCaseDialect({ pool: adaptPoolForKysely(pool) }) });
-}
-
 export async function assertDatabaseReachable(databaseUrl: string): Promise<void> {
-  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_SECONDS * 1000,
+  });
   try {
     await client.connect();
     await client.end();

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { type Context, getPendingEffects, type PendingEffects } from '../context.ts';
+import { type Context, deferQuery, getPendingEffects, type PendingEffects } from '../context.ts';
 
 /**
  * Runs part of a transaction. Unless `isAccepted` holds for its result, its rows, domain events, jobs and socket
@@ -12,12 +12,13 @@ export async function runInSavepoint<TResult>(
 ): Promise<TResult> {
   const parentEffects = getPendingEffects(context);
   const effects: PendingEffects = {
+    transaction: parentEffects.transaction,
     domainEvents: [...parentEffects.domainEvents],
     jobs: [...parentEffects.jobs],
     afterCommitCallbacks: [...parentEffects.afterCommitCallbacks],
   };
 
-  await sql`savepoint nested_operation`.execute(context.database);
+  deferQuery(context, sql`savepoint nested_operation`.compile(context.database));
   const result = await operation({ ...context, effects });
   if (isAccepted(result)) Object.assign(parentEffects, effects);
   else await sql`rollback to savepoint nested_operation`.execute(context.database);

@@ -1,15 +1,16 @@
-import type { Context, PendingEffects, Scope } from '../context.ts';
-import { insertDomainEvents } from '../events/domain-events.repository.ts';
-import { insertJobs, insertOutboxJobs } from '../jobs/jobs.repository.ts';
+import { type Context, deferQuery, type PendingEffects, type Scope } from '../context.ts';
+import { buildDomainEventsInsert } from '../events/domain-events.repository.ts';
+import { buildJobsInsert, buildOutboxInsert } from '../jobs/jobs.repository.ts';
 import type { Runtime } from '../runtime.ts';
+import { bindDatabase } from './database.ts';
+import { PipelinedTransaction } from './pipelined-transaction.ts';
 
-async function insertPendingEffects(context: Context, { domainEvents, jobs }: PendingEffects): Promise<void> {
+function insertPendingEffects(context: Context, { domainEvents, jobs }: PendingEffects): void {
   const batchedJobs = jobs.filter(({ isBatched }) => isBatched);
-  if (domainEvents.length > 0) await insertDomainEvents(context, domainEvents, batchedJobs);
-  else if (batchedJobs.length > 0) await insertOutboxJobs(context, batchedJobs);
-
   const directJobs = jobs.filter(({ isBatched }) => !isBatched);
-  if (directJobs.length > 0) await insertJobs(context, directJobs);
+  if (domainEvents.length > 0) deferQuery(context, buildDomainEventsInsert(domainEvents));
+  if (batchedJobs.length > 0) deferQuery(context, buildOutboxInsert(batchedJobs));
+  if (directJobs.length > 0) deferQuery(context, buildJobsInsert(directJobs));
 }
 
 /** Commits the operation's rows, domain events and jobs together, then emits its socket events. */
@@ -18,14 +19,23 @@ export async function runInTransaction<TScope extends Scope, TResult>(
   scope: TScope,
   operation: (context: Context<TScope>) => Promise<TResult>,
 ): Promise<TResult> {
-  const effects: PendingEffects = { domainEvents: [], jobs: [], afterCommitCallbacks: [] };
+  const connection = await runtime.queryPool.reserve();
+  const transaction = new PipelinedTransaction(connection);
+  const database = bindDatabase((statement) => transaction.executeStatement(statement));
+  const effects: PendingEffects = { transaction, domainEvents: [], jobs: [], afterCommitCallbacks: [] };
+  const context = { ...runtime, ...scope, database, effects };
 
-  const result = await runtime.database.transaction().execute(async (database) => {
-    const context = { ...runtime, ...scope, database, effects };
-    const operationResult = await operation(context);
-    await insertPendingEffects(context, effects);
-    return operationResult;
-  });
+  let result: TResult;
+  try {
+    result = await operation(context);
+    insertPendingEffects(context, effects);
+    await transaction.commit();
+  } catch (error) {
+    await transaction.rollBack();
+    throw error;
+  } finally {
+    connection.release();
+  }
 
   for (const callback of effects.afterCommitCallbacks) callback();
   return result;

@@ -1,6 +1,6 @@
 import type { ErrorRequestHandler } from 'express';
-import pg from 'pg';
 import type { Logger } from 'pino';
+import { PostgresError } from 'postgres';
 import { z } from 'zod';
 import { ApiError } from './api-error.ts';
 import { HTTP_STATUS_BY_ERROR_CODE } from './error-codes.ts';
@@ -11,8 +11,8 @@ const INVALID_CHARACTER_CODES = new Set(['22021', '22P05']);
 // The shape of the errors that Express and its body parsers throw for a malformed request.
 const clientErrorSchema = z.object({ status: z.number().min(400).max(499), limit: z.number().optional() });
 
-function convertDatabaseError(error: pg.DatabaseError): ApiError | undefined {
-  if (error.code === UNIQUE_VIOLATION && error.constraint?.endsWith('_pkey')) {
+function convertDatabaseError(error: PostgresError): ApiError | undefined {
+  if (error.code === UNIQUE_VIOLATION && error.constraint_name?.endsWith('_pkey')) {
     return new ApiError('id_conflict', 'The id belongs to another record.');
   }
   if (INVALID_CHARACTER_CODES.has(error.code ?? '')) {
@@ -23,7 +23,7 @@ function convertDatabaseError(error: pg.DatabaseError): ApiError | undefined {
 
 function convertToApiError(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) return error;
-  if (error instanceof pg.DatabaseError) return convertDatabaseError(error);
+  if (error instanceof PostgresError) return convertDatabaseError(error);
 
   const clientError = clientErrorSchema.safeParse(error).data;
   if (!clientError) return undefined;

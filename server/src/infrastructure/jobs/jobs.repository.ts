@@ -1,7 +1,12 @@
-import { type RawBuilder, sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import type { PendingJob, UnscopedContext } from '../context.ts';
+import type { Statement } from '../database/database.ts';
 
 const OUTBOX_BATCH_SIZE = 1000;
+
+const JOBS_INSERT = `
+  select from graphile_worker.add_jobs(array(select json_populate_recordset(null::graphile_worker.job_spec, $1)))`;
+const OUTBOX_INSERT = 'insert into job_outbox (job_spec) select json_array_elements($1)';
 
 function serializeJobSpecs(jobs: PendingJob[]): string {
   const jobSpecs = jobs.map((job) => ({
@@ -14,20 +19,18 @@ function serializeJobSpecs(jobs: PendingJob[]): string {
   return JSON.stringify(jobSpecs);
 }
 
-export async function insertJobs(context: UnscopedContext, jobs: PendingJob[]): Promise<void> {
-  await sql`
-    select from graphile_worker.add_jobs(array(
-      select json_populate_recordset(null::graphile_worker.job_spec, ${serializeJobSpecs(jobs)})
-    ))`.execute(context.database);
+export function buildJobsInsert(jobs: PendingJob[]): Statement {
+  return { sql: JOBS_INSERT, parameters: [serializeJobSpecs(jobs)] };
 }
 
 /** Adding a job to the queue sends NOTIFY, and PostgreSQL commits such transactions one at a time. The outbox does not. */
-export function buildOutboxInsert(jobs: PendingJob[]): RawBuilder<unknown> {
-  return sql`insert into job_outbox (job_spec) select json_array_elements(${serializeJobSpecs(jobs)})`;
+export function buildOutboxInsert(jobs: PendingJob[]): Statement {
+  return { sql: OUTBOX_INSERT, parameters: [serializeJobSpecs(jobs)] };
 }
 
-export async function insertOutboxJobs(context: UnscopedContext, jobs: PendingJob[]): Promise<void> {
-  await buildOutboxInsert(jobs).execute(context.database);
+/** For a caller without a transaction. The others use `enqueueJob`. */
+export async function insertJobs(context: UnscopedContext, jobs: PendingJob[]): Promise<void> {
+  await context.database.executeQuery(CompiledQuery.raw(JOBS_INSERT, [serializeJobSpecs(jobs)]));
 }
 
 export async function moveOutboxJobs(context: UnscopedContext): Promise<void> {

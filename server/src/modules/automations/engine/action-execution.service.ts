@@ -1,4 +1,4 @@
-import pg from 'pg';
+import { PostgresError } from 'postgres';
 import type { Context } from '../../../infrastructure/context.ts';
 import { runInSavepoint } from '../../../infrastructure/database/savepoint.repository.ts';
 import { ApiError } from '../../../infrastructure/http/api-error.ts';
@@ -43,7 +43,7 @@ function hasEmptyText(value: ParamValue): boolean {
 
 function convertToFailure(context: Context, error: unknown): ActionOutcome {
   // The rule is not at fault, so the job starts over.
-  if (error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED) throw error;
+  if (error instanceof PostgresError && error.code === DEADLOCK_DETECTED) throw error;
   if (error instanceof ApiError) return { status: 'failed', explanation: { errorCode: error.code } };
   context.logger.error({ err: error }, 'Automation action failed');
   return { status: 'failed', explanation: { errorCode: 'internal_error' } };
