@@ -16,7 +16,9 @@ import { createAutomationRegistry } from './modules/automations/definitions/regi
 import { serverModules } from './server-modules.ts';
 
 const QUERY_POOL_SIZE = 15;
-const AUXILIARY_POOL_SIZE = 5;
+// One connection sends concurrent counts in one write.
+const RATE_LIMIT_POOL_SIZE = 1;
+const SOCKET_POOL_SIZE = 4;
 // Node's default of five minutes would cut off a 50 MB upload on a slow mobile connection.
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
@@ -36,12 +38,13 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
   const { config, logger } = dependencies;
   const queryPool = createQueryPool(config.DATABASE_URL, QUERY_POOL_SIZE, logger);
   // Rate limits are counted while a transaction holds a connection; sharing its pool could deadlock.
-  const auxiliaryPool = createPool(config.DATABASE_URL, AUXILIARY_POOL_SIZE, logger);
+  const rateLimitPool = createQueryPool(config.DATABASE_URL, RATE_LIMIT_POOL_SIZE, logger);
+  const socketPool = createPool(config.DATABASE_URL, SOCKET_POOL_SIZE, logger);
 
   const subscribers = modules.flatMap((module) => module.subscribers ?? []);
   const jobHandlers = [...modules.flatMap((module) => module.jobHandlers ?? []), ...subscribers];
 
-  const socketServer = createSocketServer(auxiliaryPool, logger);
+  const socketServer = createSocketServer(socketPool, logger);
   const shutdownController = new AbortController();
   const runtime: Runtime = {
     ...dependencies,
@@ -49,7 +52,7 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
     database: createDatabase(queryPool),
     socketServer,
     broadcaster: new Broadcaster(socketServer),
-    rateLimiter: new RateLimiter(auxiliaryPool),
+    rateLimiter: new RateLimiter(rateLimitPool),
     shutdownSignal: shutdownController.signal,
     downloadPolicies: modules.flatMap((module) => module.downloadPolicies ?? []),
     automationRegistry: createAutomationRegistry(modules),
@@ -84,9 +87,9 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
       // This also closes the HTTP server and waits for its open requests.
       await runtime.socketServer.close();
       runtime.broadcaster.flushBatch();
-      await queryPool.end();
+      await Promise.all([queryPool.end(), rateLimitPool.end()]);
       // Not awaited: an adapter that is closed while it is still connecting never releases its client.
-      void auxiliaryPool.end();
+      void socketPool.end();
     },
   };
 }

@@ -70,8 +70,17 @@ export type RequestContext = Context<MemberScope>;
 /** The context of the few queries that run before a company is known. */
 export type UnscopedContext = Pick<Runtime, 'database' | 'clock'>;
 
+export function createContext<TScope extends Scope>(
+  runtime: Runtime,
+  scope: TScope,
+  overrides: Partial<Pick<Context, 'database' | 'effects'>>,
+): Context<TScope> {
+  // A property comes first: Node 20 creates a new hidden class for each object that adds to a leading spread.
+  return { effects: null, ...runtime, ...scope, ...overrides };
+}
+
 export function createReadContext<TScope extends Scope>(runtime: Runtime, scope: TScope): Context<TScope> {
-  return { ...runtime, ...scope, effects: null };
+  return createContext(runtime, scope, { effects: null });
 }
 
 export function getPendingEffects(context: Context): PendingEffects {

@@ -1,8 +1,18 @@
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
+import { type Placeholders, PreparedQuery } from './prepared-query.ts';
+
+const lockQuery = new PreparedQuery(
+  ({ companyId }, { key }: Placeholders<{ key: string }>) =>
+    sql`select pg_advisory_xact_lock(hashtextextended(${companyId} || ':' || ${key}, 0))`,
+);
 
 /** Serializes transactions on `key` within a company, for a rule that has no row to lock yet. */
 export async function acquireAdvisoryLock(context: Context, key: string): Promise<void> {
-  const companyKey = `${context.companyId}:${key}`;
-  await sql`select pg_advisory_xact_lock(hashtextextended(${companyKey}, 0))`.execute(context.database);
+  await lockQuery.execute(context, { key });
+}
+
+/** Takes the same lock without a round trip of its own: the transaction's next query waits for it. */
+export function deferAdvisoryLock(context: Context, key: string): void {
+  lockQuery.executeDeferred(context, { key });
 }

@@ -1,22 +1,27 @@
-import { type AliasedRawBuilder, type Expression, sql } from 'kysely';
+import { type AliasedRawBuilder, type Expression, type RawBuilder, sql } from 'kysely';
 import type { z } from 'zod';
 import type { Context } from '../context.ts';
-import { createPage, type Page } from '../http/pagination.ts';
+import { encodeCursor, type Page } from '../http/pagination.ts';
 import { SerializedJson } from '../http/serialized-json.ts';
 import { precompileColumns } from './precompile-columns.ts';
+
+const PAGE_PREFIX = Buffer.from('{"items":[');
 
 export type JsonPage<TItem> = SerializedJson<Page<TItem>>;
 
 /** Receives the item as its JSON has it, with timestamps as strings. */
 export type SortKeyGetter<TItem> = (item: Record<keyof TItem, unknown>) => unknown[];
 
+/** The one row of a page query. */
+export interface JsonPageRow<TItem> {
+  /** The items' JSON in UTF-8, separated by commas. Null for an empty page. */
+  itemsJson: Buffer | null;
+  /** The page's last item, when another page follows. */
+  cursorItem: Record<keyof TItem, unknown> | null;
+}
+
 /** `query` is ordered, and limited to `limit + 1` rows. */
-type JsonPageSelector<TItem> = (
-  context: Context,
-  query: Expression<TItem>,
-  limit: number,
-  getSortKey: SortKeyGetter<TItem>,
-) => Promise<JsonPage<TItem>>;
+type JsonPageBuilder<TItem> = (query: Expression<TItem>, limit: number) => RawBuilder<JsonPageRow<TItem>>;
 
 function buildJsonProperty([name, schema]: [string, z.ZodType]): AliasedRawBuilder<unknown, string> {
   const isTimestamp = schema.safeParse(new Date()).success;
@@ -28,20 +33,32 @@ function buildJsonProperty([name, schema]: [string, z.ZodType]): AliasedRawBuild
 }
 
 /**
- * For the busiest lists: PostgreSQL writes each item's JSON, which spares Node converting and serializing every value.
+ * For the busiest lists: PostgreSQL writes the page's JSON, which spares Node converting and serializing every value.
  * Only the properties of `itemSchema` are written, so a column added to a query cannot leak.
  */
-export function createJsonPageSelector<TItem>(
+export function createJsonPageBuilder<TItem>(
   itemSchema: z.ZodType<TItem> & { shape: Record<string, z.ZodType> },
-): JsonPageSelector<TItem> {
+): JsonPageBuilder<TItem> {
   const properties = sql.join(precompileColumns(Object.entries(itemSchema.shape).map(buildJsonProperty)));
 
-  return async (context, query, limit, getSortKey) => {
-    const { rows } = await sql<{ json: string }>`
-      select row_to_json(item)::text as json from (select ${properties} from ${query} page) item
-    `.execute(context.database);
-    const page = createPage(rows, limit, ({ json }) => getSortKey(JSON.parse(json) as Record<keyof TItem, unknown>));
-    const items = page.items.map(({ json }) => json).join(',');
-    return new SerializedJson(`{"items":[${items}],"nextCursor":${JSON.stringify(page.nextCursor)}}`);
-  };
+  return (query, limit) => sql`
+    select convert_to(array_to_string(items[:${sql.lit(limit)}], ','), 'UTF8') as items_json,
+      case when cardinality(items) > ${sql.lit(limit)} then items[${sql.lit(limit)}] end as cursor_item
+    from (select array_agg(row_to_json(item)) as items from (select ${properties} from ${query} page) item) page`;
+}
+
+export function createJsonPage<TItem>(row: JsonPageRow<TItem>, getSortKey: SortKeyGetter<TItem>): JsonPage<TItem> {
+  const nextCursor = row.cursorItem && encodeCursor(getSortKey(row.cursorItem));
+  const pageSuffix = Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`);
+  return new SerializedJson(Buffer.concat([PAGE_PREFIX, row.itemsJson ?? Buffer.alloc(0), pageSuffix]));
+}
+
+/** Runs a page query that is not prepared. */
+export async function selectJsonPage<TItem>(
+  context: Context,
+  pageQuery: RawBuilder<JsonPageRow<TItem>>,
+  getSortKey: SortKeyGetter<TItem>,
+): Promise<JsonPage<TItem>> {
+  const { rows } = await pageQuery.execute(context.database);
+  return createJsonPage(rows[0] ?? { itemsJson: null, cursorItem: null }, getSortKey);
 }

@@ -1,5 +1,5 @@
-import { type Context, deferQuery, type PendingEffects, type Scope } from '../context.ts';
-import { buildDomainEventsInsert } from '../events/domain-events.repository.ts';
+import { type Context, createContext, deferQuery, type PendingEffects, type Scope } from '../context.ts';
+import { insertDomainEvents } from '../events/domain-events.repository.ts';
 import { buildJobsInsert, buildOutboxInsert } from '../jobs/jobs.repository.ts';
 import type { Runtime } from '../runtime.ts';
 import { bindDatabase } from './database.ts';
@@ -8,7 +8,7 @@ import { PipelinedTransaction } from './pipelined-transaction.ts';
 function insertPendingEffects(context: Context, { domainEvents, jobs }: PendingEffects): void {
   const batchedJobs = jobs.filter(({ isBatched }) => isBatched);
   const directJobs = jobs.filter(({ isBatched }) => !isBatched);
-  if (domainEvents.length > 0) deferQuery(context, buildDomainEventsInsert(domainEvents));
+  if (domainEvents.length > 0) insertDomainEvents(context, domainEvents);
   if (batchedJobs.length > 0) deferQuery(context, buildOutboxInsert(batchedJobs));
   if (directJobs.length > 0) deferQuery(context, buildJobsInsert(directJobs));
 }
@@ -23,7 +23,7 @@ export async function runInTransaction<TScope extends Scope, TResult>(
   const transaction = new PipelinedTransaction(connection);
   const database = bindDatabase((statement) => transaction.executeStatement(statement));
   const effects: PendingEffects = { transaction, domainEvents: [], jobs: [], afterCommitCallbacks: [] };
-  const context = { ...runtime, ...scope, database, effects };
+  const context = createContext(runtime, scope, { database, effects });
 
   let result: TResult;
   try {

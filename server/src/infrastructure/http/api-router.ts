@@ -7,7 +7,7 @@ import { SerializedJson } from './serialized-json.ts';
 const parseJsonBody = express.json({ limit: '1mb' });
 
 // Express's response.json() copies the body once more, for an ETag that the API does not send.
-function sendJson(response: Response, json: string): void {
+function sendJson(response: Response, json: string | Buffer): void {
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
   response.end(json);
 }
@@ -16,9 +16,9 @@ function createRouteHandler(runtime: Runtime, route: Route): RequestHandler {
   const responseSchema = route.response && z.compile(route.response);
   return async (request, response) => {
     response.setHeader('Cache-Control', 'no-store');
-    const result = await route.execute({ ...runtime, request, response });
+    const result = await route.execute({ request, response, ...runtime });
     if (!responseSchema) response.status(204).end();
-    else if (result instanceof SerializedJson) sendJson(response, result.text);
+    else if (result instanceof SerializedJson) sendJson(response, result.bytes);
     // Parsing strips undeclared properties, so that a column added to a query cannot leak.
     else sendJson(response, JSON.stringify(responseSchema.parse(result)));
   };

@@ -33,10 +33,32 @@ export function decodeCursor<TSortKey>(cursor: string, sortKeySchema: z.ZodType<
   }
 }
 
+/** The position after which a page starts. Both values are absent for the first page. */
+export interface KeysetCursor<TValue> {
+  cursorValue?: TValue;
+  cursorId?: string;
+}
+
+export function decodeKeysetCursor<TValue>(
+  cursor: string | undefined,
+  sortKeySchema: z.ZodType<[TValue, string]>,
+): KeysetCursor<TValue> {
+  const [cursorValue, cursorId] = cursor ? decodeCursor(cursor, sortKeySchema) : [];
+  return { cursorValue, cursorId };
+}
+
+export function decodeSequenceCursor(cursor: string | undefined): number | undefined {
+  return cursor ? decodeCursor(cursor, sequenceCursorSchema)[0] : undefined;
+}
+
+export function encodeCursor(sortKey: unknown[]): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
 /** `rows` comes from a query with `limit + 1`; the extra row shows that another page exists. */
 export function createPage<TItem>(rows: TItem[], limit: number, getSortKey: (item: TItem) => unknown[]): Page<TItem> {
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
   if (rows.length <= limit || lastItem === undefined) return { items, nextCursor: null };
-  return { items, nextCursor: Buffer.from(JSON.stringify(getSortKey(lastItem))).toString('base64url') };
+  return { items, nextCursor: encodeCursor(getSortKey(lastItem)) };
 }

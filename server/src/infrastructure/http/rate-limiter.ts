@@ -1,5 +1,6 @@
-import type pg from 'pg';
+import type { Sql } from 'postgres';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { createPendingQuery } from '../database/database.ts';
 import { hashSecretToken } from '../secret-token.ts';
 import { ApiError } from './api-error.ts';
 
@@ -9,12 +10,17 @@ export interface RateLimit {
   windowSeconds: number;
 }
 
+interface CounterQuery {
+  text: string;
+  values: unknown[];
+}
+
 /** Counts in PostgreSQL, outside the request's transaction, so that limits hold across instances and rollbacks. */
 export class RateLimiter {
-  readonly #pool: pg.Pool;
+  readonly #pool: Sql;
   readonly #counters = new Map<string, RateLimiterPostgres>();
 
-  constructor(pool: pg.Pool) {
+  constructor(pool: Sql) {
     this.#pool = pool;
   }
 
@@ -35,11 +41,17 @@ export class RateLimiter {
     await this.#getCounter(limit).delete(hashSecretToken(key));
   }
 
+  /** The library expects the `query` method of node-postgres. */
+  async #executeQuery({ text, values }: CounterQuery): Promise<{ rows: unknown[]; rowCount: number }> {
+    const rows = await createPendingQuery(this.#pool, { sql: text, parameters: values });
+    return { rows, rowCount: rows.count };
+  }
+
   #getCounter({ name, maxCount, windowSeconds }: RateLimit): RateLimiterPostgres {
     const counter =
       this.#counters.get(name) ??
       new RateLimiterPostgres({
-        storeClient: this.#pool,
+        storeClient: { query: (query: CounterQuery) => this.#executeQuery(query) },
         storeType: 'pool',
         tableName: 'rate_limits',
         tableCreated: true,

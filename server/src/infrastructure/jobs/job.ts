@@ -39,11 +39,11 @@ export function enqueueJob<TData extends object>(
   context: Context,
   job: JobDefinition<TData>,
   data: NoInfer<TData>,
-  options: Partial<Omit<PendingJob, 'name' | 'payload'>> = {},
+  { runAt = context.clock.now(), ...options }: Partial<Omit<PendingJob, 'name' | 'payload'>> = {},
 ): void {
   const effects = getPendingEffects(context);
   const payload: JobPayload = { companyId: context.companyId, causeId: context.causeId, data };
   // One upsert statement cannot affect the same key twice.
   if (options.jobKey) effects.jobs = effects.jobs.filter(({ jobKey }) => jobKey !== options.jobKey);
-  effects.jobs.push({ ...options, name: job.name, payload, runAt: options.runAt ?? context.clock.now() });
+  effects.jobs.push({ name: job.name, payload, runAt, ...options });
 }

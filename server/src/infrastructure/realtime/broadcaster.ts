@@ -1,7 +1,7 @@
 import type { Server } from 'socket.io';
 
 const BATCH_EVENT_NAME = 'broadcasts';
-const BATCH_DELAY_MS = 10;
+const BATCH_DELAY_MS = 25;
 
 interface Broadcast {
   namespace: string;
@@ -35,6 +35,9 @@ export class Broadcaster {
   }
 
   #emitLocally({ namespace, rooms, eventName, payload }: Broadcast): void {
-    this.#socketServer.of(namespace).local.to(rooms).emit(eventName, payload);
+    const { adapter, local } = this.#socketServer.of(namespace);
+    // Socket.IO encodes the payload before it looks for recipients.
+    const hasRecipient = [rooms].flat().some((room) => adapter.rooms.has(room));
+    if (hasRecipient) local.to(rooms).emit(eventName, payload);
   }
 }

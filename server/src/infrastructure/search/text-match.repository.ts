@@ -1,7 +1,8 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
+import type { Operand } from '../database/prepared-query.ts';
 
 /** Whether `searchText`, a result of `normalize_search_text()` or the name of a column of them, contains `term`. */
-export function buildTextMatch(searchText: string | Expression<string>, term: string): RawBuilder<boolean> {
+export function buildTextMatch(searchText: string | Expression<string>, term: Operand<string>): RawBuilder<boolean> {
   // Escaping follows normalization, which can itself produce a wildcard: "％" becomes "%".
   const escapedTerm = sql`regexp_replace(normalize_search_text(${term}), '[\\\\%_]', '\\\\\\&', 'g')`;
   const operand = typeof searchText === 'string' ? sql.ref(searchText) : searchText;

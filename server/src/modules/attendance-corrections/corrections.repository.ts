@@ -1,10 +1,13 @@
 import { startOfMinute } from 'date-fns';
 import { type Insertable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import type { QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { AttendanceCorrections, DB } from '../../infrastructure/database/schema.generated.ts';
 import type { Correction } from './corrections.schemas.ts';
 
-export function buildCorrectionQuery(context: Context): SelectQueryBuilder<DB, 'attendanceCorrections', Correction> {
+export function buildCorrectionQuery(
+  context: QueryContext,
+): SelectQueryBuilder<DB, 'attendanceCorrections', Correction> {
   return context.database
     .selectFrom('attendanceCorrections')
     .select(['id', 'memberId', 'sessionId', 'authorId', 'reason', 'originalCheckInAt', 'originalCheckOutAt'])

@@ -2,7 +2,11 @@ import { subHours, subMinutes } from 'date-fns';
 import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context.ts';
-import { createJsonPageSelector, type JsonPage } from '../../infrastructure/database/json-page.repository.ts';
+import {
+  createJsonPageBuilder,
+  type JsonPage,
+  selectJsonPage,
+} from '../../infrastructure/database/json-page.repository.ts';
 import { decodeCursor } from '../../infrastructure/http/pagination.ts';
 import type { TimeRange } from '../shifts/company-days.ts';
 import { buildAbsenceCondition, LATE_TOLERANCE_MINUTES } from '../shifts/shift-arrivals.repository.ts';
@@ -17,7 +21,7 @@ import {
 } from './reports.schemas.ts';
 
 const cursorSchema = z.tuple([z.enum(TEAM_STATUSES), z.string(), z.uuid()]);
-const selectJsonPage = createJsonPageSelector(memberAttendanceSchema);
+const buildJsonPage = createJsonPageBuilder(memberAttendanceSchema);
 
 export interface TeamDay extends TimeRange {
   date: string;
@@ -91,7 +95,7 @@ export function selectMemberAttendancePage(
     order by ${sortKey}
     limit ${sql.lit(limit + 1)}
   )`;
-  return selectJsonPage(context, pageQuery, limit, (row) => [row.status, row.name, row.id]);
+  return selectJsonPage(context, buildJsonPage(pageQuery, limit), (row) => [row.status, row.name, row.id]);
 }
 
 /** Leaves out a status that no member has. */

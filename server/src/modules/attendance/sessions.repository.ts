@@ -1,5 +1,6 @@
 import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { AttendanceSessions, DB } from '../../infrastructure/database/schema.generated.ts';
 import type { AttendanceSession } from './attendance.schemas.ts';
 
@@ -17,7 +18,9 @@ const hasPendingCorrection = sql<boolean>`exists (
   where company_id = attendance_sessions.company_id and session_id = attendance_sessions.id and status = 'pending'
 )`;
 
-export function buildSessionQuery(context: Context): SelectQueryBuilder<DB, 'attendanceSessions', AttendanceSession> {
+export function buildSessionQuery(
+  context: QueryContext,
+): SelectQueryBuilder<DB, 'attendanceSessions', AttendanceSession> {
   return context.database
     .selectFrom('attendanceSessions')
     .select(['id', 'memberId', 'date', 'checkInAt', 'checkOutAt', 'source', 'minutes', 'flag'])
@@ -29,17 +32,23 @@ export function findSession(context: Context, sessionId: string): Promise<Attend
   return buildSessionQuery(context).where('id', '=', sessionId).executeTakeFirst();
 }
 
+const recentSessionsQuery = new PreparedQuery(
+  (context, { memberId, fromDate }: Placeholders<{ memberId: string; fromDate: string }>) =>
+    buildSessionQuery(context)
+      .where('memberId', '=', memberId)
+      .where((where) =>
+        where.or([where('date', '>=', sql<string>`(select ${fromDate}::date)`), where('checkOutAt', 'is', null)]),
+      )
+      .orderBy('checkInAt'),
+);
+
 /** Selects the sessions since `fromDate`, and the open session whatever its date. */
 export function selectRecentSessions(
   context: Context,
   memberId: string,
   fromDate: string,
 ): Promise<AttendanceSession[]> {
-  return buildSessionQuery(context)
-    .where('memberId', '=', memberId)
-    .where((where) => where.or([where('date', '>=', fromDate), where('checkOutAt', 'is', null)]))
-    .orderBy('checkInAt')
-    .execute();
+  return recentSessionsQuery.execute(context, { memberId, fromDate });
 }
 
 export function findOpenSession(context: Context, memberId: string): Promise<OpenSession | undefined> {

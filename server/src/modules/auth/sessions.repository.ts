@@ -1,6 +1,15 @@
 import DataLoader from 'dataloader';
-import { type Expression, type ExpressionBuilder, type Insertable, sql, type SqlBool } from 'kysely';
+import {
+  type Expression,
+  type ExpressionBuilder,
+  type Insertable,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
 import type { UnscopedContext } from '../../infrastructure/context.ts';
+import { buildAnyId } from '../../infrastructure/database/any-id.repository.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { AuthSessions, DB, MemberRole, MemberStatus } from '../../infrastructure/database/schema.generated.ts';
 
 export interface Session {
@@ -23,20 +32,22 @@ function matchRefreshToken(tokenHash: string): SessionFilter {
   return (builder) => builder('refreshTokenHash', '=', tokenHash).or('previousRefreshTokenHash', '=', tokenHash);
 }
 
-function selectUnexpiredSessions(context: UnscopedContext, filter: SessionFilter): Promise<Session[]> {
+function buildUnexpiredSessionQuery(
+  context: Pick<QueryContext, 'database' | 'clock'>,
+): SelectQueryBuilder<DB, 'authSessions', Session> {
   return context.database
     .selectFrom('authSessions')
     .select(['id', 'userId', sessionMember.as('member')])
-    .where(filter)
-    .where('expiresAt', '>', context.clock.now())
-    .execute();
+    .where('expiresAt', '>', context.clock.now());
 }
+
+const sessionsQuery = new PreparedQuery((context, { sessionIds }: Placeholders<{ sessionIds: readonly string[] }>) =>
+  buildUnexpiredSessionQuery(context).where('id', '=', buildAnyId(sessionIds)),
+);
 
 function createSessionLoader({ database, clock }: UnscopedContext): SessionLoader {
   async function loadSessions(sessionIds: readonly string[]): Promise<(Session | undefined)[]> {
-    // The subquery hides the array's length, for which PostgreSQL would replan every execution.
-    const hasId = sql<boolean>`id = any(array(select unnest(${sessionIds}::uuid[])))`;
-    const sessions = await selectUnexpiredSessions({ database, clock }, () => hasId);
+    const sessions = await sessionsQuery.execute({ database, clock }, { sessionIds });
     return sessionIds.map((sessionId) => sessions.find(({ id }) => id === sessionId));
   }
 
@@ -50,11 +61,8 @@ export function findSessionById(context: UnscopedContext, sessionId: string): Pr
   return loader.load(sessionId);
 }
 
-export async function findSessionByRefreshToken(
-  context: UnscopedContext,
-  tokenHash: string,
-): Promise<Session | undefined> {
-  return (await selectUnexpiredSessions(context, matchRefreshToken(tokenHash)))[0];
+export function findSessionByRefreshToken(context: UnscopedContext, tokenHash: string): Promise<Session | undefined> {
+  return buildUnexpiredSessionQuery(context).where(matchRefreshToken(tokenHash)).executeTakeFirst();
 }
 
 export function insertSession(context: UnscopedContext, values: Insertable<AuthSessions>): Promise<{ id: string }> {

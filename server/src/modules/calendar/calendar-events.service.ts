@@ -27,7 +27,8 @@ function assertValidTimes({ start, end, isAllDay }: CalendarEventInput): void {
 function buildOwnEvent({ companyId, actor }: RequestContext, id: string, input: CalendarEventInput): CalendarEvent {
   const attendeeIds = [...new Set(input.attendeeIds)].filter((memberId) => memberId !== actor.id).sort();
   const location = input.location === '' ? null : input.location;
-  return { ...input, id, companyId, ownerId: actor.id, location, attendeeIds };
+  const { title, start, end, isAllDay, reminderMinutes } = input;
+  return { id, companyId, ownerId: actor.id, title, start, end, isAllDay, reminderMinutes, location, attendeeIds };
 }
 
 async function addEventMembers(context: RequestContext, event: CalendarEvent, memberIds: string[]): Promise<void> {

@@ -1,11 +1,19 @@
 import { subDays } from 'date-fns';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
-import { createPage, decodeCursor, type Page, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
+import {
+  createPage,
+  decodeKeysetCursor,
+  type KeysetCursor,
+  type Page,
+  timeCursorSchema,
+} from '../../infrastructure/http/pagination.ts';
 import type { CalendarEvent, CalendarEventQuery } from './calendar.schemas.ts';
 
 type EventQueryBuilder = SelectQueryBuilder<DB, 'calendarEvents', CalendarEvent>;
+type PageInput = KeysetCursor<Date> & Pick<CalendarEventQuery, 'from' | 'to'>;
 
 const ALL_DAY_REMINDER_HOUR = 9;
 
@@ -23,7 +31,7 @@ function buildInstant(column: 'start_at' | 'end_at', hour = 0): RawBuilder<Date>
   end`;
 }
 
-function buildEventQuery(context: Context): EventQueryBuilder {
+function buildEventQuery(context: QueryContext): EventQueryBuilder {
   return context.database
     .selectFrom('calendarEvents')
     .select(['id', 'companyId', 'ownerId', 'title', 'startAt as start', 'endAt as end', 'isAllDay', 'location'])
@@ -32,7 +40,7 @@ function buildEventQuery(context: Context): EventQueryBuilder {
 }
 
 /** Selects the events that the actor owns or attends. `condition` is over `calendar_event_members`. */
-function buildVisibleEventQuery(context: RequestContext, condition: RawBuilder<boolean>): EventQueryBuilder {
+function buildVisibleEventQuery(context: QueryContext, condition: RawBuilder<boolean>): EventQueryBuilder {
   return buildEventQuery(context).where(
     sql<boolean>`id = any(array(
       select event_id from calendar_event_members where member_id = ${context.actor.id} and ${condition}
@@ -56,21 +64,23 @@ export function findEvent(context: Context, eventId: string): Promise<CalendarEv
   return buildEventQuery(context).where('id', '=', eventId).executeTakeFirst();
 }
 
+const pageQuery = new PreparedQuery((context, input: Placeholders<PageInput>, limit: number) => {
+  // The subqueries hide the range, for which PostgreSQL would replan every execution.
+  const isInRange = sql<boolean>`end_at > (select ${input.from}::timestamptz) and start_at < (select ${input.to}::timestamptz)`;
+  let query = buildVisibleEventQuery(context, isInRange);
+  if (input.cursorId) query = query.where(sql<boolean>`(start_at, id) > (${input.cursorValue}, ${input.cursorId})`);
+  return query
+    .orderBy('startAt')
+    .orderBy('id')
+    .limit(sql.lit(limit + 1));
+});
+
 /** Selects the actor's events that overlap the range, earliest start first. */
 export async function selectEventPage(
   context: RequestContext,
   { from, to, cursor, limit }: CalendarEventQuery,
 ): Promise<Page<CalendarEvent>> {
-  let query = buildVisibleEventQuery(context, sql`end_at > ${from} and start_at < ${to}`);
-  if (cursor) {
-    const [start, id] = decodeCursor(cursor, timeCursorSchema);
-    query = query.where(sql<boolean>`(start_at, id) > (${start}, ${id})`);
-  }
-  const rows = await query
-    .orderBy('startAt')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
+  const rows = await pageQuery.execute(context, { from, to, ...decodeKeysetCursor(cursor, timeCursorSchema) }, limit);
   return createPage(rows, limit, ({ start, id }) => [start, id]);
 }
 

@@ -1,13 +1,25 @@
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
-import { createPage, decodeCursor, type Page, sequenceCursorSchema } from '../../infrastructure/http/pagination.ts';
+import { createPage, decodeSequenceCursor, type Page } from '../../infrastructure/http/pagination.ts';
 import { attachmentsColumn } from '../files/files.repository.ts';
 import type { MessagePageQuery } from '../messages/messages.schemas.ts';
 import type { ChatMessage, ChatMessagePreview } from './chat-messages.schemas.ts';
 
 type MessageQuery = SelectQueryBuilder<DB, 'chatMessages', ChatMessage>;
+
+interface PageInput {
+  threadId: string;
+  cursorSequence?: number;
+  maxSequence?: number;
+}
+
+interface PageOptions {
+  limit: number;
+  hasFiles?: true;
+}
 
 function getAuthorNameSql(tableAlias: string): string {
   return `coalesce(
@@ -66,7 +78,7 @@ export const chatMessageColumns = precompileColumns([
   'deletedAt',
 ]);
 
-function buildMessageQuery(context: Context): MessageQuery {
+function buildMessageQuery(context: QueryContext): MessageQuery {
   return context.database
     .selectFrom('chatMessages')
     .select(chatMessageColumns)
@@ -77,22 +89,23 @@ export function findChatMessage(context: Context, messageId: string): Promise<Ch
   return buildMessageQuery(context).where('id', '=', messageId).executeTakeFirst();
 }
 
+const pageQuery = new PreparedQuery((context, input: Placeholders<PageInput>, { limit, hasFiles }: PageOptions) => {
+  const isThreadMember = sql<boolean>`exists (
+    select from chat_thread_members where thread_id = ${input.threadId} and member_id = ${context.actor.id}
+  )`;
+  let query = buildMessageQuery(context).where('threadId', '=', input.threadId).where(isThreadMember);
+  if (input.cursorSequence) query = query.where('sequence', '<', input.cursorSequence);
+  if (input.maxSequence) query = query.where('sequence', '<=', input.maxSequence);
+  if (hasFiles) query = query.where(sql<boolean>`type in ('image', 'file') and attachments <> '[]'`);
+  return query.orderBy('sequence', 'desc').limit(sql.lit(limit + 1));
+});
+
 /** Newest first. The page is empty unless the actor is a member of the thread. */
 export async function selectChatMessagePage(
   context: Context,
   threadId: string,
-  { cursor, limit, maxSequence, hasFiles }: MessagePageQuery & { hasFiles?: true },
+  { cursor, limit, maxSequence, hasFiles }: MessagePageQuery & PageOptions,
 ): Promise<Page<ChatMessage>> {
-  const isThreadMember = sql<boolean>`exists (
-    select from chat_thread_members where thread_id = ${threadId} and member_id = ${context.actor.id}
-  )`;
-  let query = buildMessageQuery(context).where('threadId', '=', threadId).where(isThreadMember);
-  if (cursor) query = query.where('sequence', '<', decodeCursor(cursor, sequenceCursorSchema)[0]);
-  if (maxSequence) query = query.where('sequence', '<=', maxSequence);
-  if (hasFiles) query = query.where(sql<boolean>`type in ('image', 'file') and attachments <> '[]'`);
-  const rows = await query
-    .orderBy('sequence', 'desc')
-    .limit(sql.lit(limit + 1))
-    .execute();
-  return createPage(rows, limit, ({ sequence }) => [sequence]);
+  const input = { threadId, cursorSequence: decodeSequenceCursor(cursor), maxSequence };
+  return createPage(await pageQuery.execute(context, input, { limit, hasFiles }), limit, ({ sequence }) => [sequence]);
 }

@@ -1,5 +1,6 @@
 import { type Expression, type SqlBool, sql, type Updateable } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import type { ChatMessages } from '../../infrastructure/database/schema.generated.ts';
 import { chatMessageColumns } from './chat-message-view.repository.ts';
 import type { ChatMessage, ReactionEmoji } from './chat-messages.schemas.ts';
@@ -11,13 +12,8 @@ type NewChatMessageRow = Pick<
 
 const returnedColumns = sql.join(chatMessageColumns);
 
-/**
- * One statement inserts the message, advances the thread, and advances the read state of an author who had read
- * everything before it. Returns undefined, and changes nothing, when the id is taken.
- */
-export async function insertChatMessage(context: Context, row: NewChatMessageRow): Promise<ChatMessage | undefined> {
-  const automationId = context.actor.type === 'automation' ? context.actor.id : null;
-  const { rows } = await sql<ChatMessage>`
+const messageInsert = new PreparedQuery(
+  (context, row: Placeholders<NewChatMessageRow & { automationId: string | null }>) => sql<ChatMessage>`
     with message as (
       insert into chat_messages (
         id, company_id, thread_id, sequence, type, author_id, automation_id, body,
@@ -25,8 +21,8 @@ export async function insertChatMessage(context: Context, row: NewChatMessageRow
       )
       values (
         ${row.id}, ${context.companyId}, ${row.threadId}, ${row.sequence}, ${row.type}, ${row.authorId},
-        ${automationId}, ${row.body}, ${JSON.stringify(row.attachments)}, ${JSON.stringify(row.mentions)},
-        ${JSON.stringify(row.details)}, ${row.quotedSequence}, ${context.clock.now()}
+        ${row.automationId}, ${row.body}, ${row.attachments}, ${row.mentions},
+        ${row.details}, ${row.quotedSequence}, ${context.clock.now()}
       )
       on conflict (id) do nothing
       returning ${returnedColumns}
@@ -40,8 +36,16 @@ export async function insertChatMessage(context: Context, row: NewChatMessageRow
         and membership.last_read_sequence = message.sequence - 1
     )
     select * from message
-  `.execute(context.database);
-  return rows[0];
+  `,
+);
+
+/**
+ * One statement inserts the message, advances the thread, and advances the read state of an author who had read
+ * everything before it. Returns undefined, and changes nothing, when the id is taken.
+ */
+export function insertChatMessage(context: Context, row: NewChatMessageRow): Promise<ChatMessage | undefined> {
+  const automationId = context.actor.type === 'automation' ? context.actor.id : null;
+  return messageInsert.executeTakeFirst(context, { automationId, ...row });
 }
 
 /** The new version makes clients replace their cached copy. */

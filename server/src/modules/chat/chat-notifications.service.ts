@@ -24,7 +24,7 @@ function isUnreadBy(message: UnnotifiedMessage, { memberId, lastReadSequence }: 
 
 /** A member hears of each mention, even in a muted thread, and otherwise only of the newest message of a burst. */
 async function notifyOfMessages(context: Context, thread: ChatThreadRow, messages: UnnotifiedMessage[]): Promise<void> {
-  await lockEntityNotifications(context, thread.id);
+  lockEntityNotifications(context, thread.id);
   const recipients = (await selectRecipients(context, thread.id)).map((recipient) => ({
     ...recipient,
     newestMessage: messages.findLast((message) => isUnreadBy(message, recipient)),

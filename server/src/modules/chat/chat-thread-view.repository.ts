@@ -1,8 +1,10 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import {
   createPage,
-  decodeCursor,
+  decodeKeysetCursor,
+  type KeysetCursor,
   type Page,
   type PageQuery,
   timeCursorSchema,
@@ -10,6 +12,8 @@ import {
 import { buildTextMatch } from '../../infrastructure/search/text-match.repository.ts';
 import { buildMessagePreview } from './chat-message-view.repository.ts';
 import type { ChatCounts, ChatThread, ChatThreadDetail } from './chat-threads.schemas.ts';
+
+type ListInput = KeysetCursor<Date> & { term?: string };
 
 // Badges show "99+" from here on.
 const MAX_UNREAD_COUNT = sql.lit(100);
@@ -35,7 +39,7 @@ const threadColumns = sql`
   ${buildMessagePreview('thread.id', 'thread.last_sequence')} as last_message`;
 
 /** The actor's threads, each with the actor's membership. It ends in a WHERE clause that the caller can extend. */
-export function buildOwnThreads({ companyId, actor }: RequestContext): RawBuilder<unknown> {
+export function buildOwnThreads({ companyId, actor }: QueryContext): RawBuilder<unknown> {
   return sql`
     select * from (
       select chat_threads.*, member_id, last_read_sequence, is_muted
@@ -44,10 +48,10 @@ export function buildOwnThreads({ companyId, actor }: RequestContext): RawBuilde
     where company_id = ${companyId} and member_id = ${actor.id}`;
 }
 
-function buildListFilters(cursor: string | undefined, term: string | undefined): RawBuilder<unknown>[] {
+function buildListFilters({ cursorValue, cursorId, term }: Placeholders<ListInput>): RawBuilder<unknown>[] {
   // Until its first message, a direct thread is listed only for the member who opened it.
   const filters = [sql`(last_sequence > 0 or created_by = member_id)`];
-  if (cursor) filters.push(sql`(last_message_at, id) < (${sql.join(decodeCursor(cursor, timeCursorSchema))})`);
+  if (cursorId) filters.push(sql`(last_message_at, id) < (${cursorValue}, ${cursorId})`);
   if (term) {
     const title = sql`coalesce(thread.name, (select name from members where id = ${peerId}))`;
     filters.push(buildTextMatch(sql<string>`normalize_search_text(${title})`, term));
@@ -55,27 +59,28 @@ function buildListFilters(cursor: string | undefined, term: string | undefined):
   return filters;
 }
 
+const pageQuery = new PreparedQuery(
+  (context, input: Placeholders<ListInput>, limit: number) => sql<ChatThread>`
+    select ${threadColumns}
+    from (
+      ${buildOwnThreads(context)} and ${sql.join(buildListFilters(input), sql` and `)}
+      order by last_message_at desc, id desc limit ${sql.lit(limit + 1)}
+    ) thread
+    order by last_message_at desc, id desc
+  `,
+);
+
 /** Latest activity first. `term` matches a group's name or the other member's. */
 export async function selectChatThreadPage(
   context: RequestContext,
   { cursor, limit, term }: PageQuery & { term?: string },
 ): Promise<Page<ChatThread>> {
-  const { rows } = await sql<ChatThread>`
-    select ${threadColumns}
-    from (
-      ${buildOwnThreads(context)} and ${sql.join(buildListFilters(cursor, term), sql` and `)}
-      order by last_message_at desc, id desc limit ${sql.lit(limit + 1)}
-    ) thread
-    order by last_message_at desc, id desc
-  `.execute(context.database);
+  const rows = await pageQuery.execute(context, { term, ...decodeKeysetCursor(cursor, timeCursorSchema) }, limit);
   return createPage(rows, limit, ({ lastMessageAt, id }) => [lastMessageAt, id]);
 }
 
-export async function findChatThreadDetail(
-  context: RequestContext,
-  threadId: string,
-): Promise<ChatThreadDetail | undefined> {
-  const { rows } = await sql<ChatThreadDetail>`
+const detailQuery = new PreparedQuery(
+  (context, { threadId }: Placeholders<{ threadId: string }>) => sql<ChatThreadDetail>`
     select ${threadColumns}, thread.created_by, (
       select json_agg(json_build_object(
         'id', members.id, 'name', members.name, 'isActive', members.status = 'active',
@@ -85,8 +90,11 @@ export async function findChatThreadDetail(
       where membership.thread_id = thread.id
     ) as members
     from (${buildOwnThreads(context)} and id = ${threadId}) thread
-  `.execute(context.database);
-  return rows[0];
+  `,
+);
+
+export function findChatThreadDetail(context: RequestContext, threadId: string): Promise<ChatThreadDetail | undefined> {
+  return detailQuery.executeTakeFirst(context, { threadId });
 }
 
 export async function selectChatCounts(context: RequestContext): Promise<ChatCounts> {

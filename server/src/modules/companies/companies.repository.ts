@@ -1,5 +1,6 @@
 import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import type { Companies } from '../../infrastructure/database/schema.generated.ts';
 
 export type CompanyRow = Selectable<Companies>;
@@ -15,12 +16,12 @@ export function insertCompany(
     .executeTakeFirstOrThrow();
 }
 
+const companyQuery = new PreparedQuery(({ database, companyId }) =>
+  database.selectFrom('companies').selectAll().where('id', '=', companyId),
+);
+
 export function selectCurrentCompany(context: Context): Promise<CompanyRow> {
-  return context.database
-    .selectFrom('companies')
-    .selectAll()
-    .where('id', '=', context.companyId)
-    .executeTakeFirstOrThrow();
+  return companyQuery.executeTakeFirstOrThrow(context, {});
 }
 
 export function updateCompanyRow(context: Context, values: Updateable<Companies>): Promise<CompanyRow> {

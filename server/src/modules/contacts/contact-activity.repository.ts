@@ -1,8 +1,11 @@
 import { sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import {
   createPage,
   decodeCursor,
+  decodeKeysetCursor,
+  type KeysetCursor,
   type Page,
   type PageQuery,
   timeCursorSchema,
@@ -12,23 +15,27 @@ import type { Conversation } from '../conversations/conversations.schemas.ts';
 import type { TimelineEntry } from './contact-activity.schemas.ts';
 import { contactDataSources } from './contact-data-sources.ts';
 
+type TimelineInput = KeysetCursor<Date> & { contactId: string };
+
+const timelineQuery = new PreparedQuery(({ companyId }, input: Placeholders<TimelineInput>, limit: number) => {
+  const { contactId, cursorValue, cursorId } = input;
+  const sourceQueries = contactDataSources.flatMap((source) => source.buildTimelineQuery?.(contactId) ?? []);
+  const isAfterCursor = cursorId ? sql`(occurred_at, id) < (${cursorValue}, ${cursorId})` : sql`true`;
+  return sql<{ id: string; occurredAt: Date; fields: TimelineEntry }>`
+    select * from (${sql.join(sourceQueries, sql` union all `)}) entries (id, occurred_at, fields)
+    where ${isAfterCursor} and exists (select from contacts where id = ${contactId} and company_id = ${companyId})
+    order by occurred_at desc, id desc
+    limit ${sql.lit(limit + 1)}`;
+});
+
 export async function selectTimelinePage(
   context: Context,
   contactId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<TimelineEntry>> {
-  const sourceQueries = contactDataSources.flatMap((source) => source.buildTimelineQuery?.(contactId) ?? []);
-  const isAfterCursor = cursor
-    ? sql`(occurred_at, id) < (${sql.join(decodeCursor(cursor, timeCursorSchema))})`
-    : sql`true`;
-
-  const { rows } = await sql<{ id: string; occurredAt: Date; fields: TimelineEntry }>`
-    select * from (${sql.join(sourceQueries, sql` union all `)}) entries (id, occurred_at, fields)
-    where ${isAfterCursor} and exists (select from contacts where id = ${contactId} and company_id = ${context.companyId})
-    order by occurred_at desc, id desc
-    limit ${sql.lit(limit + 1)}
-  `.execute(context.database);
-  const entries = rows.map(({ fields, ...sortKey }) => ({ ...fields, ...sortKey }));
+  const input = { contactId, ...decodeKeysetCursor(cursor, timeCursorSchema) };
+  const rows = await timelineQuery.execute(context, input, limit);
+  const entries = rows.map(({ id, occurredAt, fields }) => Object.assign(fields, { id, occurredAt }));
   return createPage(entries, limit, ({ occurredAt, id }) => [occurredAt, id]);
 }
 

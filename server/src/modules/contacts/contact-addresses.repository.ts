@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import type { ContactValues } from './contacts.schemas.ts';
 
 export interface AddressOwner {
@@ -23,6 +24,14 @@ export function findAddressOwner(context: Context, values: string[]): Promise<Ad
     .executeTakeFirst();
 }
 
+const addressesInsert = new PreparedQuery(
+  ({ companyId }, input: Placeholders<{ contactId: string; addressesJson: string }>) => sql<{ value: string }>`
+    insert into contact_addresses (company_id, contact_id, type, value, label, sort_index)
+    select ${companyId}, ${input.contactId}, * from json_to_recordset(${input.addressesJson})
+      as (type contact_address_type, value text, label contact_address_label, "sortIndex" integer)
+    on conflict do nothing returning value`,
+);
+
 /** Returns the values that were not inserted because another contact has them. */
 export async function insertAddresses(
   context: Context,
@@ -30,17 +39,12 @@ export async function insertAddresses(
   { phones, emails }: Pick<ContactValues, 'phones' | 'emails'>,
 ): Promise<string[]> {
   const addresses = [
-    ...phones.map((phone, sortIndex) => ({ ...phone, sortIndex, type: 'phone' as const })),
-    ...emails.map((email, sortIndex) => ({ ...email, sortIndex, type: 'email' as const })),
+    ...phones.map((phone, sortIndex) => ({ sortIndex, type: 'phone', ...phone })),
+    ...emails.map((email, sortIndex) => ({ sortIndex, type: 'email', ...email })),
   ];
   if (addresses.length === 0) return [];
 
-  const insertedRows = await context.database
-    .insertInto('contactAddresses')
-    .values(addresses.map((address) => ({ ...address, companyId: context.companyId, contactId })))
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('value')
-    .execute();
+  const insertedRows = await addressesInsert.execute(context, { contactId, addressesJson: JSON.stringify(addresses) });
   const insertedValues = new Set(insertedRows.map(({ value }) => value));
   return addresses.map(({ value }) => value).filter((value) => !insertedValues.has(value));
 }

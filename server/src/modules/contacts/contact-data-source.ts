@@ -1,5 +1,6 @@
 import type { RawBuilder } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import type { Operand } from '../../infrastructure/database/prepared-query.ts';
 import type { Attachment } from '../files/files.schemas.ts';
 
 export interface RecordMove {
@@ -20,7 +21,7 @@ export interface ContactDataSource {
   /** The key of the records in an export and in a merge's snapshot. */
   name: string;
   /** Selects three columns: a uuid, a time, and the other fields of a timeline entry as jsonb. */
-  buildTimelineQuery?: (contactId: string) => RawBuilder<unknown>;
+  buildTimelineQuery?: (contactId: Operand<string>) => RawBuilder<unknown>;
   /** For records that reference the contact directly. Returns the ids of those that moved. */
   moveRecords?: (context: Context, move: RecordMove) => Promise<string[]>;
   exportRecords?: (context: Context, contactId: string) => Promise<unknown[]>;

@@ -1,6 +1,10 @@
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
-import { createJsonPageSelector, type JsonPage } from '../../infrastructure/database/json-page.repository.ts';
+import {
+  createJsonPageBuilder,
+  type JsonPage,
+  selectJsonPage,
+} from '../../infrastructure/database/json-page.repository.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { decodeCursor, textCursorSchema, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
 import { buildTextMatch } from '../../infrastructure/search/text-match.repository.ts';
@@ -11,7 +15,7 @@ import { getPhoneSearchDigits, isPhoneSearch } from './phone-number.ts';
 
 const MAX_SEARCH_WORD_COUNT = 5;
 
-const selectJsonPage = createJsonPageSelector(contactSchema);
+const buildJsonPage = createJsonPageBuilder(contactSchema);
 
 type ContactQueryBuilder = SelectQueryBuilder<DB, 'contacts', Contact>;
 
@@ -67,9 +71,9 @@ export async function selectContactPage(context: Context, contactQuery: ContactQ
   const { search, sort, cursor, limit } = contactQuery;
   let query = buildFilteredQuery(context, contactQuery).limit(sql.lit(limit + 1));
   if (search) query = await applySearch(context, query, search);
-  return sort === 'name'
-    ? selectJsonPage(context, orderByName(query, cursor), limit, ({ sortName, id }) => [sortName, id])
-    : selectJsonPage(context, orderByActivity(query, cursor), limit, ({ lastActivityAt, id }) => [lastActivityAt, id]);
+  const sortField = sort === 'name' ? 'sortName' : 'lastActivityAt';
+  const orderedQuery = sort === 'name' ? orderByName(query, cursor) : orderByActivity(query, cursor);
+  return selectJsonPage(context, buildJsonPage(orderedQuery, limit), (contact) => [contact[sortField], contact.id]);
 }
 
 /** Returns the first `limit` contacts by name, of those that match `search` if it is given. */

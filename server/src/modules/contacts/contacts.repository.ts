@@ -1,6 +1,7 @@
 import { type RawBuilder, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import { type Context, getActorMemberId } from '../../infrastructure/context.ts';
 import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { ContactAddressType, Contacts, DB } from '../../infrastructure/database/schema.generated.ts';
 import type { Contact, ContactAddress, ContactDetail, ContactValues } from './contacts.schemas.ts';
 
@@ -8,6 +9,8 @@ type ContactColumns = Pick<Contact, 'name' | 'org' | 'phone' | 'email' | 'stage'
   secondaryAddresses: string;
   customFields: string;
 };
+
+type NewContactRow = ContactColumns & { id: string; createdBy: string | null; createdAt: Date };
 
 const ownerName = sql<string | null>`(select name from members where id = contacts.owner_id)`.as('ownerName');
 
@@ -42,7 +45,7 @@ export function buildContactColumns(values: ContactValues): ContactColumns {
 }
 
 /** Selects the company's contacts, including deleted ones. */
-export function buildContactQuery(context: Context): SelectQueryBuilder<DB, 'contacts', Contact> {
+export function buildContactQuery(context: QueryContext): SelectQueryBuilder<DB, 'contacts', Contact> {
   return context.database
     .selectFrom('contacts')
     .select(contactColumns)
@@ -57,7 +60,7 @@ function buildAddressList(type: ContactAddressType): RawBuilder<ContactAddress[]
   )`;
 }
 
-export function buildContactDetailQuery(context: Context): SelectQueryBuilder<DB, 'contacts', ContactDetail> {
+export function buildContactDetailQuery(context: QueryContext): SelectQueryBuilder<DB, 'contacts', ContactDetail> {
   return buildContactQuery(context).select([
     'version',
     'createdBy',
@@ -69,8 +72,12 @@ export function buildContactDetailQuery(context: Context): SelectQueryBuilder<DB
   ]);
 }
 
+const detailQuery = new PreparedQuery((context, { contactId }: Placeholders<{ contactId: string }>) =>
+  buildContactDetailQuery(context).where('id', '=', contactId),
+);
+
 export function findContactDetail(context: Context, contactId: string): Promise<ContactDetail | undefined> {
-  return buildContactDetailQuery(context).where('id', '=', contactId).executeTakeFirst();
+  return detailQuery.executeTakeFirst(context, { contactId });
 }
 
 /** Serializes edits of the contact. Inbound messages and new notes do not wait for this lock. */
@@ -84,27 +91,26 @@ export async function lockContactForEdit(context: Context, contactId: string): P
     .execute();
 }
 
+const contactInsert = new PreparedQuery(({ database, companyId }, row: Placeholders<NewContactRow>) =>
+  database
+    .insertInto('contacts')
+    .values({ ...row, companyId, updatedAt: row.createdAt, lastActivityAt: row.createdAt })
+    .returning(['id', 'sortName', 'phone', 'email', 'version', 'createdBy', ownerName])
+    .returning(['updatedAt', 'lastActivityAt', 'blockedAt', 'deletedAt']),
+);
+
 export async function insertContact(
   context: Context,
   contactId: string,
   values: ContactValues,
 ): Promise<ContactDetail> {
-  const now = context.clock.now();
-  const row = await context.database
-    .insertInto('contacts')
-    .values({
-      ...buildContactColumns(values),
-      id: contactId,
-      companyId: context.companyId,
-      createdBy: getActorMemberId(context),
-      createdAt: now,
-      updatedAt: now,
-      lastActivityAt: now,
-    })
-    .returning(['id', 'sortName', 'phone', 'email', 'version', 'createdBy', ownerName])
-    .returning(['updatedAt', 'lastActivityAt', 'blockedAt', 'deletedAt'])
-    .executeTakeFirstOrThrow();
-  return { ...row, ...values, tagIds: [] };
+  const input = {
+    id: contactId,
+    createdBy: getActorMemberId(context),
+    createdAt: context.clock.now(),
+    ...buildContactColumns(values),
+  };
+  return { tagIds: [], ...(await contactInsert.executeTakeFirstOrThrow(context, input)), ...values };
 }
 
 export async function updateContactRow(

@@ -1,10 +1,28 @@
 import { type Insertable, type Selectable, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import type { ChannelType, ContactIdentities } from '../../infrastructure/database/schema.generated.ts';
 
 export type IdentityRow = Selectable<ContactIdentities>;
 
 export type ResolvedIdentity = IdentityRow & { isContactBlocked: boolean; isContactDeleted: boolean };
+
+const lockingQuery = new PreparedQuery(
+  (context, { channel, externalId }: Placeholders<Pick<IdentityRow, 'channel' | 'externalId'>>) =>
+    context.database
+      .selectFrom('contacts')
+      .innerJoin('contactIdentities', 'contactIdentities.contactId', 'contacts.id')
+      .selectAll('contactIdentities')
+      .select([
+        sql<boolean>`contacts.blocked_at is not null`.as('isContactBlocked'),
+        sql<boolean>`contacts.deleted_at is not null`.as('isContactDeleted'),
+      ])
+      .where('contactIdentities.companyId', '=', context.companyId)
+      .where('channel', '=', channel)
+      .where('externalId', '=', externalId)
+      .forKeyShare('contacts')
+      .forNoKeyUpdate('contactIdentities'),
+);
 
 /**
  * Locks the identity, and keeps its contact from being merged, blocked or deleted until the commit.
@@ -15,20 +33,7 @@ export function findIdentityForUpdate(
   channel: ChannelType,
   externalId: string,
 ): Promise<ResolvedIdentity | undefined> {
-  return context.database
-    .selectFrom('contacts')
-    .innerJoin('contactIdentities', 'contactIdentities.contactId', 'contacts.id')
-    .selectAll('contactIdentities')
-    .select([
-      sql<boolean>`contacts.blocked_at is not null`.as('isContactBlocked'),
-      sql<boolean>`contacts.deleted_at is not null`.as('isContactDeleted'),
-    ])
-    .where('contactIdentities.companyId', '=', context.companyId)
-    .where('channel', '=', channel)
-    .where('externalId', '=', externalId)
-    .forKeyShare('contacts')
-    .forNoKeyUpdate('contactIdentities')
-    .executeTakeFirst();
+  return lockingQuery.executeTakeFirst(context, { channel, externalId });
 }
 
 export function insertIdentity(

@@ -27,7 +27,7 @@ export async function assignConversation(
     data: { assigneeId, previousAssigneeId: conversation.assigneeId },
   });
   emitConversationChanged(context, conversation.id);
-  await setConversationColumns(context, conversation.id, { assigneeId });
+  setConversationColumns(context, conversation.id, { assigneeId });
   return { ...conversation, assigneeId };
 }
 

@@ -1,7 +1,12 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
-import { createJsonPageSelector, type JsonPage } from '../../infrastructure/database/json-page.repository.ts';
-import { decodeCursor, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
+import {
+  createJsonPage,
+  createJsonPageBuilder,
+  type JsonPage,
+} from '../../infrastructure/database/json-page.repository.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
+import { decodeKeysetCursor, type KeysetCursor, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
 import { buildConversationViewQuery } from './conversation-view.repository.ts';
 import {
   type Conversation,
@@ -11,8 +16,10 @@ import {
 } from './conversations.schemas.ts';
 
 type ListFilter = Pick<ConversationQuery, 'filter' | 'status'>;
+type ListOptions = ListFilter & Pick<ConversationQuery, 'channel' | 'readState' | 'sort' | 'limit'>;
+type ListInput = KeysetCursor<Date> & Pick<ConversationQuery, 'tagId' | 'assigneeId'>;
 
-const selectJsonPage = createJsonPageSelector(conversationSchema);
+const buildJsonPage = createJsonPageBuilder(conversationSchema);
 
 const SORT_ORDERS = {
   last_activity: { field: 'lastMessageAt', direction: 'desc', cursorOperator: '<' },
@@ -20,7 +27,7 @@ const SORT_ORDERS = {
 } as const;
 
 /** The lists and their counts share this condition, so that they cannot disagree. */
-function buildFilterCondition(context: RequestContext, { filter, status }: ListFilter): RawBuilder<boolean> {
+function buildFilterCondition(context: QueryContext, { filter, status }: ListFilter): RawBuilder<boolean> {
   // A literal, unlike a parameter, lets a prepared statement use the partial indexes.
   const hasStatus = sql<boolean>`conversations.status = ${sql.lit(status ?? 'open')}`;
   const isDue = sql<boolean>`conversations.follow_up_at <= ${context.clock.now()} and conversations.status <> 'closed'`;
@@ -36,18 +43,22 @@ function buildFilterCondition(context: RequestContext, { filter, status }: ListF
   }
 }
 
-function buildUnreadCondition(context: RequestContext): RawBuilder<boolean> {
+function buildUnreadCondition(context: QueryContext): RawBuilder<boolean> {
   return sql`coalesce((
     select is_marked_unread or last_read_sequence < conversations.last_inbound_sequence from conversation_reads
     where conversation_id = conversations.id and member_id = ${context.actor.id}
   ), conversations.last_inbound_sequence > 0)`;
 }
 
-function buildListCondition(context: RequestContext, query: ConversationQuery): RawBuilder<boolean> {
-  const { channel, tagId, assigneeId, readState, sort } = query;
-  const conditions = [buildFilterCondition(context, query)];
+function buildListCondition(
+  context: QueryContext,
+  { tagId, assigneeId }: Placeholders<ListInput>,
+  options: ListOptions,
+): RawBuilder<boolean> {
+  const { status, channel, readState, sort } = options;
+  const conditions = [buildFilterCondition(context, options)];
   // A deleted contact's conversations are all closed.
-  if (query.status === 'closed') conditions.push(sql`not conversations.is_contact_deleted`);
+  if (status === 'closed') conditions.push(sql`not conversations.is_contact_deleted`);
   if (channel) conditions.push(sql`conversations.channel = ${sql.lit(channel)}`);
   if (assigneeId) conditions.push(sql`conversations.assignee_id = ${assigneeId}`);
   if (readState === 'unread') conditions.push(buildUnreadCondition(context));
@@ -59,11 +70,8 @@ function buildListCondition(context: RequestContext, query: ConversationQuery): 
   return sql`${sql.join(conditions, sql` and `)}`;
 }
 
-export async function selectConversationPage(
-  context: RequestContext,
-  query: ConversationQuery,
-): Promise<JsonPage<Conversation>> {
-  const { field, direction, cursorOperator } = SORT_ORDERS[query.sort ?? 'last_activity'];
+const pageQuery = new PreparedQuery((context, input: Placeholders<ListInput>, options: ListOptions) => {
+  const { field, direction, cursorOperator } = SORT_ORDERS[options.sort ?? 'last_activity'];
   const sortColumn = `conversations.${field}` as const;
 
   // The page is selected before the joins: the planner underestimates some filters and would join every match.
@@ -71,19 +79,30 @@ export async function selectConversationPage(
     .selectFrom('conversations')
     .select('conversations.id')
     .where('conversations.companyId', '=', context.companyId)
-    .where(buildListCondition(context, query))
+    .where(buildListCondition(context, input, options))
     .orderBy(sortColumn, direction)
     .orderBy('conversations.id', direction);
-  if (query.cursor) {
-    const [time, id] = decodeCursor(query.cursor, timeCursorSchema);
-    idQuery = idQuery.where(sql`(${sql.ref(sortColumn)}, conversations.id)`, cursorOperator, sql`(${time}, ${id})`);
+  if (input.cursorId) {
+    const sortKey = sql`(${sql.ref(sortColumn)}, conversations.id)`;
+    idQuery = idQuery.where(sortKey, cursorOperator, sql`(${input.cursorValue}, ${input.cursorId})`);
   }
+
   // With LIMIT as a parameter, PostgreSQL replans this five-table join on every execution.
-  const pageQuery = buildConversationViewQuery(context)
-    .where('conversations.id', 'in', idQuery.limit(sql.lit(query.limit + 1)))
+  const viewQuery = buildConversationViewQuery(context)
+    .where('conversations.id', 'in', idQuery.limit(sql.lit(options.limit + 1)))
     .orderBy(sortColumn, direction)
     .orderBy('conversations.id', direction);
-  return selectJsonPage(context, pageQuery, query.limit, (conversation) => [conversation[field], conversation.id]);
+  return buildJsonPage(viewQuery, options.limit);
+});
+
+export async function selectConversationPage(
+  context: RequestContext,
+  { tagId, assigneeId, cursor, ...options }: ConversationQuery,
+): Promise<JsonPage<Conversation>> {
+  const input = { tagId, assigneeId, ...decodeKeysetCursor(cursor, timeCursorSchema) };
+  const pageRow = await pageQuery.executeTakeFirstOrThrow(context, input, options);
+  const { field } = SORT_ORDERS[options.sort ?? 'last_activity'];
+  return createJsonPage(pageRow, (conversation) => [conversation[field], conversation.id]);
 }
 
 export function selectConversationCounts(context: RequestContext): Promise<ConversationCounts> {

@@ -31,15 +31,15 @@ export async function applyMessageToConversation(
 
   if (direction === 'in') {
     const waitingSince = conversation.waitingSince ?? now;
-    await setConversationColumns(context, conversation.id, { ...values, lastInboundSequence: sequence, waitingSince });
+    setConversationColumns(context, conversation.id, { lastInboundSequence: sequence, waitingSince, ...values });
     // An out-of-office answer is not the reply that the follow-up waits for.
     if (conversation.isFollowUpConditional && !isAutomatic) await clearFollowUp(context, conversation);
   } else if (authorId === null) {
-    await setConversationColumns(context, conversation.id, values);
+    setConversationColumns(context, conversation.id, values);
   } else {
     recordFirstReply(context, conversation);
     const hasFirstReply = conversation.hasFirstReply || conversation.waitingSince !== null;
-    await setConversationColumns(context, conversation.id, { ...values, waitingSince: null, hasFirstReply });
+    setConversationColumns(context, conversation.id, { waitingSince: null, hasFirstReply, ...values });
     if (!hasPendingFollowUp(context, conversation)) await clearFollowUp(context, conversation);
   }
 }

@@ -2,6 +2,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
 import { hideJoinedTables } from '../../infrastructure/database/hide-joined-tables.ts';
 import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { AttachmentKind } from '../files/files.schemas.ts';
 import type { Conversation, ConversationDetail } from './conversations.schemas.ts';
@@ -65,7 +66,7 @@ const conversationColumns = precompileColumns([
 
 /** Selects the company's conversations as the actor sees them, with the actor's own read state. */
 export function buildConversationViewQuery(
-  context: RequestContext,
+  context: QueryContext,
 ): SelectQueryBuilder<DB, 'conversations', Conversation> {
   const query = context.database
     .selectFrom('conversations')
@@ -86,14 +87,17 @@ export function buildConversationViewQuery(
   return hideJoinedTables<'conversations', Conversation>(query);
 }
 
+const detailQuery = new PreparedQuery((context, { conversationId }: Placeholders<{ conversationId: string }>) =>
+  buildConversationViewQuery(context)
+    .innerJoin('contactIdentities', 'contactIdentities.id', 'conversations.identityId')
+    .select(['contactIdentities.unverifiedEmail', unreadBy.as('unreadBy')])
+    .where('conversations.id', '=', conversationId)
+    .where('conversations.isContactDeleted', 'is', false),
+);
+
 export function findConversationDetail(
   context: RequestContext,
   conversationId: string,
 ): Promise<ConversationDetail | undefined> {
-  return buildConversationViewQuery(context)
-    .innerJoin('contactIdentities', 'contactIdentities.id', 'conversations.identityId')
-    .select(['contactIdentities.unverifiedEmail', unreadBy.as('unreadBy')])
-    .where('conversations.id', '=', conversationId)
-    .where('conversations.isContactDeleted', 'is', false)
-    .executeTakeFirst();
+  return detailQuery.executeTakeFirst(context, { conversationId });
 }

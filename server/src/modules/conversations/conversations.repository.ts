@@ -1,6 +1,7 @@
 import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { Conversations, DB } from '../../infrastructure/database/schema.generated.ts';
 
 /** A stored conversation, with the address of the one identity that receives its replies. */
@@ -19,7 +20,7 @@ const isChannelDisconnected = sql<boolean>`(
 
 const derivedColumns = precompileColumns([identityExternalId, isChannelDisconnected]);
 
-function buildRowQuery(context: Context): SelectQueryBuilder<DB, 'conversations', ConversationRow> {
+function buildRowQuery(context: QueryContext): SelectQueryBuilder<DB, 'conversations', ConversationRow> {
   return context.database
     .selectFrom('conversations')
     .selectAll()
@@ -27,29 +28,41 @@ function buildRowQuery(context: Context): SelectQueryBuilder<DB, 'conversations'
     .where('companyId', '=', context.companyId);
 }
 
+const rowQuery = new PreparedQuery((context, { conversationId }: Placeholders<{ conversationId: string }>) =>
+  buildRowQuery(context).where('id', '=', conversationId),
+);
+
 export function findConversationRow(context: Context, conversationId: string): Promise<ConversationRow | undefined> {
-  return buildRowQuery(context).where('id', '=', conversationId).executeTakeFirst();
+  return rowQuery.executeTakeFirst(context, { conversationId });
 }
+
+const lockingQuery = new PreparedQuery((context, { conversationId }: Placeholders<{ conversationId: string }>) =>
+  buildRowQuery(context).where('id', '=', conversationId).forNoKeyUpdate(),
+);
 
 export function findConversationForUpdate(
   context: Context,
   conversationId: string,
 ): Promise<ConversationRow | undefined> {
-  return buildRowQuery(context).where('id', '=', conversationId).forNoKeyUpdate().executeTakeFirst();
+  return lockingQuery.executeTakeFirst(context, { conversationId });
 }
+
+const latestLockingQuery = new PreparedQuery(
+  (context, input: Placeholders<{ channelId: string; identityId: string }>) =>
+    buildRowQuery(context)
+      .where('identityId', '=', input.identityId)
+      .where('channelId', '=', input.channelId)
+      .orderBy('lastMessageAt', 'desc')
+      .limit(sql.lit(1))
+      .forNoKeyUpdate(),
+);
 
 export function findLatestConversationForUpdate(
   context: Context,
   channelId: string,
   identityId: string,
 ): Promise<ConversationRow | undefined> {
-  return buildRowQuery(context)
-    .where('identityId', '=', identityId)
-    .where('channelId', '=', channelId)
-    .orderBy('lastMessageAt', 'desc')
-    .limit(1)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+  return latestLockingQuery.executeTakeFirst(context, { channelId, identityId });
 }
 
 export function selectUnfinishedConversationsForUpdate(
@@ -92,16 +105,20 @@ export function updateConversationRow(
     .executeTakeFirstOrThrow();
 }
 
+const columnsUpdate = new PreparedQuery(
+  (context, { conversationId, ...values }: Placeholders<{ conversationId: string } & Updateable<Conversations>>) =>
+    context.database
+      .updateTable('conversations')
+      .set(values)
+      .where('companyId', '=', context.companyId)
+      .where('id', '=', conversationId),
+);
+
 /** Cheaper than `updateConversationRow` for a caller that does not need the updated row. */
-export async function setConversationColumns(
+export function setConversationColumns(
   context: Context,
   conversationId: string,
   values: Updateable<Conversations>,
-): Promise<void> {
-  await context.database
-    .updateTable('conversations')
-    .set(values)
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', conversationId)
-    .execute();
+): void {
+  columnsUpdate.executeDeferred(context, { conversationId, ...values });
 }

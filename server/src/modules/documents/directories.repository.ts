@@ -1,5 +1,6 @@
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
+import type { MemberQueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { hasRole } from '../members/members.policy.ts';
 import { type Directory, MAX_COUNTED_DOCUMENTS, type NewDirectory } from './directories.schemas.ts';
@@ -12,7 +13,7 @@ const ancestorsColumn = sql<Directory['ancestors']>`(
 )`.as('ancestors');
 
 /** `maxCount` keeps the cost independent of the size of the subtree. */
-function buildDocumentCount(context: RequestContext, maxCount: number): RawBuilder<number> {
+function buildDocumentCount(context: MemberQueryContext, maxCount: number): RawBuilder<number> {
   return sql`(
     select count(*)::integer from (
       select from document_directories descendant, lateral (
@@ -26,7 +27,9 @@ function buildDocumentCount(context: RequestContext, maxCount: number): RawBuild
 }
 
 /** Below the role of manager, a directory is visible only when a document in its subtree is. */
-export function buildDirectoryQuery(context: RequestContext): SelectQueryBuilder<DB, 'documentDirectories', Directory> {
+export function buildDirectoryQuery(
+  context: MemberQueryContext,
+): SelectQueryBuilder<DB, 'documentDirectories', Directory> {
   const query = context.database
     .selectFrom('documentDirectories')
     .select([sql.lit('directory' as const).as('type'), 'id', 'parentId', 'name', ancestorsColumn])

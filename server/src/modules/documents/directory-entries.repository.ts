@@ -1,7 +1,8 @@
 import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import type { RequestContext } from '../../infrastructure/context.ts';
-import { createPage, decodeCursor, type Page } from '../../infrastructure/http/pagination.ts';
+import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
+import { createPage, decodeCursor, type KeysetCursor, type Page } from '../../infrastructure/http/pagination.ts';
 import { buildDirectoryQuery } from './directories.repository.ts';
 import type { DirectoryEntry, DirectoryEntryQuery } from './directories.schemas.ts';
 import { buildDocumentQuery, convertToDocument } from './documents.repository.ts';
@@ -9,41 +10,38 @@ import { buildDocumentQuery, convertToDocument } from './documents.repository.ts
 const sortKeySchema = z.tuple([z.enum(['directory', 'document']), z.string(), z.uuid()]);
 
 type SortKey = z.infer<typeof sortKeySchema>;
-type SortedEntry = DirectoryEntry & { searchText: string };
 
-interface EntryRange {
-  directoryId: string | null;
-  /** Exclusive. */
-  startKey: SortKey | undefined;
-  rowCount: number;
-}
+/** `directoryId` is absent for the root. */
+type EntryInput = KeysetCursor<string> & { directoryId?: string };
 
-function buildStartFilter(type: DirectoryEntry['type'], startKey: SortKey | undefined): RawBuilder<boolean> {
-  if (startKey?.[0] !== type) return sql`true`;
-  const [, searchText, id] = startKey;
-  return sql`(search_text, id) > (${searchText}, ${id})`;
+function buildEntryFilter(parentColumn: string, input: Placeholders<EntryInput>): RawBuilder<boolean> {
+  const { directoryId, cursorValue, cursorId } = input;
+  const parent = sql.ref(parentColumn);
+  const isChild = directoryId ? sql<boolean>`${parent} = ${directoryId}` : sql<boolean>`${parent} is null`;
+  return cursorId ? sql`${isChild} and (search_text, id) > (${cursorValue}, ${cursorId})` : isChild;
 }
 
 // In both queries, sorting by the parent column lets the index give the order for IS NULL too.
-function selectChildDirectories(context: RequestContext, range: EntryRange): Promise<SortedEntry[]> {
-  return buildDirectoryQuery(context)
+const childDirectoriesQuery = new PreparedQuery((context, input: Placeholders<EntryInput>, limit: number) =>
+  buildDirectoryQuery(context)
     .select('searchText')
-    .where('parentId', range.directoryId === null ? 'is' : '=', range.directoryId)
-    .where(buildStartFilter('directory', range.startKey))
+    .where(buildEntryFilter('parentId', input))
     .orderBy(sql`parent_id, search_text, id`)
-    .limit(range.rowCount)
-    .execute();
-}
+    .limit(sql.lit(limit + 1)),
+);
 
-async function selectChildDocuments(context: RequestContext, range: EntryRange): Promise<SortedEntry[]> {
-  const rows = await buildDocumentQuery(context)
+const childDocumentsQuery = new PreparedQuery((context, input: Placeholders<EntryInput>, limit: number) =>
+  buildDocumentQuery(context)
     .select('searchText')
-    .where('directoryId', range.directoryId === null ? 'is' : '=', range.directoryId)
-    .where(buildStartFilter('document', range.startKey))
+    .where(buildEntryFilter('directoryId', input))
     .orderBy(sql`directory_id, search_text, id`)
-    .limit(range.rowCount)
-    .execute();
-  return rows.map((row) => ({ ...convertToDocument(context, row), searchText: row.searchText }));
+    .limit(sql.lit(limit + 1)),
+);
+
+function getEntryInput(type: DirectoryEntry['type'], directoryId?: string, startKey?: SortKey): EntryInput {
+  if (startKey?.[0] !== type) return { directoryId };
+  const [, cursorValue, cursorId] = startKey;
+  return { directoryId, cursorValue, cursorId };
 }
 
 /** Returns the subdirectories and then the documents, each in name order. */
@@ -52,9 +50,13 @@ export async function selectDirectoryEntryPage(
   { directoryId, cursor, limit }: DirectoryEntryQuery,
 ): Promise<Page<DirectoryEntry>> {
   const startKey = cursor ? decodeCursor(cursor, sortKeySchema) : undefined;
-  const range = { directoryId: directoryId ?? null, startKey, rowCount: limit + 1 };
-
-  const directories = startKey?.[0] === 'document' ? [] : await selectChildDirectories(context, range);
-  const documents = await selectChildDocuments(context, { ...range, rowCount: range.rowCount - directories.length });
+  const isPastDirectories = startKey?.[0] === 'document';
+  const [directories, documentRows] = await Promise.all([
+    isPastDirectories
+      ? []
+      : childDirectoriesQuery.execute(context, getEntryInput('directory', directoryId, startKey), limit),
+    childDocumentsQuery.execute(context, getEntryInput('document', directoryId, startKey), limit),
+  ]);
+  const documents = documentRows.map((row) => convertToDocument(context, row));
   return createPage([...directories, ...documents], limit, ({ type, searchText, id }) => [type, searchText, id]);
 }

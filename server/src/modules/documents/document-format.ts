@@ -9,7 +9,7 @@ const FORMAT_PATTERNS: { format: DocumentFormat; extensionPattern: RegExp }[] = 
 ];
 
 /** Refines the kind `file` by its extension, for the clients' icons. */
-export function getDocumentFormat({ kind, name }: Attachment): DocumentFormat {
+export function getDocumentFormat({ kind, name }: Pick<Attachment, 'kind' | 'name'>): DocumentFormat {
   if (kind !== 'file') return kind;
   const extension = getExtension(name);
   return FORMAT_PATTERNS.find(({ extensionPattern }) => extensionPattern.test(extension))?.format ?? 'file';

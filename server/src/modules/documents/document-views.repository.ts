@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import {
   createPage,
-  decodeCursor,
+  decodeKeysetCursor,
+  type KeysetCursor,
   type Page,
   type PageQuery,
   timeCursorSchema,
@@ -19,20 +21,24 @@ export async function upsertDocumentView(context: RequestContext, documentId: st
     .execute();
 }
 
+const pageQuery = new PreparedQuery(
+  (context, { cursorValue, cursorId }: Placeholders<KeysetCursor<Date>>, limit: number) => {
+    const query = buildDocumentQuery(context)
+      .innerJoin('documentViews', 'documentViews.documentId', 'documents.id')
+      .select('viewedAt')
+      .where('memberId', '=', context.actor.id)
+      .orderBy('viewedAt', 'desc')
+      .orderBy('documentId', 'desc')
+      .limit(sql.lit(limit + 1));
+    return cursorId ? query.where(sql<boolean>`(viewed_at, document_id) < (${cursorValue}, ${cursorId})`) : query;
+  },
+);
+
 export async function selectViewedDocumentPage(
   context: RequestContext,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Document>> {
-  let query = buildDocumentQuery(context)
-    .innerJoin('documentViews', 'documentViews.documentId', 'documents.id')
-    .select('viewedAt')
-    .where('memberId', '=', context.actor.id)
-    .orderBy('viewedAt', 'desc')
-    .orderBy('documentId', 'desc');
-  if (cursor) {
-    const [viewedAt, id] = decodeCursor(cursor, timeCursorSchema);
-    query = query.where(sql<boolean>`(viewed_at, document_id) < (${viewedAt}, ${id})`);
-  }
-  const page = createPage(await query.limit(limit + 1).execute(), limit, ({ viewedAt, id }) => [viewedAt, id]);
-  return { ...page, items: page.items.map((row) => convertToDocument(context, row)) };
+  const rows = await pageQuery.execute(context, decodeKeysetCursor(cursor, timeCursorSchema), limit);
+  const documents = rows.map((row) => convertToDocument(context, row));
+  return createPage(documents, limit, ({ viewedAt, id }) => [viewedAt, id]);
 }

@@ -1,5 +1,10 @@
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
+import {
+  type MemberQueryContext,
+  type Placeholders,
+  PreparedQuery,
+} from '../../infrastructure/database/prepared-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import {
   createPage,
@@ -24,7 +29,7 @@ const folderPathColumn = sql<string>`'/' || coalesce((
 ), '')`.as('folderPath');
 
 /** The access rule, for a query on `documents`. Managers maintain the documents, so they see all of them. */
-export function buildVisibilityFilter({ actor, companyId }: RequestContext): RawBuilder<boolean> {
+export function buildVisibilityFilter({ actor, companyId }: MemberQueryContext): RawBuilder<boolean> {
   const companyFilter = sql<boolean>`documents.company_id = ${companyId}`;
   if (hasRole(actor, 'manager')) return companyFilter;
   return sql`${companyFilter} and (
@@ -34,7 +39,7 @@ export function buildVisibilityFilter({ actor, companyId }: RequestContext): Raw
 }
 
 export function buildDocumentQuery(
-  context: RequestContext,
+  context: MemberQueryContext,
 ): SelectQueryBuilder<DB, 'documents' | 'files', DocumentRow> {
   return context.database
     .selectFrom('documents')
@@ -44,13 +49,18 @@ export function buildDocumentQuery(
     .where(buildVisibilityFilter(context));
 }
 
-export function convertToDocument(context: RequestContext, row: DocumentRow): Document {
-  const file = { ...row, kind: getAttachmentKind(row), waveform: null };
-  return { ...file, type: 'document', format: getDocumentFormat(file), shareUrl: createShareUrl(context, row.id) };
+export function convertToDocument<TRow extends DocumentRow>(context: RequestContext, row: TRow): Document & TRow {
+  const kind = getAttachmentKind(row);
+  const format = getDocumentFormat({ kind, name: row.name });
+  return { type: 'document', kind, format, waveform: null, shareUrl: createShareUrl(context, row.id), ...row };
 }
 
+const documentQuery = new PreparedQuery((context, { documentId }: Placeholders<{ documentId: string }>) =>
+  buildDocumentQuery(context).where('id', '=', documentId),
+);
+
 export async function findDocument(context: RequestContext, documentId: string): Promise<Document | undefined> {
-  const row = await buildDocumentQuery(context).where('id', '=', documentId).executeTakeFirst();
+  const row = await documentQuery.executeTakeFirst(context, { documentId });
   return row && convertToDocument(context, row);
 }
 

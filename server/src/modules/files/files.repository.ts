@@ -1,9 +1,11 @@
 import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import type { Files } from '../../infrastructure/database/schema.generated.ts';
 import type { Attachment } from './files.schemas.ts';
 
 export type FileRow = Selectable<Files>;
+type NewFileRow = Omit<Insertable<Files>, 'companyId' | 'createdAt'>;
 
 export interface FileHolder {
   holderType: string;
@@ -13,26 +15,29 @@ export interface FileHolder {
 /** Selects a holder's `attachments` column with its type. */
 export const attachmentsColumn = sql<Attachment[]>`attachments`.as('attachments');
 
-export function findFile(context: Context, storageKey: string): Promise<FileRow | undefined> {
-  return context.database
+const fileQuery = new PreparedQuery((context, { storageKey }: Placeholders<{ storageKey: string }>) =>
+  context.database
     .selectFrom('files')
     .selectAll()
     .where('companyId', '=', context.companyId)
-    .where('storageKey', '=', storageKey)
-    .executeTakeFirst();
+    .where('storageKey', '=', storageKey),
+);
+
+export function findFile(context: Context, storageKey: string): Promise<FileRow | undefined> {
+  return fileQuery.executeTakeFirst(context, { storageKey });
 }
 
-/** Returns undefined when the storage key is taken. */
-export function insertFile(
-  context: Context,
-  values: Omit<Insertable<Files>, 'companyId' | 'createdAt'>,
-): Promise<FileRow | undefined> {
-  return context.database
+const fileInsert = new PreparedQuery((context, values: Placeholders<NewFileRow>) =>
+  context.database
     .insertInto('files')
     .values({ ...values, companyId: context.companyId, createdAt: context.clock.now() })
     .onConflict((conflict) => conflict.doNothing())
-    .returningAll()
-    .executeTakeFirst();
+    .returningAll(),
+);
+
+/** Returns undefined when the storage key is taken. */
+export function insertFile(context: Context, values: NewFileRow): Promise<FileRow | undefined> {
+  return fileInsert.executeTakeFirst(context, values);
 }
 
 /** Returns undefined when the file already has content or has been deleted. */

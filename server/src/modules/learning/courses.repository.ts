@@ -1,5 +1,6 @@
 import { type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import { type Context, getActorMemberId } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { Courses, DB } from '../../infrastructure/database/schema.generated.ts';
 import {
   createPage,
@@ -16,7 +17,7 @@ export type CourseRow = Selectable<Courses>;
 /** Recording progress shares the lock. Editing and assigning take it exclusively. */
 export type CourseLockMode = 'shared' | 'exclusive';
 
-function buildCourseQuery(context: Context): SelectQueryBuilder<DB, 'courses', object> {
+function buildCourseQuery(context: QueryContext): SelectQueryBuilder<DB, 'courses', object> {
   return context.database.selectFrom('courses').where('companyId', '=', context.companyId);
 }
 
@@ -26,13 +27,16 @@ function buildSummaryQuery(context: Context): SelectQueryBuilder<DB, 'courses', 
     .select(buildEnrollmentCounts(context, sql`enrollments.course_id = courses.id`).as('enrollmentCounts'));
 }
 
-export function findCourseRow(context: Context, id: string, lockMode?: CourseLockMode): Promise<CourseRow | undefined> {
-  return buildCourseQuery(context)
+const rowQuery = new PreparedQuery((context, { id }: Placeholders<{ id: string }>, lockMode?: CourseLockMode) =>
+  buildCourseQuery(context)
     .selectAll()
     .where('id', '=', id)
     .$if(lockMode === 'shared', (query) => query.forShare())
-    .$if(lockMode === 'exclusive', (query) => query.forUpdate())
-    .executeTakeFirst();
+    .$if(lockMode === 'exclusive', (query) => query.forUpdate()),
+);
+
+export function findCourseRow(context: Context, id: string, lockMode?: CourseLockMode): Promise<CourseRow | undefined> {
+  return rowQuery.executeTakeFirst(context, { id }, lockMode);
 }
 
 export function findCourseSummary(context: Context, id: string): Promise<CourseSummary | undefined> {

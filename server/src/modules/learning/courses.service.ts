@@ -21,9 +21,12 @@ export async function getCourseRow(context: Context, courseId: string, lockMode?
 }
 
 export async function getCourse(context: RequestContext, courseId: string): Promise<Course> {
-  const enrollment = await authorizeCourseAccess(context, courseId);
-  const { id, title, description } = await getCourseRow(context, courseId);
-  return { id, title, description, enrollment, lessons: await selectLessonSummaries(context, courseId) };
+  const [enrollment, { id, title, description }, lessons] = await Promise.all([
+    authorizeCourseAccess(context, courseId),
+    getCourseRow(context, courseId),
+    selectLessonSummaries(context, courseId),
+  ]);
+  return { id, title, description, enrollment, lessons };
 }
 
 export async function getCourseSummary(context: Context, courseId: string): Promise<CourseSummary> {

@@ -1,9 +1,11 @@
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import {
   createPage,
-  decodeCursor,
+  decodeKeysetCursor,
+  type KeysetCursor,
   type Page,
   type PageQuery,
   textCursorSchema,
@@ -12,11 +14,14 @@ import {
 import type { EnrollmentKey } from './enrollments.repository.ts';
 import type { Enrollment, EnrollmentCounts, EnrollmentQuery } from './enrollments.schemas.ts';
 
+type MemberPageInput = KeysetCursor<Date> & { memberId: string };
+type CoursePageInput = KeysetCursor<string> & { courseId: string };
+
 // Sorts an enrollment without a due date after every other.
 const LATEST_TIME = new Date('9999-12-31T23:59:59.999Z');
 
 export function buildEnrollmentQuery(
-  context: Context,
+  context: QueryContext,
 ): SelectQueryBuilder<DB, 'enrollments' | 'courses' | 'members', Enrollment> {
   return context.database
     .selectFrom('enrollments')
@@ -46,11 +51,30 @@ export async function selectMemberCounts(context: Context, memberId: string): Pr
   return (await context.database.selectNoFrom(counts).executeTakeFirstOrThrow()).counts;
 }
 
-export function findEnrollment(context: Context, key: EnrollmentKey): Promise<Enrollment | undefined> {
+const enrollmentQuery = new PreparedQuery((context, key: Placeholders<EnrollmentKey>) => {
   const query = buildEnrollmentQuery(context);
-  if ('id' in key) return query.where('enrollments.id', '=', key.id).executeTakeFirst();
-  return query.where('courseId', '=', key.courseId).where('enrollments.memberId', '=', key.memberId).executeTakeFirst();
+  if ('id' in key) return query.where('enrollments.id', '=', key.id);
+  return query.where('courseId', '=', key.courseId).where('enrollments.memberId', '=', key.memberId);
+});
+
+export function findEnrollment(context: Context, key: EnrollmentKey): Promise<Enrollment | undefined> {
+  return enrollmentQuery.executeTakeFirst(context, key);
 }
+
+const memberPageQuery = new PreparedQuery(
+  (context, input: Placeholders<MemberPageInput>, { filter, limit }: EnrollmentQuery) => {
+    const isCompleted = filter === 'completed';
+    const sortKey = sql`(coalesce(completed_at, due_at, ${LATEST_TIME}), enrollments.id)`;
+    let query = buildEnrollmentQuery(context)
+      .where('enrollments.memberId', '=', input.memberId)
+      .where('completedAt', isCompleted ? 'is not' : 'is', null)
+      .orderBy(sortKey, isCompleted ? 'desc' : 'asc');
+    if (filter === 'overdue') query = query.where('dueAt', '<=', context.clock.now());
+    if (input.cursorId)
+      query = query.where(sortKey, isCompleted ? '<' : '>', sql`(${input.cursorValue}, ${input.cursorId})`);
+    return query.limit(sql.lit(limit + 1));
+  },
+);
 
 /** Completed enrollments come latest first, and the others earliest due first. */
 export async function selectMemberEnrollmentPage(
@@ -58,20 +82,22 @@ export async function selectMemberEnrollmentPage(
   memberId: string,
   { filter, cursor, limit }: EnrollmentQuery,
 ): Promise<Page<Enrollment>> {
-  const isCompleted = filter === 'completed';
-  const sortKey = sql`(coalesce(completed_at, due_at, ${LATEST_TIME}), enrollments.id)`;
-  let query = buildEnrollmentQuery(context)
-    .where('enrollments.memberId', '=', memberId)
-    .where('completedAt', isCompleted ? 'is not' : 'is', null)
-    .orderBy(sortKey, isCompleted ? 'desc' : 'asc');
-  if (filter === 'overdue') query = query.where('dueAt', '<=', context.clock.now());
-  if (cursor) {
-    const [time, id] = decodeCursor(cursor, timeCursorSchema);
-    query = query.where(sortKey, isCompleted ? '<' : '>', sql`(${time}, ${id})`);
-  }
-  const rows = await query.limit(limit + 1).execute();
+  const input = { memberId, ...decodeKeysetCursor(cursor, timeCursorSchema) };
+  const rows = await memberPageQuery.execute(context, input, { filter, limit });
   return createPage(rows, limit, ({ completedAt, dueAt, id }) => [completedAt ?? dueAt ?? LATEST_TIME, id]);
 }
+
+const coursePageQuery = new PreparedQuery((context, input: Placeholders<CoursePageInput>, limit: number) => {
+  const { courseId, cursorValue, cursorId } = input;
+  const query = buildEnrollmentQuery(context)
+    .where('courseId', '=', courseId)
+    .where('members.companyId', '=', context.companyId)
+    .where('members.status', '=', 'active')
+    .orderBy('members.name')
+    .orderBy('members.id')
+    .limit(sql.lit(limit + 1));
+  return cursorId ? query.where(sql<boolean>`(members.name, members.id) > (${cursorValue}, ${cursorId})`) : query;
+});
 
 /** Selects the active members' enrollments in name order. */
 export async function selectCourseEnrollmentPage(
@@ -79,16 +105,9 @@ export async function selectCourseEnrollmentPage(
   courseId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Enrollment>> {
-  let query = buildEnrollmentQuery(context)
-    .where('courseId', '=', courseId)
-    .where('members.status', '=', 'active')
-    .orderBy('members.name')
-    .orderBy('enrollments.id');
-  if (cursor) {
-    const [name, id] = decodeCursor(cursor, textCursorSchema);
-    query = query.where(sql<boolean>`(members.name, enrollments.id) > (${name}, ${id})`);
-  }
-  return createPage(await query.limit(limit + 1).execute(), limit, ({ memberName, id }) => [memberName, id]);
+  const input = { courseId, ...decodeKeysetCursor(cursor, textCursorSchema) };
+  const rows = await coursePageQuery.execute(context, input, limit);
+  return createPage(rows, limit, ({ memberName, memberId }) => [memberName, memberId]);
 }
 
 export function selectPendingReminders(

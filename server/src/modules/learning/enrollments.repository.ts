@@ -1,5 +1,6 @@
 import { type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { DB, Enrollments } from '../../infrastructure/database/schema.generated.ts';
 
 export type EnrollmentRow = Selectable<Enrollments>;
@@ -8,14 +9,16 @@ export type DueSchedule = Pick<EnrollmentRow, 'dueDate' | 'dueAt' | 'remindAt' |
 
 export type EnrollmentKey = { id: string } | { courseId: string; memberId: string };
 
-function buildLockingQuery(context: Context): SelectQueryBuilder<DB, 'enrollments', EnrollmentRow> {
+function buildLockingQuery(context: QueryContext): SelectQueryBuilder<DB, 'enrollments', EnrollmentRow> {
   return context.database.selectFrom('enrollments').selectAll().where('companyId', '=', context.companyId).forUpdate();
 }
 
+const lockingQuery = new PreparedQuery((context, key: Placeholders<EnrollmentKey>) =>
+  buildLockingQuery(context).where((where) => where.and(key)),
+);
+
 export function findEnrollmentForUpdate(context: Context, key: EnrollmentKey): Promise<EnrollmentRow | undefined> {
-  return buildLockingQuery(context)
-    .where((where) => where.and(key))
-    .executeTakeFirst();
+  return lockingQuery.executeTakeFirst(context, key);
 }
 
 export function selectOpenEnrollmentsForUpdate(context: Context, courseId: string): Promise<EnrollmentRow[]> {
@@ -50,18 +53,19 @@ export async function updateEnrollmentRows(
     .execute();
 }
 
-/** Writes each row's progress columns in one statement. */
-export async function updateProgressRows(context: Context, enrollments: EnrollmentRow[]): Promise<void> {
-  await sql`
-    update enrollments
-    set status = progress.status, completed_lesson_ids = progress."completedLessonIds",
-      progress_pct = progress."progressPct", completed_at = progress."completedAt"
-    from jsonb_to_recordset(${JSON.stringify(enrollments)}) as progress (
-      id uuid, status enrollment_status, "completedLessonIds" uuid[], "progressPct" integer, "completedAt" timestamptz
-    )
-    where enrollments.company_id = ${context.companyId} and enrollments.id = progress.id
-      and enrollments.id = any(${enrollments.map(({ id }) => id)}::uuid[])
-  `.execute(context.database);
+const progressUpdate = new PreparedQuery(
+  (context, { id, ...values }: Placeholders<Updateable<Enrollments> & { id: string }>) =>
+    context.database
+      .updateTable('enrollments')
+      .set(values)
+      .where('companyId', '=', context.companyId)
+      .where('id', '=', id),
+);
+
+export function updateProgressRows(context: Context, enrollments: EnrollmentRow[]): void {
+  for (const { id, status, completedLessonIds, progressPct, completedAt } of enrollments) {
+    progressUpdate.executeDeferred(context, { id, status, completedLessonIds, progressPct, completedAt });
+  }
 }
 
 export async function deleteEnrollmentRow(context: Context, id: string): Promise<void> {

@@ -1,29 +1,36 @@
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import type { LessonReference, LessonSource, LessonSummary } from './lessons.schemas.ts';
 
-export function selectLessonSummaries(context: Context, courseId: string): Promise<LessonSummary[]> {
-  return context.database
+const summariesQuery = new PreparedQuery((context, { courseId }: Placeholders<{ courseId: string }>) =>
+  context.database
     .selectFrom('lessons')
     .select(['id', 'type', 'title', 'passMark', 'durationSec'])
     .where('companyId', '=', context.companyId)
     .where('courseId', '=', courseId)
-    .orderBy('sortIndex')
-    .execute();
+    .orderBy('sortIndex'),
+);
+
+export function selectLessonSummaries(context: Context, courseId: string): Promise<LessonSummary[]> {
+  return summariesQuery.execute(context, { courseId });
 }
 
-export function findLessonSource(
-  context: Context,
-  { courseId, lessonId }: LessonReference,
-): Promise<LessonSource | undefined> {
-  return context.database
+const sourceQuery = new PreparedQuery((context, { courseId, lessonId }: Placeholders<LessonReference>) =>
+  context.database
     .selectFrom('lessons')
     .select(['type', 'title', 'content', 'passMark'])
     .where('companyId', '=', context.companyId)
     .where('courseId', '=', courseId)
     .where('id', '=', lessonId)
-    .$castTo<LessonSource>()
-    .executeTakeFirst();
+    .$castTo<LessonSource>(),
+);
+
+export function findLessonSource(
+  context: Context,
+  { courseId, lessonId }: LessonReference,
+): Promise<LessonSource | undefined> {
+  return sourceQuery.executeTakeFirst(context, { courseId, lessonId });
 }
 
 export function findLessonReference(context: Context, lessonId: string): Promise<LessonReference | undefined> {

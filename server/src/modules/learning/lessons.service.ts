@@ -38,8 +38,10 @@ export async function canDownloadLessonVideo(context: RequestContext, lessonId: 
 }
 
 export async function completeLesson(context: RequestContext, reference: LessonReference): Promise<Enrollment> {
-  const course = await getCourseRow(context, reference.courseId, 'shared');
-  const { type } = await getLessonSource(context, reference);
+  const [course, { type }] = await Promise.all([
+    getCourseRow(context, reference.courseId, 'shared'),
+    getLessonSource(context, reference),
+  ]);
   if (type !== 'quiz') return addCompletedLesson(context, course, reference.lessonId);
 
   await authorizeCourseAccess(context, course.id);

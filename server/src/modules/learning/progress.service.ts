@@ -27,10 +27,10 @@ export async function addCompletedLesson(
   const completedLessonIds = [...new Set([...previousRow.completedLessonIds, lessonId])];
   const row = applyProgress(previousRow, { completedLessonIds, lessonCount, now: context.clock.now() });
 
-  await updateProgressRows(context, [row]);
+  updateProgressRows(context, [row]);
   if (row.status === 'completed' && previousRow.status !== 'completed') recordCompletion(context, row);
   emitEnrollmentsChanged(context, courseId, [memberId]);
-  return { ...row, courseTitle, lessonCount, memberName };
+  return { courseTitle, lessonCount, memberName, ...row };
 }
 
 /** For a course whose set of lessons has changed. The caller holds the course's exclusive lock. */
@@ -42,6 +42,6 @@ export async function recalculateProgress(context: Context, courseId: string, le
       now: context.clock.now(),
     }),
   );
-  await updateProgressRows(context, rows);
+  updateProgressRows(context, rows);
   for (const row of rows.filter(({ status }) => status === 'completed')) recordCompletion(context, row);
 }

@@ -1,5 +1,11 @@
 import { type Insertable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import {
+  type Operand,
+  type Placeholders,
+  PreparedQuery,
+  type QueryContext,
+} from '../../infrastructure/database/prepared-query.ts';
 import type { DB, Members } from '../../infrastructure/database/schema.generated.ts';
 import {
   createPage,
@@ -10,34 +16,49 @@ import {
 } from '../../infrastructure/http/pagination.ts';
 import type { Member } from './members.schemas.ts';
 
-function buildMemberQuery(context: Context): SelectQueryBuilder<DB, 'members', Member> {
+function buildMemberQuery(
+  context: QueryContext,
+  publicUrl: Operand<string>,
+): SelectQueryBuilder<DB, 'members', Member> {
   return context.database
     .selectFrom('members')
     .select(['id', 'companyId', 'name', 'email', 'role', 'status'])
     .select(sql<string[]>`array(select team_id from team_members where member_id = members.id)`.as('teamIds'))
-    .select(sql<string | null>`${context.config.PUBLIC_URL} || '/avatars/' || avatar_key`.as('avatarUrl'))
+    .select(sql<string | null>`${publicUrl} || '/avatars/' || avatar_key`.as('avatarUrl'))
     .where('companyId', '=', context.companyId);
 }
 
+const memberQuery = new PreparedQuery((context, input: Placeholders<{ memberId: string; publicUrl: string }>) =>
+  buildMemberQuery(context, input.publicUrl).where('id', '=', input.memberId),
+);
+
 export function findMember(context: Context, memberId: string): Promise<Member | undefined> {
-  return buildMemberQuery(context).where('id', '=', memberId).executeTakeFirst();
+  return memberQuery.executeTakeFirst(context, { memberId, publicUrl: context.config.PUBLIC_URL });
 }
 
 export function findUnerasedMember(context: Context, memberId: string): Promise<Member | undefined> {
-  return buildMemberQuery(context).where('id', '=', memberId).where('erasedAt', 'is', null).executeTakeFirst();
+  return buildMemberQuery(context, context.config.PUBLIC_URL)
+    .where('id', '=', memberId)
+    .where('erasedAt', 'is', null)
+    .executeTakeFirst();
 }
 
 export async function selectMemberPage(context: Context, { cursor, limit }: PageQuery): Promise<Page<Member>> {
-  let query = buildMemberQuery(context).where('erasedAt', 'is', null).orderBy('name').orderBy('id');
+  let query = buildMemberQuery(context, context.config.PUBLIC_URL)
+    .where('erasedAt', 'is', null)
+    .orderBy('name')
+    .orderBy('id');
   if (cursor) {
     const [name, id] = decodeCursor(cursor, textCursorSchema);
     query = query.where(sql<boolean>`(name, id) > (${name}, ${id})`);
   }
-  return createPage(await query.limit(limit + 1).execute(), limit, ({ name, id }) => [name, id]);
+  return createPage(await query.limit(sql.lit(limit + 1)).execute(), limit, ({ name, id }) => [name, id]);
 }
 
 export async function hasActiveAdmin(context: Context): Promise<boolean> {
-  const query = buildMemberQuery(context).where('role', '=', 'admin').where('status', '=', 'active');
+  const query = buildMemberQuery(context, context.config.PUBLIC_URL)
+    .where('role', '=', 'admin')
+    .where('status', '=', 'active');
   return (await query.limit(1).executeTakeFirst()) !== undefined;
 }
 

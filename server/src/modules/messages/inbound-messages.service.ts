@@ -75,9 +75,9 @@ export async function receiveCustomerMessage(context: Context, inbound: InboundM
     });
   }
   return appendMessage(contactContext, conversation, {
-    ...messageValues,
     attachments: await attachMessageFiles(context, { id: inbound.id, storageKeys }, uploaderId),
     direction: 'in',
     deliveryState: 'sent',
+    ...messageValues,
   });
 }

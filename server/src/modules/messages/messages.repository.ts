@@ -1,12 +1,19 @@
 import { type Insertable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { CustomerMessages, DB } from '../../infrastructure/database/schema.generated.ts';
-import { createPage, decodeCursor, type Page, sequenceCursorSchema } from '../../infrastructure/http/pagination.ts';
+import { createPage, decodeSequenceCursor, type Page } from '../../infrastructure/http/pagination.ts';
 import { attachmentsColumn } from '../files/files.repository.ts';
 import type { CustomerMessage, MessagePageQuery } from './messages.schemas.ts';
 
 export type NewMessageRow = Omit<Insertable<CustomerMessages>, 'companyId'>;
+
+interface MessagePageInput {
+  conversationId: string;
+  cursorSequence?: number;
+  maxSequence?: number;
+}
 
 // A quote is read from the quoted row, so deleting a message leaves no copy of its text.
 const quote = sql<CustomerMessage['quote']>`case when customer_messages.quoted_sequence is not null then (
@@ -43,26 +50,31 @@ const messageColumns = precompileColumns([
   'deletedAt',
 ]);
 
-function buildMessageQuery(context: Context): SelectQueryBuilder<DB, 'customerMessages', CustomerMessage> {
+function buildMessageQuery(context: QueryContext): SelectQueryBuilder<DB, 'customerMessages', CustomerMessage> {
   return context.database
     .selectFrom('customerMessages')
     .select(messageColumns)
     .where('companyId', '=', context.companyId);
 }
 
+const messageQuery = new PreparedQuery((context, { messageId }: Placeholders<{ messageId: string }>) =>
+  buildMessageQuery(context).where('id', '=', messageId),
+);
+
 export function findMessage(context: Context, messageId: string): Promise<CustomerMessage | undefined> {
-  return buildMessageQuery(context).where('id', '=', messageId).executeTakeFirst();
+  return messageQuery.executeTakeFirst(context, { messageId });
 }
+
+const externalIdQuery = new PreparedQuery((context, input: Placeholders<{ channelId: string; externalId: string }>) =>
+  buildMessageQuery(context).where('channelId', '=', input.channelId).where('externalId', '=', input.externalId),
+);
 
 export function findMessageByExternalId(
   context: Context,
   channelId: string,
   externalId: string,
 ): Promise<CustomerMessage | undefined> {
-  return buildMessageQuery(context)
-    .where('channelId', '=', channelId)
-    .where('externalId', '=', externalId)
-    .executeTakeFirst();
+  return externalIdQuery.executeTakeFirst(context, { channelId, externalId });
 }
 
 /** Returns the newest reply after `afterSequence` that another member wrote and the customer can receive. */
@@ -82,24 +94,32 @@ export function findColleagueReply(
     .executeTakeFirst();
 }
 
+const pageQuery = new PreparedQuery((context, input: Placeholders<MessagePageInput>, limit: number) => {
+  let query = buildMessageQuery(context).where('conversationId', '=', input.conversationId);
+  if (input.cursorSequence) query = query.where('sequence', '<', input.cursorSequence);
+  if (input.maxSequence) query = query.where('sequence', '<=', input.maxSequence);
+  return query.orderBy('sequence', 'desc').limit(sql.lit(limit + 1));
+});
+
 /** Newest first; each further page goes back in time. */
 export async function selectMessagePage(
   context: Context,
   conversationId: string,
   { cursor, limit, maxSequence }: MessagePageQuery,
 ): Promise<Page<CustomerMessage>> {
-  let query = buildMessageQuery(context).where('conversationId', '=', conversationId).orderBy('sequence', 'desc');
-  if (cursor) query = query.where('sequence', '<', decodeCursor(cursor, sequenceCursorSchema)[0]);
-  if (maxSequence) query = query.where('sequence', '<=', maxSequence);
-  return createPage(await query.limit(limit + 1).execute(), limit, ({ sequence }) => [sequence]);
+  const input = { conversationId, cursorSequence: decodeSequenceCursor(cursor), maxSequence };
+  return createPage(await pageQuery.execute(context, input, limit), limit, ({ sequence }) => [sequence]);
 }
 
-export function insertMessage(context: Context, values: NewMessageRow): Promise<CustomerMessage> {
-  return context.database
+const messageInsert = new PreparedQuery(({ database, companyId }, values: Placeholders<NewMessageRow>) =>
+  database
     .insertInto('customerMessages')
-    .values({ ...values, companyId: context.companyId })
-    .returning(messageColumns)
-    .executeTakeFirstOrThrow();
+    .values({ ...values, companyId })
+    .returning(messageColumns),
+);
+
+export function insertMessage(context: Context, values: NewMessageRow): Promise<CustomerMessage> {
+  return messageInsert.executeTakeFirstOrThrow(context, values);
 }
 
 /** Returns the replies that the customer had not read before. */

@@ -26,10 +26,10 @@ export async function appendMessage(
 ): Promise<CustomerMessage> {
   const sequence = conversation.lastSequence + 1;
   const message = await insertMessage(context, {
-    ...values,
     conversationId: conversation.id,
     channelId: conversation.channelId,
     sequence,
+    ...values,
   });
   await applyMessageToConversation(context, conversation, message);
   emitNewMessage(context, conversation, message);

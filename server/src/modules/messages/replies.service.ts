@@ -30,10 +30,13 @@ export async function sendReply(
   conversationId: string,
   reply: NewReply & { details?: MessageDetails },
 ): Promise<CustomerMessage> {
-  const conversation = await getConversationForUpdate(context, conversationId);
+  // A transaction's queries run in order, so the retry check sees what the lock's previous holder committed.
+  const [conversation, existingMessage] = await Promise.all([
+    getConversationForUpdate(context, conversationId),
+    findMessage(context, reply.id),
+  ]);
   const authorId = getActorMemberId(context);
 
-  const existingMessage = await findMessage(context, reply.id);
   if (existingMessage) {
     const isRetry = existingMessage.conversationId === conversation.id && existingMessage.authorId === authorId;
     if (!isRetry) throw new ApiError('id_conflict', 'The id belongs to another message.');

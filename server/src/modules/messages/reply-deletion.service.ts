@@ -27,7 +27,7 @@ function assertCanDeleteReply(context: RequestContext, conversation: Conversatio
 async function restoreWaitingTime(context: RequestContext, conversationId: string): Promise<void> {
   const unansweredMessage = await findFirstUnansweredMessage(context, conversationId);
   if (!unansweredMessage) return;
-  await setConversationColumns(context, conversationId, { waitingSince: unansweredMessage.sentAt });
+  setConversationColumns(context, conversationId, { waitingSince: unansweredMessage.sentAt });
   emitConversationChanged(context, conversationId);
 }
 

@@ -1,10 +1,17 @@
 import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import {
+  type Operand,
+  type Placeholders,
+  PreparedQuery,
+  type QueryContext,
+} from '../../infrastructure/database/prepared-query.ts';
 import type { DB, Notes } from '../../infrastructure/database/schema.generated.ts';
 import { buildAuthorName } from '../../infrastructure/events/actor-name.repository.ts';
 import {
   createPage,
-  decodeCursor,
+  decodeKeysetCursor,
+  type KeysetCursor,
   type Page,
   type PageQuery,
   timeCursorSchema,
@@ -14,6 +21,18 @@ import type { Mention } from '../mentions/mentions.schemas.ts';
 import type { Note, NoteParent } from './notes.schemas.ts';
 
 const MAX_PINNED_NOTE_COUNT = 100;
+
+interface ParentOperands {
+  contactId: Operand<string>;
+  conversationId?: Operand<string> | null;
+}
+
+interface ParentInput {
+  contactId: string;
+  conversationId?: string;
+}
+
+type NewNoteRow = Omit<Insertable<Notes>, 'companyId' | 'createdAt'>;
 
 const noteColumns = [
   'id',
@@ -32,17 +51,20 @@ const noteColumns = [
 ] as const;
 
 /** A contact's notes include those of its conversations. */
-export function buildParentFilter({ contactId, conversationId }: NoteParent): RawBuilder<boolean> {
+export function buildParentFilter({ contactId, conversationId }: ParentOperands): RawBuilder<boolean> {
   if (conversationId) return sql`notes.conversation_id = ${conversationId}`;
   return sql`(notes.contact_id = ${contactId}
     or notes.conversation_id = any(array(select id from conversations where contact_id = ${contactId})))`;
 }
 
-function buildNoteQuery(context: Context): SelectQueryBuilder<DB, 'notes', Note> {
+function buildNoteQuery(context: QueryContext): SelectQueryBuilder<DB, 'notes', Note> {
   return context.database.selectFrom('notes').select(noteColumns).where('companyId', '=', context.companyId);
 }
 
-export function buildNoteListQuery(context: Context, parent: NoteParent): SelectQueryBuilder<DB, 'notes', Note> {
+export function buildNoteListQuery(
+  context: QueryContext,
+  parent: ParentOperands,
+): SelectQueryBuilder<DB, 'notes', Note> {
   return buildNoteQuery(context).where(buildParentFilter(parent)).orderBy('createdAt', 'desc').orderBy('id', 'desc');
 }
 
@@ -54,47 +76,63 @@ export function findNoteForUpdate(context: Context, noteId: string): Promise<Not
   return buildNoteQuery(context).where('id', '=', noteId).forUpdate().executeTakeFirst();
 }
 
+const pageQuery = new PreparedQuery((context, input: Placeholders<ParentInput & KeysetCursor<Date>>, limit: number) => {
+  const query = buildNoteListQuery(context, input).limit(sql.lit(limit + 1));
+  return input.cursorId
+    ? query.where(sql<boolean>`(created_at, id) < (${input.cursorValue}, ${input.cursorId})`)
+    : query;
+});
+
 export async function selectNotePage(
   context: Context,
-  parent: NoteParent,
+  { contactId, conversationId }: NoteParent,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Note>> {
-  let query = buildNoteListQuery(context, parent);
-  if (cursor) {
-    const [createdAt, id] = decodeCursor(cursor, timeCursorSchema);
-    query = query.where(sql<boolean>`(created_at, id) < (${createdAt}, ${id})`);
-  }
-  return createPage(await query.limit(limit + 1).execute(), limit, ({ createdAt, id }) => [createdAt, id]);
+  const input = {
+    contactId,
+    conversationId: conversationId ?? undefined,
+    ...decodeKeysetCursor(cursor, timeCursorSchema),
+  };
+  return createPage(await pageQuery.execute(context, input, limit), limit, ({ createdAt, id }) => [createdAt, id]);
 }
+
+const pinnedNotesQuery = new PreparedQuery((context, { contactId }: Placeholders<{ contactId: string }>) =>
+  buildNoteListQuery(context, { contactId })
+    .where(sql<boolean>`is_pinned`)
+    .limit(sql.lit(MAX_PINNED_NOTE_COUNT)),
+);
 
 export function selectPinnedNotes(context: Context, contactId: string): Promise<Note[]> {
-  return buildNoteListQuery(context, { contactId, conversationId: null })
-    .where(sql<boolean>`is_pinned`)
-    .limit(MAX_PINNED_NOTE_COUNT)
-    .execute();
+  return pinnedNotesQuery.execute(context, { contactId });
 }
 
-export async function countNotes(context: Context, parent: NoteParent): Promise<number> {
-  const { noteCount } = await context.database
+const noteCountQuery = new PreparedQuery((context, parent: Placeholders<ParentInput>) =>
+  context.database
     .selectFrom('notes')
     .select(sql<number>`count(*)::integer`.as('noteCount'))
     .where('companyId', '=', context.companyId)
-    .where(buildParentFilter(parent))
-    .executeTakeFirstOrThrow();
+    .where(buildParentFilter(parent)),
+);
+
+export async function countNotes(context: Context, { contactId, conversationId }: NoteParent): Promise<number> {
+  const { noteCount } = await noteCountQuery.executeTakeFirstOrThrow(context, {
+    contactId,
+    conversationId: conversationId ?? undefined,
+  });
   return noteCount;
 }
 
-/** Returns undefined when the id exists, also when a concurrent retry has just inserted it. */
-export function insertNote(
-  context: Context,
-  values: Omit<Insertable<Notes>, 'companyId' | 'createdAt'>,
-): Promise<Note | undefined> {
-  return context.database
+const noteInsert = new PreparedQuery((context, values: Placeholders<NewNoteRow>) =>
+  context.database
     .insertInto('notes')
     .values({ ...values, companyId: context.companyId, createdAt: context.clock.now() })
     .onConflict((conflict) => conflict.doNothing())
-    .returning(noteColumns)
-    .executeTakeFirst();
+    .returning(noteColumns),
+);
+
+/** Returns undefined when the id exists, also when a concurrent retry has just inserted it. */
+export function insertNote(context: Context, values: NewNoteRow): Promise<Note | undefined> {
+  return noteInsert.executeTakeFirst(context, values);
 }
 
 export function updateNoteRow(context: Context, noteId: string, values: Updateable<Notes>): Promise<Note> {

@@ -72,10 +72,11 @@ export async function listNotes(context: Context, query: NoteQuery): Promise<Pag
 
 export async function getNoteSummary(context: Context, parentInput: NoteParentInput): Promise<NoteSummary> {
   const parent = await getNoteParent(context, parentInput);
-  return {
-    noteCount: await countNotes(context, parent),
-    pinnedNotes: await selectPinnedNotes(context, parent.contactId),
-  };
+  const [noteCount, pinnedNotes] = await Promise.all([
+    countNotes(context, parent),
+    selectPinnedNotes(context, parent.contactId),
+  ]);
+  return { noteCount, pinnedNotes };
 }
 
 export async function createNote(context: Context, newNote: NewNote): Promise<Note> {

@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import { buildAnyId } from '../../infrastructure/database/any-id.repository.ts';
+import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import type { DeviceToken } from '../../infrastructure/push/push-sender.ts';
 import type { NotificationCategory } from './notification-types.ts';
 import type { DeviceRegistration } from './notifications.schemas.ts';
@@ -26,20 +27,24 @@ export async function deleteDeviceToken(context: RequestContext): Promise<void> 
     .execute();
 }
 
+const subscribedDevicesQuery = new PreparedQuery(
+  (context, { memberIds }: Placeholders<{ memberIds: string[] }>, category: NotificationCategory) =>
+    context.database
+      .selectFrom('deviceTokens')
+      .innerJoin('authSessions', 'authSessions.id', 'deviceTokens.sessionId')
+      .leftJoin('notificationPrefs', 'notificationPrefs.memberId', 'deviceTokens.memberId')
+      .select(['deviceTokens.memberId', 'deviceTokens.sessionId', 'deviceTokens.platform', 'deviceTokens.token'])
+      .where('deviceTokens.companyId', '=', context.companyId)
+      .where('deviceTokens.memberId', '=', buildAnyId(memberIds))
+      .where('authSessions.expiresAt', '>', context.clock.now())
+      .where(`notificationPrefs.${category}`, 'is not', false),
+);
+
 /** Selects the signed-in devices of those of `memberIds` who have `category` on. */
 export function selectSubscribedDevices(
   context: Context,
   memberIds: string[],
   category: NotificationCategory,
 ): Promise<DeviceToken[]> {
-  return context.database
-    .selectFrom('deviceTokens')
-    .innerJoin('authSessions', 'authSessions.id', 'deviceTokens.sessionId')
-    .leftJoin('notificationPrefs', 'notificationPrefs.memberId', 'deviceTokens.memberId')
-    .select(['deviceTokens.memberId', 'deviceTokens.sessionId', 'deviceTokens.platform', 'deviceTokens.token'])
-    .where('deviceTokens.companyId', '=', context.companyId)
-    .where(sql<boolean>`device_tokens.member_id = any(${memberIds})`)
-    .where('authSessions.expiresAt', '>', context.clock.now())
-    .where(`notificationPrefs.${category}`, 'is not', false)
-    .execute();
+  return subscribedDevicesQuery.execute(context, { memberIds }, category);
 }

@@ -8,7 +8,7 @@ export const customerMessageSubscriber = defineSubscriber({
   name: 'notifications.customer_message',
   eventTypes: ['conversation.message_received'],
   handler: async (context, event) => {
-    await lockEntityNotifications(context, event.entityId);
+    lockEntityNotifications(context, event.entityId);
     const message = await findMessageWithRecipients(context, event.data.messageId);
     if (!message) return;
 
@@ -31,7 +31,7 @@ export const assignmentSubscriber = defineSubscriber({
   handler: async (context, event) => {
     const { assigneeId } = event.data;
     if (assigneeId === null) return;
-    await lockEntityNotifications(context, event.entityId);
+    lockEntityNotifications(context, event.entityId);
     const conversation = await findConversationRow(context, event.entityId);
     // A later assignment has its own event.
     if (conversation?.assigneeId !== assigneeId) return;

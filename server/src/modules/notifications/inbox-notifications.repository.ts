@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import type { NotificationReference } from './notifications.repository.ts';
 
 const recipientIds = sql<string[]>`array(
@@ -15,15 +16,8 @@ const recipientIds = sql<string[]>`array(
 
 const preview = sql<string>`coalesce(nullif(latest.body, ''), latest.attachments -> 0 ->> 'name', '')`;
 
-/**
- * The recipients are the assignee, or every agent if there is none, without those who have read `messageId`.
- * The preview is of the customer's latest message, because jobs for consecutive messages can run in any order.
- */
-export function findMessageWithRecipients(
-  context: Context,
-  messageId: string,
-): Promise<{ sourceId: string; preview: string; recipientIds: string[] } | undefined> {
-  return context.database
+const messageQuery = new PreparedQuery((context, { messageId }: Placeholders<{ messageId: string }>) =>
+  context.database
     .selectFrom('customerMessages')
     .innerJoin('conversations', 'conversations.id', 'customerMessages.conversationId')
     .innerJoin('customerMessages as latest', (join) =>
@@ -34,9 +28,31 @@ export function findMessageWithRecipients(
     .select(['latest.id as sourceId', preview.as('preview'), recipientIds.as('recipientIds')])
     .where('customerMessages.companyId', '=', context.companyId)
     .where('customerMessages.id', '=', messageId)
-    .where('conversations.status', '<>', 'closed')
-    .executeTakeFirst();
+    .where('conversations.status', '<>', 'closed'),
+);
+
+/**
+ * The recipients are the assignee, or every agent if there is none, without those who have read `messageId`.
+ * The preview is of the customer's latest message, because jobs for consecutive messages can run in any order.
+ */
+export function findMessageWithRecipients(
+  context: Context,
+  messageId: string,
+): Promise<{ sourceId: string; preview: string; recipientIds: string[] } | undefined> {
+  return messageQuery.executeTakeFirst(context, { messageId });
 }
+
+const supersededDelete = new PreparedQuery(
+  (context, { conversationId, assigneeId }: Placeholders<{ conversationId: string; assigneeId: string }>) =>
+    context.database
+      .deleteFrom('notifications')
+      .where('companyId', '=', context.companyId)
+      .where('conversationId', '=', conversationId)
+      .where('memberId', '<>', assigneeId)
+      .where('type', 'in', ['customer_message', 'conversation_assigned'])
+      .where('readAt', 'is', null)
+      .returning(['id', 'memberId']),
+);
 
 /** Deletes the unread notifications that asked members other than `assigneeId` to handle the conversation. */
 export function deleteSupersededNotifications(
@@ -44,13 +60,5 @@ export function deleteSupersededNotifications(
   conversationId: string,
   assigneeId: string,
 ): Promise<NotificationReference[]> {
-  return context.database
-    .deleteFrom('notifications')
-    .where('companyId', '=', context.companyId)
-    .where('conversationId', '=', conversationId)
-    .where('memberId', '<>', assigneeId)
-    .where('type', 'in', ['customer_message', 'conversation_assigned'])
-    .where('readAt', 'is', null)
-    .returning(['id', 'memberId'])
-    .execute();
+  return supersededDelete.execute(context, { conversationId, assigneeId });
 }

@@ -1,8 +1,23 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
-import { createJsonPageSelector, type JsonPage } from '../../infrastructure/database/json-page.repository.ts';
+import {
+  createJsonPage,
+  createJsonPageBuilder,
+  type JsonPage,
+} from '../../infrastructure/database/json-page.repository.ts';
+import {
+  type MemberQueryContext,
+  type Placeholders,
+  PreparedQuery,
+  type QueryContext,
+} from '../../infrastructure/database/prepared-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
-import { decodeCursor, type PageQuery, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
+import {
+  decodeKeysetCursor,
+  type KeysetCursor,
+  type PageQuery,
+  timeCursorSchema,
+} from '../../infrastructure/http/pagination.ts';
 import { listVisibleTypes, type NotificationType } from './notification-types.ts';
 import { type MemberNotification, notificationSchema } from './notifications.schemas.ts';
 
@@ -19,9 +34,9 @@ const subject = sql<string | null>`coalesce((
 
 const actorName = sql<string | null>`(select name from members where members.id = notifications.actor_id)`;
 
-const selectJsonPage = createJsonPageSelector(notificationSchema);
+const buildJsonPage = createJsonPageBuilder(notificationSchema);
 
-function buildViewQuery(context: Context): SelectQueryBuilder<DB, 'notifications', MemberNotification> {
+function buildViewQuery(context: QueryContext): SelectQueryBuilder<DB, 'notifications', MemberNotification> {
   return context.database
     .selectFrom('notifications')
     .select(['id', 'type', 'entityId', 'preview', 'eventCount', 'createdAt', 'readAt'])
@@ -30,10 +45,10 @@ function buildViewQuery(context: Context): SelectQueryBuilder<DB, 'notifications
     .$narrowType<{ type: NotificationType }>();
 }
 
-function buildOwnViewQuery(context: RequestContext): SelectQueryBuilder<DB, 'notifications', MemberNotification> {
+function buildOwnViewQuery(context: MemberQueryContext): SelectQueryBuilder<DB, 'notifications', MemberNotification> {
   return buildViewQuery(context)
     .where('memberId', '=', context.actor.id)
-    .where(sql<boolean>`type = any(${listVisibleTypes(context.actor)})`);
+    .where(sql<boolean>`type = any(${sql.lit(`{${listVisibleTypes(context.actor).join()}}`)})`);
 }
 
 export function selectNotification(context: Context, notificationId: string): Promise<MemberNotification> {
@@ -52,16 +67,18 @@ export function selectNotifications(
     .execute();
 }
 
-export function selectNotificationPage(
+const pageQuery = new PreparedQuery((context, input: Placeholders<KeysetCursor<Date>>, limit: number) => {
+  let query = buildOwnViewQuery(context).orderBy('createdAt', 'desc').orderBy('id', 'desc');
+  if (input.cursorId) query = query.where(sql<boolean>`(created_at, id) < (${input.cursorValue}, ${input.cursorId})`);
+  return buildJsonPage(query.limit(sql.lit(limit + 1)), limit);
+});
+
+export async function selectNotificationPage(
   context: RequestContext,
   { cursor, limit }: PageQuery,
 ): Promise<JsonPage<MemberNotification>> {
-  let query = buildOwnViewQuery(context).orderBy('createdAt', 'desc').orderBy('id', 'desc');
-  if (cursor) {
-    const [createdAt, id] = decodeCursor(cursor, timeCursorSchema);
-    query = query.where(sql<boolean>`(created_at, id) < (${createdAt}, ${id})`);
-  }
-  return selectJsonPage(context, query.limit(sql.lit(limit + 1)), limit, ({ createdAt, id }) => [createdAt, id]);
+  const pageRow = await pageQuery.executeTakeFirstOrThrow(context, decodeKeysetCursor(cursor, timeCursorSchema), limit);
+  return createJsonPage(pageRow, ({ createdAt, id }) => [createdAt, id]);
 }
 
 export function selectNotificationCounts(context: RequestContext): Promise<{ unread: number }> {

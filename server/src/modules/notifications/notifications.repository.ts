@@ -1,11 +1,14 @@
 import { sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import { buildAnyId } from '../../infrastructure/database/any-id.repository.ts';
+import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import { findDigestCategory } from '../digests/digest-types.ts';
 import { getNotificationDefinition, type NotificationType } from './notification-types.ts';
 import type { NotificationFilter } from './notifications.schemas.ts';
 
 interface NotificationValues {
-  type: NotificationType;
+  key: string;
+  memberIds: string[];
   entityId: string;
   actorId: string | null;
   subject: string | null;
@@ -21,47 +24,48 @@ export interface NotificationReference {
 
 export type DeletionFilter = { sourceId: string } | { entityId: string; memberId?: string; type?: NotificationType };
 
-/** Returns false when the key is already stored. */
-export async function insertIdempotencyKey(context: Context, key: string): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await context.database
-    .insertInto('notificationKeys')
-    .values({ companyId: context.companyId, key, createdAt: context.clock.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return numInsertedOrUpdatedRows === 1n;
-}
+const notificationUpsert = new PreparedQuery(
+  ({ companyId, clock }, input: Placeholders<NotificationValues>, type: NotificationType) => {
+    const { entity, minimumRole, isCollapsible = false } = getNotificationDefinition(type);
+    const conversationId = entity === 'conversation' ? input.entityId : null;
+    const contactId = entity === 'contact' ? input.entityId : null;
+    const digestPendingSince = findDigestCategory(type) ? clock.now() : null;
 
-/** Writes one row for each of `memberIds` that is active and has the type's minimum role. */
-export async function upsertNotifications(
+    // The order makes concurrent upserts lock their rows in the same sequence.
+    return sql<NotificationReference>`
+      with inserted_key as (
+        insert into notification_keys (company_id, key, created_at) values (${companyId}, ${input.key}, ${clock.now()})
+        on conflict do nothing returning key
+      )
+      insert into notifications (
+        company_id, member_id, actor_id, type, entity_id, conversation_id, contact_id,
+        subject, preview, source_id, is_collapsible, created_at, digest_pending_since
+      )
+      select
+        recipient.company_id, recipient.id, actor.id, ${type}, ${input.entityId}, ${conversationId}, ${contactId},
+        left(${input.subject}, 200), left(${input.preview}, 200), ${input.sourceId}, ${isCollapsible},
+        ${input.createdAt}, ${digestPendingSince}
+      from members recipient
+      left join members actor on actor.company_id = recipient.company_id and actor.id = ${input.actorId}
+      where recipient.company_id = ${companyId} and recipient.id = ${buildAnyId(input.memberIds)}
+        and recipient.status = 'active' and recipient.role >= ${minimumRole} and exists (select from inserted_key)
+      order by recipient.id
+      on conflict (entity_id, member_id, type) where is_collapsible and read_at is null do update set
+        actor_id = excluded.actor_id, subject = excluded.subject, preview = excluded.preview,
+        source_id = excluded.source_id, created_at = greatest(notifications.created_at, excluded.created_at),
+        event_count = notifications.event_count + 1,
+        digest_pending_since = coalesce(notifications.digest_pending_since, excluded.digest_pending_since)
+      returning id, member_id`;
+  },
+);
+
+/** Writes one row for each of `memberIds` that is active and has the type's minimum role, unless `key` is stored. */
+export function upsertNotifications(
   context: Context,
-  memberIds: string[],
-  { type, entityId, actorId, subject, preview, sourceId, createdAt }: NotificationValues,
+  type: NotificationType,
+  values: NotificationValues,
 ): Promise<NotificationReference[]> {
-  const { entity, minimumRole, isCollapsible = false } = getNotificationDefinition(type);
-  const conversationId = entity === 'conversation' ? entityId : null;
-  const contactId = entity === 'contact' ? entityId : null;
-  const digestPendingSince = findDigestCategory(type) ? context.clock.now() : null;
-  // The order makes concurrent upserts lock their rows in the same sequence.
-  const { rows } = await sql<NotificationReference>`
-    insert into notifications (
-      company_id, member_id, actor_id, type, entity_id, conversation_id, contact_id,
-      subject, preview, source_id, is_collapsible, created_at, digest_pending_since
-    )
-    select
-      recipient.company_id, recipient.id, actor.id, ${type}, ${entityId}, ${conversationId}, ${contactId},
-      left(${subject}, 200), left(${preview}, 200), ${sourceId}, ${isCollapsible}, ${createdAt}, ${digestPendingSince}
-    from members recipient
-    left join members actor on actor.company_id = recipient.company_id and actor.id = ${actorId}
-    where recipient.company_id = ${context.companyId} and recipient.id = any(${memberIds})
-      and recipient.status = 'active' and recipient.role >= ${minimumRole}
-    order by recipient.id
-    on conflict (entity_id, member_id, type) where is_collapsible and read_at is null do update set
-      actor_id = excluded.actor_id, subject = excluded.subject, preview = excluded.preview,
-      source_id = excluded.source_id, created_at = greatest(notifications.created_at, excluded.created_at),
-      event_count = notifications.event_count + 1,
-      digest_pending_since = coalesce(notifications.digest_pending_since, excluded.digest_pending_since)
-    returning id, member_id`.execute(context.database);
-  return rows;
+  return notificationUpsert.execute(context, values, type);
 }
 
 export function updateUnreadNotifications(

@@ -1,5 +1,6 @@
 import { type Context, type RequestContext, runAfterCommit } from '../../infrastructure/context.ts';
-import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock.repository.ts';
+import { deferAdvisoryLock } from '../../infrastructure/database/advisory-lock.repository.ts';
+import type { DeviceToken } from '../../infrastructure/push/push-sender.ts';
 import { selectSubscribedDevices } from './device-tokens.repository.ts';
 import { selectNotification } from './notification-list.repository.ts';
 import { getNotificationDefinition, type NotificationType } from './notification-types.ts';
@@ -7,7 +8,6 @@ import { emitNotificationsChanged } from './notifications.events.ts';
 import {
   deleteNotificationRows,
   type DeletionFilter,
-  insertIdempotencyKey,
   type NotificationReference,
   updatePreviewRows,
   updateUnreadNotifications,
@@ -36,14 +36,14 @@ interface NewNotification {
 
 async function pushNotifications(
   context: Context,
-  type: NotificationType,
   notifications: NotificationReference[],
+  subscribedDevices: DeviceToken[],
 ): Promise<void> {
+  const devices = subscribedDevices.filter((device) =>
+    notifications.some(({ memberId }) => memberId === device.memberId),
+  );
   const [firstNotification] = notifications;
-  if (!firstNotification) return;
-  const memberIds = notifications.map(({ memberId }) => memberId);
-  const devices = await selectSubscribedDevices(context, memberIds, getNotificationDefinition(type).category);
-  if (devices.length === 0) return;
+  if (!firstNotification || devices.length === 0) return;
 
   // The schema keeps only the fields that are equal for every recipient.
   const message = pushMessageSchema.parse(await selectNotification(context, firstNotification.id));
@@ -59,22 +59,22 @@ export async function notifyMembers(context: Context, notification: NewNotificat
   const memberIds = notification.memberIds.filter((id) => id !== null).filter((id) => id !== actorId);
   if (memberIds.length === 0) return;
 
-  const isFirstCall = await insertIdempotencyKey(context, `${type}:${entityId}:${notification.idempotencyKey}`);
-  if (!isFirstCall) return;
-
+  const key = `${type}:${entityId}:${notification.idempotencyKey}`;
   const createdAt = notification.occurredAt ?? context.clock.now();
-  const values = { type, entityId, actorId, subject, preview, sourceId, createdAt };
-  const notifications = await upsertNotifications(context, memberIds, values);
+  const [notifications, subscribedDevices] = await Promise.all([
+    upsertNotifications(context, type, { key, memberIds, entityId, actorId, subject, preview, sourceId, createdAt }),
+    selectSubscribedDevices(context, memberIds, getNotificationDefinition(type).category),
+  ]);
   emitNotificationsChanged(context, notifications);
-  await pushNotifications(context, type, notifications);
+  await pushNotifications(context, notifications, subscribedDevices);
 }
 
 /**
  * Serializes with `markNotificationsRead` for one record. A subscriber that selects its recipients by read state
  * takes it first; otherwise a concurrent read could miss the new row and leave it unread.
  */
-export function lockEntityNotifications(context: Context, entityId: string): Promise<void> {
-  return acquireAdvisoryLock(context, `notifications:${entityId}`);
+export function lockEntityNotifications(context: Context, entityId: string): void {
+  deferAdvisoryLock(context, `notifications:${entityId}`);
 }
 
 /** Marks the actor's matching notifications as read. */
@@ -82,7 +82,7 @@ export async function markNotificationsRead(
   context: RequestContext,
   filter: NotificationFilter,
 ): Promise<{ readCount: number }> {
-  if (filter.entityId) await lockEntityNotifications(context, filter.entityId);
+  if (filter.entityId) lockEntityNotifications(context, filter.entityId);
   const notifications = await updateUnreadNotifications(context, filter);
   emitNotificationsChanged(context, notifications);
   return { readCount: notifications.length };

@@ -1,6 +1,7 @@
-import { subHours, subMinutes } from 'date-fns';
+import { subHours } from 'date-fns';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import type { Operand } from '../../infrastructure/database/prepared-query.ts';
 import type { TimeRange } from './company-days.ts';
 import { MAX_SHIFT_HOURS } from './shifts.repository.ts';
 
@@ -12,8 +13,8 @@ export const LATE_TOLERANCE_MINUTES = 5;
 const ABSENCE_MINUTES = 60;
 
 /** A condition on a query of `shifts`. */
-export function buildAbsenceCondition(now: Date): RawBuilder<boolean> {
-  return sql`(arrived_at is null and start_at <= ${subMinutes(now, ABSENCE_MINUTES)})`;
+export function buildAbsenceCondition(now: Operand<Date>): RawBuilder<boolean> {
+  return sql`(arrived_at is null and start_at <= ${now}::timestamptz - make_interval(mins => ${sql.lit(ABSENCE_MINUTES)}))`;
 }
 
 // An open or flagged session ends at its cutoff here: it must not count as the arrival for the next day's shift.

@@ -1,12 +1,16 @@
 import { type Insertable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { DB, TicketComments } from '../../infrastructure/database/schema.generated.ts';
 import { buildAuthorName } from '../../infrastructure/events/actor-name.repository.ts';
-import { createPage, decodeCursor, type Page, sequenceCursorSchema } from '../../infrastructure/http/pagination.ts';
+import { createPage, decodeSequenceCursor, type Page } from '../../infrastructure/http/pagination.ts';
 import { attachmentsColumn } from '../files/files.repository.ts';
 import type { Mention } from '../mentions/mentions.schemas.ts';
 import type { CommentQuery, TicketComment } from './ticket-comments.schemas.ts';
+
+type NewCommentRow = Omit<Insertable<TicketComments>, 'companyId' | 'createdAt'>;
+type CommentPageInput = Pick<TicketComment, 'ticketId' | 'visibility'> & { cursorSequence?: number };
 
 const commentColumns = precompileColumns([
   'id',
@@ -26,39 +30,48 @@ const commentColumns = precompileColumns([
   'deletedAt',
 ]);
 
-function buildCommentQuery(context: Context): SelectQueryBuilder<DB, 'ticketComments', TicketComment> {
+function buildCommentQuery(context: QueryContext): SelectQueryBuilder<DB, 'ticketComments', TicketComment> {
   return context.database
     .selectFrom('ticketComments')
     .select(commentColumns)
     .where('companyId', '=', context.companyId);
 }
 
+const commentQuery = new PreparedQuery((context, { commentId }: Placeholders<{ commentId: string }>) =>
+  buildCommentQuery(context).where('id', '=', commentId),
+);
+
 export function findComment(context: Context, commentId: string): Promise<TicketComment | undefined> {
-  return buildCommentQuery(context).where('id', '=', commentId).executeTakeFirst();
+  return commentQuery.executeTakeFirst(context, { commentId });
 }
+
+const pageQuery = new PreparedQuery((context, input: Placeholders<CommentPageInput>, limit: number) => {
+  const query = buildCommentQuery(context)
+    .where('ticketId', '=', input.ticketId)
+    .where('visibility', '=', input.visibility)
+    .orderBy('sequence', 'desc')
+    .limit(sql.lit(limit + 1));
+  return input.cursorSequence ? query.where('sequence', '<', input.cursorSequence) : query;
+});
 
 export async function selectCommentPage(
   context: Context,
   ticketId: string,
   { visibility, cursor, limit }: CommentQuery,
 ): Promise<Page<TicketComment>> {
-  let query = buildCommentQuery(context)
-    .where('ticketId', '=', ticketId)
-    .where('visibility', '=', visibility)
-    .orderBy('sequence', 'desc');
-  if (cursor) query = query.where('sequence', '<', decodeCursor(cursor, sequenceCursorSchema)[0]);
-  return createPage(await query.limit(limit + 1).execute(), limit, ({ sequence }) => [sequence]);
+  const input = { ticketId, visibility, cursorSequence: decodeSequenceCursor(cursor) };
+  return createPage(await pageQuery.execute(context, input, limit), limit, ({ sequence }) => [sequence]);
 }
 
-export function insertComment(
-  context: Context,
-  values: Omit<Insertable<TicketComments>, 'companyId' | 'createdAt'>,
-): Promise<TicketComment> {
-  return context.database
+const commentInsert = new PreparedQuery(({ database, companyId, clock }, values: Placeholders<NewCommentRow>) =>
+  database
     .insertInto('ticketComments')
-    .values({ ...values, companyId: context.companyId, createdAt: context.clock.now() })
-    .returning(commentColumns)
-    .executeTakeFirstOrThrow();
+    .values({ ...values, companyId, createdAt: clock.now() })
+    .returning(commentColumns),
+);
+
+export function insertComment(context: Context, values: NewCommentRow): Promise<TicketComment> {
+  return commentInsert.executeTakeFirstOrThrow(context, values);
 }
 
 export function updateCommentAsDeleted(context: Context, commentId: string): Promise<TicketComment> {

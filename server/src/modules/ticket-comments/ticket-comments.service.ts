@@ -9,7 +9,7 @@ import { updateTicketDeadlines } from '../tickets/ticket-deadlines.service.ts';
 import { applyTicketStatus } from '../tickets/ticket-status.service.ts';
 import { emitCommentsChanged } from '../tickets/tickets.events.ts';
 import { assertCanManageTicket, assertNotClosed, canGiveFirstResponse, isRaiser } from '../tickets/tickets.policy.ts';
-import { findTicketRow, type TicketRow, updateTicketRow } from '../tickets/tickets.repository.ts';
+import { findTicketRow, setTicketColumns, type TicketRow } from '../tickets/tickets.repository.ts';
 import { getTicketForUpdate, getTicketRow } from '../tickets/tickets.service.ts';
 import { assertCanDeleteComment, canReadComments } from './ticket-comments.policy.ts';
 import { findComment, insertComment, selectCommentPage, updateCommentAsDeleted } from './ticket-comments.repository.ts';
@@ -59,9 +59,13 @@ async function appendComment(
 }
 
 /** The raiser's comment ends the waiting; a manager's or the assignee's may be the first response. */
-async function applyPublicComment(context: Context, { ticketId, sequence, createdAt }: TicketComment): Promise<void> {
+async function applyPublicComment(
+  context: Context,
+  lockedTicket: TicketRow,
+  { sequence, createdAt }: TicketComment,
+): Promise<void> {
   const { actor } = context;
-  const ticket = await updateTicketRow(context, ticketId, { lastPublicSequence: sequence, lastActivityAt: createdAt });
+  const ticket = setTicketColumns(context, lockedTicket, { lastPublicSequence: sequence, lastActivityAt: createdAt });
   if (isRaiser(actor, ticket)) {
     if (ticket.status === 'waiting') await applyTicketStatus(context, ticket, 'in_progress');
   } else if (ticket.firstRespondedAt === null && canGiveFirstResponse(actor, ticket)) {
@@ -88,8 +92,8 @@ export async function createTicketComment(
     entityId: ticket.id,
     data: { commentId: comment.id, visibility },
   });
-  if (visibility === 'public') await applyPublicComment(context, comment);
-  else await updateTicketRow(context, ticket.id, { lastInternalSequence: comment.sequence });
+  if (visibility === 'public') await applyPublicComment(context, ticket, comment);
+  else setTicketColumns(context, ticket, { lastInternalSequence: comment.sequence });
   emitCommentsChanged(context, ticket, visibility);
   return comment;
 }

@@ -5,7 +5,7 @@ import { getMember } from '../members/members.service.ts';
 import { upsertUnseenChange } from './ticket-reads.repository.ts';
 import { emitTicketChanged, emitTicketChangedToMember } from './tickets.events.ts';
 import { assertNotClosed, hasManagerRights } from './tickets.policy.ts';
-import { selectOpenTicketsForUpdate, type TicketRow, updateTicketRow } from './tickets.repository.ts';
+import { selectOpenTicketsForUpdate, setTicketColumns, type TicketRow } from './tickets.repository.ts';
 
 export async function isActiveMember(context: Context, memberId: string): Promise<boolean> {
   return (await getMember(context, memberId)).status === 'active';
@@ -24,8 +24,8 @@ export async function assignTicket(context: Context, ticket: TicketRow, assignee
   assertNotClosed(ticket);
   await assertCanBeAssigned(context, assigneeId);
 
-  const assignedTicket = await updateTicketRow(context, ticket.id, { assigneeId, lastActivityAt: context.clock.now() });
-  await upsertUnseenChange(context, ticket.id, [assigneeId]);
+  const assignedTicket = setTicketColumns(context, ticket, { assigneeId, lastActivityAt: context.clock.now() });
+  upsertUnseenChange(context, ticket.id, [assigneeId]);
   recordDomainEvent(context, {
     type: 'ticket.assigned',
     entityId: ticket.id,

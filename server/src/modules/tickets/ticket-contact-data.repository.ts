@@ -1,8 +1,9 @@
 import { type RawBuilder, sql } from 'kysely';
+import type { Operand } from '../../infrastructure/database/prepared-query.ts';
 import type { ContactDataSource } from '../contacts/contact-data-source.ts';
 
 /** A contact's links include those of its conversations. */
-function buildContactFilter(contactId: string): RawBuilder<boolean> {
+function buildContactFilter(contactId: Operand<string>): RawBuilder<boolean> {
   return sql`(ticket_links.contact_id = ${contactId}
     or ticket_links.conversation_id = any(array(select id from conversations where contact_id = ${contactId})))`;
 }

@@ -1,17 +1,26 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
 import {
-  createJsonPageSelector,
+  createJsonPage,
+  createJsonPageBuilder,
   type JsonPage,
   type SortKeyGetter,
 } from '../../infrastructure/database/json-page.repository.ts';
-import { decodeCursor, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
+import {
+  type MemberQueryContext,
+  type Placeholders,
+  PreparedQuery,
+} from '../../infrastructure/database/prepared-query.ts';
+import { decodeKeysetCursor, type KeysetCursor, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
+import { hasRole } from '../members/members.policy.ts';
 import type { TicketQuery } from './ticket-input.schemas.ts';
 import { buildParticipantCondition, buildTicketViewQuery, buildUnreadCondition } from './ticket-view.repository.ts';
-import { hasManagerRights, isFinishedStatus } from './tickets.policy.ts';
+import { isFinishedStatus } from './tickets.policy.ts';
 import { type Ticket, type TicketCounts, ticketSchema } from './tickets.schemas.ts';
 
 type ListFilter = Pick<TicketQuery, 'filter' | 'status'>;
+type ListOptions = ListFilter & Pick<TicketQuery, 'sort' | 'limit'>;
+type ListInput = KeysetCursor<Date> & Pick<TicketQuery, 'categoryId' | 'priority' | 'assigneeId'>;
 
 /** Sorts the tickets without a running deadline last. The index on the deadline has the same literal. */
 const MAX_DUE_AT = '9999-01-01T00:00:00.000Z';
@@ -23,7 +32,7 @@ interface SortOrder {
   getCursor: SortKeyGetter<Ticket>;
 }
 
-const selectJsonPage = createJsonPageSelector(ticketSchema);
+const buildJsonPage = createJsonPageBuilder(ticketSchema);
 
 const SORT_ORDERS: Record<'last_activity' | 'deadline', SortOrder> = {
   last_activity: {
@@ -43,22 +52,22 @@ const SORT_ORDERS: Record<'last_activity' | 'deadline', SortOrder> = {
 const isOpen = sql<boolean>`status <> 'closed' and status <> 'resolved'`;
 
 /** A manager's lists hold every ticket; anyone else's hold those that they raised or are assigned. */
-export function buildListScope(context: RequestContext): RawBuilder<boolean> {
-  return hasManagerRights(context.actor) ? sql`true` : buildParticipantCondition(context);
+export function buildListScope(context: MemberQueryContext): RawBuilder<boolean> {
+  return hasRole(context.actor, 'manager') ? sql`true` : buildParticipantCondition(context);
 }
 
-function buildStatusCondition({ actor }: RequestContext, { filter, status }: ListFilter): RawBuilder<boolean> {
+function buildStatusCondition({ actor }: MemberQueryContext, { filter, status }: ListFilter): RawBuilder<boolean> {
   // A literal, unlike a parameter, lets a prepared statement use the partial indexes.
   if (status) return sql`status = ${sql.lit(status)}`;
   if (filter === 'finished') return sql`status in ('resolved', 'closed')`;
 
   // In its raiser's own list, a resolved ticket stays open until they confirm it.
-  const isOwnList = filter === 'raised' || (filter === 'open' && !hasManagerRights(actor));
+  const isOwnList = filter === 'raised' || (filter === 'open' && !hasRole(actor, 'manager'));
   return isOwnList ? sql`status <> 'closed' and (status <> 'resolved' or raised_by = ${actor.id})` : isOpen;
 }
 
 /** The lists and their counts share this condition, so that they cannot disagree. */
-function buildFilterCondition(context: RequestContext, listFilter: ListFilter): RawBuilder<boolean> {
+function buildFilterCondition(context: MemberQueryContext, listFilter: ListFilter): RawBuilder<boolean> {
   const hasStatus = buildStatusCondition(context, listFilter);
   switch (listFilter.filter) {
     case 'open':
@@ -76,14 +85,14 @@ function buildFilterCondition(context: RequestContext, listFilter: ListFilter): 
   }
 }
 
-function getSortName({ sort, filter, status }: TicketQuery): keyof typeof SORT_ORDERS {
+function getSortName({ sort, filter, status }: ListOptions): keyof typeof SORT_ORDERS {
   const hasDeadlines = status ? !isFinishedStatus(status) : filter !== 'finished';
   return sort === 'deadline' && hasDeadlines ? 'deadline' : 'last_activity';
 }
 
-export function selectTicketPage(context: RequestContext, query: TicketQuery): Promise<JsonPage<Ticket>> {
-  const { categoryId, priority, assigneeId, cursor, limit } = query;
-  const { sortKey, direction, cursorOperator, getCursor } = SORT_ORDERS[getSortName(query)];
+const pageQuery = new PreparedQuery((context, input: Placeholders<ListInput>, options: ListOptions) => {
+  const { categoryId, priority, assigneeId, cursorValue, cursorId } = input;
+  const { sortKey, direction, cursorOperator } = SORT_ORDERS[getSortName(options)];
 
   // Selecting the page's ids first lets PostgreSQL filter within a covering index.
   let idQuery = context.database
@@ -91,22 +100,27 @@ export function selectTicketPage(context: RequestContext, query: TicketQuery): P
     .select('id')
     .where('companyId', '=', context.companyId)
     .where(buildListScope(context))
-    .where(buildFilterCondition(context, query))
+    .where(buildFilterCondition(context, options))
     .orderBy(sortKey, direction)
     .orderBy('id', direction)
-    .limit(sql.lit(limit + 1));
+    .limit(sql.lit(options.limit + 1));
   if (categoryId) idQuery = idQuery.where('categoryId', '=', categoryId);
   if (priority) idQuery = idQuery.where('priority', '=', priority);
   if (assigneeId) idQuery = idQuery.where('assigneeId', '=', assigneeId);
-  if (cursor) {
-    const [time, id] = decodeCursor(cursor, timeCursorSchema);
-    idQuery = idQuery.where(sql`(${sortKey}, id)`, cursorOperator, sql`(${time}, ${id})`);
-  }
-  const pageQuery = buildTicketViewQuery(context)
+  if (cursorId) idQuery = idQuery.where(sql`(${sortKey}, id)`, cursorOperator, sql`(${cursorValue}, ${cursorId})`);
+
+  const viewQuery = buildTicketViewQuery(context)
     .where(sql<boolean>`id = any(array${idQuery})`)
     .orderBy(sortKey, direction)
     .orderBy('id', direction);
-  return selectJsonPage(context, pageQuery, limit, getCursor);
+  return buildJsonPage(viewQuery, options.limit);
+});
+
+export async function selectTicketPage(context: RequestContext, query: TicketQuery): Promise<JsonPage<Ticket>> {
+  const { categoryId, priority, assigneeId, cursor, ...options } = query;
+  const input = { categoryId, priority, assigneeId, ...decodeKeysetCursor(cursor, timeCursorSchema) };
+  const pageRow = await pageQuery.executeTakeFirstOrThrow(context, input, options);
+  return createJsonPage(pageRow, SORT_ORDERS[getSortName(options)].getCursor);
 }
 
 export function selectTicketCounts(context: RequestContext): Promise<TicketCounts> {

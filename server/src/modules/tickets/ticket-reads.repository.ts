@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import type { TicketReadState } from './tickets.schemas.ts';
 
 /** Also clears the unseen change. Returns false when nothing changed. */
@@ -24,17 +25,18 @@ export async function advanceReadState(
   return numAffectedRows === 1n;
 }
 
+const unseenChangeUpsert = new PreparedQuery(
+  ({ database, companyId }, key: Placeholders<{ ticketId: string; memberId: string }>) =>
+    database
+      .insertInto('ticketReads')
+      .values({ ...key, companyId, hasUnseenChange: true })
+      .onConflict((conflict) => conflict.columns(['ticketId', 'memberId']).doUpdateSet({ hasUnseenChange: true })),
+);
+
 /** Makes the ticket unread for each of `memberIds` except the actor. Nulls and repeats are ignored. */
-export async function upsertUnseenChange(
-  { database, companyId, actor }: Context,
-  ticketId: string,
-  memberIds: (string | null)[],
-): Promise<void> {
-  const readerIds = [...new Set(memberIds)].filter((id) => id !== null).filter((id) => id !== actor.id);
-  if (readerIds.length === 0) return;
-  await database
-    .insertInto('ticketReads')
-    .values(readerIds.map((memberId) => ({ companyId, ticketId, memberId, hasUnseenChange: true })))
-    .onConflict((conflict) => conflict.columns(['ticketId', 'memberId']).doUpdateSet({ hasUnseenChange: true }))
-    .execute();
+export function upsertUnseenChange(context: Context, ticketId: string, memberIds: (string | null)[]): void {
+  for (const memberId of new Set(memberIds)) {
+    if (memberId !== null && memberId !== context.actor.id)
+      unseenChangeUpsert.executeDeferred(context, { ticketId, memberId });
+  }
 }

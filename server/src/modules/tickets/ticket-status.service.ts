@@ -46,7 +46,7 @@ function saveStatus(context: Context, ticket: TicketRow, status: TicketStatus): 
 /** Does not consult the transition table: the caller authorizes the change. `ticket` must be locked. */
 export async function applyTicketStatus(context: Context, ticket: TicketRow, status: TicketStatus): Promise<TicketRow> {
   const updatedTicket = await saveStatus(context, ticket, status);
-  if (status !== 'closed') await upsertUnseenChange(context, ticket.id, [ticket.raisedBy, ticket.assigneeId]);
+  if (status !== 'closed') upsertUnseenChange(context, ticket.id, [ticket.raisedBy, ticket.assigneeId]);
   recordDomainEvent(context, {
     type: 'ticket.status_changed',
     entityId: ticket.id,

@@ -2,8 +2,13 @@ import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
 import { hideJoinedTables } from '../../infrastructure/database/hide-joined-tables.ts';
 import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
+import {
+  type MemberQueryContext,
+  type Placeholders,
+  PreparedQuery,
+} from '../../infrastructure/database/prepared-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
-import { hasManagerRights } from './tickets.policy.ts';
+import { hasRole } from '../members/members.policy.ts';
 import type { Ticket, TicketReadState } from './tickets.schemas.ts';
 
 const ticketColumns = precompileColumns([
@@ -25,12 +30,12 @@ const ticketColumns = precompileColumns([
   'warningAt',
 ]);
 
-export function buildParticipantCondition({ actor }: RequestContext): RawBuilder<boolean> {
+export function buildParticipantCondition({ actor }: MemberQueryContext): RawBuilder<boolean> {
   return sql`(tickets.raised_by = ${actor.id} or tickets.assignee_id = ${actor.id})`;
 }
 
-function buildUnreadCommentCount({ actor }: RequestContext): RawBuilder<number> {
-  const canManage = hasManagerRights(actor) ? sql`true` : sql`tickets.assignee_id = ${actor.id}`;
+function buildUnreadCommentCount({ actor }: MemberQueryContext): RawBuilder<number> {
+  const canManage = hasRole(actor, 'manager') ? sql`true` : sql`tickets.assignee_id = ${actor.id}`;
   return sql`(
     select count(*)::integer from ticket_comments comment
     left join ticket_reads state on state.ticket_id = tickets.id and state.member_id = ${actor.id}
@@ -45,7 +50,7 @@ function buildUnreadCommentCount({ actor }: RequestContext): RawBuilder<number> 
 
 /** The raiser and the assignee follow every change. Other managers follow only the arrival of unassigned tickets. */
 export function buildUnreadCondition(
-  context: RequestContext,
+  context: MemberQueryContext,
   unreadCommentCount = buildUnreadCommentCount(context),
 ): RawBuilder<boolean> {
   const hasUnseenChange = sql`(
@@ -59,7 +64,7 @@ export function buildUnreadCondition(
 }
 
 /** Selects the company's tickets with the actor's own read state. The caller restricts them to visible ones. */
-export function buildTicketViewQuery(context: RequestContext): SelectQueryBuilder<DB, 'tickets', Ticket> {
+export function buildTicketViewQuery(context: MemberQueryContext): SelectQueryBuilder<DB, 'tickets', Ticket> {
   const isParticipant = buildParticipantCondition(context);
   // OFFSET 0 keeps the subquery from being inlined, which would count the comments once per use.
   const unreadState = sql`lateral (
@@ -74,10 +79,7 @@ export function buildTicketViewQuery(context: RequestContext): SelectQueryBuilde
   return hideJoinedTables<'tickets', Ticket>(query);
 }
 
-export function selectTicketView(
-  context: RequestContext,
-  ticketId: string,
-): Promise<Ticket & { readState: TicketReadState }> {
+const viewQuery = new PreparedQuery((context, { ticketId }: Placeholders<{ ticketId: string }>) => {
   const readState = sql<TicketReadState>`(
     select json_build_object(
       'lastReadPublicSequence', coalesce(max(last_read_public_sequence), 0),
@@ -85,10 +87,14 @@ export function selectTicketView(
     )
     from ticket_reads where ticket_id = tickets.id and member_id = ${context.actor.id}
   )`;
-  return buildTicketViewQuery(context)
-    .select(readState.as('readState'))
-    .where('id', '=', ticketId)
-    .executeTakeFirstOrThrow();
+  return buildTicketViewQuery(context).select(readState.as('readState')).where('id', '=', ticketId);
+});
+
+export function selectTicketView(
+  context: RequestContext,
+  ticketId: string,
+): Promise<Ticket & { readState: TicketReadState }> {
+  return viewQuery.executeTakeFirstOrThrow(context, { ticketId });
 }
 
 export function selectTicketViews(context: RequestContext, ticketIds: string[]): Promise<Ticket[]> {

@@ -1,6 +1,14 @@
-import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
+import {
+  type Insertable,
+  type Selectable,
+  type SelectQueryBuilder,
+  sql,
+  type Updateable,
+  type UpdateQueryBuilder,
+} from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { DB, Tickets } from '../../infrastructure/database/schema.generated.ts';
 import type { Attachment } from '../files/files.schemas.ts';
 import type { Pause } from './sla-timer.ts';
@@ -13,12 +21,17 @@ export interface TicketRow extends Omit<Selectable<Tickets>, 'pauses' | 'attachm
   conversationId: string | null;
 }
 
+type TicketUpdateInput = { ticketId: string } & Updateable<Tickets>;
+type IndependentColumns = Partial<
+  Pick<TicketRow, 'assigneeId' | 'lastActivityAt' | 'lastPublicSequence' | 'lastInternalSequence'>
+>;
+
 const linkColumns = precompileColumns([
   sql<boolean>`exists (select from ticket_links where ticket_id = tickets.id)`.as('isLinked'),
   sql<string | null>`(select conversation_id from ticket_links where ticket_id = tickets.id)`.as('conversationId'),
 ]);
 
-function buildTicketQuery(context: Context): SelectQueryBuilder<DB, 'tickets', TicketRow> {
+function buildTicketQuery(context: QueryContext): SelectQueryBuilder<DB, 'tickets', TicketRow> {
   return context.database
     .selectFrom('tickets')
     .selectAll()
@@ -27,12 +40,20 @@ function buildTicketQuery(context: Context): SelectQueryBuilder<DB, 'tickets', T
     .$castTo<TicketRow>();
 }
 
+const rowQuery = new PreparedQuery((context, { ticketId }: Placeholders<{ ticketId: string }>) =>
+  buildTicketQuery(context).where('id', '=', ticketId),
+);
+
 export function findTicketRow(context: Context, ticketId: string): Promise<TicketRow | undefined> {
-  return buildTicketQuery(context).where('id', '=', ticketId).executeTakeFirst();
+  return rowQuery.executeTakeFirst(context, { ticketId });
 }
 
+const lockingQuery = new PreparedQuery((context, { ticketId }: Placeholders<{ ticketId: string }>) =>
+  buildTicketQuery(context).where('id', '=', ticketId).forNoKeyUpdate(),
+);
+
 export function findTicketForUpdate(context: Context, ticketId: string): Promise<TicketRow | undefined> {
-  return buildTicketQuery(context).where('id', '=', ticketId).forNoKeyUpdate().executeTakeFirst();
+  return lockingQuery.executeTakeFirst(context, { ticketId });
 }
 
 /** Locks in id order, which prevents a deadlock between overlapping requests. */
@@ -83,16 +104,26 @@ export async function insertTicket(context: Context, values: Omit<Insertable<Tic
     .execute();
 }
 
+function buildTicketUpdate(
+  { database, companyId }: QueryContext,
+  { ticketId, ...values }: Placeholders<TicketUpdateInput>,
+): UpdateQueryBuilder<DB, 'tickets', 'tickets', unknown> {
+  return database.updateTable('tickets').set(values).where('companyId', '=', companyId).where('id', '=', ticketId);
+}
+
+const columnsUpdate = new PreparedQuery(buildTicketUpdate);
+const rowUpdate = new PreparedQuery((context, input: Placeholders<TicketUpdateInput>) =>
+  buildTicketUpdate(context, input).returningAll().returning(linkColumns).$castTo<TicketRow>(),
+);
+
 export function updateTicketRow(context: Context, ticketId: string, values: Updateable<Tickets>): Promise<TicketRow> {
-  return context.database
-    .updateTable('tickets')
-    .set(values)
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', ticketId)
-    .returningAll()
-    .returning(linkColumns)
-    .$castTo<TicketRow>()
-    .executeTakeFirstOrThrow();
+  return rowUpdate.executeTakeFirstOrThrow(context, { ticketId, ...values });
+}
+
+/** Cheaper than `updateTicketRow` for a locked ticket and columns from which no other is generated. */
+export function setTicketColumns(context: Context, ticket: TicketRow, values: IndependentColumns): TicketRow {
+  columnsUpdate.executeDeferred(context, { ticketId: ticket.id, ...values });
+  return { ...ticket, ...values };
 }
 
 export function selectDuplicates(context: Context, originalTicketId: string): Promise<TicketRow[]> {

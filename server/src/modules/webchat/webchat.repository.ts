@@ -1,5 +1,6 @@
 import type { Insertable } from 'kysely';
 import type { Context, UnscopedContext } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import type { WebchatSessions } from '../../infrastructure/database/schema.generated.ts';
 
 export interface Visitor {
@@ -34,15 +35,18 @@ export async function insertWebchatSession(
     .execute();
 }
 
-export function findVisitorByToken(context: UnscopedContext, tokenHash: string): Promise<Visitor | undefined> {
-  return context.database
+const visitorQuery = new PreparedQuery((context, { tokenHash }: Placeholders<{ tokenHash: string }>) =>
+  context.database
     .selectFrom('webchatSessions as session')
     .innerJoin('channels', 'channels.id', 'session.channelId')
     .select(['session.id', 'session.companyId', 'session.channelId', 'session.name', 'session.email'])
     .select('channels.settings as channelSettings')
     .where('channels.disconnectedAt', 'is', null)
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+    .where('tokenHash', '=', tokenHash),
+);
+
+export function findVisitorByToken(context: UnscopedContext, tokenHash: string): Promise<Visitor | undefined> {
+  return visitorQuery.executeTakeFirst(context, { tokenHash });
 }
 
 /** Looks up by identity, never by contact, so that merging contacts reveals no other conversation. */

@@ -47,7 +47,7 @@ const listWaitingCustomersTool = defineTool({
   execute: async (context, { filter }) => {
     const page = await selectConversationPage(context, { filter, sort: 'longest_waiting', limit: LIST_QUERY_LIMIT });
     return buildListResult(
-      waitingPageSchema.parse(JSON.parse(page.text)).items.map(({ id, waitingSince, ...conversation }) => ({
+      waitingPageSchema.parse(JSON.parse(page.bytes.toString())).items.map(({ id, waitingSince, ...conversation }) => ({
         output: { name: conversation.contactName, waitingSince: formatLocalTime(context, waitingSince) },
         card: { type: 'waiting_customer', conversationId: id, ...conversation },
         subjectId: conversation.contactId,

@@ -102,7 +102,7 @@ const listTicketsTool = defineTool({
   execute: async (context, { filter }) => {
     const page = await selectTicketPage(context, { filter, limit: LIST_QUERY_LIMIT });
     return buildListResult(
-      ticketPageSchema.parse(JSON.parse(page.text)).items.map(({ id, priority, raisedBy, ...ticket }) => ({
+      ticketPageSchema.parse(JSON.parse(page.bytes.toString())).items.map(({ id, priority, raisedBy, ...ticket }) => ({
         output: { ...ticket, priority },
         card: { type: 'ticket', id, ...ticket },
         subjectId: raisedBy,
