@@ -1,18 +1,18 @@
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
-import { createJsonPageSelector } from '../../src/infrastructure/database/json-page.repository.ts';
+import { createJsonPageBuilder, selectJsonPage } from '../../src/infrastructure/database/json-page.repository.ts';
 import { timestampSchema } from '../../src/infrastructure/http/common.schemas.ts';
 import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
 
-const selectJsonPage = createJsonPageSelector(z.object({ createdAt: timestampSchema.nullable() }));
+const buildJsonPage = createJsonPageBuilder(z.object({ createdAt: timestampSchema.nullable() }));
 
 async function selectItems(query) {
   const page = await runAsSystem(await createTestCompany(), async (context) => {
     await sql`set local time zone 'Asia/Kolkata'`.execute(context.database);
-    return selectJsonPage(context, query, 30, ({ createdAt }) => [createdAt]);
+    return selectJsonPage(context, buildJsonPage(query, 30), ({ createdAt }) => [createdAt]);
   });
-  return JSON.parse(page.text).items;
+  return JSON.parse(page.bytes.toString()).items;
 }
 
 describe('a JSON page', () => {

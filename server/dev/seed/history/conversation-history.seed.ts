@@ -39,6 +39,6 @@ export async function seedConversationHistory(seed: Seed): Promise<void> {
       ) channels on channels.type = plan.channel
       window customer as (partition by "contactId")
     `.execute(database);
-    await sql.raw(insertStatements).execute(database);
+    await sql`do $$ begin ${sql.raw(insertStatements)} end $$`.execute(database);
   });
 }
