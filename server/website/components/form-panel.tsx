@@ -1,11 +1,11 @@
 import { Button, Drawer, Group, Stack } from '@mantine/core';
-import { useMounted, useWindowEvent } from '@mantine/hooks';
+import { useMounted } from '@mantine/hooks';
 import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MutationState } from './confirmation-dialog.tsx';
 import { ErrorAlert } from './error-alert.tsx';
 import classes from './form-panel.module.css';
-import { DiscardDialog } from './unsaved-changes.tsx';
+import { DiscardDialog, useNavigationBlocker } from './unsaved-changes.tsx';
 
 interface FormPanelProps {
   title: string;
@@ -26,12 +26,20 @@ export function FormPanel(props: FormPanelProps): ReactElement {
   const { title, submitLabel, width = 480, isDirty, mutation, onSubmit, onClose, secondaryAction, children } = props;
   const { t } = useTranslation();
   const isMounted = useMounted();
-  const [isDiscardRequested, setIsDiscardRequested] = useState(false);
-  const requestClose = (): void => (isDirty ? setIsDiscardRequested(true) : onClose());
+  const [isCloseRequested, setIsCloseRequested] = useState(false);
+  const blocker = useNavigationBlocker({ isDirty, isSaving: mutation.isPending });
+  const isDiscardRequested = isCloseRequested || blocker.state === 'blocked';
+  const requestClose = (): void => (isDirty ? setIsCloseRequested(true) : onClose());
 
-  useWindowEvent('beforeunload', (event) => {
-    if (isDirty) event.preventDefault();
-  });
+  function discardInput(): void {
+    onClose();
+    blocker.proceed?.();
+  }
+
+  function resumeEditing(): void {
+    setIsCloseRequested(false);
+    blocker.reset?.();
+  }
 
   return (
     <>
@@ -67,7 +75,7 @@ export function FormPanel(props: FormPanelProps): ReactElement {
           </Stack>
         </form>
       </Drawer>
-      {isDiscardRequested && <DiscardDialog onDiscard={onClose} onClose={() => setIsDiscardRequested(false)} />}
+      {isDiscardRequested && <DiscardDialog onDiscard={discardInput} onClose={resumeEditing} />}
     </>
   );
 }

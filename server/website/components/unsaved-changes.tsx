@@ -1,7 +1,7 @@
 import { useWindowEvent } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBlocker } from 'react-router';
+import { type Blocker, useBlocker } from 'react-router';
 import { ConfirmationDialog } from './confirmation-dialog.tsx';
 
 export function DiscardDialog({ onDiscard, onClose }: { onDiscard: () => void; onClose: () => void }): ReactElement {
@@ -19,10 +19,22 @@ export function DiscardDialog({ onDiscard, onClose }: { onDiscard: () => void; o
   );
 }
 
-/** While it is mounted, leaving the page asks first. The router supports one at a time. */
+/**
+ * While `isDirty`, blocks unloading and navigation to another page. `isSaving` allows the navigation that follows a
+ * successful save. The router supports one blocker at a time.
+ */
+export function useNavigationBlocker({ isDirty, isSaving }: { isDirty: boolean; isSaving: boolean }): Blocker {
+  useWindowEvent('beforeunload', (event) => {
+    if (isDirty) event.preventDefault();
+  });
+  return useBlocker(
+    ({ currentLocation, nextLocation }) => isDirty && !isSaving && currentLocation.pathname !== nextLocation.pathname,
+  );
+}
+
+/** While it is mounted, leaving the page asks first. */
 export function UnsavedChangesGuard(): ReactElement | null {
-  const blocker = useBlocker(({ currentLocation, nextLocation }) => currentLocation.pathname !== nextLocation.pathname);
-  useWindowEvent('beforeunload', (event) => event.preventDefault());
+  const blocker = useNavigationBlocker({ isDirty: true, isSaving: false });
 
   if (blocker.state !== 'blocked') return null;
   return <DiscardDialog onDiscard={() => blocker.proceed()} onClose={() => blocker.reset()} />;

@@ -14,9 +14,7 @@ interface CompanyLayoutProps {
 }
 
 function listPermittedPages(pages: PageDefinition[], role: MemberRole): PageDefinition[] {
-  return pages
-    .filter(({ minimumRole }) => role === 'admin' || role === minimumRole)
-    .toSorted((first, second) => first.navigationIndex - second.navigationIndex);
+  return pages.filter(({ minimumRole }) => role === 'admin' || role === minimumRole);
 }
 
 function MemberLayout({ pages }: CompanyLayoutProps): ReactElement {
@@ -38,8 +36,8 @@ function MemberLayout({ pages }: CompanyLayoutProps): ReactElement {
 
 export function CompanyLayout({ pages }: CompanyLayoutProps): ReactElement {
   const { memberId } = useOutletContext<BrowserSession>();
-  const { pathname } = useLocation();
-  if (!memberId) return <Navigate to="/companies" state={pathname} replace />;
+  const { pathname, search } = useLocation();
+  if (!memberId) return <Navigate to="/companies" state={pathname + search} replace />;
 
   // The key discards the cache and all page state when the company changes.
   return <MemberLayout key={memberId} pages={pages} />;

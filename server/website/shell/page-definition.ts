@@ -9,6 +9,5 @@ export interface PageDefinition {
   titleKey: Extract<ParseKeys, `${string}.title`>;
   icon: IconType;
   minimumRole: 'manager' | 'admin';
-  navigationIndex: number;
   Component: ComponentType;
 }

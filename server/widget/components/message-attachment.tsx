@@ -1,15 +1,10 @@
 import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
+import { formatFileSize } from '../file-size.ts';
 import type { Attachment } from '../generated/index.ts';
 import { useFileDownload } from '../hooks/use-file-download.hook.ts';
 import { locale } from '../translations/locale.ts';
 import { Icon } from './icon.tsx';
-
-function formatFileSize(sizeBytes: number): string {
-  const kilobytes = Math.ceil(sizeBytes / 1024);
-  if (kilobytes < 1000) return `${kilobytes} KB`;
-  return `${(kilobytes / 1024).toLocaleString(locale, { maximumFractionDigits: 1 })} MB`;
-}
 
 function AudioPlayer({ url, name }: { url: string; name: string }): VNode {
   // A new source would interrupt playback, so a refreshed URL is used only once the previous one fails.
@@ -33,7 +28,7 @@ export function MessageAttachment({ token, attachment }: { token: string; attach
           </span>
           <span class="file-details">
             <span class="file-name">{name}</span>
-            {formatFileSize(sizeBytes)}
+            {formatFileSize(sizeBytes, locale)}
           </span>
         </>
       )}

@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCreateOutline, IoTrashOutline } from 'react-icons/io5';
 import { useNavigate } from 'react-router';
-import { ConfirmationDialog } from '../../components/confirmation-dialog.tsx';
+import { MutationDialog } from '../../components/mutation-dialog.tsx';
 import { RowMenu } from '../../components/row-menu.tsx';
 import { showSuccessToast } from '../../components/toasts.ts';
 import { deleteCourse, type NewCourse } from '../../generated/index.ts';
@@ -14,14 +13,11 @@ export function CourseMenu({ course }: { course: NewCourse }): ReactElement {
   const navigate = useNavigate();
   const [action, setAction] = useState<'edit' | 'delete' | null>(null);
   const closeAction = (): void => setAction(null);
-  const deletion = useMutation({
-    mutationFn: () => deleteCourse({ path: { courseId: course.id } }),
-    onSuccess: () => {
-      showSuccessToast(t('courses.deletion.done'));
-      closeAction();
-      return navigate('/courses', { replace: true });
-    },
-  });
+
+  function handleDeletion(): void {
+    showSuccessToast(t('courses.deletion.done'));
+    void navigate('/courses', { replace: true });
+  }
 
   return (
     <>
@@ -34,12 +30,12 @@ export function CourseMenu({ course }: { course: NewCourse }): ReactElement {
       />
       {action === 'edit' && <CoursePanel course={course} onClose={closeAction} />}
       {action === 'delete' && (
-        <ConfirmationDialog
+        <MutationDialog
           title={t('courses.deletion.title', { title: course.title })}
           description={t('courses.deletion.description')}
           confirmLabel={t('common.delete')}
-          mutation={deletion}
-          onConfirm={() => deletion.mutate()}
+          mutationFn={() => deleteCourse({ path: { courseId: course.id } })}
+          onSuccess={handleDeletion}
           onClose={closeAction}
         />
       )}

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCreateOutline, IoEyeOutline, IoTrashOutline } from 'react-icons/io5';
-import { ConfirmationDialog } from '../../components/confirmation-dialog.tsx';
+import { MutationDialog } from '../../components/mutation-dialog.tsx';
 import { RowMenu } from '../../components/row-menu.tsx';
 import { showErrorToast } from '../../components/toasts.ts';
 import { type Course, deleteLesson, type LessonSummary, reorderLessons } from '../../generated/index.ts';
@@ -24,14 +24,10 @@ export function LessonMenu({
   const { t } = useTranslation();
   const [isDeleting, setIsDeleting] = useState(false);
   const lessonIndex = lessons.indexOf(lesson);
-  const reordering = useMutation({
+  const reorderMutation = useMutation({
     mutationFn: (orderedLessons: LessonSummary[]) =>
       reorderLessons({ path: { courseId }, body: { lessonIds: orderedLessons.map(({ id }) => id) } }),
     onError: showErrorToast,
-  });
-  const deletion = useMutation({
-    mutationFn: () => deleteLesson({ path: { courseId, lessonId: lesson.id } }),
-    onSuccess: () => setIsDeleting(false),
   });
 
   return (
@@ -41,17 +37,16 @@ export function LessonMenu({
         actions={[
           { label: t('common.edit'), icon: IoCreateOutline, onSelect: onEdit },
           { label: t('courses.preview.title'), icon: IoEyeOutline, onSelect: () => onPreview(lessonIndex) },
-          ...listMoveActions(t, lessons, lessonIndex, reordering.mutate),
+          ...listMoveActions(t, lessons, lessonIndex, reorderMutation.mutate),
           { label: t('common.delete'), icon: IoTrashOutline, isDestructive: true, onSelect: () => setIsDeleting(true) },
         ]}
       />
       {isDeleting && (
-        <ConfirmationDialog
+        <MutationDialog
           title={t('courses.deletion.title', { title: lesson.title })}
           description={t('courses.lessons.deletionDescription')}
           confirmLabel={t('common.delete')}
-          mutation={deletion}
-          onConfirm={() => deletion.mutate()}
+          mutationFn={() => deleteLesson({ path: { courseId, lessonId: lesson.id } })}
           onClose={() => setIsDeleting(false)}
         />
       )}

@@ -1,9 +1,8 @@
 import { Box, Group, Stack, Text, ThemeIcon } from '@mantine/core';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoBriefcase, IoTrash } from 'react-icons/io5';
-import { ConfirmationDialog } from '../../components/confirmation-dialog.tsx';
+import { MutationDialog } from '../../components/mutation-dialog.tsx';
 import { showSuccessToast } from '../../components/toasts.ts';
 import { completeDeletionRequest, type DeletionRequest } from '../../generated/index.ts';
 
@@ -20,16 +19,9 @@ export function CompletionDialog({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const mutation = useMutation({
-    mutationFn: () => completeDeletionRequest({ path: { requestId: request.id } }),
-    onSuccess: () => {
-      showSuccessToast(t('deletionRequests.dialog.success'));
-      onClose();
-    },
-  });
 
   return (
-    <ConfirmationDialog
+    <MutationDialog
       title={t('deletionRequests.dialog.title', { name: request.memberName })}
       description={
         <Stack>
@@ -50,8 +42,8 @@ export function CompletionDialog({
         </Stack>
       }
       confirmLabel={t('deletionRequests.dialog.confirm')}
-      mutation={mutation}
-      onConfirm={() => mutation.mutate()}
+      mutationFn={() => completeDeletionRequest({ path: { requestId: request.id } })}
+      onSuccess={() => showSuccessToast(t('deletionRequests.dialog.success'))}
       onClose={onClose}
     />
   );

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,9 +9,9 @@ import {
   IoSwapHorizontalOutline,
   IoTrashOutline,
 } from 'react-icons/io5';
-import { ConfirmationDialog } from '../../components/confirmation-dialog.tsx';
+import { MutationDialog } from '../../components/mutation-dialog.tsx';
 import { type RowAction, RowMenu } from '../../components/row-menu.tsx';
-import { showErrorToast, showSuccessToast } from '../../components/toasts.ts';
+import { showErrorToast, showFailureToast, showSuccessToast } from '../../components/toasts.ts';
 import type { DirectoryEntry, Document } from '../../generated/index.ts';
 import { deleteEntry, downloadDocument } from './entry-requests.ts';
 import { MovePanel } from './move-panel.tsx';
@@ -22,21 +21,14 @@ import { VisibilityPanel } from './visibility-panel.tsx';
 
 function DeletionDialog({ entry, onClose }: { entry: DirectoryEntry; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const mutation = useMutation({
-    mutationFn: () => deleteEntry(entry),
-    onSuccess: () => {
-      showSuccessToast(t('documents.deletion.done', { name: entry.name }));
-      onClose();
-    },
-  });
 
   return (
-    <ConfirmationDialog
+    <MutationDialog
       title={t('documents.deletion.title', { name: entry.name })}
       description={t(`documents.deletion.${entry.type}`)}
       confirmLabel={t('common.delete')}
-      mutation={mutation}
-      onConfirm={() => mutation.mutate()}
+      mutationFn={() => deleteEntry(entry)}
+      onSuccess={() => showSuccessToast(t('documents.deletion.done', { name: entry.name }))}
       onClose={onClose}
     />
   );
@@ -63,7 +55,7 @@ export function EntryActions({ entry }: { entry: DirectoryEntry }): ReactElement
         {
           label: t('documents.copyLink'),
           icon: IoLinkOutline,
-          onSelect: () => void copyLink(document).catch(showErrorToast),
+          onSelect: () => void copyLink(document).catch(() => showFailureToast(t('documents.copyRefused'))),
         },
         { label: t('documents.visibility.label'), icon: IoPeopleOutline, onSelect: () => setDialog('visibility') },
         { label: t('documents.replace.action'), icon: IoSwapHorizontalOutline, onSelect: () => setDialog('replace') },

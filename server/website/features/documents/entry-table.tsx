@@ -2,12 +2,13 @@ import { Badge, Group } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatFileSize } from '../../../widget/file-size.ts';
 import { teamsQuery } from '../../api/directory.queries.ts';
 import { DataTable, type TableColumn } from '../../components/data-table.tsx';
 import { showErrorToast } from '../../components/toasts.ts';
 import type { DirectoryEntry } from '../../generated/index.ts';
-import { formatFileSize } from '../../i18n/file-size.ts';
 import { formatDate } from '../../i18n/formatters.ts';
+import { getLocale } from '../../i18n/i18n.ts';
 import { EntryActions } from './entry-actions.tsx';
 import { EntryButton } from './entry-button.tsx';
 import { downloadDocument } from './entry-requests.ts';
@@ -52,7 +53,7 @@ export function EntryTable({ entries, hasPaths, emptyState, onOpenDirectory }: E
   }
 
   function formatSize(entry: DirectoryEntry): string {
-    if (entry.type === 'document') return formatFileSize(entry.sizeBytes);
+    if (entry.type === 'document') return formatFileSize(entry.sizeBytes, getLocale());
     const count = entry.documentCount;
     return count > MAX_EXACT_COUNT ? t('documents.manyDocuments') : t('documents.documentCount', { count });
   }

@@ -2,8 +2,9 @@ import { Box, CloseButton, Group, Paper, Progress, Stack, Text } from '@mantine/
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCheckmarkCircle } from 'react-icons/io5';
+import { formatFileSize } from '../../../widget/file-size.ts';
 import { getErrorText } from '../../api/api-error.ts';
-import { formatFileSize } from '../../i18n/file-size.ts';
+import { getLocale } from '../../i18n/i18n.ts';
 import type { QueuedUpload } from './use-upload-queue.hook.ts';
 
 interface UploadRowProps {
@@ -27,7 +28,7 @@ export function UploadRow({ upload, canRemove, onRemove, errorAction }: UploadRo
               {file.name}
             </Text>
             <Text size="sm" c="dimmed">
-              {formatFileSize(file.size)}
+              {formatFileSize(file.size, getLocale())}
               {percent !== undefined && ` · ${t('documents.upload.progress', { percent })}`}
               {isSaved && ` · ${t('documents.upload.saved')}`}
             </Text>

@@ -19,9 +19,13 @@ export function MemberPanel({ member, onClose }: { member: Member; onClose: () =
   });
   const mutation = useMutation({
     mutationFn: () => {
-      // An unedited role is omitted, so that it cannot revert a change that another admin has made meanwhile.
-      const role = form.isDirty('role') ? form.values.role : undefined;
-      return updateMember({ path: { memberId: member.id }, body: { ...form.values, role } });
+      // Unedited fields are omitted, so that they cannot revert changes that another admin has made meanwhile.
+      const body = {
+        name: form.isDirty('name') ? form.values.name : undefined,
+        role: form.isDirty('role') ? form.values.role : undefined,
+        teamIds: form.isDirty('teamIds') ? form.values.teamIds : undefined,
+      };
+      return updateMember({ path: { memberId: member.id }, body });
     },
     onSuccess: () => {
       showSuccessToast(t('common.saved'));

@@ -1,8 +1,7 @@
 import { Checkbox, Stack } from '@mantine/core';
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmationDialog } from '../../components/confirmation-dialog.tsx';
+import { MutationDialog } from '../../components/mutation-dialog.tsx';
 import { showSuccessToast } from '../../components/toasts.ts';
 import { deleteShifts } from '../../generated/index.ts';
 
@@ -16,16 +15,14 @@ interface DeleteShiftDialogProps {
 export function DeleteShiftDialog({ shiftId, isRepeating, onDeleted, onClose }: DeleteShiftDialogProps): ReactElement {
   const { t } = useTranslation();
   const [scope, setScope] = useState<'single' | 'series'>('single');
-  const mutation = useMutation({
-    mutationFn: () => deleteShifts({ path: { shiftId }, query: { scope } }),
-    onSuccess: () => {
-      showSuccessToast(t(`shifts.deletion.done.${scope}`));
-      onDeleted();
-    },
-  });
+
+  function handleDeletion(): void {
+    showSuccessToast(t(`shifts.deletion.done.${scope}`));
+    onDeleted();
+  }
 
   return (
-    <ConfirmationDialog
+    <MutationDialog
       title={t('shifts.deletion.title')}
       description={
         <Stack>
@@ -40,8 +37,8 @@ export function DeleteShiftDialog({ shiftId, isRepeating, onDeleted, onClose }: 
         </Stack>
       }
       confirmLabel={t('common.delete')}
-      mutation={mutation}
-      onConfirm={() => mutation.mutate()}
+      mutationFn={() => deleteShifts({ path: { shiftId }, query: { scope } })}
+      onSuccess={handleDeletion}
       onClose={onClose}
     />
   );

@@ -3,11 +3,11 @@ import { type FormErrors, useForm } from '@mantine/form';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/profile-context.ts';
-import { Section } from '../../../components/section.tsx';
 import { ChannelFormLayout } from '../channel-form-layout.tsx';
 import { validateChannelInput } from '../channel-rules.ts';
 import type { ChannelFormProps } from '../channels.service.ts';
 import { CopyableText } from '../copyable-text.tsx';
+import { SettingsSection } from '../settings-section.tsx';
 import { SetupGuide } from '../setup-guide.tsx';
 import { ConnectionFields } from './connection-fields.tsx';
 import { buildEmailInput, buildEmailValues, type EmailValues, listMissingPasswords } from './email-values.ts';
@@ -17,7 +17,8 @@ function buildPipeCommand(channelId: string): string {
   return `curl --fail --data-binary @- ${headers} ${window.location.origin}/channels/${channelId}/inbound-email`;
 }
 
-export function EmailForm({ channelId, channel }: ChannelFormProps<'email'>): ReactElement {
+export function EmailForm(props: ChannelFormProps<'email'>): ReactElement {
+  const { channelId, channel } = props;
   const { t } = useTranslation();
   const { company } = useProfile();
   const [initialValues] = useState(() =>
@@ -46,15 +47,8 @@ export function EmailForm({ channelId, channel }: ChannelFormProps<'email'>): Re
   );
 
   return (
-    <ChannelFormLayout
-      channelId={channelId}
-      channel={channel}
-      form={form}
-      buildInput={buildEmailInput}
-      sidebar={sidebar}
-    >
-      <Section title={t('channels.settings')}>
-        <TextInput label={t('channels.name')} description={t('channels.nameHint')} {...form.getInputProps('name')} />
+    <ChannelFormLayout {...props} form={form} buildInput={buildEmailInput} sidebar={sidebar}>
+      <SettingsSection nameInputProps={form.getInputProps('name')}>
         <SimpleGrid cols={{ base: 1, xs: 2 }}>
           <TextInput
             type="email"
@@ -71,7 +65,7 @@ export function EmailForm({ channelId, channel }: ChannelFormProps<'email'>): Re
           label={t('channels.email.signature')}
           {...form.getInputProps('settings.signature')}
         />
-      </Section>
+      </SettingsSection>
       <ConnectionFields form={form} />
     </ChannelFormLayout>
   );

@@ -75,7 +75,7 @@ export const es: TranslationOf<typeof en> = {
     },
     preview: {
       title: 'Vista previa',
-      subtitle: 'Pregúntanos. Respondemos aquí.',
+      subtitle: 'Pregúntanos lo que quieras.',
       greeting: '¡Hola! ¿En qué podemos ayudarte?',
       question: '¿Abrís los sábados?',
       input: 'Escribe un mensaje',

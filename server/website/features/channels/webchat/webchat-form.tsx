@@ -9,6 +9,7 @@ import { ChannelFormLayout } from '../channel-form-layout.tsx';
 import { validateChannelInput } from '../channel-rules.ts';
 import type { ChannelFormProps } from '../channels.service.ts';
 import { CopyableText } from '../copyable-text.tsx';
+import { SettingsSection } from '../settings-section.tsx';
 import { WidgetPreview } from './widget-preview.tsx';
 
 const COLOR_SWATCHES = TONES.map((tone) => LIGHT_COLORS[tone]);
@@ -38,7 +39,8 @@ function buildEmbedSnippet(widgetKey: string): string {
   return `<script src="${window.location.origin}/widget.js" data-widget-key="${widgetKey}" defer></script>`;
 }
 
-export function WebchatForm({ channelId, channel }: ChannelFormProps<'webchat'>): ReactElement {
+export function WebchatForm(props: ChannelFormProps<'webchat'>): ReactElement {
+  const { channel } = props;
   const { t } = useTranslation();
   const form = useForm<WebchatValues>({
     initialValues: {
@@ -63,15 +65,13 @@ export function WebchatForm({ channelId, channel }: ChannelFormProps<'webchat'>)
 
   return (
     <ChannelFormLayout
-      channelId={channelId}
-      channel={channel}
+      {...props}
       form={form}
       buildInput={buildWebchatInput}
       hasConnectionTest={false}
       sidebar={sidebar}
     >
-      <Section title={t('channels.settings')}>
-        <TextInput label={t('channels.name')} description={t('channels.nameHint')} {...form.getInputProps('name')} />
+      <SettingsSection nameInputProps={form.getInputProps('name')}>
         <TextInput
           label={t('channels.webchat.greeting')}
           description={t('channels.webchat.greetingHint')}
@@ -94,7 +94,7 @@ export function WebchatForm({ channelId, channel }: ChannelFormProps<'webchat'>)
           autoCapitalize="none"
           {...form.getInputProps('settings.allowedOrigins')}
         />
-      </Section>
+      </SettingsSection>
     </ChannelFormLayout>
   );
 }

@@ -9,6 +9,7 @@ import { ChannelFormLayout } from '../channel-form-layout.tsx';
 import { validateChannelInput } from '../channel-rules.ts';
 import { type ChannelFormProps, isConnectedOrBroken } from '../channels.service.ts';
 import { CopyableText } from '../copyable-text.tsx';
+import { SettingsSection } from '../settings-section.tsx';
 import { SetupGuide } from '../setup-guide.tsx';
 import { StoredCredentials } from '../stored-credentials.tsx';
 
@@ -31,7 +32,8 @@ function buildWhatsappInput({
   };
 }
 
-export function WhatsappForm({ channelId, channel }: ChannelFormProps<'whatsapp'>): ReactElement {
+export function WhatsappForm(props: ChannelFormProps<'whatsapp'>): ReactElement {
+  const { channelId, channel } = props;
   const { t } = useTranslation();
   const [verifyToken] = useState(() => createUuid());
   const form = useForm<WhatsappValues>({
@@ -57,15 +59,8 @@ export function WhatsappForm({ channelId, channel }: ChannelFormProps<'whatsapp'
   );
 
   return (
-    <ChannelFormLayout
-      channelId={channelId}
-      channel={channel}
-      form={form}
-      buildInput={buildWhatsappInput}
-      sidebar={sidebar}
-    >
-      <Section title={t('channels.settings')}>
-        <TextInput label={t('channels.name')} description={t('channels.nameHint')} {...form.getInputProps('name')} />
+    <ChannelFormLayout {...props} form={form} buildInput={buildWhatsappInput} sidebar={sidebar}>
+      <SettingsSection nameInputProps={form.getInputProps('name')}>
         <SimpleGrid cols={{ base: 1, xs: 2 }}>
           <TextInput
             inputMode="numeric"
@@ -78,7 +73,7 @@ export function WhatsappForm({ channelId, channel }: ChannelFormProps<'whatsapp'
             {...form.getInputProps('settings.businessAccountId')}
           />
         </SimpleGrid>
-      </Section>
+      </SettingsSection>
       <Section title={t('channels.credentials.title')}>
         {form.values.isReplacingCredentials ? (
           <>

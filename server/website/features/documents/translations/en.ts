@@ -18,6 +18,7 @@ export const en = {
   download: 'Download',
   copyLink: 'Copy link',
   linkCopied: 'Link copied',
+  copyRefused: 'Your browser didn’t allow copying. Share the link from the app instead.',
   empty: {
     rootTitle: 'No documents yet',
     directoryTitle: 'This folder is empty',

@@ -21,6 +21,7 @@ export const es: TranslationOf<typeof en> = {
   download: 'Descargar',
   copyLink: 'Copiar enlace',
   linkCopied: 'Enlace copiado',
+  copyRefused: 'Tu navegador no permitió copiar. Comparte el enlace desde la app.',
   empty: {
     rootTitle: 'Aún no hay documentos',
     directoryTitle: 'Esta carpeta está vacía',

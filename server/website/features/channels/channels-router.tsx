@@ -4,7 +4,7 @@ import { zChannelType } from '../../generated/zod.gen.ts';
 import { ChannelEditorPage } from './channel-editor.page.tsx';
 import { ChannelListPage } from './channel-list.page.tsx';
 
-export function ChannelsPage(): ReactElement {
+export function ChannelsRouter(): ReactElement {
   return (
     <Routes>
       {zChannelType.options.map((type) => (
