@@ -11,6 +11,8 @@ import {
 } from '../thread.ts';
 import type { VisitorSocket } from './use-visitor-socket.hook.ts';
 
+const RELOAD_INTERVAL_MS = 60_000;
+
 export interface LiveThread extends Thread {
   isLoading: boolean;
   isDisconnected: boolean;
@@ -80,6 +82,14 @@ export function useThread(token: string, socket: VisitorSocket, onInvalidToken: 
     });
     socket.on('message:new', addMessage).on('message:updated', addMessage);
   }, [socket, loadPage, addMessage, onInvalidToken]);
+
+  // No event arrives if the network blocks WebSockets, or if the server stops between a reply's commit and its event.
+  useEffect(() => {
+    const reloadTimer = setInterval(() => {
+      if (!document.hidden) void loadPage();
+    }, RELOAD_INTERVAL_MS);
+    return () => clearInterval(reloadTimer);
+  }, [socket, loadPage]);
 
   const hasGap = hasSequenceGap(thread);
   const lastSequence = thread.messages.at(-1)?.sequence;
