@@ -3,6 +3,8 @@ import { acceptInvitationInApp, createInvitation, enableLock, submitPassword, su
 import { createCompany, createConversation, createMemberClient } from '../support/api';
 import { getButton, getVisibleText, openPath, signIn, submitSignInForm } from '../support/app';
 import { chooseFiles, PHOTO_FILE } from '../support/attachments';
+import { allowErrorStatus } from '../support/console';
+import { getReplyInput } from '../support/inbox';
 import { expect, test } from '../support/website';
 
 async function openConversationWithLock(page, company) {
@@ -11,11 +13,11 @@ async function openConversationWithLock(page, company) {
   await enableLock(page, company);
   await openPath(page, conversation.path);
   await getButton(page, 'Matching finger').click();
-  await page.getByRole('textbox', { name: /^Reply / }).waitFor();
+  await getReplyInput(page).waitFor();
   return conversation;
 }
 
-test('acceptance check 1: an invitation leads to an empty Home', async ({ page, company }) => {
+test('acceptance 1: an invitation leads to an empty Home', async ({ page, company }) => {
   await acceptInvitationInApp(page, await createInvitation(company));
 
   await expect(getVisibleText(page, /^Alder & Oak · /)).toBeVisible();
@@ -32,12 +34,12 @@ test('a signed-in member joins a second company with their existing password', a
   await expect(page.getByRole('heading', { name: /Johannes/ })).toBeVisible();
 });
 
-test('acceptance check 12: after 6 minutes in the background, a fingerprint opens the last screen', async ({
+test('acceptance 12: after 6 minutes in the background, a fingerprint opens the last screen', async ({
   page,
   company,
 }) => {
   await openConversationWithLock(page, company);
-  const composer = page.getByRole('textbox', { name: /^Reply / });
+  const composer = getReplyInput(page);
   await composer.fill('It ships on');
 
   await suspendApp(page, 6);
@@ -63,10 +65,8 @@ test("a new profile photo appears in a colleague's inbox", async ({ page, openDe
   const conversation = await createConversation(company);
   await (await createMemberClient(company, 'maya')).patch(conversation.path, { assigneeId: company.members.maya.id });
   const colleaguePage = await openDevice();
-  await signIn(colleaguePage, company, 'daniel');
-  await openPath(colleaguePage, '/inbox');
-  await signIn(page, company, 'maya');
-  await openPath(page, '/settings/profile');
+  await signIn(colleaguePage, company, 'daniel', '/inbox');
+  await signIn(page, company, 'maya', '/settings/profile');
 
   await getButton(page, 'Add a photo').click();
   await chooseFiles(page, getButton(page, 'Choose a photo'), PHOTO_FILE);
@@ -77,9 +77,9 @@ test("a new profile photo appears in a colleague's inbox", async ({ page, openDe
 test('changing the password signs out the other phone', async ({ page, openDevice, company }) => {
   const otherPhone = await openDevice();
   await signIn(otherPhone, company, 'maya');
-  await signIn(page, company, 'maya');
-  await openPath(page, '/settings/password');
+  await signIn(page, company, 'maya', '/settings/password');
 
+  allowErrorStatus(otherPhone, 401);
   await page.getByLabel('Current password').fill(company.password);
   await page.getByLabel('New password', { exact: true }).fill(randomUUID());
   await getButton(page, 'Save new password').click();
@@ -88,8 +88,8 @@ test('changing the password signs out the other phone', async ({ page, openDevic
 });
 
 test('an admin completes a deletion request on the website', async ({ page, openWebsite, company }) => {
-  await signIn(page, company, 'jonas');
-  await openPath(page, '/settings/data-deletion');
+  await signIn(page, company, 'jonas', '/settings/data-deletion');
+  allowErrorStatus(page, 401);
   await submitPassword(page, company.password, 'Request deletion');
   await expect(page.getByText('Request sent.')).toBeVisible();
 

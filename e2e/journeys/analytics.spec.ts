@@ -1,6 +1,6 @@
 import { getMetricCard, startScrubbing } from '../support/analytics';
 import { createConversation, createMemberClient } from '../support/api';
-import { getButton, getVisibleText, openTab, signIn } from '../support/app';
+import { getButton, getVisibleText, signIn } from '../support/app';
 import { moveToDaytimeZone } from '../support/attendance';
 import { expect, test } from '../support/fixtures';
 import { postReply } from '../support/messages';
@@ -9,8 +9,7 @@ test.beforeEach(async ({ page, company }) => {
   await moveToDaytimeZone(company);
   const conversation = await createConversation(company);
   await postReply(await createMemberClient(company, 'daniel'), conversation, 'It ships on Friday.');
-  await signIn(page, company, 'maya');
-  await openTab(page, 'More');
+  await signIn(page, company, 'maya', '/more');
   await getButton(page, 'Analytics').click();
 });
 

@@ -1,7 +1,8 @@
 import { createConversation } from '../support/api';
-import { getButton, getVisibleText, openPath, signIn } from '../support/app';
+import { getButton, getVisibleText, signIn } from '../support/app';
 import { getQuestionInput, openAssistant, sendQuestion, startDictation } from '../support/assistant';
 import { expect, test } from '../support/fixtures';
+import { getReplyInput } from '../support/inbox';
 
 const EXPECTED_DRAFT = 'Hi Tom, thanks for your message. I’ll check on your order and confirm the date.';
 
@@ -36,7 +37,7 @@ test('a reply drafted on the Assistant screen is inserted, then sent by the agen
   await openAssistant(page, company, 'daniel');
   await sendQuestion(page, 'Draft a reply to Tom');
   await getButton(page, 'Insert into conversation').click();
-  await expect(page.getByRole('textbox', { name: /^Reply / })).toHaveValue(EXPECTED_DRAFT);
+  await expect(getReplyInput(page)).toHaveValue(EXPECTED_DRAFT);
   expect(await visitor.listMessageBodies()).toEqual(['Is the order ready?']);
 
   await getButton(page, 'Send').click();
@@ -46,8 +47,7 @@ test('a reply drafted on the Assistant screen is inserted, then sent by the agen
 
 test('a reply drafted in the conversation reaches the customer', async ({ page, company }) => {
   const { path, visitor } = await createConversation(company);
-  await signIn(page, company, 'daniel');
-  await openPath(page, path);
+  await signIn(page, company, 'daniel', path);
 
   await getButton(page, 'Ask the assistant').click();
   await page.getByRole('button', { name: 'Draft a reply' }).click();

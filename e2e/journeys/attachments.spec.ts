@@ -1,34 +1,24 @@
 import { readFile } from 'node:fs/promises';
 import { createConversation } from '../support/api';
-import { getButton, getVisibleText, goOffline, goOnline, openPath, openTab, signIn } from '../support/app';
-import {
-  attachFiles,
-  chooseFiles,
-  CSV_FILE,
-  holdMicrophone,
-  PHOTO_FILE,
-  waitForCameraFrame,
-} from '../support/attachments';
+import { getButton, getVisibleText, goOffline, goOnline, signIn } from '../support/app';
+import { attachFiles, chooseFiles, CSV_FILE, holdMicrophone, PHOTO_FILE, waitForCameraFrame } from '../support/attachments';
 import { expect, test } from '../support/fixtures';
-import { sendReply, startWidgetChat } from '../support/inbox';
+import { openConversation, sendReply, startWidgetChat } from '../support/inbox';
 
 /** Returns a function that reads the attachments of the newest message, as the visitor sees it. */
 async function openNewConversation(page, company) {
-  const { path, visitor } = await createConversation(company);
-  await signIn(page, company, 'daniel');
-  await openPath(page, path);
-  await getVisibleText(page, 'Is the order ready?').waitFor();
-  return async () => (await visitor.client.get('/webchat/messages')).items[0].attachments;
+  const conversation = await createConversation(company);
+  await openConversation(page, company, 'daniel', conversation);
+  return async () => (await conversation.visitor.client.get('/webchat/messages')).items[0].attachments;
 }
 
-test('files travel both ways between the widget and the app', async ({ page, company, openDevice }) => {
+test('the widget and the app exchange files', async ({ page, company, openDevice }) => {
   const shopPage = await openDevice({ viewport: { width: 1100, height: 800 } });
   await startWidgetChat(shopPage, company, 'Tom Becker');
   await chooseFiles(shopPage, getButton(shopPage, 'Attach a file'), CSV_FILE);
   await getButton(shopPage, 'Send').click();
 
-  await signIn(page, company, 'daniel');
-  await openTab(page, 'Inbox');
+  await signIn(page, company, 'daniel', '/inbox');
   await page.getByRole('button', { name: /^Tom Becker.*File/ }).click();
   await attachFiles(page, 'Photos', PHOTO_FILE);
   await getButton(page, 'Send').click();

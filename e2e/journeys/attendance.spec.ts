@@ -1,21 +1,13 @@
 import { createMemberClient } from '../support/api';
 import { getButton, getVisibleText, goOffline, goOnline, openTab } from '../support/app';
-import {
-  backdateCheckIn,
-  createMissingCheckOut,
-  DAYTIME_ZONE,
-  moveToDaytimeZone,
-  openAttendance,
-} from '../support/attendance';
+import { backdateCheckIn, createMissingCheckOut, DAYTIME_ZONE, moveToDaytimeZone, openAttendance } from '../support/attendance';
+import { allowErrorStatus } from '../support/console';
 import { expect, test } from '../support/website';
 
 test.use({ timezoneId: DAYTIME_ZONE });
 test.beforeEach(({ company }) => moveToDaytimeZone(company));
 
-test('acceptance check 8: a second check-in is refused, and a session shows its 90 minutes', async ({
-  page,
-  company,
-}) => {
+test('acceptance 8: a second check-in is refused, and a session shows its 90 minutes', async ({ page, company }) => {
   await openAttendance(page, company, 'jonas');
   await getButton(page, 'Check in').click();
   await expect(getButton(page, 'Check out')).toBeVisible();
@@ -76,6 +68,7 @@ test('shifts planned on the website reach the member', async ({ page, company, o
 
   await test.step('refuse an overlap', async () => {
     await getButton(row, '09:00–17:00').first().click();
+    allowErrorStatus(website, 409);
     await website.getByLabel('Starts').fill('22:00');
     await getButton(website, 'Save').click();
     await expect(website.getByText('This overlaps another of their shifts')).toBeVisible();

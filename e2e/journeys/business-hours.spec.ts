@@ -1,4 +1,4 @@
-import { getButton, getVisibleText, openPath, openTab, signIn } from '../support/app';
+import { getButton, getVisibleText, openPath, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { sendReply, sendWidgetMessage, startWidgetChat } from '../support/inbox';
 
@@ -7,8 +7,7 @@ test("a manager's reply target runs from the customer's message to the reply", a
   company,
   openDevice,
 }) => {
-  await signIn(page, company, 'maya');
-  await openTab(page, 'More');
+  await signIn(page, company, 'maya', '/more');
   await getButton(page, 'Company').click();
   await getButton(page, 'Business hours and reply target').click();
   await page.getByRole('button', { name: /Reply within/ }).click();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createMemberClient } from '../support/api';
-import { getButton, getVisibleText, openPath, openTab, signIn } from '../support/app';
+import { getButton, getVisibleText, openTab, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { listScheduledTitles, listShownNotifications, signInForPush } from '../support/notifications';
 import { swipeRow } from '../support/touch';
@@ -18,8 +18,7 @@ async function inviteDaniel(company) {
 test("a new event reaches its attendee's notifications, reminders and Home", async ({ page, company, openDevice }) => {
   const attendeePage = await openDevice();
   await signInForPush(attendeePage, company, 'jonas');
-  await signIn(page, company, 'maya');
-  await openPath(page, `/calendar?day=${DAY}`);
+  await signIn(page, company, 'maya', `/calendar?day=${DAY}`);
 
   await getButton(page, 'New event').click();
   await page.getByLabel('Title').fill('Timber delivery');
@@ -78,8 +77,7 @@ test('a member without the inbox picks a day in the Calendar tab', async ({ page
 });
 
 test('a long press on a free hour starts an event at that hour', async ({ page, company }) => {
-  await signIn(page, company, 'jonas');
-  await openPath(page, `/calendar?day=${DAY}`);
+  await signIn(page, company, 'jonas', `/calendar?day=${DAY}`);
   await expect(getVisibleText(page, '13:00')).toBeInViewport();
   const hourLabel = await getVisibleText(page, '13:00').boundingBox();
 
@@ -89,8 +87,7 @@ test('a long press on a free hour starts an event at that hour', async ({ page, 
 });
 
 test('a swipe on the week strip shows the next week', async ({ page, company }) => {
-  await signIn(page, company, 'jonas');
-  await openPath(page, `/calendar?day=${DAY}`);
+  await signIn(page, company, 'jonas', `/calendar?day=${DAY}`);
 
   await swipeRow(page.getByRole('radio', { name: 'Thu 15 Mar' }), 'left');
 

@@ -1,11 +1,5 @@
 import { getButton, getVisibleText, openTab } from '../support/app';
-import {
-  countLiveTracks,
-  createCallThread,
-  expectIncomingMedia,
-  openCallThread,
-  waitUntilConnected,
-} from '../support/calls';
+import { countLiveTracks, createCallThread, expectIncomingMedia, openCallThread, waitUntilConnected } from '../support/calls';
 import { expect, test } from '../support/fixtures';
 
 async function openThreadOnPages(company, pagesByMember) {
@@ -15,7 +9,7 @@ async function openThreadOnPages(company, pagesByMember) {
   );
 }
 
-test('acceptance check 7: an unanswered video call is a missed call after 45 seconds', async ({
+test('acceptance 7: an unanswered video call is a missed call after 45 seconds', async ({
   page,
   company,
   openDevice,
@@ -98,7 +92,7 @@ test('a call connects after its socket loses the first signals', async ({ page, 
   expect(hasClosedSocket).toBe(true);
 });
 
-test('three members hold a group call that outlasts its caller', async ({ page, company, openDevice }) => {
+test('a group call continues after its caller hangs up', async ({ page, company, openDevice }) => {
   test.slow();
   const [danielPage, jonasPage] = [await openDevice(), await openDevice()];
   await openThreadOnPages(company, { maya: page, daniel: danielPage, jonas: jonasPage });

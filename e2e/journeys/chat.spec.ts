@@ -1,4 +1,4 @@
-import { getButton, getVisibleText, goOffline, goOnline, openPath, openTab, signIn } from '../support/app';
+import { getButton, getVisibleText, goOffline, goOnline, openTab, signIn } from '../support/app';
 import { attachFiles, CSV_FILE, holdMicrophone, PHOTO_FILE } from '../support/attachments';
 import { createDirectChat, createGroupChat, getMessageBox, getTick, sendChatText } from '../support/chat';
 import { expect, test } from '../support/fixtures';
@@ -6,8 +6,7 @@ import { selectMessageAction } from '../support/messages';
 import { listShownNotifications, signInForPush } from '../support/notifications';
 
 async function openThread(page, company, memberKey, thread) {
-  await signIn(page, company, memberKey);
-  await openPath(page, thread.path);
+  await signIn(page, company, memberKey, thread.path);
   await getMessageBox(page).waitFor();
 }
 

@@ -1,10 +1,9 @@
-import { getButton, getVisibleText, openPath, signIn } from '../support/app';
+import { getButton, getVisibleText, signIn } from '../support/app';
 import { chooseImportFile } from '../support/contact-import';
 import { expect, test } from '../support/fixtures';
 
 test('an agent imports a spreadsheet after correcting a column', async ({ page, company }) => {
-  await signIn(page, company, 'priya');
-  await openPath(page, '/contacts');
+  await signIn(page, company, 'priya', '/contacts');
   await getButton(page, 'More actions').click();
   await getButton(page, 'Import contacts').click();
   await chooseImportFile(page, ['Nombre;Hotel;Correo', 'Iñaki Muñoz;Casa Azul;inaki@example.com', 'Tom Becker;;tom@']);

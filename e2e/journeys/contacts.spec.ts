@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { createApiClient, createConversation, createMemberClient } from '../support/api';
-import { getButton, getVisibleText, openPath, openTab, signIn } from '../support/app';
+import { createConversation, createMemberClient } from '../support/api';
+import { getButton, getVisibleText, signIn } from '../support/app';
+import { allowErrorStatus } from '../support/console';
+import { connectEmail, sendFirstEmail } from '../support/email';
 import { expect, test } from '../support/fixtures';
+import { getReplyInput } from '../support/inbox';
 
-test('a note pinned on a new contact shows above their conversation', async ({ page, seededCompany }) => {
-  await signIn(page, seededCompany, 'daniel');
-  await openTab(page, 'Inbox');
+test('a note pinned on a new contact shows above their conversation', async ({ page, company }) => {
+  await connectEmail(company);
+  await signIn(page, company, 'daniel', '/inbox');
   await getButton(page, 'Contacts').click();
   await getButton(page, 'New contact').click();
   await page.getByLabel('Name', { exact: true }).fill('Nora Ellis');
@@ -13,10 +16,8 @@ test('a note pinned on a new contact shows above their conversation', async ({ p
   await getButton(page, 'Create contact').click();
 
   await getButton(page, 'Message').click();
-  await page.getByLabel('Subject').fill('Your samples');
-  await page.getByRole('textbox', { name: 'Message', exact: true }).fill('Shall we post them?');
-  await getButton(page, 'Send email').click();
-  await page.getByRole('textbox', { name: /^Reply / }).waitFor();
+  await sendFirstEmail(page, 'Your samples', 'Shall we post them?');
+  await getReplyInput(page).waitFor();
 
   await page.getByRole('heading', { name: 'Nora Ellis' }).click();
   await getButton(page, 'Note').click();
@@ -33,14 +34,8 @@ test('an agent undoes the merge of a web chat visitor into a customer', async ({
   const email = 'tom@example.com';
   const client = await createMemberClient(company, 'maya');
   await client.post('/contacts', { id: randomUUID(), name: 'Thomas Becker', emails: [{ value: email }] });
-  const session = await createApiClient().post('/webchat/sessions', {
-    widgetKey: company.widgetKey,
-    name: 'Tom B',
-    email,
-  });
-  await createApiClient(session.token).post('/webchat/messages', { id: randomUUID(), body: 'Do you ship to Bristol?' });
-  await signIn(page, company, 'priya');
-  await openPath(page, '/contacts');
+  await createConversation(company, { name: 'Tom B', email, body: 'Do you ship to Bristol?' });
+  await signIn(page, company, 'priya', '/contacts');
 
   await getVisibleText(page, '1 possible duplicate').click();
   await getButton(page, 'Review').click();
@@ -65,8 +60,7 @@ test('a tag that a colleague adds while the picker is open is kept', async ({ pa
   const { id } = await client.post('/contacts', { id: randomUUID(), name: 'Nora Ellis' });
   const tag = await client.post('/tags', { id: randomUUID(), name: 'VIP', tone: 'teal' });
   await client.post('/tags', { id: randomUUID(), name: 'Trade', tone: 'teal' });
-  await signIn(page, company, 'priya');
-  await openPath(page, `/contacts/${id}`);
+  await signIn(page, company, 'priya', `/contacts/${id}`);
   await getButton(page, 'Lead, Edit tags').click();
   await getVisibleText(page, 'Trade').click();
   await client.patch(`/contacts/${id}/tags`, { addTagIds: [tag.id] });
@@ -79,11 +73,11 @@ test('a tag that a colleague adds while the picker is open is kept', async ({ pa
 
 test("a deleted contact returns with the customer's next message", async ({ page, company }) => {
   const conversation = await createConversation(company);
-  await signIn(page, company, 'maya');
-  await openPath(page, conversation.path);
+  await signIn(page, company, 'maya', conversation.path);
   await page.getByRole('button', { name: 'Tom Becker Web chat' }).click();
   await getVisibleText(page, 'Timeline').waitFor();
   await getButton(page, 'More actions').click();
+  allowErrorStatus(page, 404);
   await getButton(page, 'Delete contact').click();
   await getButton(page, 'Delete').click();
   await expect(getVisibleText(page, 'This isn’t available')).toBeVisible();

@@ -1,17 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createMemberClient } from '../support/api';
-import {
-  getButton,
-  getVisibleText,
-  goOffline,
-  goOnline,
-  openPath,
-  openTab,
-  signIn,
-  submitSignInForm,
-} from '../support/app';
+import { getButton, getVisibleText, goOffline, goOnline, openPath, signIn, submitSignInForm } from '../support/app';
 import { attachFiles, chooseFiles, CSV_FILE, PHOTO_FILE } from '../support/attachments';
-import { createDocument, dropFile, getEntry, openDirectChat, selectTeam } from '../support/documents';
+import { allowErrorStatus } from '../support/console';
+import { createDocument, dropFile, getEntry, selectTeam } from '../support/documents';
 import { expect, selectRowAction, test } from '../support/website';
 
 function getPhoto(page) {
@@ -46,8 +38,7 @@ test("a shared link to an uploaded document opens only for the document's team",
   await expect(website.getByRole('row', { name: 'Logo.png Sales' })).toBeVisible();
 
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-  await signIn(page, company, 'maya');
-  await openTab(page, 'More');
+  await signIn(page, company, 'maya', '/more');
   await getButton(page, 'Documents').click();
   await getButton(page, 'Share Logo.png').click();
   await getButton(page, 'Share link').click();
@@ -59,6 +50,7 @@ test("a shared link to an uploaded document opens only for the document's team",
   await expect(getPhoto(salesPage)).toBeVisible();
 
   const workshopPage = await openDevice();
+  allowErrorStatus(workshopPage, 404);
   await openSharedLink(workshopPage, sharedUrl, company, 'jonas');
   await expect(workshopPage.getByText('This isn’t available')).toBeVisible();
   await expect(workshopPage.getByText('Logo.png')).toHaveCount(0);
@@ -71,18 +63,18 @@ test('a chat card stops naming a document when its reader loses access', async (
   openDevice,
 }) => {
   await createDocument(company);
-  await signIn(page, company, 'maya');
-  await openPath(page, '/documents');
+  await signIn(page, company, 'maya', '/documents');
   await getButton(page, 'Share Logo.png').click();
   await getButton(page, 'Send to a chat').click();
   await page.getByRole('button', { name: 'Jonas Meyer' }).click();
   await expect(getVisibleText(page, 'Sending to Jonas Meyer')).toBeVisible();
 
   const readerPage = await openDevice();
-  await signIn(readerPage, company, 'jonas');
-  await openDirectChat(readerPage, company, 'jonas', 'Maya Ortiz');
+  await signIn(readerPage, company, 'jonas', '/chat');
+  await readerPage.getByRole('button', { name: /^Maya Ortiz/ }).click();
   await expect(getEntry(readerPage, 'Logo.png')).toBeVisible();
 
+  allowErrorStatus(readerPage, 404);
   await restrictToSales(await openWebsite(company, 'maya', '/documents'));
 
   await expect(getEntry(readerPage, 'Document not available')).toBeVisible();
@@ -91,8 +83,7 @@ test('a chat card stops naming a document when its reader loses access', async (
 
 test('an opened document stays available offline until access is lost', async ({ page, company, openWebsite }) => {
   const document = await createDocument(company);
-  await signIn(page, company, 'jonas');
-  await openPath(page, `/documents/${document.id}`);
+  await signIn(page, company, 'jonas', `/documents/${document.id}`);
   await expect(getPhoto(page)).toBeVisible();
 
   await goOffline(page);
@@ -102,6 +93,7 @@ test('an opened document stays available offline until access is lost', async ({
   await expect(getPhoto(page)).toBeVisible();
 
   await restrictToSales(await openWebsite(company, 'maya', '/documents'));
+  allowErrorStatus(page, 404);
   await goOnline(page);
 
   await getButton(page, 'Go back').click();
@@ -109,8 +101,7 @@ test('an opened document stays available offline until access is lost', async ({
 });
 
 test('a manager uploads a document from the phone', async ({ page, company }) => {
-  await signIn(page, company, 'maya');
-  await openPath(page, '/documents');
+  await signIn(page, company, 'maya', '/documents');
   await getButton(page, 'Upload documents').first().click();
   await attachFiles(page, 'File', CSV_FILE);
   await page.getByLabel('Name (optional)').fill('Spring/prices');
@@ -153,10 +144,11 @@ test('a manager organizes documents on the website', async ({ company, openWebsi
   await expect(website.getByText('No documents yet')).toBeVisible();
 });
 
-test('uploading a taken name on the website offers to replace that document', async ({ company, openWebsite }) => {
+test('uploading a duplicate name on the website offers to replace that document', async ({ company, openWebsite }) => {
   await createDocument(company, CSV_FILE);
   const website = await openWebsite(company, 'maya', '/documents');
 
+  allowErrorStatus(website, 409);
   await dropFile(website, { ...CSV_FILE, buffer: Buffer.alloc(3 * 1024, 'a') });
   await getButton(website, 'Upload').click();
   await getButton(website, 'Replace').click();

@@ -1,19 +1,12 @@
-import { getButton, getVisibleText, openPath, openTab, signIn } from '../support/app';
-import { createAbandonedChat, openCustomerMailbox } from '../support/email';
+import { getButton, getVisibleText, signIn } from '../support/app';
+import { connectEmail, createAbandonedChat, openCustomerMailbox, sendFirstEmail } from '../support/email';
 import { expect, test } from '../support/fixtures';
 import { sendReply } from '../support/inbox';
 
-async function sendFirstEmail(page, subject, body) {
-  await page.getByLabel('Subject').fill(subject);
-  await page.getByRole('textbox', { name: 'Message', exact: true }).fill(body);
-  await getButton(page, 'Send email').click();
-}
-
-test('an agent holds an email conversation with a new contact', async ({ page, seededCompany, openDevice }) => {
+test('an agent exchanges emails with a new contact', async ({ page, company, openDevice }) => {
   const customerPage = await openDevice();
-  const address = await openCustomerMailbox(customerPage, seededCompany);
-  await signIn(page, seededCompany, 'daniel');
-  await openTab(page, 'Inbox');
+  const address = await openCustomerMailbox(customerPage, await connectEmail(company));
+  await signIn(page, company, 'daniel', '/inbox');
 
   await getButton(page, 'New conversation').click();
   await page.getByLabel('Name, company, phone or email').fill(address);
@@ -32,14 +25,11 @@ test('an agent holds an email conversation with a new contact', async ({ page, s
   await expect(customerPage.getByRole('article').filter({ hasText: 'on their way' })).toContainText('Re: Your samples');
 });
 
-test('an agent continues by email after the visitor has left', async ({ page, seededCompany, openDevice }) => {
+test('an agent continues by email after the visitor has left', async ({ page, company, openDevice }) => {
   const customerPage = await openDevice();
-  const conversationId = await createAbandonedChat(
-    seededCompany,
-    await openCustomerMailbox(customerPage, seededCompany),
-  );
-  await signIn(page, seededCompany, 'daniel');
-  await openPath(page, `/conversations/${conversationId}`);
+  const address = await openCustomerMailbox(customerPage, await connectEmail(company));
+  const conversationId = await createAbandonedChat(company, address);
+  await signIn(page, company, 'daniel', `/conversations/${conversationId}`);
 
   await getButton(page, 'Continue by email').click();
   await sendFirstEmail(page, 'Shipping', 'We ship to Ireland every week.');

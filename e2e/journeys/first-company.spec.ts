@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { acceptInvitationInApp } from '../support/account';
+import { createUniqueEmail } from '../support/api';
 import { getButton, openTab } from '../support/app';
 import { sendReply, sendWidgetMessage, startWidgetChat } from '../support/inbox';
 import { waitForMail } from '../support/mail';
 import { expect, openWebsitePath, test } from '../support/website';
-import { createUniqueEmail, openNavigationLink, requestEmailLink } from '../support/website-accounts';
+import { openNavigationLink, requestEmailLink } from '../support/website-accounts';
 
 async function signUpCompany(website) {
   await openWebsitePath(website, '/');

@@ -1,21 +1,22 @@
 import { createConversation, createMemberClient } from '../support/api';
-import { getButton, getVisibleText, interceptApi, openPath, openTab, signIn } from '../support/app';
+import { getButton, getVisibleText, interceptApi, openTab, signIn } from '../support/app';
 import { moveToDaytimeZone } from '../support/attendance';
 import { expect, test } from '../support/fixtures';
 
-let conversation;
-
-test.beforeEach(async ({ page, company }) => {
+/** Checks Daniel and Grace in, and returns a waiting conversation that is assigned to Daniel. */
+async function createAssignedConversation(company) {
   await moveToDaytimeZone(company);
-  conversation = await createConversation(company);
+  const conversation = await createConversation(company);
   const agent = await createMemberClient(company, 'daniel');
   await agent.patch(conversation.path, { assigneeId: company.members.daniel.id });
   await agent.post('/attendance/check-in');
   await (await createMemberClient(company, 'grace')).post('/attendance/check-in');
-  await signIn(page, company, 'daniel');
-});
+  return conversation;
+}
 
 test('an agent who checks out hands a waiting customer over with a note', async ({ page, company, openDevice }) => {
+  await createAssignedConversation(company);
+  await signIn(page, company, 'daniel');
   const colleaguePage = await openDevice();
   await signIn(colleaguePage, company, 'grace');
 
@@ -30,7 +31,9 @@ test('an agent who checks out hands a waiting customer over with a note', async 
   await expect(getVisibleText(colleaguePage, 'He needs a delivery date today.')).toBeVisible();
 });
 
-test('a check-out does not wait for the handover offer', async ({ page }) => {
+test('a check-out does not wait for the handover offer', async ({ page, company }) => {
+  await createAssignedConversation(company);
+  await signIn(page, company, 'daniel');
   await interceptApi(page, '/handover', 'no_response');
 
   await getButton(page, 'Check out').click();
@@ -38,8 +41,8 @@ test('a check-out does not wait for the handover offer', async ({ page }) => {
   await expect(getButton(page, 'Check in')).toBeEnabled();
 });
 
-test('the assign-to picker marks who is checked in', async ({ page }) => {
-  await openPath(page, conversation.path);
+test('the assign-to picker marks who is checked in', async ({ page, company }) => {
+  await signIn(page, company, 'daniel', (await createAssignedConversation(company)).path);
 
   await page.getByRole('button', { name: /Daniel/ }).click();
 

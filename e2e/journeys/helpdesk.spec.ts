@@ -10,8 +10,7 @@ test('acceptance 10: a member sees that a manager resolved their request, and re
   company,
   openDevice,
 }) => {
-  await signIn(page, company, 'jonas');
-  await openTab(page, 'Helpdesk');
+  await signIn(page, company, 'jonas', '/helpdesk');
   await getButton(page, 'New request').click();
   await fillTicketForm(page, 'Card reader is offline');
   await submitTicketForm(page);
@@ -36,8 +35,7 @@ test('a customer message becomes a request whose resolution makes a follow-up du
   openDevice,
 }) => {
   const { path, visitor } = await createConversation(company, { body: 'The left hinge is loose.' });
-  await signIn(page, company, 'maya');
-  await openPath(page, path);
+  await signIn(page, company, 'maya', path);
   await getButton(page, 'More actions').click();
   await getButton(page, 'Raise a request').click();
   await fillTicketForm(page, 'Replace a hinge');
@@ -45,9 +43,7 @@ test('a customer message becomes a request whose resolution makes a follow-up du
   await getButton(page, 'Assign').click();
   await page.getByRole('radio', { name: 'Jonas Meyer' }).click();
   const assigneePage = await openDevice();
-  await signIn(assigneePage, company, 'jonas');
-
-  await openTab(assigneePage, 'Helpdesk');
+  await signIn(assigneePage, company, 'jonas', '/helpdesk');
   await getTicketCard(assigneePage, 'Replace a hinge').click();
   await expect(getVisibleText(assigneePage, 'The left hinge is loose.')).toBeVisible();
   await expect(assigneePage.getByText('Tom Becker')).toHaveCount(0);
@@ -61,8 +57,7 @@ test('a customer message becomes a request whose resolution makes a follow-up du
 });
 
 test('a draft with a file is sent after a restart', async ({ page, company }) => {
-  await signIn(page, company, 'jonas');
-  await openPath(page, '/requests/new');
+  await signIn(page, company, 'jonas', '/requests/new');
   await fillTicketForm(page, 'The price list is wrong');
   await attachFiles(page, 'File', [CSV_FILE]);
   await getVisibleText(page, CSV_FILE.name).waitFor();

@@ -1,6 +1,7 @@
 import { createConversation, createMemberClient } from '../support/api';
-import { getButton, getVisibleText, openTab, signIn } from '../support/app';
+import { getButton, getVisibleText, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { getReplyInput } from '../support/inbox';
 import { startSelection, swipeRow } from '../support/touch';
 
 const MINUTE_MS = 60_000;
@@ -31,8 +32,8 @@ async function pickTimeInOneMinute(page) {
 }
 
 test.beforeEach(async ({ page, company }) => {
-  await signIn(page, company, 'daniel');
-  await openTab(page, 'Inbox');
+  await signIn(page, company, 'daniel', '/inbox');
+  await page.getByText('No customer conversations yet').waitFor();
 });
 
 test('acceptance 4: a conversation snoozed for 1 minute reopens under Follow-up due', async ({ page, company }) => {
@@ -95,7 +96,7 @@ test('a draft shows in the list', async ({ page, company }) => {
   await getRow(page, 'Tom Becker').click();
   await page.getByText('New messages').waitFor();
 
-  await page.getByRole('textbox', { name: /^Reply / }).fill('It ships on');
+  await getReplyInput(page).fill('It ships on');
   await getButton(page, 'Back').click();
 
   await expect(getRow(page, 'Tom Becker')).toContainText('Draft: It ships on');

@@ -1,12 +1,11 @@
-import { createConversation, createVisitor } from '../support/api';
-import { getButton, getVisibleText, goOffline, goOnline, openPath, openTab, signIn } from '../support/app';
+import { createConversation, createMemberClient, createVisitor } from '../support/api';
+import { getButton, getVisibleText, goOffline, goOnline, openTab, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { sendReply } from '../support/inbox';
-
-test.beforeEach(({ page, company }) => signIn(page, company, 'daniel'));
+import { openConversation, sendReply } from '../support/inbox';
+import { postReply } from '../support/messages';
 
 test('acceptance 3: a customer message appears under Unassigned within 5 s', async ({ page, company }) => {
-  await openTab(page, 'Inbox');
+  await signIn(page, company, 'daniel', '/inbox');
   await page.getByText('No customer conversations yet').waitFor();
   await page.getByRole('radio', { name: 'Unassigned' }).click();
   await page.getByText('Everyone is being looked after').waitFor();
@@ -18,9 +17,8 @@ test('acceptance 3: a customer message appears under Unassigned within 5 s', asy
 });
 
 test('a reply typed offline is sent once after a restart', async ({ page, company }) => {
-  const { path, visitor } = await createConversation(company);
-  await openPath(page, path);
-  await getVisibleText(page, 'Is the order ready?').waitFor();
+  const conversation = await createConversation(company);
+  await openConversation(page, company, 'daniel', conversation);
   await goOffline(page);
   await sendReply(page, 'It ships today.');
   await page.getByText('Queued').waitFor();
@@ -30,11 +28,12 @@ test('a reply typed offline is sent once after a restart', async ({ page, compan
   await goOnline(page);
 
   await expect(page.getByRole('img', { name: 'Sent', exact: true })).toBeVisible();
-  expect(await visitor.listMessageBodies()).toEqual(['Is the order ready?', 'It ships today.']);
+  expect(await conversation.visitor.listMessageBodies()).toEqual(['Is the order ready?', 'It ships today.']);
 });
 
 test('opening a conversation clears the unread badge', async ({ page, company }) => {
   await createConversation(company);
+  await signIn(page, company, 'daniel');
   await openTab(page, 'Inbox, 1 unread');
 
   await page.getByRole('button', { name: 'Tom Becker' }).click();
@@ -45,7 +44,7 @@ test('opening a conversation clears the unread badge', async ({ page, company })
 });
 
 test('a conversation assigned to the agent is counted under Mine', async ({ page, company }) => {
-  await openPath(page, (await createConversation(company)).path);
+  await signIn(page, company, 'daniel', (await createConversation(company)).path);
 
   await getButton(page, 'Assign').click();
   await page.getByRole('radio', { name: 'Daniel Kim (you)' }).click();
@@ -57,7 +56,7 @@ test('a conversation assigned to the agent is counted under Mine', async ({ page
 
 test('a closed conversation leaves the inbox', async ({ page, company }) => {
   await createConversation(company);
-  await openTab(page, 'Inbox');
+  await signIn(page, company, 'daniel', '/inbox');
   await page.getByRole('button', { name: 'Tom Becker' }).click();
 
   await getButton(page, 'Status: Open').click();
@@ -72,7 +71,23 @@ test('a long thread opens at its first unread message', async ({ page, company }
   const { path, visitor } = await createConversation(company, { body: 'First question' });
   for (let index = 0; index < 45; index += 1) await visitor.sendMessage(`Detail ${index}`);
 
-  await openPath(page, path);
+  await signIn(page, company, 'daniel', path);
 
   await expect(getVisibleText(page, 'First question')).toBeInViewport();
+});
+
+test('a quote jumps to a message that is not loaded', async ({ page, company }) => {
+  const conversation = await createConversation(company);
+  const client = await createMemberClient(company, 'daniel');
+  for (let index = 2; index <= 70; index += 1) await postReply(client, conversation, `Detail ${index}.`);
+  await postReply(client, conversation, 'As I said.', { quotedSequence: 15 });
+  await client.post(`${conversation.path}/read`, { lastReadSequence: 71 });
+  await signIn(page, company, 'daniel', conversation.path);
+
+  await page.getByRole('button', { name: 'Detail 15.' }).click();
+
+  await expect(getVisibleText(page, 'Detail 16.')).toBeInViewport();
+  await expect(getVisibleText(page, 'Detail 15.')).toBeInViewport();
+  await getButton(page, 'Jump to the latest message').click();
+  await expect(getVisibleText(page, 'As I said.')).toBeInViewport();
 });

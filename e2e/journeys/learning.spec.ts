@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createMemberClient } from '../support/api';
-import { getButton, getVisibleText, openPath, signIn } from '../support/app';
+import { getButton, getVisibleText, signIn } from '../support/app';
 import { expect, selectRowAction, test } from '../support/website';
 
 const VIDEO_PATH = 'server/dev/seed/assets/inspecting-a-returned-piece.mp4';
@@ -52,8 +52,7 @@ async function authorCourse(website) {
 }
 
 async function assignToWorkshop(phone, company) {
-  await signIn(phone, company, 'maya');
-  await openPath(phone, '/learning');
+  await signIn(phone, company, 'maya', '/learning');
   await phone.getByRole('tab', { name: 'Team' }).click();
   await getVisibleText(phone, 'Wood care').click();
   await getButton(phone, 'Assign course').click();
@@ -67,7 +66,7 @@ async function openCourseFromHome(phone, company) {
   await phone.getByRole('button', { name: /Wood care.*lessons/ }).click();
 }
 
-test('acceptance check 9: completing 3 of 4 lessons shows 75%', async ({ page, company }) => {
+test('acceptance 9: completing 3 of 4 lessons shows 75%', async ({ page, company }) => {
   const { client, path } = await createTextCourse(company, ['Oak', 'Ash', 'Walnut', 'Elm']);
   await client.post(`${path}/enrollments`, { memberIds: [company.members.jonas.id], teamIds: [], dueDate: null });
   await openCourseFromHome(page, company);

@@ -1,12 +1,11 @@
 import { createConversation, createMemberClient } from '../support/api';
-import { getButton, getVisibleText, openPath, openTab, signIn } from '../support/app';
+import { getButton, getVisibleText, openTab, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
-
-test.beforeEach(({ page, company }) => signIn(page, company, 'maya'));
+import { getReplyInput } from '../support/inbox';
 
 test("a mention's notification opens the Notes tab", async ({ page, company, openDevice }) => {
   const { path } = await createConversation(company);
-  await openPath(page, path);
+  await signIn(page, company, 'maya', path);
   await openTab(page, 'Notes');
   await page.getByLabel('Add a note for your team').fill('Is it oiled yet, @dan');
   await page.getByRole('button', { name: 'Daniel Kim' }).click();
@@ -22,8 +21,8 @@ test("a mention's notification opens the Notes tab", async ({ page, company, ope
 });
 
 test('a saved reply reaches the customer with its variable filled in', async ({ page, company }) => {
-  const { path, visitor } = await createConversation(company);
-  await openTab(page, 'More');
+  const { visitor } = await createConversation(company);
+  await signIn(page, company, 'maya', '/more');
   await getButton(page, 'Saved replies').click();
   await getButton(page, 'New saved reply').first().click();
   await page.getByLabel('Shortcut').fill('ready');
@@ -31,9 +30,11 @@ test('a saved reply reaches the customer with its variable filled in', async ({ 
   await getButton(page, 'Customer’s first name').click();
   await getButton(page, 'Save').click();
   await page.getByText('/ready').waitFor();
-  await openPath(page, path);
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Inbox');
+  await page.getByRole('button', { name: 'Tom Becker' }).click();
 
-  await page.getByRole('textbox', { name: /^Reply / }).fill('/rea');
+  await getReplyInput(page).fill('/rea');
   await page.getByRole('button', { name: '/ready' }).click();
   await getButton(page, 'Send').click();
 
@@ -44,7 +45,7 @@ test('a search result opens a closed conversation at the message', async ({ page
   const { path, visitor } = await createConversation(company, { body: 'Quería la mesa de nogal' });
   for (let index = 0; index < 18; index += 1) await visitor.sendMessage(`Measurement ${index}\nto follow`);
   await (await createMemberClient(company, 'maya')).patch(path, { status: 'closed' });
-  await openTab(page, 'Inbox');
+  await signIn(page, company, 'maya', '/inbox');
   await getButton(page, 'Search names and messages').click();
 
   await page.getByRole('textbox').fill('QUERIA');
@@ -56,7 +57,7 @@ test('a search result opens a closed conversation at the message', async ({ page
 
 test('a search within the thread returns to it', async ({ page, company }) => {
   const { path } = await createConversation(company);
-  await openPath(page, `${path}?tab=notes`);
+  await signIn(page, company, 'maya', `${path}?tab=notes`);
   await getButton(page, 'More actions').click();
   await getButton(page, 'Search this conversation').click();
 

@@ -1,19 +1,10 @@
 import { createConversation, createMemberClient } from '../support/api';
 import { getButton, getVisibleText, openTab } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import {
-  launchFromLatestNotification,
-  listScheduledTitles,
-  listShownNotifications,
-  signInForPush,
-  tapLatestNotification,
-} from '../support/notifications';
+import { getReplyInput } from '../support/inbox';
+import { launchFromLatestNotification, listScheduledTitles, listShownNotifications, signInForPush, tapLatestNotification } from '../support/notifications';
 
 const MESSAGE_BANNER = { title: 'Tom Becker', body: 'New message: Is the order ready?' };
-
-function getReplyBox(page) {
-  return page.getByRole('textbox', { name: /^Reply / });
-}
 
 async function receiveConversation(page, company) {
   const conversation = await createConversation(company);
@@ -28,7 +19,7 @@ test('reading a conversation from the bell clears its notification', async ({ pa
 
   await getButton(page, 'Notifications, 1 unread').click();
   await page.getByRole('button', { name: /Tom Becker, 1 unread, New message/ }).click();
-  await expect(getReplyBox(page)).toBeVisible();
+  await expect(getReplyInput(page)).toBeVisible();
   await getButton(page, 'Back').click();
 
   await expect(page.getByRole('button', { name: /Tom Becker, New message/ })).toBeVisible();
@@ -39,13 +30,13 @@ test('a tap on a push opens its conversation from a cold start', async ({ page, 
 
   await launchFromLatestNotification(page);
 
-  await expect(getReplyBox(page)).toBeVisible();
+  await expect(getReplyInput(page)).toBeVisible();
 });
 
 test('the conversation on screen gets no banner', async ({ page, company }) => {
   const conversation = await receiveConversation(page, company);
   await tapLatestNotification(page);
-  await expect(getReplyBox(page)).toBeVisible();
+  await expect(getReplyInput(page)).toBeVisible();
 
   await conversation.visitor.sendMessage('Hello?');
   await createConversation(company, { name: 'Hiro Sato' });

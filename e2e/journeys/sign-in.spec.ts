@@ -1,18 +1,11 @@
 import { createConversation, createMemberClient } from '../support/api';
-import {
-  getButton,
-  getVisibleText,
-  goOffline,
-  interceptApi,
-  openPath,
-  openTab,
-  signIn,
-  submitSignInForm,
-} from '../support/app';
+import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn, submitSignInForm } from '../support/app';
+import { allowErrorStatus } from '../support/console';
 import { expect, test } from '../support/fixtures';
 
 test('acceptance 2: a wrong password shows the error on Sign-in', async ({ page, company }) => {
   await openPath(page, '/');
+  allowErrorStatus(page, 401);
 
   await submitSignInForm(page, company.members.maya.email, 'incorrect');
 
@@ -26,6 +19,15 @@ test('an account without a company is sent to the website', async ({ page, compa
   await submitSignInForm(page, company.emailWithoutCompany, company.password);
 
   await expect(page.getByText('Set up your company on the website first', { exact: true })).toBeVisible();
+});
+
+test('an account with two companies signs in to the one that it picks', async ({ page, company }) => {
+  await openPath(page, '/');
+  await submitSignInForm(page, company.members.priya.email, company.password);
+
+  await page.getByRole('button', { name: 'Harbour Ceramics' }).click();
+
+  await expect(getVisibleText(page, /^Harbour Ceramics · /)).toBeVisible();
 });
 
 test('Retry completes a sign-in after a network failure', async ({ page, company }) => {
@@ -60,8 +62,7 @@ test('a deep link opens after the sign-in that it required', async ({ page, comp
 
 test("switching company hides the previous company's conversations", async ({ page, company }) => {
   await createConversation(company);
-  await signIn(page, company, 'priya');
-  await openTab(page, 'Inbox');
+  await signIn(page, company, 'priya', '/inbox');
   await page.getByRole('button', { name: 'Tom Becker' }).waitFor();
 
   await openTab(page, 'More');
@@ -76,6 +77,7 @@ test("switching company hides the previous company's conversations", async ({ pa
 test('a disabled member is signed out', async ({ page, company }) => {
   await signIn(page, company, 'daniel');
   const admin = await createMemberClient(company, 'elena');
+  allowErrorStatus(page, 403);
 
   await admin.patch(`/members/${company.members.daniel.id}`, { status: 'disabled' });
 
@@ -85,6 +87,7 @@ test('a disabled member is signed out', async ({ page, company }) => {
 test('a demoted agent loses the Inbox tab', async ({ page, company }) => {
   await signIn(page, company, 'daniel');
   const admin = await createMemberClient(company, 'elena');
+  allowErrorStatus(page, 403);
 
   await admin.patch(`/members/${company.members.daniel.id}`, { role: 'member' });
 
@@ -92,8 +95,7 @@ test('a demoted agent loses the Inbox tab', async ({ page, company }) => {
 });
 
 test("signing out erases the member's local data", async ({ page, company }) => {
-  await signIn(page, company, 'maya');
-  await openPath(page, '/settings');
+  await signIn(page, company, 'maya', '/settings');
 
   await getButton(page, 'Sign out').click();
   await getButton(page, 'Sign out now').click();

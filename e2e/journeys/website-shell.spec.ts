@@ -1,6 +1,6 @@
-import { getButton } from '../support/app';
+import { getButton, getHeading } from '../support/app';
 import { expect, openWebsitePath, test } from '../support/website';
-import { openNavigationLink } from '../support/website-accounts';
+import { openNavigationLink, selectSearchableOption } from '../support/website-accounts';
 
 test("a manager's navigation omits the admin's pages", async ({ company, openWebsite }) => {
   const page = await openWebsite(company, 'maya');
@@ -27,4 +27,26 @@ test('a page whose address holds a token is not framed, cached or named as a ref
     'cache-control': 'no-store',
     'referrer-policy': 'no-referrer',
   });
+});
+
+test('leaving an edited form asks first', async ({ company, openWebsite }) => {
+  const page = await openWebsite(company, 'elena', '/company');
+  await selectSearchableOption(page, 'Country', 'Spain');
+
+  await openNavigationLink(page, 'Teams');
+  await getButton(page, 'Keep editing').click();
+
+  await expect(page.getByRole('textbox', { name: 'Country' })).toHaveValue('Spain');
+});
+
+test("the browser's Back button asks before it discards a side panel's input", async ({ company, openWebsite }) => {
+  const page = await openWebsite(company, 'elena', '/company');
+  await openNavigationLink(page, 'Teams');
+  await getButton(page, 'New team').click();
+  await page.getByLabel('Name').fill('Trade');
+
+  await page.evaluate(() => history.back());
+  await getButton(page, 'Discard').click();
+
+  await expect(getHeading(page, 'Company')).toBeVisible();
 });

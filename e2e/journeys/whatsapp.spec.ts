@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createMemberClient } from '../support/api';
-import { getButton, getVisibleText, openPath, openTab, signIn } from '../support/app';
+import { getButton, getVisibleText, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { sendReply } from '../support/inbox';
 import { connectWhatsapp } from '../support/whatsapp';
@@ -17,8 +17,7 @@ test('an agent answers a customer who writes from the dev page', async ({ page, 
   const channel = await connectWhatsapp(company);
   const customerPage = await openDevice();
   await customerPage.goto(channel.devPageUrl);
-  await signIn(page, company, 'maya');
-  await openTab(page, 'Inbox');
+  await signIn(page, company, 'maya', '/inbox');
 
   await customerPage.getByRole('textbox', { name: 'Message' }).fill('Is the bench *in stock*?');
   await getButton(customerPage, 'Send').click();
@@ -34,8 +33,7 @@ test("a customer's answer to a template opens the reply window", async ({ page, 
   const channel = await connectWhatsapp(company);
   const customerPage = await openDevice();
   await customerPage.goto(channel.devPageUrl);
-  await signIn(page, company, 'maya');
-  await openPath(page, await channel.receiveMessage({ text: { body: 'When can you deliver?' } }, 30));
+  await signIn(page, company, 'maya', await channel.receiveMessage({ text: { body: 'When can you deliver?' } }, 30));
 
   await sendDeliverySlotTemplate(page);
   await expect(customerPage.getByText('between 8 and 11')).toBeVisible();
@@ -47,8 +45,7 @@ test("a customer's answer to a template opens the reply window", async ({ page, 
 test('Retry delivers a reply once the token is renewed', async ({ page, company }) => {
   const channel = await connectWhatsapp(company);
   await channel.expireToken();
-  await signIn(page, company, 'maya');
-  await openPath(page, await channel.receiveMessage({ text: { body: 'Hello?' } }));
+  await signIn(page, company, 'maya', await channel.receiveMessage({ text: { body: 'Hello?' } }));
   await sendReply(page, 'Hello, Camila.');
   await expect(getVisibleText(page, 'The channel wasn’t working')).toBeVisible();
 
@@ -65,8 +62,7 @@ test("an agent writes first from a contact's record", async ({ page, company, op
   const customerPage = await openDevice();
   await customerPage.goto(channel.devPageUrl);
   await customerPage.getByLabel('Phone').fill('+5511987654321');
-  await signIn(page, company, 'maya');
-  await openPath(page, `/contacts/${contact.id}`);
+  await signIn(page, company, 'maya', `/contacts/${contact.id}`);
 
   await getButton(page, 'Message').click();
   await sendDeliverySlotTemplate(page);

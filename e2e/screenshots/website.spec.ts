@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { createUniqueEmail } from '../support/api';
 import { getButton, interceptApi, submitSignInForm } from '../support/app';
 import { captureWebsite, openWebsitePath, selectRowAction, test } from '../support/website';
-import {
-  createInvitationLink,
-  createUniqueEmail,
-  openNavigationLink,
-  requestEmailLink,
-} from '../support/website-accounts';
+import { createInvitationLink, openNavigationLink, requestEmailLink } from '../support/website-accounts';
 
 async function captureWhenVisible(page, text, name) {
   await page.getByText(text).filter({ visible: true }).first().waitFor();

@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
-import { createMemberClient } from './api';
 import { getButton, openPath } from './app';
-import { waitForMail } from './mail';
+import { createInvitationLink } from './website-accounts';
 
 /** Returns the invitation's token, read from its mail. */
-export async function createInvitation(company, email = `rosa.${randomUUID().slice(0, 6)}@example.com`) {
-  const admin = await createMemberClient(company, 'elena');
-  await admin.post('/invitations', { invitees: [{ email }], role: 'agent', teamIds: [], language: 'en' });
-  return (await waitForMail(email)).links[0].split('/').at(-1);
+export async function createInvitation(company, email?) {
+  return (await createInvitationLink(company, email)).split('/').at(-1);
 }
 
 export async function acceptInvitationInApp(page, token, { name = 'Rosa Costa', password = randomUUID() } = {}) {

@@ -27,16 +27,24 @@ export function createCompany({ hasContent = false } = {}) {
   return createApiClient().post(`/dev/companies?content=${hasContent}`);
 }
 
-export async function createMemberClient(company, memberKey) {
-  const credentials = { email: company.members[memberKey].email, password: company.password };
-  const login = await createApiClient().post('/auth/login', credentials);
-  if (login.companies.length === 1) return createApiClient(login.accessToken);
-  const session = await createApiClient(login.accessToken).post('/auth/select-company', { companyId: company.id });
-  return createApiClient(session.accessToken);
+export function createUniqueEmail(firstName) {
+  return `${firstName}.${randomUUID().slice(0, 6)}@ellis.example`;
 }
 
-export async function createVisitor(company, name = 'Tom Becker') {
-  const { token } = await createApiClient().post('/webchat/sessions', { widgetKey: company.widgetKey, name });
+/** Returns the tokens of a new session in `company`. */
+export async function createSession(company, memberKey) {
+  const credentials = { email: company.members[memberKey].email, password: company.password };
+  const login = await createApiClient().post('/auth/login', credentials);
+  if (login.companies.length === 1) return login;
+  return createApiClient(login.accessToken).post('/auth/select-company', { companyId: company.id });
+}
+
+export async function createMemberClient(company, memberKey) {
+  return createApiClient((await createSession(company, memberKey)).accessToken);
+}
+
+export async function createVisitor(company, { name = 'Tom Becker', email = undefined } = {}) {
+  const { token } = await createApiClient().post('/webchat/sessions', { widgetKey: company.widgetKey, name, email });
   const client = createApiClient(token);
   return {
     client,
@@ -46,8 +54,11 @@ export async function createVisitor(company, name = 'Tom Becker') {
 }
 
 /** Creates an open, unassigned web chat conversation with one customer message. */
-export async function createConversation(company, { name = 'Tom Becker', body = 'Is the order ready?' } = {}) {
-  const visitor = await createVisitor(company, name);
+export async function createConversation(
+  company,
+  { name = 'Tom Becker', email = undefined, body = 'Is the order ready?' } = {},
+) {
+  const visitor = await createVisitor(company, { name, email });
   await visitor.sendMessage(body);
   const { items } = await (await createMemberClient(company, 'elena')).get('/conversations');
   const conversation = items.find(({ contactName }) => contactName === name);

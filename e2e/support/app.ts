@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import { createApiClient, createSession } from './api';
+import { allowRequestFailures } from './console';
 
 /** Loads the app at a deep link's path, as after a restart. */
 export function openPath(page, path) {
@@ -7,6 +9,10 @@ export function openPath(page, path) {
 
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
+}
+
+export function getHeading(page, name) {
+  return page.getByRole('heading', { name, exact: true });
 }
 
 /** Ignores the screens that lie under the current one. */
@@ -24,12 +30,21 @@ export async function submitSignInForm(page, email, password) {
   await getButton(page, 'Sign in').click();
 }
 
-export async function signIn(page, company, memberKey) {
-  await openPath(page, '/');
-  await submitSignInForm(page, company.members[memberKey].email, company.password);
-  // Priya also belongs to a second company.
-  if (memberKey === 'priya') await page.getByRole('button', { name: 'Alder & Oak' }).click();
-  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+// Runs before every load of the page. Only the first load stores the session, so a reload keeps the app's changes.
+function storeSessionOnce({ profile, refreshToken }) {
+  if (sessionStorage.getItem(refreshToken)) return;
+  sessionStorage.setItem(refreshToken, 'stored');
+  localStorage.setItem('kontor:1:profile', JSON.stringify(profile));
+  localStorage.setItem(`kontor.refresh-token.${profile.member.id}`, refreshToken);
+}
+
+/** Starts the app at `path` with a stored session. A load of the app costs seconds, so prefer `path` to `openPath`. */
+export async function signIn(page, company, memberKey, path = '/') {
+  const { accessToken, refreshToken } = await createSession(company, memberKey);
+  const profile = await createApiClient(accessToken).get('/me');
+  await page.addInitScript(storeSessionOnce, { profile, refreshToken });
+  await openPath(page, path);
+  if (path === '/') await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 }
 
 async function setOffline(page, isOffline) {
@@ -42,6 +57,7 @@ async function setOffline(page, isOffline) {
 
 /** Cuts the connection but keeps serving the app's own files, which a phone has installed, so that it can restart. */
 export async function goOffline(page) {
+  allowRequestFailures(page);
   // Chromium does not count a fulfilled document as local, so it needs this permission to reach the test's server.
   await page.context().grantPermissions(['local-network-access'], { origin: process.env.E2E_APP_URL });
   await page.route(`${process.env.E2E_APP_URL}/**`, async (route) => {
@@ -62,6 +78,7 @@ export function goOnline(page) {
 
 /** Makes the API requests whose path starts with `pathPrefix` fail, or never answer. Returns the undo function. */
 export async function interceptApi(page, pathPrefix, outcome: 'failure' | 'no_response') {
+  if (outcome === 'failure') allowRequestFailures(page);
   const matchesUrl = (url) => url.href.startsWith(process.env.E2E_API_URL + pathPrefix);
   await page.route(matchesUrl, (route) => (outcome === 'failure' ? route.abort() : undefined));
   return () => page.unroute(matchesUrl);

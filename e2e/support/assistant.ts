@@ -1,8 +1,7 @@
 import { getButton, openTab, signIn } from './app';
 
 export async function openAssistant(page, company, memberKey = 'maya') {
-  await signIn(page, company, memberKey);
-  await openTab(page, 'More');
+  await signIn(page, company, memberKey, '/more');
   await page.getByRole('button', { name: 'Assistant' }).click();
 }
 

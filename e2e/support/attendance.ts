@@ -18,8 +18,7 @@ export async function moveToDaytimeZone(company) {
 }
 
 export async function openAttendance(page, company, memberKey) {
-  await signIn(page, company, memberKey);
-  await openTab(page, 'More');
+  await signIn(page, company, memberKey, '/more');
   await getButton(page, 'Attendance').click();
 }
 

@@ -2,8 +2,7 @@ import { getButton, openTab, signIn } from './app';
 import { expect } from './fixtures';
 
 export async function openAutomations(page, company) {
-  await signIn(page, company, 'maya');
-  await openTab(page, 'More');
+  await signIn(page, company, 'maya', '/more');
   await getButton(page, 'Automations').click();
 }
 

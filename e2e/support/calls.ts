@@ -31,8 +31,7 @@ function observeWebRtc() {
 
 export async function openCallThread(page, company, memberKey, thread) {
   await page.addInitScript(observeWebRtc);
-  await signIn(page, company, memberKey);
-  await openPath(page, `/chat/threads/${thread.id}`);
+  await signIn(page, company, memberKey, `/chat/threads/${thread.id}`);
   await getButton(page, 'Start a video call').waitFor();
 }
 

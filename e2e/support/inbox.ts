@@ -1,12 +1,27 @@
-import { getButton } from './app';
+import { getButton, getVisibleText, signIn } from './app';
+
+export function getReplyInput(page) {
+  return page.getByRole('textbox', { name: /^Reply / });
+}
+
+/** Starts the app in a conversation that `createConversation` made with its default message. */
+export async function openConversation(page, company, memberKey, conversation) {
+  await signIn(page, company, memberKey, conversation.path);
+  await getReplyInput(page).waitFor();
+  await getVisibleText(page, 'Is the order ready?').waitFor();
+}
 
 export async function sendReply(page, text) {
-  await page.getByRole('textbox', { name: /^Reply / }).fill(text);
+  await getReplyInput(page).fill(text);
   await getButton(page, 'Send').click();
 }
 
+export function openShopPage(page, { widgetKey }) {
+  return page.goto(`${process.env.E2E_API_URL}/dev/shop?widgetKey=${widgetKey}`);
+}
+
 export async function startWidgetChat(page, company, visitorName) {
-  await page.goto(`${process.env.E2E_API_URL}/dev/shop?widgetKey=${company.widgetKey}`);
+  await openShopPage(page, company);
   await submitWidgetStartForm(page, visitorName);
 }
 

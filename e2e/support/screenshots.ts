@@ -1,3 +1,5 @@
+import { expectAccessible, expectSufficientContrast } from './accessibility';
+
 const SMALL_VIEWPORT = { width: 360, height: 640 };
 const LARGE_FONT_SCALE = 1.3;
 const SETTLE_DELAY_MS = 350;
@@ -11,13 +13,15 @@ function setLanguage(page, language) {
   return page.evaluate((changes) => window.updateKontorPreferences(changes), { language });
 }
 
-/** Saves the current screen four times: light, dark, Spanish at 360 × 640, and with 130% text. */
+/** Saves the current screen four times: light, dark, Spanish at 360 × 640, and with 130% text. Runs axe too. */
 export async function captureScreen(page, name) {
   const viewport = page.viewportSize();
   await saveScreenshot(page, `${name}.light`);
+  await expectAccessible(page, `${name}.light`);
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await saveScreenshot(page, `${name}.dark`);
+  await expectSufficientContrast(page, `${name}.dark`);
   await page.emulateMedia({ colorScheme: 'light' });
 
   // Browsers have no font scale. React Native for Web gives every outermost text and input dir="auto".

@@ -1,11 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { createMemberClient } from './api';
+import { createMemberClient, createUniqueEmail } from './api';
 import { getButton } from './app';
 import { waitForMail } from './mail';
-
-export function createUniqueEmail(firstName) {
-  return `${firstName}.${randomUUID().slice(0, 6)}@ellis.example`;
-}
 
 /** Submits the sign-up or forgot-password form, and returns the emailed link. */
 export async function requestEmailLink(page, email) {

@@ -1,3 +1,4 @@
+import { expectAccessible, expectSufficientContrast } from './accessibility';
 import { expect, test as appTest } from './fixtures';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 840 };
@@ -21,25 +22,9 @@ async function createCookieSession(page, company, memberKey) {
 }
 
 export const test = appTest.extend({
-  /** Opens a signed-out desktop browser. An uncaught exception or a content security violation fails the test. */
-  openBrowser: async ({ browser }, provideFixture) => {
-    const contexts = [];
-    const errors = [];
-    await provideFixture(async () => {
-      const context = await browser.newContext({
-        viewport: DESKTOP_VIEWPORT,
-        hasTouch: false,
-        reducedMotion: 'reduce',
-      });
-      contexts.push(context);
-      context.on('weberror', (webError) => errors.push(webError.error().stack));
-      context.on('console', (message) => {
-        if (message.text().includes('Content Security Policy')) errors.push(message.text());
-      });
-      return context.newPage();
-    });
-    await Promise.all(contexts.map((context) => context.close()));
-    expect(errors).toEqual([]);
+  /** Opens a signed-out desktop browser. */
+  openBrowser: async ({ openDevice }, provideFixture) => {
+    await provideFixture(() => openDevice({ viewport: DESKTOP_VIEWPORT, hasTouch: false }));
   },
 
   /** Opens a page of the website, signed in: `await openWebsite(company, 'elena', '/members')`. */
@@ -69,21 +54,40 @@ function setLanguage(page, language) {
 }
 
 const SCREENSHOT_VARIANTS = [
-  { suffix: 'dark', viewport: DESKTOP_VIEWPORT, colorScheme: 'dark', language: 'en' },
-  { suffix: 'phone', viewport: PHONE_VIEWPORT, colorScheme: 'light', language: 'en' },
+  {
+    suffix: 'dark',
+    viewport: DESKTOP_VIEWPORT,
+    colorScheme: 'dark',
+    language: 'en',
+    checkAccessibility: expectSufficientContrast,
+  },
+  {
+    suffix: 'phone',
+    viewport: PHONE_VIEWPORT,
+    colorScheme: 'light',
+    language: 'en',
+    checkAccessibility: expectAccessible,
+  },
   { suffix: 'spanish-small', viewport: SMALL_PHONE_VIEWPORT, colorScheme: 'dark', language: 'es' },
   // The last variant restores the fixture's defaults.
-  { suffix: 'light', viewport: DESKTOP_VIEWPORT, colorScheme: 'light', language: 'en' },
+  {
+    suffix: 'light',
+    viewport: DESKTOP_VIEWPORT,
+    colorScheme: 'light',
+    language: 'en',
+    checkAccessibility: expectAccessible,
+  },
 ];
 
 /** Saves the current page as `screenshots/website-<name>.<suffix>.png`, once for each variant. */
 export async function captureWebsite(page, name) {
   await page.mouse.move(0, 0);
-  for (const { suffix, viewport, colorScheme, language } of SCREENSHOT_VARIANTS) {
+  for (const { suffix, viewport, colorScheme, language, checkAccessibility } of SCREENSHOT_VARIANTS) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await setLanguage(page, language);
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.screenshot({ path: `screenshots/website-${name}.${suffix}.png`, caret: 'initial' });
+    await checkAccessibility?.(page, `website-${name}.${suffix}`);
   }
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ServerModule } from '../src/infrastructure/server-module.ts';
+import { getSmtpSink, SINK_HOST } from './email/smtp-sink.ts';
 import { SEED_PASSWORD, seedAccounts } from './seed/accounts.seed.ts';
 import { seedContent } from './seed/seed.ts';
 
@@ -16,6 +17,7 @@ export const testCompaniesModule: ServerModule = {
         members: seed.members,
         teams: seed.teams,
         emailWithoutCompany: seed.emailWithoutCompany,
+        smtpServer: { host: SINK_HOST, port: (await getSmtpSink()).port },
         conversationIds: Object.fromEntries(seed.conversationIds),
       });
     });

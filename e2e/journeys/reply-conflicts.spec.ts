@@ -1,14 +1,11 @@
 import { createConversation, createMemberClient } from '../support/api';
-import { getButton, getVisibleText, goOffline, goOnline, openPath, signIn } from '../support/app';
+import { getButton, goOffline, goOnline } from '../support/app';
+import { allowErrorStatus } from '../support/console';
 import { expect, test } from '../support/fixtures';
-import { sendReply } from '../support/inbox';
+import { getReplyInput, openConversation, sendReply } from '../support/inbox';
 import { postReply } from '../support/messages';
 
-async function openConversation(page, company, memberKey, conversation) {
-  await signIn(page, company, memberKey);
-  await openPath(page, conversation.path);
-  await getVisibleText(page, 'Is the order ready?').waitFor();
-}
+test.beforeEach(({ page }) => allowErrorStatus(page, 409));
 
 test('of two agents replying at once, the second decides before the customer sees it', async ({
   page,
@@ -20,7 +17,7 @@ test('of two agents replying at once, the second decides before the customer see
   await openConversation(colleaguePage, company, 'daniel', conversation);
   await openConversation(page, company, 'maya', conversation);
   await expect(page.getByText('Daniel is also viewing')).toBeVisible();
-  await page.getByRole('textbox', { name: /^Reply / }).fill('All six arrive before 11:00.');
+  await getReplyInput(page).fill('All six arrive before 11:00.');
   await expect(colleaguePage.getByText('Maya is typing…')).toBeVisible();
 
   await sendReply(colleaguePage, 'Delivery is on Friday.');
@@ -47,22 +44,5 @@ test('an agent on another screen is told that a reply queued offline conflicts',
   await expect(page.getByText('A colleague answered Tom Becker first.')).toBeVisible();
   await getButton(page, 'Review').click();
   await getButton(page, 'Edit').click();
-  await expect(page.getByRole('textbox', { name: /^Reply / })).toHaveValue('All six arrive before 11:00.');
-});
-
-test('a quote jumps to a message that is not loaded', async ({ page, company }) => {
-  const conversation = await createConversation(company);
-  const client = await createMemberClient(company, 'daniel');
-  for (let index = 2; index <= 70; index += 1) await postReply(client, conversation, `Detail ${index}.`);
-  await postReply(client, conversation, 'As I said.', { quotedSequence: 15 });
-  await client.post(`${conversation.path}/read`, { lastReadSequence: 71 });
-  await signIn(page, company, 'daniel');
-  await openPath(page, conversation.path);
-
-  await page.getByRole('button', { name: 'Detail 15.' }).click();
-
-  await expect(getVisibleText(page, 'Detail 16.')).toBeInViewport();
-  await expect(getVisibleText(page, 'Detail 15.')).toBeInViewport();
-  await getButton(page, 'Jump to the latest message').click();
-  await expect(getVisibleText(page, 'As I said.')).toBeInViewport();
+  await expect(getReplyInput(page)).toHaveValue('All six arrive before 11:00.');
 });
