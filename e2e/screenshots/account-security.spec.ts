@@ -3,6 +3,7 @@ import { createInvitation, enableLock, submitPassword } from '../support/account
 import { createCompany, createMemberClient } from '../support/api';
 import { getButton, interceptApi, openPath, signIn } from '../support/app';
 import { chooseFiles, PHOTO_FILE } from '../support/attachments';
+import { allowErrorStatus } from '../support/console';
 import { waitForMail } from '../support/mail';
 import { captureScreen } from '../support/screenshots';
 import { captureWebsite, test } from '../support/website';
@@ -28,6 +29,7 @@ test('invitation in the app', async ({ page, company }) => {
 
   const token = await createInvitation(await createCompany(), company.members.jonas.email);
   await capturePath(page, `/invite/${token}`, 'Join the team', 'invitation-existing-account');
+  allowErrorStatus(page, 410);
   await capturePath(page, '/invite/unknown', 'Ask your admin', 'invitation-expired');
 
   await signIn(page, company, 'maya');
@@ -70,6 +72,7 @@ test('lock', async ({ page, company }) => {
   await captureScreen(page, 'lock');
 
   await getButton(page, 'Use password').click();
+  allowErrorStatus(page, 401);
   await submitPassword(page, 'incorrect', 'Unlock');
   await page.getByText('That password isn’t right').waitFor();
   await captureScreen(page, 'lock-password');

@@ -1,4 +1,5 @@
 import { getButton, interceptApi, openPath, openTab, signIn, submitSignInForm } from '../support/app';
+import { allowErrorStatus } from '../support/console';
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -7,6 +8,7 @@ test('sign-in', async ({ page, company }) => {
   await getButton(page, 'Sign in').waitFor();
   await captureScreen(page, 'sign-in');
 
+  allowErrorStatus(page, 401);
   await submitSignInForm(page, company.members.maya.email, 'incorrect');
   await page.getByText('Email or password is incorrect').waitFor();
   await captureScreen(page, 'sign-in-wrong-password');

@@ -6,6 +6,7 @@ import {
   openCallThread,
   waitUntilConnected,
 } from '../support/calls';
+import { allowErrorStatus } from '../support/console';
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -71,6 +72,7 @@ test('a group call', async ({ page, company, openDevice }) => {
 
   await getButton(page, 'Hang up').click();
   await getButton(page, 'Join').waitFor();
+  allowErrorStatus(page, 409);
   await joinCallWithoutMedia(company, 'leila', thread);
   await getButton(page, 'Join').click();
   await page.getByText('This call is full.').waitFor();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
 import { createDirectChat, createGroupChat, getMessageBox, sendChatText } from '../support/chat';
+import { allowErrorStatus } from '../support/console';
 import { test } from '../support/fixtures';
 import { openMessageMenu, selectMessageAction } from '../support/messages';
 import { captureScreen } from '../support/screenshots';
@@ -106,6 +107,7 @@ test('chat states', async ({ page, company }) => {
   await getVisibleText(page, 'Say hello').waitFor();
   await captureScreen(page, 'chat-empty');
 
+  allowErrorStatus(page, 404);
   await openPath(page, `/chat/threads/${randomUUID()}`);
   await getButton(page, 'Go back').waitFor();
   await captureScreen(page, 'chat-unavailable');

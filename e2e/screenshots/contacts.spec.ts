@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createMemberClient } from '../support/api';
 import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
+import { allowErrorStatus } from '../support/console';
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -75,6 +76,7 @@ test('contact form', async ({ page, seededCompany }) => {
   await page.getByLabel('Preferred timber').scrollIntoViewIfNeeded();
   await captureScreen(page, 'contact-form-custom-fields');
 
+  allowErrorStatus(page, 409);
   await page.getByLabel('Email', { exact: true }).fill('tom.becker@example.com');
   await getButton(page, 'Save').click();
   await getButton(page, 'Merge the two').waitFor();

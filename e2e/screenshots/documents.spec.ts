@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getButton, getVisibleText, goOffline, interceptApi, openPath, signIn } from '../support/app';
 import { attachFiles, CSV_FILE, PHOTO_FILE } from '../support/attachments';
+import { allowErrorStatus } from '../support/console';
 import { dropFile, getEntry, openDirectChat, selectTeam } from '../support/documents';
 import { captureScreen } from '../support/screenshots';
 import { captureWebsite, selectRowAction, test } from '../support/website';
@@ -53,6 +54,7 @@ test('documents', async ({ page, seededCompany }) => {
 
 test('document cards', async ({ page, seededCompany }) => {
   await signIn(page, seededCompany, 'jonas');
+  allowErrorStatus(page, 404);
   await openDirectChat(page, seededCompany, 'jonas', 'Elena Alder');
   await captureWhenVisible(page, 'Document not available', 'document-cards');
 });
@@ -88,6 +90,7 @@ test('website documents', async ({ seededCompany, openWebsite }) => {
   await captureWebsite(page, 'documents-move');
   await getButton(page, 'Cancel').click();
 
+  allowErrorStatus(page, 409);
   await dropFile(page, { ...CSV_FILE, name: 'Price list.pdf' });
   await page.getByRole('dialog').locator('input[type=file]').setInputFiles([CSV_FILE, PHOTO_FILE]);
   await selectTeam(page, 'Sales');

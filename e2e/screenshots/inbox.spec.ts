@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
+import { allowErrorStatus } from '../support/console';
 import { test } from '../support/fixtures';
 import { sendReply } from '../support/inbox';
 import { captureScreen } from '../support/screenshots';
@@ -54,6 +55,7 @@ test('inbox states', async ({ page, company }) => {
   await page.getByRole('radio', { name: 'All' }).click();
   await captureScreen(page, 'inbox-refresh-failed');
 
+  allowErrorStatus(page, 404);
   await openPath(page, `/conversations/${randomUUID()}`);
   await getButton(page, 'Go back').waitFor();
   await captureScreen(page, 'conversation-unavailable');

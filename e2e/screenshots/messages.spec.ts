@@ -1,5 +1,6 @@
 import { createMemberClient } from '../support/api';
 import { getButton, getVisibleText, openTab, signIn } from '../support/app';
+import { allowErrorStatus } from '../support/console';
 import { test } from '../support/fixtures';
 import { sendReply, sendWidgetMessage, startWidgetChat } from '../support/inbox';
 import { openMessageMenu, postReply, selectMessageAction } from '../support/messages';
@@ -30,6 +31,7 @@ test('message actions, conflict and rating', async ({ page, company, openDevice 
   await shopPage.getByRole('textbox', { name: 'Write a message' }).fill('Thank');
   await captureScreen(page, 'message-quote');
 
+  allowErrorStatus(page, 409);
   await postReply(client, conversation, 'Nearly! Delivery is booked for Friday morning.');
   await getButton(page, 'Send').click();
   await getVisibleText(page, 'Daniel has just replied').waitFor();

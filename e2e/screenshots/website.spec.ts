@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createUniqueEmail } from '../support/api';
 import { getButton, interceptApi, submitSignInForm } from '../support/app';
+import { allowErrorStatus } from '../support/console';
 import { captureWebsite, openWebsitePath, selectRowAction, test } from '../support/website';
 import { createInvitationLink, openNavigationLink, requestEmailLink } from '../support/website-accounts';
 
@@ -20,6 +21,7 @@ test('website sign-in and links', async ({ company, openBrowser }) => {
 
   await page.goto(await createInvitationLink(company));
   await captureWhenVisible(page, 'Join the team', 'invitation');
+  allowErrorStatus(page, 410);
   await openWebsitePath(page, '/invite/unknown');
   await captureWhenVisible(page, 'This invitation has expired', 'invitation-expired');
 

@@ -3,9 +3,12 @@ import { expect } from '@playwright/test';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
 
-// Legacy mode analyses the page in place. The default mode opens a second page on every run, for cross-origin frames.
-function createAxeBuilder(page) {
-  return new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'], preload: false });
+async function createAxeBuilder(page) {
+  // AxeBuilder evaluates `axeSource` before every run, which is wasted on a page that has axe already.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  const axeBuilder = new AxeBuilder({ page, axeSource: isAxeLoaded ? '/* Already loaded. */' : undefined });
+  // Legacy mode runs in the page. The default mode also opens a second page, to support cross-origin frames.
+  return axeBuilder.setLegacyMode().options({ resultTypes: ['violations'], preload: false });
 }
 
 async function expectNoViolations(axeBuilder, screenName) {
@@ -17,12 +20,12 @@ async function expectNoViolations(axeBuilder, screenName) {
 }
 
 /** Fails the test, without stopping it, on a serious or critical axe violation. */
-export function expectAccessible(page, screenName) {
+export async function expectAccessible(page, screenName) {
   // "region" is among the slowest rules, and its impact is only moderate.
-  return expectNoViolations(createAxeBuilder(page).disableRules('region'), screenName);
+  await expectNoViolations((await createAxeBuilder(page)).disableRules('region'), screenName);
 }
 
 /** Runs only the rules whose result depends on the theme. */
-export function expectSufficientContrast(page, screenName) {
-  return expectNoViolations(createAxeBuilder(page).withRules(['color-contrast', 'link-in-text-block']), screenName);
+export async function expectSufficientContrast(page, screenName) {
+  await expectNoViolations((await createAxeBuilder(page)).withRules(['color-contrast', 'link-in-text-block']), screenName);
 }

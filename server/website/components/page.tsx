@@ -1,6 +1,7 @@
 import { Box, Group, Stack, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactElement, ReactNode } from 'react';
+import classes from './page.module.css';
 
 interface PageProps {
   title: string;
@@ -19,7 +20,7 @@ export function Page({ title, description, actions, children }: PageProps): Reac
           <Title c="var(--kontor-primary)">{title}</Title>
           <Text c="dimmed">{description}</Text>
         </Box>
-        {actions && <Group gap="xs">{actions}</Group>}
+        {actions && <Group gap="xs" className={classes.actions}>{actions}</Group>}
       </Group>
       {children}
     </Stack>

@@ -1,4 +1,4 @@
-import { colorsTuple, createTheme, type MantineColorsTuple, rem } from '@mantine/core';
+import { colorsTuple, createTheme, darken, type MantineColorsTuple, rem } from '@mantine/core';
 import classes from './theme.module.css';
 import { DARK_COLORS, LIGHT_COLORS, TONES } from './tokens.ts';
 
@@ -72,7 +72,7 @@ export const theme = createTheme({
     },
     MultiSelect: MEDIUM_SIZE,
     NumberInput: MEDIUM_SIZE,
-    Overlay: { defaultProps: { color: DARK_COLORS['screen-background'] } },
+    Overlay: { defaultProps: { color: darken(DARK_COLORS['screen-background'], 0.6) } },
     PasswordInput: MEDIUM_SIZE,
     Select: { defaultProps: { size: 'md', allowDeselect: false, checkIconPosition: 'right' } },
     TagsInput: MEDIUM_SIZE,

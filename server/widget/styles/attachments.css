@@ -58,8 +58,7 @@
 }
 
 .attach-button {
-  margin: 0 -6px;
-  color: var(--text-muted);
+  background: var(--input-background);
 }
 
 .draft-files {
