@@ -29,7 +29,7 @@ export function EmptyState({
         <Title order={2} size="h3">
           {title}
         </Title>
-        <Text c="dimmed">{description}</Text>
+        <Text c="dimmed" style={{ textWrap: 'balance' }}>{description}</Text>
       </Stack>
       {action}
     </Stack>

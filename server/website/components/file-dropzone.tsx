@@ -16,6 +16,7 @@ export function FileDropzone({ title, description, ...dropzoneProps }: FileDropz
       role="button"
       aria-label={title}
       useFsAccessApi={false}
+      inputProps={{ hidden: true }}
       p="lg"
       className={classes.dropzone}
       {...dropzoneProps}

@@ -16,6 +16,10 @@
   text-transform: none;
 }
 
+.choiceInput:not(:checked, [data-error]) {
+  border-color: var(--kontor-text-muted);
+}
+
 .dialogTitle {
   min-width: 0;
   font-size: var(--mantine-h2-font-size);

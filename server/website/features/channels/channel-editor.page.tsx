@@ -1,9 +1,9 @@
-import { Button, Skeleton } from '@mantine/core';
+import { Skeleton } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoChevronBack } from 'react-icons/io5';
-import { Link, useParams } from 'react-router';
+import { useParams } from 'react-router';
+import { BackLink } from '../../components/back-link.tsx';
 import { Page } from '../../components/page.tsx';
 import { QueryView } from '../../components/query-view.tsx';
 import type { ChannelType } from '../../generated/index.ts';
@@ -28,14 +28,10 @@ export function ChannelEditorPage({ type }: { type: ChannelType }): ReactElement
   const { channelId = '' } = useParams();
   const query = useQuery(channelsQuery);
 
-  const backButton = (
-    <Button component={Link} to="/channels" variant="default" leftSection={<IoChevronBack size={18} />}>
-      {t('channels.back')}
-    </Button>
-  );
-
   return (
-    <Page title={t(`channels.${type}.title`)} description={t(`channels.${type}.description`)} actions={backButton}>
+<>
+<BackLink to="/channels" label={t('channels.back')} />
+<Page title={t(`channels.${type}.title`)} description={t(`channels.${type}.description`)}>
       <QueryView query={query} skeleton={<Skeleton height={420} />}>
         {(channels) => (
           <ChannelForm
@@ -47,5 +43,6 @@ export function ChannelEditorPage({ type }: { type: ChannelType }): ReactElement
         )}
       </QueryView>
     </Page>
+</>
   );
 }

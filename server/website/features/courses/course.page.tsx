@@ -1,10 +1,11 @@
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoChevronBack, IoEyeOutline } from 'react-icons/io5';
-import { Link, useParams } from 'react-router';
+import { IoEyeOutline } from 'react-icons/io5';
+import { useParams } from 'react-router';
 import { v4 as createUuid } from 'uuid';
+import { BackLink } from '../../components/back-link.tsx';
 import { Page } from '../../components/page.tsx';
 import { QueryView } from '../../components/query-view.tsx';
 import { type Course, getCourse } from '../../generated/index.ts';
@@ -72,13 +73,9 @@ export function CoursePage(): ReactElement {
   });
 
   return (
-    <Stack gap="xs">
-      <Group>
-        <Button component={Link} to="/courses" variant="transparent" size="sm" px={0} leftSection={<IoChevronBack />}>
-          {t('courses.allCourses')}
-        </Button>
-      </Group>
+    <>
+<BackLink to="/courses" label={t('courses.allCourses')} />
       <QueryView query={courseQuery}>{(course) => <CourseEditor course={course} />}</QueryView>
-    </Stack>
+    </>
   );
 }

@@ -55,6 +55,17 @@ function CompletionSummary({ toDo, overdue, completed }: EnrollmentCounts): Reac
   );
 }
 
+function CourseCell({ course }: { course: CourseSummary }): ReactElement {
+  return (
+    <Stack gap="xs">
+      <CourseLink {...course} />
+      <Box hiddenFrom="md" pl={52}>
+        <CompletionSummary {...course.enrollmentCounts} />
+      </Box>
+    </Stack>
+  );
+}
+
 export function CoursesPage(): ReactElement {
   const { t } = useTranslation();
   const [isCreating, setIsCreating] = useState(false);
@@ -63,7 +74,7 @@ export function CoursesPage(): ReactElement {
     queryFn: () => fetchAllPages((query) => listCourses({ query })),
   });
   const columns: TableColumn<CourseSummary>[] = [
-    { header: t('courses.columns.course'), renderCell: (course) => <CourseLink {...course} /> },
+    { header: t('courses.columns.course'), renderCell: (course) => <CourseCell course={course} /> },
     { header: t('courses.columns.lessons'), width: 100, isSecondary: true, renderCell: (course) => course.lessonCount },
     {
       header: t('courses.columns.progress'),

@@ -1,4 +1,4 @@
-import { Group, Paper, Stack, TextInput } from '@mantine/core';
+import { Group, Paper, Stack, Textarea } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoTrashOutline } from 'react-icons/io5';
@@ -23,7 +23,7 @@ export function QuestionFields(props: QuestionFieldsProps): ReactElement {
     <Paper withBorder p="md" role="group" aria-label={label}>
       <Stack>
         <Group gap={4} wrap="nowrap" align="flex-end">
-          <TextInput flex={1} label={label} {...form.getInputProps(`questions.${questionIndex}.prompt`)} />
+          <Textarea autosize flex={1} label={label} {...form.getInputProps(`questions.${questionIndex}.prompt`)} />
           {questions.length > 1 && (
             <RowMenu
               name={label}
@@ -40,7 +40,7 @@ export function QuestionFields(props: QuestionFieldsProps): ReactElement {
           )}
         </Group>
         <OptionFields {...props} />
-        <TextInput
+        <Textarea autosize
           label={t('courses.quiz.explanation')}
           {...form.getInputProps(`questions.${questionIndex}.explanation`)}
         />
