@@ -27,5 +27,8 @@ export async function expectAccessible(page, screenName) {
 
 /** Runs only the rules whose result depends on the theme. */
 export async function expectSufficientContrast(page, screenName) {
-  await expectNoViolations((await createAxeBuilder(page)).withRules(['color-contrast', 'link-in-text-block']), screenName);
+  await expectNoViolations(
+    (await createAxeBuilder(page)).withRules(['color-contrast', 'link-in-text-block']),
+    screenName,
+  );
 }

@@ -29,7 +29,9 @@ export function EmptyState({
         <Title order={2} size="h3">
           {title}
         </Title>
-        <Text c="dimmed" style={{ textWrap: 'balance' }}>{description}</Text>
+        <Text c="dimmed" style={{ textWrap: 'balance' }}>
+          {description}
+        </Text>
       </Stack>
       {action}
     </Stack>

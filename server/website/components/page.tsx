@@ -20,7 +20,11 @@ export function Page({ title, description, actions, children }: PageProps): Reac
           <Title c="var(--kontor-primary)">{title}</Title>
           <Text c="dimmed">{description}</Text>
         </Box>
-        {actions && <Group gap="xs" className={classes.actions}>{actions}</Group>}
+        {actions && (
+          <Group gap="xs" className={classes.actions}>
+            {actions}
+          </Group>
+        )}
       </Group>
       {children}
     </Stack>

@@ -50,6 +50,7 @@ function PresentedSheet({
   children,
   onHidden,
 }: SheetProps & { onHidden: () => void }): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -113,7 +114,7 @@ function PresentedSheet({
         <View
           role="dialog"
           aria-modal
-          aria-label={title}
+          aria-label={title ?? t('common.options')}
           onAccessibilityEscape={onClose}
           style={[styles.content, !isInteractive && styles.inert, { paddingBottom: insets.bottom + spacing.lg }]}
         >

@@ -14,6 +14,7 @@ export const en = {
   tryAgain: 'Try again',
   seeAll: 'See all',
   moreActions: 'More actions',
+  options: 'Options',
   loading: 'Loading',
   withUnreadCount: '{{label}}, {{count}} unread',
   today: 'Today',

@@ -17,6 +17,7 @@ export const es: TranslationOf<typeof en> = {
   tryAgain: 'Intentar de nuevo',
   seeAll: 'Ver todo',
   moreActions: 'Más acciones',
+  options: 'Opciones',
   loading: 'Cargando',
   withUnreadCount: '{{label}}, {{count}} sin leer',
   today: 'Hoy',

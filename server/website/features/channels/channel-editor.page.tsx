@@ -29,20 +29,20 @@ export function ChannelEditorPage({ type }: { type: ChannelType }): ReactElement
   const query = useQuery(channelsQuery);
 
   return (
-<>
-<BackLink to="/channels" label={t('channels.back')} />
-<Page title={t(`channels.${type}.title`)} description={t(`channels.${type}.description`)}>
-      <QueryView query={query} skeleton={<Skeleton height={420} />}>
-        {(channels) => (
-          <ChannelForm
-            key={channelId}
-            type={type}
-            channelId={channelId}
-            channel={channels.find(({ id }) => id === channelId)}
-          />
-        )}
-      </QueryView>
-    </Page>
-</>
+    <>
+      <BackLink to="/channels" label={t('channels.back')} />
+      <Page title={t(`channels.${type}.title`)} description={t(`channels.${type}.description`)}>
+        <QueryView query={query} skeleton={<Skeleton height={420} />}>
+          {(channels) => (
+            <ChannelForm
+              key={channelId}
+              type={type}
+              channelId={channelId}
+              channel={channels.find(({ id }) => id === channelId)}
+            />
+          )}
+        </QueryView>
+      </Page>
+    </>
   );
 }

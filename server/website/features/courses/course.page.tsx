@@ -74,7 +74,7 @@ export function CoursePage(): ReactElement {
 
   return (
     <>
-<BackLink to="/courses" label={t('courses.allCourses')} />
+      <BackLink to="/courses" label={t('courses.allCourses')} />
       <QueryView query={courseQuery}>{(course) => <CourseEditor course={course} />}</QueryView>
     </>
   );

@@ -60,7 +60,14 @@ export function CoursePreview({ course, lessonIndex, onChange }: CoursePreviewPr
     >
       <Stack>
         <Progress size="sm" value={((lessonIndex + 1) * 100) / total} aria-label={position} />
-        <ScrollArea key={lesson.id} h="58dvh" type="auto" scrollbars="y" offsetScrollbars viewportProps={{ tabIndex: 0 }}>
+        <ScrollArea
+          key={lesson.id}
+          h="58dvh"
+          type="auto"
+          scrollbars="y"
+          offsetScrollbars
+          viewportProps={{ tabIndex: 0 }}
+        >
           <Box mb="md">
             <Title order={2} size="h1">
               {lesson.title}

@@ -40,7 +40,8 @@ export function QuestionFields(props: QuestionFieldsProps): ReactElement {
           )}
         </Group>
         <OptionFields {...props} />
-        <Textarea autosize
+        <Textarea
+          autosize
           label={t('courses.quiz.explanation')}
           {...form.getInputProps(`questions.${questionIndex}.explanation`)}
         />
