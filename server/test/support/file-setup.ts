@@ -1,9 +1,9 @@
-import { afterAll, afterEach, beforeAll, beforeEach } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, vi } from 'vitest';
 import { deletePendingJobs } from './jobs.ts';
 import { closeSockets } from './sockets.ts';
-import { clock, logLines, START_TIME, startTestServer, stopTestServer } from './test-server.ts';
+import { clock, logLines, resetTestServer, server, START_TIME, startTestServer } from './test-server.ts';
 
-beforeAll(startTestServer);
+beforeAll(() => (server ? resetTestServer() : startTestServer()));
 
 beforeEach(async () => {
   clock.setTime(START_TIME);
@@ -13,4 +13,6 @@ beforeEach(async () => {
 
 afterEach(closeSockets);
 
-afterAll(stopTestServer);
+afterAll(() => {
+  vi.restoreAllMocks();
+});

@@ -9,10 +9,11 @@ export async function listTablesContaining(terms) {
     select schemaname, tablename from pg_tables where schemaname in ('public', 'graphile_worker')
   `.execute(database);
 
-  const tableNames = [];
-  for (const { schemaname, tablename } of tables) {
-    const query = sql`select 1 from ${sql.id(schemaname, tablename)} candidate where candidate::text ~* ${pattern}`;
-    if ((await query.execute(database)).rows.length > 0) tableNames.push(tablename);
-  }
-  return tableNames;
+  const searches = tables.map(
+    ({ schemaname, tablename }) => sql`
+      select ${sql.lit(tablename)} as name
+      where exists (select from ${sql.id(schemaname, tablename)} candidate where candidate::text ~* ${pattern})`,
+  );
+  const { rows } = await sql`${sql.join(searches, sql` union all `)}`.execute(database);
+  return rows.map(({ name }) => name);
 }

@@ -1,17 +1,17 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { inject, onTestFinished } from 'vitest';
 import { createDevModelClients } from '../../dev/assistant/dev-model-clients.ts';
-import { createDatabaseIfMissing, createTemporaryDatabaseUrl, dropDatabase } from '../../dev/database-admin.ts';
+import { dropDatabase } from '../../dev/database-admin.ts';
 import { loadDevConfig } from '../../dev/dev-config.ts';
-import { fakeMailer } from '../../dev/mail/fake-mailer.ts';
+import { fakeMailer, sentMails } from '../../dev/mail/fake-mailer.ts';
 import { createApp } from '../../src/app.ts';
 import { channelClients } from '../../src/channel-clients.ts';
 import { createLogger } from '../../src/infrastructure/logger.ts';
 import { createLocalFileStorage } from '../../src/infrastructure/storage/local-file-storage.ts';
 import { createFakeClock } from './fake-clock.ts';
-import { fakePushSender } from './fake-push-sender.ts';
+import { fakePushSender, sentPushes } from './fake-push-sender.ts';
+import { copyTemplate, deleteAllRows } from './test-database.ts';
 
 /** A Tuesday. Every test starts at this time. */
 export const START_TIME = '2027-01-12T09:00:00.000Z';
@@ -19,8 +19,9 @@ export const START_TIME = '2027-01-12T09:00:00.000Z';
 export const clock = createFakeClock(START_TIME);
 export const logLines = [];
 
-/** The current test file's instance, on its own database: `{ url, runtime, jobHandlers }`. */
+/** The worker's instance, on its own database: `{ url, runtime, jobHandlers }`. */
 export let server;
+let initialConfig;
 
 async function startInstance(environment) {
   const config = loadDevConfig({ HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', ...environment });
@@ -43,11 +44,20 @@ function recordLogLine(line) {
 }
 
 export async function startTestServer() {
-  const templateUrl = inject('templateUrl');
-  const databaseUrl = createTemporaryDatabaseUrl(templateUrl);
-  await createDatabaseIfMissing(databaseUrl, templateUrl);
-  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'kontor-storage-'));
+  const databaseUrl = await copyTemplate(inject('templateUrl'));
+  const storageDirectory = await mkdtemp(path.join(inject('storageRoot'), 'instance-'));
   server = await startInstance({ DATABASE_URL: databaseUrl, STORAGE_DIRECTORY: storageDirectory });
+  initialConfig = { ...server.runtime.config };
+}
+
+/** Removes what earlier test files left. A new database and instance for each file would take several seconds. */
+export async function resetTestServer() {
+  Object.assign(server.runtime.config, initialConfig);
+  await deleteAllRows(initialConfig.DATABASE_URL);
+  await rm(initialConfig.STORAGE_DIRECTORY, { recursive: true });
+  await mkdir(initialConfig.STORAGE_DIRECTORY);
+  sentMails.length = 0;
+  sentPushes.length = 0;
 }
 
 export async function stopTestServer() {
