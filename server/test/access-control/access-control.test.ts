@@ -1,31 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { MEMBER_ROLES } from '../../src/modules/members/members.policy.ts';
-import { serverModules } from '../../src/server-modules.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestVisitor } from '../factories/conversation.factory.ts';
 import { createClient } from '../support/http-client.ts';
+import { accessCases, callRoute, routes } from './access-cases.ts';
 
-/*
- * Each `*.cases.ts` file maps operation ids to one of:
- * - 'public': the route needs no token.
- * - 'no_record_id': it takes no record id and returns only the caller's own data.
- * - A function that creates records in the `owner` company and returns the request: `{ params, query, body }`.
- *   Another company must get 404 for it, and the owner (its admin, or `ownerClient`) must succeed.
- *   With `privateText`, the route is a list: the owner's response contains the text, another company's does not.
- */
-const caseFiles = import.meta.glob('./*.cases.ts', { eager: true, import: 'accessCases' });
-const accessCases = Object.assign({}, ...Object.values(caseFiles));
-
-const routes = serverModules.flatMap((module) => module.routes ?? []);
 const protectedRoutes = routes.filter(({ access }) => access !== 'public');
 const memberRoutes = routes.filter(({ access }) => MEMBER_ROLES.includes(access));
 const recordRoutes = routes.filter(({ operationId }) => typeof accessCases[operationId] === 'function');
-
-function callRoute(client, route, { params = {}, query = {}, body = undefined } = {}) {
-  const path = route.path.replace(/:(\w+)/g, (_match, name) => encodeURIComponent(params[name] ?? randomUUID()));
-  return client[route.method](`${path}?${new URLSearchParams(query)}`, body);
-}
 
 describe('access control', () => {
   let company;

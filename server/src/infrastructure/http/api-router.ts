@@ -1,10 +1,16 @@
+import { toUSVString } from 'node:util';
 import express, { type RequestHandler, type Response, Router } from 'express';
 import { z } from 'zod';
 import type { Runtime } from '../runtime.ts';
 import type { Route } from './route.ts';
 import { SerializedJson } from './serialized-json.ts';
 
-const parseJsonBody = express.json({ limit: '1mb' });
+// An input's length limit can cut an emoji in half, and PostgreSQL refuses the remaining surrogate in JSON.
+function replaceUnpairedSurrogates(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? toUSVString(value) : value;
+}
+
+const parseJsonBody = express.json({ limit: '1mb', reviver: replaceUnpairedSurrogates });
 
 // Express's response.json() copies the body once more, for an ETag that the API does not send.
 function sendJson(response: Response, json: string | Buffer): void {
@@ -13,10 +19,12 @@ function sendJson(response: Response, json: string | Buffer): void {
 }
 
 function createRouteHandler(runtime: Runtime, route: Route): RequestHandler {
-  const responseSchema = route.response && z.compile(route.response);
+  let responseSchema: z.ZodType | undefined;
   return async (request, response) => {
     response.setHeader('Cache-Control', 'no-store');
     const result = await route.execute({ request, response, ...runtime });
+    // Compiling on first use keeps the cost of several hundred schemas out of an instance's start.
+    responseSchema ??= route.response && z.compile(route.response);
     if (!responseSchema) response.status(204).end();
     else if (result instanceof SerializedJson) sendJson(response, result.bytes);
     // Parsing strips undeclared properties, so that a column added to a query cannot leak.

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 import { pageQuerySchema } from '../../infrastructure/http/pagination.ts';
 import { channelTypeSchema } from '../channels/channels.schemas.ts';
+import { companyDateSchema } from '../shifts/shifts.schemas.ts';
 
 /** The id of the group of records that have no member or team. */
 export const UNGROUPED_ID = 'none';
@@ -58,11 +59,9 @@ export const metricRecordSchema = z
 
 export const analyticsQuerySchema = z.object({ range: rangeSchema });
 
-const daySchema = z.iso.date().refine((date) => date >= '2000' && date < '3000', 'expected a year from 2000 to 2999');
-
 const drillDownQuerySchema = pageQuerySchema.extend({
   range: rangeSchema,
-  date: daySchema.optional().describe('One company day, in place of the range.'),
+  date: companyDateSchema.optional().describe('One company day, in place of the range.'),
 });
 
 export const groupQuerySchema = drillDownQuerySchema.extend({ dimension: dimensionSchema });

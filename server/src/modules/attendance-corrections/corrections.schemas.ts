@@ -1,24 +1,19 @@
 import { differenceInMinutes } from 'date-fns';
 import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
-import { timestampSchema } from '../../infrastructure/http/common.schemas.ts';
+import { timeInputSchema, timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 import { attendanceSessionSchema } from '../attendance/attendance.schemas.ts';
 
 const MAX_TEXT_LENGTH = 500;
 export const MAX_SESSION_MINUTES = 2 * minutesInDay;
-
-const instantSchema = z.iso
-  .datetime()
-  .transform((time) => new Date(time))
-  .pipe(z.date().min(new Date('2000-01-01')));
 
 export const newCorrectionSchema = z
   .object({
     id: z.uuid(),
     memberId: z.uuid(),
     sessionId: z.uuid().nullable().meta({ description: 'Null adds a session that was never recorded.' }),
-    checkInAt: instantSchema,
-    checkOutAt: instantSchema.nullable().meta({ description: 'Null leaves a running session open.' }),
+    checkInAt: timeInputSchema,
+    checkOutAt: timeInputSchema.nullable().meta({ description: 'Null leaves a running session open.' }),
     reason: z.string().trim().min(1).max(MAX_TEXT_LENGTH),
   })
   .refine(

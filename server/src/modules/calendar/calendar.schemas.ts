@@ -1,6 +1,6 @@
 import { millisecondsInDay, minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
-import { nameSchema, timestampSchema } from '../../infrastructure/http/common.schemas.ts';
+import { nameSchema, timeInputSchema, timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 import { pageQuerySchema } from '../../infrastructure/http/pagination.ts';
 import { shiftSchema } from '../shifts/shifts.schemas.ts';
 
@@ -8,11 +8,6 @@ const MAX_ATTENDEE_COUNT = 100;
 const MAX_LOCATION_LENGTH = 200;
 const MAX_REMINDER_MINUTES = 7 * minutesInDay;
 const MAX_CALENDAR_DAY_COUNT = 100;
-
-const timeInputSchema = z.iso
-  .datetime()
-  .transform((time) => new Date(time))
-  .pipe(z.date().min(new Date(0)));
 
 const rangeShape = { from: timeInputSchema, to: timeInputSchema };
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { timestampSchema } from '../../infrastructure/http/common.schemas.ts';
+import { timeInputSchema, timestampSchema } from '../../infrastructure/http/common.schemas.ts';
 import { pageQuerySchema } from '../../infrastructure/http/pagination.ts';
 import { channelTypeSchema } from '../channels/channels.schemas.ts';
 import { deliveryFailureReasonSchema } from '../delivery/delivery.schemas.ts';
@@ -74,10 +74,7 @@ export const conversationDetailSchema = conversationSchema
   .meta({ id: 'ConversationDetail' });
 
 const followUpSchema = z.object({
-  dueAt: z.iso
-    .datetime()
-    .transform((time) => new Date(time))
-    .pipe(z.date().min(new Date(0))),
+  dueAt: timeInputSchema,
   isConditional: z.boolean().meta({ description: 'Whether a customer message cancels the follow-up.' }),
 });
 

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { accessCases, callRoute, routes } from '../access-control/access-cases.ts';
+import { createTestCompany } from '../factories/company.factory.ts';
+import { startCloudApi } from '../support/cloud-api.ts';
+import { server } from '../support/test-server.ts';
+import { applyMutation, createMutationArbitrary, REQUEST_PARTS } from './mutations.ts';
+import { validRequests } from './valid-requests.ts';
+
+const SEED = Number(process.env.BAD_INPUT_SEED ?? 1);
+const SCALE = Number(process.env.BAD_INPUT_SCALE ?? 1);
+
+// Every generated mutation goes through the route's schemas. Sending one costs far more, so only some are sent.
+const GENERATED_COUNT = 150 * SCALE;
+const MAX_SENT_COUNTS = { header: SCALE, invalid: 2 * SCALE, valid: 12 * SCALE };
+
+// What a route answers once an earlier request has used up its token, its record's version or a unique name.
+const CONSUMED_STATE_STATUSES = [401, 409, 410];
+
+async function createValidRequest(route) {
+  const owner = await createTestCompany();
+  const createCase = validRequests[route.operationId] ?? accessCases[route.operationId];
+  const routeCase = typeof createCase === 'function' ? await createCase(owner) : {};
+  const { ownerClient = owner.admin.client, params, query, body } = routeCase;
+  return { client: ownerClient, params, query, body };
+}
+
+function passesValidation(route, request) {
+  return REQUEST_PARTS.every((part) => route[part]?.safeParse(request[part] ?? {}).success ?? true);
+}
+
+function classifyRequest(route, request) {
+  if (request.headers) return 'header';
+  return passesValidation(route, request) ? 'valid' : 'invalid';
+}
+
+function selectMutations(route, request) {
+  const parameters = { seed: SEED + routes.indexOf(route), numRuns: GENERATED_COUNT, unbiased: true };
+  const mutationsByKind = { header: new Map(), invalid: new Map(), valid: new Map() };
+  for (const mutation of fc.sample(createMutationArbitrary(route, request), parameters)) {
+    const mutatedRequest = applyMutation(request, mutation);
+    mutationsByKind[classifyRequest(route, mutatedRequest)].set(JSON.stringify(mutatedRequest), mutation);
+  }
+  return Object.entries(mutationsByKind).flatMap(([kind, mutations]) =>
+    [...mutations.values()].slice(0, MAX_SENT_COUNTS[kind]),
+  );
+}
+
+async function sendMutation(route, validRequest, mutation) {
+  // With a repeated id, a route returns its first result without reading the other fields.
+  const body = validRequest.body?.id ? { ...validRequest.body, id: randomUUID() } : validRequest.body;
+  const { client, ...request } = applyMutation({ ...validRequest, body }, mutation);
+  const { status } = await callRoute(client, route, request);
+  return { status, request: JSON.stringify(request) };
+}
+
+describe(`generated bad input with BAD_INPUT_SEED=${SEED}`, () => {
+  beforeEach(async () => {
+    await startCloudApi();
+    await server.runtime.database.deleteFrom('rateLimits').execute();
+  });
+
+  it.each(routes)('causes no server error in $operationId', async (route) => {
+    let validRequest = await createValidRequest(route);
+    expect(passesValidation(route, validRequest), 'valid-requests.ts has no request for the route').toBe(true);
+
+    const results = [];
+    for (const mutation of selectMutations(route, validRequest)) {
+      let result = await sendMutation(route, validRequest, mutation);
+      if (results.at(-1)?.status < 300 && CONSUMED_STATE_STATUSES.includes(result.status)) {
+        validRequest = await createValidRequest(route);
+        result = await sendMutation(route, validRequest, mutation);
+      }
+      results.push(result);
+    }
+
+    expect(results.filter(({ status }) => status >= 500)).toEqual([]);
+  });
+});
