@@ -54,6 +54,14 @@ describe('uploads', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
+  it('accepts a body of exactly 50 MB', async () => {
+    const { target } = (await requestTestUpload(member)).body;
+
+    const response = await fetchSignedUrl(target.url, { method: 'PUT', body: Buffer.alloc(50 * MEGABYTE) });
+
+    expect(response.status).toBe(204);
+  });
+
   it('refuses a chunked body that grows past the limit', async () => {
     const { target } = (await requestTestUpload(member)).body;
 

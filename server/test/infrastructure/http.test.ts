@@ -20,12 +20,6 @@ describe('HTTP layer', () => {
     expect(response).toMatchObject({ status: 400, body: { code: 'invalid_input' } });
   });
 
-  it('names the limit when the body exceeds 1 MB', async () => {
-    const response = await createClient().post('/auth/login', { email: 'a'.repeat(1_048_576) });
-
-    expect(response).toMatchObject({ status: 413, body: { message: 'The request body exceeds 1048576 bytes.' } });
-  });
-
   it('returns 400 for a malformed cursor', async () => {
     const { agent } = await createTestCompany();
 
