@@ -12,6 +12,7 @@ import {
 } from '../factories/analytics.factory.ts';
 import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
 import { createTestConversation, sendTestReply } from '../factories/conversation.factory.ts';
+import { runDueJobs } from '../support/jobs.ts';
 import { clock, server } from '../support/test-server.ts';
 
 let company;
@@ -84,6 +85,11 @@ describe('first reply detection', () => {
     autoReply: ({ id }) => runAsSystem(company, (context) => sendReply(context, id, { id: randomUUID(), body: 'Hi!' })),
     close: ({ path }) => company.agent.client.patch(path, { status: 'closed' }),
     reopen: ({ path }) => company.agent.client.patch(path, { status: 'open' }),
+    deleteFirstReply: async ({ path }) => {
+      const { items } = (await company.agent.client.get(`${path}/messages`)).body;
+      await company.agent.client.delete(`${path}/messages/${items.findLast(({ authorId }) => authorId).id}`);
+      await runDueJobs();
+    },
     migrate: migrateReleasedData,
   };
 
@@ -118,6 +124,15 @@ describe('first reply detection', () => {
   }
 
   it.each(CASES)('measures $expected minutes for $steps', async ({ steps, expected }) => {
+    expect(await measureWaits(steps)).toEqual(expected);
+  });
+
+  it.each([
+    { steps: ['reply', 'deleteFirstReply'], expected: [] },
+    { steps: ['reply', 'deleteFirstReply', 'reply'], expected: [3] },
+    { steps: ['reply', 'reply', 'deleteFirstReply'], expected: [2] },
+    { steps: ['reply', 'close', 'message', 'message', 'reply', 'deleteFirstReply'], expected: [2] },
+  ])('ignores the deleted reply in $steps', async ({ steps, expected }) => {
     expect(await measureWaits(steps)).toEqual(expected);
   });
 

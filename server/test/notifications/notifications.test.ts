@@ -108,6 +108,13 @@ describe('notification list', () => {
     await company.admin.client.patch(`/members/${agent.id}`, { role: 'member' });
 
     expect(await listNotifications(agent)).toEqual([]);
+  });
+
+  it("omits inbox notifications from a demoted agent's unread count", async () => {
+    await notifyAgent();
+
+    await company.admin.client.patch(`/members/${agent.id}`, { role: 'member' });
+
     expect(await getUnreadCount(agent)).toBe(0);
   });
 

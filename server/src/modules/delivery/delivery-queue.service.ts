@@ -1,4 +1,5 @@
 import type { Context } from '../../infrastructure/context.ts';
+import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import { defineJob, enqueueJob } from '../../infrastructure/jobs/job.ts';
 import type { ConversationRow } from '../conversations/conversations.repository.ts';
@@ -38,6 +39,7 @@ export async function retryDelivery(context: Context, messageId: string): Promis
   if (reply.deliveryState !== 'failed') return requireRecord(await findMessage(context, messageId), 'Message');
 
   scheduleDelivery(context, reply.conversationId);
+  recordDomainEvent(context, { type: 'conversation.delivery_retried', entityId: reply.conversationId, data: { messageId } });
   return updateMessage(context, messageId, {
     deliveryState: 'pending',
     failureReason: null,

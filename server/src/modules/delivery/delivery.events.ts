@@ -3,5 +3,6 @@ import type { DeliveryFailureReason } from '../../infrastructure/database/schema
 declare module '../../infrastructure/events/domain-event.ts' {
   interface DomainEventData {
     'conversation.delivery_failed': { messageId: string; reason: DeliveryFailureReason };
+    'conversation.delivery_retried': { messageId: string };
   }
 }

@@ -1,5 +1,6 @@
 import { defineSubscriber } from '../../infrastructure/events/subscriber.ts';
 import { getConversationRow } from '../conversations/conversations.service.ts';
+import { getMessagePreview } from '../messages/message-preview.ts';
 import { notifyMembers } from '../notifications/notifications.service.ts';
 import { findReplyRow } from './delivery.repository.ts';
 
@@ -10,15 +11,15 @@ export const notifyDeliveryFailedSubscriber = defineSubscriber({
     const reply = await findReplyRow(context, event.data.messageId);
     if (reply?.deliveryState !== 'failed') return;
 
-    // An automation's reply has no author.
-    const memberId = reply.authorId ?? (await getConversationRow(context, reply.conversationId)).assigneeId;
+    const { assigneeId, channel } = await getConversationRow(context, reply.conversationId);
     await notifyMembers(context, {
       type: 'delivery_failed',
       entityId: reply.conversationId,
-      memberIds: [memberId],
+      // An automation's reply has no author.
+      memberIds: [reply.authorId ?? assigneeId],
       idempotencyKey: event.id,
       actorId: null,
-      preview: reply.body,
+      preview: getMessagePreview(channel, reply.body),
       sourceId: reply.id,
     });
   },

@@ -1,5 +1,6 @@
 import { defineSubscriber } from '../../infrastructure/events/subscriber.ts';
 import { findConversationRow } from '../conversations/conversations.repository.ts';
+import { getMessagePreview } from '../messages/message-preview.ts';
 import { deleteSupersededNotifications, findMessageWithRecipients } from './inbox-notifications.repository.ts';
 import { emitNotificationsChanged } from './notifications.events.ts';
 import { deleteNotifications, lockEntityNotifications, notifyMembers } from './notifications.service.ts';
@@ -18,7 +19,7 @@ export const customerMessageSubscriber = defineSubscriber({
       memberIds: message.recipientIds,
       idempotencyKey: event.id,
       actorId: event.actorId,
-      preview: message.preview,
+      preview: getMessagePreview(message.channel, message.preview),
       sourceId: message.sourceId,
       occurredAt: event.occurredAt,
     });

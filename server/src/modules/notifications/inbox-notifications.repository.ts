@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
+import type { ChannelType } from '../../infrastructure/database/schema.generated.ts';
 import type { NotificationReference } from './notifications.repository.ts';
 
 const recipientIds = sql<string[]>`array(
@@ -25,7 +26,7 @@ const messageQuery = new PreparedQuery((context, { messageId }: Placeholders<{ m
         .onRef('latest.conversationId', '=', 'conversations.id')
         .onRef('latest.sequence', '=', 'conversations.lastInboundSequence'),
     )
-    .select(['latest.id as sourceId', preview.as('preview'), recipientIds.as('recipientIds')])
+    .select(['latest.id as sourceId', 'conversations.channel', preview.as('preview'), recipientIds.as('recipientIds')])
     .where('customerMessages.companyId', '=', context.companyId)
     .where('customerMessages.id', '=', messageId)
     .where('conversations.status', '<>', 'closed'),
@@ -38,7 +39,7 @@ const messageQuery = new PreparedQuery((context, { messageId }: Placeholders<{ m
 export function findMessageWithRecipients(
   context: Context,
   messageId: string,
-): Promise<{ sourceId: string; preview: string; recipientIds: string[] } | undefined> {
+): Promise<{ sourceId: string; channel: ChannelType; preview: string; recipientIds: string[] } | undefined> {
   return messageQuery.executeTakeFirst(context, { messageId });
 }
 

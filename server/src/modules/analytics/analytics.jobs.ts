@@ -1,0 +1,15 @@
+import { defineSubscriber } from '../../infrastructure/events/subscriber.ts';
+import { restoreFirstReply, revokeFirstReply } from './first-replies.service.ts';
+
+export const firstReplySubscribers = [
+  defineSubscriber({
+    name: 'analytics.revoke_first_reply',
+    eventTypes: ['conversation.reply_deleted', 'conversation.delivery_failed'],
+    handler: (context, { entityId, data }) => revokeFirstReply(context, entityId, data.messageId),
+  }),
+  defineSubscriber({
+    name: 'analytics.restore_first_reply',
+    eventTypes: ['conversation.delivery_retried'],
+    handler: (context, { entityId }) => restoreFirstReply(context, entityId),
+  }),
+];

@@ -1,0 +1,53 @@
+import type { Context } from '../../infrastructure/context.ts';
+import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
+import { emitConversationChanged } from '../conversations/conversations.events.ts';
+import { findConversationForUpdate, updateConversationRow } from '../conversations/conversations.repository.ts';
+import { getMember } from '../members/members.service.ts';
+import { findFirstUnansweredMessage, findMessage } from '../messages/messages.repository.ts';
+import {
+  deleteFirstReplyEvent,
+  findEarliestValidReply,
+  findFirstReplyEvent,
+  updateFirstReplyEvent,
+} from './first-replies.repository.ts';
+
+/** For a failed or deleted reply. If it was the first, the next one counts instead, or the customer waits again. */
+export async function revokeFirstReply(context: Context, conversationId: string, messageId: string): Promise<void> {
+  await findConversationForUpdate(context, conversationId);
+  const message = await findMessage(context, messageId);
+  const event = message && (await findFirstReplyEvent(context, conversationId, message.sentAt));
+  if (!event) return;
+
+  const { waitingSince, occurredAt, reopenedAt } = event;
+  const reply = await findEarliestValidReply(context, conversationId, waitingSince);
+  if (reply && (reopenedAt === null || reply.sentAt < reopenedAt)) {
+    if (reply.sentAt > occurredAt) await updateFirstReplyEvent(context, event, reply);
+    return;
+  }
+
+  await deleteFirstReplyEvent(context, event.id);
+  if (reopenedAt !== null) return;
+  await updateConversationRow(context, conversationId, { hasFirstReply: false, waitingSince });
+  emitConversationChanged(context, conversationId);
+}
+
+/** For a failed reply that was sent again. It ends the wait that its failure resumed. */
+export async function restoreFirstReply(
+  context: Context,
+  conversationId: string,
+): Promise<void> {
+  const conversation = await findConversationForUpdate(context, conversationId);
+  if (!conversation?.waitingSince || conversation.hasFirstReply) return;
+  const reply = await findEarliestValidReply(context, conversationId, conversation.waitingSince);
+  if (!reply) return;
+
+  const { id, name, role } = await getMember(context, reply.authorId);
+  const waitMs = context.clock.now().getTime() - conversation.waitingSince.getTime();
+  recordDomainEvent(
+    { ...context, actor: { type: 'member', id, name, role } },
+    { type: 'conversation.first_replied', entityId: conversationId, data: { channelId: conversation.channelId, waitMs } },
+  );
+  const waitingSince = (await findFirstUnansweredMessage(context, conversationId))?.sentAt ?? null;
+  await updateConversationRow(context, conversationId, { hasFirstReply: true, waitingSince });
+  emitConversationChanged(context, conversationId);
+}
