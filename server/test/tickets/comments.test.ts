@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { createTicketComment } from '../../src/modules/ticket-comments/ticket-comments.service.ts';
 import { postTestCannedResponse } from '../factories/canned-response.factory.ts';
+import { runAsSystem } from '../factories/company.factory.ts';
 import { uploadTestFile } from '../factories/file.factory.ts';
 import { createTicketScenario, postTestComment } from '../factories/ticket.factory.ts';
 import { runDueJobs } from '../support/jobs.ts';
@@ -41,7 +43,31 @@ describe('comments', () => {
     const response = await raiser.client.delete(`${ticket.path}/comments/${comment.id}`);
 
     expect(response.body).toMatchObject({ body: '', attachments: [], version: 2 });
+  });
+
+  it("stops serving a deleted comment's file", async () => {
+    const { raiser, ticket } = await createTicketScenario();
+    const storageKey = await uploadTestFile(raiser);
+    const { body: comment } = await postTestComment(raiser, ticket, { storageKeys: [storageKey] });
+
+    await raiser.client.delete(`${ticket.path}/comments/${comment.id}`);
+
     expect((await raiser.client.get(`/files/${storageKey}`)).status).toBe(404);
+  });
+
+  it.each([
+    ['manager', 200],
+    ['assignee', 403],
+    ['raiser', 403],
+  ])("answers the %s's deletion of an automation's old comment with %i", async (actor, expectedStatus) => {
+    const { company, ticket, ...members } = await createTicketScenario();
+    const comment = { id: randomUUID(), visibility: 'public', body: 'We are on it.' };
+    await runAsSystem(company, (context) => createTicketComment(context, ticket.id, comment));
+    clock.advanceTime({ days: 2 });
+
+    const response = await members[actor].client.delete(`${ticket.path}/comments/${comment.id}`);
+
+    expect(response.status).toBe(expectedStatus);
   });
 
   it.each([

@@ -108,8 +108,8 @@ export async function deleteTicketComment(
   if (comment?.ticketId !== ticket.id || !canReadComments(context.actor, ticket, comment.visibility)) {
     throw new ApiError('not_found', 'Comment not found.');
   }
-  if (comment.deletedAt && comment.authorId === context.actor.id) return comment;
   assertCanDeleteComment(context, comment);
+  if (comment.deletedAt) return comment;
 
   await deleteNotifications(context, { sourceId: comment.id });
   emitCommentsChanged(context, ticket, comment.visibility);
