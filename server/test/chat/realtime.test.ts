@@ -1,7 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { removeChatGroupMember } from '../../src/modules/chat/chat-groups.service.ts';
 import { createOnlineMemberPublisher } from '../../src/modules/presence/online-members.service.ts';
 import { createTestGroup, openTestDirectThread, sendTestChatMessage } from '../factories/chat.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
+import { sendRequestDuringTransaction } from '../support/concurrency.ts';
 import { waitForEvent } from '../support/sockets.ts';
 import { clock, server } from '../support/test-server.ts';
 
@@ -33,6 +35,19 @@ describe('socket events', () => {
     const event = waitForTextMessage(readerSocket);
 
     await sendTestChatMessage(author, group, { body: 'To the group' });
+    await sendTestChatMessage(author, await openTestDirectThread(author, reader), { body: 'To Jonas' });
+
+    expect(await event).toMatchObject({ body: 'To Jonas' });
+  });
+
+  it('stop for a member whose removal the message had to wait for', async () => {
+    const event = waitForTextMessage(readerSocket);
+
+    await sendRequestDuringTransaction(
+      company,
+      (context) => removeChatGroupMember({ ...context, actor: { ...author, type: 'member' } }, group.id, reader.id),
+      () => sendTestChatMessage(author, group, { body: 'To the group' }),
+    );
     await sendTestChatMessage(author, await openTestDirectThread(author, reader), { body: 'To Jonas' });
 
     expect(await event).toMatchObject({ body: 'To Jonas' });

@@ -13,15 +13,14 @@ import {
   updateChatThreadRow,
 } from './chat-threads.repository.ts';
 import { type ChatThreadDetail, MAX_GROUP_MEMBER_COUNT, type NewChatGroup } from './chat-threads.schemas.ts';
-import { addThreadMembers, getChatThread, getChatThreadForUpdate, getChatThreadRow } from './chat-threads.service.ts';
+import { addThreadMembers, getChatThread, getChatThreadForUpdate } from './chat-threads.service.ts';
 import { emitChatThreadChanged } from './chat.events.ts';
 import { assertCanRemoveMember } from './chat.policy.ts';
 
 async function getGroupForUpdate(context: Context, threadId: string): Promise<ChatThreadRow> {
-  const { kind } = await getChatThreadForUpdate(context, threadId);
-  if (kind !== 'group') throw new ApiError('invalid_input', 'threadId: expected a group, received a direct thread.');
-  // The locking statement lists the members as they were before it waited for the lock.
-  return getChatThreadRow(context, threadId);
+  const thread = await getChatThreadForUpdate(context, threadId);
+  if (thread.kind !== 'group') throw new ApiError('invalid_input', 'threadId: expected a group, received a direct thread.');
+  return thread;
 }
 
 async function postActivity(context: Context, group: ChatThreadRow, activity: ChatActivity): Promise<void> {

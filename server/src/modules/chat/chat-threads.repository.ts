@@ -6,7 +6,7 @@ const threadColumns = ['id', 'kind', 'name', 'createdBy', 'lastSequence', 'lastN
 
 export type ChatThreadRow = Pick<Selectable<ChatThreads>, (typeof threadColumns)[number]> & { memberIds: string[] };
 
-const memberIds = sql<string[]>`array(select member_id from chat_thread_members where thread_id = chat_threads.id)`;
+const memberIds = sql<string[]>`list_chat_member_ids(chat_threads.id)`;
 
 function buildThreadQuery(context: Context): SelectQueryBuilder<DB, 'chatThreads', ChatThreadRow> {
   return context.database
