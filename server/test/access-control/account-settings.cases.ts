@@ -11,6 +11,10 @@ export const accessCases = {
   updateDigestSettings: 'no_record_id',
   getOwnDeletionState: 'no_record_id',
   requestOwnDeletion: 'no_record_id',
+  recordDeletionRequest: async ({ admin, agent }) => {
+    await admin.client.patch(`/members/${agent.id}`, { status: 'disabled' });
+    return { body: { memberId: agent.id } };
+  },
   listDeletionRequests: async (owner) => ({ privateText: (await createTestDeletionRequest(owner, owner.agent)).id }),
   completeDeletionRequest: async (owner) => ({
     params: { requestId: (await createTestDeletionRequest(owner, owner.agent)).id },

@@ -64,6 +64,24 @@ describe('POST /me/deletion-request', () => {
   });
 });
 
+describe('POST /deletion-requests', () => {
+  it("lists a disabled member's request as pending", async () => {
+    const { admin, agent } = await createTestCompany();
+    await admin.client.patch(`/members/${agent.id}`, { status: 'disabled' });
+
+    await admin.client.post('/deletion-requests', { memberId: agent.id });
+
+    const { items } = (await admin.client.get('/deletion-requests')).body;
+    expect(items).toMatchObject([{ memberId: agent.id, status: 'pending' }]);
+  });
+
+  it('returns 403 for an active member', async () => {
+    const { admin, agent } = await createTestCompany();
+
+    expect((await admin.client.post('/deletion-requests', { memberId: agent.id })).status).toBe(403);
+  });
+});
+
 describe('POST /deletion-requests/:requestId/complete', () => {
   it('returns the request as done, without the name', async () => {
     const { response } = await createCompletedRequest();

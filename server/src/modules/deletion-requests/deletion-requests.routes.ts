@@ -8,7 +8,7 @@ import {
   deletionRequestSchema,
   ownDeletionStateSchema,
 } from './deletion-requests.schemas.ts';
-import { completeDeletionRequest, getOwnDeletionState, requestOwnDeletion } from './deletion-requests.service.ts';
+import { completeDeletionRequest, getOwnDeletionState, recordDeletionRequest, requestOwnDeletion } from './deletion-requests.service.ts';
 
 export const getOwnDeletionStateRoute = defineRoute({
   operationId: 'getOwnDeletionState',
@@ -27,6 +27,15 @@ export const requestOwnDeletionRoute = defineRoute({
   isTransactional: false,
   body: passwordConfirmationSchema,
   handler: (context, { body }) => requestOwnDeletion(context, body.password),
+});
+
+export const recordDeletionRequestRoute = defineRoute({
+  operationId: 'recordDeletionRequest',
+  method: 'post',
+  path: '/deletion-requests',
+  minimumRole: 'admin',
+  body: z.object({ memberId: z.uuid() }),
+  handler: (context, { body }) => recordDeletionRequest(context, body.memberId),
 });
 
 export const listDeletionRequestsRoute = defineRoute({

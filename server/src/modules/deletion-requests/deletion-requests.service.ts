@@ -1,12 +1,13 @@
 import { type Context, type MemberActor, type RequestContext, runAfterCommit } from '../../infrastructure/context.ts';
 import { runInNewTransaction } from '../../infrastructure/database/new-transaction.ts';
-import { requireRecord } from '../../infrastructure/http/api-error.ts';
+import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import { getMemberRoom } from '../../infrastructure/realtime/rooms.ts';
 import { verifyOwnPassword } from '../account/password.service.ts';
 import { deleteMemberSessions } from '../auth/sessions.repository.ts';
 import { selectCurrentCompany } from '../companies/companies.repository.ts';
 import { enqueueMail } from '../mail/mail.service.ts';
 import { eraseMember } from '../member-erasure/member-erasure.service.ts';
+import { findUnerasedMember } from '../members/members.repository.ts';
 import { DELETION_COMPLETED_MAILS, DELETION_REQUESTED_MAILS } from './deletion-requests.mail.ts';
 import {
   findDeletionRequest,
@@ -23,7 +24,7 @@ export async function getOwnDeletionState(context: RequestContext): Promise<OwnD
 }
 
 /** Does nothing when the member's request is already pending. */
-export async function createDeletionRequest(context: Context, member: MemberActor): Promise<void> {
+export async function createDeletionRequest(context: Context, member: Pick<MemberActor, 'id' | 'name'>): Promise<void> {
   if (!(await insertDeletionRequest(context, member.id))) return;
 
   const details = {
@@ -45,6 +46,13 @@ export async function requestOwnDeletion(context: RequestContext, password: stri
     await deleteMemberSessions(transactionContext, actor.id);
     runAfterCommit(transactionContext, () => socketServer.in(getMemberRoom(actor.id)).disconnectSockets());
   });
+}
+
+/** A disabled member cannot sign in, so an admin records the request for them. */
+export async function recordDeletionRequest(context: Context, memberId: string): Promise<void> {
+  const member = requireRecord(await findUnerasedMember(context, memberId), 'Member');
+  if (member.status !== 'disabled') throw new ApiError('forbidden', 'An active member makes their own request.');
+  await createDeletionRequest(context, member);
 }
 
 async function eraseMemberWithConfirmation(context: Context, memberId: string): Promise<void> {

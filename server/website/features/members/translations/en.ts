@@ -45,4 +45,11 @@ export const en = {
       'They’ll be signed out on every device. Their messages and records stay, and you can enable them again.',
   },
   enable: { action: 'Enable', success: '{{name}} can sign in again' },
+  deletion: {
+    action: 'Request data deletion',
+    title: 'Has {{name}} asked for their data to be deleted?',
+    description: 'They can’t sign in, so you record the request for them. Nothing is deleted until an admin completes it.',
+    confirm: 'Record request',
+    success: 'The request is waiting under Deletion requests',
+  },
 };

@@ -48,4 +48,11 @@ export const es: TranslationOf<typeof en> = {
       'Se cerrará su sesión en todos los dispositivos. Sus mensajes y registros se conservan, y puedes reactivar su cuenta.',
   },
   enable: { action: 'Activar', success: '{{name}} ya puede iniciar sesión' },
+  deletion: {
+    action: 'Solicitar eliminar sus datos',
+    title: '¿Ha pedido {{name}} que se eliminen sus datos?',
+    description: 'No puede iniciar sesión, así que registras la solicitud en su nombre. No se elimina nada hasta que un administrador la complete.',
+    confirm: 'Registrar solicitud',
+    success: 'La solicitud está pendiente en Eliminación de datos',
+  },
 };
