@@ -7,6 +7,7 @@ import { markChatThreadRead, openDirectThread } from '../../src/modules/chat/cha
 import { uploadSampleFile } from './chat-files.ts';
 import { SAMPLE_CHAT_THREADS, type SampleChatMessage, type SampleChatThread } from './chat.data.ts';
 import { runAsMemberAt, type Seed } from './seed-context.ts';
+import { seedSamples } from './seed-samples.ts';
 
 function startThread(seed: Seed, { name, members, messages }: SampleChatThread): Promise<{ id: string }> {
   const [creatorKey, ...otherKeys] = members;
@@ -59,5 +60,5 @@ async function seedThread(seed: Seed, sample: SampleChatThread): Promise<void> {
 }
 
 export async function seedChat(seed: Seed): Promise<void> {
-  await Promise.all(SAMPLE_CHAT_THREADS.map((sample) => seedThread(seed, sample)));
+  await seedSamples(SAMPLE_CHAT_THREADS, (sample) => seedThread(seed, sample));
 }

@@ -10,6 +10,7 @@ import type { ConversationRow } from '../../src/modules/conversations/conversati
 import { getConversationRow } from '../../src/modules/conversations/conversations.service.ts';
 import { SAMPLE_CONTACTS, SAMPLE_FIELDS, type SampleContact } from './contacts.data.ts';
 import { runAsMemberAt, type Seed } from './seed-context.ts';
+import { seedSamples } from './seed-samples.ts';
 import { seedTag } from './tags.seed.ts';
 
 const NEW_CONTACT_AGE_DAYS = 12;
@@ -76,14 +77,12 @@ async function seedTypedEmail(seed: Seed): Promise<void> {
 
 export async function seedContacts(seed: Seed): Promise<void> {
   const fields = await runAsManager(seed, seedFields);
-  await Promise.all(
-    SAMPLE_CONTACTS.map((sample) =>
+  await seedSamples(SAMPLE_CONTACTS, (sample) =>
       seedContact(
         seed,
         sample,
         Object.fromEntries(fields.map(({ id, name }) => [id, sample.fieldValues?.[name] ?? null])),
       ),
-    ),
   );
   await seedTypedEmail(seed);
 }

@@ -16,6 +16,7 @@ import { OPEN_CONVERSATIONS } from './open-conversations.data.ts';
 import type { SampleAuthor, SampleConversation } from './sample-conversation.ts';
 import { SECOND_COMPANY_CONVERSATIONS } from './second-company-conversations.data.ts';
 import { runAsMemberAt, runAsSystemAt, type Seed } from './seed-context.ts';
+import { seedSamples } from './seed-samples.ts';
 
 const MESSAGE_INTERVAL_MINUTES = 4;
 
@@ -111,10 +112,8 @@ export async function seedConversations(seed: Seed): Promise<void> {
   const samples = [LONG_CONVERSATION, ...FEATURED_CONVERSATIONS, ...OPEN_CONVERSATIONS, ...CLOSED_CONVERSATIONS];
   // Priya has a separate member record in the second company.
   const secondCompanySeed = { ...seed, members: { ...seed.members, priya: seed.secondCompany.admin } };
-  await Promise.all([
-    ...samples.map((sample) => seedConversation(seed, seed.webchatChannel, sample)),
-    ...SECOND_COMPANY_CONVERSATIONS.map((sample) =>
-      seedConversation(secondCompanySeed, seed.secondCompany.webchatChannel, sample),
-    ),
-  ]);
+  await seedSamples(samples, (sample) => seedConversation(seed, seed.webchatChannel, sample));
+  await seedSamples(SECOND_COMPANY_CONVERSATIONS, (sample) =>
+    seedConversation(secondCompanySeed, seed.secondCompany.webchatChannel, sample),
+  );
 }

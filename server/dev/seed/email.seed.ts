@@ -10,7 +10,7 @@ import { sendReply } from '../../src/modules/messages/replies.service.ts';
 import { sendCustomerEmail } from '../email/customer-email.ts';
 import { getSmtpSink, SAMPLE_MAILBOX_ADDRESS, SINK_HOST } from '../email/smtp-sink.ts';
 import { EMAIL_SUBJECTS, THREAD_CUSTOMER, THREAD_EMAILS } from './email.data.ts';
-import { runAsMemberAt, runAsSystemAt, type Seed } from './seed-context.ts';
+import { freezeClock, runAsMemberAt, runAsSystemAt, type Seed } from './seed-context.ts';
 
 const THREAD_AGE_MINUTES = 240;
 const EMAIL_INTERVAL_MINUTES = 11;
@@ -84,7 +84,7 @@ async function seedThread(seed: Seed, channel: ChannelRow): Promise<void> {
     if (typeof email === 'string') {
       await seedSentReply(seed, conversationId, email, sentAt);
     } else {
-      const runtime = { ...seed.runtime, clock: { now: () => sentAt } };
+      const runtime = freezeClock(seed.runtime, sentAt);
       conversationId = (await sendCustomerEmail(runtime, channel, email)).conversationId ?? conversationId;
     }
   }

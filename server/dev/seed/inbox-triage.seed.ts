@@ -4,6 +4,7 @@ import { getConversationRow } from '../../src/modules/conversations/conversation
 import { runFollowUpTimer } from '../../src/modules/conversations/follow-up-timer.service.ts';
 import type { MemberKey } from './members.data.ts';
 import { runAsMemberAt, runAsSystemAt, type Seed } from './seed-context.ts';
+import { seedSamples } from './seed-samples.ts';
 import { seedTag } from './tags.seed.ts';
 
 interface SampleTriage {
@@ -47,5 +48,5 @@ async function seedSample(seed: Seed, sample: SampleTriage): Promise<void> {
 }
 
 export async function seedInboxTriage(seed: Seed): Promise<void> {
-  await Promise.all(SAMPLES.map((sample) => seedSample(seed, sample)));
+  await seedSamples(SAMPLES, (sample) => seedSample(seed, sample));
 }

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns';
-import { createReadContext, type MemberScope } from '../../src/infrastructure/context.ts';
+import { createReadContext } from '../../src/infrastructure/context.ts';
 import { createInvitations } from '../../src/modules/invitations/invitations.service.ts';
-import type { Seed } from './seed-context.ts';
+import { createMemberScope, freezeClock, type Seed } from './seed-context.ts';
 
 const SAMPLE_INVITATIONS = [
   { key: 'rosa', name: 'Rosa Costa', role: 'member', teamName: 'Delivery', ageDays: 2 },
@@ -10,12 +10,9 @@ const SAMPLE_INVITATIONS = [
 
 /** Creates one open and one expired invitation. */
 export async function seedInvitations({ runtime, members: { elena }, teams }: Seed): Promise<void> {
-  const { id, companyId, userId } = elena;
-  const scope: MemberScope = { companyId, userId, sessionId: id, actor: { ...elena, type: 'member' } };
-
   for (const { key, name, role, teamName, ageDays } of SAMPLE_INVITATIONS) {
     const sentAt = subDays(runtime.clock.now(), ageDays);
-    const context = createReadContext({ ...runtime, clock: { now: () => sentAt } }, scope);
+    const context = createReadContext(freezeClock(runtime, sentAt), createMemberScope(elena));
     const invitees = [{ name, email: elena.email.replace('elena', key) }];
     await createInvitations(context, { invitees, role, teamIds: [teams[teamName].id], language: 'en' });
   }

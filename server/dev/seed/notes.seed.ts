@@ -4,6 +4,7 @@ import { getConversationRow } from '../../src/modules/conversations/conversation
 import { createNote, updateNote } from '../../src/modules/notes/notes.service.ts';
 import type { MemberKey } from './members.data.ts';
 import { runAsMemberAt, type Seed } from './seed-context.ts';
+import { seedSamples } from './seed-samples.ts';
 
 interface SampleNote {
   contactName: string;
@@ -71,5 +72,5 @@ async function seedNote(seed: Seed, { contactName, author, age, body, isPinned }
 }
 
 export async function seedNotes(seed: Seed): Promise<void> {
-  await Promise.all(SAMPLE_NOTES.map((sample) => seedNote(seed, sample)));
+  await seedSamples(SAMPLE_NOTES, (sample) => seedNote(seed, sample));
 }

@@ -22,19 +22,22 @@ export interface Seed {
   conversationIds: Map<string, string>;
 }
 
-function freezeClock(runtime: Runtime, time: Date): Runtime {
+export function freezeClock(runtime: Runtime, time: Date): Runtime {
   return { ...runtime, clock: { now: () => time } };
+}
+
+export function createMemberScope({ id, name, role, companyId, userId }: SeedMember): MemberScope {
+  return { companyId, userId, sessionId: id, actor: { type: 'member', id, name, role } };
 }
 
 /** Calls services as if `member` had done so at `time`. */
 export function runAsMemberAt<TResult>(
   { runtime }: Seed,
-  { id, name, role, companyId, userId }: SeedMember,
+  member: SeedMember,
   time: Date,
   operation: (context: RequestContext) => Promise<TResult>,
 ): Promise<TResult> {
-  const scope: MemberScope = { companyId, userId, sessionId: id, actor: { type: 'member', id, name, role } };
-  return runInTransaction(freezeClock(runtime, time), scope, operation);
+  return runInTransaction(freezeClock(runtime, time), createMemberScope(member), operation);
 }
 
 export function runAsSystemAt<TResult>(

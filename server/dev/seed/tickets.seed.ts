@@ -14,6 +14,7 @@ import { rateTicket } from '../../src/modules/tickets/ticket-outcome.service.ts'
 import { setTicketStatus } from '../../src/modules/tickets/ticket-status.service.ts';
 import { getTicketForUpdate } from '../../src/modules/tickets/tickets.service.ts';
 import { runAsMemberAt, runAsSystemAt, type Seed } from './seed-context.ts';
+import { seedSamples } from './seed-samples.ts';
 import { SAMPLE_TICKETS, type SampleTicket, type SampleTicketStep } from './tickets.data.ts';
 
 type SeedCategories = Record<SampleTicket['category'], TicketCategory>;
@@ -86,7 +87,7 @@ export async function seedTickets(seed: Seed): Promise<void> {
     await updateSlaPolicies(context, SAMPLE_POLICIES);
     return replaceCategories(seed, context);
   });
-  await Promise.all(SAMPLE_TICKETS.map((sample) => seedTicket(seed, categories, sample)));
+  await seedSamples(SAMPLE_TICKETS, (sample) => seedTicket(seed, categories, sample));
 
   const lastNumber = Math.max(...SAMPLE_TICKETS.map(({ number }) => number));
   await runAsSystemAt(seed, seed.company.id, now, (context) => setLastTicketNumber(context, lastNumber));
