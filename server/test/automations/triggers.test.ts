@@ -7,6 +7,7 @@ import { createTestContact } from '../factories/contact.factory.ts';
 import { createTestConversation, sendTestReply } from '../factories/conversation.factory.ts';
 import { completeTestLessons, createAssignedCourse } from '../factories/course.factory.ts';
 import { acceptTestInvitation, createTestInvitation } from '../factories/invitation.factory.ts';
+import { listNotifications } from '../factories/notification.factory.ts';
 import { createTestTag } from '../factories/tag.factory.ts';
 import { createTestTicket, postTestComment } from '../factories/ticket.factory.ts';
 import { createTestWhatsappChannel, listOpenConversations } from '../factories/whatsapp.factory.ts';
@@ -231,6 +232,16 @@ describe('timers', () => {
     expect(await listRunsAfter(company, { minutes: 1 })).toHaveLength(1);
   });
 
+  it('follows a duration that was made shorter', async () => {
+    const { company, automation } = await createWaitingScenario();
+    const trigger = buildStep('conversation.no_agent_reply', { minutes: 15 });
+
+    await company.manager.client.put(automation.path, buildRule({ trigger }));
+
+    expect(await listRunsAfter(company, { minutes: 4 })).toEqual([]);
+    expect(await listRunsAfter(company, { minutes: 1 })).toHaveLength(1);
+  });
+
   it('restarts the wait for a customer when a person reopens the conversation', async () => {
     const company = await createTestCompany();
     await createNotifyingAutomation(company, 'conversation.no_customer_reply', { minutes: 30 });
@@ -284,4 +295,17 @@ describe('schedules', () => {
 
     expect(await listRunsAfter(company, { days: 1 })).toEqual([]);
   });
+
+it('notifies managers', async () => {
+  const company = await createTestCompany();
+  await createTestAutomation(company, {
+    name: 'Lock up',
+    trigger: buildStep('schedule.daily', { minuteOfDay: 18 * 60 }),
+    actions: [buildStep('company.notify', { recipients: ['managers'] })],
+  });
+
+  await listRunsAfter(company, { hours: 9 });
+
+  expect(await listNotifications(company.manager, 'automation_reminder')).toMatchObject([{ subject: 'Lock up' }]);
+});
 });

@@ -1,11 +1,6 @@
 import type { Updateable } from 'kysely';
 import type { RequestContext, UnscopedContext } from '../../infrastructure/context.ts';
 import type { Users } from '../../infrastructure/database/schema.generated.ts';
-import type { UserRow } from '../auth/users.repository.ts';
-
-export function selectOwnUser(context: RequestContext): Promise<UserRow> {
-  return context.database.selectFrom('users').selectAll().where('id', '=', context.userId).executeTakeFirstOrThrow();
-}
 
 export async function updateOwnUser(context: RequestContext, values: Updateable<Users>): Promise<void> {
   await context.database.updateTable('users').set(values).where('id', '=', context.userId).execute();

@@ -1,15 +1,14 @@
 import type { RequestContext } from '../../infrastructure/context.ts';
-import type { UserRow } from '../auth/users.repository.ts';
+import { selectUser, type UserRow } from '../auth/users.repository.ts';
 import { verifyCredentials } from '../auth/users.service.ts';
 import { enqueueMail } from '../mail/mail.service.ts';
 import { replacePassword } from '../passwords/passwords.service.ts';
-import { selectOwnUser } from './account.repository.ts';
 import type { PasswordChange } from './account.schemas.ts';
 import { PASSWORD_CHANGED_MAILS } from './password-changed.mail.ts';
 
 /** Throws `invalid_credentials`, and counts against the sign-in limit. Call it outside a transaction: it is slow. */
 export async function verifyOwnPassword(context: RequestContext, password: string): Promise<UserRow> {
-  const { email } = await selectOwnUser(context);
+  const { email } = await selectUser(context, context.userId);
   return verifyCredentials(context, { email, password });
 }
 

@@ -2,6 +2,7 @@ import { startOfMinute } from 'date-fns';
 import { type Insertable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import type { QueryContext } from '../../infrastructure/database/prepared-query.ts';
+import { updateRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { AttendanceCorrections, DB } from '../../infrastructure/database/schema.generated.ts';
 import type { Correction } from './corrections.schemas.ts';
 
@@ -38,12 +39,7 @@ export async function updateCorrectionRow(
   correctionId: string,
   values: Updateable<AttendanceCorrections>,
 ): Promise<void> {
-  await context.database
-    .updateTable('attendanceCorrections')
-    .set(values)
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', correctionId)
-    .execute();
+  await updateRowById(context, 'attendanceCorrections', correctionId, values);
 }
 
 /**

@@ -5,10 +5,10 @@ import { findCorrection } from '../attendance-corrections/corrections.repository
 import type { Correction } from '../attendance-corrections/corrections.schemas.ts';
 import { findSession } from '../attendance/sessions.repository.ts';
 import { type CompanyRow, selectCurrentCompany } from '../companies/companies.repository.ts';
+import { selectManagerIds } from '../members/members.repository.ts';
 import type { NotificationType } from '../notifications/notification-types.ts';
 import { deleteNotifications, notifyMembers } from '../notifications/notifications.service.ts';
 import { lockMember } from '../shifts/member-lock.repository.ts';
-import { selectManagerIds } from '../ticket-notifications/ticket-notifications.repository.ts';
 
 /** "Thu 14 Jan, 08:00–16:00 (+4)" */
 function formatShiftPreview(company: CompanyRow, data: DomainEventData['member.shifts_changed']): string {

@@ -1,6 +1,7 @@
 import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
+import { updateRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { AttendanceSessions, DB } from '../../infrastructure/database/schema.generated.ts';
 import type { AttendanceSession } from './attendance.schemas.ts';
 
@@ -79,12 +80,7 @@ export async function updateSessionRow(
   sessionId: string,
   values: Updateable<AttendanceSessions>,
 ): Promise<void> {
-  await context.database
-    .updateTable('attendanceSessions')
-    .set(values)
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', sessionId)
-    .execute();
+  await updateRowById(context, 'attendanceSessions', sessionId, values);
 }
 
 /** A condition on a query of `members`. A member whose check-out is missing is not checked in. */

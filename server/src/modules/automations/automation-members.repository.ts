@@ -1,5 +1,4 @@
 import type { Context } from '../../infrastructure/context.ts';
-import { hasRole } from '../members/members.policy.ts';
 import type { Member } from '../members/members.schemas.ts';
 
 export type MemberSummary = Pick<Member, 'id' | 'name' | 'role' | 'status'>;
@@ -11,9 +10,4 @@ export function selectMemberSummaries(context: Context): Promise<MemberSummary[]
     .where('companyId', '=', context.companyId)
     .orderBy('name')
     .execute();
-}
-
-export async function selectManagerIds(context: Context): Promise<string[]> {
-  const members = await selectMemberSummaries(context);
-  return members.filter((member) => member.status === 'active' && hasRole(member, 'manager')).map(({ id }) => id);
 }

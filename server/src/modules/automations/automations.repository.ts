@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns';
 import { type Insertable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { deleteRowById, updateRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { Automations, DB } from '../../infrastructure/database/schema.generated.ts';
 import type { Automation, NewAutomation, Rule } from './automations.schemas.ts';
 
@@ -91,12 +92,7 @@ export async function updateAutomationRow(
   automationId: string,
   columns: Updateable<Automations>,
 ): Promise<void> {
-  await context.database
-    .updateTable('automations')
-    .set(columns)
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', automationId)
-    .execute();
+  await updateRowById(context, 'automations', automationId, columns);
 }
 
 /** `automationIds` must list all of the company's automations. */
@@ -109,9 +105,5 @@ export async function updateSortIndexes(context: Context, automationIds: string[
 }
 
 export async function deleteAutomationRow(context: Context, automationId: string): Promise<void> {
-  await context.database
-    .deleteFrom('automations')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', automationId)
-    .execute();
+  await deleteRowById(context, 'automations', automationId);
 }

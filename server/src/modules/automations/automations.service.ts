@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../infrastructure/context.ts';
+import { getCountryLanguage } from '../../infrastructure/country-locale.ts';
 import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock.repository.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import { selectCurrentCompany } from '../companies/companies.repository.ts';
@@ -27,6 +28,7 @@ import { getDefinition } from './definitions/registry.ts';
 import { buildTemplateRule } from './definitions/template.ts';
 import { createEvaluator } from './engine/evaluator.ts';
 import { scheduleNextRun } from './engine/schedule.service.ts';
+import { applyDurationChange } from './engine/timer.service.ts';
 import { listRuleProblems } from './rule-problems.service.ts';
 import { assertValidRule } from './rule-validation.service.ts';
 
@@ -83,6 +85,7 @@ export async function replaceRule(context: Context, id: string, rule: Rule): Pro
   const enabledAt = automation.enabledAt && hasNewTrigger ? context.clock.now() : automation.enabledAt;
   await updateAutomationRow(context, id, { ...buildRuleColumns(rule, getEventTypes(context, rule)), enabledAt });
   await scheduleNextRun(context, { ...rule, id, enabledAt });
+  if (enabledAt && !hasNewTrigger) await applyDurationChange(context, automation.trigger, rule.trigger);
   emitAutomationChanged(context, id);
   return getAutomation(context, id);
 }
@@ -121,7 +124,7 @@ export async function installDefaultAutomations(context: Context): Promise<void>
   if ((await selectAutomationIds(context)).length > 0) return;
 
   const { country } = await selectCurrentCompany(context);
-  const language = new Intl.Locale('und', { region: country }).maximize().language === 'es' ? 'es' : 'en';
+  const language = getCountryLanguage(country) === 'es' ? 'es' : 'en';
   for (const template of context.automationRegistry.templates.filter(({ isPreinstalled }) => isPreinstalled)) {
     const rule = buildTemplateRule(template, language);
     const id = randomUUID();

@@ -2,6 +2,7 @@ import { sql, type Updateable } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
 import { buildAnyId } from '../../infrastructure/database/any-id.repository.ts';
 import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
+import { deleteRowById, updateRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { CalendarEvents } from '../../infrastructure/database/schema.generated.ts';
 import type { CalendarEvent } from './calendar.schemas.ts';
 
@@ -40,20 +41,11 @@ export async function insertEventRow(context: RequestContext, event: CalendarEve
 }
 
 export async function updateEventRow(context: Context, event: CalendarEvent): Promise<void> {
-  await context.database
-    .updateTable('calendarEvents')
-    .set(getEditableValues(event))
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', event.id)
-    .execute();
+  await updateRowById(context, 'calendarEvents', event.id, getEditableValues(event));
 }
 
 export async function deleteEventRow(context: Context, eventId: string): Promise<void> {
-  await context.database
-    .deleteFrom('calendarEvents')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', eventId)
-    .execute();
+  await deleteRowById(context, 'calendarEvents', eventId);
 }
 
 const membersInsert = new PreparedQuery(

@@ -1,13 +1,9 @@
 import { type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
+import { deleteRowById, updateRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { CannedResponses, DB } from '../../infrastructure/database/schema.generated.ts';
-import {
-  createPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  textCursorSchema,
-} from '../../infrastructure/http/pagination.ts';
+import { selectTextOrderedPage } from '../../infrastructure/database/text-ordered-page.repository.ts';
+import type { Page, PageQuery } from '../../infrastructure/http/pagination.ts';
 import { hasRole } from '../members/members.policy.ts';
 import type { CannedResponse, CannedResponseInput, NewCannedResponse } from './canned-responses.schemas.ts';
 
@@ -36,16 +32,8 @@ export function findCannedResponseByShortcut(
     .executeTakeFirst();
 }
 
-export async function selectCannedResponsePage(
-  context: RequestContext,
-  { cursor, limit }: PageQuery,
-): Promise<Page<CannedResponse>> {
-  let query = buildVisibleResponseQuery(context).orderBy('shortcut').orderBy('id');
-  if (cursor) {
-    const [shortcut, id] = decodeCursor(cursor, textCursorSchema);
-    query = query.where(sql<boolean>`(shortcut, id) > (${shortcut}, ${id})`);
-  }
-  return createPage(await query.limit(limit + 1).execute(), limit, ({ shortcut, id }) => [shortcut, id]);
+export function selectCannedResponsePage(context: RequestContext, query: PageQuery): Promise<Page<CannedResponse>> {
+  return selectTextOrderedPage(buildVisibleResponseQuery(context), 'shortcut', query);
 }
 
 export async function insertCannedResponse(context: RequestContext, values: NewCannedResponse): Promise<void> {
@@ -60,18 +48,9 @@ export async function updateCannedResponseRow(
   id: string,
   values: Updateable<CannedResponses>,
 ): Promise<void> {
-  await context.database
-    .updateTable('cannedResponses')
-    .set(values)
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', id)
-    .execute();
+  await updateRowById(context, 'cannedResponses', id, values);
 }
 
 export async function deleteCannedResponseRow(context: RequestContext, id: string): Promise<void> {
-  await context.database
-    .deleteFrom('cannedResponses')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', id)
-    .execute();
+  await deleteRowById(context, 'cannedResponses', id);
 }

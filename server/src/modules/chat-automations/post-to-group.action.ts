@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
 import type { Params } from '../automations/automations.schemas.ts';
-import { defineAction, DONE, skipAction } from '../automations/definitions/action.ts';
+import { defineAction, DONE } from '../automations/definitions/action.ts';
 import { createChoiceField, createMessageField } from '../automations/definitions/field.ts';
 import type { OptionSource, SourceOption } from '../automations/definitions/registry.ts';
 import { updateChatMessageRow } from '../chat/chat-messages.repository.ts';
@@ -48,10 +48,7 @@ export const postToGroupAction = defineAction({
   },
   assertCanConfigure: assertGroupMembership,
   execute: async (context, { subject: { id: subjectId, contactId = null }, params }) => {
-    const body = params.body.trim();
-    if (body === '') return skipAction({ en: 'The message was empty', es: 'El mensaje estaba vacío' });
-
-    const message = await postChatMessage(context, params.threadId, { id: randomUUID(), body });
+    const message = await postChatMessage(context, params.threadId, { id: randomUUID(), body: params.body });
     await updateChatMessageRow(context, message.id, { subjectId, contactId });
     return DONE;
   },

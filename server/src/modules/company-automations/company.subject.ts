@@ -4,7 +4,7 @@ import type { SubjectDefinition } from '../automations/definitions/subject.ts';
 import { defineVariable } from '../automations/definitions/variable.ts';
 import { isOpenAt } from '../business-hours/business-time.ts';
 import { selectCurrentCompany } from '../companies/companies.repository.ts';
-import { getWeekday, WEEKDAY_LABELS } from './weekdays.ts';
+import { getIsoWeekday, WEEKDAY_LABELS } from './weekdays.ts';
 
 /** The subject of schedule triggers. The evaluator adds the company's record to every subject. */
 export const companySubject: SubjectDefinition = {
@@ -47,7 +47,7 @@ export const companyConditions = [
     label: { en: 'Weekday', es: 'Día de la semana' },
     summary: { en: 'the day', es: 'el día' },
     valueType: createChoiceType({ labels: WEEKDAY_LABELS }),
-    getValue: ({ businessHours, now }) => getWeekday(now, businessHours.timeZone),
+    getValue: ({ businessHours, now }) => getIsoWeekday(now, businessHours.timeZone),
   }),
 ];
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { createMultipleChoiceField, type Field } from '../automations/definitions/field.ts';
 import type { TemplateDefinition } from '../automations/definitions/template.ts';
 import { defineScheduleTrigger } from '../automations/definitions/trigger.ts';
-import { getWeekday, WEEKDAY_LABELS } from './weekdays.ts';
+import { getIsoWeekday, WEEKDAY_LABELS } from './weekdays.ts';
 
 const DEFAULT_MINUTE_OF_DAY = 9 * minutesInHour;
 
@@ -29,7 +29,7 @@ function getNextTime(
   // `weekdays` is never empty, so the loop ends within eight days.
   for (let day = start.getDate(); ; day += 1) {
     const time = new Date(new TZDate(start.getFullYear(), start.getMonth(), day, hours, minutes, timeZone).getTime());
-    if (time > after && weekdays.includes(getWeekday(time, timeZone))) return time;
+    if (time > after && weekdays.includes(getIsoWeekday(time, timeZone))) return time;
   }
 }
 

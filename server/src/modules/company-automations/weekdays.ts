@@ -13,6 +13,6 @@ export const WEEKDAY_LABELS: Record<string, LocalizedText> = {
   7: { en: 'Sunday', es: 'domingo' },
 };
 
-export function getWeekday(time: Date, timeZone: string): string {
+export function getIsoWeekday(time: Date, timeZone: string): string {
   return String(getISODay(time, { in: tz(timeZone) }));
 }

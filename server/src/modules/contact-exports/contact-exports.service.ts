@@ -1,5 +1,3 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
 import type { Context } from '../../infrastructure/context.ts';
 import { getDecimalSeparator } from '../../infrastructure/csv.ts';
 import { selectCurrentCompany } from '../companies/companies.repository.ts';
@@ -7,6 +5,7 @@ import { selectContactFields } from '../contact-fields/contact-fields.repository
 import { selectAllTags, selectEligibleOwners } from '../contact-imports/contact-lookup.repository.ts';
 import { storeExportFile } from '../files/export-files.service.ts';
 import type { Attachment } from '../files/files.schemas.ts';
+import { getLocalDate } from '../shifts/company-days.ts';
 import { formatContactLines, formatHeaderLine } from './contact-csv.ts';
 import { EXPORT_HOLDER_TYPE, selectContactsAfter, selectMaxAddressCounts } from './contact-exports.repository.ts';
 
@@ -31,6 +30,6 @@ async function* generateCsv(context: Context, country: string): AsyncGenerator<B
 
 export async function exportContacts(context: Context): Promise<Attachment> {
   const { country, timeZone } = await selectCurrentCompany(context);
-  const name = `contacts-${format(context.clock.now(), 'yyyy-MM-dd', { in: tz(timeZone) })}.csv`;
+  const name = `contacts-${getLocalDate(timeZone, context.clock.now())}.csv`;
   return storeExportFile(context, { holderType: EXPORT_HOLDER_TYPE, name }, generateCsv(context, country));
 }

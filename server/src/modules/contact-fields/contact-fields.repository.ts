@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { deleteRowById, updateRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { ContactField } from './contact-fields.schemas.ts';
 
 export function selectContactFields(context: Context): Promise<ContactField[]> {
@@ -19,20 +20,11 @@ export async function insertContactField(context: Context, field: ContactField):
 }
 
 export async function updateContactFieldRow(context: Context, { id, name, choices }: ContactField): Promise<void> {
-  await context.database
-    .updateTable('contactFields')
-    .set({ name, choices })
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', id)
-    .execute();
+  await updateRowById(context, 'contactFields', id, { name, choices });
 }
 
 export async function deleteContactFieldWithValues(context: Context, fieldId: string): Promise<void> {
-  await context.database
-    .deleteFrom('contactFields')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', fieldId)
-    .execute();
+  await deleteRowById(context, 'contactFields', fieldId);
   await context.database
     .updateTable('contacts')
     .set({ customFields: sql`custom_fields - ${fieldId}::text` })

@@ -1,6 +1,7 @@
 import { subHours } from 'date-fns';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { deleteRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { MergeSnapshot } from './merge-values.ts';
 
 const UNDO_WINDOW_HOURS = 30 * 24;
@@ -72,9 +73,5 @@ export async function moveIdentitiesWithConversations(
 }
 
 export async function deleteMerge(context: Context, mergeId: string): Promise<void> {
-  await context.database
-    .deleteFrom('contactMerges')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', mergeId)
-    .execute();
+  await deleteRowById(context, 'contactMerges', mergeId);
 }

@@ -1,6 +1,7 @@
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
 import type { MemberQueryContext } from '../../infrastructure/database/prepared-query.ts';
+import { deleteRowById, updateRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { hasRole } from '../members/members.policy.ts';
 import { type Directory, MAX_COUNTED_DOCUMENTS, type NewDirectory } from './directories.schemas.ts';
@@ -65,12 +66,7 @@ export async function insertDirectory(context: RequestContext, values: NewDirect
 }
 
 export async function updateDirectoryRow(context: RequestContext, { id, ...values }: NewDirectory): Promise<void> {
-  await context.database
-    .updateTable('documentDirectories')
-    .set(values)
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', id)
-    .execute();
+  await updateRowById(context, 'documentDirectories', id, values);
 }
 
 /** Recomputes `path_ids` and `path_names` of the directory and its descendants. Returns their greatest depth. */
@@ -94,9 +90,5 @@ export async function updateSubtreePaths(context: RequestContext, directoryId: s
 }
 
 export async function deleteDirectoryRow(context: RequestContext, directoryId: string): Promise<void> {
-  await context.database
-    .deleteFrom('documentDirectories')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', directoryId)
-    .execute();
+  await deleteRowById(context, 'documentDirectories', directoryId);
 }

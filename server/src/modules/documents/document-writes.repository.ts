@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
+import { deleteRowById, updateRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { Document } from './documents.schemas.ts';
 
 export type DocumentValues = Pick<
@@ -45,12 +46,7 @@ export async function insertDocument(context: RequestContext, values: DocumentVa
 }
 
 export async function updateDocumentRow(context: RequestContext, { id, ...values }: DocumentValues): Promise<void> {
-  await context.database
-    .updateTable('documents')
-    .set(values)
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', id)
-    .execute();
+  await updateRowById(context, 'documents', id, values);
 }
 
 /** A download is saved under the file's name, so it follows the document's. */
@@ -64,9 +60,5 @@ export async function updateFileName(context: RequestContext, { storageKey, name
 }
 
 export async function deleteDocumentRow(context: RequestContext, documentId: string): Promise<void> {
-  await context.database
-    .deleteFrom('documents')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', documentId)
-    .execute();
+  await deleteRowById(context, 'documents', documentId);
 }

@@ -1,5 +1,6 @@
 import { type Insertable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context, UnscopedContext } from '../../infrastructure/context.ts';
+import { deleteRowById, updateRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { DB, Invitations } from '../../infrastructure/database/schema.generated.ts';
 import {
   createPage,
@@ -84,18 +85,9 @@ export async function upsertInvitation(
 }
 
 export async function markInvitationAccepted(context: Context, invitationId: string, memberId: string): Promise<void> {
-  await context.database
-    .updateTable('invitations')
-    .set({ memberId, acceptedAt: context.clock.now() })
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', invitationId)
-    .execute();
+  await updateRowById(context, 'invitations', invitationId, { memberId, acceptedAt: context.clock.now() });
 }
 
 export async function deleteInvitation(context: Context, invitationId: string): Promise<void> {
-  await context.database
-    .deleteFrom('invitations')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', invitationId)
-    .execute();
+  await deleteRowById(context, 'invitations', invitationId);
 }

@@ -1,14 +1,10 @@
 import { type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import { type Context, getActorMemberId } from '../../infrastructure/context.ts';
 import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
+import { deleteRowById, updateRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { Courses, DB } from '../../infrastructure/database/schema.generated.ts';
-import {
-  createPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  textCursorSchema,
-} from '../../infrastructure/http/pagination.ts';
+import { selectTextOrderedPage } from '../../infrastructure/database/text-ordered-page.repository.ts';
+import type { Page, PageQuery } from '../../infrastructure/http/pagination.ts';
 import type { CourseSummary, NewCourse } from './courses.schemas.ts';
 import { buildEnrollmentCounts } from './enrollment-view.repository.ts';
 
@@ -43,13 +39,8 @@ export function findCourseSummary(context: Context, id: string): Promise<CourseS
   return buildSummaryQuery(context).where('id', '=', id).executeTakeFirst();
 }
 
-export async function selectCoursePage(context: Context, { cursor, limit }: PageQuery): Promise<Page<CourseSummary>> {
-  let query = buildSummaryQuery(context).orderBy('title').orderBy('id');
-  if (cursor) {
-    const [title, id] = decodeCursor(cursor, textCursorSchema);
-    query = query.where(sql<boolean>`(title, id) > (${title}, ${id})`);
-  }
-  return createPage(await query.limit(limit + 1).execute(), limit, ({ title, id }) => [title, id]);
+export function selectCoursePage(context: Context, query: PageQuery): Promise<Page<CourseSummary>> {
+  return selectTextOrderedPage(buildSummaryQuery(context), 'title', query);
 }
 
 export function selectCourseTitles(context: Context): Promise<{ id: string; title: string }[]> {
@@ -67,18 +58,9 @@ export async function insertCourse(context: Context, values: NewCourse): Promise
 }
 
 export async function updateCourseRow(context: Context, id: string, values: Updateable<Courses>): Promise<void> {
-  await context.database
-    .updateTable('courses')
-    .set(values)
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', id)
-    .execute();
+  await updateRowById(context, 'courses', id, values);
 }
 
 export async function deleteCourseRow(context: Context, id: string): Promise<void> {
-  await context.database
-    .deleteFrom('courses')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', id)
-    .execute();
+  await deleteRowById(context, 'courses', id);
 }

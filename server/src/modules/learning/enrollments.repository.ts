@@ -1,6 +1,7 @@
 import { type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
+import { deleteRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { DB, Enrollments } from '../../infrastructure/database/schema.generated.ts';
 
 export type EnrollmentRow = Selectable<Enrollments>;
@@ -69,9 +70,5 @@ export function updateProgressRows(context: Context, enrollments: EnrollmentRow[
 }
 
 export async function deleteEnrollmentRow(context: Context, id: string): Promise<void> {
-  await context.database
-    .deleteFrom('enrollments')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', id)
-    .execute();
+  await deleteRowById(context, 'enrollments', id);
 }

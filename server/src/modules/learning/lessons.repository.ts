@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
+import { deleteRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { LessonReference, LessonSource, LessonSummary } from './lessons.schemas.ts';
 
 const summariesQuery = new PreparedQuery((context, { courseId }: Placeholders<{ courseId: string }>) =>
@@ -42,18 +43,13 @@ export function findLessonReference(context: Context, lessonId: string): Promise
     .executeTakeFirst();
 }
 
-/** jsonb refuses an unpaired surrogate. The UTF-8 round trip replaces it with U+FFFD, as in a text column. */
-function replaceUnpairedSurrogates(_key: string, value: unknown): unknown {
-  return typeof value === 'string' ? Buffer.from(value).toString() : value;
-}
-
 /** Appends the lesson, or replaces it in place. Returns false when the id has another course or another type. */
 export async function upsertLesson(
   context: Context,
   { courseId, lessonId }: LessonReference,
   lesson: LessonSource & { durationSec: number | null },
 ): Promise<boolean> {
-  const values = { ...lesson, content: JSON.stringify(lesson.content, replaceUnpairedSurrogates) };
+  const values = { ...lesson, content: JSON.stringify(lesson.content) };
   const sortIndex = sql<number>`(select coalesce(max(sort_index), 0) + 1 from lessons where course_id = ${courseId})`;
   const row = await context.database
     .insertInto('lessons')
@@ -83,9 +79,5 @@ export async function updateLessonOrder(context: Context, courseId: string, less
 }
 
 export async function deleteLessonRow(context: Context, id: string): Promise<void> {
-  await context.database
-    .deleteFrom('lessons')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', id)
-    .execute();
+  await deleteRowById(context, 'lessons', id);
 }

@@ -6,14 +6,10 @@ import {
   PreparedQuery,
   type QueryContext,
 } from '../../infrastructure/database/prepared-query.ts';
+import { updateRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { DB, Members } from '../../infrastructure/database/schema.generated.ts';
-import {
-  createPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  textCursorSchema,
-} from '../../infrastructure/http/pagination.ts';
+import { selectTextOrderedPage } from '../../infrastructure/database/text-ordered-page.repository.ts';
+import type { Page, PageQuery } from '../../infrastructure/http/pagination.ts';
 import type { Member } from './members.schemas.ts';
 
 function buildMemberQuery(
@@ -43,16 +39,20 @@ export function findUnerasedMember(context: Context, memberId: string): Promise<
     .executeTakeFirst();
 }
 
-export async function selectMemberPage(context: Context, { cursor, limit }: PageQuery): Promise<Page<Member>> {
-  let query = buildMemberQuery(context, context.config.PUBLIC_URL)
-    .where('erasedAt', 'is', null)
-    .orderBy('name')
-    .orderBy('id');
-  if (cursor) {
-    const [name, id] = decodeCursor(cursor, textCursorSchema);
-    query = query.where(sql<boolean>`(name, id) > (${name}, ${id})`);
-  }
-  return createPage(await query.limit(sql.lit(limit + 1)).execute(), limit, ({ name, id }) => [name, id]);
+export function selectMemberPage(context: Context, query: PageQuery): Promise<Page<Member>> {
+  return selectTextOrderedPage(buildMemberQuery(context, context.config.PUBLIC_URL).where('erasedAt', 'is', null), 'name', query);
+}
+
+/** Includes the admins. */
+export async function selectManagerIds(context: Context): Promise<string[]> {
+  const managers = await context.database
+    .selectFrom('members')
+    .select('id')
+    .where('companyId', '=', context.companyId)
+    .where('role', '>=', 'manager')
+    .where('status', '=', 'active')
+    .execute();
+  return managers.map(({ id }) => id);
 }
 
 export async function hasActiveAdmin(context: Context): Promise<boolean> {
@@ -74,10 +74,5 @@ export function insertMember(
 }
 
 export async function updateMemberRow(context: Context, memberId: string, values: Updateable<Members>): Promise<void> {
-  await context.database
-    .updateTable('members')
-    .set(values)
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', memberId)
-    .execute();
+  await updateRowById(context, 'members', memberId, values);
 }

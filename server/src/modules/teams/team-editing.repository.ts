@@ -1,10 +1,11 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { deleteRowById, updateRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { Member } from '../members/members.schemas.ts';
 import type { Team } from './teams.schemas.ts';
 
-function buildTeamQuery(context: Context): SelectQueryBuilder<DB, 'teams', Team> {
+export function buildTeamQuery(context: Context): SelectQueryBuilder<DB, 'teams', Team> {
   return context.database.selectFrom('teams').select(['id', 'name']).where('companyId', '=', context.companyId);
 }
 
@@ -26,20 +27,11 @@ export async function isTeamNameTaken(context: Context, { id, name }: Team): Pro
 }
 
 export async function updateTeamName(context: Context, { id, name }: Team): Promise<void> {
-  await context.database
-    .updateTable('teams')
-    .set({ name })
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', id)
-    .execute();
+  await updateRowById(context, 'teams', id, { name });
 }
 
 export async function deleteTeamRow(context: Context, teamId: string): Promise<void> {
-  await context.database
-    .deleteFrom('teams')
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', teamId)
-    .execute();
+  await deleteRowById(context, 'teams', teamId);
 }
 
 export function selectMemberStates(

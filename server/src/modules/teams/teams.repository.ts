@@ -1,12 +1,8 @@
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
-import {
-  createPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  textCursorSchema,
-} from '../../infrastructure/http/pagination.ts';
+import { selectTextOrderedPage } from '../../infrastructure/database/text-ordered-page.repository.ts';
+import type { Page, PageQuery } from '../../infrastructure/http/pagination.ts';
+import { buildTeamQuery } from './team-editing.repository.ts';
 import type { Team } from './teams.schemas.ts';
 
 export function insertTeam(context: Context, name: string, id?: string): Promise<Team> {
@@ -17,18 +13,8 @@ export function insertTeam(context: Context, name: string, id?: string): Promise
     .executeTakeFirstOrThrow();
 }
 
-export async function selectTeamPage(context: Context, { cursor, limit }: PageQuery): Promise<Page<Team>> {
-  let query = context.database
-    .selectFrom('teams')
-    .select(['id', 'name'])
-    .where('companyId', '=', context.companyId)
-    .orderBy('name')
-    .orderBy('id');
-  if (cursor) {
-    const [name, id] = decodeCursor(cursor, textCursorSchema);
-    query = query.where(sql<boolean>`(name, id) > (${name}, ${id})`);
-  }
-  return createPage(await query.limit(limit + 1).execute(), limit, ({ name, id }) => [name, id]);
+export function selectTeamPage(context: Context, query: PageQuery): Promise<Page<Team>> {
+  return selectTextOrderedPage(buildTeamQuery(context), 'name', query);
 }
 
 /** Returns how many of `teamIds` are teams of the company. */

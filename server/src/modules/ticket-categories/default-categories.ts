@@ -1,3 +1,4 @@
+import { getCountryLanguage } from '../../infrastructure/country-locale.ts';
 import type { TicketCategoryValues } from './ticket-categories.schemas.ts';
 
 type DefaultCategory = Omit<TicketCategoryValues, 'defaultAssigneeId'>;
@@ -18,6 +19,5 @@ const SPANISH_CATEGORIES: DefaultCategory[] = [
 
 /** `country` is an ISO 3166 code. The names are in Spanish where that is its main language. */
 export function listDefaultCategories(country: string): DefaultCategory[] {
-  const { language } = new Intl.Locale('und', { region: country }).maximize();
-  return language === 'es' ? SPANISH_CATEGORIES : ENGLISH_CATEGORIES;
+  return getCountryLanguage(country) === 'es' ? SPANISH_CATEGORIES : ENGLISH_CATEGORIES;
 }

@@ -1,5 +1,6 @@
 import type { SelectQueryBuilder, Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { updateRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { DB, TicketCategories } from '../../infrastructure/database/schema.generated.ts';
 import type { TicketCategory } from './ticket-categories.schemas.ts';
 
@@ -32,10 +33,5 @@ export async function updateCategoryRow(
   categoryId: string,
   values: Updateable<TicketCategories>,
 ): Promise<void> {
-  await context.database
-    .updateTable('ticketCategories')
-    .set(values)
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', categoryId)
-    .execute();
+  await updateRowById(context, 'ticketCategories', categoryId, values);
 }

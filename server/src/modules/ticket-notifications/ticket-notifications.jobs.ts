@@ -1,9 +1,9 @@
 import type { Context } from '../../infrastructure/context.ts';
 import type { DomainEvent, DomainEventType } from '../../infrastructure/events/domain-event.ts';
 import { defineSubscriber, type Subscriber } from '../../infrastructure/events/subscriber.ts';
+import { selectManagerIds } from '../members/members.repository.ts';
 import { findTicketForUpdate, type TicketRow } from '../tickets/tickets.repository.ts';
 import { requestCustomerFollowUp } from './customer-follow-up.service.ts';
-import { selectManagerIds } from './ticket-notifications.repository.ts';
 import {
   deleteInaccessibleNotifications,
   listResponsibleMemberIds,

@@ -3,16 +3,6 @@ import type { Context } from '../../infrastructure/context.ts';
 import type { NotificationReference } from '../notifications/notifications.repository.ts';
 import type { TicketComment } from '../ticket-comments/ticket-comments.schemas.ts';
 
-export async function selectManagerIds(context: Context): Promise<string[]> {
-  const managers = await context.database
-    .selectFrom('members')
-    .select('id')
-    .where('companyId', '=', context.companyId)
-    .where('role', '>=', 'manager')
-    .execute();
-  return managers.map(({ id }) => id);
-}
-
 export async function selectCommentReaderIds(context: Context, comment: TicketComment): Promise<string[]> {
   const sequenceColumn = comment.visibility === 'internal' ? 'lastReadInternalSequence' : 'lastReadPublicSequence';
   const readers = await context.database

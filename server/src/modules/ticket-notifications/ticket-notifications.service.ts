@@ -1,5 +1,6 @@
 import type { Context } from '../../infrastructure/context.ts';
 import type { DomainEvent } from '../../infrastructure/events/domain-event.ts';
+import { selectManagerIds } from '../members/members.repository.ts';
 import { getMember } from '../members/members.service.ts';
 import { listMentionedMemberIds } from '../mentions/mentions.service.ts';
 import type { NotificationType } from '../notifications/notification-types.ts';
@@ -13,7 +14,6 @@ import { selectDuplicates, type TicketRow } from '../tickets/tickets.repository.
 import {
   deleteUnmanagedTicketNotifications,
   selectCommentReaderIds,
-  selectManagerIds,
 } from './ticket-notifications.repository.ts';
 
 interface TicketNotification {

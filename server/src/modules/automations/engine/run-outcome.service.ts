@@ -1,7 +1,7 @@
 import type { Context } from '../../../infrastructure/context.ts';
 import { defineJob, enqueueJob } from '../../../infrastructure/jobs/job.ts';
+import { selectManagerIds } from '../../members/members.repository.ts';
 import { notifyMembers } from '../../notifications/notifications.service.ts';
-import { selectManagerIds } from '../automation-members.repository.ts';
 import { emitAutomationChanged } from '../automations.events.ts';
 import { type AutomationRow, updateAutomationRow } from '../automations.repository.ts';
 import { countLatestFailures, type RunRow, updateRunRow } from '../runs.repository.ts';

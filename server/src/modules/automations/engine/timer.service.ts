@@ -2,9 +2,11 @@ import { min } from 'date-fns';
 import type { Context } from '../../../infrastructure/context.ts';
 import { defineJob, enqueueJob } from '../../../infrastructure/jobs/job.ts';
 import { type AutomationRow, selectSubscribedAutomations } from '../automations.repository.ts';
+import type { Step } from '../automations.schemas.ts';
 import { getDefinition } from '../definitions/registry.ts';
 import type { Subject } from '../definitions/subject.ts';
-import { getTimerDueTime, type TimerTrigger } from '../definitions/trigger.ts';
+import { getTimerDueTime, getTimerMinutes, type TimerTrigger } from '../definitions/trigger.ts';
+import { advanceTimerJobs } from '../timer-jobs.repository.ts';
 import { createEvaluator, lockSubject } from './evaluator.ts';
 import { runAutomation, wasEnabledAt } from './live-run.service.ts';
 
@@ -16,6 +18,10 @@ interface Timer {
 }
 
 export const timerJob = defineJob<Timer>('automations.timer');
+
+function getJobKeyPrefix(triggerType: string): string {
+  return `automation_timer:${triggerType}:`;
+}
 
 function listDeadlines(
   { triggerType, startedAt }: Timer,
@@ -31,7 +37,7 @@ function enqueueTimer(context: Context, timer: Timer, deadlines: { dueAt: Date }
   if (deadlines.length === 0) return;
   enqueueJob(context, timerJob, timer, {
     runAt: min(deadlines.map(({ dueAt }) => dueAt)),
-    jobKey: `automation_timer:${timer.triggerType}:${timer.subjectId}`,
+    jobKey: getJobKeyPrefix(timer.triggerType) + timer.subjectId,
   });
 }
 
@@ -46,6 +52,16 @@ export function startTimer(
   if (!startTime) return;
   const timer = { triggerType: trigger.type, subjectId: subject.id, startedAt: startTime.toISOString() };
   enqueueTimer(context, timer, listDeadlines(timer, automations));
+}
+
+/**
+ * Applies an edited duration to the running timers. A timer that runs early reschedules itself, so a longer duration
+ * needs no change, and neither does a timer that is due for another automation.
+ */
+export async function applyDurationChange(context: Context, previousStep: Step, step: Step): Promise<void> {
+  if (getDefinition(context.automationRegistry.triggers, step.type).kind !== 'timer') return;
+  const reductionMinutes = getTimerMinutes(previousStep) - getTimerMinutes(step);
+  if (reductionMinutes > 0) await advanceTimerJobs(context, getJobKeyPrefix(step.type), reductionMinutes);
 }
 
 /** Runs the automations whose duration has elapsed, and waits for the next one, for as long as the period lasts. */
