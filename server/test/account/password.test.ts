@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createTestDevice, postLogin } from '../factories/account.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
+import { receiveLinkToken } from '../factories/invitation.factory.ts';
 import { receiveMails } from '../support/mail.ts';
 
 const newPassword = randomUUID();
@@ -38,6 +39,16 @@ describe('POST /me/password', () => {
     await postPasswordChange(member);
 
     expect(await receiveMails(member.email)).toMatchObject([{ subject: 'Your Kontor password was changed' }]);
+  });
+
+  it('invalidates a reset link that was sent earlier', async () => {
+    const { member } = await createTestCompany();
+    await member.client.post('/auth/password-reset', { email: member.email });
+    const token = await receiveLinkToken(member.email);
+
+    await postPasswordChange(member);
+
+    expect((await member.client.post('/auth/password-reset/preview', { token })).body.code).toBe('link_expired');
   });
 
   it.each([

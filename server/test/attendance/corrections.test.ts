@@ -222,4 +222,13 @@ describe('corrections', () => {
 
     expect((await postCorrection(admin)).body.status).toBe('approved');
   });
+
+  it("tells the member of a manager's correction to their hours", async () => {
+    const { manager, member } = await createTestCompany();
+
+    await postCorrection(manager, { memberId: member.id });
+    await runDueJobs();
+
+    expect(await listNotifications(member)).toMatchObject([{ type: 'attendance_corrected' }]);
+  });
 });

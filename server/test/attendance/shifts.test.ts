@@ -215,4 +215,14 @@ describe('the late event', () => {
 
     expect(await countLateEvents(company)).toBe(0);
   });
+
+  it('is not recorded for a disabled member', async () => {
+    const company = await createTestCompany();
+    await createTestShift(company);
+    await company.admin.client.patch(`/members/${company.member.id}`, { status: 'disabled' });
+
+    await advanceTo('2027-01-12T10:30');
+
+    expect(await countLateEvents(company)).toBe(0);
+  });
 });

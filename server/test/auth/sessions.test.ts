@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createTestCompany } from '../factories/company.factory.ts';
+import { createTestCompany, createTestUser } from '../factories/company.factory.ts';
 import { createClient } from '../support/http-client.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { clock } from '../support/test-server.ts';
@@ -56,6 +56,15 @@ describe('POST /auth/refresh', () => {
     clock.advanceTime({ days: 61 });
 
     const response = await refreshSession(agent.refreshToken);
+
+    expect(response.body.code).toBe('session_revoked');
+  });
+
+  it('refuses a session without a company after an idle hour', async () => {
+    const { refreshToken } = (await createClient().post('/auth/login', await createTestUser())).body;
+    clock.advanceTime({ hours: 1 });
+
+    const response = await refreshSession(refreshToken);
 
     expect(response.body.code).toBe('session_revoked');
   });

@@ -76,7 +76,7 @@ describe('the check of participants', () => {
     expect((await findLiveCall(caller, call)).state).toBe('active');
   });
 
-  it('ends a call whose participants have vanished', async () => {
+  it('ends a call whose participants send no heartbeats', async () => {
     const call = await createActiveCall(caller, callee);
 
     await runCallFor(call, 35, []);

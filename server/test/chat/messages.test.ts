@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import {
-  listTestChatMessages,
-  openTestDirectThread,
-  postTestChatMessage,
-  sendTestChatMessage,
-} from '../factories/chat.factory.ts';
+import { createTestGroup, listTestChatMessages, openTestDirectThread, postTestChatMessage, sendTestChatMessage } from '../factories/chat.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import {
   countStoredObjects,
@@ -178,6 +173,15 @@ describe('deleting a message', () => {
 
   it('is refused for another member', async () => {
     expect((await deleteMessage(reader, await sendTestChatMessage(author, thread))).status).toBe(403);
+  });
+
+  it('is refused for an activity entry', async () => {
+    const group = await createTestGroup(author, [reader, company.manager]);
+    const [entry] = await listTestChatMessages(author, group);
+
+    const response = await author.client.delete(`/chat/threads/${group.id}/messages/${entry.id}`);
+
+    expect(response.status).toBe(403);
   });
 
   it('leaves its text in no table', async () => {

@@ -157,6 +157,14 @@ describe('a handover', () => {
     expect(await getAssigneeId()).toBe(company.admin.id);
   });
 
+  it('skips a conversation that was closed meanwhile', async () => {
+    await agent.client.patch(conversation.path, { status: 'closed' });
+
+    await submitHandover();
+
+    expect(await getAssigneeId()).toBe(agent.id);
+  });
+
   it('refuses a colleague who has checked out', async () => {
     await checkOut(colleague);
 

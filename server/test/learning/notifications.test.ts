@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { completeTestLessons, createCourseScenario, getTestEnrollment } from '../factories/course.factory.ts';
 import { listNotifications } from '../factories/notification.factory.ts';
+import { listDomainEvents } from '../support/domain-events.ts';
 import { runDueJobs } from '../support/jobs.ts';
 import { clock } from '../support/test-server.ts';
 
@@ -39,6 +40,17 @@ describe('course notifications', () => {
     const types = await listTypesAt(member, '2027-01-16T09:00:00.000Z');
 
     expect(types).toEqual(['course_assigned', 'course_due_soon', 'course_overdue']);
+  });
+
+  it("does not report a disabled member's course as overdue", async () => {
+    const { company, course, member } = await createCourseScenario({ dueDate: DUE_DATE });
+    const enrollment = await getTestEnrollment(member, course);
+    await company.admin.client.patch(`/members/${member.id}`, { status: 'disabled' });
+
+    clock.setTime('2027-01-16T09:00:00.000Z');
+    await runDueJobs();
+
+    expect(await listDomainEvents(enrollment.id)).toMatchObject([{ type: 'enrollment.created' }]);
   });
 
   it('sends nothing about a completed course', async () => {

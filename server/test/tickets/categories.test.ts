@@ -39,6 +39,13 @@ describe('ticket categories', () => {
     expect((await postCategory(manager, { name: 'it' })).body.code).toBe('ticket_category_name_conflict');
   });
 
+  it('refuses a disabled default assignee', async () => {
+    const { admin, agent } = await createTestCompany();
+    await admin.client.patch(`/members/${agent.id}`, { status: 'disabled' });
+
+    expect((await postCategory(admin, { defaultAssigneeId: agent.id })).body.code).toBe('assignee_unavailable');
+  });
+
   it('keeps a deleted category on its tickets', async () => {
     const { manager, member } = await createTestCompany();
     const ticket = await createTestTicket(member);

@@ -172,6 +172,15 @@ describe('search', () => {
     expect(await searchNumbers(raiser, 'printer')).toEqual([1]);
   });
 
+  it("gives a ticket's matches on different pages the same id, by which a client drops the repeat", async () => {
+    const { raiser, ticket } = await createTicketScenario({ title: 'Printer jam' });
+    await postTestComment(raiser, ticket, { body: 'The printer beeps.' });
+
+    const matches = await fetchAllItems(raiser, '/tickets/search?term=printer');
+
+    expect(matches.map(({ id }) => id)).toEqual([ticket.id, ticket.id]);
+  });
+
   it('pages through title and comment matches, newest first', async () => {
     const { raiser, ticket } = await createTicketScenario();
     await createTestTicket(raiser, { title: 'Printer jam' });

@@ -49,12 +49,19 @@ describe('requesting a password reset', () => {
 });
 
 describe('resetting a password', () => {
-  it('replaces the password', async () => {
+  it('makes the new password sign in', async () => {
     const user = await createTestUser();
 
     await resetPassword(await requestResetToken(user));
 
     expect((await logIn(user.email, newPassword)).status).toBe(200);
+  });
+
+  it('makes the previous password fail', async () => {
+    const user = await createTestUser();
+
+    await resetPassword(await requestResetToken(user));
+
     expect((await logIn(user.email, user.password)).status).toBe(401);
   });
 

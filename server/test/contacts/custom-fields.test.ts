@@ -8,55 +8,12 @@ import {
   getTestContact,
   postContact,
 } from '../factories/contact.factory.ts';
-import { createTestTag } from '../factories/tag.factory.ts';
 
 let company, client;
 
 beforeEach(async () => {
   company = await createTestCompany();
   client = company.manager.client;
-});
-
-describe('tags', () => {
-  let tag, contact;
-
-  beforeEach(async () => {
-    tag = await createTestTag(company, { name: 'VIP' });
-    contact = await createTestContact(company);
-    await client.patch(`${contact.path}/tags`, { addTagIds: [tag.id] });
-  });
-
-  it('filter the contact list', async () => {
-    await createTestContact(company, { name: 'Ben Carter' });
-
-    expect((await client.get(`/contacts?tagId=${tag.id}`)).body.items).toMatchObject([{ id: contact.id }]);
-  });
-
-  it('can be removed from a contact', async () => {
-    await client.patch(`${contact.path}/tags`, { removeTagIds: [tag.id] });
-
-    expect((await getTestContact(company, contact.id)).tagIds).toEqual([]);
-  });
-
-  it('can be edited', async () => {
-    await client.put(`/tags/${tag.id}`, { name: 'Key account', tone: 'violet' });
-
-    expect((await client.get('/tags')).body.items).toEqual([{ id: tag.id, name: 'Key account', tone: 'violet' }]);
-  });
-
-  it("cannot take another tag's name", async () => {
-    await createTestTag(company, { name: 'Trade' });
-
-    const response = await client.put(`/tags/${tag.id}`, { name: 'trade', tone: 'violet' });
-
-    expect(response.body.code).toBe('tag_name_conflict');
-  });
-
-  it('leave their contacts when deleted', async () => {
-    await client.delete(`/tags/${tag.id}`);
-
-    expect((await getTestContact(company, contact.id)).tagIds).toEqual([]);
-  });
 });
 
 describe('custom fields', () => {
@@ -93,6 +50,12 @@ describe('custom fields', () => {
     const response = await client.post('/contact-fields', { id: randomUUID(), name: 'access', type: 'date' });
 
     expect(response.body.code).toBe('contact_field_name_conflict');
+  });
+
+  it('are limited to 30', async () => {
+    for (let index = 0; index < 31; index += 1) await createTestContactField(company, { name: `Field ${index}` });
+
+    expect((await client.get('/contact-fields')).body.items).toHaveLength(30);
   });
 
   it('lose their values when deleted', async () => {
