@@ -78,11 +78,11 @@ async function seedTypedEmail(seed: Seed): Promise<void> {
 export async function seedContacts(seed: Seed): Promise<void> {
   const fields = await runAsManager(seed, seedFields);
   await seedSamples(SAMPLE_CONTACTS, (sample) =>
-      seedContact(
-        seed,
-        sample,
-        Object.fromEntries(fields.map(({ id, name }) => [id, sample.fieldValues?.[name] ?? null])),
-      ),
+    seedContact(
+      seed,
+      sample,
+      Object.fromEntries(fields.map(({ id, name }) => [id, sample.fieldValues?.[name] ?? null])),
+    ),
   );
   await seedTypedEmail(seed);
 }

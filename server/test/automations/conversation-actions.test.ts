@@ -57,13 +57,19 @@ describe('conversation actions', () => {
 
   it('picks the agent with the fewest open conversations', async () => {
     for (const { id } of [company.admin, company.manager]) await getNewConversation({ assigneeId: id });
-    await createCreationRule(company, buildStep('conversation.assign_in_team', { teamId: 'any', strategy: 'least_open' }));
+    await createCreationRule(
+      company,
+      buildStep('conversation.assign_in_team', { teamId: 'any', strategy: 'least_open' }),
+    );
 
     expect((await getNewConversation()).assigneeId).toBe(agent.id);
   });
 
   it('keeps an assignee who is in the team', async () => {
-    await createCreationRule(company, buildStep('conversation.assign_in_team', { teamId: 'any', strategy: 'round_robin' }));
+    await createCreationRule(
+      company,
+      buildStep('conversation.assign_in_team', { teamId: 'any', strategy: 'round_robin' }),
+    );
 
     expect((await getNewConversation({ assigneeId: agent.id })).assigneeId).toBe(agent.id);
   });
@@ -130,7 +136,9 @@ describe('conversation actions', () => {
     await createCreationRule(company, buildStep('conversation.add_note', { body: 'Call {{contact.name}}.' }));
     const { id } = await createTestConversation(company);
 
-    expect((await getRecord(company, `/notes?conversationId=${id}`)).items).toMatchObject([{ body: 'Call Tom Becker.' }]);
+    expect((await getRecord(company, `/notes?conversationId=${id}`)).items).toMatchObject([
+      { body: 'Call Tom Becker.' },
+    ]);
   });
 
   it("names the automation as a note's author", async () => {
@@ -141,7 +149,10 @@ describe('conversation actions', () => {
   });
 
   it('notifies the assignee', async () => {
-    await createCreationRule(company, buildStep('conversation.notify', { recipients: ['assignee'], message: 'Be quick.' }));
+    await createCreationRule(
+      company,
+      buildStep('conversation.notify', { recipients: ['assignee'], message: 'Be quick.' }),
+    );
 
     const { id } = await getNewConversation({ assigneeId: agent.id });
 

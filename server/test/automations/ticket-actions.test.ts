@@ -90,7 +90,9 @@ describe('ticket actions', () => {
     await createCreationRule(company, buildStep('ticket.add_comment', { visibility: 'public', body: 'We are on it.' }));
     const { path } = await createTestTicket(company.member);
 
-    expect((await getRecord(company, `${path}/comments?visibility=public`)).items).toMatchObject([{ authorName: 'Triage' }]);
+    expect((await getRecord(company, `${path}/comments?visibility=public`)).items).toMatchObject([
+      { authorName: 'Triage' },
+    ]);
   });
 
   it('notifies only members who may see the ticket', async () => {
@@ -126,6 +128,9 @@ describe('ticket actions', () => {
 
     const [{ id }] = (await getRecord(company, '/tickets')).items;
 
-    expect(await getRecord(company, `/tickets/${id}`)).toMatchObject({ raisedBy: null, raiserName: 'Escalate complaints' });
+    expect(await getRecord(company, `/tickets/${id}`)).toMatchObject({
+      raisedBy: null,
+      raiserName: 'Escalate complaints',
+    });
   });
 });

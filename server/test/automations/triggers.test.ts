@@ -296,16 +296,16 @@ describe('schedules', () => {
     expect(await listRunsAfter(company, { days: 1 })).toEqual([]);
   });
 
-it('notifies managers', async () => {
-  const company = await createTestCompany();
-  await createTestAutomation(company, {
-    name: 'Lock up',
-    trigger: buildStep('schedule.daily', { minuteOfDay: 18 * 60 }),
-    actions: [buildStep('company.notify', { recipients: ['managers'] })],
+  it('notifies managers', async () => {
+    const company = await createTestCompany();
+    await createTestAutomation(company, {
+      name: 'Lock up',
+      trigger: buildStep('schedule.daily', { minuteOfDay: 18 * 60 }),
+      actions: [buildStep('company.notify', { recipients: ['managers'] })],
+    });
+
+    await listRunsAfter(company, { hours: 9 });
+
+    expect(await listNotifications(company.manager, 'automation_reminder')).toMatchObject([{ subject: 'Lock up' }]);
   });
-
-  await listRunsAfter(company, { hours: 9 });
-
-  expect(await listNotifications(company.manager, 'automation_reminder')).toMatchObject([{ subject: 'Lock up' }]);
-});
 });

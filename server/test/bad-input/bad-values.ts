@@ -3,7 +3,15 @@ import fc from 'fast-check';
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 const NESTING_DEPTH = 1000;
 
-const EXTREME_DATES = ['0000-01-01', '0001-01-01', '1970-01-01', '2000-01-01', '2099-12-31', '2999-12-31', '9999-12-31'];
+const EXTREME_DATES = [
+  '0000-01-01',
+  '0001-01-01',
+  '1970-01-01',
+  '2000-01-01',
+  '2099-12-31',
+  '2999-12-31',
+  '9999-12-31',
+];
 const INVALID_DATES = ['2027-02-30', '2027-13-01', '+275760-09-14'];
 const DATES = [...EXTREME_DATES, ...INVALID_DATES];
 const TIMES = DATES.flatMap((date) => [`${date}T00:00:00Z`, `${date}T23:59:59.999999999Z`]);

@@ -68,7 +68,10 @@ describe('a handler outside the JSON API', () => {
       method: 'post',
       createRequest: async (company) => {
         const { path, input } = await createTestEmailChannel(company);
-        return { path: `${path}/inbound-email`, headers: { authorization: `Bearer ${input.credentials.inboundSecret}` } };
+        return {
+          path: `${path}/inbound-email`,
+          headers: { authorization: `Bearer ${input.credentials.inboundSecret}` },
+        };
       },
     },
   ])('has no server error for a malformed header of $description', async ({ method, createRequest }) => {

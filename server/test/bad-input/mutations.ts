@@ -27,7 +27,9 @@ function createVariantArbitrary(schema) {
     case 'array':
       return fc.array(createValueArbitrary(schema.element), { maxLength: 2 });
     case 'record':
-      return fc.dictionary(createValueArbitrary(schema.keyType), createValueArbitrary(schema.valueType), { maxKeys: 1 });
+      return fc.dictionary(createValueArbitrary(schema.keyType), createValueArbitrary(schema.valueType), {
+        maxKeys: 1,
+      });
     case 'object':
       return fc.record(
         Object.fromEntries(Object.entries(schema.shape).map(([name, field]) => [name, createValueArbitrary(field)])),

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createTestGroup, listTestChatMessages, openTestDirectThread, postTestChatMessage, sendTestChatMessage } from '../factories/chat.factory.ts';
+import {
+  createTestGroup,
+  listTestChatMessages,
+  openTestDirectThread,
+  postTestChatMessage,
+  sendTestChatMessage,
+} from '../factories/chat.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import {
   countStoredObjects,

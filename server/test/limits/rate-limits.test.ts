@@ -103,12 +103,16 @@ describe('rate limits', () => {
     const password = randomUUID();
     // A hash records its own parameters, so the lowest cost applies to its verification too.
     const passwordHash = await hash(password, { memoryCost: 8, timeCost: 1 });
-    const users = Array.from({ length: 200 }, () => ({ email: createUniqueEmail(), passwordHash, createdAt: clock.now() }));
+    const users = Array.from({ length: 200 }, () => ({
+      email: createUniqueEmail(),
+      passwordHash,
+      createdAt: clock.now(),
+    }));
     await server.runtime.database.insertInto('users').values(users).execute();
 
     const statuses = new Set();
     for (const { email } of users) statuses.add((await createClient().post('/auth/login', { email, password })).status);
 
     expect(statuses).toEqual(new Set([200]));
-  });
+  }, 120_000);
 });

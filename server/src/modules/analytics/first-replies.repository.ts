@@ -53,7 +53,11 @@ export async function findEarliestValidReply(
   return rows[0];
 }
 
-export async function updateFirstReplyEvent(context: Context, event: FirstReplyEvent, reply: MemberReply): Promise<void> {
+export async function updateFirstReplyEvent(
+  context: Context,
+  event: FirstReplyEvent,
+  reply: MemberReply,
+): Promise<void> {
   const waitMs = reply.sentAt.getTime() - event.waitingSince.getTime();
   await sql`
     update domain_events

@@ -32,10 +32,7 @@ export async function revokeFirstReply(context: Context, conversationId: string,
 }
 
 /** For a failed reply that was sent again. It ends the wait that its failure resumed. */
-export async function restoreFirstReply(
-  context: Context,
-  conversationId: string,
-): Promise<void> {
+export async function restoreFirstReply(context: Context, conversationId: string): Promise<void> {
   const conversation = await findConversationForUpdate(context, conversationId);
   if (!conversation?.waitingSince || conversation.hasFirstReply) return;
   const reply = await findEarliestValidReply(context, conversationId, conversation.waitingSince);
@@ -45,7 +42,11 @@ export async function restoreFirstReply(
   const waitMs = context.clock.now().getTime() - conversation.waitingSince.getTime();
   recordDomainEvent(
     { ...context, actor: { type: 'member', id, name, role } },
-    { type: 'conversation.first_replied', entityId: conversationId, data: { channelId: conversation.channelId, waitMs } },
+    {
+      type: 'conversation.first_replied',
+      entityId: conversationId,
+      data: { channelId: conversation.channelId, waitMs },
+    },
   );
   const waitingSince = (await findFirstUnansweredMessage(context, conversationId))?.sentAt ?? null;
   await updateConversationRow(context, conversationId, { hasFirstReply: true, waitingSince });

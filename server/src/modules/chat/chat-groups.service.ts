@@ -19,7 +19,8 @@ import { assertCanRemoveMember } from './chat.policy.ts';
 
 async function getGroupForUpdate(context: Context, threadId: string): Promise<ChatThreadRow> {
   const thread = await getChatThreadForUpdate(context, threadId);
-  if (thread.kind !== 'group') throw new ApiError('invalid_input', 'threadId: expected a group, received a direct thread.');
+  if (thread.kind !== 'group')
+    throw new ApiError('invalid_input', 'threadId: expected a group, received a direct thread.');
   return thread;
 }
 

@@ -8,7 +8,12 @@ import {
   deletionRequestSchema,
   ownDeletionStateSchema,
 } from './deletion-requests.schemas.ts';
-import { completeDeletionRequest, getOwnDeletionState, recordDeletionRequest, requestOwnDeletion } from './deletion-requests.service.ts';
+import {
+  completeDeletionRequest,
+  getOwnDeletionState,
+  recordDeletionRequest,
+  requestOwnDeletion,
+} from './deletion-requests.service.ts';
 
 export const getOwnDeletionStateRoute = defineRoute({
   operationId: 'getOwnDeletionState',

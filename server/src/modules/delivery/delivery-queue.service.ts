@@ -39,7 +39,11 @@ export async function retryDelivery(context: Context, messageId: string): Promis
   if (reply.deliveryState !== 'failed') return requireRecord(await findMessage(context, messageId), 'Message');
 
   scheduleDelivery(context, reply.conversationId);
-  recordDomainEvent(context, { type: 'conversation.delivery_retried', entityId: reply.conversationId, data: { messageId } });
+  recordDomainEvent(context, {
+    type: 'conversation.delivery_retried',
+    entityId: reply.conversationId,
+    data: { messageId },
+  });
   return updateMessage(context, messageId, {
     deliveryState: 'pending',
     failureReason: null,

@@ -40,7 +40,11 @@ export function findUnerasedMember(context: Context, memberId: string): Promise<
 }
 
 export function selectMemberPage(context: Context, query: PageQuery): Promise<Page<Member>> {
-  return selectTextOrderedPage(buildMemberQuery(context, context.config.PUBLIC_URL).where('erasedAt', 'is', null), 'name', query);
+  return selectTextOrderedPage(
+    buildMemberQuery(context, context.config.PUBLIC_URL).where('erasedAt', 'is', null),
+    'name',
+    query,
+  );
 }
 
 /** Includes the admins. */

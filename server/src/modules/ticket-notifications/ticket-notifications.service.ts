@@ -11,10 +11,7 @@ import { findComment } from '../ticket-comments/ticket-comments.repository.ts';
 import type { TicketComment } from '../ticket-comments/ticket-comments.schemas.ts';
 import { isFinishedStatus } from '../tickets/tickets.policy.ts';
 import { selectDuplicates, type TicketRow } from '../tickets/tickets.repository.ts';
-import {
-  deleteUnmanagedTicketNotifications,
-  selectCommentReaderIds,
-} from './ticket-notifications.repository.ts';
+import { deleteUnmanagedTicketNotifications, selectCommentReaderIds } from './ticket-notifications.repository.ts';
 
 interface TicketNotification {
   type: NotificationType;

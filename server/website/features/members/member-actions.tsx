@@ -18,6 +18,11 @@ export function MemberActions({ member }: { member: Member }): ReactElement {
     onError: showErrorToast,
   });
 
+  async function requestDeletion(): Promise<void> {
+    await recordDeletionRequest({ body: { memberId: member.id } });
+    showSuccessToast(t('members.deletion.success'));
+  }
+
   const editAction: RowAction = {
     label: t('common.edit'),
     icon: IoCreateOutline,
@@ -55,8 +60,7 @@ export function MemberActions({ member }: { member: Member }): ReactElement {
           title={t('members.deletion.title', { name: member.name })}
           description={t('members.deletion.description')}
           confirmLabel={t('members.deletion.confirm')}
-          mutationFn={() => recordDeletionRequest({ body: { memberId: member.id } })}
-          onSuccess={() => showSuccessToast(t('members.deletion.success'))}
+          mutationFn={requestDeletion}
           onClose={closeDialog}
         />
       )}

@@ -48,7 +48,8 @@ export const en = {
   deletion: {
     action: 'Request data deletion',
     title: 'Has {{name}} asked for their data to be deleted?',
-    description: 'They can’t sign in, so you record the request for them. Nothing is deleted until an admin completes it.',
+    description:
+      'They can’t sign in, so you record the request for them. Nothing is deleted until an admin completes it.',
     confirm: 'Record request',
     success: 'The request is waiting under Deletion requests',
   },

@@ -51,7 +51,8 @@ export const es: TranslationOf<typeof en> = {
   deletion: {
     action: 'Solicitar eliminar sus datos',
     title: '¿Ha pedido {{name}} que se eliminen sus datos?',
-    description: 'No puede iniciar sesión, así que registras la solicitud en su nombre. No se elimina nada hasta que un administrador la complete.',
+    description:
+      'No puede iniciar sesión, así que registras la solicitud en su nombre. No se elimina nada hasta que un administrador la complete.',
     confirm: 'Registrar solicitud',
     success: 'La solicitud está pendiente en Eliminación de datos',
   },
