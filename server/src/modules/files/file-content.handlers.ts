@@ -81,7 +81,9 @@ export function createSignedUrlHandler(
       await handleContent(context, resourceId, request, response);
     } catch (error) {
       // A cancelled upload, or a player that seeks, closes the connection in mid-transfer.
-      if (!DISCONNECTION_ERROR_CODES.has((error as NodeJS.ErrnoException).code ?? '')) throw error;
+      const isDisconnection = DISCONNECTION_ERROR_CODES.has((error as NodeJS.ErrnoException).code ?? '');
+      // A lost connection to S3 has the same codes, and then the client is still waiting for a response.
+      if (!isDisconnection || !request.socket.destroyed) throw error;
     }
   };
 }

@@ -4,10 +4,20 @@ import { buffer as readBuffer } from 'node:stream/consumers';
 import { fileTypeFromStream } from 'file-type';
 import type { Context } from '../../infrastructure/context.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
+import { defineJob } from '../../infrastructure/jobs/job.ts';
+import { scheduleFileCleanup } from './file-cleanup.service.ts';
 import { resolveMime } from './file-types.ts';
 import { type FileRow, findFile, updatePendingFile } from './files.repository.ts';
 import { MAX_FILE_SIZE_BYTES } from './files.schemas.ts';
 import { decodeImage, THUMBNAIL_SOURCE_MIMES } from './thumbnail.ts';
+
+export interface ObjectReference {
+  storageKey: string;
+  objectKey: string;
+}
+
+/** Deletes what a process that was killed in the middle of an upload has left in the storage. */
+export const deleteOrphanedObjectsJob = defineJob<ObjectReference>('files.delete_orphaned_objects');
 
 export function getThumbnailKey(objectKey: string): string {
   return `${objectKey}-thumbnail`;
@@ -23,6 +33,14 @@ export function assertFileSizeAllowed(sizeBytes: number): void {
 export async function deleteObjects({ fileStorage }: Context, objectKey: string): Promise<void> {
   await fileStorage.deleteObject(objectKey);
   await fileStorage.deleteObject(getThumbnailKey(objectKey));
+}
+
+export async function deleteOrphanedObjects(
+  context: Context,
+  { storageKey, objectKey }: ObjectReference,
+): Promise<void> {
+  const file = await findFile(context, storageKey);
+  if (file?.objectKey !== objectKey) await deleteObjects(context, objectKey);
 }
 
 /** Returns the number of bytes written. Stops reading as soon as they exceed the limit. */
@@ -45,6 +63,7 @@ async function detectMime({ fileStorage }: Context, objectKey: string): Promise<
   const content = await fileStorage.readObject(objectKey);
   // A malformed container has no detectable type.
   const fileType = await fileTypeFromStream(content).catch(() => undefined);
+  if (content.errored) throw content.errored;
   content.destroy();
   return fileType?.mime;
 }
@@ -64,6 +83,7 @@ export async function saveFileContent(
   content: AsyncIterable<Uint8Array>,
 ): Promise<FileRow> {
   const objectKey = `${context.companyId}/${randomUUID()}`;
+  await scheduleFileCleanup(context, deleteOrphanedObjectsJob, { storageKey: pendingFile.storageKey, objectKey });
   let savedFile: FileRow | undefined;
   try {
     const sizeBytes = await writeCountedObject(context, objectKey, content);

@@ -3,8 +3,8 @@ import { Readable } from 'node:stream';
 import { addHours } from 'date-fns';
 import type { Context } from '../../infrastructure/context.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
-import { insertJobs } from '../../infrastructure/jobs/jobs.repository.ts';
 import { convertToAttachment } from './attachments.service.ts';
+import { scheduleFileCleanup } from './file-cleanup.service.ts';
 import { assertFileSizeAllowed, saveFileContent } from './file-content.service.ts';
 import { sanitizeFileName } from './file-name.ts';
 import { createSignedUrl } from './file-token.ts';
@@ -13,16 +13,8 @@ import { type FileRow, findFile, insertFile } from './files.repository.ts';
 import type { Attachment, NewUpload, Upload } from './files.schemas.ts';
 
 const UPLOAD_URL_LIFETIME_HOURS = 1;
-const UNATTACHED_FILE_LIFETIME_HOURS = 24;
 
 type FileDescription = Omit<NewUpload, 'sizeBytes'>;
-
-// Not `enqueueJob`, which needs a transaction: `storeFile` runs outside one.
-function scheduleAbandonedUploadDeletion(context: Context, storageKey: string): Promise<void> {
-  const payload = { companyId: context.companyId, data: { storageKey } };
-  const runAt = addHours(context.clock.now(), UNATTACHED_FILE_LIFETIME_HOURS);
-  return insertJobs(context, [{ name: deleteAbandonedUploadJob.name, payload, runAt }]);
-}
 
 async function findOrCreateFile(
   context: Context,
@@ -32,7 +24,7 @@ async function findOrCreateFile(
   const values = { storageKey, uploaderId, name: sanitizeFileName(name), mime, durationSec, waveform, sizeBytes: 0 };
   const createdFile = await insertFile(context, values);
   if (createdFile) {
-    await scheduleAbandonedUploadDeletion(context, storageKey);
+    await scheduleFileCleanup(context, deleteAbandonedUploadJob, { storageKey });
     return createdFile;
   }
 
