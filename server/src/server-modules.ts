@@ -47,6 +47,7 @@ import { searchModule } from './modules/search/search.module.ts';
 import { notificationsModule } from './modules/notifications/notifications.module.ts';
 import { presenceModule } from './modules/presence/presence.module.ts';
 import { ratingsModule } from './modules/ratings/ratings.module.ts';
+import { retentionModule } from './modules/retention/retention.module.ts';
 import { shiftsModule } from './modules/shifts/shifts.module.ts';
 import { teamsModule } from './modules/teams/teams.module.ts';
 import { slaPoliciesModule } from './modules/sla-policies/sla-policies.module.ts';
@@ -65,6 +66,7 @@ import { whatsappModule } from './modules/whatsapp/whatsapp.module.ts';
 
 export const serverModules: ServerModule[] = [
   healthModule,
+  retentionModule,
   authModule,
   membersModule,
   teamsModule,

@@ -55,6 +55,8 @@ export class RateLimiter {
         storeType: 'pool',
         tableName: 'rate_limits',
         tableCreated: true,
+        // The retention module deletes expired rows, in batches.
+        clearExpiredByTimeout: false,
         keyPrefix: name,
         points: maxCount,
         duration: windowSeconds,

@@ -4,7 +4,6 @@ import { installDefaultAutomations } from './automations.service.ts';
 import { dispatchEvents, dispatchJob } from './engine/dispatch.service.ts';
 import { performExternalCall } from './engine/external-call.service.ts';
 import { externalCallJob } from './engine/run-outcome.service.ts';
-import { deleteExpiredRuns, runRetentionJob } from './engine/run-retention.service.ts';
 import { rescheduleAutomations, runSchedule, scheduleJob } from './engine/schedule.service.ts';
 import { runTimer, timerJob } from './engine/timer.service.ts';
 
@@ -13,7 +12,6 @@ export const automationJobHandlers = [
   handleJob(timerJob, runTimer),
   handleJob(scheduleJob, runSchedule),
   handleJob(externalCallJob, performExternalCall, { isTransactional: false }),
-  handleJob(runRetentionJob, deleteExpiredRuns),
 ];
 
 export const defaultAutomationsSubscriber = defineSubscriber({

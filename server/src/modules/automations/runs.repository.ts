@@ -91,11 +91,3 @@ export async function updateRunRow(context: Context, { id, status, report, retri
     .where('id', '=', id)
     .execute();
 }
-
-export async function deleteRunsBefore(context: Context, time: Date): Promise<void> {
-  await context.database
-    .deleteFrom('automationRuns')
-    .where('companyId', '=', context.companyId)
-    .where('ranAt', '<', time)
-    .execute();
-}

@@ -31,7 +31,3 @@ export async function deleteEmailTokens(context: UnscopedContext, email: string)
     .execute();
   return rows.map(({ tokenHash }) => tokenHash);
 }
-
-export async function deleteExpiredEmailTokens(context: UnscopedContext): Promise<void> {
-  await context.database.deleteFrom('emailTokens').where('expiresAt', '<=', context.clock.now()).execute();
-}

@@ -7,7 +7,6 @@ import type { Runtime } from '../../infrastructure/runtime.ts';
 import { createSecretToken, hashSecretToken } from '../../infrastructure/secret-token.ts';
 import {
   deleteEmailTokens,
-  deleteExpiredEmailTokens,
   type EmailTokenRow,
   findUnexpiredEmailToken,
   insertEmailToken,
@@ -30,7 +29,6 @@ export async function consumeLinkAttempt(
 
 export async function issueEmailToken(runtime: Runtime, values: Omit<EmailTokenRow, 'tokenHash'>): Promise<string> {
   const token = createSecretToken();
-  await deleteExpiredEmailTokens(runtime);
   await insertEmailToken(runtime, { ...values, tokenHash: hashSecretToken(token) });
   return token;
 }

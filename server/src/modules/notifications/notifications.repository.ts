@@ -102,17 +102,3 @@ export function deleteNotificationRows(context: Context, filter: DeletionFilter)
     .returning(['id', 'memberId'])
     .execute();
 }
-
-/** Also deletes the idempotency keys of that time. */
-export async function deleteNotificationsBefore({ database, companyId }: Context, cutoffTime: Date): Promise<void> {
-  await database
-    .deleteFrom('notifications')
-    .where('memberId', 'in', database.selectFrom('members').select('id').where('companyId', '=', companyId))
-    .where('createdAt', '<', cutoffTime)
-    .execute();
-  await database
-    .deleteFrom('notificationKeys')
-    .where('companyId', '=', companyId)
-    .where('createdAt', '<', cutoffTime)
-    .execute();
-}

@@ -6,7 +6,6 @@ import { hasRun, insertRun } from '../runs.repository.ts';
 import { executeActions } from './action-execution.service.ts';
 import type { Evaluator } from './evaluator.ts';
 import { enqueuePendingActions, getRunStatus, handleRunStatus } from './run-outcome.service.ts';
-import { scheduleRunDeletion } from './run-retention.service.ts';
 
 export function wasEnabledAt({ enabledAt }: AutomationRow, time: Date): boolean {
   return enabledAt !== null && enabledAt <= time;
@@ -47,6 +46,5 @@ export async function runAutomation(
     report,
   });
   enqueuePendingActions(context, automation, runId, report);
-  scheduleRunDeletion(context);
   await handleRunStatus(context, automation, status);
 }
