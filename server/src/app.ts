@@ -1,9 +1,10 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import type { Server as HttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createPool, createQueryPool } from './infrastructure/database/connection.ts';
 import { createDatabase } from './infrastructure/database/database.ts';
 import { createHttpApp } from './infrastructure/http/http-app.ts';
+import { createHttpServer, drainConnections } from './infrastructure/http/http-server.ts';
 import { RateLimiter } from './infrastructure/http/rate-limiter.ts';
 import type { JobHandler } from './infrastructure/jobs/job.ts';
 import { startJobWorker } from './infrastructure/jobs/job-worker.ts';
@@ -19,11 +20,10 @@ const QUERY_POOL_SIZE = 15;
 // One connection sends concurrent counts in one write.
 const RATE_LIMIT_POOL_SIZE = 1;
 const SOCKET_POOL_SIZE = 4;
-// Node's default of five minutes would cut off a 50 MB upload on a slow mobile connection.
-const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
 export interface App {
   runtime: Runtime;
+  httpServer: HttpServer;
   jobHandlers: JobHandler[];
   /** Starts accepting requests and returns the port. */
   startListening: () => Promise<number>;
@@ -60,7 +60,7 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
       subscribers.filter(({ eventTypes }) => eventTypes.includes(eventType)).map(({ name }) => name),
   };
 
-  const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, createHttpApp(runtime, modules));
+  const httpServer = createHttpServer(createHttpApp(runtime, modules));
   runtime.socketServer.attach(httpServer);
   for (const module of modules) module.attachSockets?.(runtime);
   const clientEvents = modules.flatMap((module) => module.clientEvents ?? []);
@@ -71,6 +71,7 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
 
   return {
     runtime,
+    httpServer,
     jobHandlers,
     startListening: async () => {
       await once(httpServer.listen(config.PORT, config.HOST), 'listening');
@@ -83,6 +84,7 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
     },
     shutDown: async () => {
       shutdownController.abort();
+      drainConnections(httpServer);
       await Promise.all([stopJobWorker?.(), Promise.allSettled(backgroundServices)]);
       // This also closes the HTTP server and waits for its open requests.
       await runtime.socketServer.close();

@@ -11,14 +11,20 @@ export async function runEntryPoint(main: () => Promise<void>): Promise<void> {
   }
 }
 
-export function registerShutdownHandler(stop: () => Promise<void>): void {
+function exitAfterTimeout(): never {
+  console.error(`Requests or jobs were still running ${SHUTDOWN_TIMEOUT_MS} ms after the shutdown began.`);
+  process.exit(1);
+}
+
+/** Calls `shutDown` on the first SIGINT or SIGTERM, then ends the process. */
+export function registerShutdownHandler(shutDown: () => Promise<void>): void {
   let isStopping = false;
 
   function handleSignal(): void {
     if (isStopping) return;
     isStopping = true;
-    setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
-    void runEntryPoint(stop).then(() => process.exit(0));
+    setTimeout(exitAfterTimeout, SHUTDOWN_TIMEOUT_MS).unref();
+    void runEntryPoint(shutDown).then(() => process.exit(0));
   }
 
   process.on('SIGINT', handleSignal);

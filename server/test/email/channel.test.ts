@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { resolveMailEndpoint } from '../../src/modules/email/mail-endpoint.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestEmailChannel } from '../factories/email.factory.ts';
 import { createClient } from '../support/http-client.ts';
-import { startSecondInstance } from '../support/test-server.ts';
+import { server, startSecondInstance } from '../support/test-server.ts';
 
 let company;
 
@@ -32,6 +33,15 @@ describe('testing an email channel', () => {
     const { url } = await startSecondInstance({ ALLOW_PRIVATE_ADDRESSES: 'false' });
 
     expect(await getTestFault(channel, createClient(company.admin.getAccessToken, url))).toBe('private_address');
+  });
+
+  it.each(['smtp', 'imap'] as const)('refuses %s without TLS on a host other than loopback', async (protocol) => {
+    const { input } = await createTestEmailChannel(company);
+    const settings = { ...input.settings, [protocol]: { ...input.settings.smtp, host: '203.0.113.1' } };
+
+    const endpoint = resolveMailEndpoint(server.runtime.config, { settings }, protocol);
+
+    await expect(endpoint).rejects.toMatchObject({ fault: 'insecure_connection' });
   });
 });
 

@@ -9,7 +9,7 @@ import { parseProductionConfig } from '../../src/infrastructure/production-confi
 import { server } from '../support/test-server.ts';
 
 function parseWithOverrides(overrides) {
-  return parseProductionConfig(getProductionEnvironment(overrides));
+  return parseProductionConfig({ ...getProductionEnvironment(), ...overrides });
 }
 
 describe('the production configuration', () => {
@@ -22,7 +22,7 @@ describe('the production configuration', () => {
     ['TOKEN_SECRET', 'a phrase', 'change-me-before-going-to-production'],
     ['ENCRYPTION_SECRET', 'a repetition', '0123456789abcdef'.repeat(2)],
     ['TURN_SECRET', 'made of few characters', `${'a'.repeat(40)}1`],
-  ])('names a %s that is %s', (name, _description, secret) => {
+  ])('names %s when it is %s', (name, _description, secret) => {
     expect(() => parseWithOverrides({ [name]: secret })).toThrow(name);
   });
 
