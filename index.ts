@@ -2,8 +2,8 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/app';
 import { nativeAdapters } from '@/infrastructure/adapters/native/native-adapters';
+import { parseApiUrl } from '@/infrastructure/api/api-url';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to the server address when the app is bundled.');
+const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL, __DEV__);
 
 registerRootComponent(() => createElement(App, { adapters: nativeAdapters, apiUrl }));
