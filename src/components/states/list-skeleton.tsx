@@ -3,8 +3,13 @@ import { Column, Row } from '../layout/stack';
 import { useStyles } from './list-skeleton.styles';
 import { Skeleton, SkeletonBlock } from './skeleton';
 
-/** The geometry of a list whose rows have an avatar, two lines and a pill. */
-export function ListSkeleton({ rowCount = 7 }: { rowCount?: number }): ReactElement {
+interface ListSkeletonProps {
+  rowCount?: number;
+  hasPills?: boolean;
+}
+
+/** The geometry of a list whose rows have an avatar, two lines and, by default, a pill. */
+export function ListSkeleton({ rowCount = 7, hasPills = true }: ListSkeletonProps): ReactElement {
   const styles = useStyles();
   return (
     <Skeleton style={styles.list}>
@@ -14,7 +19,7 @@ export function ListSkeleton({ rowCount = 7 }: { rowCount?: number }): ReactElem
           <Column gap="sm" isFlexible style={styles.lines}>
             <SkeletonBlock width={index % 2 === 0 ? '48%' : '38%'} height={14} />
             <SkeletonBlock width={index % 2 === 0 ? '82%' : '70%'} height={12} />
-            <SkeletonBlock width={84} height={20} />
+            {hasPills && <SkeletonBlock width={84} height={20} />}
           </Column>
         </Row>
       ))}

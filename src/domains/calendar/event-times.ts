@@ -1,12 +1,12 @@
-import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import { t } from 'i18next';
 import type { CalendarEvent } from '@/infrastructure/api/generated';
 import type { Formatters } from '@/infrastructure/i18n/formatters';
+import { formatIsoDate } from '@/infrastructure/i18n/iso-date';
 
-export const DAY_FORMAT = 'yyyy-MM-dd';
+const ISO_DATE_LENGTH = 'YYYY-MM-DD'.length;
 
 /** In the phone's time zone. `end` is exclusive. */
 export interface EventTimes {
@@ -17,11 +17,11 @@ export interface EventTimes {
 
 /** The API writes a day as its midnight in UTC. */
 export function convertToApiDay(day: Date): string {
-  return `${format(day, DAY_FORMAT)}T00:00:00.000Z`;
+  return `${formatIsoDate(day)}T00:00:00.000Z`;
 }
 
 export function getEventTimes({ start, end, isAllDay }: Pick<CalendarEvent, keyof EventTimes>): EventTimes {
-  const parseTime = (time: string): Date => parseISO(isAllDay ? time.slice(0, DAY_FORMAT.length) : time);
+  const parseTime = (time: string): Date => parseISO(isAllDay ? time.slice(0, ISO_DATE_LENGTH) : time);
   return { start: parseTime(start), end: parseTime(end), isAllDay };
 }
 

@@ -3,6 +3,7 @@ import { listCalendarEntries } from './calendar-entries';
 import { getLoadedRange, listVisibleDays } from './calendar-range';
 import { createDayLayout } from './day-layout';
 import { convertToEventInput, convertToFormValues, getMovedEnd } from './form/event-form-values';
+import { stackBlocks } from './week-layout';
 
 const TWO_WHOLE_DAYS = { isAllDay: true, start: '2030-01-15T00:00:00.000Z', end: '2030-01-17T00:00:00.000Z' };
 
@@ -60,6 +61,26 @@ describe('the day layout', () => {
     const followUp = { conversationId: 'id', contactName: 'Tom', followUpAt: convertToInstant(`2030-01-15T${time}`) };
 
     expect(getDayLayout({ followUps: [followUp] }).entryBlocks).toMatchObject([{ startMinute, endMinute }]);
+  });
+});
+
+describe('the week layout', () => {
+  function getWeekBlocks(hours) {
+    return stackBlocks(getDayLayout({ events: hours.split(' ').map(buildEventAt) }).entryBlocks);
+  }
+
+  it.each([
+    ['09:00-10:00 10:00-11:00', [0, 0]],
+    ['09:00-12:00 09:30-10:00 11:00-11:30', [0, 1, 1]],
+    ['09:00-11:00 09:30-11:00 10:00-11:00', [0, 1, 2]],
+  ])('stacks the events %s at the depths %j', (hours, expectedDepths) => {
+    expect(getWeekBlocks(hours).map(({ depth }) => depth)).toEqual(expectedDepths);
+  });
+
+  it('merges events that start less than 30 minutes after the first', () => {
+    const blocks = getWeekBlocks('09:00-09:30 09:00-11:00 09:29-10:00');
+
+    expect(blocks).toMatchObject([{ startMinute: 540, endMinute: 660, mergedCount: 2 }]);
   });
 });
 

@@ -4,7 +4,7 @@ import { convertToMinuteOfDay } from '@/components/date-time/minute-of-day';
 import { type CalendarEntry, isWholeDayEntry, listDayEntries } from './calendar-entries';
 
 /** A shorter entry is drawn this long, so that it can be read and tapped. */
-const MIN_BLOCK_MINUTES = 30;
+export const MIN_BLOCK_MINUTES = 30;
 
 /** The part of an entry that lies on one day, in wall-clock minutes. */
 export interface TimeBlock {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
 import { isTomorrow } from 'date-fns/isTomorrow';
 import { parseISO } from 'date-fns/parseISO';
@@ -14,7 +13,7 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { ListRow } from '@/components/lists/list-row';
 import { useRefreshControl } from '@/components/lists/use-refresh-control.hook';
 import { EmptyState } from '@/components/states/empty-state';
-import { DAY_FORMAT } from '@/domains/calendar/event-times';
+import { formatIsoDate } from '@/infrastructure/i18n/iso-date';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { type CalendarEntry, listDayEntries } from '../calendar-entries';
 import { useEntryDisplay } from '../hooks/use-entry-display.hook';
@@ -82,7 +81,7 @@ export function Agenda({ days, entries, onShowLater, onCreateEvent, onRefresh }:
   const refreshControl = useRefreshControl(onRefresh);
   const sections = days
     .map((day) => ({
-      title: format(day, DAY_FORMAT),
+      title: formatIsoDate(day),
       data: listDayEntries(entries, day).map((entry) => ({ entry, day })),
     }))
     .filter(({ data }) => data.length > 0);

@@ -18,12 +18,12 @@ import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { getEventTone } from '../calendar-entries';
 import { formatReminder } from '../event-reminders';
 
-function EventPeople({ event }: { event: CalendarEvent }): ReactElement {
+function EventParticipants({ event }: { event: CalendarEvent }): ReactElement {
   const { t } = useTranslation();
   const currentMemberId = useProfile().member.id;
   const query = useQuery(membersQuery);
   const members = query.data ?? [];
-  const people = [
+  const participants = [
     ...members.filter(({ id }) => id === event.ownerId),
     ...members.filter(({ id }) => event.attendeeIds.includes(id)),
   ];
@@ -33,7 +33,7 @@ function EventPeople({ event }: { event: CalendarEvent }): ReactElement {
       <QueryView query={query} skeleton={<RowCardSkeleton rowCount={2} />} errorTitle={t('members.loadError')}>
         {() => (
           <Card hasDividers>
-            {people.map(({ id, name }) => (
+            {participants.map(({ id, name }) => (
               <ListRow
                 key={id}
                 title={id === currentMemberId ? t('members.currentMember', { name }) : name}
@@ -75,7 +75,7 @@ export function EventDetails({ event }: { event: CalendarEvent }): ReactElement 
           subtitle={formatReminder(event.reminderMinutes, event.isAllDay)}
         />
       </Card>
-      <EventPeople event={event} />
+      <EventParticipants event={event} />
     </>
   );
 }

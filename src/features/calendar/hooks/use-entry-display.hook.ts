@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { useTranslation } from 'react-i18next';
 import { formatEventTimes } from '@/domains/calendar/event-times';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
@@ -21,6 +22,8 @@ export function useEntryDisplay(entry: CalendarEntry, day: Date): EntryDisplay {
     if (entry.kind === 'follow_up') return formatters.formatTime(entry.start);
     if (isWholeDayEntry(entry, day)) return t('calendar.allDay');
     if (entry.start < day) return t('calendar.until', { time: formatters.formatTime(entry.end) });
+    // A range of clock times would understate an entry that lasts a day or more.
+    if (entry.end >= addDays(entry.start, 1)) return t('calendar.from', { time: formatters.formatTime(entry.start) });
     return formatEventTimes(entry, formatters).hours;
   }
 

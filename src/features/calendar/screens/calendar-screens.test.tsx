@@ -36,7 +36,7 @@ describe('CalendarScreen', () => {
     const followUps = [{ conversationId, contactName: 'Tom Becker', followUpAt: convertToInstant('2030-01-15T09:00') }];
     const { navigationActions } = await renderCalendar(buildCalendar({ followUps }));
 
-    fireEvent.press(await screen.findByText('Follow up: Tom Becker'));
+    fireEvent.press(await screen.findByLabelText(/^Follow up: Tom Becker/));
 
     expect(navigationActions).toMatchObject([{ payload: { name: 'Conversation', params: { conversationId } } }]);
   });
@@ -48,6 +48,25 @@ describe('CalendarScreen', () => {
     fireEvent.press(screen.getByText(view));
 
     expect(await screen.findByRole('button', { name: /Weekly workshop review/ })).toBeOnTheScreen();
+  });
+
+  it('opens the day of events that the week view merges', async () => {
+    await renderCalendar(
+      buildCalendar({ events: [buildCalendarEvent(), buildCalendarEvent({ title: 'Supplier call' })] }),
+    );
+    fireEvent.press(screen.getByText('Week'));
+
+    fireEvent.press(await screen.findByLabelText(/and 1 more$/));
+
+    expect(screen.getByText('Supplier call')).toBeOnTheScreen();
+  });
+
+  it('shows only the start time on the first day of a three-day event', async () => {
+    const times = { start: convertToInstant('2030-01-15T10:00'), end: convertToInstant('2030-01-17T16:00') };
+
+    await renderCalendar(buildCalendar({ events: [buildCalendarEvent(times)] }));
+
+    expect(await screen.findByText(/^From 10:00/)).toBeOnTheScreen();
   });
 
   it('shows an invitation when it arrives', async () => {
@@ -92,7 +111,7 @@ describe('EventScreen', () => {
     expect(await screen.findByText('Event deleted')).toBeOnTheScreen();
   });
 
-  it('explains that a deleted event is unavailable', async () => {
+  it('shows the unavailable state for a deleted event', async () => {
     await renderScreen(EventScreen, { params: { eventId: randomUUID() } });
 
     expect(await screen.findByText('This isn’t available')).toBeOnTheScreen();

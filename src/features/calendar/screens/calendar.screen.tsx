@@ -85,7 +85,7 @@ function CalendarViews({ initialDay, isTab }: { initialDay?: Date; isTab: boolea
       )}
       <QueryView
         query={query}
-        skeleton={view === 'list' ? <ListSkeleton /> : <TimeGridSkeleton />}
+        skeleton={view === 'list' ? <ListSkeleton hasPills={false} /> : <TimeGridSkeleton />}
         errorTitle={t('calendar.loadError')}
       >
         {() =>
@@ -96,6 +96,7 @@ function CalendarViews({ initialDay, isTab }: { initialDay?: Date; isTab: boolea
               {...viewProps}
               now={now}
               onSwipe={(direction) => movePage(view, direction)}
+              onOpenDay={openDay}
               onCreateEvent={openNewEvent}
             />
           )

@@ -1,21 +1,15 @@
 import type { ReactElement } from 'react';
 import { isSameDay } from 'date-fns/isSameDay';
 import { setHours } from 'date-fns/setHours';
-import { type GestureResponderEvent, Pressable, View, type ViewStyle } from 'react-native';
+import { type GestureResponderEvent, Pressable, View } from 'react-native';
 import { convertToMinuteOfDay } from '@/components/date-time/minute-of-day';
 import { AppText } from '@/components/display/app-text';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
-import type { ColumnBlock, DayLayout, TimeBlock } from '../day-layout';
+import type { DayLayout, TimeBlock } from '../day-layout';
 import { useEntryDisplay } from '../hooks/use-entry-display.hook';
 import { useStyles } from './day-column.styles';
-import { EntryCard } from './entry-card';
+import { DayEntryBlocks, WeekEntryBlocks } from './entry-blocks';
 import { getBlockPosition, getMinuteOffset, HOUR_HEIGHT, MAX_GRID_FONT_SCALE } from './grid-metrics';
-
-const MINUTES_PER_TEXT_LINE = 20;
-
-function getColumnPosition({ columnIndex, columnCount }: ColumnBlock): ViewStyle {
-  return { left: `${(100 * columnIndex) / columnCount}%`, width: `${100 / columnCount}%` };
-}
 
 function ShiftBand({ block, day, isNarrow }: { block: TimeBlock; day: Date; isNarrow: boolean }): ReactElement {
   const styles = useStyles();
@@ -40,12 +34,13 @@ interface DayColumnProps {
   layout: DayLayout;
   now: Date;
   isNarrow: boolean;
+  onOpenDay: (day: Date) => void;
   onCreateEvent: (start: Date) => void;
 }
 
-export function DayColumn({ layout, now, isNarrow, onCreateEvent }: DayColumnProps): ReactElement {
+export function DayColumn({ layout, now, isNarrow, onOpenDay, onCreateEvent }: DayColumnProps): ReactElement {
   const styles = useStyles();
-  const { day, shiftBlocks, entryBlocks } = layout;
+  const { day, shiftBlocks } = layout;
 
   function createEventAtPress({ nativeEvent }: GestureResponderEvent): void {
     playSelectionHaptic();
@@ -59,21 +54,7 @@ export function DayColumn({ layout, now, isNarrow, onCreateEvent }: DayColumnPro
       {shiftBlocks.map((block) => (
         <ShiftBand key={block.entry.id} block={block} day={day} isNarrow={isNarrow} />
       ))}
-      <View style={[styles.entries, !isNarrow && styles.wideEntries]}>
-        {entryBlocks.map((block) => (
-          <View
-            key={block.entry.id}
-            style={[styles.block, !isNarrow && styles.wideBlock, getBlockPosition(block), getColumnPosition(block)]}
-          >
-            <EntryCard
-              entry={block.entry}
-              day={day}
-              lineCount={Math.floor((block.endMinute - block.startMinute) / MINUTES_PER_TEXT_LINE)}
-              isNarrow={isNarrow}
-            />
-          </View>
-        ))}
-      </View>
+      {isNarrow ? <WeekEntryBlocks layout={layout} onOpenDay={onOpenDay} /> : <DayEntryBlocks layout={layout} />}
       {isSameDay(day, now) && (
         <View style={[styles.nowLine, { top: getMinuteOffset(convertToMinuteOfDay(now)) }]}>
           <View style={styles.nowDot} />

@@ -1,5 +1,7 @@
 import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
-import { spacing } from '@/styles/tokens';
+import { radii, spacing } from '@/styles/tokens';
+
+export const CARD_HIT_SLOP = { top: spacing.xs, bottom: spacing.xs };
 
 export const useStyles = createStyleHook(({ colors }) => ({
   card: {
@@ -11,7 +13,16 @@ export const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.surface,
   },
-  narrowCard: { paddingHorizontal: 1, paddingVertical: 3, borderRadius: 6 },
   singleLine: { justifyContent: 'center', paddingVertical: 0 },
-  narrowTitle: { fontSize: 10, lineHeight: 13, letterSpacing: -0.3, paddingLeft: 1 },
+  weekCard: { paddingLeft: 2, paddingRight: 0, paddingVertical: 3, borderRadius: 6 },
+  weekText: { flexShrink: 0, fontSize: 10, lineHeight: 13, letterSpacing: -0.3 },
+  mergedBadge: {
+    position: 'absolute',
+    top: -spacing.sm,
+    right: 0,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.primaryFill,
+    pointerEvents: 'none',
+  },
 }));

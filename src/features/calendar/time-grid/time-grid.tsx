@@ -13,9 +13,10 @@ import type { CalendarEntry } from '../calendar-entries';
 import { SwipeArea } from '../components/swipe-area';
 import { createDayLayout, type DayLayout } from '../day-layout';
 import { DayColumn } from './day-column';
-import { EntryCard } from './entry-card';
+import { DayEntryCard } from './day-entry-card';
 import { getMinuteOffset } from './grid-metrics';
 import { useStyles } from './time-grid.styles';
+import { WeekEntryCard } from './week-entry-card';
 
 const HOUR_START_MINUTES = Array.from({ length: minutesInDay / minutesInHour }, (_value, hour) => hour * minutesInHour);
 const DEFAULT_START_MINUTE = 8 * minutesInHour;
@@ -42,7 +43,12 @@ function GutterLabel({ text }: { text: string }): ReactElement {
   );
 }
 
-function WholeDayRow({ layouts }: { layouts: DayLayout[] }): ReactElement | null {
+interface WholeDayRowProps {
+  layouts: DayLayout[];
+  onOpenDay: (day: Date) => void;
+}
+
+function WholeDayRow({ layouts, onOpenDay }: WholeDayRowProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   if (layouts.every(({ wholeDayEntries }) => wholeDayEntries.length === 0)) return null;
@@ -56,7 +62,11 @@ function WholeDayRow({ layouts }: { layouts: DayLayout[] }): ReactElement | null
         <Column key={day.getTime()} isFlexible>
           {wholeDayEntries.map((entry) => (
             <View key={entry.id} style={styles.wholeDayBlock}>
-              <EntryCard entry={entry} day={day} lineCount={1} isNarrow={layouts.length > 1} />
+              {layouts.length > 1 ? (
+                <WeekEntryCard entry={entry} day={day} lineCount={2} onOpenDay={onOpenDay} />
+              ) : (
+                <DayEntryCard entry={entry} day={day} lineCount={1} />
+              )}
             </View>
           ))}
         </Column>
@@ -70,12 +80,14 @@ interface TimeGridProps {
   entries: CalendarEntry[];
   now: Date;
   onSwipe: (direction: 1 | -1) => void;
+  onOpenDay: (day: Date) => void;
   onCreateEvent: (start: Date) => void;
   onRefresh: () => Promise<void>;
 }
 
 /** The day view and the week view. It keeps its scroll position when `days` changes. */
-export function TimeGrid({ days, entries, now, onSwipe, onCreateEvent, onRefresh }: TimeGridProps): ReactElement {
+export function TimeGrid(props: TimeGridProps): ReactElement {
+  const { days, entries, now, onSwipe, onOpenDay, onCreateEvent, onRefresh } = props;
   const styles = useStyles();
   const { formatTime } = useFormatters();
   const refreshControl = useRefreshControl(onRefresh);
@@ -91,7 +103,7 @@ export function TimeGrid({ days, entries, now, onSwipe, onCreateEvent, onRefresh
 
   return (
     <>
-      <WholeDayRow layouts={layouts} />
+      <WholeDayRow layouts={layouts} onOpenDay={onOpenDay} />
       <ScrollView ref={scrollViewRef} refreshControl={refreshControl} onContentSizeChange={scrollToInitialPosition}>
         <SwipeArea onSwipe={onSwipe} style={styles.grid}>
           {HOUR_START_MINUTES.map((minute) => (
@@ -108,6 +120,7 @@ export function TimeGrid({ days, entries, now, onSwipe, onCreateEvent, onRefresh
               layout={layout}
               now={now}
               isNarrow={layouts.length > 1}
+              onOpenDay={onOpenDay}
               onCreateEvent={onCreateEvent}
             />
           ))}

@@ -5,7 +5,9 @@ export const en = {
   goToDate: 'Go to a date',
   showLater: 'Show later dates',
   allDay: 'All day',
+  from: 'From {{time}}',
   until: 'Until {{time}}',
+  mergedEntries: '{{label}}, and {{mergedCount}} more',
   views: { day: 'Day', week: 'Week', list: 'List' },
   entryTitles: { event: '{{name}}', shift: 'Shift', follow_up: 'Follow up: {{name}}' },
   empty: {

@@ -8,7 +8,9 @@ export const es: TranslationOf<typeof en> = {
   goToDate: 'Ir a una fecha',
   showLater: 'Ver fechas posteriores',
   allDay: 'Todo el día',
+  from: 'Inicio: {{time}}',
   until: 'Fin: {{time}}',
+  mergedEntries: '{{label}} y {{mergedCount}} más',
   views: { day: 'Día', week: 'Semana', list: 'Lista' },
   entryTitles: { event: '{{name}}', shift: 'Turno', follow_up: 'Retomar: {{name}}' },
   empty: {
@@ -46,7 +48,7 @@ export const es: TranslationOf<typeof en> = {
     attendees: 'Asistentes',
     invite: 'Invitar a personas',
     removeAttendee: 'Quitar a {{name}}',
-    attendeesHint: 'Solo lo verás tú y las personas que invites. Les avisaremos de los cambios.',
+    attendeesHint: 'Solo es visible para ti y las personas que invites. Les avisaremos de los cambios.',
     missingTitle: 'Ponle un título al evento.',
     endBeforeStart: 'El evento debe terminar después de empezar.',
     tooLong: 'Usa como máximo {{maximum}} caracteres.',
