@@ -83,7 +83,7 @@ test('shifts planned on the website reach the member', async ({ page, company, o
   await test.step('edit the shift', async () => {
     await website.getByLabel('Ends').fill('06:00');
     await getButton(website, 'Save').click();
-    await expect(getVisibleText(page, /22:00 – 0?6:00/)).toHaveCount(1);
+    await expect(getVisibleText(page, /22:00–0?6:00/)).toHaveCount(1);
   });
 
   await test.step('copy the week', async () => {
@@ -92,6 +92,6 @@ test('shifts planned on the website reach the member', async ({ page, company, o
     await getButton(website, 'Copy last week').click();
     await getButton(website, 'Copy shifts').click();
     await expect(website.getByText('1 shift copied. 1 overlapped and was skipped.')).toBeVisible();
-    await expect(getVisibleText(page, /22:00 – 0?6:00/)).toHaveCount(2);
+    await expect(getVisibleText(page, /22:00–0?6:00/)).toHaveCount(2);
   });
 });

@@ -13,7 +13,7 @@ export interface CorrectionTarget {
   session?: AttendanceSession;
 }
 
-/** Sends the correction, and says whether it took effect or waits for a manager. Rethrows a failure. */
+/** Sends the correction, and shows a toast with its status. Rethrows a failure. */
 export async function submitCorrection(body: NewAttendanceCorrection): Promise<void> {
   const request = createAttendanceCorrection({ body });
   const { status } = await runMutation({ request, changes: { resource: 'attendance' } });

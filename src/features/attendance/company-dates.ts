@@ -1,30 +1,26 @@
 import { addDays } from 'date-fns/addDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
+import { formatIsoDate } from '@/infrastructure/i18n/iso-date';
 
-/* A `date` is one of the company's calendar days, as YYYY-MM-DD. The server says which of them is today. */
+/* A `date` is one of the company's calendar days, as YYYY-MM-DD. Today's date comes from the server. */
 
 export interface DateRange {
   fromDate: string;
   toDate: string;
 }
 
-function formatDate(day: Date): string {
-  return format(day, 'yyyy-MM-dd');
-}
-
 export function addDaysToDate(date: string, dayCount: number): string {
-  return formatDate(addDays(parseISO(date), dayCount));
+  return formatIsoDate(addDays(parseISO(date), dayCount));
 }
 
 export function getWeekRange(date: string): DateRange {
-  const fromDate = formatDate(startOfISOWeek(parseISO(date)));
+  const fromDate = formatIsoDate(startOfISOWeek(parseISO(date)));
   return { fromDate, toDate: addDaysToDate(fromDate, 6) };
 }
 
 export function getMonthRange(date: string): DateRange {
-  return { fromDate: formatDate(startOfMonth(parseISO(date))), toDate: formatDate(endOfMonth(parseISO(date))) };
+  return { fromDate: formatIsoDate(startOfMonth(parseISO(date))), toDate: formatIsoDate(endOfMonth(parseISO(date))) };
 }

@@ -51,7 +51,7 @@ export function EndTimeForm({ session, onDone }: EndTimeFormProps): ReactElement
       <Card hasDividers>
         <ListRow
           leading={<IconTile icon="time" size={36} />}
-          title={`${formatTime(checkInAt)} – ${formatTime(checkOutAt)}`}
+          title={`${formatTime(checkInAt)}–${formatTime(checkOutAt)}`}
           subtitle={[formatWeekdayDate(checkInAt), formatCompanyTime(checkInAt, checkOutAt)].filter(Boolean).join('\n')}
           value={formatHoursAndMinutes(differenceInMinutes(checkOutAt, checkInAt))}
         />

@@ -24,7 +24,7 @@ export function ShiftCardButton({ label, onPress, icon, isWide, isLoading }: Shi
       style={[styles.button, isWide && styles.wideButton]}
     >
       {isLoading ? <Spinner color="gradientStart" /> : icon && <Icon name={icon} size={19} color="gradientStart" />}
-      <AppText variant="heading" color="gradientStart" isCentered style={styles.buttonLabel}>
+      <AppText variant="heading" color="gradientStart" isCentered>
         {label}
       </AppText>
     </Touchable>

@@ -131,7 +131,7 @@ function EndTimePrompt({ session }: { session: AttendanceSession }): ReactElemen
           {t('shiftCard.forgotten.title')}
         </AppText>
         <AppText variant="bodySmall" color="onFillMuted">
-          {t('shiftCard.forgotten.message', { day: formatDay(session.checkInAt), time: formatTime(session.checkInAt) })}
+          {t('shiftCard.checkInTime', { day: formatDay(session.checkInAt), time: formatTime(session.checkInAt) })}
         </AppText>
       </Column>
       <ShiftCardButton label={t('shiftCard.forgotten.action')} isWide onPress={sheet.openSheet} />

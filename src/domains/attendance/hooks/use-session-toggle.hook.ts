@@ -9,7 +9,7 @@ import { isSessionOpen } from '../session-minutes';
 
 export interface SessionToggleOptions {
   today: AttendanceToday;
-  /** Receives `today` with the server's answer, so that the owner's cache need not wait for a refetch. */
+  /** Receives `today` with the server's response, so that the owner's cache need not wait for a refetch. */
   onChange: (today: AttendanceToday) => void;
   /** Called once the server has stored the check-out. */
   onCheckedOut?: () => void;

@@ -7,13 +7,13 @@ export const en = {
   checkedIn: 'Checked in',
   checkIn: 'Check in',
   checkOut: 'Check out',
+  checkInTime: '{{day}}, in at {{time}}',
   noConnection: 'No connection — try again',
   workedToday: 'worked today',
   workedOvernight: 'worked this shift',
   progress: 'Share of the shift worked',
   forgotten: {
     title: 'You didn’t check out',
-    message: '{{day}}, in at {{time}}',
     action: 'Enter your end time',
   },
   endTime: {

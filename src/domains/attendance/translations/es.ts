@@ -8,15 +8,15 @@ export const es: TranslationOf<typeof en> = {
   companyTime: '{{times}}, hora de {{city}}',
   noShift: 'Hoy no tienes turno',
   checkedIn: 'Dentro',
-  checkIn: 'Entrar',
-  checkOut: 'Salir',
+  checkIn: 'Fichar entrada',
+  checkOut: 'Fichar salida',
+  checkInTime: '{{day}}, entrada: {{time}}',
   noConnection: 'Sin conexión: reinténtalo',
   workedToday: 'trabajado hoy',
   workedOvernight: 'trabajado en este turno',
   progress: 'Parte del turno trabajada',
   forgotten: {
     title: 'No fichaste la salida',
-    message: '{{day}}, entrada a las {{time}}',
     action: 'Indicar la hora de salida',
   },
   endTime: {

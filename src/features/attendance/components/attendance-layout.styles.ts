@@ -3,6 +3,6 @@ import { spacing } from '@/styles/tokens';
 
 export const useStyles = createStyleHook(() => ({
   gutters: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  stepper: { paddingHorizontal: spacing.xs },
+  stepper: { paddingHorizontal: 14, paddingBottom: 6 },
   listHeader: { paddingVertical: spacing.sm },
 }));

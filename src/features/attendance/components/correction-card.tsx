@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/display/app-text';
 import { Avatar } from '@/components/display/avatar';
@@ -18,11 +19,12 @@ import { useStyles } from './correction-card.styles';
 interface TimesColumnProps {
   label: string;
   color: ColorName;
+  isDateShown: boolean;
   checkInAt: string | null;
   checkOutAt: string | null;
 }
 
-function TimesColumn({ label, color, checkInAt, checkOutAt }: TimesColumnProps): ReactElement {
+function TimesColumn({ label, color, isDateShown, checkInAt, checkOutAt }: TimesColumnProps): ReactElement {
   const { t } = useTranslation();
   const { formatTimeRange, formatWeekdayDate } = useAttendanceFormatters();
   const duration = checkInAt && checkOutAt && formatHoursAndMinutes(differenceInMinutes(checkOutAt, checkInAt));
@@ -30,7 +32,7 @@ function TimesColumn({ label, color, checkInAt, checkOutAt }: TimesColumnProps):
   return (
     <Column isFlexible>
       <AppText variant="caption" color="textMuted">
-        {checkInAt ? `${label} · ${formatWeekdayDate(checkInAt)}` : label}
+        {checkInAt && isDateShown ? `${label} · ${formatWeekdayDate(checkInAt)}` : label}
       </AppText>
       <AppText weight="semibold" color={color}>
         {checkInAt ? formatTimeRange(checkInAt, checkOutAt) : t('attendance.record.notRecorded')}
@@ -48,6 +50,7 @@ export function CorrectionCard({ correction }: { correction: AttendanceCorrectio
   const getMemberName = useMemberNames();
   const { formatDay, formatTime } = useAttendanceFormatters();
   const { authorId, createdAt, reason, status, reviewerId, reviewedAt, reviewNote } = correction;
+  const hasNewDate = !correction.originalCheckInAt || !isSameDay(correction.originalCheckInAt, correction.checkInAt);
 
   return (
     <Card style={styles.card}>
@@ -63,6 +66,7 @@ export function CorrectionCard({ correction }: { correction: AttendanceCorrectio
         <TimesColumn
           label={t('attendance.record.before')}
           color="text"
+          isDateShown={hasNewDate}
           checkInAt={correction.originalCheckInAt}
           checkOutAt={correction.originalCheckOutAt}
         />
@@ -70,6 +74,7 @@ export function CorrectionCard({ correction }: { correction: AttendanceCorrectio
         <TimesColumn
           label={t('attendance.record.after')}
           color="primary"
+          isDateShown={hasNewDate}
           checkInAt={correction.checkInAt}
           checkOutAt={correction.checkOutAt}
         />

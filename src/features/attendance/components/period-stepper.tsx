@@ -16,11 +16,17 @@ export function PeriodStepper({ period, label, canStepForward, onStep }: PeriodS
   const { t } = useTranslation();
   return (
     <Row style={useStyles().stepper}>
-      <IconButton icon="chevron-back" label={t(`attendance.previous.${period}`)} onPress={() => onStep(-1)} />
+      <IconButton
+        variant="outlined"
+        icon="chevron-back"
+        label={t(`attendance.previous.${period}`)}
+        onPress={() => onStep(-1)}
+      />
       <AppText variant="heading" aria-live="polite" isCentered isFlexible>
         {label}
       </AppText>
       <IconButton
+        variant="outlined"
         icon="chevron-forward"
         label={t(`attendance.next.${period}`)}
         isDisabled={!canStepForward}

@@ -33,6 +33,7 @@ export function ReviewActions({ correctionId }: { correctionId: string }): React
   }
 
   function rejectCorrection(): void {
+    setErrorText(undefined);
     startRejection(() =>
       submitReview({ status: 'rejected', note }).catch((error: unknown) => setErrorText(getErrorText(error))),
     );

@@ -1,17 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Touchable } from '@/components/controls/touchable';
-import { AppText } from '@/components/display/app-text';
-import { Row } from '@/components/layout/stack';
+import { Column, Row } from '@/components/layout/stack';
 import type { TeamAttendanceStatus } from '@/infrastructure/api/generated';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
-import { playSelectionHaptic } from '@/infrastructure/haptics';
-import { useTheme } from '@/infrastructure/theme/use-theme.hook';
 import { createTeamCountsQuery, type TeamFilter } from '../attendance-queries';
 import { STATUS_TONES } from '../session-appearance';
-import { useStyles } from './status-tiles.styles';
+import { StatusTile } from './status-tile';
 
-const PERMANENT_STATUSES = ['in', 'late', 'absent', 'off'] as const;
+const ALWAYS_VISIBLE_STATUSES = ['in', 'late', 'absent', 'off'] as const;
 
 interface StatusTilesProps {
   filter: TeamFilter;
@@ -22,47 +18,28 @@ interface StatusTilesProps {
 /** The day's counts. A tile filters the list, and a second press clears the filter. */
 export function StatusTiles({ filter, isPastDay, onSelect }: StatusTilesProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { colors } = useTheme();
   const counts = useQuery(createTeamCountsQuery(filter)).data?.items;
   const hasMissingCheckOuts = counts?.some(({ status }) => status === 'missing_check_out') ?? false;
 
-  function getLabel(status: TeamAttendanceStatus): string {
-    if (status === 'missing_check_out') return t('attendance.team.unclosed');
-    return t(`attendance.statuses.${status === 'in' && isPastDay ? 'worked' : status}`);
-  }
-
   function renderTile(status: TeamAttendanceStatus): ReactElement {
-    const tone = STATUS_TONES[status];
     const isSelected = status === filter.status;
-    const label = getLabel(status);
-    const count = counts ? (counts.find((item) => item.status === status)?.count ?? 0) : '–';
     return (
-      <Touchable
+      <StatusTile
         key={status}
-        role="checkbox"
-        aria-checked={isSelected}
-        aria-label={`${label}: ${count}`}
-        style={[styles.tile, isSelected && { borderColor: colors[tone], backgroundColor: colors[`${tone}Tint`] }]}
-        onPress={() => {
-          playSelectionHaptic();
-          onSelect(isSelected ? undefined : status);
-        }}
-      >
-        <AppText variant="metricValue" color={tone} maxFontSizeMultiplier={1.3}>
-          {count}
-        </AppText>
-        <AppText variant="caption" color={isSelected ? tone : 'textMuted'} numberOfLines={1} adjustsFontSizeToFit>
-          {label}
-        </AppText>
-      </Touchable>
+        label={t(`attendance.statuses.${status === 'in' && isPastDay ? 'worked' : status}`)}
+        count={counts && (counts.find((item) => item.status === status)?.count ?? 0)}
+        tone={STATUS_TONES[status]}
+        isSelected={isSelected}
+        isWide={status === 'missing_check_out'}
+        onPress={() => onSelect(isSelected ? undefined : status)}
+      />
     );
   }
 
   return (
-    <Row gap="xs">
-      {PERMANENT_STATUSES.map(renderTile)}
+    <Column gap="sm">
+      <Row>{ALWAYS_VISIBLE_STATUSES.map(renderTile)}</Row>
       {(hasMissingCheckOuts || filter.status === 'missing_check_out') && renderTile('missing_check_out')}
-    </Row>
+    </Column>
   );
 }

@@ -10,9 +10,10 @@ import { EmptyState } from '@/components/states/empty-state';
 import { RowCardSkeleton } from '@/components/states/row-card-skeleton';
 import { teamsQuery } from '@/domains/members/teams.service';
 import type { Team } from '@/infrastructure/api/generated';
+import { getQueryController } from '@/infrastructure/cache/query-registry';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
-import { createTeamListQuery, type TeamFilter } from '../attendance-queries';
+import { createTeamCountsQuery, createTeamListQuery, reviewItemsQuery, type TeamFilter } from '../attendance-queries';
 import { addDaysToDate } from '../company-dates';
 import { useAttendanceFormatters } from '../hooks/use-attendance-formatters.hook';
 import { useStyles } from './attendance-layout.styles';
@@ -44,6 +45,11 @@ export function TeamAttendance({ todayDate, team, onSelectTeam }: TeamAttendance
   const itemCount = query.data?.items.length ?? 0;
   const teamAction = { label: team?.name ?? t('attendance.team.allTeams'), onPress: teamSheet.openSheet };
 
+  async function refetchQueries(): Promise<void> {
+    const queries = [query, getQueryController(createTeamCountsQuery(filter)), getQueryController(reviewItemsQuery)];
+    await Promise.all(queries.map((teamQuery) => teamQuery.refetch()));
+  }
+
   function clearFilters(): void {
     setStatus(undefined);
     onSelectTeam(undefined);
@@ -61,7 +67,7 @@ export function TeamAttendance({ todayDate, team, onSelectTeam }: TeamAttendance
         <StatusTiles filter={filter} isPastDay={dayOffset < 0} onSelect={setStatus} />
       </Column>
       <PaginatedList
-        query={query}
+        query={{ ...query, refetch: refetchQueries }}
         errorTitle={t('attendance.loadError')}
         contentContainerStyle={styles.gutters}
         renderItem={({ item, index }) => (

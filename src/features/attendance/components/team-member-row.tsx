@@ -15,18 +15,17 @@ interface TeamMemberRowProps {
 export const TeamMemberRow = memo(function TeamMemberRow({ attendance, date }: TeamMemberRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatTime, formatTimeRange, formatDay } = useAttendanceFormatters();
+  const { formatTime, formatTimeRange, formatCheckIn } = useAttendanceFormatters();
   const { id, name, status, shiftStart, checkInAt, checkOutAt, lateMinutes, workedMinutes } = attendance;
 
   function getDetail(): string {
-    const isAwaited = status === 'absent' || (status === 'late' && !lateMinutes);
-    if (shiftStart && isAwaited) return t('attendance.team.shiftBegan', { time: formatTime(shiftStart) });
+    const isCheckInOverdue = status === 'absent' || (status === 'late' && !lateMinutes);
+    if (shiftStart && isCheckInOverdue) return t('attendance.team.shiftBegan', { time: formatTime(shiftStart) });
     if (shiftStart && status === 'off') return t('attendance.team.shiftStarts', { time: formatTime(shiftStart) });
     if (!checkInAt) return t('attendance.team.noShift');
     // During a break after midnight, the night shift's closed session belongs to the previous day.
     if (status === 'off' && !checkOutAt) return t('attendance.checkedOut');
-    if (status !== 'missing_check_out') return formatTimeRange(checkInAt, checkOutAt);
-    return `${formatDay(checkInAt)}, ${formatTime(checkInAt)}`;
+    return status === 'missing_check_out' ? formatCheckIn(checkInAt) : formatTimeRange(checkInAt, checkOutAt);
   }
 
   function getStatusLabel(): string {

@@ -10,8 +10,10 @@ interface AttendanceFormatters extends Formatters {
   /** "Tue 12 Jan", from YYYY-MM-DD */
   formatCompanyDate: (date: string) => string;
   formatDateRange: (range: DateRange) => string;
-  /** "7:58 – 16:02", or "In at 7:58" without an end */
+  /** "7:58–16:02", or "In at 7:58" without an end */
   formatTimeRange: (start: string, end: string | null) => string;
+  /** "Yesterday, in at 7:58" */
+  formatCheckIn: (checkInAt: string) => string;
   /** Like `formatTimeRange`, but "7:58 – now" while the session runs. */
   formatSessionTimes: (session: AttendanceSession) => string;
 }
@@ -19,14 +21,14 @@ interface AttendanceFormatters extends Formatters {
 export function useAttendanceFormatters(): AttendanceFormatters {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { formatTime, formatWeekdayDate } = formatters;
+  const { formatDay, formatTime, formatWeekdayDate } = formatters;
 
   function formatCompanyDate(date: string): string {
     return formatWeekdayDate(parseISO(date));
   }
 
   function formatTimeRange(start: string, end: string | null): string {
-    return end ? `${formatTime(start)} – ${formatTime(end)}` : t('attendance.inAt', { time: formatTime(start) });
+    return end ? `${formatTime(start)}–${formatTime(end)}` : t('attendance.inAt', { time: formatTime(start) });
   }
 
   return {
@@ -34,6 +36,8 @@ export function useAttendanceFormatters(): AttendanceFormatters {
     formatCompanyDate,
     formatTimeRange,
     formatDateRange: ({ fromDate, toDate }) => `${formatCompanyDate(fromDate)} – ${formatCompanyDate(toDate)}`,
+    formatCheckIn: (checkInAt) =>
+      t('shiftCard.checkInTime', { day: formatDay(checkInAt), time: formatTime(checkInAt) }),
     formatSessionTimes: (session) =>
       isSessionRunning(session)
         ? t('attendance.untilNow', { time: formatTime(session.checkInAt) })

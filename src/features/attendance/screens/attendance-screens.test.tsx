@@ -9,6 +9,7 @@ import {
   buildWeek,
   getTimeAt,
 } from '@test/factories/attendance.factory';
+import { buildChatThread } from '@test/factories/chat.factory';
 import { buildMember, buildProfile, CURRENT_MEMBER_ID } from '@test/factories/member.factory';
 import { buildPage } from '@test/factories/page.factory';
 import { createErrorResponse, DROPPED_CONNECTION } from '@test/fake-server';
@@ -18,6 +19,7 @@ import { AttendanceCorrectionScreen } from './attendance-correction.screen';
 import { AttendanceHistoryScreen } from './attendance-history.screen';
 import { AttendanceRecordScreen } from './attendance-record.screen';
 import { AttendanceScreen } from './attendance.screen';
+import { CheckedInMembersScreen } from './checked-in-members.screen';
 
 const colleague = buildMember();
 
@@ -65,7 +67,7 @@ describe('own attendance', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('says on the button that there is no connection', async () => {
+  it('changes the button label while offline', async () => {
     await renderOwnAttendance();
     await screen.findByText('Check in');
 
@@ -123,7 +125,7 @@ describe('own attendance', () => {
     expect(await screen.findByLabelText('Share of the shift worked')).toHaveAccessibilityValue({ now: 25 });
   });
 
-  it('dates a session of an earlier day', async () => {
+  it('shows the date of a session from an earlier day', async () => {
     await renderOwnAttendance([buildOpenSession({ date: '2020-01-13', flag: 'night_shift' })]);
 
     expect(await screen.findByText(/13 Jan · Checked in/)).toBeOnTheScreen();
@@ -133,6 +135,16 @@ describe('own attendance', () => {
     await renderOwnAttendance();
 
     expect(await screen.findByText('1 colleague in')).toBeOnTheScreen();
+  });
+
+  it('opens the chat with a colleague who is in', async () => {
+    const thread = buildChatThread();
+    server.respondTo(`PUT /chat/direct-threads/${colleague.id}`, thread);
+    const { navigationActions } = await renderScreen(CheckedInMembersScreen);
+
+    fireEvent.press(await screen.findByLabelText('Message Daniel Kim'));
+
+    await waitFor(() => expect(navigationActions).toMatchObject([{ payload: { params: { threadId: thread.id } } }]));
   });
 
   it('has no Team tab for a member', async () => {
@@ -178,7 +190,7 @@ describe('the Team tab', () => {
 
   it.each([
     { label: 'Late: 1', expectedQuery: { date: '2020-01-14', status: 'late' } },
-    { label: 'Unclosed: 2', expectedQuery: { status: 'missing_check_out' } },
+    { label: 'Missing check-out: 2', expectedQuery: { status: 'missing_check_out' } },
     { label: 'Previous day', expectedQuery: { date: '2020-01-13' } },
   ])('filters the list with "$label"', async ({ label, expectedQuery }) => {
     await renderTeamTab();
@@ -186,6 +198,17 @@ describe('the Team tab', () => {
     fireEvent.press(await screen.findByLabelText(label));
 
     await waitForRequest('GET /attendance/team', { query: expectedQuery });
+  });
+
+  it('reloads the counts on a retry of the list', async () => {
+    server.respondTo('GET /attendance/team', DROPPED_CONNECTION);
+    await renderScreen(AttendanceScreen, { params: { tab: 'team' } });
+    const retryButton = await screen.findByText('Try again');
+    server.respondTo('GET /attendance/team/counts', { items: [{ status: 'late', count: 3 }] });
+
+    fireEvent.press(retryButton);
+
+    expect(await screen.findByLabelText('Late: 3')).toBeOnTheScreen();
   });
 
   it("requests last month's timesheet", async () => {

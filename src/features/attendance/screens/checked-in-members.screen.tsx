@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/display/avatar';
-import { Pill } from '@/components/display/pill';
 import { Screen } from '@/components/layout/screen';
 import { DetailHeader } from '@/components/layout/screen-header';
 import { CardListItem } from '@/components/lists/card-list-item';
-import { ListRow } from '@/components/lists/list-row';
 import { useRefreshControl } from '@/components/lists/use-refresh-control.hook';
 import { ConnectionBanner } from '@/components/states/connection-banner';
 import { EmptyState } from '@/components/states/empty-state';
@@ -16,6 +13,7 @@ import { teamsQuery } from '@/domains/members/teams.service';
 import type { Member } from '@/infrastructure/api/generated';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { useStyles } from '../components/attendance-layout.styles';
+import { CheckedInMemberRow } from '../components/checked-in-member-row';
 import { useCheckedInColleagues } from '../hooks/use-checked-in-colleagues.hook';
 
 export function CheckedInMembersScreen(): ReactElement {
@@ -24,11 +22,6 @@ export function CheckedInMembersScreen(): ReactElement {
   const query = useCheckedInColleagues();
   const teams = useQuery(teamsQuery).data ?? [];
   const refreshControl = useRefreshControl(query.refetch);
-
-  function describeMember({ teamIds, role }: Member): string {
-    const teamNames = teams.filter(({ id }) => teamIds.includes(id)).map(({ name }) => name);
-    return teamNames.join(', ') || t(`members.roles.${role}`);
-  }
 
   function renderList(colleagues: Member[]): ReactElement {
     if (colleagues.length === 0) {
@@ -48,12 +41,7 @@ export function CheckedInMembersScreen(): ReactElement {
         contentContainerStyle={styles.gutters}
         renderItem={({ item, index }) => (
           <CardListItem index={index} itemCount={colleagues.length}>
-            <ListRow
-              leading={<Avatar id={item.id} name={item.name} size={40} />}
-              title={item.name}
-              subtitle={describeMember(item)}
-              trailing={<Pill label={t('attendance.statuses.in')} tone="success" />}
-            />
+            <CheckedInMemberRow member={item} teams={teams} />
           </CardListItem>
         )}
       />
@@ -63,7 +51,7 @@ export function CheckedInMembersScreen(): ReactElement {
   return (
     <Screen header={<DetailHeader title={t('attendance.checkedIn.title')} />}>
       {query.data && <ConnectionBanner query={query} />}
-      <QueryView query={query} skeleton={<ListSkeleton />} errorTitle={t('attendance.loadError')}>
+      <QueryView query={query} skeleton={<ListSkeleton hasPills={false} />} errorTitle={t('attendance.loadError')}>
         {renderList}
       </QueryView>
     </Screen>

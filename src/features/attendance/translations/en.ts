@@ -37,7 +37,6 @@ export const en = {
     emptyMessage: 'They’ll appear here as they check in.',
   },
   team: {
-    unclosed: 'Unclosed',
     everyone: 'Everyone',
     filtered: 'Matches',
     allTeams: 'All teams',

@@ -40,7 +40,6 @@ export const es: TranslationOf<typeof en> = {
     emptyMessage: 'Aparecerán aquí cuando fichen.',
   },
   team: {
-    unclosed: 'Sin salida',
     everyone: 'Todos',
     filtered: 'Resultados',
     allTeams: 'Todos los equipos',
@@ -85,7 +84,7 @@ export const es: TranslationOf<typeof en> = {
     emptyTitle: 'Sin correcciones',
     emptyMessage: 'Son las horas tal como se ficharon.',
     before: 'Antes',
-    after: 'Ahora',
+    after: 'Después',
     notRecorded: 'Sin fichar',
     noCheckOut: 'Sin salida',
     requestCorrection: 'Pedir una corrección',

@@ -1,14 +1,15 @@
 import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
-import { radii, spacing } from '@/styles/tokens';
+import { radii, sizes, spacing } from '@/styles/tokens';
 
 export const useStyles = createStyleHook(({ colors }) => ({
   tile: {
-    flex: 1,
     alignItems: 'center',
-    paddingVertical: spacing.sm,
+    justifyContent: 'center',
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  narrowTile: { flex: 1, paddingVertical: spacing.sm },
+  wideTile: { flexDirection: 'row', gap: spacing.sm, minHeight: sizes.touchTarget },
 }));
