@@ -22,7 +22,7 @@ import { getQueryController } from '@/infrastructure/cache/query-registry';
 
 export type LessonReference = GetLessonData['path'];
 
-/** Without `courseId`, it stands for every course. */
+/** Without `courseId`, the references match every course. */
 export function listCourseResources(courseId?: string): ResourceReference[] {
   return [
     { resource: 'course', id: courseId },

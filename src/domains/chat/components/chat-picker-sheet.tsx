@@ -25,7 +25,11 @@ function ChatPicker({ onSelect }: { onSelect: (target: ChatTarget) => void }): R
   return (
     <>
       <SearchField placeholder={t('chat.picker.search')} value={searchText} onChangeText={setSearchText} />
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={4} />} errorTitle={t('chat.loadError')}>
+      <QueryView
+        query={query}
+        skeleton={<ListSkeleton hasPills={false} rowCount={4} />}
+        errorTitle={t('chat.loadError')}
+      >
         {(targets) => (
           <>
             <Card hasDividers>

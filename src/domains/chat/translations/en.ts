@@ -12,7 +12,7 @@ export const en = {
   memberCount_other: '{{count}} members',
   onlineCount: '{{count}} online',
   placeholder: 'Message',
-  offlineMessages: 'Offline. Your messages will be sent when you’re back.',
+  offlineMessages: 'Offline. Messages send when you reconnect.',
   inactivePeer: '{{name}} is no longer active and can’t receive messages.',
   empty: { title: 'No chats yet', message: 'Message a colleague, or start a group for your team.' },
   emptyThread: { title: 'No messages yet', message: 'Say hello to {{name}}. Only the two of you can read this chat.' },

@@ -36,7 +36,7 @@ export const en = {
     shareLink: 'Share link',
     copyLink: 'Copy link',
     sending: 'Sending to {{name}}',
-    queued: 'Queued for {{name}} until you’re back online',
+    queued: 'Queued for {{name}} until you reconnect',
     viewChat: 'View',
     everyone: 'Everyone at {{company}} can open this link.',
     teams: 'Only managers and these teams can open this link: {{teams}}.',

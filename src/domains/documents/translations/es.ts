@@ -39,7 +39,7 @@ export const es: TranslationOf<typeof en> = {
     shareLink: 'Compartir enlace',
     copyLink: 'Copiar enlace',
     sending: 'Enviando a {{name}}',
-    queued: 'En cola para {{name}} hasta que vuelva la conexión',
+    queued: 'En cola para {{name}} hasta reconectar',
     viewChat: 'Ver',
     everyone: 'Todo el equipo de {{company}} puede abrir este enlace.',
     teams: 'Solo pueden abrir este enlace los responsables y estos equipos: {{teams}}.',

@@ -35,7 +35,11 @@ export function MemberOptions({ isEligible, getRowProps, lastRow }: MemberOption
   const matchingMembers = eligibleMembers.filter(({ name }) => matchesSearchText(name, searchText));
 
   return (
-    <QueryView query={query} skeleton={<ListSkeleton rowCount={4} />} errorTitle={t('members.loadError')}>
+    <QueryView
+      query={query}
+      skeleton={<ListSkeleton hasPills={false} rowCount={4} />}
+      errorTitle={t('members.loadError')}
+    >
       {() => (
         <>
           {eligibleMembers.length >= MIN_SEARCHABLE_COUNT && (

@@ -1,12 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
-import { openURL } from 'expo-linking';
-import { useTranslation } from 'react-i18next';
 import { Text, type TextProps } from 'react-native';
 import { AppText } from '@/components/display/app-text';
 import { splitTextByRanges } from '@/components/display/text-segments';
-import { showToast } from '@/components/overlays/toast.store';
 import type { FormattedRange } from '../formatted-range';
 import { findLinkRanges } from '../link-ranges';
+import { openLink } from '../open-link';
 import { useStyles } from './message-text.styles';
 
 interface MessageTextProps extends Pick<TextProps, 'accessibilityActions' | 'onAccessibilityAction'> {
@@ -27,13 +25,8 @@ export function MessageText({
   onLongPressLink,
   ...textProps
 }: MessageTextProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const linkRanges = useMemo(() => findLinkRanges(text), [text]);
-
-  function openLink(url: string): void {
-    openURL(url).catch(() => showToast({ message: t('messaging.linkError'), isError: true }));
-  }
 
   return (
     <AppText {...textProps} color={isOnFill ? 'onFill' : 'text'} style={styles.text}>

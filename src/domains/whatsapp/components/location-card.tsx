@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
-import { showToast } from '@/components/overlays/toast.store';
 import { ContentRow } from '@/domains/channels/components/content-row';
+import { openLink } from '@/domains/messaging/open-link';
 import type { WhatsappContent } from '@/infrastructure/api/generated';
 import { useStyles } from './whatsapp-content-view.styles';
 
@@ -16,9 +15,7 @@ export function LocationCard({ location }: { location: Extract<WhatsappContent, 
 
   function openMap(): void {
     const baseUrl = Platform.OS === 'android' ? 'geo:0,0' : 'https://maps.apple.com/';
-    openURL(`${baseUrl}?q=${latitude},${longitude}`).catch(() =>
-      showToast({ message: t('messaging.linkError'), isError: true }),
-    );
+    openLink(`${baseUrl}?q=${latitude},${longitude}`);
   }
 
   return (

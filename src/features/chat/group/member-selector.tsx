@@ -58,7 +58,7 @@ function MemberOption({
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
         size={26}
-        color={isSelected ? 'primary' : 'borderStrong'}
+        color={isSelected ? 'primary' : 'textMuted'}
       />
     </Touchable>
   );
@@ -121,7 +121,7 @@ export function MemberSelector({ selectedIds, excludedIds = [], hint, onChange }
           </AppText>
         )}
       </View>
-      <QueryView query={query} skeleton={<ListSkeleton />} errorTitle={t('members.loadError')}>
+      <QueryView query={query} skeleton={<ListSkeleton hasPills={false} />} errorTitle={t('members.loadError')}>
         {() => (
           <>
             <ConnectionBanner query={query} />

@@ -6,6 +6,7 @@ import { HighlightedText } from '@/components/display/highlighted-text';
 import { Icon } from '@/components/display/icon';
 import { PaginatedList } from '@/components/lists/paginated-list';
 import { showErrorToast } from '@/components/overlays/toast.store';
+import { ListSkeleton } from '@/components/states/list-skeleton';
 import { createChatSearchQuery } from '@/domains/chat/chat-messages.service';
 import { type ChatTarget, getTargetThread, useChatTargets } from '@/domains/chat/chat-targets';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
@@ -81,6 +82,7 @@ export const SearchResults = memo(function SearchResults({ term }: { term: strin
       query={matchesQuery}
       renderItem={({ item }) => <MatchRow match={item} />}
       emptyState={targets.length > 0 ? <View /> : <NoResults term={term} />}
+      skeleton={<ListSkeleton hasPills={false} />}
       errorTitle={t('search.loadError')}
       ListHeaderComponent={
         <>

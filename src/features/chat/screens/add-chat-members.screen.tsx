@@ -40,7 +40,7 @@ export function AddChatMembersScreen({ route, navigation }: ScreenProps<'AddChat
         />
       }
     >
-      <QueryView query={query} skeleton={<ListSkeleton />} errorTitle={t('chat.threadLoadError')}>
+      <QueryView query={query} skeleton={<ListSkeleton hasPills={false} />} errorTitle={t('chat.threadLoadError')}>
         {({ members }) => (
           <MemberSelector
             selectedIds={memberIds}

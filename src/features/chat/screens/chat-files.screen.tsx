@@ -8,6 +8,7 @@ import { DetailHeader } from '@/components/layout/screen-header';
 import { Column, Row } from '@/components/layout/stack';
 import { PaginatedList } from '@/components/lists/paginated-list';
 import { EmptyState } from '@/components/states/empty-state';
+import { ListSkeleton } from '@/components/states/list-skeleton';
 import { KIND_APPEARANCE } from '@/domains/attachments/attachment-file';
 import { formatFileSize } from '@/domains/attachments/attachment-format';
 import { Thumbnail } from '@/domains/attachments/components/thumbnail';
@@ -69,6 +70,7 @@ export function ChatFilesScreen({ route }: ScreenProps<'ChatFiles'>): ReactEleme
     <Screen background="surface" header={<DetailHeader title={t('chat.files.title')} />}>
       <PaginatedList
         query={query}
+        skeleton={<ListSkeleton hasPills={false} />}
         errorTitle={t('chat.files.loadError')}
         emptyState={
           <EmptyState

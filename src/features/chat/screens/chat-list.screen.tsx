@@ -7,6 +7,7 @@ import { TabHeader } from '@/components/layout/screen-header';
 import { Row } from '@/components/layout/stack';
 import { PaginatedList } from '@/components/lists/paginated-list';
 import { EmptyState } from '@/components/states/empty-state';
+import { ListSkeleton } from '@/components/states/list-skeleton';
 import { createChatListQuery } from '@/domains/chat/chat-queries';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
@@ -37,6 +38,7 @@ export function ChatListScreen(): ReactElement {
       <PaginatedList
         query={threadsQuery}
         renderItem={({ item }) => <ChatListItem thread={item} />}
+        skeleton={<ListSkeleton hasPills={false} />}
         errorTitle={t('chat.loadError')}
         emptyState={
           <EmptyState

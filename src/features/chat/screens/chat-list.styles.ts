@@ -2,5 +2,5 @@ import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
 import { spacing } from '@/styles/tokens';
 
 export const useStyles = createStyleHook(() => ({
-  searchBar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  searchBar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 }));

@@ -1,16 +1,10 @@
 import type { ReactElement } from 'react';
-import { openURL } from 'expo-linking';
-import { t } from 'i18next';
 import { Text } from 'react-native';
 import { AppText } from '@/components/display/app-text';
 import { Column, Row } from '@/components/layout/stack';
-import { showToast } from '@/components/overlays/toast.store';
+import { openLink } from '@/domains/messaging/open-link';
 import type { TextBlock, TextSpan } from '@/infrastructure/api/generated';
 import { useStyles } from './formatted-text-view.styles';
-
-function openLink(url: string): void {
-  openURL(url).catch(() => showToast({ message: t('messaging.linkError'), isError: true }));
-}
 
 function Span({ text, isBold, isItalic, url }: TextSpan): ReactElement {
   const styles = useStyles();

@@ -19,11 +19,12 @@ import type { ScreenProps } from '@/domains/routes/route-params';
 import type { CourseAssignment, Member } from '@/infrastructure/api/generated';
 import { getErrorText } from '@/infrastructure/api/request-error';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
+import { formatIsoDate } from '@/infrastructure/i18n/iso-date';
 import { DueDateField } from '../team/due-date-field';
-import { formatDueDate, saveAssignment } from '../team/team-progress.service';
+import { saveAssignment } from '../team/team-progress.service';
 
 function createDefaultAssignment(): CourseAssignment {
-  return { memberIds: [], teamIds: [], dueDate: formatDueDate(addWeeks(new Date(), 2)) };
+  return { memberIds: [], teamIds: [], dueDate: formatIsoDate(addWeeks(new Date(), 2)) };
 }
 
 function countAssignees(members: Member[], { memberIds, teamIds }: CourseAssignment): number {

@@ -54,7 +54,7 @@ describe('a course', () => {
     expect(navigationActions).toMatchObject([{ payload: { params: { lessonId: course.lessons[1].id } } }]);
   });
 
-  it('explains that a deleted course is unavailable', async () => {
+  it('shows the unavailable state for a deleted course', async () => {
     await renderScreen(CourseScreen, { params: { courseId: randomUUID() } });
 
     expect(await screen.findByText('This isn’t available')).toBeOnTheScreen();
@@ -112,7 +112,7 @@ describe('assignment', () => {
     expect(screen.getByText('Assign to 2 people')).toBeOnTheScreen();
   });
 
-  it('asks for a selection', async () => {
+  it('requires a selection', async () => {
     await renderAssignment();
 
     await act(async () => fireEvent.press(screen.getByText('Assign')));

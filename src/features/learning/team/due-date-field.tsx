@@ -8,10 +8,10 @@ import { Card } from '@/components/layout/card';
 import { Section } from '@/components/layout/section';
 import { ListRow } from '@/components/lists/list-row';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
+import { formatIsoDate } from '@/infrastructure/i18n/iso-date';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { useCurrentTime } from '@/infrastructure/use-current-time.hook';
 import { DueDateSheet } from './due-date-sheet';
-import { formatDueDate } from './team-progress.service';
 
 interface DueDateFieldProps {
   dueDate: string | null;
@@ -24,8 +24,8 @@ export function DueDateField({ dueDate, onChange }: DueDateFieldProps): ReactEle
   const now = useCurrentTime();
   const sheet = useSheet();
   const presets = [
-    { label: t('learning.assignment.inOneWeek'), value: formatDueDate(addWeeks(now, 1)) },
-    { label: t('learning.assignment.inTwoWeeks'), value: formatDueDate(addWeeks(now, 2)) },
+    { label: t('learning.assignment.inOneWeek'), value: formatIsoDate(addWeeks(now, 1)) },
+    { label: t('learning.assignment.inTwoWeeks'), value: formatIsoDate(addWeeks(now, 2)) },
     { label: t('learning.assignment.noDueDate'), value: null },
   ];
 

@@ -4,8 +4,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { DateTimeSheet } from '@/components/date-time/date-time-sheet';
 import type { SheetControlProps } from '@/components/overlays/sheet';
+import { formatIsoDate } from '@/infrastructure/i18n/iso-date';
 import { useCurrentTime } from '@/infrastructure/use-current-time.hook';
-import { formatDueDate } from './team-progress.service';
 
 interface DueDateSheetProps extends SheetControlProps {
   dueDate: string | null;
@@ -22,7 +22,7 @@ export function DueDateSheet({ dueDate, onSelect, ...controlProps }: DueDateShee
       title={t('learning.assignment.dueDate')}
       initialValue={dueDate ? max([parseISO(dueDate), now]) : now}
       minDate={now}
-      onSelect={(day) => onSelect(formatDueDate(day))}
+      onSelect={(day) => onSelect(formatIsoDate(day))}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { t } from 'i18next';
 import { requestConfirmation } from '@/components/overlays/confirmation.store';
 import { showErrorToast, showToast } from '@/components/overlays/toast.store';
@@ -40,10 +39,6 @@ export function createCourseEnrollmentsQuery(courseId: string): PaginatedQuery<E
     dependsOn: listCourseResources(courseId),
     fetchPage: (query) => listCourseEnrollments({ path: { courseId }, query }),
   });
-}
-
-export function formatDueDate(day: Date): string {
-  return format(day, 'yyyy-MM-dd');
 }
 
 function changeEnrollments<TResult>(courseId: string, request: Promise<{ data: TResult }>): Promise<TResult> {

@@ -12,7 +12,7 @@ export const es: TranslationOf<typeof en> = {
       title: 'Aún no has terminado ninguno',
       message: 'Los cursos que termines se quedan aquí para repasarlos.',
     },
-    team: { title: 'Aún no hay cursos', message: 'Crea un curso en el apartado Cursos de la web y asígnalo aquí.' },
+    team: { title: 'Aún no hay cursos', message: 'Crea un curso en el apartado Cursos del sitio web y asígnalo aquí.' },
   },
   loadError: 'No se pudieron cargar los cursos',
   lessonCount_one: '{{count}} lección',
@@ -22,7 +22,7 @@ export const es: TranslationOf<typeof en> = {
     lessons: 'Lecciones',
     preview: 'Vista previa',
     noLessons: 'Aún no hay lecciones',
-    noLessonsDetail: 'Los responsables las añaden en el apartado Cursos de la web.',
+    noLessonsDetail: 'Los responsables las añaden en el apartado Cursos del sitio web.',
     start: 'Empezar el curso',
     continue: 'Continuar',
     startQuiz: 'Empezar el test',
@@ -38,7 +38,7 @@ export const es: TranslationOf<typeof en> = {
     loadError: 'No se pudo cargar esta lección',
   },
   video: {
-    hint: 'Para cuando quieras. El vídeo sigue desde el mismo punto en cualquiera de tus dispositivos.',
+    hint: 'Pausa cuando quieras. El vídeo sigue desde el mismo punto en cualquiera de tus dispositivos.',
     playbackError: 'No se pudo reproducir el vídeo. Revisa tu conexión.',
   },
   quiz: {
