@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
 import { test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureWhenVisible } from '../support/screenshots';
 
 test('calendar views', async ({ page, seededCompany }) => {
   await signIn(page, seededCompany, 'maya');
@@ -42,6 +43,9 @@ test('calendar event', async ({ page, seededCompany }) => {
 
   await getButton(page, 'Invite people').click();
   await captureScreen(page, 'event-attendees');
+
+  await openPath(page, `/events/${randomUUID()}`);
+  await captureWhenVisible(page, 'Go back', 'event-unavailable');
 });
 
 test('calendar tab of a new member', async ({ page, company }) => {

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
+import { getButton, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
 import { createDirectChat, createGroupChat, getMessageBox, sendChatText } from '../support/chat';
 import { allowErrorStatus } from '../support/console';
 import { test } from '../support/fixtures';
 import { openMessageMenu, selectMessageAction } from '../support/messages';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureWhenVisible } from '../support/screenshots';
 
 async function closeSheet(page) {
   await page.mouse.click(180, 20);
@@ -49,9 +49,10 @@ test('chat list and threads', async ({ page, seededCompany, openDevice }) => {
 test('chat search and group details', async ({ page, seededCompany }) => {
   await signIn(page, seededCompany, 'maya');
   await openPath(page, '/chat/search');
+  await page.getByLabel('Search people and messages').fill('zebrano');
+  await captureWhenVisible(page, 'zebrano', 'chat-search-empty');
   await page.getByLabel('Search people and messages').fill('showroom');
-  await getVisibleText(page, 'figures').waitFor();
-  await captureScreen(page, 'chat-search');
+  await captureWhenVisible(page, 'figures', 'chat-search');
 
   await getButton(page, 'Showroom team').click();
   await page.getByRole('heading', { name: 'Showroom team' }).click();
@@ -84,15 +85,11 @@ test('chat states', async ({ page, company }) => {
 
   const restoreApi = await interceptApi(page, '/chat/threads', 'failure');
   await page.reload();
-  await getVisibleText(page, /^Couldn’t/)
-    .first()
-    .waitFor();
-  await captureScreen(page, 'chat-list-error');
+  await captureWhenVisible(page, /^Couldn’t/, 'chat-list-error');
   await restoreResponses();
   await restoreApi();
   await page.reload();
-  await getVisibleText(page, 'No chats yet').waitFor();
-  await captureScreen(page, 'chat-list-empty');
+  await captureWhenVisible(page, 'No chats yet', 'chat-list-empty');
 
   const group = await createGroupChat(company, 'Spring trade fair: stand, transport and hotel bookings', [
     'maya',
@@ -100,12 +97,10 @@ test('chat states', async ({ page, company }) => {
     'daniel',
   ]);
   await Promise.all(Array.from({ length: 101 }, () => group.sendMessage('وصلت الشحنة إلى المعرض صباح اليوم')));
-  await getVisibleText(page, '99+').first().waitFor();
-  await captureScreen(page, 'chat-list-extremes');
+  await captureWhenVisible(page, '99+', 'chat-list-extremes');
 
   await openPath(page, (await createDirectChat(company, 'jonas', 'grace')).path);
-  await getVisibleText(page, 'Say hello').waitFor();
-  await captureScreen(page, 'chat-empty');
+  await captureWhenVisible(page, 'Say hello', 'chat-empty');
 
   allowErrorStatus(page, 404);
   await openPath(page, `/chat/threads/${randomUUID()}`);

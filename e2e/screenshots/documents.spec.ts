@@ -3,13 +3,8 @@ import { getButton, getVisibleText, goOffline, interceptApi, openPath, signIn } 
 import { attachFiles, CSV_FILE, PHOTO_FILE } from '../support/attachments';
 import { allowErrorStatus } from '../support/console';
 import { dropFile, getEntry, openDirectChat, selectTeam } from '../support/documents';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureWhenVisible } from '../support/screenshots';
 import { captureWebsite, selectRowAction, test } from '../support/website';
-
-async function captureWhenVisible(page, text, name) {
-  await getVisibleText(page, text).first().waitFor();
-  await captureScreen(page, name);
-}
 
 test('documents', async ({ page, seededCompany }) => {
   await signIn(page, seededCompany, 'maya');
@@ -57,19 +52,29 @@ test('document cards', async ({ page, seededCompany }) => {
   allowErrorStatus(page, 404);
   await openDirectChat(page, seededCompany, 'jonas', 'Elena Alder');
   await captureWhenVisible(page, 'Document not available', 'document-cards');
+
+  await openPath(page, '/documents');
+  await getButton(page, 'Share Staff handbook.pdf').click();
+  await getButton(page, 'Send to a chat').click();
+  await captureWhenVisible(page, 'Elena Alder', 'document-chat-picker');
+
+  await goOffline(page);
+  await page.getByRole('button', { name: 'Elena Alder' }).click();
+  await getButton(page, 'View').click();
+  await captureWhenVisible(page, /^Queued$/, 'document-queued');
 });
 
 test('document states', async ({ page, company }) => {
   await signIn(page, company, 'maya');
-  for (const [outcome, name] of [
-    ['no_response', 'documents-loading'],
-    ['failure', 'documents-error'],
-  ]) {
-    const restoreApi = await interceptApi(page, '/document-directories', outcome);
-    await openPath(page, '/documents');
-    await captureWhenVisible(page, 'Documents', name);
-    await restoreApi();
-  }
+  const restoreApi = await interceptApi(page, '/document-directories', 'failure');
+  await openPath(page, '/documents');
+  await captureWhenVisible(page, 'Couldn’t load the documents', 'documents-error');
+
+  const restoreResponses = await interceptApi(page, '/document-directories', 'no_response');
+  await page.reload();
+  await captureWhenVisible(page, 'Documents', 'documents-loading');
+  await restoreApi();
+  await restoreResponses();
 
   await openPath(page, '/documents');
   await captureWhenVisible(page, 'No documents yet', 'documents-empty');

@@ -1,15 +1,10 @@
-import { getButton, getVisibleText, interceptApi, openPath, signIn } from '../support/app';
-import { captureScreen } from '../support/screenshots';
+import { getButton, getVisibleText, goOffline, interceptApi, openPath, signIn } from '../support/app';
+import { captureScreen, captureWhenVisible } from '../support/screenshots';
 import { captureWebsite, expect, selectRowAction, test } from '../support/website';
 
 async function openLearning(page, company, memberKey) {
   await signIn(page, company, memberKey);
   await openPath(page, '/learning');
-}
-
-async function captureWhenVisible(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
 }
 
 /** Each selection lists the options to choose for one of the quiz's remaining questions. */
@@ -49,6 +44,8 @@ test('learning: taking a course', async ({ page, seededCompany }) => {
 test('learning: own courses', async ({ page, seededCompany }) => {
   await openLearning(page, seededCompany, 'jonas');
   await captureWhenVisible(page, 'Handling returns', 'learning-list');
+  await goOffline(page);
+  await captureWhenVisible(page, 'Offline.', 'learning-offline');
 });
 
 test('learning: the team', async ({ page, seededCompany }) => {

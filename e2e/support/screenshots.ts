@@ -1,4 +1,5 @@
 import { expectAccessible, expectSufficientContrast } from './accessibility';
+import { getVisibleText } from './app';
 
 const SMALL_VIEWPORT = { width: 360, height: 640 };
 const LARGE_FONT_SCALE = 1.3;
@@ -35,4 +36,9 @@ export async function captureScreen(page, name) {
   await saveScreenshot(page, `${name}.spanish-small`);
   await setLanguage(page, 'system');
   await page.setViewportSize(viewport);
+}
+
+export async function captureWhenVisible(page, text, name) {
+  await getVisibleText(page, text).first().waitFor();
+  await captureScreen(page, name);
 }
