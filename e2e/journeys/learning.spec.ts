@@ -58,7 +58,7 @@ async function assignToWorkshop(phone, company) {
   await getButton(phone, 'Assign course').click();
   await phone.getByRole('checkbox', { name: 'Workshop' }).click();
   await getButton(phone, 'Assign to 4 people').click();
-  await expect(getVisibleText(phone, '0 of 4 completed')).toBeVisible();
+  await expect(getVisibleText(phone, 'Completed by 0 of 4')).toBeVisible();
 }
 
 async function openCourseFromHome(phone, company) {
@@ -124,7 +124,7 @@ test('a course goes from authoring to completion on a second device', async ({
   });
 
   await expect(page.getByRole('heading', { name: 'Course complete' })).toBeVisible();
-  await expect(getVisibleText(managerPhone, '1 of 4 completed')).toBeVisible();
+  await expect(getVisibleText(managerPhone, 'Completed by 1 of 4')).toBeVisible();
 });
 
 test('editing a text keeps every kind of formatting', async ({ company, openWebsite }) => {

@@ -16,7 +16,7 @@ const LESSON_ICONS: Record<LessonType, IconName> = { text: 'reader', video: 'pla
 function CompletionMark(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="img" aria-label={t('enrollments.completed')}>
+    <View role="img" aria-label={t('learning.lesson.completed')}>
       <Icon name="checkmark-circle" size={24} color="success" />
     </View>
   );

@@ -63,7 +63,7 @@ export function ContentLesson({ course, lessonId, lesson, banner }: ContentLesso
             <AppText variant="bodySmall" color="textMuted">
               {summary && formatLessonDetails(t, summary)}
             </AppText>
-            {isCompleted && <Pill tone="success" icon="checkmark" label={t('common.done')} />}
+            {isCompleted && <Pill tone="success" icon="checkmark" label={t('learning.lesson.completed')} />}
           </Row>
         </Column>
         {lesson.type === 'text' ? (

@@ -16,10 +16,11 @@ import { MemberChecklist } from '@/domains/members/components/member-checklist';
 import { membersQuery } from '@/domains/members/members.service';
 import { teamsQuery } from '@/domains/members/teams.service';
 import type { ScreenProps } from '@/domains/routes/route-params';
-import type { CourseAssignment, Member } from '@/infrastructure/api/generated';
+import type { CourseAssignment } from '@/infrastructure/api/generated';
 import { getErrorText } from '@/infrastructure/api/request-error';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { formatIsoDate } from '@/infrastructure/i18n/iso-date';
+import { listAssigneeIds, selectAssignees } from '../team/assignees';
 import { DueDateField } from '../team/due-date-field';
 import { saveAssignment } from '../team/team-progress.service';
 
@@ -27,19 +28,15 @@ function createDefaultAssignment(): CourseAssignment {
   return { memberIds: [], teamIds: [], dueDate: formatIsoDate(addWeeks(new Date(), 2)) };
 }
 
-function countAssignees(members: Member[], { memberIds, teamIds }: CourseAssignment): number {
-  return members
-    .filter(({ status }) => status === 'active')
-    .filter((member) => memberIds.includes(member.id) || member.teamIds.some((id) => teamIds.includes(id))).length;
-}
-
 export function CourseAssignmentScreen({ route, navigation }: ScreenProps<'CourseAssignment'>): ReactElement {
   const { t } = useTranslation();
+  const members = useQuery(membersQuery).data ?? [];
   const teams = useQuery(teamsQuery).data ?? [];
   const [assignment, setAssignment] = useState(createDefaultAssignment);
   const [errorText, setErrorText] = useState<string>();
   const [isSaving, startSaving] = useTransition();
-  const count = countAssignees(useQuery(membersQuery).data ?? [], assignment);
+  const assigneeIds = listAssigneeIds(members, assignment);
+  const count = assigneeIds.length;
   const { allowExit } = useDiscardGuard(count > 0);
 
   function changeAssignment(changes: Partial<CourseAssignment>): void {
@@ -60,6 +57,7 @@ export function CourseAssignmentScreen({ route, navigation }: ScreenProps<'Cours
 
   return (
     <Screen
+      background="surface"
       header={<DetailHeader title={t('learning.assignment.title')} />}
       footer={
         <>
@@ -80,7 +78,7 @@ export function CourseAssignmentScreen({ route, navigation }: ScreenProps<'Cours
               {teams.map(({ id, name }) => (
                 <Chip
                   key={id}
-                  isOutlined
+
                   label={name}
                   selectionRole="checkbox"
                   isSelected={assignment.teamIds.includes(id)}
@@ -95,8 +93,8 @@ export function CourseAssignmentScreen({ route, navigation }: ScreenProps<'Cours
             {t('learning.assignment.hint')}
           </AppText>
           <MemberChecklist
-            selectedIds={assignment.memberIds}
-            onChange={(memberIds) => changeAssignment({ memberIds })}
+            selectedIds={assigneeIds}
+            onChange={(memberIds) => changeAssignment(selectAssignees(members, assignment.teamIds, memberIds))}
           />
         </Section>
       </ScrollContent>

@@ -106,10 +106,27 @@ describe('assignment', () => {
   it('counts a selected member of a selected team once', async () => {
     await renderAssignment();
 
-    fireEvent.press(await screen.findByText('Workshop'));
     fireEvent.press(screen.getByText('Jonas Meyer'));
+    fireEvent.press(await screen.findByText('Workshop'));
 
     expect(screen.getByText('Assign to 2 people')).toBeOnTheScreen();
+  });
+
+  it("checks a selected team's members", async () => {
+    await renderAssignment();
+
+    fireEvent.press(await screen.findByText('Workshop'));
+
+    expect(screen.getByRole('checkbox', { name: /Owen Price/ })).toBeChecked();
+  });
+
+  it('excludes an unchecked member of a selected team', async () => {
+    await renderAssignment();
+    fireEvent.press(await screen.findByText('Workshop'));
+
+    fireEvent.press(screen.getByText('Jonas Meyer'));
+
+    expect(screen.getByText('Assign to 1 person')).toBeOnTheScreen();
   });
 
   it('requires a selection', async () => {

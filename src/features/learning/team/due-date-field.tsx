@@ -41,7 +41,7 @@ export function DueDateField({ dueDate, onChange }: DueDateFieldProps): ReactEle
       </Card>
       <ChipGroup>
         {presets.map(({ label, value }) => (
-          <Chip key={label} isOutlined label={label} isSelected={value === dueDate} onPress={() => onChange(value)} />
+          <Chip key={label} label={label} isSelected={value === dueDate} onPress={() => onChange(value)} />
         ))}
       </ChipGroup>
       <DueDateSheet {...sheet.controlProps} dueDate={dueDate} onSelect={onChange} />

@@ -27,6 +27,7 @@ export const en = {
     passMark: 'pass mark {{passMark}}%',
     position: '{{number}} of {{total}}',
     complete: 'Mark as done',
+    completed: 'Done',
     next: 'Next lesson',
     finish: 'Finish',
     loadError: 'Couldn’t load this lesson',
@@ -56,7 +57,7 @@ export const en = {
   progress: {
     title: 'Team progress',
     people: 'People',
-    summary: '{{completedCount}} of {{total}} completed',
+    summary: 'Completed by {{completedCount}} of {{total}}',
     overdueCount: '{{count}} overdue',
     unassigned: 'Not assigned',
     empty: { title: 'Nobody has this course yet', message: 'Assign it to people or teams to follow their progress.' },

@@ -33,6 +33,7 @@ export const es: TranslationOf<typeof en> = {
     passMark: 'nota mínima {{passMark}} %',
     position: '{{number}} de {{total}}',
     complete: 'Marcar como hecha',
+    completed: 'Hecha',
     next: 'Siguiente lección',
     finish: 'Terminar',
     loadError: 'No se pudo cargar esta lección',
