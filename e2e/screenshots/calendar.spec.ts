@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
+import { allowErrorStatus } from '../support/console';
 import { test } from '../support/fixtures';
 import { captureScreen, captureWhenVisible } from '../support/screenshots';
 
 test('calendar views', async ({ page, seededCompany }) => {
-  await signIn(page, seededCompany, 'maya');
-  await openPath(page, '/calendar');
+  await signIn(page, seededCompany, 'maya', '/calendar');
   await getVisibleText(page, 'Supplier call').waitFor();
   await captureScreen(page, 'calendar-day');
 
@@ -21,8 +21,7 @@ test('calendar views', async ({ page, seededCompany }) => {
 
 test('calendar with an all-day event, offline', async ({ page, seededCompany }) => {
   const stocktakeDay = new Date(Date.now() + 3 * 86_400_000).toLocaleDateString('en-CA', { timeZone: 'Europe/London' });
-  await signIn(page, seededCompany, 'maya');
-  await openPath(page, `/calendar?day=${stocktakeDay}`);
+  await signIn(page, seededCompany, 'maya', `/calendar?day=${stocktakeDay}`);
   await getVisibleText(page, 'Stocktake').waitFor();
   await captureScreen(page, 'calendar-all-day');
 
@@ -32,8 +31,7 @@ test('calendar with an all-day event, offline', async ({ page, seededCompany }) 
 });
 
 test('calendar event', async ({ page, seededCompany }) => {
-  await signIn(page, seededCompany, 'maya');
-  await openPath(page, '/calendar');
+  await signIn(page, seededCompany, 'maya', '/calendar');
   await getVisibleText(page, 'Weekly workshop review').click();
   await getVisibleText(page, 'Organiser').waitFor();
   await captureScreen(page, 'event');
@@ -44,6 +42,7 @@ test('calendar event', async ({ page, seededCompany }) => {
   await getButton(page, 'Invite people').click();
   await captureScreen(page, 'event-attendees');
 
+  allowErrorStatus(page, 404);
   await openPath(page, `/events/${randomUUID()}`);
   await captureWhenVisible(page, 'Go back', 'event-unavailable');
 });

@@ -47,8 +47,7 @@ test('chat list and threads', async ({ page, seededCompany, openDevice }) => {
 });
 
 test('chat search and group details', async ({ page, seededCompany }) => {
-  await signIn(page, seededCompany, 'maya');
-  await openPath(page, '/chat/search');
+  await signIn(page, seededCompany, 'maya', '/chat/search');
   await page.getByLabel('Search people and messages').fill('zebrano');
   await captureWhenVisible(page, 'zebrano', 'chat-search-empty');
   await page.getByLabel('Search people and messages').fill('showroom');

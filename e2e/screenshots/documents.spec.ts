@@ -7,8 +7,7 @@ import { captureScreen, captureWhenVisible } from '../support/screenshots';
 import { captureWebsite, selectRowAction, test } from '../support/website';
 
 test('documents', async ({ page, seededCompany }) => {
-  await signIn(page, seededCompany, 'maya');
-  await openPath(page, '/documents');
+  await signIn(page, seededCompany, 'maya', '/documents');
   await captureWhenVisible(page, 'Recent', 'documents');
 
   await getEntry(page, 'Price list.pdf').click();

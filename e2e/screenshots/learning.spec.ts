@@ -1,10 +1,9 @@
-import { getButton, getVisibleText, goOffline, interceptApi, openPath, signIn } from '../support/app';
+import { getButton, getVisibleText, goOffline, interceptApi, signIn } from '../support/app';
 import { captureScreen, captureWhenVisible } from '../support/screenshots';
 import { captureWebsite, expect, selectRowAction, test } from '../support/website';
 
 async function openLearning(page, company, memberKey) {
-  await signIn(page, company, memberKey);
-  await openPath(page, '/learning');
+  await signIn(page, company, memberKey, '/learning');
 }
 
 /** Each selection lists the options to choose for one of the quiz's remaining questions. */
