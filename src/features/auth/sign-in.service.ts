@@ -19,9 +19,14 @@ export async function signIn(credentials: Credentials): Promise<'signed_in' | 's
   return 'signed_in';
 }
 
+/** Ends the session without a company, which would otherwise stay among the account's signed-in devices. */
+export function discardPendingLogin(): void {
+  revokeRefreshToken(usePendingLoginStore.getState().login?.refreshToken);
+  usePendingLoginStore.setState({ login: null });
+}
+
 export async function completeSignIn(login: LoginResult, companyId: string): Promise<void> {
   const { data: tokens } = await selectCompany({ body: { companyId }, auth: login.accessToken });
   await startSession(tokens);
-  revokeRefreshToken(login.refreshToken);
-  usePendingLoginStore.setState({ login: null });
+  discardPendingLogin();
 }

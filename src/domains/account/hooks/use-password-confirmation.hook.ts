@@ -2,6 +2,7 @@ import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { playFailureHaptic } from '@/infrastructure/haptics';
 import { getPasswordErrorText } from '../password-error';
+import { createSubmitHandler } from '../submit-handler';
 
 interface PasswordConfirmation {
   /** For `CurrentPasswordField`. */
@@ -12,7 +13,8 @@ interface PasswordConfirmation {
 /** A form that asks for the current password before `runAction`, and shows the action's failure under the field. */
 export function usePasswordConfirmation(runAction: (password: string) => Promise<void>): PasswordConfirmation {
   const { t } = useTranslation();
-  const { control, formState, handleSubmit, setError } = useForm({ defaultValues: { password: '' } });
+  const form = useForm({ defaultValues: { password: '' } });
+  const { control, formState, setError } = form;
 
   async function confirmPassword({ password }: { password: string }): Promise<void> {
     if (password === '') return setError('password', { message: t('auth.missingPassword') });
@@ -24,9 +26,7 @@ export function usePasswordConfirmation(runAction: (password: string) => Promise
     }
   }
 
-  function submitForm(): void {
-    void handleSubmit(confirmPassword)();
-  }
+  const submitForm = createSubmitHandler(form, confirmPassword);
 
   return {
     fieldProps: { control, name: 'password', onSubmitEditing: submitForm },

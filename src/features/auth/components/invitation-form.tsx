@@ -11,6 +11,7 @@ import { NameField } from '@/domains/account/components/name-field';
 import { NewPasswordField } from '@/domains/account/components/new-password-field';
 import { createNewPasswordSchema } from '@/domains/account/new-password';
 import { getPasswordErrorText } from '@/domains/account/password-error';
+import { createSubmitHandler } from '@/domains/account/submit-handler';
 import type { InvitationPreview } from '@/infrastructure/api/generated';
 import { playFailureHaptic } from '@/infrastructure/haptics';
 import { type InvitationValues, joinCompany } from '../invitation.service';
@@ -33,9 +34,7 @@ export function InvitationForm({ token, invitation }: { token: string; invitatio
     }
   }
 
-  function submitForm(): void {
-    void form.handleSubmit(submitValues)();
-  }
+  const submitForm = createSubmitHandler(form, submitValues);
 
   return (
     <Column gap="lg">

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { createSubmitHandler } from '@/domains/account/submit-handler';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { useSessionStore } from '@/domains/session/session.store';
 import type { Credentials } from '@/infrastructure/api/generated';
@@ -14,7 +15,7 @@ export type SignInNoticeCode = RequestErrorCode | 'no_company';
 
 interface SignInForm {
   form: UseFormReturn<Credentials>;
-  /** A problem that belongs to no field. It starts as the reason why the last session ended. */
+  /** An error that belongs to no field. Its initial value is the reason why the last session ended. */
   noticeCode: SignInNoticeCode | null;
   submitForm: () => void;
 }
@@ -52,5 +53,5 @@ export function useSignInForm(): SignInForm {
     }
   }
 
-  return { form, noticeCode, submitForm: () => void form.handleSubmit(submitCredentials)() };
+  return { form, noticeCode, submitForm: createSubmitHandler(form, submitCredentials) };
 }

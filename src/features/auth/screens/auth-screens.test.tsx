@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createErrorResponse, DROPPED_CONNECTION } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
@@ -49,6 +49,23 @@ describe('InvitationScreen', () => {
 });
 
 describe('SignInScreen', () => {
+  it('ignores the return key during a submission', async () => {
+    let sendResponse;
+    const response = new Promise((resolve) => (sendResponse = resolve));
+    server.respondTo('POST /auth/login', () => response);
+    await renderScreen(SignInScreen);
+    fireEvent.changeText(screen.getByLabelText('Work email'), 'maya@example.com');
+    fireEvent.changeText(screen.getByLabelText('Password'), 'incorrect');
+    fireEvent.press(screen.getByLabelText('Sign in'));
+    await waitFor(() => expect(server.listRequests('POST /auth/login')).not.toEqual([]));
+
+    await act(async () => fireEvent(screen.getByLabelText('Password'), 'submitEditing'));
+    sendResponse(createErrorResponse(401, 'invalid_credentials'));
+
+    await screen.findByText('Email or password is incorrect');
+    expect(server.listRequests('POST /auth/login')).toHaveLength(1);
+  });
+
   it.each([
     { linkText: 'Forgot password?', expectedPath: '/web/forgot-password' },
     { linkText: 'set up your company', expectedPath: '/web/sign-up' },

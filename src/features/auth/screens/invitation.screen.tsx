@@ -12,7 +12,7 @@ import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { InvitationDetails } from '../components/invitation-details';
 import { InvitationSkeleton } from '../components/invitation-skeleton';
 import { createInvitationQuery, useAcceptedInvitationStore } from '../invitation.service';
-import { useStyles } from './invitation.styles';
+import { useStyles } from './auth-screens.styles';
 
 const UNUSABLE_APPEARANCE = {
   invitation_expired: { icon: 'hourglass-outline', tone: 'warning' },

@@ -10,7 +10,7 @@ import { AuthHeading } from '../components/auth-heading';
 import { SignInNotice } from '../components/sign-in-notice';
 import { SignUpLink } from '../components/sign-up-link';
 import { useSignInForm } from '../hooks/use-sign-in-form.hook';
-import { useStyles } from './sign-in.styles';
+import { useStyles } from './auth-screens.styles';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen background="surface">
       <ScrollContent>
-        <Column gap="xl" style={styles.form}>
+        <Column gap="xl" style={[styles.content, styles.contentWithoutHeader]}>
           <AuthHeading title={t('auth.title')} subtitle={t('auth.subtitle')} />
           <Column gap="lg">
             <FormTextField

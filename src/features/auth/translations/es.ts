@@ -9,7 +9,7 @@ export const es: TranslationOf<typeof en> = {
   submit: 'Iniciar sesión',
   invalidEmail: 'Escribe un correo como nombre@example.com',
   missingPassword: 'Escribe tu contraseña',
-  noCompany: 'Primero crea tu empresa en el sitio web',
+  noCompany: 'Primero crea tu empresa en la web',
   newHere: '¿Es tu primera vez? Abre la invitación de tu administrador o',
   setUpCompany: 'crea tu empresa',
   invitation: {

@@ -40,7 +40,7 @@ describe('the biometric switch', () => {
   it.each([
     { outcome: 'success', isEnabled: true },
     { outcome: 'cancelled', isEnabled: false },
-  ])('leaves isEnabled $isEnabled after the outcome $outcome', async ({ outcome, isEnabled }) => {
+  ])('sets isEnabled to $isEnabled after the outcome $outcome', async ({ outcome, isEnabled }) => {
     await submitLockPassword();
     const { openPrompts } = adapters.biometricAuthenticator;
     await waitFor(() => expect(openPrompts).toHaveLength(1));

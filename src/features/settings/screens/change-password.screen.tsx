@@ -10,13 +10,15 @@ import { useDiscardGuard } from '@/components/forms/use-discard-guard.hook';
 import { Screen } from '@/components/layout/screen';
 import { DetailHeader } from '@/components/layout/screen-header';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { showErrorToast, showToast } from '@/components/overlays/toast.store';
+import { showToast } from '@/components/overlays/toast.store';
 import { ForgotPasswordLink } from '@/domains/account/components/forgot-password-link';
 import { NewPasswordField } from '@/domains/account/components/new-password-field';
 import { createNewPasswordSchema } from '@/domains/account/new-password';
+import { createSubmitHandler } from '@/domains/account/submit-handler';
 import type { ScreenProps } from '@/domains/routes/route-params';
 import { changePassword, type PasswordChange } from '@/infrastructure/api/generated';
 import { parseRequestError } from '@/infrastructure/api/request-error';
+import { playFailureHaptic } from '@/infrastructure/haptics';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +37,8 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     try {
       await changePassword({ body });
     } catch (error) {
-      if (parseRequestError(error).code !== 'invalid_credentials') return showErrorToast(error);
+      if (parseRequestError(error).code !== 'invalid_credentials') throw error;
+      playFailureHaptic();
       return form.setError('currentPassword', { message: t('account.incorrectPassword') }, { shouldFocus: true });
     }
     showToast({ message: t('settings.password.changed') });
@@ -43,9 +46,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     navigation.goBack();
   }
 
-  function submitForm(): void {
-    void form.handleSubmit(savePassword)();
-  }
+  const submitForm = createSubmitHandler(form, savePassword);
 
   return (
     <Screen

@@ -10,8 +10,9 @@ import { Screen } from '@/components/layout/screen';
 import { DetailHeader } from '@/components/layout/screen-header';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { ListRow } from '@/components/lists/list-row';
-import { showErrorToast, showToast } from '@/components/overlays/toast.store';
+import { showToast } from '@/components/overlays/toast.store';
 import { NameField } from '@/domains/account/components/name-field';
+import { createSubmitHandler } from '@/domains/account/submit-handler';
 import type { ScreenProps } from '@/domains/routes/route-params';
 import { useProfile } from '@/domains/session/session.store';
 import { ProfilePhoto } from '../components/profile-photo';
@@ -20,11 +21,11 @@ import { saveProfileChanges } from '../profile.service';
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();
   const { member, company } = useProfile();
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     defaultValues: { name: member.name },
     resolver: zodResolver(z.object({ name: z.string().trim().min(1, t('settings.profile.missingName')) })),
   });
-  const { allowExit } = useDiscardGuard(formState.isDirty);
+  const { allowExit } = useDiscardGuard(form.formState.isDirty);
 
   async function saveName(values: { name: string }): Promise<void> {
     await saveProfileChanges(values);
@@ -33,20 +34,18 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
     navigation.goBack();
   }
 
-  function submitForm(): void {
-    handleSubmit(saveName)().catch(showErrorToast);
-  }
+  const submitForm = createSubmitHandler(form, saveName);
 
   return (
     <Screen
       background="surface"
       header={<DetailHeader title={t('settings.profile.title')} />}
-      footer={<Button label={t('common.save')} isLoading={formState.isSubmitting} onPress={submitForm} />}
+      footer={<Button label={t('common.save')} isLoading={form.formState.isSubmitting} onPress={submitForm} />}
     >
       <ScrollContent>
         <ProfilePhoto />
         <NameField
-          control={control}
+          control={form.control}
           name="name"
           hint={t('settings.profile.nameHint')}
           returnKeyType="done"
