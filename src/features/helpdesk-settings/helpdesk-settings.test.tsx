@@ -55,6 +55,21 @@ it("saves a category's changed icon", async () => {
   expect(server.listRequests(`PUT /ticket-categories/${category.id}`)).toMatchObject([{ body: { icon: 'hammer' } }]);
 });
 
+it('saves the edits made after a create whose response was lost', async () => {
+  server.respondTo('POST /ticket-categories', ({ body: { id } }) => {
+    server.respondTo(`PUT /ticket-categories/${id}`, ({ body }) => body);
+    return buildTicketCategory({ id, name: 'First attempt' });
+  });
+  await renderScreen(TicketCategoryFormScreen);
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Edited');
+  fireEvent.press(screen.getByLabelText('Save'));
+
+  await screen.findByText('Category saved');
+  const { id } = server.listRequests('POST /ticket-categories')[0].body;
+  expect(server.listRequests(`PUT /ticket-categories/${id}`)).toMatchObject([{ body: { name: 'Edited' } }]);
+});
+
 it('reports a category name that is taken', async () => {
   server.respondTo('POST /ticket-categories', createErrorResponse(409, 'ticket_category_name_conflict'));
   await renderScreen(TicketCategoryFormScreen);

@@ -15,6 +15,8 @@ type MessageAction = 'quote' | 'copy' | 'info' | 'raise_ticket' | 'delete';
 interface MessageMenuProps extends SheetControlProps {
   body: string;
   sentAt: string;
+  /** Replaces the 24 hours in which `onDelete` is offered. */
+  deletionWindowHours?: number;
   /** Goes above the actions. */
   header?: ReactNode;
   onQuote?: () => void;
@@ -27,6 +29,7 @@ interface MessageMenuProps extends SheetControlProps {
 export function MessageMenu({
   body,
   sentAt,
+  deletionWindowHours = DELETION_WINDOW_HOURS,
   onQuote,
   onShowInfo,
   onRaiseTicket,
@@ -34,7 +37,7 @@ export function MessageMenu({
   ...sheetProps
 }: MessageMenuProps): ReactElement {
   const { t } = useTranslation();
-  const isWithinDeletionWindow = differenceInHours(useCurrentTime(), sentAt) < DELETION_WINDOW_HOURS;
+  const isWithinDeletionWindow = differenceInHours(useCurrentTime(), sentAt) < deletionWindowHours;
 
   const options: ComponentProps<typeof OptionSheet<MessageAction>>['options'] = [];
   if (onQuote) options.push({ value: 'quote', icon: 'arrow-undo-outline', label: t('messaging.menu.quote') });

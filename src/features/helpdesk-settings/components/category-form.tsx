@@ -65,6 +65,7 @@ export function CategoryForm({ category }: { category: TicketCategory | undefine
           name="name"
           label={t('helpdeskSettings.form.name')}
           returnKeyType="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('descriptionHint')}
         />
         <IconField control={form.control} />

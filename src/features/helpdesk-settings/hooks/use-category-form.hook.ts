@@ -8,15 +8,10 @@ import { useDiscardGuard } from '@/components/forms/use-discard-guard.hook';
 import { requestConfirmation } from '@/components/overlays/confirmation.store';
 import { showErrorToast, showToast } from '@/components/overlays/toast.store';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
-import {
-  createTicketCategory,
-  deleteTicketCategory,
-  type TicketCategory,
-  updateTicketCategory,
-} from '@/infrastructure/api/generated';
+import type { TicketCategory } from '@/infrastructure/api/generated';
 import { zTicketCategory } from '@/infrastructure/api/generated/zod.gen';
 import { getErrorText, parseRequestError } from '@/infrastructure/api/request-error';
-import { runMutation } from '@/infrastructure/cache/optimistic-mutation';
+import { removeCategory, saveCategory } from '../ticket-categories.service';
 
 const formSchema = zTicketCategory.extend({ name: z.string().trim().pipe(zTicketCategory.shape.name) });
 
@@ -44,10 +39,8 @@ export function useCategoryForm(category: TicketCategory | undefined): CategoryF
     }),
   });
   const { allowExit } = useDiscardGuard(form.formState.isDirty);
-  const path = { categoryId: defaultValues.id };
 
-  async function closeAfterRequest(request: Promise<{ data: unknown }>, successMessage: string): Promise<void> {
-    await runMutation({ request, changes: { resource: 'ticket_category' } });
+  function closeForm(successMessage: string): void {
     showToast({ message: successMessage });
     allowExit();
     navigation.goBack();
@@ -59,9 +52,9 @@ export function useCategoryForm(category: TicketCategory | undefined): CategoryF
     else showErrorToast(error);
   }
 
-  function saveCategory(body: TicketCategory): Promise<void> {
-    const request = category ? updateTicketCategory({ path, body }) : createTicketCategory({ body });
-    return closeAfterRequest(request, t('helpdeskSettings.form.saved')).catch(reportSaveError);
+  async function submitValues(values: TicketCategory): Promise<void> {
+    await saveCategory(values, category === undefined);
+    closeForm(t('helpdeskSettings.form.saved'));
   }
 
   async function deleteCategory(): Promise<void> {
@@ -71,12 +64,14 @@ export function useCategoryForm(category: TicketCategory | undefined): CategoryF
       confirmLabel: t('helpdeskSettings.deletion.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await closeAfterRequest(deleteTicketCategory({ path }), t('helpdeskSettings.deletion.done'));
+    if (!isConfirmed) return;
+    await removeCategory(defaultValues.id);
+    closeForm(t('helpdeskSettings.deletion.done'));
   }
 
   return {
     form,
-    submitForm: () => void form.handleSubmit(saveCategory)(),
+    submitForm: () => void form.handleSubmit(submitValues)().catch(reportSaveError),
     confirmDeletion: () => void deleteCategory().catch(showErrorToast),
   };
 }

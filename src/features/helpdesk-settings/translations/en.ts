@@ -23,7 +23,7 @@ export const en = {
     defaultAssignee: 'Default assignee',
     noAssignee: 'No one',
     missingName: 'Give the category a name.',
-    tooLong: 'Use up to {{maxLength, number}} characters.',
+    tooLong: 'Use at most {{maxLength, number}} characters.',
     saved: 'Category saved',
   },
   deletion: {

@@ -6,7 +6,7 @@ export const es: TranslationOf<typeof en> = {
   targets: {
     title: 'Plazos de soporte',
     introduction:
-      'Los plazos cuentan el horario laboral y se pausan mientras una solicitud está en espera. Los cambios se aplican a las nuevas y a las que cambien de prioridad.',
+      'Los plazos cuentan el horario de atención y se pausan mientras una solicitud está en espera. Los cambios se aplican a las nuevas y a las que cambien de prioridad.',
     firstResponseTargetMinutes: 'Primera respuesta',
     resolutionTargetMinutes: 'Resolución',
   },
@@ -16,17 +16,17 @@ export const es: TranslationOf<typeof en> = {
     create: 'Nueva categoría',
     edit: 'Editar categoría',
     assignedTo: 'Se asigna a {{name}}',
-    assignedByManager: 'Un responsable asigna cada solicitud',
+    assignedByManager: 'La asigna un responsable',
   },
   form: {
     name: 'Nombre',
     icon: 'Icono',
     descriptionHint: 'Indicación para la descripción',
     descriptionHintHelp: 'Aparece en la descripción vacía para que incluyan lo que necesitas.',
-    defaultAssignee: 'Asignar por defecto a',
+    defaultAssignee: 'Se asigna a',
     noAssignee: 'Nadie',
     missingName: 'Ponle un nombre a la categoría.',
-    tooLong: 'Usa hasta {{maxLength, number}} caracteres.',
+    tooLong: 'Usa como máximo {{maxLength, number}} caracteres.',
     saved: 'Categoría guardada',
   },
   deletion: {

@@ -33,14 +33,16 @@ function DeadlineCard({ title, deadline, status }: DeadlineCardProps): ReactElem
       </AppText>
       <Row gap="xs">
         {icon && !dueTime && <Icon name={icon} size={17} color={tone} />}
-        <AppText
-          variant="bodySmall"
-          weight="semibold"
-          color={tone === 'danger' || tone === 'warning' ? tone : 'text'}
-          isFlexible
-        >
-          {dueTime ? `${dueTime}\n${label}` : label}
-        </AppText>
+        <Row isFlexible style={styles.value}>
+          {dueTime !== null && (
+            <AppText variant="bodySmall" weight="semibold">
+              {dueTime}
+            </AppText>
+          )}
+          <AppText variant="bodySmall" weight="semibold" color={tone === 'neutral' ? 'textMuted' : tone}>
+            {label}
+          </AppText>
+        </Row>
       </Row>
     </Card>
   );

@@ -16,7 +16,12 @@ export function StatusProgress({ ticket: { id, status } }: { ticket: Ticket }): 
   const reachedStatuses = listReachedStatuses(status, useQuery(createTicketActivityQuery(id)).data?.items ?? []);
 
   return (
-    <Row accessible role="img" aria-label={`${t('helpdesk.fields.status')}: ${t(`tickets.statuses.${status}`)}`}>
+    <Row
+      gap="xs"
+      accessible
+      role="img"
+      aria-label={`${t('helpdesk.fields.status')}: ${t(`tickets.statuses.${status}`)}`}
+    >
       {zTicketStatus.options.map((step) => (
         <Column key={step} gap="xs" style={styles.step}>
           <View style={[styles.stepBar, reachedStatuses.includes(step) && styles.reachedStepBar]} />

@@ -13,8 +13,11 @@ import type { TicketControlProps } from '../sheets/ticket-sheets';
 import { StatusProgress } from './status-progress';
 import { useStyles } from './ticket-detail.styles';
 
-// A longer title is set smaller, so that it leaves room for the thread.
-const MAX_LARGE_TITLE_LENGTH = 70;
+const MAX_SHORT_TITLE_LENGTH = 70;
+
+export function hasLongTitle({ title }: Ticket): boolean {
+  return title.length > MAX_SHORT_TITLE_LENGTH;
+}
 
 function FieldChips({ ticket, onOpenSheet }: TicketControlProps): ReactElement {
   const { assigneeName, category } = ticket;
@@ -81,7 +84,7 @@ export function TicketSummary({ ticket, onOpenSheet }: TicketControlProps): Reac
   return (
     <Column style={styles.summary}>
       <Column gap="md" style={styles.gutters}>
-        <AppText variant={ticket.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'} selectable>
+        <AppText variant={hasLongTitle(ticket) ? 'heading' : 'title'} selectable>
           {ticket.title}
         </AppText>
         <StatusProgress ticket={ticket} />

@@ -24,6 +24,7 @@ export function TicketForm(props: TicketFormProps): ReactElement {
   const { form, hasDraft, submitForm, confirmDiscard } = useTicketForm(props);
   const { control } = form;
   const categoryId = useWatch({ control, name: 'categoryId' });
+  const descriptionHint = categories.find(({ id }) => id === categoryId)?.descriptionHint ?? '';
 
   const discardButton = (
     <IconButton icon="trash-outline" label={t('helpdesk.form.discard')} onPress={() => void confirmDiscard()} />
@@ -55,6 +56,7 @@ export function TicketForm(props: TicketFormProps): ReactElement {
           label={t('helpdesk.form.title')}
           placeholder={t('helpdesk.form.titlePlaceholder')}
           returnKeyType="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('description')}
         />
         <CategoryField control={control} categories={categories} />
@@ -63,7 +65,7 @@ export function TicketForm(props: TicketFormProps): ReactElement {
           control={control}
           name="description"
           label={t('helpdesk.form.description')}
-          placeholder={categories.find(({ id }) => id === categoryId)?.descriptionHint}
+          placeholder={descriptionHint || t('helpdesk.form.descriptionPlaceholder')}
           multiline
         />
         {Boolean(customer?.conversationId) && <SharedContentFields control={control} files={shareableFiles} />}

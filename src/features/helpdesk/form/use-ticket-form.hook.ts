@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import type { TFunction } from 'i18next';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { type FieldErrors, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { requestConfirmation } from '@/components/overlays/confirmation.store';
@@ -118,6 +118,11 @@ export function useTicketForm({ draftKey, source, categories }: TicketFormProps)
     navigation.replace('Ticket', { ticketId: id });
   }
 
+  /** An invalid text field takes the focus and scrolls into view. The category tiles do not. */
+  function reportCategoryError({ title, categoryId }: FieldErrors<TicketDraft>): void {
+    if (categoryId && !title) showToast({ message: t('helpdesk.form.missingCategory'), isError: true });
+  }
+
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('helpdesk.form.discardTitle'),
@@ -133,7 +138,7 @@ export function useTicketForm({ draftKey, source, categories }: TicketFormProps)
   return {
     form,
     hasDraft: form.formState.isDirty || isRestored || files.length > 0,
-    submitForm: () => void form.handleSubmit((draft) => sendDraft(draft).catch(showErrorToast))(),
+    submitForm: () => void form.handleSubmit((draft) => sendDraft(draft).catch(showErrorToast), reportCategoryError)(),
     confirmDiscard,
   };
 }

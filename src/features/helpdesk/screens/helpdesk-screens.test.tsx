@@ -1,4 +1,4 @@
-import { cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAttachment } from '@test/factories/attachment.factory';
 import { buildConversation, buildCustomerMessage } from '@test/factories/conversation.factory';
 import { buildProfile } from '@test/factories/member.factory';
@@ -86,6 +86,15 @@ describe('NewTicketScreen', () => {
     fireEvent.press(await screen.findByLabelText('Send request'));
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  it('repeats the category error in a toast when the title is valid', async () => {
+    await renderScreen(NewTicketScreen);
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Printer jam');
+
+    fireEvent.press(screen.getByLabelText('Send request'));
+
+    await waitFor(() => expect(screen.getAllByText('Choose a category.')).toHaveLength(2));
   });
 
   it('restores the draft after a restart', async () => {

@@ -19,10 +19,12 @@ const RESOLVED_TICKET = {
   reopenWindowEndsAt: '2099-01-01T09:00:00.000Z',
 };
 
-function renderTicket(overrides = {}) {
+function renderTicket(overrides = {}, comments = []) {
   const ticket = buildTicket({ id: TICKET_ID, ...overrides });
   server.respondTo(`GET ${PATH}`, ticket);
-  server.respondTo(`GET ${PATH}/comments`, buildPage());
+  server.respondTo(`GET ${PATH}/comments`, ({ query }) =>
+    buildPage(comments.filter(({ visibility }) => visibility === query.visibility)),
+  );
   server.respondTo(`GET ${PATH}/activity`, buildPage());
   server.respondTo(`POST ${PATH}/comments`, ({ body }) => buildTicketComment({ ...body, ticketId: TICKET_ID }));
   return renderScreen(TicketScreen, {
@@ -148,6 +150,15 @@ it("does not shorten an erased member's name", async () => {
   await renderTicket({ raiserName: 'Deleted member' });
 
   expect(await screen.findByText('Comment to Deleted member')).toBeOnTheScreen();
+});
+
+it("lets a manager delete an automation's comment of any age", async () => {
+  const comment = buildTicketComment({ ticketId: TICKET_ID, authorId: null, createdAt: '2020-01-01T09:00:00.000Z' });
+  await renderTicket({}, [comment]);
+
+  fireEvent.press(await screen.findByLabelText('Comment actions'));
+
+  expect(await screen.findByText('Delete')).toBeOnTheScreen();
 });
 
 it('explains a ticket that the member cannot see', async () => {

@@ -4,12 +4,10 @@ import { Screen } from '@/components/layout/screen';
 import { DetailHeader } from '@/components/layout/screen-header';
 import { hideToast } from '@/components/overlays/toast.store';
 import { QueryView } from '@/components/states/query-view';
-import { HiddenWhileTyping } from '@/domains/messaging/components/hidden-while-typing';
 import type { ScreenProps } from '@/domains/routes/route-params';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { TicketHeader } from '../detail/ticket-header';
 import { TicketSkeleton } from '../detail/ticket-skeleton';
-import { TicketSummary } from '../detail/ticket-summary';
 import { type TicketSheetName, TicketSheets } from '../sheets/ticket-sheets';
 import { TicketThread } from '../thread/ticket-thread';
 import { createTicketQuery } from '../ticket.service';
@@ -33,9 +31,6 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
       <QueryView query={query} skeleton={<TicketSkeleton />} errorTitle={t('helpdesk.loadError')}>
         {(ticket) => (
           <>
-            <HiddenWhileTyping>
-              <TicketSummary ticket={ticket} onOpenSheet={openSheet} />
-            </HiddenWhileTyping>
             <TicketThread key={ticket.id} ticket={ticket} onOpenSheet={openSheet} />
             <TicketSheets
               ticket={ticket}

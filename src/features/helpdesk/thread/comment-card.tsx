@@ -9,7 +9,7 @@ import { AttachmentList } from '@/domains/attachments/components/attachment-list
 import { MentionText } from '@/domains/mentions/components/mention-text';
 import { MessageMenu } from '@/domains/messaging/components/message-menu';
 import { NoteByline } from '@/domains/notes/components/note-byline';
-import { useProfile } from '@/domains/session/session.store';
+import { useHasRole, useProfile } from '@/domains/session/session.store';
 import type { TicketComment } from '@/infrastructure/api/generated';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { removeComment } from './comments.service';
@@ -21,9 +21,12 @@ export const CommentCard = memo(function CommentCard({ comment }: { comment: Tic
   const styles = useStyles();
   const menu = useSheet();
   const isAuthor = useProfile().member.id === authorId;
+  const isManager = useHasRole('manager');
+  const isFromAutomation = authorId === null;
+  const canDelete = isFromAutomation ? isManager : isAuthor;
   const time = useFormatters().formatTime(createdAt);
   const isInternal = comment.visibility === 'internal';
-  const hasMenu = deletedAt === null && (isAuthor || body !== '');
+  const hasMenu = deletedAt === null && (canDelete || body !== '');
 
   return (
     <Card style={[styles.comment, isInternal && styles.internalComment]}>
@@ -50,7 +53,8 @@ export const CommentCard = memo(function CommentCard({ comment }: { comment: Tic
         {...menu.controlProps}
         body={body}
         sentAt={createdAt}
-        onDelete={isAuthor ? () => removeComment(comment) : undefined}
+        deletionWindowHours={isFromAutomation ? Infinity : undefined}
+        onDelete={canDelete ? () => removeComment(comment) : undefined}
       />
     </Card>
   );

@@ -1,7 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type NativeScrollEvent } from 'react-native';
+import { FlatList, type NativeScrollEvent, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { useRefreshControl } from '@/components/lists/use-refresh-control.hook';
 import { ConnectionBanner } from '@/components/states/connection-banner';
@@ -11,6 +11,7 @@ import { DaySeparator, UnreadSeparator } from '@/domains/messaging/components/th
 import { useThreadScroll } from '@/domains/messaging/hooks/use-thread-scroll.hook';
 import { OutcomeBar } from '../detail/outcome-bar';
 import { TicketOverview } from '../detail/ticket-overview';
+import { hasLongTitle, TicketSummary } from '../detail/ticket-summary';
 import type { TicketControlProps } from '../sheets/ticket-sheets';
 import { CommentCard } from './comment-card';
 import { CommentComposer } from './comment-composer';
@@ -21,6 +22,8 @@ import { UnsentCommentCard } from './unsent-comment-card';
 import { useTicketThread } from './use-ticket-thread.hook';
 
 const END_THRESHOLD = 80;
+// In a shorter window, a pinned summary leaves too little height for the comments.
+const MIN_PINNED_SUMMARY_WINDOW_HEIGHT = 700;
 
 function isAtEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
   return contentOffset.y + layoutMeasurement.height >= contentSize.height - END_THRESHOLD;
@@ -37,7 +40,7 @@ function ThreadItemView({ item }: { item: TicketThreadItem }): ReactElement {
   }
 }
 
-/** Reads from the description downwards, and opens at the first unread comment. */
+/** Lists the items oldest first, under the description, and opens at the first unread comment. */
 export function TicketThread({ ticket, onOpenSheet }: TicketControlProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -49,16 +52,20 @@ export function TicketThread({ ticket, onOpenSheet }: TicketControlProps): React
     index: items.findIndex(({ id }) => id === firstUnreadId),
   });
   // Once the member has scrolled to the end or sent a comment, new items and the keyboard keep the end in view.
-  const isFollowingEndRef = useRef(false);
+  const isAutoScrollEnabledRef = useRef(false);
   const contentHeightRef = useRef(0);
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const isSummaryPinned = windowHeight / fontScale >= MIN_PINNED_SUMMARY_WINDOW_HEIGHT && !hasLongTitle(ticket);
+  const summary = <TicketSummary ticket={ticket} onOpenSheet={onOpenSheet} />;
 
-  function followEnd(): void {
-    if (isFollowingEndRef.current)
+  function applyAutoScroll(): void {
+    if (isAutoScrollEnabledRef.current)
       listRef.current?.scrollToOffset({ offset: contentHeightRef.current, animated: false });
   }
 
   return (
     <>
+      {isSummaryPinned && <HiddenWhileTyping>{summary}</HiddenWhileTyping>}
       <ConnectionBanner query={thread} offlineMessage={t('helpdesk.comments.offline')} />
       <FlatList
         ref={listRef}
@@ -70,16 +77,17 @@ export function TicketThread({ ticket, onOpenSheet }: TicketControlProps): React
         refreshControl={refreshControl}
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) => {
-          isFollowingEndRef.current = isAtEnd(nativeEvent);
+          isAutoScrollEnabledRef.current = isAtEnd(nativeEvent);
         }}
         onScrollToIndexFailed={listProps.onScrollToIndexFailed}
         onContentSizeChange={(_width, height) => {
           contentHeightRef.current = height;
-          followEnd();
+          applyAutoScroll();
         }}
-        onLayout={followEnd}
+        onLayout={applyAutoScroll}
         ListHeaderComponent={
           <>
+            {!isSummaryPinned && <View style={styles.scrollingSummary}>{summary}</View>}
             <TicketOverview ticket={ticket} />
             {thread.hasEarlierItems && (
               <Button variant="text" label={t('helpdesk.comments.showEarlier')} onPress={thread.loadEarlierItems} />
@@ -105,7 +113,7 @@ export function TicketThread({ ticket, onOpenSheet }: TicketControlProps): React
         <CommentComposer
           ticket={ticket}
           onSend={() => {
-            isFollowingEndRef.current = true;
+            isAutoScrollEnabledRef.current = true;
           }}
         />
       )}

@@ -24,9 +24,9 @@ export const en = {
   },
   empty: {
     open: { title: 'No open requests', message: 'Need something fixed, ordered or answered? Ask for it here.' },
-    assigned: { title: 'Nothing is assigned to you', message: 'Requests that you are asked to handle show up here.' },
+    assigned: { title: 'Nothing is assigned to you', message: 'Requests that you are asked to handle appear here.' },
     unassigned: { title: 'Every request has an owner', message: 'New requests wait here until they are assigned.' },
-    overdue: { title: 'Nothing is overdue', message: 'Requests that miss a deadline show up here.' },
+    overdue: { title: 'Nothing is overdue', message: 'Requests that miss a deadline appear here.' },
     raised: { title: 'You have no open requests', message: 'Follow what you asked for here, until it is done.' },
     finished: { title: 'No finished requests yet', message: 'Resolved and closed requests are kept here.' },
     filtered: { title: 'No requests match', message: 'Try removing one of the filters.' },
@@ -91,7 +91,7 @@ export const en = {
     unread: 'New comments',
     showEarlier: 'Show earlier activity',
     noDescription: 'No description',
-    offline: 'Offline. Your comments will be sent when you’re back online.',
+    offline: 'Offline. Comments send when you reconnect.',
   },
   activity: {
     byMember: '{{change}} by {{name}}',
@@ -145,9 +145,10 @@ export const en = {
     title: 'Title',
     titlePlaceholder: 'What do you need?',
     description: 'Description',
+    descriptionPlaceholder: 'Add any details that would help',
     missingTitle: 'Give the request a title.',
     missingCategory: 'Choose a category.',
-    tooLong: 'Use up to {{maxLength, number}} characters.',
+    tooLong: 'Use at most {{maxLength, number}} characters.',
     targets: {
       low: 'Low-priority requests get a first response within {{duration}}.',
       normal: 'Normal requests get a first response within {{duration}}.',
