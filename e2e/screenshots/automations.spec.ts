@@ -26,7 +26,7 @@ test('ordering and testing an automation', async ({ page, seededCompany }) => {
   await captureScreen(page, 'automation-order');
 
   await pressButtons(page, 'Back', 'Chase quiet leads', 'Test');
-  await captureWithText(page, /^Match \d/, 'automation-test');
+  await captureWithText(page, /^Match · \d/, 'automation-test');
   await page.getByRole('textbox').fill('Lucía');
   await captureWithText(page, 'Lucía Fernández', 'automation-test-record');
   await getButton(page, 'Back').click();

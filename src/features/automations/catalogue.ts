@@ -56,7 +56,7 @@ export function getAppearance(entry: { icon: string; tone: Tone } | undefined): 
 /** A rule keeps its template's icon for as long as it keeps the template's trigger. */
 export function getRuleAppearance(
   catalogue: AutomationCatalogue,
-  { templateKey, trigger }: AutomationRule,
+  { templateKey, trigger }: Pick<AutomationRule, 'templateKey' | 'trigger'>,
 ): Appearance {
   const template = catalogue.templates.find(
     ({ key, rule }) => key === templateKey && rule.en.trigger.type === trigger.type,

@@ -31,8 +31,8 @@ export const companyConditions = [
     label: { en: 'Business hours', es: 'Horario de atención' },
     summary: { en: 'the time', es: 'la hora' },
     valueType: createBooleanType({
-      true: { en: 'it is inside business hours', es: 'es dentro del horario de atención' },
-      false: { en: 'it is outside business hours', es: 'es fuera del horario de atención' },
+      true: { en: 'it is inside business hours', es: 'estamos dentro del horario de atención' },
+      false: { en: 'it is outside business hours', es: 'estamos fuera del horario de atención' },
     }),
     getValue: ({ businessHours, now }) => isOpenAt(businessHours, now),
     findProblem: ({ businessHours }, value) =>

@@ -41,7 +41,7 @@ export const conversationSubject: SubjectDefinition = {
   label: { en: 'Conversation', es: 'Conversación' },
   singularName: { en: 'conversation', es: 'conversación' },
   pluralName: { en: 'conversations', es: 'conversaciones' },
-  searchPrompt: { en: 'Check a conversation by customer', es: 'Comprobar por cliente' },
+  searchPrompt: { en: 'Check by customer', es: 'Comprobar por cliente' },
   relatedRecordTypes: ['contact'],
   lockRecords: async (context, id) => {
     // The contact comes first, as in a merge, a block and an erasure.

@@ -16,7 +16,7 @@ export const ticketSubject: SubjectDefinition = {
   label: { en: 'Request', es: 'Solicitud' },
   singularName: { en: 'request', es: 'solicitud' },
   pluralName: { en: 'requests', es: 'solicitudes' },
-  searchPrompt: { en: 'Check a request by title or number', es: 'Comprobar por título o número' },
+  searchPrompt: { en: 'Check by title or number', es: 'Comprobar por título o número' },
   relatedRecordTypes: [],
   lockRecords: findTicketForUpdate,
   findState: async (context, { id }) => {
@@ -28,7 +28,7 @@ export const ticketSubject: SubjectDefinition = {
     (await selectTicketTitles(context, ids)).map(({ id, title, number }) => ({
       id,
       title,
-      subtitle: { en: `Request #${number}`, es: `Solicitud n.º ${number}` },
+      subtitle: { en: `Request #${number}`, es: `Solicitud #${number}` },
     })),
   searchIds: searchTicketIds,
 };

@@ -7,8 +7,9 @@ import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { automationsQuery, setAutomationEnabled } from '../automations.service';
 import type { CatalogueProps } from '../catalogue';
+import { createSinglePageQuery } from '../single-page-query';
 import { AutomationStatus } from './automation-status';
-import { CardList, createSinglePageQuery } from './card-list';
+import { CardList } from './card-list';
 import { RuleCard } from './rule-card';
 
 export function AutomationList({

@@ -1,9 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
+import { Card } from '@/components/layout/card';
+import { Column, Row } from '@/components/layout/stack';
 import { PaginatedList } from '@/components/lists/paginated-list';
-import { RowCardSkeleton } from '@/components/states/row-card-skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/states/skeleton';
 import type { PaginatedQueryResult } from '@/infrastructure/cache/use-paginated-query.hook';
-import type { QueryResult } from '@/infrastructure/cache/use-query.hook';
+import { radii } from '@/styles/tokens';
 import { useStyles } from './card-list.styles';
 
 const SKELETON_CARD_COUNT = 4;
@@ -15,15 +17,6 @@ interface CardListProps<TItem> {
   errorTitle: string;
 }
 
-/** Presents items that are already complete as a list's only page. */
-export function createSinglePageQuery<TItem>(
-  query: QueryResult<unknown>,
-  key: string,
-  items: TItem[] | undefined,
-): PaginatedQueryResult<TItem> {
-  return { ...query, key, data: items && { items, nextCursor: null }, loadNextPage: () => Promise.resolve() };
-}
-
 /** Gives a card, or a control above the cards, the screen's gutters. */
 export function CardSlot({ children }: PropsWithChildren): ReactElement {
   return <View style={useStyles().slot}>{children}</View>;
@@ -31,13 +24,23 @@ export function CardSlot({ children }: PropsWithChildren): ReactElement {
 
 export function CardListSkeleton(): ReactElement {
   return (
-    <View style={useStyles().skeleton}>
+    <Skeleton style={useStyles().skeleton}>
       {Array.from({ length: SKELETON_CARD_COUNT }, (_value, index) => (
         <CardSlot key={index}>
-          <RowCardSkeleton rowCount={2} />
+          <Card>
+            <Column gap="md">
+              <Row gap="md">
+                <SkeletonBlock width={36} height={36} borderRadius={radii.card} />
+                <SkeletonBlock width="55%" height={16} />
+              </Row>
+              <SkeletonBlock width="95%" height={12} />
+              <SkeletonBlock width="70%" height={12} />
+              <SkeletonBlock width={76} height={22} />
+            </Column>
+          </Card>
         </CardSlot>
       ))}
-    </View>
+    </Skeleton>
   );
 }
 

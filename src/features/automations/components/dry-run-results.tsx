@@ -5,18 +5,22 @@ import { Card } from '@/components/layout/card';
 import { Column } from '@/components/layout/stack';
 import { Banner } from '@/components/states/banner';
 import { EmptyState } from '@/components/states/empty-state';
+import { HiddenWhileTyping } from '@/domains/messaging/components/hidden-while-typing';
 import type { AutomationDryRunResult, NewAutomation } from '@/infrastructure/api/generated';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { useDebouncedValue } from '@/infrastructure/use-debounced-value.hook';
 import { createDryRunQuery } from '../automations.service';
 import { type CatalogueProps, findSubjectType } from '../catalogue';
+import { createSinglePageQuery } from '../single-page-query';
 import { describeActions, describeConditions, describeTrigger } from '../texts/report-lines';
 import { localizeText, useTextContext } from '../texts/text-context';
-import { CardList, CardSlot, createSinglePageQuery } from './card-list';
+import { CardList, CardSlot } from './card-list';
 import { ReportLineRow, SubjectRow } from './report-rows';
 
 const GROUPS = ['matched', 'unmatched'] as const;
 const MAX_SEARCH_LENGTH = 100;
+
+type ResultGroup = (typeof GROUPS)[number];
 
 interface ResultCardProps extends CatalogueProps {
   result: AutomationDryRunResult;
@@ -45,7 +49,7 @@ function ResultCard({ catalogue, result, isDetailed }: ResultCardProps): ReactEl
 export function DryRunResults({ catalogue, automation }: CatalogueProps & { automation: NewAutomation }): ReactElement {
   const context = useTextContext(catalogue);
   const { t } = context;
-  const [group, setGroup] = useState<(typeof GROUPS)[number]>('matched');
+  const [group, setGroup] = useState<ResultGroup>('matched');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim().slice(0, MAX_SEARCH_LENGTH));
   const query = useQuery(createDryRunQuery(automation, search));
@@ -59,11 +63,19 @@ export function DryRunResults({ catalogue, automation }: CatalogueProps & { auto
   };
   const view = search === '' ? group : 'search';
 
+  function formatGroupLabel(value: ResultGroup): string {
+    const label = t(`automations.dryRun.${value}.label`);
+    const resultCount = resultsByView[value]?.length;
+    return resultCount === undefined ? label : `${label} · ${resultCount}`;
+  }
+
   return (
     <>
       <CardSlot>
         <Column gap="sm">
-          <Banner icon="flask" tone="success" message={t('automations.dryRun.notice')} isRounded />
+          <HiddenWhileTyping>
+            <Banner icon="flask" tone="success" message={t('automations.dryRun.notice')} isRounded />
+          </HiddenWhileTyping>
           {searchPrompt && (
             <SearchField
               placeholder={localizeText(context, searchPrompt)}
@@ -73,10 +85,7 @@ export function DryRunResults({ catalogue, automation }: CatalogueProps & { auto
           )}
           {view !== 'search' && (
             <SegmentedControl
-              options={GROUPS.map((value) => ({
-                value,
-                label: `${t(`automations.dryRun.${value}.label`)} ${resultsByView[value]?.length ?? ''}`.trim(),
-              }))}
+              options={GROUPS.map((value) => ({ value, label: formatGroupLabel(value) }))}
               selectedValue={group}
               onSelect={setGroup}
             />

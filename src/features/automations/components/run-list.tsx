@@ -7,23 +7,31 @@ import { Column, Row } from '@/components/layout/stack';
 import { ListRow } from '@/components/lists/list-row';
 import { EmptyState } from '@/components/states/empty-state';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
-import type { AutomationRun } from '@/infrastructure/api/generated';
+import type { Automation, AutomationRun } from '@/infrastructure/api/generated';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
-import { createRunListQuery } from '../automations.service';
-import { type CatalogueProps, findEntry, getAppearance } from '../catalogue';
+import { useQuery } from '@/infrastructure/cache/use-query.hook';
+import { automationsQuery, createRunListQuery } from '../automations.service';
+import { type CatalogueProps, getRuleAppearance } from '../catalogue';
 import { useTextContext } from '../texts/text-context';
 import { CardList } from './card-list';
 import { RunStatusPill } from './run-status-pill';
 
 const FILTERS = ['all', 'failed'] as const;
 
-function RunCard({ catalogue, run }: CatalogueProps & { run: AutomationRun }): ReactElement {
+interface RunCardProps extends CatalogueProps {
+  run: AutomationRun;
+  automation: Automation | undefined;
+}
+
+function RunCard({ catalogue, run, automation }: RunCardProps): ReactElement {
   const { t, formatters } = useTextContext(catalogue);
   const navigation = useAppNavigation();
+  const rule = { templateKey: automation?.templateKey ?? null, trigger: run.report.trigger };
+
   return (
     <Card hasDividers>
       <ListRow
-        leading={<IconTile {...getAppearance(findEntry(catalogue, 'triggers', run.report.trigger.type))} size={36} />}
+        leading={<IconTile {...getRuleAppearance(catalogue, rule)} size={36} />}
         title={run.subject?.title ?? t('automations.report.deletedSubject')}
         subtitle={run.automationName}
         trailing={
@@ -46,6 +54,7 @@ function RunCard({ catalogue, run }: CatalogueProps & { run: AutomationRun }): R
 export function RunList({ catalogue, automationId }: CatalogueProps & { automationId?: string }): ReactElement {
   const { t } = useTextContext(catalogue);
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const automations = useQuery(automationsQuery).data;
   const query = usePaginatedQuery(
     createRunListQuery({ automationId, status: filter === 'failed' ? 'error' : undefined }),
   );
@@ -69,7 +78,13 @@ export function RunList({ catalogue, automationId }: CatalogueProps & { automati
             message={t(`automations.history.${filter}.emptyMessage`)}
           />
         }
-        renderCard={(run) => <RunCard catalogue={catalogue} run={run} />}
+        renderCard={(run) => (
+          <RunCard
+            catalogue={catalogue}
+            run={run}
+            automation={automations?.find(({ id }) => id === run.automationId)}
+          />
+        )}
       />
     </>
   );

@@ -41,17 +41,17 @@ export function setParam(step: DraftStep, name: string, value: AutomationValue |
   return { ...step, params: isEmpty ? otherParams : { ...otherParams, [name]: value } };
 }
 
-function takesValues({ operator }: DraftStep): boolean {
+function hasOperand({ operator }: DraftStep): boolean {
   return operator !== 'is_set' && operator !== 'is_not_set';
 }
 
 export function listActiveFields(entry: AutomationCatalogueEntry | undefined, step: DraftStep): AutomationField[] {
-  return entry && takesValues(step) ? entry.fields : [];
+  return entry && hasOperand(step) ? entry.fields : [];
 }
 
 export function convertToCondition(step: DraftStep): AutomationCondition {
   const { type, operator = 'is', params } = step;
-  return { type, operator, value: takesValues(step) ? params.value : undefined };
+  return { type, operator, value: hasOperand(step) ? params.value : undefined };
 }
 
 /** Returns undefined for a draft without a trigger or an action. */

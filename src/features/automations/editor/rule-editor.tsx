@@ -42,7 +42,7 @@ export function RuleEditor({ catalogue, initialRule, automation }: RuleEditorPro
     <Screen
       header={
         <DetailHeader
-          title={automation ? draft.name : t('automations.create')}
+          title={automation ? draft.name || automation.name : t('automations.create')}
           actions={
             automation && (
               <EditorMenu

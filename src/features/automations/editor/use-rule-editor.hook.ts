@@ -51,7 +51,9 @@ export function useRuleEditor(
     const message = findDraftError(context, draft);
     if (message) showToast({ message, isError: true });
     const rule = message ? undefined : convertToRule(draft);
-    return rule && { ...rule, id, name: rule.name.trim() || getEntryLabel(context, 'triggers', rule.trigger.type) };
+    if (!rule) return undefined;
+    const defaultName = initialRule?.name ?? getEntryLabel(context, 'triggers', rule.trigger.type);
+    return { ...rule, id, name: rule.name.trim() || defaultName };
   }
 
   function testDraft(): void {

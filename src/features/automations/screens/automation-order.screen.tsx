@@ -14,16 +14,18 @@ import type { Automation } from '@/infrastructure/api/generated';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { automationsQuery, moveAutomation } from '../automations.service';
 import { CardListSkeleton } from '../components/card-list';
+import { useStyles } from './automation-order.styles';
 
 export function AutomationOrderScreen(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const query = useQuery(automationsQuery);
 
   function renderAutomation({ name, enabled }: Automation, index: number): ReactElement {
     return (
       <ListRow
         leading={
-          <AppText weight="bold" color="primary">
+          <AppText weight="bold" color="primary" isCentered style={styles.ordinal}>
             {index + 1}
           </AppText>
         }

@@ -55,7 +55,7 @@ function RunFooter({ run }: { run: AutomationRun }): ReactElement {
       {hasFailed && (
         <Button
           variant="secondary"
-          label={t('common.tryAgain')}
+          label={t('automations.report.retry')}
           isFlexible
           isLoading={isRetrying}
           onPress={() => startRetry(() => submitRetry().catch(showErrorToast))}

@@ -45,6 +45,18 @@ describe('the list', () => {
     expect(await screen.findByText(summary)).toBeOnTheScreen();
   });
 
+  it('groups alternative conditions with "either"', async () => {
+    const conditions = ['email', 'whatsapp'].map((channel) => ({
+      type: 'conversation.channel',
+      operator: 'is',
+      value: [channel],
+    }));
+
+    await renderWithAutomations(AutomationsScreen, [buildAutomation({ matchMode: 'any', conditions })]);
+
+    expect(await screen.findByText(/and either the channel is Email or the channel is WhatsApp,/)).toBeOnTheScreen();
+  });
+
   it('names the disabled member that a rule refers to', async () => {
     const problems = [{ reference: DISABLED_MEMBER_ID, explanation: DISABLED_MEMBER_EXPLANATION }];
 
@@ -53,7 +65,7 @@ describe('the list', () => {
     expect(await screen.findByText('Sam’s account is disabled')).toBeOnTheScreen();
   });
 
-  it('turns a toggle back when the server refuses', async () => {
+  it('restores a toggle when the server refuses', async () => {
     const automation = buildAutomation();
     server.respondTo(`PATCH /automations/${automation.id}`, createErrorResponse(403, 'forbidden'));
     await renderWithAutomations(AutomationsScreen, [automation]);
@@ -158,6 +170,17 @@ describe('the editor', () => {
 
     await screen.findByText('Finish or remove the marked steps.');
     expect(server.listRequests('POST /automations')).toEqual([]);
+  });
+
+  it('keeps the name when a rename leaves it blank', async () => {
+    const { id } = await renderEditor({ name: 'Welcome' });
+    fireEvent.press(await screen.findByLabelText('More actions'));
+    await pressTexts('Rename');
+
+    fireEvent.changeText(await screen.findByLabelText('Name'), ' ');
+    await pressTexts('Save');
+
+    expect((await waitForRequestBody(`PUT /automations/${id}`)).name).toBe('Welcome');
   });
 
   it('saves a duplicate as a new automation', async () => {

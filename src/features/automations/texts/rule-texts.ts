@@ -66,7 +66,8 @@ function summarizeConditions(context: TextContext, { conditions, matchMode }: Au
     return context.t(`automations.summary.${matchMode}`, { total: conditions.length });
   }
   const texts = conditions.map((condition) => summarizeCondition(context, condition));
-  return joinTexts(context, texts, matchMode === 'all' ? 'and' : 'or');
+  if (matchMode === 'all' || texts.length < 2) return joinTexts(context, texts, 'and');
+  return context.t('automations.summary.either', { conditions: joinTexts(context, texts, 'or') });
 }
 
 export function summarizeRule(context: TextContext, rule: AutomationRule): string {

@@ -4,7 +4,7 @@ import type { AutomationCatalogue, LocalizedText } from '@/infrastructure/api/ge
 import type { Formatters } from '@/infrastructure/i18n/formatters';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 
-/** What it takes to put a rule into words. */
+/** The inputs of every function that formats a rule or a run as text. */
 export interface TextContext {
   catalogue: AutomationCatalogue;
   t: TFunction;

@@ -23,7 +23,9 @@ function formatVariables(context: TextContext, text: string): string {
 
 function formatText(context: TextContext, field: AutomationField, text: string): string {
   if (field.kind === 'date') return context.formatters.formatDay(parseISO(text));
-  if (field.kind !== 'choice') return `“${field.hasVariables ? formatVariables(context, text) : text}”`;
+  if (field.kind !== 'choice') {
+    return context.t('automations.words.quoted', { text: field.hasVariables ? formatVariables(context, text) : text });
+  }
   const option = listOptions(context.catalogue, field).find(({ value }) => value === text);
   if (option) return localizeText(context, option.label);
   return field.source ? context.t('automations.words.deleted') : text;

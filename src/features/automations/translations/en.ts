@@ -29,12 +29,14 @@ export const en = {
   summary: {
     plain: 'When {{trigger}}, {{actions}}.',
     conditional: 'When {{trigger}} and {{conditions}}, {{actions}}.',
+    either: 'either {{conditions}}',
     all: 'all {{total}} conditions match',
     any: 'any of {{total}} conditions matches',
   },
   words: {
     and: 'and',
     or: 'or',
+    quoted: '“{{text}}”',
     deleted: '(deleted)',
     immediately: 'right away',
     duration: 'for {{duration}}',
@@ -64,8 +66,8 @@ export const en = {
     at_most: 'is at most {{value}}',
     before: 'is before {{value}}',
     after: 'is after {{value}}',
-    is_set: 'is not empty',
-    is_not_set: 'is empty',
+    is_set: 'is set',
+    is_not_set: 'is not set',
   },
   sections: {
     triggers: { title: 'When', add: 'Choose what starts it', pick: 'What starts it?', discard: 'Change' },
@@ -119,7 +121,7 @@ export const en = {
     required: 'Fill this in.',
     noChoice: 'Make a choice.',
     durationRange: 'Enter a time between 1 minute and 365 days.',
-    tooLong: 'This can have up to {{maxLength, number}} characters.',
+    tooLong: 'Use at most {{maxLength, number}} characters.',
     webAddress: 'Enter an address that starts with https:// or http://.',
     unknownVariable: 'Kontor can’t fill in “{{name}}” in this automation.',
     incomplete: 'Tap to finish this step',
@@ -160,7 +162,7 @@ export const en = {
     failed: {
       label: 'Failed',
       emptyTitle: 'Nothing has failed',
-      emptyMessage: 'A run that fails shows here with its reason.',
+      emptyMessage: 'A run that fails appears here with its reason.',
     },
   },
   report: {
@@ -179,6 +181,7 @@ export const en = {
     retried: 'Tried again: {{time}}.',
     noLongerMatches: 'It no longer matched.',
     unchanged: 'Nothing was changed.',
+    retry: 'Try again',
     edit: 'Edit automation',
   },
   actionStatuses: {

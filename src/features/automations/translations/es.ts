@@ -32,12 +32,14 @@ export const es: TranslationOf<typeof en> = {
   summary: {
     plain: 'Cuando {{trigger}}, {{actions}}.',
     conditional: 'Cuando {{trigger}} y {{conditions}}, {{actions}}.',
+    either: 'o bien {{conditions}}',
     all: 'se cumplen las {{total}} condiciones',
     any: 'se cumple alguna de las {{total}} condiciones',
   },
   words: {
     and: 'y',
     or: 'o',
+    quoted: '«{{text}}»',
     deleted: '(eliminado)',
     immediately: 'de inmediato',
     duration: 'durante {{duration}}',
@@ -67,8 +69,8 @@ export const es: TranslationOf<typeof en> = {
     at_most: 'es como máximo {{value}}',
     before: 'es anterior a {{value}}',
     after: 'es posterior a {{value}}',
-    is_set: 'no está en blanco',
-    is_not_set: 'está en blanco',
+    is_set: 'consta',
+    is_not_set: 'no consta',
   },
   sections: {
     triggers: { title: 'Cuando', add: 'Elegir qué la inicia', pick: '¿Qué la inicia?', discard: 'Cambiar' },
@@ -122,7 +124,7 @@ export const es: TranslationOf<typeof en> = {
     required: 'Rellena este campo.',
     noChoice: 'Elige una opción.',
     durationRange: 'Indica un tiempo entre 1 minuto y 365 días.',
-    tooLong: 'Puede tener hasta {{maxLength, number}} caracteres.',
+    tooLong: 'Usa como máximo {{maxLength, number}} caracteres.',
     webAddress: 'Escribe una dirección que empiece por https:// o http://.',
     unknownVariable: 'Kontor no puede rellenar «{{name}}» en esta automatización.',
     incomplete: 'Toca para completar este paso',
@@ -183,6 +185,7 @@ export const es: TranslationOf<typeof en> = {
     retried: 'Reintentada: {{time}}.',
     noLongerMatches: 'Ya no coincidía.',
     unchanged: 'No se cambió nada.',
+    retry: 'Reintentar',
     edit: 'Editar',
   },
   actionStatuses: {
