@@ -1,5 +1,5 @@
 import { buildMetric, buildPoints } from '@test/factories/analytics.factory';
-import { buildLinePath, createChartScale, listSegments, listTicks } from './chart/chart-geometry';
+import { buildLinePath, createChartScale, getTooltipX, listSegments, listTicks } from './chart/chart-geometry';
 import { getMetricChange } from './metric-change';
 
 describe('chart geometry', () => {
@@ -22,6 +22,14 @@ describe('chart geometry', () => {
     { x: 90, expected: 4 },
   ])('maps x = $x to the index $expected', ({ x, expected }) => {
     expect(scale.getNearestIndex(x)).toBe(expected);
+  });
+
+  it.each([
+    { markerX: 10, expected: 0 },
+    { markerX: 200, expected: 150 },
+    { markerX: 290, expected: 200 },
+  ])('starts a 100-point tooltip at $expected for a marker at $markerX', ({ markerX, expected }) => {
+    expect(getTooltipX(markerX, 100, 300)).toBe(expected);
   });
 
   it.each([

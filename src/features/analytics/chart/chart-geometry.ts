@@ -66,3 +66,8 @@ export function buildLinePath(segment: Position[]): string {
 export function buildAreaPath(segment: Position[], baselineY: number): string {
   return `${buildLinePath(segment)}V${baselineY}H${segment[0]?.x ?? 0}Z`;
 }
+
+/** Returns the left edge that centres a tooltip on `markerX`, clamped to the chart. */
+export function getTooltipX(markerX: number, tooltipWidth: number, chartWidth: number): number {
+  return Math.max(0, Math.min(markerX - tooltipWidth / 2, chartWidth - tooltipWidth));
+}

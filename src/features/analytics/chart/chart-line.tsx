@@ -5,7 +5,8 @@ import { useTheme } from '@/infrastructure/theme/use-theme.hook';
 import { buildAreaPath, buildLinePath, type ChartScale, listSegments } from './chart-geometry';
 
 const MARKER_RADIUS = 4.5;
-const MAX_SPARSE_POINT_COUNT = 30;
+
+export const MAX_SPARSE_POINT_COUNT = 30;
 
 /** The space that the marker needs around the plot area. */
 export const MARKER_INSET = 6;

@@ -61,8 +61,8 @@ export function LineChart({ metric, selectedIndex = null, onSelect }: LineChartP
         {markedIndex !== null && markedPoint && width > 0 && (
           <ChartTooltip
             text={formatPoint(markedPoint)}
-            xFraction={scale.getX(markedIndex) / width}
-            markerY={scale.getY(markedPoint.value ?? 0)}
+            marker={{ x: scale.getX(markedIndex), y: scale.getY(markedPoint.value ?? 0) }}
+            chartWidth={width}
           />
         )}
       </View>

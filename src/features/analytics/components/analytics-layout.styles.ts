@@ -7,6 +7,7 @@ export const useStyles = createStyleHook(() => ({
   grid: { flexWrap: 'wrap' },
   // Two tiles fit on a row, and three do not.
   tile: { flexBasis: '40%', flexGrow: 1, gap: 2, padding: spacing.md },
+  fullWidthTile: { flexBasis: '100%' },
   // Keeps the values of a row aligned when one title wraps.
   tileTitle: { flexGrow: 1 },
   sparkline: { minHeight: sizes.touchTarget },

@@ -36,16 +36,17 @@ export function GroupRow({ filter, group }: { filter: MetricGroupFilter; group: 
   const navigation = useAppNavigation();
   const { dimension, ...selection } = filter;
   const name = group.name ?? t(dimension === 'team' ? 'analytics.noTeam' : 'analytics.unassigned');
-  const { recordType } = METRIC_TRAITS[filter.metricKey];
+  const { recordType, unit } = METRIC_TRAITS[filter.metricKey];
+  const recordCountText = t(`analytics.recordCounts.${recordType}`, {
+    count: group.recordCount,
+    number: formatNumber(group.recordCount),
+  });
 
   return (
     <ListRow
       leading={renderPicture(dimension, group)}
       title={name}
-      subtitle={t(`analytics.recordCounts.${recordType}`, {
-        count: group.recordCount,
-        number: formatNumber(group.recordCount),
-      })}
+      subtitle={unit === 'count' ? undefined : recordCountText}
       trailing={<RowValue metricKey={filter.metricKey} value={group.value} />}
       hasChevron
       onPress={() => navigation.navigate('MetricRecords', { ...selection, group: { dimension, id: group.id, name } })}

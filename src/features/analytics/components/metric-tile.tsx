@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Svg } from 'react-native-svg';
 import { AppText } from '@/components/display/app-text';
@@ -8,7 +8,7 @@ import { Card } from '@/components/layout/card';
 import type { Metric } from '@/infrastructure/api/generated';
 import { sizes } from '@/styles/tokens';
 import { createChartScale, getValueRange } from '../chart/chart-geometry';
-import { ChartLine, MARKER_INSET } from '../chart/chart-line';
+import { ChartLine, MARKER_INSET, MAX_SPARSE_POINT_COUNT } from '../chart/chart-line';
 import { useScrubbing } from '../chart/use-scrubbing.hook';
 import { useMetricFormatters } from '../hooks/use-metric-formatters.hook';
 import { useMetricSummary } from '../hooks/use-metric-summary.hook';
@@ -16,13 +16,16 @@ import { useStyles } from './analytics-layout.styles';
 import { MetricHeadline } from './metric-headline';
 
 const CHART_HEIGHT = sizes.touchTarget;
+const MAX_HALF_WIDTH_FONT_SCALE = 1.15;
 
-/** A half-width card. While its line is scrubbed, its title and value show the day under the finger. */
+/** While the line is scrubbed, the title and value show the day under the finger. */
 export function MetricTile({ metric, onPress }: { metric: Metric; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate } = useMetricFormatters(metric.key);
   const [width, setWidth] = useState(0);
+  const { fontScale } = useWindowDimensions();
+  const isFullWidth = metric.points.length > MAX_SPARSE_POINT_COUNT || fontScale > MAX_HALF_WIDTH_FONT_SCALE;
   const area = {
     left: MARKER_INSET,
     right: width - MARKER_INSET,
@@ -34,7 +37,11 @@ export function MetricTile({ metric, onPress }: { metric: Metric; onPress: () =>
   const scrubbedPoint = scrubbedIndex === null ? undefined : metric.points[scrubbedIndex];
 
   return (
-    <Card accessibilityLabel={useMetricSummary(metric)} onPress={onPress} style={styles.tile}>
+    <Card
+      accessibilityLabel={useMetricSummary(metric)}
+      onPress={onPress}
+      style={[styles.tile, isFullWidth && styles.fullWidthTile]}
+    >
       <AppText variant="caption" color="textMuted" style={styles.tileTitle}>
         {scrubbedPoint ? formatDate(scrubbedPoint.date) : t(`analytics.metrics.${metric.key}.title`)}
       </AppText>

@@ -15,9 +15,11 @@ import { RowValue } from './row-value';
 interface RecordRowProps {
   metricKey: MetricKey;
   record: MetricRecord;
+  /** For a list of one member's records. */
+  isMemberOmitted?: boolean;
 }
 
-function RecordPicture({ record: { title, contact, member } }: Pick<RecordRowProps, 'record'>): ReactElement {
+function RecordAvatar({ record: { title, contact, member } }: Pick<RecordRowProps, 'record'>): ReactElement {
   if (contact) return <ChannelAvatar contactId={contact.id} contactName={title} channel={contact.channel} size={40} />;
   return member ? <Avatar {...member} size={40} /> : <IconTile icon="person" tone="neutral" />;
 }
@@ -41,7 +43,7 @@ function RecordOutcome({ metricKey, record: { value } }: RecordRowProps): ReactE
   return METRIC_TRAITS[metricKey].unit === 'count' ? null : <RowValue metricKey={metricKey} value={value} />;
 }
 
-export function RecordRow({ metricKey, record }: RecordRowProps): ReactElement {
+export function RecordRow({ metricKey, record, isMemberOmitted = false }: RecordRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDayAndMonth } = useFormatters();
   const navigation = useAppNavigation();
@@ -57,9 +59,13 @@ export function RecordRow({ metricKey, record }: RecordRowProps): ReactElement {
 
   return (
     <ListRow
-      leading={<RecordPicture record={record} />}
+      leading={<RecordAvatar record={record} />}
       title={record.title}
-      subtitle={recordType === 'session' ? day : `${day} · ${record.member?.name ?? t('analytics.unassigned')}`}
+      subtitle={
+        isMemberOmitted || recordType === 'session'
+          ? day
+          : `${day} · ${record.member?.name ?? t('analytics.unassigned')}`
+      }
       trailing={<RecordOutcome metricKey={metricKey} record={record} />}
       hasChevron
       onPress={openRecord}

@@ -14,7 +14,13 @@ export function MetricRecordsScreen({ route: { params } }: ScreenProps<'MetricRe
       title={params.group?.name ?? t(`analytics.recordTitles.${METRIC_TRAITS[params.metricKey].recordType}`)}
       selection={params}
       query={usePaginatedQuery(createRecordsQuery(params))}
-      renderRow={(record) => <RecordRow metricKey={params.metricKey} record={record} />}
+      renderRow={(record) => (
+        <RecordRow
+          metricKey={params.metricKey}
+          record={record}
+          isMemberOmitted={params.group?.dimension === 'member'}
+        />
+      )}
     />
   );
 }

@@ -54,7 +54,7 @@ export const es: TranslationOf<typeof en> = {
     gaps_other: '{{count}} días sin datos',
   },
   selectionHint: 'Toca o recorre el gráfico para ver un día.',
-  selectedDay: 'Abajo solo aparece el {{date}}.',
+  selectedDay: 'Solo se lista: {{date}}',
   allDays: 'Todos los días',
   repliesByAgent: 'Respuestas por agente',
   breakdown: 'Desglose',
