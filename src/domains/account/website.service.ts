@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { showToast } from '@/components/overlays/toast.store';
 import { getApiUrl } from '@/infrastructure/api/api-client';
 
-export async function openWebsitePage(page: 'forgot-password' | 'sign-up'): Promise<void> {
+export async function openWebsitePage(page: 'sign-in' | 'sign-up' | 'forgot-password'): Promise<void> {
   const url = `${getApiUrl()}/web/${page}`;
   try {
     await Linking.openURL(url);

@@ -19,6 +19,7 @@ export function useHandoverOffer(): () => void {
     if (useCacheStore.getState()[handoverOfferQuery.key]?.error) {
       return showToast({
         message: t('handover.offerFailed'),
+        isError: true,
         action: { label: t('common.retry'), onPress: openHandover },
       });
     }

@@ -6,7 +6,6 @@ import { getQueryController } from '@/infrastructure/cache/query-registry';
 export const homeQuery: Query<Home> = {
   key: 'home',
   dependsOn: [
-    // One line per resource that Home shows.
     { resource: 'conversation' },
     { resource: 'business_hours' },
     { resource: 'chat_thread' },

@@ -6,7 +6,6 @@ export interface MoreTile extends ScreenLink {
 }
 
 export const WORK_TILES: MoreTile[] = [
-  // One tile per line, in display order.
   { route: 'Attendance', titleKey: 'attendance.title', icon: 'time', tone: 'success', minimumRole: 'member' },
   { route: 'Calendar', titleKey: 'calendar.title', icon: 'calendar', tone: 'danger', minimumRole: 'member' },
   { route: 'Learning', titleKey: 'learning.title', icon: 'school', tone: 'success', minimumRole: 'member' },
@@ -17,6 +16,6 @@ export const WORK_TILES: MoreTile[] = [
 
 export const MANAGE_TILES: MoreTile[] = [
   { route: 'Analytics', titleKey: 'analytics.title', icon: 'stats-chart', tone: 'primary', minimumRole: 'manager' },
-  { route: 'Automations', titleKey: 'automations.title', icon: 'flash', tone: 'warning', minimumRole: 'manager' },
+  { route: 'Automations', titleKey: 'more.automations', icon: 'flash', tone: 'warning', minimumRole: 'manager' },
   { route: 'Company', titleKey: 'more.company', icon: 'business', tone: 'teal', minimumRole: 'manager' },
 ];

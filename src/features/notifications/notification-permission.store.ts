@@ -28,7 +28,7 @@ export async function requestPermission(): Promise<boolean> {
   return permission.isGranted;
 }
 
-/** Prompts the first time that there is something to show, and never again unasked. */
+/** Prompts at the first notification. Later prompts need the member's own action. */
 export async function requestPermissionAtFirstUse(): Promise<boolean> {
   const { isGranted, canRequest } = await refreshPermission();
   if (isGranted || !canRequest || AppState.currentState !== 'active') return isGranted;

@@ -46,6 +46,15 @@ describe('NotificationsScreen', () => {
     ]);
   });
 
+  it('does not truncate a reminder that has no record to open', async () => {
+    const reminder = buildNotification({ type: 'automation_reminder', preview: 'Count the till' });
+    server.respondTo('GET /notifications', buildPage([reminder]));
+
+    await renderScreen(NotificationsScreen);
+
+    expect((await screen.findByText('Count the till')).props.numberOfLines).toBeUndefined();
+  });
+
   it('marks all as read', async () => {
     await renderScreen(NotificationsScreen);
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import type { WritingTask } from '@/infrastructure/api/generated';
 import { getErrorText } from '@/infrastructure/api/request-error';
 import { playFailureHaptic, playSuccessHaptic } from '@/infrastructure/haptics';
@@ -23,7 +24,9 @@ export function useWritingTask(conversationId: string): WritingTaskRunner {
     const signal = createSignal();
     setState({ phase: 'running' });
     try {
-      setState({ phase: 'done', task, text: await requestWriting(conversationId, task, signal) });
+      const text = await requestWriting(conversationId, task, signal);
+      setState({ phase: 'done', task, text });
+      AccessibilityInfo.announceForAccessibility(text);
       playSuccessHaptic();
     } catch (error) {
       if (signal.aborted) return;

@@ -42,7 +42,7 @@ export const en = {
     hours: '{{duration}} worked',
     week: 'Week of {{date}}',
     progress: '{{percent}}% done',
-    dueSince: 'Due since {{time}}',
+    overdue: 'Due {{duration}} ago',
     waiting: 'Waiting for a reply',
     draft: 'Draft reply',
     insert: 'Insert into conversation',

@@ -45,7 +45,7 @@ export const es: TranslationOf<typeof en> = {
     hours: '{{duration}} de trabajo',
     week: 'Semana del {{date}}',
     progress: '{{percent}} % completado',
-    dueSince: 'Vencido: {{time}}',
+    overdue: 'Venció hace {{duration}}',
     waiting: 'Espera una respuesta',
     draft: 'Borrador de respuesta',
     insert: 'Insertar en la conversación',

@@ -8,7 +8,7 @@ import { ChannelAvatar } from '@/domains/conversations/components/channel-avatar
 import { getReplyDraftKey } from '@/domains/conversations/reply-draft-key';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { AssistantCard } from '@/infrastructure/api/generated';
-import { appendToDraft } from '../drafts';
+import { appendToDraft } from '../composer-drafts';
 import { CardHeading, LEADING_SIZE } from './card-heading';
 
 export function DraftCard({ draft }: { draft: Extract<AssistantCard, { type: 'draft' }> }): ReactElement {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isPast } from 'date-fns/isPast';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { useDocument } from '@/domains/documents/use-document.hook';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { getCurrentProfile } from '@/domains/session/session.store';
 import type { AssistantCard } from '@/infrastructure/api/generated';
-import { formatHoursAndMinutes } from '@/infrastructure/i18n/durations';
+import { formatDuration, formatHoursAndMinutes } from '@/infrastructure/i18n/durations';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { formatDueTime, formatTimeRange } from './card-format';
 import { LEADING_SIZE } from './card-heading';
@@ -24,9 +25,9 @@ function useRowProps(record: StoredRecordCard): ListRowProps {
   const navigation = useAppNavigation();
 
   function formatFollowUp(dueAt: string): string {
-    return isPast(dueAt)
-      ? t('assistant.cards.dueSince', { time: formatters.formatTimeOrDay(dueAt) })
-      : formatDueTime(dueAt, formatters);
+    if (!isPast(dueAt)) return formatDueTime(dueAt, formatters);
+    const overdueMinutes = Math.max(differenceInMinutes(new Date(), dueAt), 1);
+    return t('assistant.cards.overdue', { duration: formatDuration(overdueMinutes) });
   }
 
   switch (record.type) {

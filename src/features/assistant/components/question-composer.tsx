@@ -4,7 +4,7 @@ import { IconButton } from '@/components/controls/icon-button';
 import { Composer } from '@/domains/messaging/components/composer';
 import { subscribeToDraft } from '@/domains/messaging/drafts.store';
 import type { AssistantStatus } from '@/infrastructure/api/generated';
-import { appendToDraft, QUESTION_DRAFT_KEY } from '../drafts';
+import { appendToDraft, QUESTION_DRAFT_KEY } from '../composer-drafts';
 import { useDictation } from '../hooks/use-dictation.hook';
 import { DictationControl } from './dictation-control';
 import { SuggestionChips } from './suggestion-chips';

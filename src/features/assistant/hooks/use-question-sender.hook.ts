@@ -6,7 +6,7 @@ import { getCurrentProfile } from '@/domains/session/session.store';
 import type { AssistantMessage } from '@/infrastructure/api/generated';
 import { parseRequestError, type RequestError } from '@/infrastructure/api/request-error';
 import { playFailureHaptic } from '@/infrastructure/haptics';
-import { appendToDraft, QUESTION_DRAFT_KEY } from '../drafts';
+import { appendToDraft, QUESTION_DRAFT_KEY } from '../composer-drafts';
 import { askQuestion } from '../history.service';
 
 interface QuestionSender {

@@ -46,7 +46,7 @@ describe('states', () => {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   });
 
-  it('says that the assistant is not set up', async () => {
+  it('shows the empty state without a model', async () => {
     await renderAssistant({ status: { modelName: null } });
 
     expect(await screen.findByText('The assistant isn’t set up')).toBeOnTheScreen();
@@ -212,7 +212,7 @@ describe('voice', () => {
     expect(server.listRequests(SEND_ROUTE)).toEqual([]);
   });
 
-  it('transcribes by itself at 60 seconds', async () => {
+  it('starts the transcription at the 60-second limit', async () => {
     await renderAssistant();
 
     await recordClip(60_000);

@@ -5,20 +5,22 @@ import { Card } from '@/components/layout/card';
 import { Section } from '@/components/layout/section';
 import { ListRow } from '@/components/lists/list-row';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
-import { useHasRole } from '@/domains/session/session.store';
 import type { PriorityItem } from '@/infrastructure/api/generated';
 import { isTicketItem, PriorityItemRow } from './priority-item-row';
 
 export function PrioritySection({ items, now }: { items: PriorityItem[]; now: Date }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const hasInbox = useHasRole('agent');
-  const openInbox = (): void => navigation.navigate('Tabs', { screen: 'Inbox', params: { filter: 'all' } });
+
+  function openFullList(): void {
+    if (items.every(isTicketItem)) navigation.navigate('Tabs', { screen: 'Helpdesk' });
+    else navigation.navigate('Tabs', { screen: 'Inbox', params: { filter: 'all' } });
+  }
 
   return (
     <Section
       title={t('home.priority.title')}
-      action={hasInbox && !items.every(isTicketItem) ? { label: t('common.seeAll'), onPress: openInbox } : undefined}
+      action={items.length > 0 ? { label: t('common.seeAll'), onPress: openFullList } : undefined}
     >
       <Card hasDividers>
         {items.map((item) => (

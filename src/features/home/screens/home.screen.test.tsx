@@ -31,6 +31,15 @@ describe('HomeScreen', () => {
     expect(navigationActions).toMatchObject([{ payload: { params: { conversationId: item.entityId } } }]);
   });
 
+  it('opens Helpdesk from See all when every item is a ticket', async () => {
+    server.respondTo('GET /home', buildHome({ priorityItems: [buildPriorityItem({ type: 'ticket_resolution' })] }));
+    const { navigationActions } = await renderScreen(HomeScreen);
+
+    fireEvent.press(await screen.findByText('See all'));
+
+    expect(navigationActions).toMatchObject([{ payload: { name: 'Tabs', params: { screen: 'Helpdesk' } } }]);
+  });
+
   it('adds a follow-up when it becomes due', async () => {
     await renderScreen(HomeScreen);
     await screen.findByText('You’re all caught up');

@@ -16,8 +16,9 @@ import { NotificationBell } from '../components/notification-bell';
 import { homeQuery } from '../home.service';
 
 function getDayPeriod(time: Date): 'morning' | 'afternoon' | 'evening' {
-  if (time.getHours() < 12) return 'morning';
-  return time.getHours() < 19 ? 'afternoon' : 'evening';
+  const hour = time.getHours();
+  if (hour < 5 || hour >= 19) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
 }
 
 export function HomeScreen(): ReactElement {

@@ -19,5 +19,5 @@ export const en = {
     },
   },
   nextEvent: { title: 'Next event', emptyTitle: 'Nothing coming up' },
-  empty: { title: 'You’re all caught up', message: 'Anything that needs you will show up here.' },
+  empty: { title: 'You’re all caught up', message: 'Anything urgent appears here.' },
 } as const;

@@ -22,5 +22,5 @@ export const es: TranslationOf<typeof en> = {
     },
   },
   nextEvent: { title: 'Próximo evento', emptyTitle: 'Nada a la vista' },
-  empty: { title: 'Estás al día', message: 'Aquí aparecerá todo lo que necesite tu atención.' },
+  empty: { title: 'Estás al día', message: 'Aquí verás lo que sea urgente.' },
 };

@@ -5,5 +5,4 @@ export const useStyles = createStyleHook(() => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '33.33%', padding: spacing.xs },
   tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs, paddingVertical: 10 },
-  longTitle: { fontSize: 11.5, letterSpacing: -0.3 },
 }));

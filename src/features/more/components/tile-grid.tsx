@@ -12,27 +12,17 @@ import { useProfile } from '@/domains/session/session.store';
 import type { MoreTile } from '../more-tiles';
 import { useStyles } from './tile-grid.styles';
 
-// The longest title that fits a third of a 360-point screen at the regular size.
-const MAX_REGULAR_TITLE_LENGTH = 12;
-
 function Tile({ route, titleKey, icon, tone }: MoreTile): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const title = t(titleKey);
 
   return (
     <View style={styles.cell}>
       <Card onPress={() => navigation.dispatch(CommonActions.navigate(route))} style={styles.tile}>
         <IconTile icon={icon} tone={tone} />
-        <AppText
-          variant="bodySmall"
-          weight="semibold"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={title.length > MAX_REGULAR_TITLE_LENGTH && styles.longTitle}
-        >
-          {title}
+        <AppText variant="bodySmall" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
+          {t(titleKey)}
         </AppText>
       </Card>
     </View>

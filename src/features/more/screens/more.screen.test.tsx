@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { buildProfile } from '@test/factories/member.factory';
 import { renderScreen } from '@test/render-screen';
+import { server } from '@test/test-session';
+import { CompanyScreen } from './company.screen';
 import { MoreScreen } from './more.screen';
 
 describe('MoreScreen', () => {
@@ -52,5 +55,15 @@ describe('MoreScreen', () => {
     fireEvent.press(screen.getByText('Switch company'));
 
     expect(await screen.findByText('Harbour Ceramics')).toBeOnTheScreen();
+  });
+});
+
+describe('CompanyScreen', () => {
+  it('links to the website', async () => {
+    await renderScreen(CompanyScreen);
+
+    fireEvent.press(screen.getByText('Open the website'));
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(`${server.url}/web/sign-in`);
   });
 });

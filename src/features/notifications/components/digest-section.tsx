@@ -16,7 +16,7 @@ export function DigestSection(): ReactElement {
   const query = useQuery(digestSettingsQuery);
 
   return (
-    <Section title={t('settings.digest.heading')}>
+    <Section title={t('notifications.digest.heading')}>
       <QueryView
         query={query}
         skeleton={<RowCardSkeleton rowCount={1} />}
@@ -25,8 +25,8 @@ export function DigestSection(): ReactElement {
         {({ isEnabled }) => (
           <Card hasDividers>
             <SwitchRow
-              label={t('settings.digest.title')}
-              description={t('settings.digest.description')}
+              label={t('notifications.digest.title')}
+              description={t('notifications.digest.description')}
               leading={<IconTile icon="mail" tone="violet" size={34} />}
               isOn={isEnabled}
               onChange={(isOn) => void saveDigestSettings({ isEnabled: isOn }).catch(showErrorToast)}
@@ -35,7 +35,7 @@ export function DigestSection(): ReactElement {
         )}
       </QueryView>
       <AppText variant="caption" color="textMuted">
-        {t('settings.digest.hint')}
+        {t('notifications.digest.hint')}
       </AppText>
     </Section>
   );

@@ -25,8 +25,10 @@ export const NotificationRow = memo(function NotificationRow({
   const navigation = useAppNavigation();
   const { type, preview, eventCount, createdAt, readAt } = notification;
   const time = useFormatters().formatTimeOrDay(createdAt);
-  const { icon, tone } = NOTIFICATION_DEFINITIONS[type];
+  const { icon, tone, getTarget } = NOTIFICATION_DEFINITIONS[type];
   const { title, summary } = getNotificationTexts(notification);
+  // Without a target screen, the row is the only view of the text.
+  const maxPreviewLineCount = getTarget ? 2 : undefined;
   const isUnread = readAt === null;
   const titleLabel = isUnread ? t('common.withUnreadCount', { label: title, count: eventCount }) : title;
 
@@ -54,7 +56,7 @@ export const NotificationRow = memo(function NotificationRow({
             {isUnread && (eventCount > 1 ? <CountBadge count={eventCount} /> : <View style={styles.unreadDot} />)}
           </Row>
           {Boolean(preview) && (
-            <AppText variant="bodySmall" color="textMuted" numberOfLines={2}>
+            <AppText variant="bodySmall" color="textMuted" numberOfLines={maxPreviewLineCount}>
               {collapseWhitespace(preview ?? '')}
             </AppText>
           )}

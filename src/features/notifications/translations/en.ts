@@ -7,7 +7,7 @@ export const en = {
   startsNow: 'Starts now',
   empty: {
     title: 'No notifications yet',
-    message: 'Messages, mentions and reminders for you will show up here.',
+    message: 'Messages, mentions and reminders for you appear here.',
     action: 'Choose your alerts',
   },
   permission: {
@@ -21,6 +21,12 @@ export const en = {
     hint: 'What you turn off still appears behind the bell on Home, without an alert.',
     loadError: 'Couldn’t load your settings',
     summary: '{{enabledCount}} of {{totalCount}} on',
+  },
+  digest: {
+    heading: 'When I’m away',
+    title: 'Email summary',
+    description: 'At most once an hour',
+    hint: 'Lists inbox and helpdesk alerts that you haven’t read after 10 minutes, if they’re on above.',
   },
   categories: {
     inbox: { title: 'Inbox', description: 'Customers and follow-ups' },

@@ -25,6 +25,12 @@ export const es: TranslationOf<typeof en> = {
     loadError: 'No se pudieron cargar tus ajustes',
     summary: '{{enabledCount}} de {{totalCount}}',
   },
+  digest: {
+    heading: 'Cuando no estoy',
+    title: 'Resumen por correo',
+    description: 'Como mucho uno por hora',
+    hint: 'Incluye los avisos de Bandeja y Soporte que sigan sin leer a los 10 minutos, si están activados arriba.',
+  },
   categories: {
     inbox: { title: 'Bandeja', description: 'Clientes y seguimientos' },
     chat: { title: 'Chat', description: 'Mensajes del equipo' },
@@ -48,7 +54,7 @@ export const es: TranslationOf<typeof en> = {
     course_due_soon: 'Este curso vence mañana',
     course_overdue: 'Este curso ha vencido',
     automation_reminder: 'Recordatorio programado',
-    event_invited: '{{actor}} te ha invitado',
+    event_invited: '{{actor}} te invitó',
     event_rescheduled: '{{actor}} cambió el horario',
     event_updated: '{{actor}} cambió los detalles',
     event_uninvited: '{{actor}} te quitó de este evento',

@@ -18,12 +18,6 @@ export const en = {
     photoOptions: { camera: 'Take a photo', gallery: 'Choose a photo', remove: 'Remove photo' },
     saved: 'Profile saved',
   },
-  digest: {
-    heading: 'When I’m away',
-    title: 'Email summary',
-    description: 'At most once an hour',
-    hint: 'Lists inbox and helpdesk alerts that you haven’t read after 10 minutes, if they’re on above.',
-  },
   lock: {
     explanation:
       'Kontor will lock when it starts and after 5 minutes in the background. Enter your password to turn this on.',

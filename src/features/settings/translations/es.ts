@@ -21,12 +21,6 @@ export const es: TranslationOf<typeof en> = {
     photoOptions: { camera: 'Hacer una foto', gallery: 'Elegir una foto', remove: 'Quitar la foto' },
     saved: 'Perfil guardado',
   },
-  digest: {
-    heading: 'Cuando no estoy',
-    title: 'Resumen por correo',
-    description: 'Como mucho uno por hora',
-    hint: 'Incluye los avisos de Bandeja y Soporte que sigan sin leer a los 10 minutos, si están activados arriba.',
-  },
   lock: {
     explanation:
       'Kontor se bloqueará al iniciarse y tras 5 minutos en segundo plano. Escribe tu contraseña para activarlo.',
