@@ -13,8 +13,7 @@ function scrollToHeading(page, name) {
 }
 
 test('analytics: overview and drill-down', async ({ page, seededCompany }) => {
-  await signIn(page, seededCompany, 'maya');
-  await openPath(page, '/analytics');
+  await signIn(page, seededCompany, 'maya', '/analytics');
   await getVisibleText(page, 'Daniel Kim').waitFor();
   await captureScreen(page, 'analytics');
   await openTab(page, '90 days');
@@ -33,8 +32,7 @@ test('analytics: overview and drill-down', async ({ page, seededCompany }) => {
 });
 
 test('analytics: other metrics', async ({ page, seededCompany }) => {
-  await signIn(page, seededCompany, 'maya');
-  await openPath(page, '/analytics');
+  await signIn(page, seededCompany, 'maya', '/analytics');
   await openTab(page, '30 days');
   await getMetricCard(page, 'Deadlines met').click();
   await getButton(page, 'See all').waitFor();
@@ -58,8 +56,7 @@ test('analytics: other metrics', async ({ page, seededCompany }) => {
 });
 
 test('analytics: states', async ({ page, company }) => {
-  await signIn(page, company, 'maya');
-  await openPath(page, '/analytics');
+  await signIn(page, company, 'maya', '/analytics');
   await getVisibleText(page, 'Nothing to measure yet').waitFor();
   await captureScreen(page, 'analytics-empty');
 

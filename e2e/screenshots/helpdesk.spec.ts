@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { createMemberClient } from '../support/api';
 import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
+import { allowErrorStatus } from '../support/console';
 import { test } from '../support/fixtures';
 import { fillTicketForm, getTicketCard } from '../support/helpdesk';
 import { captureScreen } from '../support/screenshots';
@@ -64,9 +67,23 @@ test("helpdesk: a member's requests", async ({ page, seededCompany }) => {
   await captureScreen(page, 'request-closed');
 });
 
+test('helpdesk: a long request that skipped statuses', async ({ page, company }) => {
+  const raiser = await createMemberClient(company, 'jonas');
+  const [{ id: categoryId }] = (await raiser.get('/ticket-categories')).items;
+  const title =
+    'The roller shutter at the loading bay stops halfway whenever it is colder than five degrees, so the van cannot get in before ten and every morning delivery to the hotels in the old town leaves late';
+  const ticket = { id: randomUUID(), title, categoryId, priority: 'high', description: '', storageKeys: [] };
+  await raiser.post('/tickets', ticket);
+  await (await createMemberClient(company, 'maya')).patch(`/tickets/${ticket.id}`, { status: 'resolved' });
+  await signIn(page, company, 'jonas');
+  await openTab(page, 'Helpdesk');
+  await getTicketCard(page, 'The roller shutter').click();
+  await getVisibleText(page, 'Resolved by Maya').waitFor();
+  await captureScreen(page, 'request-long-title');
+});
+
 test('helpdesk: the form and the settings', async ({ page, seededCompany }) => {
-  await signIn(page, seededCompany, 'maya');
-  await openPath(page, '/requests/new');
+  await signIn(page, seededCompany, 'maya', '/requests/new');
   await fillTicketForm(page, 'Card reader at the till is offline');
   await page.getByLabel('Description').fill('It has shown “No connection” since we opened. I restarted it twice.');
   await openTab(page, 'Urgent');
@@ -96,4 +113,13 @@ test('helpdesk: states', async ({ page, company }) => {
   await page.getByRole('radio', { name: 'Finished' }).click();
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'helpdesk-error');
+
+  await getButton(page, 'New request').click();
+  await getButton(page, 'Send request').click();
+  await captureScreen(page, 'new-request-invalid');
+
+  allowErrorStatus(page, 404);
+  await openPath(page, `/requests/${randomUUID()}`);
+  await getButton(page, 'Go back').waitFor();
+  await captureScreen(page, 'request-unavailable');
 });

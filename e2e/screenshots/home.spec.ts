@@ -1,5 +1,5 @@
 import { createConversation, createMemberClient } from '../support/api';
-import { getButton, getVisibleText, interceptApi, openPath, signIn } from '../support/app';
+import { getButton, getVisibleText, goOffline, interceptApi, openPath, signIn } from '../support/app';
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -19,12 +19,20 @@ test('home of a member', async ({ page, seededCompany }) => {
 
 test('home of a new member', async ({ page, company }) => {
   await captureHome(page, company, 'jonas', 'home-new-member');
+
+  await goOffline(page);
+  await captureScreen(page, 'home-offline');
 });
 
-test('home while loading', async ({ page, company }) => {
+test('home states', async ({ page, company }) => {
   await interceptApi(page, '/home', 'no_response');
   await signIn(page, company, 'maya');
   await captureScreen(page, 'home-loading');
+
+  await interceptApi(page, '/home', 'failure');
+  await page.reload();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'home-error');
 });
 
 test('handover after a check-out', async ({ page, company }) => {
