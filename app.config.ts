@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withXcodeProject } from 'expo/config-plugins';
 
 // Only a development build may talk to a plain http server on the local network.
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
@@ -6,6 +7,7 @@ const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 const cameraPermission = 'Kontor uses the camera to take photos and make video calls.';
 const microphonePermission = 'Kontor uses the microphone to record your voice and make calls.';
 const faceIDPermission = 'Kontor uses Face ID to unlock the app.';
+const localNetworkPermission = 'Kontor uses the local network to call colleagues on the same Wi-Fi.';
 const photosPermission = 'Kontor opens your photos so that you can choose which ones to send.';
 
 const config: ExpoConfig = {
@@ -21,6 +23,7 @@ const config: ExpoConfig = {
     bundleIdentifier: 'app.kontor.mobile',
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: isDevelopmentBuild },
+      NSLocalNetworkUsageDescription: localNetworkPermission,
       // Keeps a call running while the phone is locked or another app is open.
       UIBackgroundModes: ['audio'],
     },
@@ -28,10 +31,18 @@ const config: ExpoConfig = {
   android: {
     package: 'app.kontor.mobile',
     allowBackup: false,
-    // Without it, Android 12 and later may delay a follow-up reminder by up to an hour.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    // expo-screen-capture declares READ_MEDIA_IMAGES only to detect screenshots, which the app does not do.
-    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    permissions: [
+      // Without it, Android 12 and later may delay a follow-up reminder by up to an hour.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      // Without it, Android 12 and later route no call to a Bluetooth headset.
+      'android.permission.BLUETOOTH_CONNECT',
+    ],
+    // Libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -43,6 +54,7 @@ const config: ExpoConfig = {
       ios: {
         NSCameraUsageDescription: 'Kontor usa la cámara para hacer fotos y videollamadas.',
         NSFaceIDUsageDescription: 'Kontor usa Face ID para desbloquear la app.',
+        NSLocalNetworkUsageDescription: 'Kontor usa la red local para llamar a compañeros en la misma wifi.',
         NSMicrophoneUsageDescription: 'Kontor usa el micrófono para grabar tu voz y hacer llamadas.',
         NSPhotoLibraryUsageDescription: 'Kontor abre tus fotos para que elijas cuáles enviar.',
       },
@@ -51,6 +63,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
     ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
@@ -67,4 +80,15 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** With a source map, Hermes leaves its debug tables out of the bytecode. Android's release build writes one by default. */
+function withIosSourceMap(baseConfig: ExpoConfig): ExpoConfig {
+  return withXcodeProject(baseConfig, (projectConfig) => {
+    const project = projectConfig.modResults as {
+      addBuildProperty: (name: string, value: string, configurationName: string) => void;
+    };
+    project.addBuildProperty('SOURCEMAP_FILE', '"$(DERIVED_FILE_DIR)/main.jsbundle.map"', 'Release');
+    return projectConfig;
+  });
+}
+
+export default withIosSourceMap(config);

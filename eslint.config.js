@@ -37,7 +37,14 @@ module.exports = defineConfig(
         'error',
         { name: 'date-fns', message: 'Metro does not tree-shake: import from "date-fns/<function>".' },
       ],
-      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks toSorted: sort a copy.' }],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks toSorted: sort a copy.' },
+        { property: 'formatToParts', message: 'Hermes on iOS implements formatToParts incompletely.' },
+        ...['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+          (property) => ({ object: 'Intl', property, message: `Hermes lacks Intl.${property}.` }),
+        ),
+      ],
     },
   },
 );
