@@ -2,10 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import type { FileTransfer, TransferOptions } from '../file-transfer';
 import { openInSystemViewer } from './native-system-viewer';
 
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+// Expo's modules write their results to these directories of the cache, and never delete them.
+const MEDIA_DIRECTORY_NAMES = ['Audio', 'Camera', 'DocumentPicker', 'ExpoAudio', 'ImageManipulator', 'ImagePicker'];
 
 function getDownloadFile(cachePath: string): File {
   return new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, cachePath);
@@ -13,6 +16,11 @@ function getDownloadFile(cachePath: string): File {
 
 function createParentDirectory(file: File): void {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
+}
+
+/** iOS copies the document directory to iCloud by default. Android's backup is off for the whole app. */
+async function excludeFromBackup(file: File): Promise<void> {
+  if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(file.uri.replace(/^file:\/\//, ''));
 }
 
 function deleteEntry(parentDirectory: Directory, relativePath: string): Promise<void> {
@@ -30,12 +38,17 @@ async function downloadToFile(
   // Android writes straight to the target, where an interrupted download would pass for a complete one.
   const temporaryFile = getDownloadFile(randomUUID());
   createParentDirectory(temporaryFile);
-  const downloadedFile = await File.downloadFileAsync(url, temporaryFile, {
-    signal,
-    onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
-  });
+  try {
+    await File.downloadFileAsync(url, temporaryFile, {
+      signal,
+      onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+    });
+  } catch (error) {
+    if (temporaryFile.exists) temporaryFile.delete();
+    throw error;
+  }
   createParentDirectory(destination);
-  await downloadedFile.move(destination, { overwrite: true });
+  await temporaryFile.move(destination, { overwrite: true });
   return destination.uri;
 }
 
@@ -44,6 +57,7 @@ export const nativeFileTransfer: FileTransfer = {
     const destination = new File(Paths.document, documentPath);
     createParentDirectory(destination);
     await new File(sourceUri).copy(destination);
+    await excludeFromBackup(destination);
     return destination.size;
   },
 
@@ -59,7 +73,9 @@ export const nativeFileTransfer: FileTransfer = {
     }),
 
   downloadDocument: async (url, documentPath, options) => {
-    await downloadToFile(url, new File(Paths.document, documentPath), options);
+    const destination = new File(Paths.document, documentPath);
+    await downloadToFile(url, destination, options);
+    await excludeFromBackup(destination);
   },
 
   findDownload: (cachePath) => {
@@ -76,7 +92,9 @@ export const nativeFileTransfer: FileTransfer = {
     return Promise.resolve(file.uri);
   },
 
-  clearDownloads: () => deleteEntry(Paths.cache, DOWNLOAD_DIRECTORY_NAME),
+  clearDownloads: async () => {
+    for (const name of [DOWNLOAD_DIRECTORY_NAME, ...MEDIA_DIRECTORY_NAMES]) await deleteEntry(Paths.cache, name);
+  },
 
   shareFile: (uri, { name, mime }) => shareAsync(uri, { mimeType: mime, dialogTitle: name }),
 

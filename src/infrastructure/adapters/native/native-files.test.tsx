@@ -1,11 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
-import { Share } from 'react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform, Share } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import { nativeFileTransfer } from './native-file-transfer';
 import { NativePdfViewer } from './native-pdf-viewer';
 
 jest.mock('react-native-pdf', () => 'Pdf');
-jest.mock('react-native-blob-util', () => ({}));
+jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 
 const FILE_URL = 'https://kontor.test/file';
 
@@ -34,6 +35,31 @@ describe('nativeFileTransfer', () => {
     await nativeFileTransfer.deleteDocument('attachments/second');
 
     expect(new File(Paths.document, 'attachments/second/note.txt').exists).toBe(false);
+  });
+
+  it('keeps a document out of the iCloud backup', async () => {
+    await copyTestFile('attachments/third/note.txt');
+
+    const expectedArguments = Platform.select({ ios: [expect.stringMatching(/^\/.*\/third\/note\.txt$/)] });
+    expect(BlobUtil.ios.excludeFromBackupKey.mock.lastCall).toEqual(expectedArguments);
+  });
+
+  it("clears a picker's copy with the downloads", async () => {
+    const pickedFile = new File(Paths.cache, 'DocumentPicker', 'contacts.csv');
+    pickedFile.create({ intermediates: true });
+
+    await nativeFileTransfer.clearDownloads();
+
+    expect(pickedFile.exists).toBe(false);
+  });
+
+  it('deletes the partial file of an interrupted download', async () => {
+    await nativeFileTransfer.clearDownloads();
+    mockDownload({ isInterrupted: true });
+
+    await nativeFileTransfer.downloadFile(FILE_URL, 'partial/Plan.pdf', {}).catch(() => undefined);
+
+    expect(new Directory(Paths.cache, 'downloads').list()).toEqual([]);
   });
 
   it('uploads with PUT', async () => {
