@@ -21,6 +21,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
         function handlePress(): void {
           playSelectionHaptic();
+          // A press on the selected tab scrolls its list to the top.
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
           navigation.navigate(route.name, route.params);
         }
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { daysInWeek } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
@@ -17,7 +18,6 @@ import { Column, Row } from '../layout/stack';
 import { useStyles } from './month-grid.styles';
 
 const DAY_FORMAT = 'yyyy-MM-dd';
-const DAYS_PER_WEEK = 7;
 const MONDAY_INDEX = 1;
 // The library reads its theme only on mount, so the header and the days draw their own colours.
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
@@ -38,7 +38,7 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps): ReactElement {
   const styles = useStyles();
   const { formatMonth, formatShortWeekday } = useFormatters();
   const monthStart = new Date(month.getFullYear(), month.getMonth());
-  const weekdayNames = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
+  const weekdayNames = Array.from({ length: daysInWeek }, (_, index) =>
     formatShortWeekday(setDay(monthStart, getFirstWeekdayIndex() + index)),
   );
 

@@ -6,7 +6,7 @@ import { TRANSITION_DURATION_MS } from '@/styles/tokens';
 import { Touchable } from '../controls/touchable';
 import { useStyles } from './toggle.styles';
 
-const THUMB_TRAVEL = 18;
+const THUMB_OFFSET_POINTS = 18;
 
 export interface ToggleProps {
   label: string;
@@ -18,7 +18,7 @@ export interface ToggleProps {
 export function Toggle({ label, isOn, onChange }: ToggleProps): ReactElement {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: TRANSITION_DURATION_MS }) }],
+    transform: [{ translateX: withTiming(isOn ? THUMB_OFFSET_POINTS : 0, { duration: TRANSITION_DURATION_MS }) }],
   }));
 
   function handlePress(): void {

@@ -2,6 +2,6 @@ import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
 import { spacing } from '@/styles/tokens';
 
 export const useStyles = createStyleHook(() => ({
-  emptyState: { minHeight: 420 },
+  growing: { flexGrow: 1 },
   footer: { padding: spacing.md },
 }));

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { type ReactElement, useRef } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { View } from 'react-native';
 import type { PaginatedQueryResult } from '@/infrastructure/cache/use-paginated-query.hook';
 import { ConnectionBanner } from '../states/connection-banner';
@@ -32,10 +33,13 @@ export function PaginatedList<TItem extends { id: string }>({
   emptyState,
   errorTitle,
   skeleton = <ListSkeleton />,
+  contentContainerStyle,
   ...listProps
 }: PaginatedListProps<TItem>): ReactElement {
   const styles = useStyles();
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef<FlashListRef<TItem>>(null);
+  useScrollToTop(listRef);
 
   return (
     <QueryView query={query} skeleton={skeleton} errorTitle={errorTitle}>
@@ -45,14 +49,16 @@ export function PaginatedList<TItem extends { id: string }>({
           <FlashList
             {...listProps}
             key={query.key}
+            ref={listRef}
             data={items}
+            contentContainerStyle={[contentContainerStyle, items.length === 0 && styles.growing]}
             keyExtractor={getItemId}
             maintainVisibleContentPosition={SHOW_NEW_TOP_ROWS}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             refreshControl={refreshControl}
             onEndReached={() => void query.loadNextPage()}
-            ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
+            ListEmptyComponent={<View style={styles.growing}>{emptyState}</View>}
             ListFooterComponent={
               <View style={styles.footer}>{nextCursor !== null && !query.error && <Spinner />}</View>
             }

@@ -5,5 +5,10 @@ export const useStyles = createStyleHook(() => ({
   banner: { paddingHorizontal: spacing.lg },
   rounded: { borderRadius: radii.card },
   message: { minWidth: 0, paddingVertical: 10 },
-  action: { justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  action: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
 }));
