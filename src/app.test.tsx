@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { buildConversationCounts } from '@test/factories/conversation.factory';
 import { buildProfile } from '@test/factories/member.factory';
 import { createErrorResponse, DROPPED_CONNECTION } from '@test/fake-server';
+import { mockEvents, setAppState } from '@test/mock-events';
 import { renderApp } from '@test/render-app';
 import { server, storeSession } from '@test/test-session';
 
+const emitLink = mockEvents(Linking);
 const profile = buildProfile();
 const tokens = { accessToken: 'access-0', refreshToken: 'refresh-0' };
 
@@ -89,5 +92,49 @@ describe('a stored session', () => {
 
     await screen.findByRole('tab', { name: 'Home' });
     expect(screen.queryByRole('tab', { name: /Inbox/ })).toBeNull();
+  });
+});
+
+describe('a deep link', () => {
+  it('closes an open sheet', async () => {
+    await storeSession();
+    renderApp();
+    await screen.findByRole('tab', { name: 'Home' });
+    await emitLink({ url: 'kontor://settings' });
+    fireEvent.press(await screen.findByText('Language'));
+    await screen.findByText('Español');
+
+    await emitLink({ url: 'kontor://chat' });
+
+    await waitFor(() => expect(screen.queryByText('Español')).toBeNull());
+  });
+});
+
+describe("the phone's languages", () => {
+  let getLocales;
+
+  function setPhoneLanguages(...languageCodes) {
+    getLocales = jest.spyOn(jest.requireMock('expo-localization'), 'getLocales');
+    getLocales.mockReturnValue(languageCodes.map((languageCode) => ({ languageCode, languageTag: languageCode })));
+  }
+
+  afterEach(() => getLocales.mockRestore());
+
+  it('select the first language that the app has', async () => {
+    setPhoneLanguages('ca', 'es', 'en');
+
+    renderApp();
+
+    expect(await screen.findByLabelText('Contraseña')).toBeOnTheScreen();
+  });
+
+  it('apply after a change without a restart', async () => {
+    renderApp();
+    await screen.findByLabelText('Password');
+
+    setPhoneLanguages('es');
+    await setAppState('active');
+
+    expect(await screen.findByLabelText('Contraseña')).toBeOnTheScreen();
   });
 });

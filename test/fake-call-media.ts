@@ -60,6 +60,7 @@ export function createFakeCallMedia() {
     isRingtoneOn: false,
     isRingbackOn: false,
     isSpeakerOn: false,
+    isScreenKeptOn: false,
     /** "microphone", and "user" or "environment" for a camera. */
     listOpenDevices: () => media.openTracks.map(({ device }) => device),
 
@@ -76,6 +77,7 @@ export function createFakeCallMedia() {
     startAudioSession: ({ hasRingback }) => (media.isRingbackOn = hasRingback),
     stopRingback: () => (media.isRingbackOn = false),
     setSpeakerOn: (isOn) => (media.isSpeakerOn = isOn),
+    setKeepScreenOn: (isOn) => (media.isScreenKeptOn = isOn),
     stopAudioSession: () => (media.isRingbackOn = false),
   };
   return media;

@@ -14,6 +14,7 @@ export const recorder = {
 export const players = [];
 
 export const RecordingPresets = { HIGH_QUALITY: { extension: '.m4a' } };
+export const getRecordingPermissionsAsync = jest.fn(async () => ({ granted: false }));
 export const requestRecordingPermissionsAsync = jest.fn(async () => ({ granted: true }));
 export const setAudioModeAsync = jest.fn(async () => undefined);
 export const useAudioRecorder = () => recorder;

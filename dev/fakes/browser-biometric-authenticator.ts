@@ -4,7 +4,8 @@ const BUTTON_LABELS: Record<BiometricOutcome, string> = {
   success: 'Matching finger',
   failure: 'Wrong finger',
   cancelled: 'Cancel prompt',
-  unavailable: 'Lockout',
+  lockout: 'Lockout',
+  unavailable: 'Sensor unavailable',
 };
 
 function showSimulatedPrompt(message: string): Promise<BiometricOutcome> {

@@ -78,5 +78,6 @@ export const browserCallMedia: CallMedia = {
   startAudioSession: ignoreAudioCommand,
   stopRingback: ignoreAudioCommand,
   setSpeakerOn: ignoreAudioCommand,
+  setKeepScreenOn: ignoreAudioCommand,
   stopAudioSession: ignoreAudioCommand,
 };

@@ -38,6 +38,11 @@ test('sending attachments', async ({ page, seededCompany }) => {
   await getButton(page, 'Remove Price list.csv').waitFor();
   await captureScreen(page, 'attachment-draft');
 
+  await getButton(page, 'Open Price list.csv').click();
+  await getVisibleText(page, 'No preview for this file').waitFor();
+  await captureScreen(page, 'attachment-no-preview');
+  await getButton(page, 'Back').click();
+
   await interceptApi(page, '/file-content/upload', 'no_response');
   await sendReply(page, 'A new hinge is free of charge.');
   await getButton(page, 'Cancel upload').waitFor();
@@ -66,6 +71,25 @@ test('the camera', async ({ page, seededCompany }) => {
   await getButton(page, 'Take photo').click();
   await getButton(page, 'Use photo').waitFor();
   await captureScreen(page, 'camera-review');
+});
+
+test('the camera without its permission', async ({ page, seededCompany }) => {
+  await openConversation(page, seededCompany, 'Tom Becker');
+  await page.evaluate(() => {
+    navigator.permissions.query = async () => ({ state: 'denied' });
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('Denied', 'NotAllowedError'));
+  });
+  for (const name of ['Add a photo or file', 'Camera']) await getButton(page, name).click();
+  await getButton(page, 'Open Settings').waitFor();
+  await captureScreen(page, 'camera-refused');
+});
+
+test('a download in progress', async ({ page, seededCompany }) => {
+  await openConversation(page, seededCompany, 'Lucía Fernández');
+  await interceptApi(page, '/file-content/original', 'no_response');
+  await getButton(page, 'Open Lobby plan.pdf').click();
+  await page.getByRole('progressbar', { name: 'Downloading' }).waitFor();
+  await captureScreen(page, 'attachment-downloading');
 });
 
 test('the PDF viewer', async ({ page, seededCompany }) => {

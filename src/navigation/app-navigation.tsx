@@ -4,6 +4,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { ConfirmationHost } from '@/components/overlays/confirmation-host';
 import { ToastHost } from '@/components/overlays/toast-host';
+import { CallBarLayout } from '@/domains/calls/components/call-bar-layout';
 import { useSessionStore } from '@/domains/session/session.store';
 import { CallHost } from '@/features/calls/components/call-host';
 import { ChatFailureNotifier } from '@/features/chat/chat-failure-notifier';
@@ -23,11 +24,13 @@ export function AppNavigation(): ReactElement {
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       <CallHost>
         <LockGate>
-          {/* The key unmounts every screen and sheet of the previous company. */}
-          <BottomSheetModalProvider key={companySwitchCount}>
-            <StackNavigator />
-            <ConfirmationHost />
-          </BottomSheetModalProvider>
+          <CallBarLayout>
+            {/* The key unmounts every screen and sheet of the previous company. */}
+            <BottomSheetModalProvider key={companySwitchCount}>
+              <StackNavigator />
+              <ConfirmationHost />
+            </BottomSheetModalProvider>
+          </CallBarLayout>
         </LockGate>
       </CallHost>
       <ToastHost />

@@ -6,6 +6,7 @@ import type { ScreenRoute } from '@/domains/routes/screen-route';
 import { useSessionStore } from '@/domains/session/session.store';
 import type { MemberRole } from '@/infrastructure/api/generated';
 import { screenRoutes } from './screen-routes';
+import { useDismissSheetsOnLink } from './use-dismiss-sheets-on-link.hook';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -17,6 +18,7 @@ function canOpenRoute({ access }: ScreenRoute, role: MemberRole | undefined): bo
 
 export function StackNavigator(): ReactElement {
   const role = useSessionStore(({ isSignedIn, profile }) => (isSignedIn ? profile?.member.role : undefined));
+  useDismissSheetsOnLink();
   return (
     // "lastUnhandled" opens a deep link after the sign-in that it required.
     <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">

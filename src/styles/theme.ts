@@ -14,7 +14,6 @@ const sharedColors = {
   toastAction: '#8FD3FF',
   callAnswer: '#0F8259',
   callHangUp: '#D92D2D',
-  callHalo: 'rgba(109, 182, 255, 0.06)',
   callScrim: 'rgba(21, 27, 46, 0.78)',
 };
 

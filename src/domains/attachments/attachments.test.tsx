@@ -1,9 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { buildAttachment, buildFileDownload, buildUpload } from '@test/factories/attachment.factory';
-import { players, recorder, requestRecordingPermissionsAsync } from '@test/fake-expo-audio';
+import { CONNECTED_CALL } from '@test/factories/call.factory';
+import {
+  getRecordingPermissionsAsync,
+  players,
+  recorder,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+} from '@test/fake-expo-audio';
+import { setAppState } from '@test/mock-events';
 import { renderScreen } from '@test/render-screen';
 import { adapters, server } from '@test/test-session';
+import { closeCurrentCall, openCurrentCall } from '../calls/current-call.store';
 import { Composer } from '../messaging/components/composer';
 import { signOut } from '../session/session.service';
 import { AttachmentField } from './components/attachment-field';
@@ -114,6 +123,9 @@ describe('recording a voice note', () => {
     recorder.durationMillis = durationMs;
   }
 
+  beforeEach(() => jest.clearAllMocks());
+  afterEach(() => act(closeCurrentCall));
+
   it('sends on release', async () => {
     const onSend = await renderComposer();
     await holdMicrophone(3000);
@@ -143,6 +155,43 @@ describe('recording a voice note', () => {
 
     expect(await screen.findByLabelText('Remove Voice note.m4a')).toBeOnTheScreen();
     expect(onSend).not.toHaveBeenCalled();
+  });
+
+  it('moves the recording to the draft when a call starts', async () => {
+    await renderComposer();
+    await holdMicrophone(3000);
+
+    act(() => openCurrentCall(CONNECTED_CALL));
+
+    expect(await screen.findByLabelText('Remove Voice note.m4a')).toBeOnTheScreen();
+  });
+
+  it('leaves the audio mode to the call that stopped it', async () => {
+    await renderComposer();
+    await holdMicrophone(3000);
+    setAudioModeAsync.mockClear();
+
+    act(() => openCurrentCall(CONNECTED_CALL));
+
+    await screen.findByLabelText('Remove Voice note.m4a');
+    expect(setAudioModeAsync).not.toHaveBeenCalled();
+  });
+
+  it('keeps the screen on', async () => {
+    await renderComposer();
+
+    await holdMicrophone(3000);
+
+    expect(adapters.callMedia.isScreenKeptOn).toBe(true);
+  });
+
+  it('does not request a granted permission again', async () => {
+    await renderComposer();
+    getRecordingPermissionsAsync.mockResolvedValueOnce({ granted: true });
+
+    await holdMicrophone(3000);
+
+    expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it("offers buttons after a screen reader's activation", async () => {
@@ -194,6 +243,30 @@ describe('playing a voice note', () => {
     fireEvent.press(screen.getByLabelText('Pause'));
 
     expect(screen.getByText('0:11')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen on only while it plays', () => {
+    expect(adapters.callMedia.isScreenKeptOn).toBe(true);
+
+    fireEvent.press(screen.getByLabelText('Pause'));
+
+    expect(adapters.callMedia.isScreenKeptOn).toBe(false);
+  });
+
+  it('pauses in the background', async () => {
+    await setAppState('background');
+
+    expect(players[0].status.playing).toBe(false);
+  });
+
+  it('continues from the position at which the background paused it', async () => {
+    await act(() => players[0].seekTo(11));
+    await setAppState('background');
+    await setAppState('active');
+
+    fireEvent.press(screen.getAllByLabelText('Play')[0]);
+
+    await waitFor(() => expect(players[1]?.status).toMatchObject({ playing: true, currentTime: 11 }));
   });
 
   it('changes speed', () => {

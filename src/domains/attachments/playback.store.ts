@@ -1,9 +1,11 @@
-import { type AudioPlayer, type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { type AudioPlayer, type AudioStatus, createAudioPlayer } from 'expo-audio';
 import { t } from 'i18next';
+import { AppState, type AppStateStatus, type NativeEventSubscription } from 'react-native';
 import { create } from 'zustand';
 import { showErrorToast, showToast } from '@/components/overlays/toast.store';
-import { ensureNoOngoingCall } from '../calls/audio-session-guard';
+import { ensureNoOngoingCall } from '../calls/ongoing-call-guard';
 import type { AttachmentFile } from './attachment-file';
+import { setAudioMode, setKeepScreenOn } from './audio-mode';
 import { loadFileUri, shareAttachment } from './downloads.service';
 
 const PLAYBACK_RATES = [1, 1.5, 2];
@@ -26,20 +28,37 @@ export const usePlaybackStore = create<{ playback: Playback | null; rate: number
   rate: 1,
 }));
 
+usePlaybackStore.subscribe(({ playback }, { playback: previousPlayback }) => {
+  if (playback?.state !== previousPlayback?.state) setKeepScreenOn(playback?.state === 'playing');
+});
+
 let player: AudioPlayer | null = null;
+let appStateSubscription: NativeEventSubscription | undefined;
 
 function findPlayback(storageKey: string): Playback | null {
   const { playback } = usePlaybackStore.getState();
   return playback?.storageKey === storageKey ? playback : null;
 }
 
-export function stopPlayback(): void {
+function releasePlayer(): void {
+  appStateSubscription?.remove();
   player?.removeAllListeners('playbackStatusUpdate');
   player?.pause();
   player?.remove();
   player?.release();
   player = null;
+}
+
+export function stopPlayback(): void {
+  releasePlayer();
   usePlaybackStore.setState({ playback: null });
+}
+
+/** expo-audio would resume its player on the return to the foreground, even behind the lock screen. */
+function pauseInBackground(appState: AppStateStatus): void {
+  if (appState !== 'background') return;
+  releasePlayer();
+  usePlaybackStore.setState(({ playback }) => ({ playback: playback && { ...playback, state: 'paused' } }));
 }
 
 export function stopFilePlayback(storageKey: string): void {
@@ -77,8 +96,9 @@ async function startPlayback(file: AttachmentFile, positionSec: number): Promise
 
     const createdPlayer = createAudioPlayer({ uri }, PLAYER_OPTIONS);
     player = createdPlayer;
+    appStateSubscription = AppState.addEventListener('change', pauseInBackground);
     createdPlayer.addListener('playbackStatusUpdate', (status) => handlePlayerStatus(file, status));
-    await Promise.all([setAudioModeAsync({ playsInSilentMode: true }), createdPlayer.seekTo(positionSec)]);
+    await Promise.all([setAudioMode('playback'), createdPlayer.seekTo(positionSec)]);
     if (player === createdPlayer) resumePlayer(createdPlayer);
   } catch (error) {
     stopFilePlayback(storageKey);
@@ -93,8 +113,8 @@ function resumePlayer(pausedPlayer: AudioPlayer): void {
 
 export function togglePlayback(file: AttachmentFile): void {
   const playback = findPlayback(file.storageKey);
-  if (!playback) void startPlayback(file, 0);
-  else if (!player) stopPlayback();
+  if (playback?.state === 'loading') stopPlayback();
+  else if (!playback || !player) void startPlayback(file, playback?.positionSec ?? 0);
   else if (playback.state === 'playing') player.pause();
   else resumePlayer(player);
 }
@@ -103,7 +123,7 @@ export function togglePlayback(file: AttachmentFile): void {
 export function seekPlayback(file: AttachmentFile, fraction: number): void {
   const playback = findPlayback(file.storageKey);
   if (playback && player) void player.seekTo(fraction * playback.durationSec);
-  else void startPlayback(file, fraction * (file.durationSec ?? 0));
+  else void startPlayback(file, fraction * (playback?.durationSec ?? file.durationSec ?? 0));
 }
 
 export function cyclePlaybackRate(): void {

@@ -27,7 +27,7 @@ export interface CurrentCall {
   isSpeakerOn: boolean;
   localVideo: TrackSource | null;
   cameraFacing: CameraFacing;
-  cameraProblem: 'refused' | 'unavailable' | null;
+  cameraError: 'refused' | 'unavailable' | null;
   isMinimized: boolean;
   connectedAt: Date | null;
   endedAt: Date | null;
@@ -48,7 +48,7 @@ export function openCurrentCall(values: Pick<CurrentCall, 'target' | 'kind' | 's
     isSpeakerOn: false,
     localVideo: null,
     cameraFacing: 'user',
-    cameraProblem: null,
+    cameraError: null,
     isMinimized: false,
     connectedAt: null,
     endedAt: null,

@@ -3,7 +3,7 @@ import type { Call } from '@/infrastructure/api/generated';
 import { getCurrentProfile } from '../session/session.store';
 
 interface KnownCallsState {
-  /** The calls of the member's chats, by id. An ended call stays for a while, to outrank its late events. */
+  /** By id. An ended call stays until the next refresh, so that its late events are ignored. */
   calls: Record<string, Call>;
   /** Calls that no longer ring on this device, whatever the server says. */
   silencedCallIds: string[];
@@ -14,8 +14,9 @@ export const useKnownCallsStore = create<KnownCallsState>(() => ({ calls: {}, si
 /** Events and responses arrive in any order; the highest version wins. */
 export function storeCall(call: Call): void {
   const { calls } = useKnownCallsStore.getState();
-  if (call.version > (calls[call.id]?.version ?? 0))
+  if (call.version > (calls[call.id]?.version ?? 0)) {
     useKnownCallsStore.setState({ calls: { ...calls, [call.id]: call } });
+  }
 }
 
 export function removeCalls(callIds: string[]): void {

@@ -3,7 +3,6 @@ import { findIncomingCall, useKnownCallsStore } from './known-calls.store';
 
 interface VisibleCalls {
   incomingCall: ReturnType<typeof findIncomingCall>;
-  hasBar: boolean;
   hasCallScreen: boolean;
   /** Whether the incoming or the current call covers the app. */
   isFullScreen: boolean;
@@ -14,7 +13,6 @@ export function useVisibleCalls(): VisibleCalls {
   const isMinimized = useCurrentCallStore(({ call }) => call?.isMinimized);
   const ringingCall = useKnownCallsStore(findIncomingCall);
   const incomingCall = hasOngoingCall ? undefined : ringingCall;
-  const hasBar = isMinimized === true;
   const hasCallScreen = isMinimized === false && !incomingCall;
-  return { incomingCall, hasBar, hasCallScreen, isFullScreen: hasCallScreen || incomingCall !== undefined };
+  return { incomingCall, hasCallScreen, isFullScreen: hasCallScreen || incomingCall !== undefined };
 }

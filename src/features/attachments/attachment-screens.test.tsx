@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { INITIAL_ZOOM, panZoom, scaleZoom } from '@/domains/attachments/zoom';
 import { closeCurrentCall, openCurrentCall } from '@/domains/calls/current-call.store';
@@ -6,10 +6,16 @@ import { buildAttachment, buildFileDownload } from '@test/factories/attachment.f
 import { CONNECTED_CALL } from '@test/factories/call.factory';
 import { renderScreen } from '@test/render-screen';
 import { adapters, server } from '@test/test-session';
+import { pickProfilePhotoUri } from '@/features/settings/profile.service';
 import { AttachmentViewerScreen } from './screens/attachment-viewer.screen';
 import { CameraScreen } from './screens/camera.screen';
 
-jest.mock('expo-camera', () => ({ useCameraPermissions: () => [{ granted: false }, jest.fn(), jest.fn()] }));
+jest.mock('expo-camera', () => {
+  const refusePermission = async () => ({ granted: false });
+  return { useCameraPermissions: () => [null, refusePermission, refusePermission] };
+});
+
+beforeEach(closeCurrentCall);
 
 function renderViewer(file) {
   server.respondTo(`GET /files/${file.storageKey}`, buildFileDownload());
@@ -17,8 +23,6 @@ function renderViewer(file) {
 }
 
 describe('the attachment viewer', () => {
-  beforeEach(closeCurrentCall);
-
   it('downloads a PDF only the first time that it is opened', async () => {
     const file = buildAttachment();
     await renderViewer(file);
@@ -91,10 +95,27 @@ describe('zooming', () => {
 });
 
 describe('the camera', () => {
+  it('stays closed during a call', async () => {
+    openCurrentCall(CONNECTED_CALL);
+
+    await renderScreen(CameraScreen, { params: { draftKey: 'test' } });
+
+    expect(await screen.findByText('You can take a photo when the call ends.')).toBeOnTheScreen();
+  });
+
+  it('takes no profile photo during a call', async () => {
+    openCurrentCall(CONNECTED_CALL);
+    await renderScreen(() => null);
+
+    await act(() => pickProfilePhotoUri('camera'));
+
+    expect(screen.getByText('Finish your call first.')).toBeOnTheScreen();
+  });
+
   it('opens the system settings after a refusal', async () => {
     await renderScreen(CameraScreen, { params: { draftKey: 'test' } });
 
-    fireEvent.press(screen.getByText('Open Settings'));
+    fireEvent.press(await screen.findByText('Open Settings'));
 
     expect(Linking.openSettings).toHaveBeenCalled();
   });

@@ -14,6 +14,7 @@ import { createErrorResponse } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
 import { adapters, server } from '@test/test-session';
 import { togglePlayback } from '@/domains/attachments/playback.store';
+import { CallBarLayout } from '@/domains/calls/components/call-bar-layout';
 import { CallButtons } from '@/domains/calls/components/call-buttons';
 import { LiveCallBanner } from '@/domains/calls/components/live-call-banner';
 import { callsService } from '@/domains/calls/calls-session.service';
@@ -22,8 +23,10 @@ import { CallHost } from './components/call-host';
 function ChatWithCalls() {
   return (
     <CallHost>
-      <CallButtons target={CALL_TARGET} />
-      <LiveCallBanner target={CALL_TARGET} />
+      <CallBarLayout>
+        <CallButtons target={CALL_TARGET} />
+        <LiveCallBanner target={CALL_TARGET} />
+      </CallBarLayout>
     </CallHost>
   );
 }
@@ -169,11 +172,18 @@ describe('an incoming call', () => {
 
 describe('a connected call', () => {
   it('mutes the microphone', async () => {
-    const callServer = await renderConnectedCall();
+    await renderConnectedCall();
 
     await pressControl('Mute', 'switch');
 
     expect(adapters.callMedia.openTracks).toMatchObject([{ device: 'microphone', enabled: false }]);
+  });
+
+  it('reports a muted microphone to the server', async () => {
+    const callServer = await renderConnectedCall();
+
+    await pressControl('Mute', 'switch');
+
     await waitFor(() => expect(callServer.listRequests('heartbeat')).toMatchObject([{ body: { isMuted: true } }]));
   });
 

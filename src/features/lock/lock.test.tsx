@@ -1,33 +1,21 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { CONNECTED_CALL } from '@test/factories/call.factory';
 import { buildProfile } from '@test/factories/member.factory';
 import { serveCall } from '@test/fake-call-server';
 import { createErrorResponse } from '@test/fake-server';
+import { mockEvents, setAppState } from '@test/mock-events';
 import { renderApp } from '@test/render-app';
 import { adapters, server, startTestSession } from '@test/test-session';
+import { TopLayer } from '@/components/overlays/top-layer';
 import { setLockEnabled } from '@/domains/account/app-lock.service';
+import { openCurrentCall, updateCurrentCall } from '@/domains/calls/current-call.store';
 import { replaceSession } from '@/domains/session/session.service';
 
 const HOME_TEXT = /^Alder & Oak · /;
 const LOCK_TEXT = 'Kontor is locked';
 
-/** Replaces `emitter.addEventListener`, and returns the function that emits an event. */
-function mockEvents(emitter) {
-  const listeners = new Set();
-  emitter.addEventListener = (_eventName, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  };
-  return (event) => act(async () => [...listeners].forEach((listener) => listener(event)));
-}
-
-const emitAppState = mockEvents(AppState);
 const emitLink = mockEvents(Linking);
-
-function setAppState(appState) {
-  AppState.currentState = appState;
-  return emitAppState(appState);
-}
 
 async function suspendApp(durationMinutes) {
   const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() - durationMinutes * 60_000);
@@ -51,6 +39,12 @@ async function failPrompts(failureCount) {
 async function launchLockedApp() {
   await startTestSession();
   await setLockEnabled(true);
+  renderApp();
+  await screen.findByText(LOCK_TEXT);
+}
+
+async function relaunchApp() {
+  screen.unmount();
   renderApp();
   await screen.findByText(LOCK_TEXT);
 }
@@ -80,7 +74,7 @@ describe('a locked launch', () => {
     expect(adapters.appSwitcherProtection.enableProtection).toHaveBeenCalled();
   });
 
-  it.each(['cancelled', 'unavailable'])('asks for the password after the outcome %s', async (outcome) => {
+  it.each(['cancelled', 'lockout', 'unavailable'])('asks for the password after the outcome %s', async (outcome) => {
     await launchLockedApp();
 
     await answerPrompt(outcome);
@@ -97,6 +91,48 @@ describe('a locked launch', () => {
     await failPrompts(failureCount);
 
     expect(screen.getByText(/^Unlock/)).toHaveTextContent(expectedButton);
+  });
+
+  it('counts failures across a relaunch', async () => {
+    await launchLockedApp();
+    await failPrompts(2);
+    await relaunchApp();
+
+    await answerPrompt('failure');
+
+    expect(screen.queryByText('Unlock with fingerprint')).toBeNull();
+  });
+
+  it('shows no prompt after a lockout and a relaunch', async () => {
+    await launchLockedApp();
+    await answerPrompt('lockout');
+
+    await relaunchApp();
+
+    expect(adapters.biometricAuthenticator.openPrompts).toEqual([]);
+  });
+
+  it('counts failures anew after an unlock', async () => {
+    await launchLockedApp();
+    await failPrompts(2);
+    fireEvent.press(screen.getByText('Unlock with fingerprint'));
+    await answerPrompt('success');
+    await relaunchApp();
+
+    await answerPrompt('failure');
+
+    expect(screen.getByText('Unlock with fingerprint')).toBeOnTheScreen();
+  });
+
+  it("shows the bar of a minimized call in the lock's layer", async () => {
+    await launchLockedApp();
+
+    act(() => {
+      openCurrentCall(CONNECTED_CALL);
+      updateCurrentCall({ isMinimized: true });
+    });
+
+    expect(within(screen.UNSAFE_getByType(TopLayer)).getByLabelText('Return to the call')).toBeOnTheScreen();
   });
 
   it('unlocks with the password', async () => {

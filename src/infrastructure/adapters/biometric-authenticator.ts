@@ -1,8 +1,8 @@
 /** `unspecified` is for an Android phone with several sensors, which does not reveal the enrolled one. */
 export type BiometryType = 'face_id' | 'touch_id' | 'fingerprint' | 'face' | 'unspecified';
 
-/** `unavailable` covers a lockout, and biometrics that were removed or refused to the app. */
-export type BiometricOutcome = 'success' | 'failure' | 'cancelled' | 'unavailable';
+/** A `lockout` follows the system's own limit of failed scans. `unavailable` means removed, or refused to the app. */
+export type BiometricOutcome = 'success' | 'failure' | 'lockout' | 'cancelled' | 'unavailable';
 
 export interface BiometricAuthenticator {
   /** Returns null when no biometrics are enrolled. */

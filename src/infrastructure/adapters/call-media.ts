@@ -76,6 +76,8 @@ export interface CallMedia {
   startAudioSession: (options: { hasRingback: boolean }) => void;
   stopRingback: () => void;
   setSpeakerOn: (isOn: boolean) => void;
+  /** Suspends the screen's timeout. The audio session of a call does so by itself. */
+  setKeepScreenOn: (isOn: boolean) => void;
   /** Also stops the ringback. */
   stopAudioSession: () => void;
 }

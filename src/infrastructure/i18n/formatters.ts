@@ -1,7 +1,9 @@
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isThisYear } from 'date-fns/isThisYear';
 import { getCalendars, getLocales } from 'expo-localization';
 import { getFixedT } from 'i18next';
+import { capitalizeText } from './capitalize-text';
 
 type DateInput = Date | string;
 type DateFormatter = (date: DateInput) => string;
@@ -32,8 +34,6 @@ export interface Formatters {
   formatNumber: (value: number) => string;
 }
 
-const DAYS_PER_WEEK = 7;
-
 function createFormatters(language: string): Formatters {
   const t = getFixedT(language);
   const locale = getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
@@ -50,6 +50,7 @@ function createFormatters(language: string): Formatters {
   const formatWeekday = createDateFormatter({ weekday: 'long' });
   const formatDayAndMonth = createDateFormatter({ day: 'numeric', month: 'short' });
   const formatFullDate = createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
+  const formatMonthAndYear = createDateFormatter({ month: 'long', year: 'numeric' });
   const numberFormat = new Intl.NumberFormat(locale);
 
   function formatZonedTime(date: DateInput, timeZone: string): string {
@@ -68,7 +69,7 @@ function createFormatters(language: string): Formatters {
     if (ageDays === 0) return t('common.today');
     if (ageDays === 1) return t('common.yesterday');
     if (ageDays === -1) return t('common.tomorrow');
-    if (ageDays > 0 && ageDays < DAYS_PER_WEEK) return formatWeekday(date);
+    if (ageDays > 0 && ageDays < daysInWeek) return capitalizeText(formatWeekday(date));
     return isThisYear(date) ? formatDayAndMonth(date) : formatFullDate(date);
   }
 
@@ -81,7 +82,7 @@ function createFormatters(language: string): Formatters {
     formatFullDate,
     formatWeekday,
     formatShortWeekday: createDateFormatter({ weekday: 'short' }),
-    formatMonth: createDateFormatter({ month: 'long', year: 'numeric' }),
+    formatMonth: (date) => capitalizeText(formatMonthAndYear(date)),
     formatWeekdayDate: createDateFormatter({ weekday: 'short', day: 'numeric', month: 'short' }),
     formatTimeOrDay: (date) => (differenceInCalendarDays(new Date(), date) === 0 ? formatTime(date) : formatDay(date)),
     formatNumber: (value) => numberFormat.format(value),
@@ -95,4 +96,8 @@ export function getFormatters(language: string): Formatters {
   const formatters = formattersByLanguage.get(language) ?? createFormatters(language);
   formattersByLanguage.set(language, formatters);
   return formatters;
+}
+
+export function clearFormatters(): void {
+  formattersByLanguage.clear();
 }

@@ -15,7 +15,8 @@ export type TranslationOf<TTexts> = {
 export function getPreferredLanguage(): Language {
   const { language } = usePreferencesStore.getState();
   if (language !== 'system') return language;
-  return getLocales()[0].languageCode === 'es' ? 'es' : 'en';
+  const languageCodes = getLocales().map(({ languageCode }) => languageCode);
+  return languageCodes.find((code) => code === 'en' || code === 'es') ?? 'en';
 }
 
 export async function initializeI18n(translations: Record<string, Record<Language, object>>): Promise<void> {

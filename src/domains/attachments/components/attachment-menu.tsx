@@ -8,7 +8,7 @@ import { Sheet } from '@/components/overlays/sheet';
 import { showToast } from '@/components/overlays/toast.store';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
-import { ensureNoOngoingCall } from '../../calls/audio-session-guard';
+import { ensureNoOngoingCall } from '../../calls/ongoing-call-guard';
 import { useAppNavigation } from '../../routes/use-app-navigation.hook';
 import { MAX_FILE_COUNT, MAX_FILE_SIZE_BYTES } from '../attachment-file';
 import { formatFileSize } from '../attachment-format';

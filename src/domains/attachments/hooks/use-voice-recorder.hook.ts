@@ -1,13 +1,20 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
-import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import {
+  getRecordingPermissionsAsync,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  useAudioRecorder,
+} from 'expo-audio';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
+import { useDiscardGuard } from '@/components/forms/use-discard-guard.hook';
 import { showToast } from '@/components/overlays/toast.store';
-import { ensureNoOngoingCall } from '../../calls/audio-session-guard';
-import { findIncomingCall } from '../../calls/known-calls.store';
-import { ensurePermission } from '../../permissions/permissions.service';
+import { ensureNoOngoingCall } from '../../calls/ongoing-call-guard';
+import { useHasCallAudio } from '../../calls/use-has-call-audio.hook';
+import { ensurePermission, requestUnlessGranted } from '../../permissions/permissions.service';
 import type { PickedFile } from '../attachment-file';
+import { setAudioMode, setKeepScreenOn } from '../audio-mode';
 import { stopPlayback } from '../playback.store';
 import { convertToLevel, resampleLevels } from '../waveform';
 
@@ -23,7 +30,7 @@ const MIN_DURATION_MS = 500;
 
 interface VoiceRecorderOptions {
   maxDurationSec: number;
-  /** Receives a recording that stopped by itself: at the limit, or because its screen is no longer visible. */
+  /** Receives a recording that stopped by itself: at the limit, for a call, or because its screen is hidden. */
   onInterrupted: (recording: PickedFile) => void;
 }
 
@@ -38,6 +45,10 @@ interface VoiceRecorder {
   stopRecording: () => Promise<PickedFile | null>;
 }
 
+function requestMicrophone(): Promise<{ granted: boolean }> {
+  return requestUnlessGranted(getRecordingPermissionsAsync, requestRecordingPermissionsAsync);
+}
+
 function showRecordingFailure(): null {
   showToast({ message: t('attachments.voice.recordingFailed'), isError: true });
   return null;
@@ -46,17 +57,21 @@ function showRecordingFailure(): null {
 export function useVoiceRecorder({ maxDurationSec, onInterrupted }: VoiceRecorderOptions): VoiceRecorder {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const isFocused = useIsFocused();
+  const hasCallAudio = useHasCallAudio();
   const [phase, setPhase] = useState<'idle' | 'starting' | 'recording'>('idle');
   const [meter, setMeter] = useState({ durationSec: 0, levels: [] as number[] });
   // A stop can be requested while the start is still pending, and must wait for it.
   const pendingStartRef = useRef<Promise<boolean>>(null);
+  // Unmounting releases the native recorder together with its recording.
+  useDiscardGuard(phase === 'recording');
 
   async function openMicrophone(): Promise<boolean> {
     if (!ensureNoOngoingCall()) return false;
-    if (!(await ensurePermission('microphone', requestRecordingPermissionsAsync))) return false;
+    if (!(await ensurePermission('microphone', requestMicrophone))) return false;
     stopPlayback();
-    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
-    await recorder.prepareToRecordAsync();
+    await setAudioMode('recording');
+    // Without options, iOS overwrites the previous recording, which may not have been copied yet.
+    await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     recorder.record();
     return true;
   }
@@ -64,7 +79,7 @@ export function useVoiceRecorder({ maxDurationSec, onInterrupted }: VoiceRecorde
   async function closeMicrophone(): Promise<PickedFile | null> {
     const { durationMillis } = recorder.getStatus();
     await recorder.stop();
-    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+    await setAudioMode('playback');
     if (!recorder.uri || durationMillis < MIN_DURATION_MS) return null;
     return {
       uri: recorder.uri,
@@ -101,8 +116,8 @@ export function useVoiceRecorder({ maxDurationSec, onInterrupted }: VoiceRecorde
   const pollRecorder = useEffectEvent(async () => {
     const { durationMillis, metering } = recorder.getStatus();
     setMeter(({ levels }) => ({ durationSec: durationMillis / 1000, levels: [...levels, convertToLevel(metering)] }));
-    const isVisible = isFocused && AppState.currentState !== 'background' && !findIncomingCall();
-    if (isVisible && durationMillis < maxDurationSec * 1000) return;
+    const canContinue = isFocused && AppState.currentState !== 'background' && !hasCallAudio;
+    if (canContinue && durationMillis < maxDurationSec * 1000) return;
 
     const recording = await stopRecording();
     if (recording) onInterrupted(recording);
@@ -110,10 +125,12 @@ export function useVoiceRecorder({ maxDurationSec, onInterrupted }: VoiceRecorde
 
   useEffect(() => {
     if (phase !== 'recording') return;
+    setKeepScreenOn(true);
     const meteringTimer = setInterval(() => void pollRecorder(), METERING_INTERVAL_MS);
     // Timers stop in the background.
     const appStateSubscription = AppState.addEventListener('change', () => void pollRecorder());
     return () => {
+      setKeepScreenOn(false);
       clearInterval(meteringTimer);
       appStateSubscription.remove();
     };

@@ -47,6 +47,7 @@ export const en = {
     retake: 'Retake',
     usePhoto: 'Use photo',
     captureFailed: 'Couldn’t take the photo. Please try again.',
+    blockedByCall: 'You can take a photo when the call ends.',
     unavailableTitle: 'The camera isn’t available',
     unavailableMessage: 'Another app may be using it. Close that app and try again.',
   },

@@ -50,6 +50,7 @@ export const es: TranslationOf<typeof en> = {
     retake: 'Repetir',
     usePhoto: 'Usar foto',
     captureFailed: 'No se pudo hacer la foto. Inténtalo de nuevo.',
+    blockedByCall: 'Podrás hacer una foto cuando termine la llamada.',
     unavailableTitle: 'La cámara no está disponible',
     unavailableMessage: 'Puede que otra app la esté usando. Ciérrala e inténtalo de nuevo.',
   },

@@ -78,13 +78,13 @@ export class CallSession {
   async setCamera(facing: CameraFacing | null): Promise<void> {
     if (this.hasEnded) return;
     if (facing && !(await getAdapters().callMedia.requestPermission('camera')).granted) {
-      return this.reportChanges({ cameraProblem: 'refused' });
+      return this.reportChanges({ cameraError: 'refused' });
     }
     try {
       await this.localMedia.setCamera(facing);
-      this.reportChanges({ cameraFacing: facing ?? 'user', cameraProblem: null });
+      this.reportChanges({ cameraFacing: facing ?? 'user', cameraError: null });
     } catch {
-      this.reportChanges({ cameraProblem: 'unavailable' });
+      this.reportChanges({ cameraError: 'unavailable' });
     }
     this.sendHeartbeat();
   }
@@ -144,8 +144,8 @@ export class CallSession {
     this.status = status;
     if (status !== 'ringing') getAdapters().callMedia.stopRingback();
     clearTimeout(this.statusTimer);
-    if (status !== 'connected')
-      this.statusTimer = setTimeout(() => this.end('connection_lost'), UNCONNECTED_TIMEOUT_MS);
+    if (status === 'connected') return;
+    this.statusTimer = setTimeout(() => this.end('connection_lost'), UNCONNECTED_TIMEOUT_MS);
   }
 
   /** Reports the microphone and camera. The response repairs any missed event and renews the TURN credentials. */

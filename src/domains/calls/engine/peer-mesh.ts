@@ -14,7 +14,7 @@ export class PeerMesh {
   iceServers: IceServer[] = [];
   private readonly options: PeerMeshOptions;
   private readonly links = new Map<string, PeerLink>();
-  /** A peer's offer can overtake the call update that lists the peer. */
+  /** A peer's offer can arrive before the call update that lists the peer. */
   private readonly earlyEnvelopes: CallSignalEnvelope[] = [];
 
   constructor(options: PeerMeshOptions) {

@@ -22,7 +22,7 @@ export const en = {
     microphone: 'Kontor needs the microphone for calls.',
     camera: 'Kontor needs the camera for video.',
   },
-  cameraUnavailable: 'The camera could not start. Another app may be using it.',
+  cameraUnavailable: 'The camera couldn’t start. Another app may be using it.',
   controls: {
     mute: 'Mute',
     muted: 'Muted',
@@ -45,8 +45,8 @@ export const en = {
     declined: 'Call declined',
     busy: 'Busy on another call',
     connection_lost: 'The connection was lost',
-    removed: 'You are no longer in this call',
-    microphone_unavailable: 'The microphone could not start. Another app may be using it.',
+    removed: 'You’re no longer in this call',
+    microphone_unavailable: 'The microphone couldn’t start. Another app may be using it.',
     failed: 'The call failed',
   },
   entry: {

@@ -1,4 +1,7 @@
-export const es = {
+import type { TranslationOf } from '@/infrastructure/i18n/i18n';
+import type { en } from './en';
+
+export const es: TranslationOf<typeof en> = {
   kinds: { audio: 'Llamada de voz', video: 'Videollamada' },
   start: { audio: 'Iniciar una llamada de voz', video: 'Iniciar una videollamada' },
   incoming: { audio: 'Llamada de voz entrante', video: 'Videollamada entrante' },

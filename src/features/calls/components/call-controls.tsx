@@ -19,13 +19,13 @@ import { RoundButton } from './round-button';
 function OngoingCallControls({ call }: { call: CurrentCall }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isMuted, isSpeakerOn, cameraFacing, cameraProblem } = call;
+  const { isMuted, isSpeakerOn, cameraFacing, cameraError } = call;
   const isCameraOn = call.localVideo !== null;
 
   return (
     <>
-      {cameraProblem === 'refused' && <PermissionNotice device="camera" />}
-      {cameraProblem === 'unavailable' && (
+      {cameraError === 'refused' && <PermissionNotice device="camera" />}
+      {cameraError === 'unavailable' && (
         <Banner icon="videocam-off" tone="warning" message={t('calls.cameraUnavailable')} isRounded />
       )}
       <Row gap="xs" align="flex-start">

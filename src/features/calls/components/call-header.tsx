@@ -37,7 +37,7 @@ export function CallHeader({ call, hasTitle, onMinimize }: CallHeaderProps): Rea
           </Column>
         ) : (
           <AppText variant="bodySmall" weight="medium" color="textMuted">
-            {t(`calls.kinds.${call.kind}`)}
+            {t(`calls.kinds.${call.localVideo ? 'video' : call.kind}`)}
           </AppText>
         )}
       </Column>

@@ -2,14 +2,16 @@ import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { AppText } from '@/components/display/app-text';
-import { Avatar } from '@/components/display/avatar';
-import { Icon } from '@/components/display/icon';
+import { Avatar, getAvatarTone } from '@/components/display/avatar';
 import { Column } from '@/components/layout/stack';
 import type { CallTarget } from '@/domains/calls/current-call.store';
+import { useTheme } from '@/infrastructure/theme/use-theme.hook';
 import { useStyles } from './call-identity.styles';
 
 const MAX_AVATAR_SIZE = 128;
 const AVATAR_TO_WINDOW_RATIO = 0.15;
+const INNER_RING_SCALE = 1.25;
+const OUTER_RING_SCALE = 1.56;
 const PULSE_SCALE = 1.1;
 const PULSE_DURATION_MS = 900;
 
@@ -18,15 +20,17 @@ interface CallIdentityProps extends PropsWithChildren {
   isRinging: boolean;
 }
 
-function getSquare(size: number): { width: number; height: number } {
+function getSquareSize(size: number): { width: number; height: number } {
   return { width: size, height: size };
 }
 
 /** The avatar and name in the middle of a call screen, with `children` below them. */
 export function CallIdentity({ target, isRinging, children }: CallIdentityProps): ReactElement {
   const styles = useStyles();
+  const avatarId = target.memberId ?? target.threadId;
   const avatarSize = Math.min(MAX_AVATAR_SIZE, Math.round(useWindowDimensions().height * AVATAR_TO_WINDOW_RATIO));
 
+  const ringStyle = [styles.ring, { backgroundColor: useTheme().colors[getAvatarTone(avatarId)] }];
   const scale = useSharedValue(1);
   useEffect(() => {
     scale.set(
@@ -37,17 +41,12 @@ export function CallIdentity({ target, isRinging, children }: CallIdentityProps)
 
   return (
     <Column isFlexible align="center" gap="sm" style={styles.identity}>
-      <View style={[styles.centered, styles.portrait, getSquare(avatarSize * 1.56)]}>
-        <Animated.View style={[styles.centered, styles.outerRing, pulseStyle]}>
-          <View style={[styles.innerRing, getSquare(avatarSize * 1.25)]} />
+      <View style={[styles.centered, styles.portrait, getSquareSize(avatarSize * OUTER_RING_SCALE)]}>
+        <Animated.View style={[styles.centered, styles.rings, pulseStyle]}>
+          <View style={[ringStyle, getSquareSize(avatarSize * OUTER_RING_SCALE)]} />
+          <View style={[ringStyle, getSquareSize(avatarSize * INNER_RING_SCALE)]} />
         </Animated.View>
-        {target.memberId ? (
-          <Avatar id={target.memberId} name={target.title} size={avatarSize} />
-        ) : (
-          <View style={[styles.centered, styles.groupAvatar, getSquare(avatarSize)]}>
-            <Icon name="people" size={avatarSize / 2} color="teal" />
-          </View>
-        )}
+        <Avatar id={avatarId} name={target.title} icon={target.memberId ? undefined : 'people'} size={avatarSize} />
       </View>
       <AppText variant="screenTitle" role="heading" numberOfLines={2} isCentered>
         {target.title}

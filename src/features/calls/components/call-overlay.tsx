@@ -1,9 +1,8 @@
-import { Fragment, type PropsWithChildren, type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StatusBar } from 'expo-status-bar';
 import { BackHandler, Keyboard } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { TopLayer } from '@/components/overlays/top-layer';
-import { useAppLockStore } from '@/infrastructure/lock/app-lock.store';
 import { ThemeOverrideContext } from '@/infrastructure/theme/use-theme.hook';
 import { TRANSITION_DURATION_MS } from '@/styles/tokens';
 import { useStyles } from './call-overlay.styles';
@@ -17,8 +16,6 @@ interface CallOverlayProps extends PropsWithChildren {
 /** Covers the app, in the dark theme. */
 export function CallOverlay({ label, onBack, children }: CallOverlayProps): ReactElement {
   const styles = useStyles();
-  // A call replaces the lock screen, so it must cover whatever that covered.
-  const Layer = useAppLockStore((lock) => lock.isLocked) ? TopLayer : Fragment;
 
   const handleBackPress = useEffectEvent(() => {
     onBack?.();
@@ -31,7 +28,7 @@ export function CallOverlay({ label, onBack, children }: CallOverlayProps): Reac
   }, []);
 
   return (
-    <Layer>
+    <TopLayer>
       <Animated.View
         role="dialog"
         aria-modal
@@ -43,6 +40,6 @@ export function CallOverlay({ label, onBack, children }: CallOverlayProps): Reac
         <StatusBar style="light" />
         <ThemeOverrideContext value="dark">{children}</ThemeOverrideContext>
       </Animated.View>
-    </Layer>
+    </TopLayer>
   );
 }

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { AppText } from '@/components/display/app-text';
 import type { CurrentCall } from '@/domains/calls/current-call.store';
-import { useCallStatus } from '../hooks/use-call-status.hook';
+import { useCallStatus } from '@/domains/calls/use-call-status.hook';
 import { useStyles } from './call-status-text.styles';
 
 export function CallStatusText({ call, isCompact }: { call: CurrentCall; isCompact?: boolean }): ReactElement {

@@ -23,5 +23,4 @@ export const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.callScrim,
   },
-  captionText: { flexShrink: 1 },
 }));

@@ -44,7 +44,7 @@ export function ParticipantTile({
             <Icon name="mic-off" size={14} color="danger" />
           </View>
         )}
-        <AppText variant="caption" numberOfLines={1} style={styles.captionText}>
+        <AppText variant="caption" numberOfLines={1}>
           {status === 'connected' ? caption : `${caption} · ${t(`calls.statuses.${status}`)}`}
         </AppText>
       </Row>

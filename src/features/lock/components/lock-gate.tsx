@@ -1,12 +1,11 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { TopLayer } from '@/components/overlays/top-layer';
 import { useVisibleCalls } from '@/domains/calls/use-visible-calls.hook';
 import { getAdapters } from '@/infrastructure/adapters/adapters';
 import { runDeferredAction, useAppLockStore } from '@/infrastructure/lock/app-lock.store';
-import { LockScreen } from '../screens/lock.screen';
+import { resetFailedPrompts } from '../failed-prompts.store';
+import { LockCover } from './lock-cover';
 import { useStyles } from './lock-gate.styles';
-import { LockLogo } from './lock-logo';
 
 /** Hides its children from sight, touch and screen readers while the app is locked. They keep their state. */
 export function LockGate({ children }: PropsWithChildren): ReactElement {
@@ -22,7 +21,9 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
   if (!isLocked && !hasBeenUnlocked) setHasBeenUnlocked(true);
 
   useEffect(() => {
-    if (!isLocked) runDeferredAction();
+    if (isLocked) return;
+    resetFailedPrompts();
+    runDeferredAction();
   }, [isLocked]);
 
   useEffect(() => {
@@ -37,11 +38,7 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
       <View collapsable={false} aria-hidden={isLocked} style={[styles.content, isLocked && styles.hiddenContent]}>
         {hasBeenUnlocked && children}
       </View>
-      {isCovered && !isCallOnScreen && (
-        <TopLayer>
-          <View style={[styles.cover, !isLocked && styles.centered]}>{isLocked ? <LockScreen /> : <LockLogo />}</View>
-        </TopLayer>
-      )}
+      {isCovered && !isCallOnScreen && <LockCover isLocked={isLocked} />}
     </>
   );
 }

@@ -4,12 +4,11 @@ import { getAdapters } from '@/infrastructure/adapters/adapters';
 import type { BiometricOutcome } from '@/infrastructure/adapters/biometric-authenticator';
 import { unlockApp } from '@/infrastructure/lock/app-lock.store';
 import { useIsInForeground } from '@/infrastructure/use-is-app-active.hook';
-
-const MAX_FAILURE_COUNT = 3;
+import { recordPromptOutcome, useHasRemainingAttempts } from '../failed-prompts.store';
 
 interface BiometricUnlock {
   lastOutcome: BiometricOutcome | undefined;
-  /** False after three failed prompts or a lockout. */
+  /** False after three failed prompts or a lockout, and without a usable sensor. */
   canPrompt: boolean;
   showPrompt: () => void;
 }
@@ -18,13 +17,15 @@ interface BiometricUnlock {
 export function useBiometricUnlock(): BiometricUnlock {
   const { t } = useTranslation();
   const isInForeground = useIsInForeground();
-  const [outcomes, setOutcomes] = useState<BiometricOutcome[]>([]);
+  const [lastOutcome, setLastOutcome] = useState<BiometricOutcome>();
+  const canPrompt = useHasRemainingAttempts() && lastOutcome !== 'unavailable';
   const isPromptOpenRef = useRef(false);
 
   function handleOutcome(outcome: BiometricOutcome): void {
     isPromptOpenRef.current = false;
-    if (outcome === 'success') unlockApp();
-    else setOutcomes((previousOutcomes) => [...previousOutcomes, outcome]);
+    if (outcome === 'success') return unlockApp();
+    recordPromptOutcome(outcome);
+    setLastOutcome(outcome);
   }
 
   function showPrompt(): void {
@@ -35,14 +36,12 @@ export function useBiometricUnlock(): BiometricUnlock {
   }
 
   const showFirstPrompt = useEffectEvent(() => {
-    if (outcomes.length === 0) showPrompt();
+    if (canPrompt && lastOutcome === undefined) showPrompt();
   });
 
   useEffect(() => {
     if (isInForeground) showFirstPrompt();
   }, [isInForeground]);
 
-  const failureCount = outcomes.filter((outcome) => outcome === 'failure').length;
-  const canPrompt = failureCount < MAX_FAILURE_COUNT && !outcomes.includes('unavailable');
-  return { lastOutcome: outcomes.at(-1), canPrompt, showPrompt };
+  return { lastOutcome, canPrompt, showPrompt };
 }

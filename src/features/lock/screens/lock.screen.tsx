@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard } from 'react-native';
 import { Button } from '@/components/controls/button';
@@ -10,7 +9,6 @@ import { Column } from '@/components/layout/stack';
 import { Banner } from '@/components/states/banner';
 import { getBiometryIcon, useBiometryType } from '@/domains/account/hooks/use-biometry-type.hook';
 import { useProfile } from '@/domains/session/session.store';
-import { useTheme } from '@/infrastructure/theme/use-theme.hook';
 import { LockLogo } from '../components/lock-logo';
 import { LockSignOut } from '../components/lock-sign-out';
 import { PasswordUnlockForm } from '../components/password-unlock-form';
@@ -20,7 +18,6 @@ import { useStyles } from './lock.styles';
 export function LockScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const theme = useTheme();
   const { member, company } = useProfile();
   const biometryType = useBiometryType() ?? 'unspecified';
   const { lastOutcome, canPrompt, showPrompt } = useBiometricUnlock();
@@ -39,7 +36,6 @@ export function LockScreen(): ReactElement {
 
   return (
     <Screen background="surface">
-      <StatusBar style={theme.name === 'dark' ? 'light' : 'dark'} />
       <ScrollContent>
         <Column gap="xs" align="center" style={styles.heading}>
           <LockLogo />

@@ -7,11 +7,12 @@ import {
 import { Platform } from 'react-native';
 import type { BiometricAuthenticator, BiometricOutcome, BiometryType } from '../biometric-authenticator';
 
-/** Any other error, such as `lockout` or `not_enrolled`, means that another prompt would not help. */
+/** Any other error, such as `not_enrolled`, means that another prompt would not help. */
 const OUTCOMES_BY_ERROR: Record<string, BiometricOutcome> = {
   authentication_failed: 'failure',
   unable_to_process: 'failure',
   timeout: 'failure',
+  lockout: 'lockout',
   user_cancel: 'cancelled',
   user_fallback: 'cancelled',
   system_cancel: 'cancelled',

@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 
 function createNativeModule(methodNames) {
   return Object.fromEntries(methodNames.map((methodName) => [methodName, jest.fn(() => true)]));
@@ -28,6 +28,16 @@ const { nativeCallMedia } = jest.requireActual('./native-call-media');
 jest.spyOn(jest.requireActual('react-native-webrtc').permissions, 'request').mockResolvedValue(true);
 
 describe('nativeCallMedia', () => {
+  it('asks for Bluetooth headsets with the microphone, on Android only', async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31);
+    const requestAndroidPermission = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+
+    await nativeCallMedia.requestPermission('microphone');
+
+    const expectedCalls = Platform.select({ ios: [], android: [['android.permission.BLUETOOTH_CONNECT']] });
+    expect(requestAndroidPermission.mock.calls).toEqual(expectedCalls);
+  });
+
   it('opens the requested camera', async () => {
     await nativeCallMedia.openCamera('environment');
 

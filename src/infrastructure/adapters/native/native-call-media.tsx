@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { PermissionsAndroid, Platform, StyleSheet } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, MediaStream, permissions, RTCPeerConnection, RTCView } from 'react-native-webrtc';
 import type {
   CallMedia,
   CallVideoProps,
+  CaptureDevice,
   PeerConfiguration,
   PeerConnection,
   PeerConnectionListeners,
@@ -13,11 +14,22 @@ import type {
 
 // In a mesh of six, the phone encodes its video five times.
 const VIDEO_CONSTRAINTS = { width: 640, height: 480, frameRate: 24 };
+const ANDROID_12_API_LEVEL = 31;
 const RINGTONE_DURATION_SEC = 45;
 // The library plays the pattern once, so it lists each pause and vibration of the whole ringtone.
 const VIBRATION_PATTERN_MS = Array.from({ length: RINGTONE_DURATION_SEC }, () => 1000);
 // `false` would force the earpiece even with a headset. The library accepts null, although its types omit it.
 const DEFAULT_AUDIO_ROUTE = null as unknown as boolean;
+
+async function requestPermission(device: CaptureDevice): Promise<{ granted: boolean }> {
+  const granted = (await permissions.request({ name: device })) === true;
+  const isHeadsetRestricted = Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL;
+  // After a refusal the call continues, without Bluetooth headsets.
+  if (granted && device === 'microphone' && isHeadsetRestricted) {
+    await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+  }
+  return { granted };
+}
 
 function createTrackSource(stream: MediaStream): TrackSource {
   const [track] = stream.getTracks();
@@ -58,7 +70,7 @@ function setSpeakerOn(isOn: boolean): void {
 }
 
 export const nativeCallMedia: CallMedia = {
-  requestPermission: async (name) => ({ granted: (await permissions.request({ name })) === true }),
+  requestPermission,
   openMicrophone: async () => createTrackSource(await mediaDevices.getUserMedia({ audio: true })),
   openCamera: async (facingMode) =>
     createTrackSource(await mediaDevices.getUserMedia({ video: { ...VIDEO_CONSTRAINTS, facingMode } })),
@@ -71,5 +83,6 @@ export const nativeCallMedia: CallMedia = {
     InCallManager.start({ media: 'audio', ringback: hasRingback ? '_DTMF_' : '' }),
   stopRingback: () => InCallManager.stopRingback(),
   setSpeakerOn,
+  setKeepScreenOn: (isOn) => InCallManager.setKeepScreenOn(isOn),
   stopAudioSession: () => InCallManager.stop(),
 };

@@ -36,7 +36,7 @@ describe('nativeBiometricAuthenticator', () => {
     [{ success: true }, 'success'],
     [{ success: false, error: 'authentication_failed' }, 'failure'],
     [{ success: false, error: 'user_cancel' }, 'cancelled'],
-    [{ success: false, error: 'lockout' }, 'unavailable'],
+    [{ success: false, error: 'lockout' }, 'lockout'],
     [{ success: false, error: 'missing_usage_description' }, 'unavailable'],
   ])('converts %j to %s', async (result, expectedOutcome) => {
     LocalAuthentication.authenticateAsync.mockResolvedValue(result);

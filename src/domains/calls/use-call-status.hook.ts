@@ -1,8 +1,8 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useTranslation } from 'react-i18next';
-import { formatCallTimer } from '@/domains/calls/call-duration';
-import type { CurrentCall } from '@/domains/calls/current-call.store';
 import { useCurrentTime } from '@/infrastructure/use-current-time.hook';
+import { formatCallTimer } from './call-duration';
+import type { CurrentCall } from './current-call.store';
 
 interface CallStatusTexts {
   statusText: string;

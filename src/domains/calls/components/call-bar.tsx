@@ -6,8 +6,8 @@ import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
 import { Icon } from '@/components/display/icon';
 import { Row } from '@/components/layout/stack';
-import { type CurrentCall, updateCurrentCall } from '@/domains/calls/current-call.store';
-import { useCallStatus } from '../hooks/use-call-status.hook';
+import { type CurrentCall, updateCurrentCall } from '../current-call.store';
+import { useCallStatus } from '../use-call-status.hook';
 import { useStyles } from './call-bar.styles';
 
 /** Stays above every screen while the call screen is minimized. */
