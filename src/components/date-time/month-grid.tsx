@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { daysInWeek } from 'date-fns/constants';
-import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
@@ -10,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
+import { formatIsoDate } from '@/infrastructure/i18n/iso-date';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { IconButton } from '../controls/icon-button';
 import { Touchable } from '../controls/touchable';
@@ -17,7 +17,6 @@ import { AppText } from '../display/app-text';
 import { Column, Row } from '../layout/stack';
 import { useStyles } from './month-grid.styles';
 
-const DAY_FORMAT = 'yyyy-MM-dd';
 const MONDAY_INDEX = 1;
 // The library reads its theme only on mount, so the header and the days draw their own colours.
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
@@ -106,7 +105,7 @@ export interface MonthGridProps {
 /** Changes the day of `value` in the phone's time zone, and keeps its time. */
 export function MonthGrid({ value, onChange, minDate, maxDate }: MonthGridProps): ReactElement {
   const styles = useStyles();
-  const selectedDay = format(value, DAY_FORMAT);
+  const selectedDay = formatIsoDate(value);
 
   function selectDay({ year, month, day }: DateData): void {
     playSelectionHaptic();
@@ -116,8 +115,8 @@ export function MonthGrid({ value, onChange, minDate, maxDate }: MonthGridProps)
   return (
     <Calendar
       initialDate={selectedDay}
-      minDate={minDate && format(minDate, DAY_FORMAT)}
-      maxDate={maxDate && format(maxDate, DAY_FORMAT)}
+      minDate={minDate && formatIsoDate(minDate)}
+      maxDate={maxDate && formatIsoDate(maxDate)}
       markedDates={{ [selectedDay]: { selected: true } }}
       firstDay={getFirstWeekdayIndex()}
       hideExtraDays

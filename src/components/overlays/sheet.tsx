@@ -12,6 +12,7 @@ import { spacing, TRANSITION_DURATION_MS } from '@/styles/tokens';
 import { AppText } from '../display/app-text';
 import { useStyles } from './sheet.styles';
 import { IsInsideSheetContext } from './sheet-context';
+import { hideToast } from './toast.store';
 
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
 
@@ -62,7 +63,9 @@ function PresentedSheet({
 
   useEffect(() => {
     if (phase === 'measuring') {
+      // Both would cover the sheet.
       Keyboard.dismiss();
+      hideToast();
       modalRef.current?.present();
     }
     if (phase === 'closing') modalRef.current?.dismiss();

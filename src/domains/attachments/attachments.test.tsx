@@ -12,6 +12,7 @@ import {
 import { setAppState } from '@test/mock-events';
 import { renderScreen } from '@test/render-screen';
 import { adapters, server } from '@test/test-session';
+import { showToast } from '@/components/overlays/toast.store';
 import { closeCurrentCall, openCurrentCall } from '../calls/current-call.store';
 import { Composer } from '../messaging/components/composer';
 import { signOut } from '../session/session.service';
@@ -66,6 +67,15 @@ describe('draft files', () => {
 
     await screen.findByText('You can attach up to 10 files at a time.');
     expect(screen.getAllByText('Quote.pdf')).toHaveLength(10);
+  });
+
+  it('hides a toast that would cover the menu', async () => {
+    await renderComposer();
+    act(() => showToast({ message: 'Copied' }));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Add a photo or file' }));
+
+    expect(screen.queryByText('Copied')).toBeNull();
   });
 
   it('restores a file after a restart', async () => {
