@@ -6,6 +6,8 @@ import { buildTextMatch, buildUnindexedTextMatch } from './text-match.repository
 
 // A term that does not fill a page within this many rows is rare enough for the trigram index.
 const SCANNED_ROW_COUNT = 20_000;
+// The matches in this many rows predict whether the longer scan will fill the page.
+const SAMPLED_ROW_COUNT = 4000;
 
 // A term without such a sequence has no selective trigram, so the index would return nearly every row.
 const TRIGRAM_PATTERN = /[\p{L}\p{N}]{2}.|.[\p{L}\p{N}]{2}/u;
@@ -34,14 +36,14 @@ function buildRowFilter(context: Context, { timeColumn, cursor }: TableSearch): 
 }
 
 /** Reads the newest rows in order and stops when the page is full: the plan for a common term. */
-async function scanNewestRows(context: Context, search: TableSearch): Promise<Match[]> {
+async function scanNewestRows(context: Context, search: TableSearch, rowCount: number): Promise<Match[]> {
   const table = sql.table(search.table);
   const time = sql.ref(search.timeColumn);
   const { rows } = await sql<Match>`
     select id, ${time} as time
     from (
       select * from ${table} where ${buildRowFilter(context, search)}
-      order by ${time} desc, id desc limit ${sql.lit(SCANNED_ROW_COUNT)}
+      order by ${time} desc, id desc limit ${sql.lit(rowCount)}
     ) ${table}
     where ${buildTextMatch('searchText', search.term)} and ${search.filter}
     order by ${time} desc, id desc limit ${search.limit + 1}
@@ -73,11 +75,23 @@ async function searchTrigramIndex(context: Context, search: TableSearch): Promis
   return rows;
 }
 
+async function selectMatches(context: Context, search: TableSearch): Promise<Match[]> {
+  if (!TRIGRAM_PATTERN.test(search.term)) return scanNewestRows(context, search, SCANNED_ROW_COUNT);
+
+  const sampledMatches = await scanNewestRows(context, search, SAMPLED_ROW_COUNT);
+  if (sampledMatches.length > search.limit) return sampledMatches;
+
+  const expectedMatchCount = (sampledMatches.length * SCANNED_ROW_COUNT) / SAMPLED_ROW_COUNT;
+  if (expectedMatchCount > search.limit) {
+    const scannedMatches = await scanNewestRows(context, search, SCANNED_ROW_COUNT);
+    if (scannedMatches.length > search.limit) return scannedMatches;
+  }
+  return searchTrigramIndex(context, search);
+}
+
 /** Returns the ids of a large table's newest rows that contain the term. Each statement has one plan for any term. */
 export async function selectNewestMatchIds(context: Context, search: TableSearch): Promise<Page<string>> {
-  const newestMatches = await scanNewestRows(context, search);
-  const needsIndex = newestMatches.length <= search.limit && TRIGRAM_PATTERN.test(search.term);
-  const matches = needsIndex ? await searchTrigramIndex(context, search) : newestMatches;
+  const matches = await selectMatches(context, search);
   const { items, nextCursor } = createPage(matches, search.limit, ({ time, id }) => [time, id]);
   return { items: items.map(({ id }) => id), nextCursor };
 }

@@ -7,6 +7,7 @@ import {
   type JsonPage,
   selectJsonPage,
 } from '../../infrastructure/database/json-page.repository.ts';
+import { buildOpaqueParameter } from '../../infrastructure/database/opaque-parameter.repository.ts';
 import { decodeCursor } from '../../infrastructure/http/pagination.ts';
 import type { TimeRange } from '../shifts/company-days.ts';
 import { buildAbsenceCondition, LATE_TOLERANCE_MINUTES } from '../shifts/shift-arrivals.repository.ts';
@@ -34,7 +35,6 @@ function buildMemberDayQuery(context: Context, { date, start, end, teamId }: Tea
   const now = context.clock.now();
   const isToday = start <= now && now < end;
   const earliestShiftStart = isToday ? subHours(now, MAX_SHIFT_HOURS) : start;
-  // The subqueries hide the range of start_at, for which PostgreSQL would replan every execution.
   return sql`
     with day_shifts as (
       select member_id,
@@ -44,7 +44,7 @@ function buildMemberDayQuery(context: Context, { date, start, end, teamId }: Tea
         bool_or(${buildAbsenceCondition(now)}) as is_absent
       from shifts
       where company_id = ${companyId}
-        and start_at >= (select ${earliestShiftStart}::timestamptz) and start_at < (select ${end}::timestamptz)
+        and start_at >= ${buildOpaqueParameter(earliestShiftStart, 'timestamptz')} and start_at < ${buildOpaqueParameter(end, 'timestamptz')}
         and (start_at >= ${start} or end_at > ${now})
       group by member_id
     ), day_sessions as (

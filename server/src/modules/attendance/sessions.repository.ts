@@ -1,5 +1,6 @@
 import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { buildOpaqueParameter } from '../../infrastructure/database/opaque-parameter.repository.ts';
 import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import { updateRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { AttendanceSessions, DB } from '../../infrastructure/database/schema.generated.ts';
@@ -38,7 +39,7 @@ const recentSessionsQuery = new PreparedQuery(
     buildSessionQuery(context)
       .where('memberId', '=', memberId)
       .where((where) =>
-        where.or([where('date', '>=', sql<string>`(select ${fromDate}::date)`), where('checkOutAt', 'is', null)]),
+        where.or([where('date', '>=', buildOpaqueParameter(fromDate, 'date')), where('checkOutAt', 'is', null)]),
       )
       .orderBy('checkInAt'),
 );

@@ -8,7 +8,7 @@ import {
   type SqlBool,
 } from 'kysely';
 import type { UnscopedContext } from '../../infrastructure/context.ts';
-import { buildAnyId } from '../../infrastructure/database/any-id.repository.ts';
+import { buildAnyId } from '../../infrastructure/database/opaque-parameter.repository.ts';
 import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { AuthSessions, DB, MemberRole, MemberStatus } from '../../infrastructure/database/schema.generated.ts';
 

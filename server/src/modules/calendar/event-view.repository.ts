@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import { buildOpaqueParameter } from '../../infrastructure/database/opaque-parameter.repository.ts';
 import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import {
@@ -65,8 +66,7 @@ export function findEvent(context: Context, eventId: string): Promise<CalendarEv
 }
 
 const pageQuery = new PreparedQuery((context, input: Placeholders<PageInput>, limit: number) => {
-  // The subqueries hide the range, for which PostgreSQL would replan every execution.
-  const isInRange = sql<boolean>`end_at > (select ${input.from}::timestamptz) and start_at < (select ${input.to}::timestamptz)`;
+  const isInRange = sql<boolean>`end_at > ${buildOpaqueParameter(input.from, 'timestamptz')} and start_at < ${buildOpaqueParameter(input.to, 'timestamptz')}`;
   let query = buildVisibleEventQuery(context, isInRange);
   if (input.cursorId) query = query.where(sql<boolean>`(start_at, id) > (${input.cursorValue}, ${input.cursorId})`);
   return query

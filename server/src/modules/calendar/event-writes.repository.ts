@@ -1,6 +1,6 @@
 import { sql, type Updateable } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
-import { buildAnyId } from '../../infrastructure/database/any-id.repository.ts';
+import { buildAnyId } from '../../infrastructure/database/opaque-parameter.repository.ts';
 import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import { deleteRowById, updateRowById } from '../../infrastructure/database/row-writes.repository.ts';
 import type { CalendarEvents } from '../../infrastructure/database/schema.generated.ts';

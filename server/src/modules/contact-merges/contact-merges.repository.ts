@@ -1,7 +1,7 @@
-import { subHours } from 'date-fns';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import { deleteRowById } from '../../infrastructure/database/row-writes.repository.ts';
+import type { Operand, QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { MergeSnapshot } from './merge-values.ts';
 
 const UNDO_WINDOW_HOURS = 30 * 24;
@@ -25,13 +25,13 @@ export function findMerge(context: Context, mergeId: string): Promise<ContactMer
 
 /** Selects the contact's latest merge while it is within the undo window. */
 export function buildUndoableMergeQuery(
-  context: Context,
-  targetId: string,
+  context: QueryContext,
+  targetId: Operand<string>,
 ): RawBuilder<{ id: string; sourceName: string }> {
   return sql`
     select id, snapshot #>> '{source,name}' as source_name from contact_merges
     where company_id = ${context.companyId} and target_id = ${targetId}
-      and created_at >= ${subHours(context.clock.now(), UNDO_WINDOW_HOURS)}
+      and created_at + make_interval(hours => ${UNDO_WINDOW_HOURS}) >= ${context.clock.now()}
     order by sequence desc limit 1
   `;
 }

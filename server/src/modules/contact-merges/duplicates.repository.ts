@@ -16,8 +16,9 @@ function buildEmailPairQuery({ companyId }: Context): RawBuilder<unknown> {
       'unverified_email' as reason, 1 as rank, identity.unverified_email
     from contact_identities identity
     join contacts visitor on visitor.id = identity.contact_id and visitor.deleted_at is null
-    left join contact_addresses address on address.company_id = ${companyId} and address.value = identity.unverified_email
-    left join contacts owner on owner.id = address.contact_id and owner.deleted_at is null
+    left join contacts owner on owner.deleted_at is null and owner.id = (
+      select contact_id from contact_addresses where company_id = ${companyId} and value = identity.unverified_email
+    )
     where identity.company_id = ${companyId} and identity.unverified_email is not null
     window same_email as (partition by identity.unverified_email order by identity.created_at, identity.id)
   `;

@@ -1,5 +1,6 @@
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import { hideJoinedTables } from '../../infrastructure/database/hide-joined-tables.ts';
 import {
   createJsonPageBuilder,
   type JsonPage,
@@ -17,7 +18,7 @@ const MAX_SEARCH_WORD_COUNT = 5;
 
 const buildJsonPage = createJsonPageBuilder(contactSchema);
 
-type ContactQueryBuilder = SelectQueryBuilder<DB, 'contacts', Contact>;
+type IdQuery = SelectQueryBuilder<DB, 'contacts', { id: string }>;
 
 /** A word with an at sign also matches the email that a web chat visitor typed, which may be their only one. */
 function buildWordMatch({ companyId }: Context, word: string): RawBuilder<boolean> {
@@ -28,7 +29,7 @@ function buildWordMatch({ companyId }: Context, word: string): RawBuilder<boolea
   ))`;
 }
 
-async function applySearch(context: Context, query: ContactQueryBuilder, search: string): Promise<ContactQueryBuilder> {
+async function applySearch(context: Context, query: IdQuery, search: string): Promise<IdQuery> {
   if (isPhoneSearch(search)) {
     const { country } = await selectCurrentCompany(context);
     const terms = [search, ...getPhoneSearchDigits(search, country)];
@@ -38,33 +39,42 @@ async function applySearch(context: Context, query: ContactQueryBuilder, search:
   return query.where((builder) => builder.and(words.map((word) => buildWordMatch(context, word))));
 }
 
-function buildFilteredQuery(
-  context: Context,
-  { status, stage, ownerId, tagId, org }: ContactQuery,
-): ContactQueryBuilder {
-  let query = buildContactQuery(context).where('deletedAt', status === 'deleted' ? 'is not' : 'is', null);
+function buildFilteredQuery(context: Context, { status, stage, ownerId, tagId, org }: ContactQuery): IdQuery {
+  let query = context.database.selectFrom('contacts').select('id').where('companyId', '=', context.companyId);
+  if (status === 'deleted') query = query.where('deletedAt', 'is not', null).where('mergedIntoId', 'is', null);
+  else query = query.where('deletedAt', 'is', null);
   if (status === 'blocked') query = query.where('blockedAt', 'is not', null);
   if (stage) query = query.where('stage', '=', stage);
   if (ownerId) query = query.where('ownerId', '=', ownerId);
-  // The array makes the plan start from the tag; a join would probe contact_tags once per contact until the page is full.
-  if (tagId)
-    query = query.where(sql<boolean>`id = any(array(select contact_id from contact_tags where tag_id = ${tagId}))`);
+  if (tagId) {
+    // IS TRUE makes PostgreSQL hash the tag's contacts once and filter the sorted index with them.
+    query = query.where(sql<boolean>`(id in (select contact_id from contact_tags where tag_id = ${tagId})) is true`);
+  }
   if (org) query = query.where(sql<boolean>`normalize_search_text(org) = normalize_search_text(${org})`);
   return query;
 }
 
-function orderByName(query: ContactQueryBuilder, cursor: string | undefined): ContactQueryBuilder {
+function orderByName(query: IdQuery, cursor: string | undefined): IdQuery {
   const orderedQuery = query.orderBy('sortName').orderBy('id');
   if (!cursor) return orderedQuery;
   const [sortName, id] = decodeCursor(cursor, textCursorSchema);
   return orderedQuery.where(sql<boolean>`(sort_name, id) > (${sortName}, ${id})`);
 }
 
-function orderByActivity(query: ContactQueryBuilder, cursor: string | undefined): ContactQueryBuilder {
+function orderByActivity(query: IdQuery, cursor: string | undefined): IdQuery {
   const orderedQuery = query.orderBy('lastActivityAt', 'desc').orderBy('id', 'desc');
   if (!cursor) return orderedQuery;
   const [lastActivityAt, id] = decodeCursor(cursor, timeCursorSchema);
   return orderedQuery.where(sql<boolean>`(last_activity_at, id) < (${lastActivityAt}, ${id})`);
+}
+
+/** Selecting the ids first lets PostgreSQL filter and sort within an index. */
+function buildContactsInOrder(context: Context, idQuery: IdQuery): SelectQueryBuilder<DB, 'contacts', Contact> {
+  const page = sql<{ contactId: string; position: number }>`unnest(array${idQuery}) with ordinality`;
+  const query = buildContactQuery(context)
+    .innerJoin(page.as<'page'>(sql`page (contact_id, position)`), 'page.contactId', 'contacts.id')
+    .orderBy('page.position');
+  return hideJoinedTables<'contacts', Contact>(query);
 }
 
 export async function selectContactPage(context: Context, contactQuery: ContactQuery): Promise<JsonPage<Contact>> {
@@ -72,8 +82,9 @@ export async function selectContactPage(context: Context, contactQuery: ContactQ
   let query = buildFilteredQuery(context, contactQuery).limit(sql.lit(limit + 1));
   if (search) query = await applySearch(context, query, search);
   const sortField = sort === 'name' ? 'sortName' : 'lastActivityAt';
-  const orderedQuery = sort === 'name' ? orderByName(query, cursor) : orderByActivity(query, cursor);
-  return selectJsonPage(context, buildJsonPage(orderedQuery, limit), (contact) => [contact[sortField], contact.id]);
+  const idQuery = sort === 'name' ? orderByName(query, cursor) : orderByActivity(query, cursor);
+  const pageQuery = buildJsonPage(buildContactsInOrder(context, idQuery), limit);
+  return selectJsonPage(context, pageQuery, (contact) => [contact[sortField], contact.id]);
 }
 
 /** Returns the first `limit` contacts by name, of those that match `search` if it is given. */
@@ -83,7 +94,7 @@ export async function selectMatchingContacts(
   limit: number,
 ): Promise<Contact[]> {
   const query = orderByName(buildFilteredQuery(context, { sort: 'name', limit }), undefined).limit(limit);
-  return (search ? await applySearch(context, query, search) : query).execute();
+  return buildContactsInOrder(context, search ? await applySearch(context, query, search) : query).execute();
 }
 
 export function selectContactCounts(context: RequestContext): Promise<ContactCounts> {

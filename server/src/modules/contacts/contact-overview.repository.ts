@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import { buildUndoableMergeQuery } from '../contact-merges/contact-merges.repository.ts';
 import { buildParentFilter } from '../notes/notes.repository.ts';
 import type { ContactOverview } from './contact-activity.schemas.ts';
@@ -8,9 +9,9 @@ type OverviewRow = Omit<ContactOverview, 'nextFollowUp'> & {
   nextFollowUp: { conversationId: string; followUpAt: string; assigneeName: string | null } | null;
 };
 
-export async function findContactOverview(context: Context, contactId: string): Promise<ContactOverview | undefined> {
-  // MATERIALIZED keeps the company-wide partial indexes on follow-ups and unverified emails out of the plan.
-  const { rows } = await sql<OverviewRow>`
+// MATERIALIZED keeps the company-wide partial indexes on follow-ups and unverified emails out of the plan.
+const overviewQuery = new PreparedQuery(
+  (context, { contactId }: Placeholders<{ contactId: string }>) => sql<OverviewRow>`
     with own_conversations as materialized (
       select id, status, follow_up_at, assignee_id from conversations where contact_id = ${contactId}
     ), own_identities as materialized (
@@ -42,10 +43,14 @@ export async function findContactOverview(context: Context, contactId: string): 
         from (${buildUndoableMergeQuery(context, contactId)}) undoable_merge
       ) as undoable_merge
     from contacts where company_id = ${context.companyId} and id = ${contactId}
-  `.execute(context.database);
-  if (!rows[0]) return undefined;
+  `,
+);
 
-  const { nextFollowUp, ...overview } = rows[0];
+export async function findContactOverview(context: Context, contactId: string): Promise<ContactOverview | undefined> {
+  const overview = await overviewQuery.executeTakeFirst(context, { contactId });
+  if (!overview) return undefined;
+
+  const { nextFollowUp } = overview;
   return {
     ...overview,
     nextFollowUp: nextFollowUp && { ...nextFollowUp, followUpAt: new Date(nextFollowUp.followUpAt) },

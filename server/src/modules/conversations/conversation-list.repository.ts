@@ -5,6 +5,7 @@ import {
   createJsonPageBuilder,
   type JsonPage,
 } from '../../infrastructure/database/json-page.repository.ts';
+import { buildOpaqueParameter } from '../../infrastructure/database/opaque-parameter.repository.ts';
 import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import { decodeKeysetCursor, type KeysetCursor, timeCursorSchema } from '../../infrastructure/http/pagination.ts';
 import { buildConversationViewQuery } from './conversation-view.repository.ts';
@@ -30,7 +31,8 @@ const SORT_ORDERS = {
 function buildFilterCondition(context: QueryContext, { filter, status }: ListFilter): RawBuilder<boolean> {
   // A literal, unlike a parameter, lets a prepared statement use the partial indexes.
   const hasStatus = sql<boolean>`conversations.status = ${sql.lit(status ?? 'open')}`;
-  const isDue = sql<boolean>`conversations.follow_up_at <= ${context.clock.now()} and conversations.status <> 'closed'`;
+  const now = buildOpaqueParameter(context.clock.now(), 'timestamptz');
+  const isDue = sql<boolean>`conversations.follow_up_at <= ${now} and conversations.status <> 'closed'`;
   switch (filter) {
     case 'all':
       return hasStatus;
@@ -63,7 +65,7 @@ function buildListCondition(
   if (assigneeId) conditions.push(sql`conversations.assignee_id = ${assigneeId}`);
   if (readState === 'unread') conditions.push(buildUnreadCondition(context));
   // The first term matches the predicate of the partial index.
-  if (tagId) conditions.push(sql`conversations.tag_ids <> '{}' and ${tagId} = any(conversations.tag_ids)`);
+  if (tagId) conditions.push(sql`tag_ids <> '{}' and ${buildOpaqueParameter(tagId, 'uuid')} = any(tag_ids)`);
   if (sort === 'longest_waiting') {
     conditions.push(sql`conversations.waiting_since is not null and conversations.status <> 'closed'`);
   }
@@ -89,7 +91,7 @@ const pageQuery = new PreparedQuery((context, input: Placeholders<ListInput>, op
 
   // With LIMIT as a parameter, PostgreSQL replans this five-table join on every execution.
   const viewQuery = buildConversationViewQuery(context)
-    .where('conversations.id', 'in', idQuery.limit(sql.lit(options.limit + 1)))
+    .where(sql<boolean>`conversations.id = any(array${idQuery.limit(sql.lit(options.limit + 1))})`)
     .orderBy(sortColumn, direction)
     .orderBy('conversations.id', direction);
   return buildJsonPage(viewQuery, options.limit);

@@ -1,6 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import type { RequestContext } from '../../infrastructure/context.ts';
+import { buildOpaqueParameter } from '../../infrastructure/database/opaque-parameter.repository.ts';
 import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import { createPage, decodeCursor, type KeysetCursor, type Page } from '../../infrastructure/http/pagination.ts';
 import { buildDirectoryQuery } from './directories.repository.ts';
@@ -17,7 +18,9 @@ type EntryInput = KeysetCursor<string> & { directoryId?: string };
 function buildEntryFilter(parentColumn: string, input: Placeholders<EntryInput>): RawBuilder<boolean> {
   const { directoryId, cursorValue, cursorId } = input;
   const parent = sql.ref(parentColumn);
-  const isChild = directoryId ? sql<boolean>`${parent} = ${directoryId}` : sql<boolean>`${parent} is null`;
+  const isChild = directoryId
+    ? sql<boolean>`${parent} = ${buildOpaqueParameter(directoryId, 'uuid')}`
+    : sql<boolean>`${parent} is null`;
   return cursorId ? sql`${isChild} and (search_text, id) > (${cursorValue}, ${cursorId})` : isChild;
 }
 

@@ -1,5 +1,5 @@
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
-import { buildAnyId } from '../../infrastructure/database/any-id.repository.ts';
+import { buildAnyId } from '../../infrastructure/database/opaque-parameter.repository.ts';
 import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import type { DeviceToken } from '../../infrastructure/push/push-sender.ts';
 import type { NotificationCategory } from './notification-types.ts';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
-import { buildAnyId } from '../../infrastructure/database/any-id.repository.ts';
+import { buildAnyId } from '../../infrastructure/database/opaque-parameter.repository.ts';
 import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import { findDigestCategory } from '../digests/digest-types.ts';
 import { getNotificationDefinition, type NotificationType } from './notification-types.ts';

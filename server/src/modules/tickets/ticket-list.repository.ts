@@ -6,6 +6,7 @@ import {
   type JsonPage,
   type SortKeyGetter,
 } from '../../infrastructure/database/json-page.repository.ts';
+import { buildOpaqueParameter } from '../../infrastructure/database/opaque-parameter.repository.ts';
 import {
   type MemberQueryContext,
   type Placeholders,
@@ -80,8 +81,7 @@ function buildFilterCondition(context: MemberQueryContext, listFilter: ListFilte
     case 'raised':
       return sql`${hasStatus} and raised_by = ${context.actor.id}`;
     case 'overdue':
-      // The subquery hides the time, for which PostgreSQL would replan every execution.
-      return sql`${hasStatus} and ${isOpen} and due_at <= (select ${context.clock.now()}::timestamptz)`;
+      return sql`${hasStatus} and ${isOpen} and due_at <= ${buildOpaqueParameter(context.clock.now(), 'timestamptz')}`;
   }
 }
 
