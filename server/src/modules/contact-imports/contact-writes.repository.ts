@@ -39,8 +39,8 @@ export async function replaceAddresses(context: Context, writes: ContactWrite[],
     .execute();
 
   const records = writes.flatMap(({ id, values }) => [
-    ...values.phones.map((phone, index) => ({ ...phone, id, index, type: 'phone' })),
-    ...values.emails.map((email, index) => ({ ...email, id, index, type: 'email' })),
+    ...values.phones.map((phone, index) => ({ id, index, type: 'phone', ...phone })),
+    ...values.emails.map((email, index) => ({ id, index, type: 'email', ...email })),
   ]);
   await sql`
     insert into contact_addresses (company_id, contact_id, type, value, label, sort_index)

@@ -25,13 +25,22 @@ function buildRowQuery(
     .orderBy('rowNumber');
 }
 
+/** Selects at most `maxRowCount` of the next rows, and none only after the last row. */
 export function selectStoredRows(
   context: Context,
   importId: string,
   afterRowNumber: number,
-  limit: number,
+  maxRowCount: number,
 ): Promise<StoredRow[]> {
-  return buildRowQuery(context, importId, afterRowNumber).select('cells').limit(limit).execute();
+  // A range, because the rows are too new for statistics: with LIMIT, PostgreSQL would sort all that remain.
+  const endRowNumber = sql<number>`(
+    select min(row_number) + ${maxRowCount} from contact_import_rows
+    where import_id = ${importId} and row_number > ${afterRowNumber}
+  )`;
+  return buildRowQuery(context, importId, afterRowNumber)
+    .select('cells')
+    .where('rowNumber', '<', endRowNumber)
+    .execute();
 }
 
 export async function selectRowPage(
