@@ -19,12 +19,17 @@ async function listExcerptTexts(resource, query) {
   return (await requestSearch(resource, query)).body.items.map(({ excerpt }) => excerpt.text);
 }
 
-function insertNewerMessages(conversation, messageCount) {
+/** Each message is a second newer than the one before, and its body ends in its sequence. */
+function insertNewerMessages(conversation, messageCount, bodyPrefix = 'ok') {
   return sql`
     insert into customer_messages (id, company_id, conversation_id, channel_id, sequence, direction, body,
       delivery_state, sent_at)
-    select gen_random_uuid(), company_id, id, channel_id, 1 + index, 'in', 'ok', 'sent', created_at + interval '1 hour'
-    from conversations, generate_series(1, ${messageCount}) index where id = ${conversation.id}
+    select gen_random_uuid(), company_id, id, channel_id, sequence, 'in', ${bodyPrefix} || ' ' || sequence, 'sent',
+      created_at + sequence * interval '1 second'
+    from conversations,
+      lateral (select max(sequence) as max_sequence from customer_messages where conversation_id = conversations.id) stored,
+      generate_series(max_sequence + 1, max_sequence + ${messageCount}) sequence
+    where id = ${conversation.id}
   `.execute(server.runtime.database);
 }
 
@@ -77,6 +82,14 @@ describe('GET /search/messages', () => {
     await insertNewerMessages(await createTestConversation(company, { body: 'Walnut, please' }), 20_000);
 
     expect(await listExcerptTexts('messages', { term: 'walnut' })).toEqual(['Walnut, please']);
+  });
+
+  it('starts with the newest match of a common term that the newest rows lack', async () => {
+    const conversation = await createTestConversation(company);
+    await insertNewerMessages(conversation, 4099, 'Walnut');
+    await insertNewerMessages(conversation, 4000);
+
+    expect(await listExcerptTexts('messages', { term: 'walnut', limit: 2 })).toEqual(['Walnut 4100', 'Walnut 4099']);
   });
 
   it.each([

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createTestCompany } from '../factories/company.factory.ts';
+import { ERASED_MEMBER_NAME } from '../../src/modules/member-erasure/member-data-source.ts';
+import { updateMemberRow } from '../../src/modules/members/members.repository.ts';
+import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
 import {
   createTestConversation,
   createTestVisitor,
@@ -134,6 +136,17 @@ describe('GET /webchat/messages', () => {
 
     expect(response.body.items[0].authorName).toBe('Priya');
     expect(response.text).not.toContain(company.agent.id);
+  });
+
+  it('shows no name for an erased agent', async () => {
+    const company = await createTestCompany();
+    const conversation = await createTestConversation(company);
+    await sendTestReply(company.agent, conversation);
+    await runAsSystem(company, (context) => updateMemberRow(context, company.agent.id, { name: ERASED_MEMBER_NAME }));
+
+    const response = await conversation.visitor.client.get('/webchat/messages');
+
+    expect(response.body.items[0].authorName).toBeNull();
   });
 });
 

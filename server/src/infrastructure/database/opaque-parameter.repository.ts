@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Operand } from './prepared-query.ts';
 
-type ParameterType = 'date' | 'timestamptz' | 'uuid' | 'uuid[]';
+type ParameterType = 'date' | 'integer' | 'timestamptz' | 'uuid' | 'uuid[]';
 
 /** Hides a parameter's value from the planner. When it can see the value, it plans some queries on every execution. */
 export function buildOpaqueParameter<TValue>(value: Operand<TValue>, type: ParameterType): RawBuilder<TValue> {

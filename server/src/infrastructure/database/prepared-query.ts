@@ -98,7 +98,7 @@ export class PreparedQuery<TInput extends object, TRow, TOptions extends unknown
   }
 
   #getVariant(names: string[], options: TOptions, role: MemberRole): CompiledQuery {
-    const key = JSON.stringify([names, options, role]);
+    const key = `${role} ${names.join()} ${JSON.stringify(options)}`;
     const cachedVariant = this.#variants.get(key);
     if (cachedVariant) return cachedVariant;
 

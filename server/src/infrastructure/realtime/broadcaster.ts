@@ -37,7 +37,7 @@ export class Broadcaster {
   #emitLocally({ namespace, rooms, eventName, payload }: Broadcast): void {
     const { adapter, local } = this.#socketServer.of(namespace);
     // Socket.IO encodes the payload before it looks for recipients.
-    const hasRecipient = [rooms].flat().some((room) => adapter.rooms.has(room));
+    const hasRecipient = (typeof rooms === 'string' ? [rooms] : rooms).some((room) => adapter.rooms.has(room));
     if (hasRecipient) local.to(rooms).emit(eventName, payload);
   }
 }

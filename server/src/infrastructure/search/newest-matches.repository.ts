@@ -8,6 +8,9 @@ import { buildTextMatch, buildUnindexedTextMatch } from './text-match.repository
 const SCANNED_ROW_COUNT = 20_000;
 // The matches in this many rows predict whether the longer scan will fill the page.
 const SAMPLED_ROW_COUNT = 4000;
+// A term with this many matches is common, although the newest rows lack it, as after a burst of identical messages.
+const COMMON_MATCH_COUNT = 4000;
+const COMMON_TERM_ROW_COUNT = 100_000;
 
 // A term without such a sequence has no selective trigram, so the index would return nearly every row.
 const TRIGRAM_PATTERN = /[\p{L}\p{N}]{2}.|.[\p{L}\p{N}]{2}/u;
@@ -27,6 +30,8 @@ interface TableSearch extends PageQuery {
 interface Match {
   id: string;
   time: Date;
+  /** The number of rows that an index search has read. */
+  matchCount?: number;
 }
 
 function buildRowFilter(context: Context, { timeColumn, cursor }: TableSearch): RawBuilder<boolean> {
@@ -62,17 +67,28 @@ function buildIndexedMatch(term: string): RawBuilder<boolean> {
   return sql`search_text like (select normalize_search_text(${pattern})) and ${buildUnindexedTextMatch('searchText', term)}`;
 }
 
-/** Sorts every match of the trigram index: the plan for a rare term. */
-async function searchTrigramIndex(context: Context, search: TableSearch): Promise<Match[]> {
+/** Sorts the matches of the trigram index: the plan for a rare term. It reads all of them, or any `maxMatchCount`. */
+async function searchTrigramIndex(
+  context: Context,
+  search: TableSearch,
+  maxMatchCount: number | null,
+): Promise<Match[]> {
   // MATERIALIZED hides the order and the limit from the planner, which would otherwise walk the time index.
   const { rows } = await sql<Match>`
     with matches as materialized (
       select id, ${sql.ref(search.timeColumn)} as time from ${sql.table(search.table)}
       where ${buildRowFilter(context, search)} and ${buildIndexedMatch(search.term)} and ${search.filter}
     )
-    select id, time from matches order by time desc, id desc limit ${search.limit + 1}
+    select id, time, count(*) over ()::integer as match_count
+    from (select * from matches limit ${sql.lit(maxMatchCount)}) matches
+    order by time desc, id desc limit ${search.limit + 1}
   `.execute(context.database);
   return rows;
+}
+
+async function selectOlderMatches(context: Context, search: TableSearch): Promise<Match[]> {
+  const matches = await scanNewestRows(context, search, COMMON_TERM_ROW_COUNT);
+  return matches.length > search.limit ? matches : searchTrigramIndex(context, search, null);
 }
 
 async function selectMatches(context: Context, search: TableSearch): Promise<Match[]> {
@@ -86,7 +102,9 @@ async function selectMatches(context: Context, search: TableSearch): Promise<Mat
     const scannedMatches = await scanNewestRows(context, search, SCANNED_ROW_COUNT);
     if (scannedMatches.length > search.limit) return scannedMatches;
   }
-  return searchTrigramIndex(context, search);
+
+  const indexMatches = await searchTrigramIndex(context, search, COMMON_MATCH_COUNT);
+  return indexMatches[0]?.matchCount === COMMON_MATCH_COUNT ? selectOlderMatches(context, search) : indexMatches;
 }
 
 /** Returns the ids of a large table's newest rows that contain the term. Each statement has one plan for any term. */

@@ -58,7 +58,7 @@ export async function renameChatGroup(
 ): Promise<ChatThreadDetail> {
   const group = await getGroupForUpdate(context, threadId);
   if (name !== group.name) {
-    await updateChatThreadRow(context, group.id, { name });
+    updateChatThreadRow(context, group.id, { name });
     await postActivity(context, group, { type: 'renamed', name });
   }
   return getChatThread(context, group.id);

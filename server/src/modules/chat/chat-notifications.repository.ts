@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import { buildOpaqueParameter } from '../../infrastructure/database/opaque-parameter.repository.ts';
 import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import type { Mention } from '../mentions/mentions.schemas.ts';
 import type { ChatThreadRow } from './chat-threads.repository.ts';
@@ -31,9 +32,8 @@ const unnotifiedMessagesQuery = new PreparedQuery((context, thread: Placeholders
     ])
     .where('companyId', '=', context.companyId)
     .where('threadId', '=', thread.id)
-    .where('sequence', '>', thread.lastNotifiedSequence)
-    // The upper bound lets PostgreSQL reuse one plan.
-    .where('sequence', '<=', thread.lastSequence)
+    .where('sequence', '>', buildOpaqueParameter(thread.lastNotifiedSequence, 'integer'))
+    .where('sequence', '<=', buildOpaqueParameter(thread.lastSequence, 'integer'))
     .where(sql<boolean>`type not in ('call', 'activity') and deleted_at is null`)
     .orderBy('sequence'),
 );

@@ -26,8 +26,8 @@ function isUnreadBy(message: UnnotifiedMessage, { memberId, lastReadSequence }: 
 async function notifyOfMessages(context: Context, thread: ChatThreadRow, messages: UnnotifiedMessage[]): Promise<void> {
   lockEntityNotifications(context, thread.id);
   const recipients = (await selectRecipients(context, thread.id)).map((recipient) => ({
-    ...recipient,
     newestMessage: messages.findLast((message) => isUnreadBy(message, recipient)),
+    ...recipient,
   }));
 
   for (const message of messages) {
@@ -49,8 +49,8 @@ async function notifyOfMessages(context: Context, thread: ChatThreadRow, message
       sourceId: message.id,
       occurredAt: message.createdAt,
     };
-    await notifyMembers(context, { ...notification, type: 'chat_mention', memberIds: mentionedIds });
-    await notifyMembers(context, { ...notification, type: `chat_${thread.kind}_message`, memberIds: otherIds });
+    await notifyMembers(context, { type: 'chat_mention', memberIds: mentionedIds, ...notification });
+    await notifyMembers(context, { type: `chat_${thread.kind}_message`, memberIds: otherIds, ...notification });
   }
 }
 
@@ -61,5 +61,5 @@ export const notificationJobHandler = handleJob(notificationJob, async (context,
 
   const messages = await selectUnnotifiedMessages(context, thread);
   if (messages.length > 0) await notifyOfMessages(context, thread, messages);
-  await updateChatThreadRow(context, thread.id, { lastNotifiedSequence: thread.lastSequence });
+  updateChatThreadRow(context, thread.id, { lastNotifiedSequence: thread.lastSequence });
 });

@@ -1,5 +1,6 @@
 import { type Insertable, type Selectable, type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import { type Context, getActorMemberId } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { ChatThreads, DB } from '../../infrastructure/database/schema.generated.ts';
 
 const threadColumns = ['id', 'kind', 'name', 'createdBy', 'lastSequence', 'lastNotifiedSequence'] as const;
@@ -8,7 +9,7 @@ export type ChatThreadRow = Pick<Selectable<ChatThreads>, (typeof threadColumns)
 
 const memberIds = sql<string[]>`list_chat_member_ids(chat_threads.id)`;
 
-function buildThreadQuery(context: Context): SelectQueryBuilder<DB, 'chatThreads', ChatThreadRow> {
+function buildThreadQuery(context: QueryContext): SelectQueryBuilder<DB, 'chatThreads', ChatThreadRow> {
   return context.database
     .selectFrom('chatThreads')
     .select([...threadColumns, memberIds.as('memberIds')])
@@ -19,8 +20,12 @@ export function findChatThreadRow(context: Context, threadId: string): Promise<C
   return buildThreadQuery(context).where('id', '=', threadId).executeTakeFirst();
 }
 
+const lockingQuery = new PreparedQuery((context, { threadId }: Placeholders<{ threadId: string }>) =>
+  buildThreadQuery(context).where('id', '=', threadId).forNoKeyUpdate(),
+);
+
 export function findChatThreadForUpdate(context: Context, threadId: string): Promise<ChatThreadRow | undefined> {
-  return buildThreadQuery(context).where('id', '=', threadId).forNoKeyUpdate().executeTakeFirst();
+  return lockingQuery.executeTakeFirst(context, { threadId });
 }
 
 export function selectDirectThread(context: Context, directMemberIds: string[]): Promise<ChatThreadRow> {
@@ -44,17 +49,17 @@ export function insertChatThread(
     .executeTakeFirst();
 }
 
-export async function updateChatThreadRow(
-  context: Context,
-  threadId: string,
-  values: Updateable<ChatThreads>,
-): Promise<void> {
-  await context.database
-    .updateTable('chatThreads')
-    .set(values)
-    .where('companyId', '=', context.companyId)
-    .where('id', '=', threadId)
-    .execute();
+const threadUpdate = new PreparedQuery(
+  (context, { threadId, ...values }: Placeholders<{ threadId: string } & Updateable<ChatThreads>>) =>
+    context.database
+      .updateTable('chatThreads')
+      .set(values)
+      .where('companyId', '=', context.companyId)
+      .where('id', '=', threadId),
+);
+
+export function updateChatThreadRow(context: Context, threadId: string, values: Updateable<ChatThreads>): void {
+  threadUpdate.executeDeferred(context, { threadId, ...values });
 }
 
 export async function deleteChatThreadRow({ database, companyId }: Context, threadId: string): Promise<void> {

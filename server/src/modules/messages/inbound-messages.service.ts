@@ -3,16 +3,19 @@ import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
 import type { Channel } from '../channels/channels.schemas.ts';
 import type { MessageDetails } from '../channels/message-details.schemas.ts';
-import type { IdentityRow } from '../contacts/identities.repository.ts';
+import type { ResolvedIdentity } from '../contacts/identities.repository.ts';
 import { resolveIdentity, type Sender } from '../contacts/identities.service.ts';
 import { setConversationStatus } from '../conversations/conversation-status.service.ts';
-import { type ConversationRow, findLatestConversationForUpdate } from '../conversations/conversations.repository.ts';
+import {
+  type ConversationRow,
+  findLatestConversationForUpdate,
+  insertConversation,
+} from '../conversations/conversations.repository.ts';
 import {
   createConversation,
   getConversationForUpdate,
   getConversationRow,
 } from '../conversations/conversations.service.ts';
-import { getBlockedConversation } from './blocked-messages.service.ts';
 import { attachMessageFiles } from './message-attachments.service.ts';
 import { findMessageByExternalId } from './messages.repository.ts';
 import type { CustomerMessage } from './messages.schemas.ts';
@@ -35,16 +38,28 @@ export interface InboundMessage {
   sentAt: Date;
 }
 
+async function findContinuedConversation(
+  context: Context,
+  { channel, conversationId }: Pick<InboundMessage, 'channel' | 'conversationId'>,
+  identity: ResolvedIdentity,
+): Promise<ConversationRow | undefined> {
+  if (conversationId === undefined || identity.isContactBlocked) {
+    return findLatestConversationForUpdate(context, channel.id, identity.id);
+  }
+  return conversationId === null ? undefined : getConversationForUpdate(context, conversationId);
+}
+
+/** A blocked contact's message opens nothing and records no event, so no subscriber reacts. */
 async function openConversation(
   context: Context,
   channelId: string,
-  identity: IdentityRow,
-  conversationId: InboundMessage['conversationId'],
+  identity: ResolvedIdentity,
+  conversation: ConversationRow | undefined,
 ): Promise<ConversationRow> {
-  if (conversationId === null) return createConversation(context, channelId, identity);
-  const conversation = conversationId
-    ? await getConversationForUpdate(context, conversationId)
-    : await findLatestConversationForUpdate(context, channelId, identity.id);
+  if (identity.isContactBlocked) {
+    const { id: identityId, contactId, channel } = identity;
+    return conversation ?? insertConversation(context, { identityId, contactId, channel, channelId, status: 'closed' });
+  }
   return conversation
     ? setConversationStatus(context, conversation, 'open')
     : createConversation(context, channelId, identity);
@@ -56,7 +71,10 @@ export async function receiveCustomerMessage(context: Context, inbound: InboundM
   // The identity's lock serializes one sender's messages, repeats included.
   const identity = await resolveIdentity(context, channel.type, sender);
 
-  const existingMessage = await findMessageByExternalId(context, channel.id, inbound.externalId);
+  const [existingMessage, continuedConversation] = await Promise.all([
+    findMessageByExternalId(context, channel.id, inbound.externalId),
+    findContinuedConversation(context, { channel, conversationId }, identity),
+  ]);
   if (existingMessage) {
     const { identityId } = await getConversationRow(context, existingMessage.conversationId);
     if (identityId !== identity.id) throw new ApiError('id_conflict', "The id belongs to another sender's message.");
@@ -64,9 +82,7 @@ export async function receiveCustomerMessage(context: Context, inbound: InboundM
   }
 
   const contactContext: Context = { ...context, actor: { type: 'contact', id: identity.contactId } };
-  const conversation = identity.isContactBlocked
-    ? await getBlockedConversation(contactContext, channel.id, identity)
-    : await openConversation(contactContext, channel.id, identity, conversationId);
+  const conversation = await openConversation(contactContext, channel.id, identity, continuedConversation);
   if (!identity.isContactBlocked) {
     recordDomainEvent(contactContext, {
       type: 'conversation.message_received',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { emailSchema, nameSchema, typedTextSchema } from '../../infrastructure/http/common.schemas.ts';
 import { storageKeysSchema, textOrFileCheck } from '../files/files.schemas.ts';
+import { ERASED_MEMBER_NAME } from '../member-erasure/member-data-source.ts';
 import { type CustomerMessage, customerMessageSchema } from '../messages/messages.schemas.ts';
 import { webchatSettingsSchema } from './webchat-settings.schemas.ts';
 
@@ -49,11 +50,15 @@ export function getPublicName(memberName: string): string {
   return memberName.split(' ')[0] ?? memberName;
 }
 
+function getPublicAuthorName(authorName: string | null): string | null {
+  return authorName === null || authorName === ERASED_MEMBER_NAME ? null : getPublicName(authorName);
+}
+
 export function convertToVisitorMessage(message: CustomerMessage): VisitorMessage {
   const { authorName, quote } = message;
   return {
     ...message,
-    authorName: authorName && getPublicName(authorName),
-    quote: quote && { ...quote, authorName: quote.authorName && getPublicName(quote.authorName) },
+    authorName: getPublicAuthorName(authorName),
+    quote: quote && { ...quote, authorName: getPublicAuthorName(quote.authorName) },
   };
 }
