@@ -37,7 +37,7 @@ function listViolations(config: Config): string[] {
   return violations;
 }
 
-/** Adds the rules that a developer's machine cannot meet to those of `parseConfig`. */
+/** Like `parseConfig`, but also requires strong secrets and encrypted connections. */
 export function parseProductionConfig(environment: Environment): Config {
   const config = parseConfig(environment);
   const violations = listViolations(config);

@@ -26,9 +26,9 @@ describe('openFileStorage', () => {
     );
   });
 
-  it('requires credentials with S3_BUCKET', async () => {
-    await expect(openFileStorage({ S3_BUCKET: 'kontor' })).rejects.toThrow(
-      'S3_BUCKET requires S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.',
+  it.each(['S3_BUCKET', 'S3_ACCESS_KEY_ID'])('refuses %s without the other S3 settings', async (settingName) => {
+    await expect(openFileStorage({ [settingName]: 'kontor' })).rejects.toThrow(
+      'S3 storage requires S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.',
     );
   });
 });

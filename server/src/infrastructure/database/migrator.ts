@@ -32,7 +32,6 @@ function createMigrator(pool: pg.Pool): Migrator {
   });
 }
 
-/** Migrations of a newer release are accepted, so that an instance can restart during a rolling upgrade. */
 export async function assertDatabaseMigrated(databaseUrl: string, logger: Logger): Promise<void> {
   await assertDatabaseReachable(databaseUrl);
   const pool = createPool(databaseUrl, 1, logger);

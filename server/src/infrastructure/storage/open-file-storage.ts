@@ -8,9 +8,10 @@ import { createLocalFileStorage } from './local-file-storage.ts';
 
 async function createFileStorage(config: Config): Promise<FileStorage> {
   const { S3_BUCKET: bucket, S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = config;
-  if (!bucket) return createLocalFileStorage(config.STORAGE_DIRECTORY);
-  if (!accessKeyId || !secretAccessKey) {
-    throw new StartupError('S3_BUCKET requires S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.');
+  const hasS3Setting = [bucket, accessKeyId, secretAccessKey, config.S3_ENDPOINT].some(Boolean);
+  if (!hasS3Setting) return createLocalFileStorage(config.STORAGE_DIRECTORY);
+  if (!bucket || !accessKeyId || !secretAccessKey) {
+    throw new StartupError('S3 storage requires S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.');
   }
 
   // The SDK is slow to import, so a server without a bucket never loads it.
