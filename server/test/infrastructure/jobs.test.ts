@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { recordDomainEvent } from '../../src/infrastructure/events/domain-event.ts';
 import { defineJob, enqueueJob, handleJob } from '../../src/infrastructure/jobs/job.ts';
 import { startJobWorker } from '../../src/infrastructure/jobs/job-worker.ts';
 import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
+import { sendRequestDuringTransaction } from '../support/concurrency.ts';
 import { listDomainEvents } from '../support/domain-events.ts';
 import { logLines, server } from '../support/test-server.ts';
 
@@ -15,10 +16,10 @@ async function countSampleJobs() {
   return (await query.execute(server.runtime.database)).rows.length;
 }
 
-function startSampleWorker() {
+function startSampleWorker(otherHandlers = []) {
   const receivedData = [];
   const handler = handleJob(sampleJob, async (_context, data) => void receivedData.push(data));
-  onTestFinished(startJobWorker(server.runtime, [handler]));
+  onTestFinished(startJobWorker(server.runtime, [handler, ...otherHandlers]));
   return receivedData;
 }
 
@@ -48,6 +49,11 @@ describe('a transaction that rolls back', () => {
 });
 
 describe('job queue', () => {
+  // The cleanup between tests skips locked jobs.
+  beforeEach(async () => {
+ await sql`delete from graphile_worker._private_jobs`.execute(server.runtime.database);
+});
+
   it('replaces a job that has the same key', async () => {
     const company = await createTestCompany();
     const enqueueKeyedJob = (context) => enqueueJob(context, sampleJob, {}, { jobKey: company.id });
@@ -56,6 +62,48 @@ describe('job queue', () => {
     await runAsSystem(company, enqueueKeyedJob);
 
     expect(await countSampleJobs()).toBe(1);
+  });
+
+  it('adds a job while a worker is fetching the one with the same key', async () => {
+    const company = await createTestCompany();
+    const enqueueKeyedJob = (context) => enqueueJob(context, sampleJob, {}, { jobKey: company.id });
+    await runAsSystem(company, enqueueKeyedJob);
+
+    await sendRequestDuringTransaction(
+      company,
+      ({ database }) => sql`update graphile_worker._private_jobs set locked_by = 'live', locked_at = now()`.execute(database),
+      () => runAsSystem(company, enqueueKeyedJob),
+    );
+
+    expect(await countSampleJobs()).toBe(2);
+  });
+
+  it('runs a timer while 60 jobs wait on another system', async () => {
+    const company = await createTestCompany();
+    const stalledJob = defineJob('test.stalled');
+    let endStall;
+    const stall = new Promise((resolve) => (endStall = resolve));
+    await runAsSystem(company, (context) => {
+      for (let index = 0; index < 60; index += 1) enqueueJob(context, stalledJob, {}, { runAt: new Date(0) });
+      enqueueJob(context, sampleJob, { count: 5 }, { runAt: PAST_TIME });
+    });
+
+    const receivedData = startSampleWorker([handleJob(stalledJob, () => stall, { isTransactional: false })]);
+    onTestFinished(endStall);
+
+    await vi.waitFor(() => expect(receivedData).toEqual([{ count: 5 }]), { timeout: 15_000 });
+  });
+
+  it('runs a job that is locked by a worker that never sent a heartbeat', async () => {
+    const company = await createTestCompany();
+    await runAsSystem(company, (context) => enqueueJob(context, sampleJob, { count: 6 }, { runAt: PAST_TIME }));
+    await sql`
+      update graphile_worker._private_jobs set locked_by = 'unknown', locked_at = now() - interval '31 seconds'
+    `.execute(server.runtime.database);
+
+    const receivedData = startSampleWorker();
+
+    await vi.waitFor(() => expect(receivedData).toEqual([{ count: 6 }]), { timeout: 15_000 });
   });
 
   it('runs a job that became due before the worker started', async () => {

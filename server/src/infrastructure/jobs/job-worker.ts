@@ -9,20 +9,25 @@ import type { Runtime } from '../runtime.ts';
 import type { JobHandler, JobPayload } from './job.ts';
 import { moveOutboxJobs, unlockJobsOfExpiredWorkers, upsertHeartbeat } from './jobs.repository.ts';
 
-const CONCURRENCY = 5;
+// One connection each listens for, fetches and completes jobs. Handlers use the query pool.
+const POOL_SIZE = 3;
 const POLL_INTERVAL_MS = 500;
 const REPEAT_DELAY_MS = 50;
 const RETRY_DELAY_MS = 1000;
 const HEARTBEAT_INTERVAL_MS = 5000;
 const HEARTBEAT_TIMEOUT_SECONDS = 30;
 
-// Fetching and completing jobs in batches saves two queries per job under load.
-// Only batched completions are awaited by runner.stop().
-const BATCHING_OPTIONS = {
-  localQueue: { size: 50, refetchDelay: { durationMs: 40, threshold: 10 } },
-  completeJobBatchDelay: 50,
-  failJobBatchDelay: 0,
-};
+interface WorkerOptions {
+  isTransactional: boolean;
+  concurrency: number;
+  refetchDelayMs: number;
+}
+
+// Jobs that wait on another system have their own worker, so that a stalled mail server delays no timer.
+const WORKERS: WorkerOptions[] = [
+  { isTransactional: true, concurrency: 5, refetchDelayMs: 40 },
+  { isTransactional: false, concurrency: 40, refetchDelayMs: 200 },
+];
 
 export function executeJob(runtime: Runtime, handler: JobHandler, { data, ...origin }: JobPayload): Promise<void> {
   const scope = { ...origin, actor: SYSTEM_ACTOR };
@@ -41,8 +46,24 @@ async function sendHeartbeat(runtime: Runtime, workerPoolId: string): Promise<vo
   }
 }
 
-/** Resolves after `signal` aborts, and also when graphile-worker stops itself because it cannot complete a job. */
-async function runJobsUntilStopped(runtime: Runtime, taskList: TaskList, signal: AbortSignal): Promise<void> {
+function createTaskList(runtime: Runtime, handlers: JobHandler[]): TaskList {
+  const taskList: TaskList = {};
+  for (const handler of handlers) {
+    taskList[handler.name] = (payload): Promise<void> => executeJob(runtime, handler, payload as JobPayload);
+  }
+  return taskList;
+}
+
+/**
+ * Resolves after `signal` aborts, when graphile-worker stops itself, and after a lost connection: a fetch may have
+ * locked jobs that never arrived, and only the end of this worker's heartbeat releases them.
+ */
+async function runJobsUntilStopped(
+  runtime: Runtime,
+  handlers: JobHandler[],
+  { concurrency, refetchDelayMs }: WorkerOptions,
+  signal: AbortSignal,
+): Promise<void> {
   let heartbeatTimer: NodeJS.Timeout | undefined;
   const events: WorkerEvents = new EventEmitter();
   events.once('pool:create', ({ workerPool }) => {
@@ -50,24 +71,33 @@ async function runJobsUntilStopped(runtime: Runtime, taskList: TaskList, signal:
     heartbeatTimer = setInterval(() => void sendHeartbeat(runtime, workerPool.id), HEARTBEAT_INTERVAL_MS);
   });
 
-  const pgPool = createPool(runtime.config.DATABASE_URL, CONCURRENCY + 1, runtime.logger);
+  const pgPool = createPool(runtime.config.DATABASE_URL, POOL_SIZE, runtime.logger);
+  const connectionLoss = new Promise((resolve) => pgPool.on('connect', (client) => client.once('error', resolve)));
   try {
     const runner = await runWorker({
       pgPool,
-      taskList,
+      taskList: createTaskList(runtime, handlers),
       events,
-      concurrency: CONCURRENCY,
+      concurrency,
       pollInterval: POLL_INTERVAL_MS,
       noHandleSignals: true,
       // Compares run_at with this process's time, so that a timer never runs early by the Clock.
       useNodeTime: true,
-      preset: { worker: BATCHING_OPTIONS },
+      preset: {
+        // Batches save two queries per job under load, and only batched completions are awaited by runner.stop().
+        worker: {
+          localQueue: { size: 50, refetchDelay: { durationMs: refetchDelayMs, threshold: 10 } },
+          completeJobBatchDelay: 50,
+          failJobBatchDelay: 0,
+        },
+      },
       logger: new WorkerLogger(() => (level: string, message) => {
         runtime.logger[level === 'error' ? 'error' : 'debug'](message);
       }),
     });
-    await Promise.race([runner.promise, aborted(signal, runner)]);
-    if (signal.aborted) await runner.stop();
+    const stopRequest = Promise.race([aborted(signal, runner), connectionLoss]);
+    const isRunning = await Promise.race([runner.promise.then(() => false), stopRequest.then(() => true)]);
+    if (isRunning) await runner.stop();
   } finally {
     clearInterval(heartbeatTimer);
     await pgPool.end();
@@ -76,11 +106,6 @@ async function runJobsUntilStopped(runtime: Runtime, taskList: TaskList, signal:
 
 /** Starts processing jobs and returns the function that stops it. Processing resumes after a database outage. */
 export function startJobWorker(runtime: Runtime, handlers: JobHandler[]): () => Promise<void> {
-  const taskList: TaskList = {};
-  for (const handler of handlers) {
-    taskList[handler.name] = (payload): Promise<void> => executeJob(runtime, handler, payload as JobPayload);
-  }
-
   const controller = new AbortController();
 
   async function repeatUntilAborted(description: string, operation: () => Promise<void>): Promise<void> {
@@ -95,10 +120,12 @@ export function startJobWorker(runtime: Runtime, handlers: JobHandler[]): () => 
     }
   }
 
-  const loops = [
-    repeatUntilAborted('The job worker', () => runJobsUntilStopped(runtime, taskList, controller.signal)),
-    repeatUntilAborted('Moving jobs from job_outbox', () => moveOutboxJobs(runtime)),
-  ];
+  const loops = [repeatUntilAborted('Moving jobs from job_outbox', () => moveOutboxJobs(runtime))];
+  for (const options of WORKERS) {
+    const workerHandlers = handlers.filter(({ isTransactional }) => isTransactional === options.isTransactional);
+    const runJobs = (): Promise<void> => runJobsUntilStopped(runtime, workerHandlers, options, controller.signal);
+    if (workerHandlers.length > 0) loops.push(repeatUntilAborted('The job worker', runJobs));
+  }
 
   return async () => {
     controller.abort();

@@ -4,8 +4,7 @@ import type { Statement } from '../database/database.ts';
 
 const OUTBOX_BATCH_SIZE = 1000;
 
-const JOBS_INSERT = `
-  select from graphile_worker.add_jobs(array(select json_populate_recordset(null::graphile_worker.job_spec, $1)))`;
+const JOBS_INSERT = 'select enqueue_jobs($1)';
 const OUTBOX_INSERT = 'insert into job_outbox (job_spec) select json_array_elements($1)';
 
 function serializeJobSpecs(jobs: PendingJob[]): string {
@@ -52,12 +51,13 @@ export async function upsertHeartbeat(context: UnscopedContext, workerPoolId: st
     .execute();
 }
 
+/** Also covers a worker that stopped before its first heartbeat was stored. */
 export async function unlockJobsOfExpiredWorkers(context: UnscopedContext, timeoutSeconds: number): Promise<void> {
+  const cutoffTime = sql`now() - make_interval(secs => ${timeoutSeconds})`;
   await sql`
-    with expired as (
-      delete from worker_heartbeats
-      where last_seen_at < now() - make_interval(secs => ${timeoutSeconds})
-      returning worker_pool_id
-    )
-    select graphile_worker.force_unlock_workers(array[worker_pool_id]) from expired`.execute(context.database);
+    with expired as (delete from worker_heartbeats where last_seen_at < ${cutoffTime})
+    select graphile_worker.force_unlock_workers(array[locked_by]) from graphile_worker.jobs
+    left join worker_heartbeats on worker_pool_id = locked_by
+    where locked_by is not null and coalesce(last_seen_at, locked_at) < ${cutoffTime}
+    group by locked_by`.execute(context.database);
 }

@@ -17,6 +17,7 @@ const channelFaultSchema = z
     'insecure_connection',
     'account_restricted',
     'payment_required',
+    'storage_full',
   ])
   .meta({ id: 'ChannelFault' });
 
