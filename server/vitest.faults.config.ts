@@ -8,6 +8,8 @@ export default defineConfig({
     ...baseConfig.test,
     include: ['test/faults/*.faults.ts'],
     setupFiles: 'test/faults/support/file-setup.ts',
+    // The other files mostly wait for timeouts, so they run beside the load test.
+    maxWorkers: 2,
     // The production entry refuses the development secrets.
     env: { TOKEN_SECRET: randomBytes(32).toString('hex'), ENCRYPTION_SECRET: randomBytes(32).toString('hex') },
     // Above the slowest recovery, which is a client's refetch once a minute.

@@ -50,6 +50,7 @@ await runEntryPoint(async () => {
   const app = createApp(dependencies, devModules);
   if (!isTemporary) await seedEmptyDatabase(app.runtime);
   app.startJobs();
+  app.startSocketServices();
   await app.startListening();
 
   registerShutdownHandler(async () => {

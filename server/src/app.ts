@@ -29,6 +29,7 @@ export interface App {
   startListening: () => Promise<number>;
   /** Starts the job worker and the modules' background services. */
   startJobs: () => void;
+  startSocketServices: () => void;
   /** Finishes the requests and jobs in progress, then closes every connection. */
   shutDown: () => Promise<void>;
 }
@@ -67,7 +68,7 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
   attachClientEvents(runtime, clientEvents);
 
   let stopJobWorker: (() => Promise<void>) | undefined;
-  let backgroundServices: Promise<void>[] = [];
+  const backgroundServices: Promise<void>[] = [];
 
   return {
     runtime,
@@ -80,7 +81,11 @@ export function createApp(dependencies: Dependencies, additionalModules: ServerM
     startJobs: () => {
       stopJobWorker = startJobWorker(runtime, jobHandlers);
       const { signal } = shutdownController;
-      backgroundServices = modules.flatMap((module) => module.runBackgroundService?.(runtime, signal) ?? []);
+      backgroundServices.push(...modules.flatMap((module) => module.runBackgroundService?.(runtime, signal) ?? []));
+    },
+    startSocketServices: () => {
+      const { signal } = shutdownController;
+      backgroundServices.push(...modules.flatMap((module) => module.runSocketService?.(runtime, signal) ?? []));
     },
     shutDown: async () => {
       shutdownController.abort();

@@ -36,5 +36,6 @@ await runEntryPoint(async () => {
   const port = await app.startListening();
   if (config.RUN_JOBS) app.startJobs();
   registerShutdownHandler(app.shutDown);
+  app.startSocketServices();
   logger.info({ host: config.HOST, port }, 'Server listening');
 });

@@ -22,6 +22,8 @@ export interface ServerModule {
   /** Rules that clients check too but that no route's schema contains, by OpenAPI component name. */
   publishedSchemas?: Record<string, z.ZodType>;
   attachSockets?: (runtime: Runtime) => void;
+  /** Like `runBackgroundService`, but for this instance's own sockets, so it also runs with RUN_JOBS=false. */
+  runSocketService?: (runtime: Runtime, signal: AbortSignal) => Promise<void>;
   jobHandlers?: JobHandler[];
   subscribers?: Subscriber[];
   /** Runs on every instance beside the jobs. It handles its own failures, and resolves after `signal` aborts. */

@@ -1,6 +1,10 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { open } from 'node:fs/promises';
 import { addSeconds } from 'date-fns';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { SERVER_DIRECTORY } from '../../src/infrastructure/config.ts';
 import { startImapServer } from '../email/imap-server.ts';
 import { createRawEmail } from '../email/sample-emails.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
@@ -30,8 +34,7 @@ describe('an instance with RUN_JOBS=false', () => {
 
     await createClient(company.agent.getAccessToken, apiInstance.url).patch(conversation.path, { followUp });
 
-    const expectedNotification = expect.objectContaining({ type: 'follow_up_due' });
-    await expect.poll(() => listNotifications(company.agent)).toContainEqual(expectedNotification);
+    await expect.poll(() => listNotifications(company.agent, 'follow_up_due')).toHaveLength(1);
   });
 
   it('reports its members as online', async () => {
@@ -52,6 +55,25 @@ describe('an instance that loses its database connections', () => {
 
   it('makes its clients reconnect, because they may have missed events', async () => {
     expect(await interruptDatabase(await startServerProcess())).toBe('transport close');
+  });
+
+  it('runs a job that it had locked but never received', async () => {
+    const { database } = server.runtime;
+    await sql`delete from worker_heartbeats`.execute(database);
+    const instance = await startServerProcess();
+    const { workerPoolId } = await vi.waitUntil(
+      () => database.selectFrom('workerHeartbeats').selectAll().executeTakeFirst(),
+      { timeout: 60_000 },
+    );
+    const { id, path } = await createTestConversation(company);
+    await company.agent.client.patch(path, { followUp: { dueAt: addSeconds(new Date(), 20), isConditional: false } });
+    await sql`
+      update graphile_worker._private_jobs set locked_by = ${workerPoolId}, locked_at = now() where key = ${`follow_up:${id}`}
+    `.execute(database);
+
+    await instance.terminateDatabaseConnections();
+
+    await expect.poll(() => listNotifications(company.agent, 'follow_up_due')).toHaveLength(1);
   });
 
   it("relays another instance's events after more outages than its pool has connections", async () => {
@@ -93,4 +115,20 @@ describe('an instance that is killed', () => {
 
     await expect.poll(() => listThreads(company)).toMatchObject([{ messages: [{ body: 'After the crash' }] }]);
   });
+});
+
+it('survives a log that cannot be written', async () => {
+  const readOnlyFile = await open(import.meta.filename, 'r');
+  onTestFinished(() => readOnlyFile.close());
+  const script = `
+    import { createLogger } from './dist/infrastructure/logger.js';
+    createLogger({ LOG_LEVEL: 'info' }).info('Server listening');`;
+
+  const child = spawn(process.execPath, ['--input-type=module', '--eval', script], {
+    cwd: SERVER_DIRECTORY,
+    stdio: ['ignore', readOnlyFile.fd, 'inherit'],
+  });
+
+  const [exitCode] = await once(child, 'exit');
+  expect(exitCode).toBe(0);
 });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { addSeconds, differenceInSeconds } from 'date-fns';
 import { SYSTEM_ACTOR } from '../../infrastructure/context.ts';
 import { runInTransaction } from '../../infrastructure/database/transaction.ts';
+import { runPeriodicTask } from '../../infrastructure/periodic-task.ts';
 import { emitResourceChanged } from '../../infrastructure/realtime/resource-changed.ts';
 import { getCompanyRoom } from '../../infrastructure/realtime/rooms.ts';
 import type { Runtime } from '../../infrastructure/runtime.ts';
@@ -50,13 +50,10 @@ export function createOnlineMemberPublisher(runtime: Runtime): () => Promise<voi
   };
 }
 
-export async function trackOnlineMembers(runtime: Runtime, signal: AbortSignal): Promise<void> {
-  const publishOnlineMembers = createOnlineMemberPublisher(runtime);
-  while (!signal.aborted) {
-    await publishOnlineMembers().catch((error: unknown) => {
-      runtime.logger.warn({ err: error }, 'Publishing the online members failed');
-    });
-    // The timer rejects only when `signal` aborts.
-    await waitForTimeout(SAMPLING_INTERVAL_MS, undefined, { signal }).catch(() => undefined);
-  }
+export function trackOnlineMembers(runtime: Runtime, signal: AbortSignal): Promise<void> {
+  return runPeriodicTask(runtime, signal, {
+    description: 'Publishing the online members',
+    intervalMs: SAMPLING_INTERVAL_MS,
+    run: createOnlineMemberPublisher(runtime),
+  });
 }

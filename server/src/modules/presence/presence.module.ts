@@ -10,7 +10,7 @@ import { relayPresence, relayTyping, relayVisitorTyping } from './presence.servi
 
 export const presenceModule: ServerModule = {
   routes: Object.values(routes),
-  runBackgroundService: trackOnlineMembers,
+  runSocketService: trackOnlineMembers,
   socketEvents: [presenceEvent, typingEvent, agentTypingEvent],
   clientEvents: [
     defineClientEvent(defineSocketEvent('presence', threadActivitySchema), relayPresence),

@@ -1,0 +1,20 @@
+import type pg from 'pg';
+
+/**
+ * Returns the two methods of `pool` that the Socket.IO adapter calls. The adapter takes a new client when its LISTEN
+ * connection ends, but never releases the old one, so a few database outages would exhaust the pool.
+ */
+export function createAdapterPool(pool: pg.Pool, onReconnection: () => void): pg.Pool {
+  let hasConnected = false;
+
+  async function connectListener(): Promise<pg.PoolClient> {
+    const client = await pool.connect();
+    // At shutdown the adapter removes this listener and releases the client itself.
+    client.once('end', () => client.release(true));
+    if (hasConnected) onReconnection();
+    hasConnected = true;
+    return client;
+  }
+
+  return { connect: connectListener, query: pool.query.bind(pool) } as pg.Pool;
+}
