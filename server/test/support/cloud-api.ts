@@ -26,6 +26,7 @@ export async function startCloudApi() {
   return {
     fake,
     messages,
+    listener: httpServer,
     stopListening,
     interceptNextRequest: (handler) => interceptors.push(handler),
     failNextRequest: (code, status = 400) =>

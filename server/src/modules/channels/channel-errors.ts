@@ -3,6 +3,9 @@ import type { ChannelFault, DeliveryFailureReason } from '../../infrastructure/d
 /** The service certainly did not take the message, and may take it later. */
 export class TemporaryChannelError extends Error {}
 
+/** The service gave no answer at all, as opposed to a temporary refusal. */
+export class HostUnreachableError extends TemporaryChannelError {}
+
 /** The service refused this message, and would refuse it again. */
 export class MessageRefusedError extends Error {
   readonly reason: DeliveryFailureReason;

@@ -1,26 +1,38 @@
-import { addSeconds } from 'date-fns';
+import { addSeconds, subSeconds } from 'date-fns';
 import type { Context } from '../../infrastructure/context.ts';
+import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock.repository.ts';
 import { runInNewTransaction } from '../../infrastructure/database/new-transaction.ts';
 import { requireRecord } from '../../infrastructure/http/api-error.ts';
 import type { Delivery } from '../channels/channel-client.ts';
-import { ChannelFaultError, MessageRefusedError, TemporaryChannelError } from '../channels/channel-errors.ts';
+import { ChannelFaultError, HostUnreachableError, MessageRefusedError, TemporaryChannelError } from '../channels/channel-errors.ts';
 import { setChannelFaults } from '../channels/channel-health.service.ts';
 import { getChannelRow } from '../channels/channels.service.ts';
 import { findConversationForUpdate } from '../conversations/conversations.repository.ts';
 import { findMessage } from '../messages/messages.repository.ts';
-import { findOldestPendingReply, type ReplyRow, updateMessageRow } from './delivery.repository.ts';
+import { countAttemptsSince, findOldestPendingReply, type ReplyRow, updateMessageRow } from './delivery.repository.ts';
 import { scheduleDelivery } from './delivery-queue.service.ts';
 import { findReplyForUpdate, markReplyFailed, markReplySent, updateMessage } from './delivery-state.service.ts';
 
 /** An attempt that has no outcome after this long is presumed to have ended with its process. */
 const ATTEMPT_TIMEOUT_SECONDS = 180;
 const BACKOFF_DELAYS_SECONDS = [4, 16, 64, 256, 1024, 4096];
+// 84 seconds of failures, so that a server's restart alerts nobody.
+const DEFERRAL_COUNT_OF_OUTAGE = 3;
+// Keeps one stalled server from occupying the worker that all channels share.
+const MAX_CONCURRENT_ATTEMPTS_PER_CHANNEL = 10;
+const BUSY_CHANNEL_DELAY_SECONDS = 2;
 
 type Outcome = { externalId: string } | { error: unknown };
 
 /** False once the attempt was deferred or the agent chose Retry: its reports then describe the past. */
 export function isCurrentAttempt(reply: ReplyRow, attemptNumber: number): boolean {
   return reply.attemptStartedAt !== null && reply.attemptCount === attemptNumber;
+}
+
+async function isChannelBusy(context: Context, channelId: string): Promise<boolean> {
+  await acquireAdvisoryLock(context, `delivery:${channelId}`);
+  const earliestStartTime = subSeconds(context.clock.now(), ATTEMPT_TIMEOUT_SECONDS);
+  return (await countAttemptsSince(context, channelId, earliestStartTime)) >= MAX_CONCURRENT_ATTEMPTS_PER_CHANNEL;
 }
 
 /** Records an attempt for the oldest pending reply. Returns nothing when no reply may be sent now. */
@@ -42,6 +54,11 @@ async function beginAttempt(context: Context, conversationId: string): Promise<D
   if (reply.attemptStartedAt || channel.disconnectedAt) {
     await markReplyFailed(context, reply, reply.attemptStartedAt ? 'unconfirmed' : 'channel_disconnected');
     scheduleDelivery(context, conversationId);
+    return undefined;
+  }
+
+  if (await isChannelBusy(context, channel.id)) {
+    scheduleDelivery(context, conversationId, addSeconds(now, BUSY_CHANNEL_DELAY_SECONDS));
     return undefined;
   }
 
@@ -74,6 +91,9 @@ async function deferReply(context: Context, reply: ReplyRow): Promise<void> {
 }
 
 async function recordError(context: Context, reply: ReplyRow, error: unknown): Promise<void> {
+  if (error instanceof HostUnreachableError && reply.deferralCount >= DEFERRAL_COUNT_OF_OUTAGE) {
+    await setChannelFaults(context, reply.channelId, { outboundFault: 'host_unreachable' });
+  }
   if (error instanceof TemporaryChannelError) return deferReply(context, reply);
   if (error instanceof MessageRefusedError) return markReplyFailed(context, reply, error.reason);
   if (error instanceof ChannelFaultError) {

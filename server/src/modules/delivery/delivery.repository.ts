@@ -26,6 +26,19 @@ export function findOldestPendingReply(context: Context, conversationId: string)
     .executeTakeFirst();
 }
 
+/** Counts the channel's attempts that started after `startTime` and have no outcome yet. */
+export async function countAttemptsSince(context: Context, channelId: string, startTime: Date): Promise<number> {
+  const { attemptCount } = await context.database
+    .selectFrom('customerMessages')
+    .select(sql<number>`count(*)::integer`.as('attemptCount'))
+    .where('companyId', '=', context.companyId)
+    .where('channelId', '=', channelId)
+    .where('deliveryState', '=', sql.lit('pending' as const))
+    .where('attemptStartedAt', '>', startTime)
+    .executeTakeFirstOrThrow();
+  return attemptCount;
+}
+
 /** Increments `version`, so that clients replace their copy. */
 export async function updateMessageRow(
   context: Context,

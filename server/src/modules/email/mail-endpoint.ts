@@ -2,7 +2,7 @@ import { isIP } from 'node:net';
 import { isLoopbackHost, PrivateAddressError, resolveAllowedAddress } from '../../infrastructure/address-guard.ts';
 import type { Config } from '../../infrastructure/config.ts';
 import { decryptCredentials } from '../channels/channel-credentials.ts';
-import { ChannelFaultError, TemporaryChannelError } from '../channels/channel-errors.ts';
+import { ChannelFaultError, HostUnreachableError } from '../channels/channel-errors.ts';
 import type { ChannelRow } from '../channels/channels.repository.ts';
 import { emailCredentialsSchema, emailSettingsSchema, type MailServer } from './email.schemas.ts';
 
@@ -19,7 +19,7 @@ async function resolveHost(config: Config, host: string): Promise<string> {
     return await resolveAllowedAddress(config, host);
   } catch (error) {
     if (error instanceof PrivateAddressError) throw new ChannelFaultError('private_address');
-    throw new TemporaryChannelError(`DNS lookup of "${host}" failed.`);
+    throw new HostUnreachableError(`DNS lookup of "${host}" failed.`);
   }
 }
 

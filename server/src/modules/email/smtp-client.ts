@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import type { NodemailerError } from 'nodemailer';
 import MailComposer, { type MailComposerOptions } from 'nodemailer/lib/mail-composer';
 import SMTPConnection from 'nodemailer/lib/smtp-connection';
-import { ChannelFaultError, MessageRefusedError, TemporaryChannelError } from '../channels/channel-errors.ts';
+import { ChannelFaultError, HostUnreachableError, MessageRefusedError, TemporaryChannelError } from '../channels/channel-errors.ts';
 import { CONNECTION_TIMEOUT_MS, isTlsErrorCode, type MailEndpoint } from './mail-endpoint.ts';
 import { getFailureReason } from './mime/failure-reason.ts';
 
@@ -15,9 +15,11 @@ function convertSmtpError({ code, originalCode, command, responseCode = 0, respo
   if (!isTemporaryRefusal && [code, originalCode].some(isTlsErrorCode)) {
     return new ChannelFaultError('insecure_connection');
   }
-  if (responseCode < 500) return new TemporaryChannelError(`SMTP failed with ${code ?? 'no code'}, ${responseCode}.`);
-  if (code === 'EAUTH' || responseCode === AUTHENTICATION_REQUIRED)
+  if (responseCode === 0) return new HostUnreachableError(`SMTP failed with ${code ?? 'no code'}.`);
+  if (responseCode < 500) return new TemporaryChannelError(`SMTP failed with response code ${responseCode}.`);
+  if (code === 'EAUTH' || responseCode === AUTHENTICATION_REQUIRED) {
     return new ChannelFaultError('credentials_rejected');
+  }
 
   const reason = getFailureReason(response);
   if (command === 'MAIL FROM' && reason !== 'message_too_large') return new ChannelFaultError('invalid_settings');

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Config } from '../../infrastructure/config.ts';
 import { decryptCredentials } from '../channels/channel-credentials.ts';
-import { TemporaryChannelError } from '../channels/channel-errors.ts';
+import { HostUnreachableError, TemporaryChannelError } from '../channels/channel-errors.ts';
 import type { ChannelRow } from '../channels/channels.repository.ts';
 import { convertErrorCode } from './cloud-api-errors.ts';
 import { whatsappCredentialsSchema, whatsappSettingsSchema } from './whatsapp-channel.schemas.ts';
@@ -62,7 +62,7 @@ export async function requestCloudApi<TResponse>(
 ): Promise<TResponse> {
   const { status, json } = await fetchJson(account, path, body).catch((error: unknown) => {
     const canRepeat = isRepeatable || connectionErrorSchema.safeParse(error).success;
-    throw canRepeat ? new TemporaryChannelError('The Cloud API did not answer.', { cause: error }) : error;
+    throw canRepeat ? new HostUnreachableError('The Cloud API did not answer.', { cause: error }) : error;
   });
 
   const code = errorResponseSchema.safeParse(json).data?.error.code;

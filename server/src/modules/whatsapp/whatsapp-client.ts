@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import type { Context } from '../../infrastructure/context.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
-import type { ChannelClient } from '../channels/channel-client.ts';
+import type { ChannelClient, Delivery } from '../channels/channel-client.ts';
 import { ChannelFaultError, MessageRefusedError, TemporaryChannelError } from '../channels/channel-errors.ts';
 import type { ConversationRow } from '../conversations/conversations.repository.ts';
 import { openFileStream } from '../files/downloads.service.ts';
@@ -28,6 +28,16 @@ async function buildAddress(context: Context, conversation: ConversationRow): Pr
 async function buildQuote(context: Context, { quote, conversationId }: CustomerMessage): Promise<object> {
   const externalId = quote && (await findExternalIdBySequence(context, conversationId, quote.sequence));
   return externalId ? { context: { message_id: externalId } } : {};
+}
+
+/** Nothing has been sent yet, so a database failure is temporary rather than an unknown outcome. */
+async function buildEnvelope(context: Context, { conversation, message }: Delivery): Promise<object> {
+  try {
+    return { ...(await buildAddress(context, conversation)), ...(await buildQuote(context, message)) };
+  } catch (error) {
+    if (error instanceof MessageRefusedError) throw error;
+    throw new TemporaryChannelError('Loading the recipient or the quote failed.', { cause: error });
+  }
 }
 
 async function readAttachment(context: Context, { storageKey, name, mime }: Attachment): Promise<File> {
@@ -80,8 +90,7 @@ export const whatsappClient: ChannelClient = {
 
     const account = await getCloudApiAccount(context.config, channel);
     const externalId = await postMessage(account, {
-      ...(await buildAddress(context, conversation)),
-      ...(await buildQuote(context, message)),
+      ...(await buildEnvelope(context, delivery)),
       ...(await buildContent(context, account, message)),
       biz_opaque_callback_data: formatCallbackData(delivery),
     });
