@@ -58,6 +58,24 @@ describe('request limits', () => {
     expect(await getRemainingCount(member)).toBe(50);
   });
 
+  it.each([
+    { seconds: 119, expectedCount: 49 },
+    { seconds: 120, expectedCount: 50 },
+  ])('has $expectedCount requests left $seconds s after one that never ends', async ({ seconds, expectedCount }) => {
+    let failCompletion;
+    spyOnModel().mockImplementation(() => new Promise((_resolve, reject) => (failCompletion = reject)));
+    const pendingResponse = postQuestion(member);
+    await vi.waitUntil(() => failCompletion, { timeout: 15_000 });
+    onTestFinished(async () => {
+      failCompletion(new ModelError('The test has ended.'));
+      await pendingResponse;
+    });
+
+    clock.advanceTime({ seconds });
+
+    expect(await getRemainingCount(member)).toBe(expectedCount);
+  });
+
   it('counts a repeated id once', async () => {
     const id = randomUUID();
 

@@ -11,6 +11,7 @@ import {
 } from '../factories/assistant.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createClient } from '../support/http-client.ts';
+import { suspendListener } from '../support/listener-outage.ts';
 import { logLines, startSecondInstance } from '../support/test-server.ts';
 import { buildCompletion, NO_RESPONSE, startModelServer } from './model-server.ts';
 
@@ -20,7 +21,7 @@ const POLL_OPTIONS = { timeout: 10_000 };
 
 /** Returns a member of an instance whose real clients point at a local model server. */
 async function startWithModelServer(replies, { speechPath = '/v1/audio/transcriptions', ...environment } = {}) {
-  const { url, requests } = await startModelServer(replies);
+  const { url, requests, listener } = await startModelServer(replies);
   const instance = await startSecondInstance({
     LANGUAGE_MODEL_URL: `${url}/v1`,
     LANGUAGE_MODEL_NAME: 'local-model',
@@ -28,7 +29,7 @@ async function startWithModelServer(replies, { speechPath = '/v1/audio/transcrip
     ...environment,
   });
   const { member } = await createTestCompany();
-  return { requests, instance, member: { ...member, client: createClient(member.getAccessToken, instance.url) } };
+  return { requests, listener, instance, member: { ...member, client: createClient(member.getAccessToken, instance.url) } };
 }
 
 function buildToolReply(callFields = {}, choiceFields = {}) {
@@ -141,6 +142,29 @@ describe('language model client', () => {
     const { member } = await startWithModelServer([NO_RESPONSE], { MODEL_TIMEOUT_SECONDS: '1' });
 
     expect((await postQuestion(member)).status).toBe(502);
+  });
+});
+
+describe('an unreachable model server', () => {
+  it('gives assistant_unavailable', async () => {
+    const { member, listener } = await startWithModelServer([FINAL_REPLY]);
+    await suspendListener(listener);
+
+    const response = await postQuestion(member);
+
+    expect(response).toMatchObject({ status: 502, body: { code: 'assistant_unavailable' } });
+  });
+
+  it('answers the repeated question once it is back', async () => {
+    const { member, listener } = await startWithModelServer([FINAL_REPLY]);
+    const id = randomUUID();
+    const resumeListener = await suspendListener(listener);
+    await postQuestion(member, 'Plan my day', { id });
+    await resumeListener();
+
+    const answer = await getTestAnswer(member, 'Plan my day', { id });
+
+    expect(answer.text).toBe('Nothing yet.');
   });
 });
 

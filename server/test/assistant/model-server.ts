@@ -54,5 +54,5 @@ export async function startModelServer(replies) {
   onTestFinished(() => {
     httpServer.close().closeAllConnections();
   });
-  return { url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`, requests };
+  return { url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`, requests, listener: httpServer };
 }

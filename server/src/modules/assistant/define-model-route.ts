@@ -23,7 +23,7 @@ function createRequestSignal({ config, response, shutdownSignal }: PublicContext
     clearTimeout(timer);
     controller.abort();
   });
-  // A model can outlast the shutdown timeout, and a killed process cannot release the reserved quota.
+  // A model can outlast the shutdown timeout, which would leave the client without a response.
   return AbortSignal.any([controller.signal, shutdownSignal]);
 }
 

@@ -43,8 +43,9 @@ export async function transcribeUpload(
   { storageKey, language }: TranscriptionInput,
 ): Promise<string> {
   const file = await getStoredFile(context, storageKey);
-  if (file.uploaderId !== context.actor.id || file.holderId !== null)
+  if (file.uploaderId !== context.actor.id || file.holderId !== null) {
     throw new ApiError('not_found', 'File not found.');
+  }
 
   try {
     const recognizer = requireModelClient(context.speechRecognizer);

@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
+import { addSeconds } from 'date-fns';
 import type { RequestContext } from '../../infrastructure/context.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
 import { ContextOverflowError, ModelError } from '../../infrastructure/models/model-error.ts';
 import { selectCurrentCompany } from '../companies/companies.repository.ts';
 import { getLocalDate } from '../shifts/company-days.ts';
 import { MAX_INPUT_LENGTH } from './assistant.schemas.ts';
-import { decrementUsedCount, incrementUsedCount, selectUsedCount, type UsageKey } from './usage.repository.ts';
+import { deleteReservation, insertReservation, selectTotalCount, type UsageKey } from './usage.repository.ts';
 
 // Clips have their own quota, so that a spoken question costs one request, like a typed one.
 const DAILY_QUOTAS = {
@@ -18,7 +20,7 @@ async function getUsageKey(context: RequestContext, kind: UsageKey['kind']): Pro
 }
 
 export async function getRemainingRequestCount(context: RequestContext): Promise<number> {
-  return DAILY_QUOTAS.request.maxCount - (await selectUsedCount(context, await getUsageKey(context, 'request')));
+  return DAILY_QUOTAS.request.maxCount - (await selectTotalCount(context, await getUsageKey(context, 'request')));
 }
 
 export function assertInputLength(text: string): void {
@@ -33,7 +35,7 @@ export function requireModelClient<TClient>(client: TClient | null): TClient {
   return client;
 }
 
-/** Reserves one unit of the actor's daily quota before `callModel`, and releases it if that fails. */
+/** Reserves one unit of the actor's daily quota, and uses it if `callModel` succeeds. After a crash it expires. */
 export async function runWithinQuota<TResult>(
   context: RequestContext,
   kind: UsageKey['kind'],
@@ -41,14 +43,18 @@ export async function runWithinQuota<TResult>(
 ): Promise<TResult> {
   const { maxCount, errorCode } = DAILY_QUOTAS[kind];
   const key = await getUsageKey(context, kind);
-  if (!(await incrementUsedCount(context, key, maxCount))) {
+  const expiresAt = addSeconds(context.clock.now(), context.config.MODEL_TIMEOUT_SECONDS);
+  const reservation = { id: randomUUID(), expiresAt };
+  if (!(await insertReservation(context, key, reservation, maxCount))) {
     throw new ApiError(errorCode, `The ${kind} count for ${key.date} has reached ${maxCount}.`, { maxCount });
   }
 
   try {
-    return await callModel();
+    const result = await callModel();
+    await deleteReservation(context, key, reservation, { isUsed: true });
+    return result;
   } catch (error) {
-    await decrementUsedCount(context, key);
+    await deleteReservation(context, key, reservation, { isUsed: false });
     if (!(error instanceof ModelError)) throw error;
     context.logger.warn({ kind, reason: error.message }, 'Model request failed');
     const isOverflow = error instanceof ContextOverflowError;
