@@ -7,6 +7,11 @@ function serializeError(error: unknown): object {
   return { type: error.name, message: error.message, stack: error.stack };
 }
 
-export function createLogger(config: Config, destination?: DestinationStream): Logger {
+/** Drops the lines that cannot be written. With pino's own destination, a full disk would end the process. */
+function getStandardOutput(): DestinationStream {
+  return process.stdout.on('error', () => undefined);
+}
+
+export function createLogger(config: Config, destination = getStandardOutput()): Logger {
   return pino({ level: config.LOG_LEVEL, serializers: { err: serializeError } }, destination);
 }

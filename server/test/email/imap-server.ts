@@ -13,10 +13,10 @@ function formatFetchResponse(uid, rawEmail) {
  * Starts an IMAP server on loopback for the current test. It has one mailbox, accepts any login, and answers only
  * what the reader asks; test/interop checks the protocol against Dovecot. `stalledCommand` gets no answer.
  */
-export async function startImapServer({ stalledCommand = undefined } = {}) {
+export async function startImapServer() {
   const rawEmails = [];
   const sockets = new Set();
-  const imap = { loginCount: 0, searchCount: 0, deliverEmail };
+  const imap = { loginCount: 0, searchCount: 0, stalledCommand: undefined, deliverEmail };
 
   function deliverEmail(rawEmail) {
     rawEmails.push(rawEmail);
@@ -52,7 +52,7 @@ export async function startImapServer({ stalledCommand = undefined } = {}) {
     lines.on('line', (line) => {
       const [tag, command, argument] = line.replace(/^(\w+) UID/, '$1').split(' ');
       const responses = executeCommand(command, argument).map((response) => `* ${response}\r\n`);
-      if (command !== stalledCommand) socket.write(`${responses.join('')}${tag} OK Done\r\n`);
+      if (command !== imap.stalledCommand) socket.write(`${responses.join('')}${tag} OK Done\r\n`);
     });
   }
 

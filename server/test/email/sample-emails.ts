@@ -30,6 +30,10 @@ export function createMultipartEmail(subtype, parts, headers = {}) {
   return createRawEmail({ ...headers, 'Content-Type': `multipart/${subtype}; boundary="${boundary}"` }, body);
 }
 
+export function createEmailWithFile() {
+  return createMultipartEmail('mixed', ['Content-Type: text/csv; name=order.csv\n\nitem,quantity']);
+}
+
 export function createDeliveryReport(returnedHeaders, { action = 'failed', recipient = CUSTOMER_ADDRESS } = {}) {
   return createMultipartEmail(
     'report; report-type=delivery-status',

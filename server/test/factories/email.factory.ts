@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
+import { onTestFinished } from 'vitest';
+import { superviseMailboxes } from '../../src/modules/email/imap/mailbox-supervisor.ts';
 import { createRawEmail, OWN_ADDRESS } from '../email/sample-emails.ts';
 import { startSmtpServer } from '../email/smtp-server.ts';
 import { server } from '../support/test-server.ts';
@@ -49,3 +51,16 @@ export async function createTestEmailConversation(company, channel, headers = {}
   await channel.pipeEmail(createRawEmail(headers));
   return (await listThreads(company)).find((thread) => thread.channel === 'email');
 }
+
+  /** Reads the mailboxes as an instance does, and returns the function that stops reading. */
+export function startSupervisor(runtime = server.runtime) {
+    const controller = new AbortController();
+    const completion = superviseMailboxes(runtime, controller.signal);
+    function stopSupervisor() {
+      controller.abort();
+      return completion;
+    }
+    onTestFinished(stopSupervisor);
+    return stopSupervisor;
+  }
+

@@ -3,11 +3,10 @@ import { readFile, rm, utimes } from 'node:fs/promises';
 import { subHours } from 'date-fns';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, inject, it, onTestFinished } from 'vitest';
-import { superviseMailboxes } from '../../src/modules/email/imap/mailbox-supervisor.ts';
 import { createBrokenEmail, createMultipartEmail, createRawEmail } from '../email/sample-emails.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { sendTestReply } from '../factories/conversation.factory.ts';
-import { createTestEmailChannel, createTestEmailConversation, listThreads } from '../factories/email.factory.ts';
+import { createTestEmailChannel, createTestEmailConversation, listThreads, startSupervisor } from '../factories/email.factory.ts';
 import { deletePendingJobs, runDueJobs } from '../support/jobs.ts';
 import { clock, server, startSecondInstance } from '../support/test-server.ts';
 import { startDovecot } from './dovecot.ts';
@@ -34,18 +33,6 @@ describe('IMAP against Dovecot', () => {
     const channel = await createTestEmailChannel(company, { settings, credentials: { imapPassword } });
     onTestFinished(() => company.admin.client.post(`${channel.path}/disconnect`));
     return channel;
-  }
-
-  /** Does what an instance does when it starts, and returns the function that shuts it down. */
-  function startSupervisor(runtime = server.runtime) {
-    const controller = new AbortController();
-    const completion = superviseMailboxes(runtime, controller.signal);
-    function stopSupervisor() {
-      controller.abort();
-      return completion;
-    }
-    onTestFinished(stopSupervisor);
-    return stopSupervisor;
   }
 
   function selectCompanyRows(table) {

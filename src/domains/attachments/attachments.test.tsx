@@ -13,11 +13,13 @@ import { setAppState } from '@test/mock-events';
 import { renderScreen } from '@test/render-screen';
 import { adapters, server } from '@test/test-session';
 import { showToast } from '@/components/overlays/toast.store';
+import { getErrorText } from '@/infrastructure/api/request-error';
 import { closeCurrentCall, openCurrentCall } from '../calls/current-call.store';
 import { Composer } from '../messaging/components/composer';
 import { signOut } from '../session/session.service';
 import { AttachmentField } from './components/attachment-field';
 import { AttachmentList } from './components/attachment-list';
+import { createTransferError } from './transfer-error';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -121,6 +123,10 @@ describe('the attachment field', () => {
     await waitFor(() => expect(adapters.fileTransfer.uploadDocument).toHaveBeenCalledTimes(2));
     expect(screen.queryByText('Couldn’t upload this file.')).toBeNull();
   });
+});
+
+it('explains an upload that the server has no space for', () => {
+  expect(getErrorText(createTransferError(507))).toBe('Kontor’s server is out of storage space. Try again once it has more.');
 });
 
 describe('recording a voice note', () => {

@@ -82,6 +82,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   upload_not_found: 409,
   payload_too_large: 413,
   file_too_large: 413,
+  storage_full: 507,
   assistant_daily_limit_reached: 429,
   assistant_input_too_long: 429,
   assistant_clip_too_long: 429,

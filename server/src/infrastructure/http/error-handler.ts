@@ -2,6 +2,7 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { PostgresError } from 'postgres';
 import { z } from 'zod';
+import { isStorageFullError } from '../storage/storage-full.ts';
 import { ApiError } from './api-error.ts';
 import { HTTP_STATUS_BY_ERROR_CODE } from './error-codes.ts';
 
@@ -32,13 +33,19 @@ function convertToApiError(error: unknown): ApiError | undefined {
     : new ApiError('payload_too_large', `The request body exceeds ${clientError.limit} bytes.`);
 }
 
+function convertServerError(error: unknown): ApiError {
+  return isStorageFullError(error)
+    ? new ApiError('storage_full', 'The file storage or the database has no space left.')
+    : new ApiError('internal_error', 'Internal server error.');
+}
+
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
     const apiError = convertToApiError(error);
     if (!apiError) logger.error({ err: error }, 'Request failed');
     if (response.headersSent) return next(error);
 
-    const { code, message, details } = apiError ?? new ApiError('internal_error', 'Internal server error.');
+    const { code, message, details } = apiError ?? convertServerError(error);
     response.status(HTTP_STATUS_BY_ERROR_CODE[code]).json({ code, message, details });
   };
 }

@@ -38,7 +38,9 @@ const receiveUpload: ContentHandler = async (context, storageKey, request, respo
     // The default iterator would destroy the socket on a refusal, before the client could read it.
     await saveFileContent(context, file, request.iterator({ destroyOnReturn: false }));
   } catch (error) {
-    response.set('Connection', 'close');
+    // Most clients read the response only after they have sent the whole body. One without a length may never end.
+    if (request.headers['content-length']) request.resume();
+    else response.set('Connection', 'close');
     throw error;
   }
   response.status(204).end();

@@ -22,6 +22,7 @@ export const es: TranslationOf<typeof en> = {
   lesson_video_unsupported: 'Usa un solo vídeo MP4 o MOV.',
   payload_too_large: 'Es demasiado grande para guardarlo.',
   file_too_large: 'Los archivos pueden ocupar hasta 50 MB.',
+  storage_full: 'El servidor de Kontor no tiene espacio. Inténtalo cuando vuelva a tener.',
   document_name_conflict: 'Esa carpeta ya tiene un documento con este nombre.',
   directory_name_conflict: 'Ahí ya hay una carpeta con este nombre.',
   directory_cycle: 'Una carpeta no se puede mover dentro de sí misma.',

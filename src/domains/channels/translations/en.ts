@@ -10,6 +10,7 @@ export const en = {
     insecure_connection: 'its server has no secure connection',
     account_restricted: 'the provider has restricted the account',
     payment_required: 'the provider needs a payment',
+    storage_full: 'Kontor’s server is out of storage space',
   },
   notDelivered: 'Not delivered',
   deliveryUnconfirmed: 'Delivery unconfirmed',

@@ -13,6 +13,7 @@ export const es: TranslationOf<typeof en> = {
     insecure_connection: 'su servidor no ofrece una conexión segura',
     account_restricted: 'el proveedor ha restringido la cuenta',
     payment_required: 'el proveedor requiere un pago',
+    storage_full: 'el servidor de Kontor no tiene espacio',
   },
   notDelivered: 'No entregado',
   deliveryUnconfirmed: 'Entrega sin confirmar',

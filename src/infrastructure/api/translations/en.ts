@@ -80,6 +80,7 @@ export const en = {
   follow_up_pending: 'A follow-up has just been set, so this wasn’t closed.',
   payload_too_large: 'That’s too large to send.',
   file_too_large: 'Files can be up to 50 MB.',
+  storage_full: 'Kontor’s server is out of storage space. Try again once it has more.',
   document_name_conflict: 'That folder already has a document with this name.',
   directory_name_conflict: 'There is already a folder with this name there.',
   directory_cycle: 'A folder can’t be moved into itself.',

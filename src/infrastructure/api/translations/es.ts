@@ -81,6 +81,7 @@ export const es: TranslationOf<typeof en> = {
   follow_up_pending: 'Se acaba de programar un seguimiento, así que no se cerró.',
   payload_too_large: 'Es demasiado grande para enviarlo.',
   file_too_large: 'Los archivos pueden ocupar hasta 50 MB.',
+  storage_full: 'El servidor de Kontor no tiene espacio. Inténtalo cuando vuelva a tener.',
   document_name_conflict: 'Esa carpeta ya tiene un documento con este nombre.',
   directory_name_conflict: 'Ahí ya hay una carpeta con este nombre.',
   directory_cycle: 'Una carpeta no se puede mover dentro de sí misma.',

@@ -3,6 +3,8 @@ import { ChannelFaultError, TemporaryChannelError } from '../../channels/channel
 import { CONNECTION_TIMEOUT_MS, isTlsErrorCode, type MailEndpoint } from '../mail-endpoint.ts';
 
 const IDLE_DELAY_MS = 100;
+// After the greeting, ImapFlow would wait five minutes for each response.
+const OPEN_TIMEOUT_MS = 30_000;
 
 export interface ImapInbox {
   client: ImapFlow;
@@ -20,8 +22,8 @@ function convertImapError({ authenticationFailed, serverResponseCode, tlsFailed,
   return new TemporaryChannelError(`IMAP failed with ${code ?? serverResponseCode ?? 'no code'}.`);
 }
 
-/** Opens INBOX read-only, so that people who use the same mailbox see no change. */
-export async function openInbox(endpoint: MailEndpoint): Promise<ImapInbox> {
+/** Opens INBOX read-only, so that people who use the same mailbox see no change. `signal` cancels the opening. */
+export async function openInbox(endpoint: MailEndpoint, signal?: AbortSignal): Promise<ImapInbox> {
   const { host, port, servername, security, username, password } = endpoint;
   if (!username || !password) throw new ChannelFaultError('credentials_rejected');
 
@@ -38,14 +40,20 @@ export async function openInbox(endpoint: MailEndpoint): Promise<ImapInbox> {
     logger: false,
   });
   // Closing rejects the command in progress, which is how callers learn of the error.
-  client.on('error', () => client.close());
+  const closeClient = (): void => client.close();
+  client.on('error', closeClient);
+  signal?.addEventListener('abort', closeClient);
+  const timer = setTimeout(closeClient, OPEN_TIMEOUT_MS);
 
   try {
     await client.connect();
     const { uidValidity, uidNext } = await client.mailboxOpen('INBOX', { readOnly: true });
     return { client, mailboxKey: `${username} ${servername ?? host} ${uidValidity}`, lastAssignedUid: uidNext - 1 };
   } catch (error) {
-    client.close();
+    closeClient();
     throw convertImapError(error as ImapFlowError);
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', closeClient);
   }
 }

@@ -1,13 +1,14 @@
 import type { Context } from '../../../infrastructure/context.ts';
 import type { ChannelFault } from '../../../infrastructure/database/schema.generated.ts';
 import { runInNewTransaction } from '../../../infrastructure/database/new-transaction.ts';
+import { waitForTimeout } from '../../../infrastructure/periodic-task.ts';
+import { isStorageFullError } from '../../../infrastructure/storage/storage-full.ts';
 import { ChannelFaultError } from '../../channels/channel-errors.ts';
 import { setChannelFaults } from '../../channels/channel-health.service.ts';
 import type { ChannelRow } from '../../channels/channels.repository.ts';
 import { resolveMailEndpoint } from '../mail-endpoint.ts';
 import { openInbox } from './imap-connection.ts';
 import { importNewEmails } from './mailbox-sync.service.ts';
-import { waitForTimeout } from './wait-for-timeout.ts';
 
 // Covers a missed IDLE notification. Each poll also restarts IDLE, which servers end after 29 minutes.
 const POLL_INTERVAL_MS = 60_000;
@@ -32,7 +33,7 @@ async function runImapSession(
   signal: AbortSignal,
   onSynchronized: () => Promise<void>,
 ): Promise<void> {
-  const inbox = await openInbox(await resolveMailEndpoint(context.config, channel, 'imap'));
+  const inbox = await openInbox(await resolveMailEndpoint(context.config, channel, 'imap'), signal);
   const closeConnection = (): void => inbox.client.close();
   signal.addEventListener('abort', closeConnection);
 
@@ -66,7 +67,8 @@ async function handleFailure(
     await reportFault(context, channelId, error.fault);
     return FAULT_RETRY_DELAY_MS;
   }
-  if (failureCount >= FAILURE_COUNT_OF_OUTAGE) await reportFault(context, channelId, 'host_unreachable');
+  if (isStorageFullError(error)) await reportFault(context, channelId, 'storage_full');
+  else if (failureCount >= FAILURE_COUNT_OF_OUTAGE) await reportFault(context, channelId, 'host_unreachable');
   return Math.min(500 * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
 }
 

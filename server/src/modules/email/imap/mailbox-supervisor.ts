@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createReadContext, SYSTEM_ACTOR } from '../../../infrastructure/context.ts';
+import { runPeriodicTask } from '../../../infrastructure/periodic-task.ts';
 import type { Runtime } from '../../../infrastructure/runtime.ts';
 import type { ChannelRow } from '../../channels/channels.repository.ts';
 import { readMailbox } from './mailbox-reader.ts';
 import { acquireMailboxLeases, deleteMailboxLeases } from './mailboxes.repository.ts';
-import { waitForTimeout } from './wait-for-timeout.ts';
 
 const LEASE_RENEWAL_INTERVAL_MS = 5000;
 const LEASE_DURATION_SECONDS = 30;
@@ -46,14 +46,14 @@ export async function superviseMailboxes(runtime: Runtime, signal: AbortSignal):
   const instanceId = randomUUID();
   const readers = new Map<string, StopReader>();
 
-  while (!signal.aborted) {
-    try {
-      await reconcileReaders(runtime, readers, await acquireMailboxLeases(runtime, instanceId, LEASE_DURATION_SECONDS));
-    } catch (error) {
-      runtime.logger.warn({ err: error }, 'Renewing the mailbox leases failed');
-    }
-    await waitForTimeout(LEASE_RENEWAL_INTERVAL_MS, signal);
-  }
+  await runPeriodicTask(runtime, signal, {
+    description: 'Renewing the mailbox leases',
+    intervalMs: LEASE_RENEWAL_INTERVAL_MS,
+    run: async () => {
+      const channels = await acquireMailboxLeases(runtime, instanceId, LEASE_DURATION_SECONDS);
+      await reconcileReaders(runtime, readers, channels);
+    },
+  });
 
   await reconcileReaders(runtime, readers, []);
   await deleteMailboxLeases(runtime, instanceId);

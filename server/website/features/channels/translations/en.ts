@@ -17,6 +17,7 @@ export const en = {
     credentials_rejected: 'The password or token was refused. Enter a current one.',
     invalid_settings: 'The provider didn’t accept these settings. Check each one.',
     host_unreachable: 'The server can’t be reached. Check its name and port, or test again later.',
+    storage_full: 'Kontor’s server is out of storage space. New mail waits in the mailbox until it has more.',
     private_address: 'The server is on a private network, which this Kontor installation doesn’t allow.',
     insecure_connection: 'The server offered no secure connection. Check the encryption, port and certificate.',
     account_restricted: 'The provider has restricted this account. Resolve it with them, then test again.',

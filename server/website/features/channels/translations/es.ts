@@ -20,6 +20,7 @@ export const es: TranslationOf<typeof en> = {
     credentials_rejected: 'Se rechazó la contraseña o el token. Escribe uno vigente.',
     invalid_settings: 'El proveedor no aceptó estos ajustes. Revísalos uno a uno.',
     host_unreachable: 'El servidor no responde. Revisa su nombre y su puerto, o prueba más tarde.',
+    storage_full: 'El servidor de Kontor no tiene espacio. El correo nuevo espera en el buzón hasta que lo tenga.',
     private_address: 'El servidor está en una red privada, y esta instalación de Kontor no lo permite.',
     insecure_connection: 'El servidor no ofreció una conexión segura. Revisa el cifrado, el puerto y el certificado.',
     account_restricted: 'El proveedor ha restringido esta cuenta. Resuélvelo con él y vuelve a probar.',
