@@ -29,7 +29,12 @@ async function startWithModelServer(replies, { speechPath = '/v1/audio/transcrip
     ...environment,
   });
   const { member } = await createTestCompany();
-  return { requests, listener, instance, member: { ...member, client: createClient(member.getAccessToken, instance.url) } };
+  return {
+    requests,
+    listener,
+    instance,
+    member: { ...member, client: createClient(member.getAccessToken, instance.url) },
+  };
 }
 
 function buildToolReply(callFields = {}, choiceFields = {}) {

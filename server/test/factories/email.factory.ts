@@ -52,15 +52,14 @@ export async function createTestEmailConversation(company, channel, headers = {}
   return (await listThreads(company)).find((thread) => thread.channel === 'email');
 }
 
-  /** Reads the mailboxes as an instance does, and returns the function that stops reading. */
+/** Reads the mailboxes as an instance does, and returns the function that stops reading. */
 export function startSupervisor(runtime = server.runtime) {
-    const controller = new AbortController();
-    const completion = superviseMailboxes(runtime, controller.signal);
-    function stopSupervisor() {
-      controller.abort();
-      return completion;
-    }
-    onTestFinished(stopSupervisor);
-    return stopSupervisor;
+  const controller = new AbortController();
+  const completion = superviseMailboxes(runtime, controller.signal);
+  function stopSupervisor() {
+    controller.abort();
+    return completion;
   }
-
+  onTestFinished(stopSupervisor);
+  return stopSupervisor;
+}

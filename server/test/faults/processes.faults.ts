@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { open } from 'node:fs/promises';
 import { addSeconds } from 'date-fns';
 import { sql } from 'kysely';
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { SERVER_DIRECTORY } from '../../src/infrastructure/config.ts';
 import { startImapServer } from '../email/imap-server.ts';
 import { createRawEmail } from '../email/sample-emails.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createEmailWithFile } from '../email/sample-emails.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestConversation, sendTestReply } from '../factories/conversation.factory.ts';
@@ -16,6 +16,8 @@ let company;
 
 beforeEach(async () => {
   company = await createTestCompany();
+  // The test server prints every failed request, and these failures are expected.
+  vi.spyOn(console, 'error').mockReturnValue();
 });
 
 describe('an upload to a full disk', () => {

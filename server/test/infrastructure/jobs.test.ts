@@ -51,8 +51,8 @@ describe('a transaction that rolls back', () => {
 describe('job queue', () => {
   // The cleanup between tests skips locked jobs.
   beforeEach(async () => {
- await sql`delete from graphile_worker._private_jobs`.execute(server.runtime.database);
-});
+    await sql`delete from graphile_worker._private_jobs`.execute(server.runtime.database);
+  });
 
   it('replaces a job that has the same key', async () => {
     const company = await createTestCompany();
@@ -71,7 +71,8 @@ describe('job queue', () => {
 
     await sendRequestDuringTransaction(
       company,
-      ({ database }) => sql`update graphile_worker._private_jobs set locked_by = 'live', locked_at = now()`.execute(database),
+      ({ database }) =>
+        sql`update graphile_worker._private_jobs set locked_by = 'live', locked_at = now()`.execute(database),
       () => runAsSystem(company, enqueueKeyedJob),
     );
 

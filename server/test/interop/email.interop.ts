@@ -6,7 +6,12 @@ import { beforeEach, describe, expect, inject, it, onTestFinished } from 'vitest
 import { createBrokenEmail, createMultipartEmail, createRawEmail } from '../email/sample-emails.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { sendTestReply } from '../factories/conversation.factory.ts';
-import { createTestEmailChannel, createTestEmailConversation, listThreads, startSupervisor } from '../factories/email.factory.ts';
+import {
+  createTestEmailChannel,
+  createTestEmailConversation,
+  listThreads,
+  startSupervisor,
+} from '../factories/email.factory.ts';
 import { deletePendingJobs, runDueJobs } from '../support/jobs.ts';
 import { clock, server, startSecondInstance } from '../support/test-server.ts';
 import { startDovecot } from './dovecot.ts';

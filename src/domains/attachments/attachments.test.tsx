@@ -126,7 +126,9 @@ describe('the attachment field', () => {
 });
 
 it('explains an upload that the server has no space for', () => {
-  expect(getErrorText(createTransferError(507))).toBe('Kontor’s server is out of storage space. Try again once it has more.');
+  expect(getErrorText(createTransferError(507))).toBe(
+    'Kontor’s server is out of storage space. Try again once it has more.',
+  );
 });
 
 describe('recording a voice note', () => {

@@ -7,6 +7,7 @@ import { createPool } from '../database/connection.ts';
 import { runInTransaction } from '../database/transaction.ts';
 import type { Runtime } from '../runtime.ts';
 import type { JobHandler, JobPayload } from './job.ts';
+import { ignoreJobReturnFailures } from './job-return-failures.ts';
 import { moveOutboxJobs, unlockJobsOfExpiredWorkers, upsertHeartbeat } from './jobs.repository.ts';
 
 // One connection each listens for, fetches and completes jobs. Handlers use the query pool.
@@ -30,7 +31,7 @@ const WORKERS: WorkerOptions[] = [
 ];
 
 export function executeJob(runtime: Runtime, handler: JobHandler, { data, ...origin }: JobPayload): Promise<void> {
-  const scope = { ...origin, actor: SYSTEM_ACTOR };
+  const scope = { actor: SYSTEM_ACTOR, ...origin };
   return handler.isTransactional
     ? runInTransaction(runtime, scope, (context) => handler.run(context, data))
     : handler.run(createReadContext(runtime, scope), data);
@@ -106,6 +107,7 @@ async function runJobsUntilStopped(
 
 /** Starts processing jobs and returns the function that stops it. Processing resumes after a database outage. */
 export function startJobWorker(runtime: Runtime, handlers: JobHandler[]): () => Promise<void> {
+  ignoreJobReturnFailures();
   const controller = new AbortController();
 
   async function repeatUntilAborted(description: string, operation: () => Promise<void>): Promise<void> {

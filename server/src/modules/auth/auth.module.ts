@@ -3,4 +3,8 @@ import * as routes from './auth.routes.ts';
 import { attachMemberSockets } from './auth.sockets.ts';
 import { runSocketRevalidation } from './socket-revalidation.service.ts';
 
-export const authModule: ServerModule = { routes: Object.values(routes), attachSockets: attachMemberSockets, runSocketService: runSocketRevalidation };
+export const authModule: ServerModule = {
+  routes: Object.values(routes),
+  attachSockets: attachMemberSockets,
+  runSocketService: runSocketRevalidation,
+};

@@ -4,7 +4,12 @@ import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock
 import { runInNewTransaction } from '../../infrastructure/database/new-transaction.ts';
 import { requireRecord } from '../../infrastructure/http/api-error.ts';
 import type { Delivery } from '../channels/channel-client.ts';
-import { ChannelFaultError, HostUnreachableError, MessageRefusedError, TemporaryChannelError } from '../channels/channel-errors.ts';
+import {
+  ChannelFaultError,
+  HostUnreachableError,
+  MessageRefusedError,
+  TemporaryChannelError,
+} from '../channels/channel-errors.ts';
 import { setChannelFaults } from '../channels/channel-health.service.ts';
 import { getChannelRow } from '../channels/channels.service.ts';
 import { findConversationForUpdate } from '../conversations/conversations.repository.ts';

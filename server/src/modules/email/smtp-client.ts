@@ -2,7 +2,12 @@ import { promisify } from 'node:util';
 import type { NodemailerError } from 'nodemailer';
 import MailComposer, { type MailComposerOptions } from 'nodemailer/lib/mail-composer';
 import SMTPConnection from 'nodemailer/lib/smtp-connection';
-import { ChannelFaultError, HostUnreachableError, MessageRefusedError, TemporaryChannelError } from '../channels/channel-errors.ts';
+import {
+  ChannelFaultError,
+  HostUnreachableError,
+  MessageRefusedError,
+  TemporaryChannelError,
+} from '../channels/channel-errors.ts';
 import { CONNECTION_TIMEOUT_MS, isTlsErrorCode, type MailEndpoint } from './mail-endpoint.ts';
 import { getFailureReason } from './mime/failure-reason.ts';
 
