@@ -1,9 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { subDays } from 'date-fns';
 import type { Runtime } from '../../src/infrastructure/runtime.ts';
 import { insertUser } from '../../src/modules/auth/users.repository.ts';
 import { createWebchatChannel } from '../../src/modules/channels/channels.service.ts';
-import { createCompany } from '../../src/modules/companies/companies.service.ts';
+import type { CompanySettings } from '../../src/modules/companies/companies.schemas.ts';
+import {
+  type CreatedCompany,
+  type FirstAdmin,
+  initializeCompany,
+} from '../../src/modules/companies/companies.service.ts';
 import { createMember, updateMember } from '../../src/modules/members/members.service.ts';
 import { insertTeam } from '../../src/modules/teams/teams.repository.ts';
 import logins from '../logins.json' with { type: 'json' };
@@ -18,6 +24,12 @@ const passwordHash = await hash(SEED_PASSWORD);
 async function createAccount(runtime: Runtime, email: string): Promise<{ authUserId: string; email: string }> {
   const user = await insertUser(runtime, { email, passwordHash, createdAt: runtime.clock.now() });
   return { authUserId: user.id, email };
+}
+
+function createCompany(runtime: Runtime, settings: CompanySettings, firstAdmin: FirstAdmin): Promise<CreatedCompany> {
+  return runAsSystemAt({ runtime }, randomUUID(), runtime.clock.now(), (context) =>
+    initializeCompany(context, settings, firstAdmin),
+  );
 }
 
 async function seedSecondCompany(runtime: Runtime, owner: SeedMember): Promise<Seed['secondCompany']> {

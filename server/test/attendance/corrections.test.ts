@@ -217,6 +217,14 @@ describe('corrections', () => {
     expect((await postReview(manager, (await postCorrection(manager)).body)).status).toBe(403);
   });
 
+  it("omits a manager's own correction from their review items", async () => {
+    const { manager } = await createTestCompany();
+
+    await postCorrection(manager);
+
+    expect(await listReviewItems(manager)).toEqual([]);
+  });
+
   it("applies an admin's own correction at once", async () => {
     const { admin } = await createTestCompany();
 

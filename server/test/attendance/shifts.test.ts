@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { advanceTo, buildNewShift, checkIn, createTestShift } from '../factories/attendance.factory.ts';
+import { createTestTeam } from '../factories/automation.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { listNotifications } from '../factories/notification.factory.ts';
 import { listDomainEvents } from '../support/domain-events.ts';
@@ -149,6 +150,16 @@ describe('copying the previous week', () => {
 
     expect(await copyPreviousWeek(company)).toEqual({ copiedCount: 0, skippedCount: 0 });
   });
+
+  it("leaves out other teams' shifts", async () => {
+    const company = await createTestCompany();
+    const { id: teamId } = await createTestTeam(company, [company.agent]);
+    for (const { id } of [company.agent, company.member]) await createTestShift(company, { memberId: id });
+
+    const response = await company.manager.client.post('/shifts/copy-week', { date: '2027-01-18', teamId });
+
+    expect(response.body).toEqual({ copiedCount: 1, skippedCount: 0 });
+  });
 });
 
 describe('shift notifications', () => {
@@ -220,6 +231,15 @@ describe('the late event', () => {
     const company = await createTestCompany();
     await createTestShift(company);
     await company.admin.client.patch(`/members/${company.member.id}`, { status: 'disabled' });
+
+    await advanceTo('2027-01-12T10:30');
+
+    expect(await countLateEvents(company)).toBe(0);
+  });
+
+  it('is not recorded for a shift that was planned after its start', async () => {
+    const company = await createTestCompany();
+    await createTestShift(company, { startTime: '08:00' });
 
     await advanceTo('2027-01-12T10:30');
 

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildStep, createTestAutomation, createTestTeam } from '../factories/automation.factory.ts';
+import { buildStep, createTestAutomation, createTestTeam, listRunsAfter } from '../factories/automation.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
+import { editTestContact } from '../factories/contact.factory.ts';
 import { createTestConversation } from '../factories/conversation.factory.ts';
 import { listNotifications } from '../factories/notification.factory.ts';
 import { createTestTag } from '../factories/tag.factory.ts';
@@ -43,6 +44,16 @@ describe('conversation actions', () => {
     await createTestAutomation(company, { actions });
 
     expect((await getNewConversation()).assigneeId).toBe(agent.id);
+  });
+
+  it('skips an owner who has lost inbox access', async () => {
+    await createCreationRule(company, buildStep('conversation.assign_to_owner'));
+    const { contactId } = await createTestConversation(company);
+    await editTestContact(company, contactId, { ownerId: agent.id });
+
+    await company.admin.client.patch(`/members/${agent.id}`, { role: 'member' });
+
+    expect(await listRunsAfter(company)).toMatchObject([{ status: 'skipped' }]);
   });
 
   it("takes turns among a team's agents", async () => {
@@ -130,6 +141,28 @@ describe('conversation actions', () => {
     await createCreationRule(company, buildStep('conversation.set_follow_up', { minutes: 60 }));
 
     expect((await getNewConversation({ followUp: FOLLOW_UP })).followUpAt).toBe(FOLLOW_UP.dueAt);
+  });
+
+  it("snoozes until a person's pending follow-up", async () => {
+    await createCreationRule(company, buildStep('conversation.snooze', { minutes: 60 }));
+
+    const conversation = await getNewConversation({ followUp: FOLLOW_UP });
+
+    expect(conversation).toMatchObject({ status: 'snoozed', followUpAt: FOLLOW_UP.dueAt });
+  });
+
+  it.each(['conversation.snooze', 'conversation.set_follow_up'])('%s leaves a conversation closed', async (type) => {
+    await createCreationRule(company, buildStep(type, { minutes: 60 }));
+
+    expect(await getNewConversation({ status: 'closed' })).toMatchObject({ status: 'closed', followUpAt: null });
+  });
+
+  it('skips a note whose only variable has no value', async () => {
+    await createCreationRule(company, buildStep('conversation.add_note', { body: '{{contact.company}}' }));
+
+    await createTestConversation(company);
+
+    expect(await listRunsAfter(company)).toMatchObject([{ status: 'skipped' }]);
   });
 
   it('adds a note', async () => {

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { checkIn, createTestSession, createTestShift } from '../factories/attendance.factory.ts';
-import { buildRule, buildStep, createTestAutomation, listRunsAfter } from '../factories/automation.factory.ts';
+import { createNotifyingAutomation, listRunsAfter } from '../factories/automation.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestContact } from '../factories/contact.factory.ts';
 import { createTestConversation, sendTestReply } from '../factories/conversation.factory.ts';
 import { completeTestLessons, createAssignedCourse } from '../factories/course.factory.ts';
 import { acceptTestInvitation, createTestInvitation } from '../factories/invitation.factory.ts';
-import { listNotifications } from '../factories/notification.factory.ts';
 import { createTestTag } from '../factories/tag.factory.ts';
 import { createTestTicket, postTestComment } from '../factories/ticket.factory.ts';
 import { createTestWhatsappChannel, listOpenConversations } from '../factories/whatsapp.factory.ts';
@@ -135,12 +134,6 @@ const TRIGGER_CASES = [
   { type: 'schedule.weekly', params: { weekdays: ['4'], minuteOfDay: 9 * 60 }, delayMinutes: 48 * 60 },
 ];
 
-function createNotifyingAutomation(company, type, params = {}) {
-  const { recordType } = server.runtime.automationRegistry.triggers.find((trigger) => trigger.type === type);
-  const actions = [buildStep(`${recordType}.notify`, { recipients: ['managers'] })];
-  return createTestAutomation(company, { trigger: buildStep(type, params), actions });
-}
-
 describe('triggers', () => {
   it('has a case for every trigger', () => {
     const getType = ({ type }) => type;
@@ -185,127 +178,5 @@ describe('triggers', () => {
     await postTestComment(company.manager, await createTestTicket(company.member), { visibility: 'internal' });
 
     expect(await listRunsAfter(company)).toEqual([]);
-  });
-});
-
-describe('timers', () => {
-  async function createWaitingScenario() {
-    const company = await createTestCompany();
-    const automation = await createNotifyingAutomation(company, 'conversation.no_agent_reply', { minutes: 30 });
-    const conversation = await createTestConversation(company);
-    await listRunsAfter(company, { minutes: 10 });
-    return { company, automation, conversation };
-  }
-
-  it("stops at an agent's reply", async () => {
-    const { company, conversation } = await createWaitingScenario();
-
-    await sendTestReply(company.agent, conversation);
-
-    expect(await listRunsAfter(company, { hours: 1 })).toEqual([]);
-  });
-
-  it('fires once per wait, however often the customer writes', async () => {
-    const { company, conversation } = await createWaitingScenario();
-    await listRunsAfter(company, { minutes: 20 });
-
-    await conversation.visitor.sendMessage('Hello?');
-
-    expect(await listRunsAfter(company, { hours: 1 })).toHaveLength(1);
-  });
-
-  it('stays cancelled when the automation is turned off and on again', async () => {
-    const { company, automation } = await createWaitingScenario();
-
-    for (const enabled of [false, true]) await company.manager.client.patch(automation.path, { enabled });
-
-    expect(await listRunsAfter(company, { hours: 1 })).toEqual([]);
-  });
-
-  it('waits for a duration that was made longer', async () => {
-    const { company, automation } = await createWaitingScenario();
-    const trigger = buildStep('conversation.no_agent_reply', { minutes: 60 });
-
-    await company.manager.client.put(automation.path, buildRule({ trigger }));
-
-    expect(await listRunsAfter(company, { minutes: 49 })).toEqual([]);
-    expect(await listRunsAfter(company, { minutes: 1 })).toHaveLength(1);
-  });
-
-  it('follows a duration that was made shorter', async () => {
-    const { company, automation } = await createWaitingScenario();
-    const trigger = buildStep('conversation.no_agent_reply', { minutes: 15 });
-
-    await company.manager.client.put(automation.path, buildRule({ trigger }));
-
-    expect(await listRunsAfter(company, { minutes: 4 })).toEqual([]);
-    expect(await listRunsAfter(company, { minutes: 1 })).toHaveLength(1);
-  });
-
-  it('restarts the wait for a customer when a person reopens the conversation', async () => {
-    const company = await createTestCompany();
-    await createNotifyingAutomation(company, 'conversation.no_customer_reply', { minutes: 30 });
-    const conversation = await createTestConversation(company);
-    await sendTestReply(company.agent, conversation);
-    await company.agent.client.patch(conversation.path, { status: 'closed' });
-    await listRunsAfter(company, { hours: 1 });
-
-    await company.agent.client.patch(conversation.path, { status: 'open' });
-
-    expect(await listRunsAfter(company, { minutes: 29 })).toEqual([]);
-    expect(await listRunsAfter(company, { minutes: 1 })).toHaveLength(1);
-  });
-
-  it('serves automations with different durations', async () => {
-    const company = await createTestCompany();
-    for (const minutes of [60, 30])
-      await createNotifyingAutomation(company, 'conversation.no_agent_reply', { minutes });
-
-    await createTestConversation(company);
-
-    expect(await listRunsAfter(company, { minutes: 30 })).toHaveLength(1);
-    expect(await listRunsAfter(company, { minutes: 30 })).toHaveLength(2);
-  });
-});
-
-describe('schedules', () => {
-  it("keeps the company's local time when the clocks change", async () => {
-    clock.setTime('2027-03-27T08:00:00.000Z');
-    const company = await createTestCompany();
-    await createNotifyingAutomation(company, 'schedule.daily', { minuteOfDay: 9 * 60 });
-    await listRunsAfter(company, { hours: 1 });
-
-    const runs = await listRunsAfter(company, { hours: 23 });
-
-    expect(runs.map(({ ranAt }) => ranAt)).toEqual(['2027-03-28T08:00:00.000Z', '2027-03-27T09:00:00.000Z']);
-  });
-
-  it('runs once after an outage of several days', async () => {
-    const company = await createTestCompany();
-    await createNotifyingAutomation(company, 'schedule.daily', { minuteOfDay: 0 });
-
-    expect(await listRunsAfter(company, { days: 5 })).toHaveLength(1);
-  });
-
-  it('does not run after it is turned off', async () => {
-    const company = await createTestCompany();
-    const { path } = await createNotifyingAutomation(company, 'schedule.daily', { minuteOfDay: 0 });
-
-    await company.manager.client.patch(path, { enabled: false });
-
-    expect(await listRunsAfter(company, { days: 1 })).toEqual([]);
-  });
-
-  it('notifies managers', async () => {
-    const company = await createTestCompany();
-    await createTestAutomation(company, {
-      name: 'Lock up',
-      trigger: buildStep('schedule.daily', { minuteOfDay: 18 * 60 }),
-      actions: [buildStep('company.notify', { recipients: ['managers'] })],
-    });
-
-    await listRunsAfter(company, { hours: 9 });
-
-    expect(await listNotifications(company.manager, 'automation_reminder')).toMatchObject([{ subject: 'Lock up' }]);
   });
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { insertTeam } from '../../src/modules/teams/teams.repository.ts';
 import { runDueJobs } from '../support/jobs.ts';
-import { clock } from '../support/test-server.ts';
+import { clock, server } from '../support/test-server.ts';
 import { runAsSystem } from './company.factory.ts';
 
 export function buildStep(type, params = {}) {
@@ -32,6 +32,12 @@ export async function createTestAutomation(company, overrides = {}) {
   const path = `/automations/${body.id}`;
   await company.manager.client.patch(path, { enabled: true });
   return { ...body, path };
+}
+
+export function createNotifyingAutomation(company, type, params = {}) {
+  const { recordType } = server.runtime.automationRegistry.triggers.find((trigger) => trigger.type === type);
+  const actions = [buildStep(`${recordType}.notify`, { recipients: ['managers'] })];
+  return createTestAutomation(company, { trigger: buildStep(type, params), actions });
 }
 
 export async function listTestAutomations({ manager }) {

@@ -4,7 +4,7 @@ import { addTestMember, createTestCompany, runAsSystem } from '../factories/comp
 import { listDomainEvents } from '../support/domain-events.ts';
 import { waitForEvent } from '../support/sockets.ts';
 
-describe('createCompany', () => {
+describe('initializeCompany', () => {
   it('records a domain event', async () => {
     const company = await createTestCompany();
 

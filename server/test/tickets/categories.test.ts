@@ -46,6 +46,14 @@ describe('ticket categories', () => {
     expect((await postCategory(admin, { defaultAssigneeId: agent.id })).body.code).toBe('assignee_unavailable');
   });
 
+  it('keeps at most 24', async () => {
+    const { manager } = await createTestCompany();
+
+    for (let index = 0; index < 24; index += 1) await postCategory(manager, { name: `Category ${index}` });
+
+    expect(await listTestCategories(manager)).toHaveLength(24);
+  });
+
   it('keeps a deleted category on its tickets', async () => {
     const { manager, member } = await createTestCompany();
     const ticket = await createTestTicket(member);

@@ -9,7 +9,7 @@ export async function selectTextOrderedPage<TTable extends keyof DB, TRow extend
   { cursor, limit }: PageQuery,
 ): Promise<Page<TRow>> {
   const sortKey = sql`${sql.ref(column)}, id`;
-  let pageQuery = query.orderBy(sortKey).limit(limit + 1);
+  let pageQuery = query.orderBy(sortKey).limit(sql.lit(limit + 1));
   if (cursor) {
     pageQuery = pageQuery.where(sql<boolean>`(${sortKey}) > (${sql.join(decodeCursor(cursor, textCursorSchema))})`);
   }

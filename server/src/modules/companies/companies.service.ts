@@ -1,8 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { type Context, SYSTEM_ACTOR } from '../../infrastructure/context.ts';
-import { runInTransaction } from '../../infrastructure/database/transaction.ts';
+import type { Context } from '../../infrastructure/context.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
-import type { Runtime } from '../../infrastructure/runtime.ts';
 import type { Member } from '../members/members.schemas.ts';
 import { createMember, type NewMember } from '../members/members.service.ts';
 import { createDefaultTicketCategories } from '../ticket-categories/ticket-categories.service.ts';
@@ -13,9 +10,9 @@ import { resolveTimeZone } from './time-zones.service.ts';
 
 const DEFAULT_PLAN = 'standard';
 
-type FirstAdmin = Omit<NewMember, 'role'>;
+export type FirstAdmin = Omit<NewMember, 'role'>;
 
-interface CreatedCompany {
+export interface CreatedCompany {
   company: Company;
   admin: Member;
 }
@@ -32,16 +29,6 @@ export async function initializeCompany(
   const admin = await createMember(context, { ...firstAdmin, role: 'admin' });
   await createDefaultTicketCategories(context, company.country);
   return { company, admin };
-}
-
-export function createCompany(
-  runtime: Runtime,
-  settings: CompanySettings,
-  firstAdmin: FirstAdmin,
-): Promise<CreatedCompany> {
-  return runInTransaction(runtime, { companyId: randomUUID(), actor: SYSTEM_ACTOR }, (context) =>
-    initializeCompany(context, settings, firstAdmin),
-  );
 }
 
 export async function updateCompany(context: Context, settings: CompanySettings): Promise<Company> {
