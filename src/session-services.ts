@@ -6,6 +6,7 @@ import { memberPhotosService } from '@/domains/members/member-photos.service';
 import { draftsService } from '@/domains/messaging/drafts.store';
 import { noteOutboxKind } from '@/domains/notes/notes.service';
 import { profileSyncService } from '@/domains/session/profile-sync.service';
+import { erasureSyncService } from '@/features/contacts/erasure/erasure-sync.service';
 import { documentRevalidationService } from '@/features/documents/document-revalidation.service';
 import { ticketCommentOutboxKind } from '@/features/helpdesk/thread/comments.service';
 import { chatRealtimeService } from '@/features/chat/chat-realtime.service';
@@ -41,6 +42,7 @@ export const sessionServices: SessionService[] = [
   deviceDescriptionService,
   deviceRegistrationService,
   remindersService,
+  erasureSyncService,
   callsService,
   inboxRealtimeService,
   chatRealtimeService,

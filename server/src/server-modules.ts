@@ -19,6 +19,7 @@ import { chatModule } from './modules/chat/chat.module.ts';
 import { companyAutomationsModule } from './modules/company-automations/company-automations.module.ts';
 import { contactAutomationsModule } from './modules/contact-automations/contact-automations.module.ts';
 import { contactFieldsModule } from './modules/contact-fields/contact-fields.module.ts';
+import { contactErasuresModule } from './modules/contact-erasures/contact-erasures.module.ts';
 import { contactExportsModule } from './modules/contact-exports/contact-exports.module.ts';
 import { contactImportsModule } from './modules/contact-imports/contact-imports.module.ts';
 import { contactMergesModule } from './modules/contact-merges/contact-merges.module.ts';
@@ -98,6 +99,7 @@ export const serverModules: ServerModule[] = [
   contactImportsModule,
   contactExportsModule,
   contactMergesModule,
+  contactErasuresModule,
   conversationsModule,
   messagesModule,
   deliveryModule,

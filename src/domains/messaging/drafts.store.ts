@@ -20,6 +20,10 @@ export function getDraft(draftKey: string): string {
   return useDraftsStore.getState()[draftKey] ?? '';
 }
 
+export function listDraftKeys(): string[] {
+  return Object.keys(useDraftsStore.getState());
+}
+
 /** Reports changes of the text without rendering anything. */
 export function subscribeToDraft(draftKey: string, listener: (text: string) => void): Cleanup {
   return useDraftsStore.subscribe((drafts, previousDrafts) => {

@@ -3,7 +3,6 @@ import { requestConfirmation } from '@/components/overlays/confirmation.store';
 import { runContactAction } from '@/domains/contacts/contact-action.service';
 import { createContactQuery } from '@/domains/contacts/contact-queries';
 import { undoMerge } from '@/domains/contacts/merge-undo.service';
-import { getAdapters } from '@/infrastructure/adapters/adapters';
 import {
   type ContactDetail,
   type ContactOverview,
@@ -83,10 +82,7 @@ export async function confirmAndEraseContact(
     isDestructive: true,
   });
   if (!isConfirmed) return false;
-  const isErased = await runContactAction(eraseContact({ path: { contactId } }), t('contactRecord.erasure.done'));
-  // The download cache may hold the contact's export, vCard and attachments.
-  if (isErased) await getAdapters().fileTransfer.clearDownloads();
-  return isErased;
+  return runContactAction(eraseContact({ path: { contactId } }), t('contactRecord.erasure.done'));
 }
 
 export async function confirmAndUndoMerge(merge: NonNullable<ContactOverview['undoableMerge']>): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Cleanup } from '../session-service';
+import { listPersistedKeys, removePersistedData } from './cache-persistence';
 import { removeCacheEntry, useCacheStore } from './cache.store';
 import { dependsOnResource, type Query, type ResourceReference } from './query';
 import { QueryController } from './query-controller';
@@ -26,9 +27,9 @@ export function listQueryControllers<TData>(keyPrefix: string): QueryController<
   return [...controllers.values()].filter(({ query }) => query.key.startsWith(keyPrefix)) as QueryController<TData>[];
 }
 
-function evictUnobservedQueries(): void {
+function evictUnobservedQueries(keptCount: number): void {
   const unobservedControllers = [...controllers.values()].filter(({ observerCount }) => observerCount === 0);
-  for (const controller of unobservedControllers.slice(0, -MAX_UNOBSERVED_QUERY_COUNT)) {
+  for (const controller of unobservedControllers.reverse().slice(keptCount)) {
     controller.dispose();
     controllers.delete(controller.query.key);
     removeCacheEntry(controller.query.key);
@@ -45,7 +46,7 @@ export function observeQuery<TData>(query: Query<TData>): Cleanup {
     controller.observerCount -= 1;
     if (controller.observerCount > 0) return;
     if (query.trimData) controller.updateData(query.trimData);
-    evictUnobservedQueries();
+    evictUnobservedQueries(MAX_UNOBSERVED_QUERY_COUNT);
   };
 }
 
@@ -63,6 +64,16 @@ export function invalidateQueries(change?: ResourceReference): void {
     if (!change || dependsOnResource(controller.query, change)) invalidatedControllers.add(controller);
   }
   invalidationTimer ??= setTimeout(refetchInvalidatedQueries, INVALIDATION_DELAY_MS);
+}
+
+/** Refetches the observed queries and deletes all others, from storage too. */
+export async function purgeStaleData(): Promise<void> {
+  const observedControllers = [...controllers.values()].filter(({ observerCount }) => observerCount > 0);
+  await Promise.all(observedControllers.map((controller) => controller.refetch()));
+  evictUnobservedQueries(0);
+  for (const key of listPersistedKeys('')) {
+    if (!controllers.has(key)) removePersistedData(key);
+  }
 }
 
 export function clearQueries(): void {

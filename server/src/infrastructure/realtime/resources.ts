@@ -13,6 +13,7 @@ export const RESOURCES = [
   'channel',
   'chat_thread',
   'contact',
+  'contact_erasure',
   'contact_field',
   'contact_import',
   'conversation',

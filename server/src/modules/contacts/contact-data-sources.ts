@@ -1,6 +1,7 @@
 import { assistantContactDataSource } from '../assistant/erasure.service.ts';
 import { automationRunDataSource } from '../automations/run-contact-data.repository.ts';
 import { chatContactDataSource } from '../chat/chat-erasure.repository.ts';
+import { deviceCopyDataSource } from '../contact-erasures/contact-erasures.service.ts';
 import { exportDataSource } from '../contact-exports/contact-exports.repository.ts';
 import { importDataSource } from '../contact-imports/import-contact-data.repository.ts';
 import { conversationDataSource } from '../conversations/conversation-contact-data.repository.ts';
@@ -26,4 +27,5 @@ export const contactDataSources: ContactDataSource[] = [
   notificationDataSource,
   webchatDataSource,
   domainEventDataSource,
+  deviceCopyDataSource,
 ];
