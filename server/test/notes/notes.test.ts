@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createTestAutomation } from '../factories/automation.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestConversation, sendTestReply } from '../factories/conversation.factory.ts';
 import { createTestNote, postTestNote } from '../factories/note.factory.ts';
+import { runDueJobs } from '../support/jobs.ts';
 import { waitForEvent } from '../support/sockets.ts';
 import { clock, server } from '../support/test-server.ts';
 
@@ -168,6 +170,20 @@ describe('changing a note', () => {
     const response = await company.agent.client.get(`/notes/summary?contactId=${contactId}`);
     expect(response.body).toEqual({ noteCount: 1, pinnedNotes: [] });
   });
+});
+
+it.each([
+  { role: 'manager', expectedStatus: 204 },
+  { role: 'agent', expectedStatus: 403 },
+])("returns $expectedStatus when the $role deletes an automation's note", async ({ role, expectedStatus }) => {
+  await createTestAutomation(company);
+  const { id } = await createTestConversation(company);
+  await runDueJobs();
+  const [note] = (await company.agent.client.get(`/notes?conversationId=${id}`)).body.items;
+
+  const response = await company[role].client.delete(`/notes/${note.id}`);
+
+  expect(response.status).toBe(expectedStatus);
 });
 
 it("deletes every note with its contact's row", async () => {

@@ -9,6 +9,11 @@ export function assertIsAuthor(context: RequestContext, note: Note): void {
   if (note.authorId !== context.actor.id) throw new ApiError('forbidden', 'Only its author can edit or delete a note.');
 }
 
+/** An automation's note has no author, so managers delete it. */
+export function assertCanDeleteNote(context: RequestContext, note: Note): void {
+  if (note.authorId !== null || !hasRole(context.actor, 'manager')) assertIsAuthor(context, note);
+}
+
 export async function canDownloadNoteFiles(context: RequestContext, noteId: string): Promise<boolean> {
   if (!hasRole(context.actor, 'agent')) return false;
   const note = await findNote(context, noteId);

@@ -10,7 +10,7 @@ import type { Mention } from '../mentions/mentions.schemas.ts';
 import { listMentionedMemberIds, resolveMentions } from '../mentions/mentions.service.ts';
 import { deleteNotifications, updateNotificationPreviews } from '../notifications/notifications.service.ts';
 import { emitNotesChanged } from './notes.events.ts';
-import { assertIsAuthor } from './notes.policy.ts';
+import { assertCanDeleteNote, assertIsAuthor } from './notes.policy.ts';
 import {
   countNotes,
   deleteNoteRow,
@@ -125,7 +125,7 @@ export async function updateNote(
 
 export async function deleteNote(context: RequestContext, noteId: string): Promise<void> {
   const note = requireRecord(await findNoteForUpdate(context, noteId), 'Note');
-  assertIsAuthor(context, note);
+  assertCanDeleteNote(context, note);
   await deleteNoteRow(context, noteId);
   await deleteNotifications(context, { sourceId: noteId });
   emitNotesChanged(context, note);
