@@ -1,4 +1,4 @@
-import { getButton, openPath, signIn } from '../support/app';
+import { getButton, getVisibleText, goOffline, goOnline, openPath, signIn } from '../support/app';
 import { createAbandonedChat } from '../support/email';
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
@@ -20,6 +20,11 @@ test('email and new conversation', async ({ page, seededCompany }) => {
   await contactRow.click();
   await page.getByLabel('Subject').fill('Delivery dates');
   await captureScreen(page, 'new-conversation');
+
+  await goOffline(page);
+  await getVisibleText(page, 'Your draft is kept').waitFor();
+  await captureScreen(page, 'new-conversation-offline');
+  await goOnline(page);
 
   await openPath(page, `/conversations/${await createAbandonedChat(seededCompany, 'felix@example.com')}`);
   await getButton(page, 'Continue by email').waitFor();

@@ -57,7 +57,7 @@ export type StackParams = {
   Lesson: { courseId: string; lessonId: string };
   CannedResponses: undefined;
   CannedResponseForm: { cannedResponseId?: string } | undefined;
-  NewConversation: { contactId?: string; unverifiedEmail?: string } | undefined;
+  NewConversation: { contactId?: string; address?: string; unverifiedEmail?: string } | undefined;
   Calendar: { day?: string } | undefined;
   Event: { eventId: string };
   NewEvent: { start?: string } | undefined;

@@ -21,7 +21,7 @@ export function ChannelAvatar({ contactId, contactName, channel, size }: Channel
     <View>
       <Avatar id={contactId} name={contactName} size={size} />
       <View style={[styles.badge, { backgroundColor }]}>
-        <Icon name={CHANNEL_ICONS[channel]} size={10} color="onFill" />
+        <Icon name={CHANNEL_ICONS[channel].icon} size={10} color="onFill" />
       </View>
     </View>
   );

@@ -7,13 +7,10 @@ import { ListRow } from '@/components/lists/list-row';
 import type { MetricGroupFilter } from '@/domains/analytics/metric-filters';
 import { CHANNEL_ICONS } from '@/domains/conversations/channel-icons';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
-import type { ChannelType, MetricDimension, MetricGroup } from '@/infrastructure/api/generated';
+import type { MetricDimension, MetricGroup } from '@/infrastructure/api/generated';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
-import type { Tone } from '@/styles/theme';
 import { METRIC_TRAITS } from '../metric-traits';
 import { RowValue } from './row-value';
-
-const CHANNEL_TONES: Record<ChannelType, Tone> = { webchat: 'primary', email: 'violet', whatsapp: 'success' };
 
 const DIMENSION_ICONS: Record<MetricDimension, IconName> = {
   member: 'person',
@@ -25,7 +22,7 @@ const DIMENSION_ICONS: Record<MetricDimension, IconName> = {
 
 function renderPicture(dimension: MetricDimension, { id, name, channel }: MetricGroup): ReactElement {
   if (name === null) return <IconTile icon={DIMENSION_ICONS[dimension]} tone="neutral" />;
-  if (channel) return <IconTile icon={CHANNEL_ICONS[channel]} tone={CHANNEL_TONES[channel]} />;
+  if (channel) return <IconTile {...CHANNEL_ICONS[channel]} />;
   if (dimension === 'member') return <Avatar id={id} name={name} size={40} />;
   return <IconTile icon={DIMENSION_ICONS[dimension]} tone={getAvatarTone(id)} />;
 }

@@ -6,6 +6,7 @@ import { Card } from '@/components/layout/card';
 import { Column } from '@/components/layout/stack';
 import { ListRow } from '@/components/lists/list-row';
 import { formatAddress } from '@/domains/contacts/contact-format';
+import { CHANNEL_ICONS } from '@/domains/conversations/channel-icons';
 import type { Destination } from '../destinations';
 
 interface DestinationListProps {
@@ -29,7 +30,7 @@ export function DestinationList({ destinations, selectedKey, onSelect }: Destina
               key={key}
               title={formatAddress(address)}
               subtitle={t(isEmail ? 'newConversation.byEmail' : 'newConversation.byWhatsapp', { name: channel.name })}
-              leading={<IconTile icon={isEmail ? 'mail' : 'logo-whatsapp'} tone={isEmail ? 'violet' : 'success'} />}
+              leading={<IconTile {...CHANNEL_ICONS[channel.type]} />}
               isSelected={key === selectedKey}
               onPress={() => onSelect(key)}
             />

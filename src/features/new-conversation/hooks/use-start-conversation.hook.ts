@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { randomUUID } from 'expo-crypto';
-import { useDiscardGuard } from '@/components/forms/use-discard-guard.hook';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { type NewReply, startConversation } from '@/infrastructure/api/generated';
 import { runMutation } from '@/infrastructure/cache/optimistic-mutation';
@@ -10,9 +9,8 @@ import type { Destination } from '../destinations';
 type SendFirstMessage = (destination: Destination, message: Omit<NewReply, 'id'>) => Promise<void>;
 
 /** Returns the function that sends the first message and opens its conversation. It rejects on a refusal. */
-export function useStartConversation(contactId: string, hasUnsavedInput: boolean): SendFirstMessage {
+export function useStartConversation(contactId: string): SendFirstMessage {
   const navigation = useAppNavigation();
-  const { allowExit } = useDiscardGuard(hasUnsavedInput);
   // One id per destination: a retry after a lost response cannot send twice, or be taken for another recipient's.
   const [messageIds] = useState(() => new Map<string, string>());
 
@@ -24,7 +22,6 @@ export function useStartConversation(contactId: string, hasUnsavedInput: boolean
       changes: { resource: 'conversation' },
     });
     playSuccessHaptic();
-    allowExit();
     navigation.replace('Conversation', { conversationId });
   };
 }

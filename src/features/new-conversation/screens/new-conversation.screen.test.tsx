@@ -5,7 +5,7 @@ import { buildCustomerMessage } from '@test/factories/conversation.factory';
 import { buildPage } from '@test/factories/page.factory';
 import { createErrorResponse } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
-import { server } from '@test/test-session';
+import { server, setOnline } from '@test/test-session';
 import { NewConversationScreen } from './new-conversation.screen';
 
 const contact = buildContact({
@@ -73,7 +73,7 @@ it('names a malformed Cc address', async () => {
 
   await submitEmail({ cc: 'ben@okafor.example eva' });
 
-  expect(await screen.findByText('“eva” isn’t an email address')).toBeOnTheScreen();
+  expect(await screen.findByText('“eva” isn’t an email address.')).toBeOnTheScreen();
 });
 
 it('repeats the same request after a refusal', async () => {
@@ -100,6 +100,57 @@ it('offers a template for WhatsApp', async () => {
   fireEvent.press(await screen.findByText('+44 20 7946 0231'));
 
   expect(screen.getByLabelText('Choose a template')).toBeOnTheScreen();
+});
+
+it('selects the requested address', async () => {
+  await renderForm({ address: '+442079460231' });
+
+  expect(await screen.findByLabelText('Choose a template')).toBeOnTheScreen();
+});
+
+describe('the draft', () => {
+  async function restartApp() {
+    screen.unmount();
+    await renderForm();
+  }
+
+  beforeEach(async () => {
+    await renderForm();
+    fireEvent.changeText(await screen.findByLabelText('Message'), 'They are ready.');
+  });
+
+  it('is announced as kept while offline', () => {
+    setOnline(false);
+
+    expect(screen.getByText('Offline. Your draft is kept. Reconnect to send it.')).toBeOnTheScreen();
+  });
+
+  it('survives a restart', async () => {
+    await restartApp();
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('They are ready.');
+  });
+
+  it('moves to a changed recipient', async () => {
+    const otherContact = buildContact({ name: 'Ben Carter', emails: [{ value: 'ben@carter.example', label: null }] });
+    server.respondTo('GET /contacts', buildPage([otherContact]));
+    server.respondTo(`GET /contacts/${otherContact.id}`, otherContact);
+
+    fireEvent.press(screen.getByText('Change'));
+    fireEvent.press(await screen.findByText('Ben Carter'));
+    await screen.findByText('ben@carter.example');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('They are ready.');
+  });
+
+  it('is removed once it is sent', async () => {
+    await submitEmail();
+    await waitFor(() => expect(screen.getByLabelText('Subject')).toHaveDisplayValue(''));
+
+    await restartApp();
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+  });
 });
 
 it('explains that no channel is connected', async () => {

@@ -9,14 +9,23 @@ import { FirstMessageForm } from '../components/first-message-form';
 
 export function NewConversationScreen({ route, navigation }: ScreenProps<'NewConversation'>): ReactElement {
   const { t } = useTranslation();
-  const { contactId, unverifiedEmail } = route.params ?? {};
+  const { contactId, address, unverifiedEmail } = route.params ?? {};
 
   function selectContact(selectedId: string): void {
-    if (selectedId !== contactId) navigation.setParams({ contactId: selectedId, unverifiedEmail: undefined });
+    if (selectedId === contactId) return;
+    navigation.setParams({ contactId: selectedId, address: undefined, unverifiedEmail: undefined });
   }
 
   if (contactId) {
-    return <FirstMessageForm contactId={contactId} unverifiedEmail={unverifiedEmail} onSelectContact={selectContact} />;
+    return (
+      <FirstMessageForm
+        key={contactId}
+        contactId={contactId}
+        initialAddress={address}
+        unverifiedEmail={unverifiedEmail}
+        onSelectContact={selectContact}
+      />
+    );
   }
   return (
     <Screen background="surface" header={<DetailHeader title={t('newConversation.title')} />}>

@@ -5,12 +5,12 @@ export const en = {
   changeContact: 'Change',
   editContact: 'Edit contact',
   loadError: 'Couldn’t load this contact',
-  offline: 'Offline. Reconnect to start a conversation.',
+  offline: 'Offline. Your draft is kept. Reconnect to send it.',
   channel: 'Send to',
   byEmail: 'Email · {{name}}',
   byWhatsapp: 'WhatsApp · {{name}}',
   body: 'Message',
-  missingBody: 'Write a message',
+  missingBody: 'Write a message.',
   sendEmail: 'Send email',
   unverified: 'The visitor typed this address and hasn’t confirmed it. Take care with personal details.',
   templateOnly: 'On WhatsApp, a first message uses an approved template. You can write freely once they answer.',
@@ -21,6 +21,6 @@ export const en = {
   },
   noChannel: {
     title: 'No email or WhatsApp connected',
-    message: 'An admin can connect one on the company website. A web chat is always started by the visitor.',
+    message: 'An admin can connect one on the website. A web chat is always started by the visitor.',
   },
 } as const;

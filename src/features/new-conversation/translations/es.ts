@@ -8,12 +8,12 @@ export const es: TranslationOf<typeof en> = {
   changeContact: 'Cambiar',
   editContact: 'Editar contacto',
   loadError: 'No se pudo cargar este contacto',
-  offline: 'Sin conexión. Conéctate para iniciar una conversación.',
+  offline: 'Sin conexión. Tu borrador se guarda. Conéctate para enviarlo.',
   channel: 'Enviar a',
   byEmail: 'Correo · {{name}}',
   byWhatsapp: 'WhatsApp · {{name}}',
   body: 'Mensaje',
-  missingBody: 'Escribe un mensaje',
+  missingBody: 'Escribe un mensaje.',
   sendEmail: 'Enviar correo',
   unverified: 'El visitante escribió esta dirección y no la ha confirmado. Ten cuidado con los datos personales.',
   templateOnly:
@@ -25,6 +25,6 @@ export const es: TranslationOf<typeof en> = {
   },
   noChannel: {
     title: 'No hay correo ni WhatsApp conectados',
-    message: 'Un administrador puede conectarlos en la web de la empresa. El chat web siempre lo inicia el visitante.',
+    message: 'Un administrador puede conectarlos en la web. El chat web siempre lo inicia el visitante.',
   },
 };
