@@ -21,7 +21,7 @@ test('a note pinned on a new contact shows above their conversation', async ({ p
 
   await page.getByRole('heading', { name: 'Nora Ellis' }).click();
   await getButton(page, 'Note').click();
-  await page.getByRole('textbox', { name: 'Add a note for your team' }).fill('Ring before delivering.');
+  await page.getByRole('textbox', { name: 'Add a team note' }).fill('Ring before delivering.');
   await getButton(page, 'Send').click();
   await getButton(page, 'Note actions').click();
   await page.getByRole('button', { name: 'Pin to this contact' }).click();

@@ -7,7 +7,7 @@ test("a mention's notification opens the Notes tab", async ({ page, company, ope
   const { path } = await createConversation(company);
   await signIn(page, company, 'maya', path);
   await openTab(page, 'Notes');
-  await page.getByLabel('Add a note for your team').fill('Is it oiled yet, @dan');
+  await page.getByLabel('Add a team note').fill('Is it oiled yet, @dan');
   await page.getByRole('button', { name: 'Daniel Kim' }).click();
   await getButton(page, 'Send').click();
   await page.getByRole('tab', { name: 'Notes · 1' }).waitFor();

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createConversation } from '../support/api';
 import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
 import { allowErrorStatus } from '../support/console';
 import { test } from '../support/fixtures';
@@ -36,6 +37,25 @@ test('inbox and conversation', async ({ page, seededCompany }) => {
 
   await getButton(page, 'Show').click();
   await captureScreen(page, 'inbox-unsent-replies');
+});
+
+test('inbox with long and right-to-left text', async ({ page, company }) => {
+  await createConversation(company, { name: 'Alexandria Wolfeschlegelsteinhausen-Montgomery de la Vega' });
+  const { path, visitor } = await createConversation(company, {
+    name: 'ليلى حداد',
+    body: 'مرحبا، هل طلبي رقم 4821 جاهز للتسليم يوم الجمعة؟ شكرا جزيلا',
+  });
+  await visitor.sendMessage(`https://shop.example/orders/${'4821'.repeat(20)}`);
+  await visitor.sendMessage('شكرا!');
+  await signIn(page, company, 'maya');
+
+  await openTab(page, 'Inbox');
+  await getVisibleText(page, 'شكرا!').waitFor();
+  await captureScreen(page, 'inbox-extremes');
+
+  await openPath(page, path);
+  await getVisibleText(page, 'شكرا!').waitFor();
+  await captureScreen(page, 'conversation-extremes');
 });
 
 test('inbox states', async ({ page, company }) => {

@@ -71,7 +71,7 @@ test('note states', async ({ page, company }) => {
   await captureScreen(page, 'notes-empty');
 
   await goOffline(page);
-  await page.getByLabel('Add a note for your team').fill('Tom prefers a call after 16:00.');
+  await page.getByLabel('Add a team note').fill('Tom prefers a call after 16:00.');
   await getButton(page, 'Send').click();
   await page.getByText('Queued').waitFor();
   await captureScreen(page, 'notes-offline');

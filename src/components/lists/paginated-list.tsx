@@ -23,6 +23,9 @@ interface PaginatedListProps<TItem> extends Pick<FlashListProps<TItem>, Forwarde
 // FlashList's default keeps the visible rows still, which would hide a new first row above the viewport.
 const SHOW_NEW_TOP_ROWS = { disabled: true };
 
+// The next page then arrives before a fling reaches the last row.
+const PREFETCH_SCREEN_COUNT = 2;
+
 function getItemId({ id }: { id: string }): string {
   return id;
 }
@@ -57,6 +60,7 @@ export function PaginatedList<TItem extends { id: string }>({
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             refreshControl={refreshControl}
+            onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
             onEndReached={() => void query.loadNextPage()}
             ListEmptyComponent={<View style={styles.growing}>{emptyState}</View>}
             ListFooterComponent={

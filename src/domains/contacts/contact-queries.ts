@@ -14,14 +14,20 @@ import { zContact, zContactDetail, zContactField, zContactOverview } from '@/inf
 import { definePaginatedQuery, fetchAllItems, type PaginatedQuery } from '@/infrastructure/cache/paginated-query';
 import type { Query, ResourceReference } from '@/infrastructure/cache/query';
 
+// The API's limit.
+const MAX_SEARCH_LENGTH = 200;
+// Rows are short, so one fling passes more of them than a default page holds.
+const NEXT_PAGE_SIZE = 100;
+
 export type ContactListFilter = Omit<NonNullable<ListContactsData['query']>, 'cursor' | 'limit'>;
 
 export function createContactListQuery(listFilter: ContactListFilter): PaginatedQuery<Contact> {
+  const search = listFilter.search?.slice(0, MAX_SEARCH_LENGTH);
   return definePaginatedQuery({
     key: `contacts:${JSON.stringify(listFilter)}`,
     dependsOn: [{ resource: 'contact' }],
-    fetchPage: (pageQuery) => listContacts({ query: { ...listFilter, ...pageQuery } }),
-    persistItemSchema: listFilter.search ? undefined : zContact,
+    fetchPage: (pageQuery) => listContacts({ query: { ...listFilter, search, limit: NEXT_PAGE_SIZE, ...pageQuery } }),
+    persistItemSchema: search ? undefined : zContact,
   });
 }
 

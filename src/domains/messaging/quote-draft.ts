@@ -1,4 +1,5 @@
-import { getDraft, saveDraft, useDraft } from './drafts.store';
+import type { Cleanup } from '@/infrastructure/session-service';
+import { getDraft, saveDraft, subscribeToDraft, useDraft } from './drafts.store';
 
 function getQuoteKey(draftKey: string): string {
   return `quote:${draftKey}`;
@@ -15,6 +16,13 @@ export function useQuotedSequence(draftKey: string): number | undefined {
 
 export function getQuotedSequence(draftKey: string): number | undefined {
   return parseSequence(getDraft(getQuoteKey(draftKey)));
+}
+
+/** Calls `listener` when the draft begins to quote a message. */
+export function subscribeToQuote(draftKey: string, listener: () => void): Cleanup {
+  return subscribeToDraft(getQuoteKey(draftKey), (storedValue) => {
+    if (storedValue !== '') listener();
+  });
 }
 
 export function saveQuotedSequence(draftKey: string, sequence: number | undefined): void {

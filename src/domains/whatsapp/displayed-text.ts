@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { Conversation, CustomerMessage } from '@/infrastructure/api/generated';
+import type { ChannelType, Conversation, CustomerMessage } from '@/infrastructure/api/generated';
 import { type FormattedText, parseFormattingMarks } from './formatting-marks';
 
 /** Returns the text for a message's bubble. A message of another channel keeps its body as it is. */
@@ -20,10 +20,14 @@ export function getDisplayedText({ body, details }: CustomerMessage): FormattedT
   }
 }
 
+/** For previews. Only WhatsApp has formatting marks. */
+export function removeFormattingMarks(text: string, channel: ChannelType): string {
+  return channel === 'whatsapp' ? parseFormattingMarks(text).text : text;
+}
+
 /** Returns the text for a conversation's row. Some WhatsApp messages have neither text nor a file. */
 export function getPreviewText(t: TFunction, conversation: Conversation): string {
   const { channel, lastMessagePreview, lastMessageAttachmentKind } = conversation;
-  if (channel !== 'whatsapp') return lastMessagePreview;
-  if (lastMessagePreview === '' && !lastMessageAttachmentKind) return t('whatsapp.message');
-  return parseFormattingMarks(lastMessagePreview).text;
+  if (channel === 'whatsapp' && lastMessagePreview === '' && !lastMessageAttachmentKind) return t('whatsapp.message');
+  return removeFormattingMarks(lastMessagePreview, channel);
 }

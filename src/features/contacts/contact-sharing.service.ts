@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { t } from 'i18next';
 import { hideToast, showToast } from '@/components/overlays/toast.store';
@@ -11,11 +10,6 @@ const MAX_BASE_NAME_LENGTH = 60;
 
 export function callPhone(phone: string): void {
   openURL(`tel:${phone}`).catch(() => showToast({ message: t('contactRecord.callUnavailable'), isError: true }));
-}
-
-export async function copyAddress(value: string): Promise<void> {
-  await setStringAsync(value);
-  showToast({ message: t('contactRecord.copied') });
 }
 
 /** Customers choose their own names, so only letters and digits become part of a path. */

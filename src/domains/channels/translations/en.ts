@@ -1,6 +1,6 @@
 export const en = {
   broken: '“{{name}}” isn’t working: {{fault}}. {{nextStep}}',
-  repairOnWebsite: 'Fix it on the Kontor website.',
+  repairOnWebsite: 'Fix it on the website.',
   askAdmin: 'An admin can fix it.',
   faults: {
     credentials_rejected: 'its password or token was refused',

@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const es: TranslationOf<typeof en> = {
   broken: '«{{name}}» no funciona: {{fault}}. {{nextStep}}',
-  repairOnWebsite: 'Arréglalo en la web de Kontor.',
+  repairOnWebsite: 'Arréglalo en la web.',
   askAdmin: 'Un administrador puede arreglarlo.',
   faults: {
     credentials_rejected: 'se rechazó su contraseña o token',

@@ -141,7 +141,7 @@ export function MessageBubble({
           >
             {caption}
           </AppText>
-          {deliveryStatus && (
+          {deliveryStatus && !isDeleted && (
             <View accessible role="img" aria-label={t(`messaging.status.${deliveryStatus}`)}>
               <Icon name={STATUS_APPEARANCE[deliveryStatus].icon} size={15} color={captionColor} />
             </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/display/app-text';
+import { collapseWhitespace } from '@/components/display/collapse-whitespace';
 import { useStyles } from './quote-preview.styles';
 
 export interface Quote {
@@ -20,7 +21,7 @@ export function QuotePreview({ quote, isOnFill }: { quote: Quote; isOnFill?: boo
         {quote.title}
       </AppText>
       <AppText variant="bodySmall" color={isOnFill ? 'onFillMuted' : 'textMuted'} numberOfLines={2}>
-        {quote.preview || t(quote.isDeleted ? 'messaging.deleted' : 'messaging.quote.attachment')}
+        {collapseWhitespace(quote.preview) || t(quote.isDeleted ? 'messaging.deleted' : 'messaging.quote.attachment')}
       </AppText>
     </View>
   );

@@ -1,6 +1,7 @@
-import { type RefObject, useRef, useState } from 'react';
+import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import { saveDraft, useDraft } from '../drafts.store';
+import { subscribeToQuote } from '../quote-draft';
 
 /** What suggestion lists and input buttons see of a composer. */
 export interface ComposerInput {
@@ -23,6 +24,8 @@ export function useComposerInput(
   // The selection is controlled only until the input has applied it, since a controlled one fights the keyboard.
   const [requestedIndex, setRequestedIndex] = useState<number | null>(null);
   const cursorIndex = Math.min(reportedIndex ?? text.length, text.length);
+
+  useEffect(() => subscribeToQuote(draftKey, () => inputRef.current?.focus()), [draftKey]);
 
   function replaceRange(startIndex: number, endIndex: number, replacement: string): void {
     saveDraft(draftKey, text.slice(0, startIndex) + replacement + text.slice(endIndex));

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/states/banner';
-import { saveDraft } from '@/domains/messaging/drafts.store';
 import type { Note } from '@/infrastructure/api/generated';
 import { changeNote, getNoteEditDraftKey } from '../notes.service';
 import { NoteComposer } from './note-composer';
@@ -9,21 +8,16 @@ import { NoteComposer } from './note-composer';
 /** Replaces the composer. The edit has its own draft, so a half-written new note is kept. */
 export function NoteEditor({ note, onClose }: { note: Note; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const draftKey = getNoteEditDraftKey(note);
 
   async function saveEdit(body: string): Promise<void> {
     await changeNote(note, { body });
     onClose();
   }
 
-  function cancelEdit(): void {
-    saveDraft(draftKey, '');
-    onClose();
-  }
-
   return (
     <NoteComposer
-      draftKey={draftKey}
+      autoFocus
+      draftKey={getNoteEditDraftKey(note)}
       placeholder={t('notes.editPlaceholder')}
       onSend={saveEdit}
       banner={
@@ -31,7 +25,7 @@ export function NoteEditor({ note, onClose }: { note: Note; onClose: () => void 
           icon="create-outline"
           tone="primary"
           message={t('notes.editing')}
-          action={{ label: t('common.cancel'), onPress: cancelEdit }}
+          action={{ label: t('common.cancel'), onPress: onClose }}
         />
       }
     />

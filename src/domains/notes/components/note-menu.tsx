@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
+import { ActionSheet, type SheetAction } from '@/components/overlays/action-sheet';
 import { copyText } from '../../messaging/clipboard.service';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/layout/card';
-import { ListRow } from '@/components/lists/list-row';
 import { requestConfirmation } from '@/components/overlays/confirmation.store';
-import { Sheet, type SheetControlProps } from '@/components/overlays/sheet';
+import type { SheetControlProps } from '@/components/overlays/sheet';
 import { showErrorToast } from '@/components/overlays/toast.store';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { useProfile } from '@/domains/session/session.store';
 import type { Note } from '@/infrastructure/api/generated';
-import { playSelectionHaptic } from '@/infrastructure/haptics';
+import { useHasRole } from '../../session/session.store';
 import { changeNote, removeNote } from '../notes.service';
 
 interface NoteMenuProps extends SheetControlProps {
@@ -17,21 +16,22 @@ interface NoteMenuProps extends SheetControlProps {
   /** The conversation on screen, which the menu does not offer to open. */
   currentConversationId: string | null;
   onEdit: (note: Note) => void;
+  onDeleted: (note: Note) => void;
 }
 
-export function NoteMenu({ note, currentConversationId, onEdit, ...sheetProps }: NoteMenuProps): ReactElement {
+export function NoteMenu({
+  note,
+  currentConversationId,
+  onEdit,
+  onDeleted,
+  ...sheetProps
+}: NoteMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isAuthor = useProfile().member.id === note.authorId;
+  const isManager = useHasRole('manager');
   const { conversationId, isPinned } = note;
-
-  function createPressHandler(runAction: () => Promise<void> | void): () => void {
-    return () => {
-      playSelectionHaptic();
-      sheetProps.onClose();
-      Promise.resolve(runAction()).catch(showErrorToast);
-    };
-  }
+  const isAutomationNote = note.authorId === null;
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -40,44 +40,41 @@ export function NoteMenu({ note, currentConversationId, onEdit, ...sheetProps }:
       confirmLabel: t('notes.deletion.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await removeNote(note);
+    if (!isConfirmed) return;
+    await removeNote(note);
+    onDeleted(note);
   }
 
-  return (
-    <Sheet {...sheetProps}>
-      <Card hasDividers>
-        <ListRow
-          icon="pin-outline"
-          title={isPinned ? t('notes.actions.unpin') : t('notes.actions.pin')}
-          subtitle={isPinned ? undefined : t('notes.actions.pinDescription')}
-          onPress={createPressHandler(() => changeNote(note, { isPinned: !isPinned }))}
-        />
-        {note.body !== '' && (
-          <ListRow
-            icon="copy-outline"
-            title={t('notes.actions.copy')}
-            onPress={createPressHandler(() => copyText(note.body))}
-          />
-        )}
-        {conversationId !== null && conversationId !== currentConversationId && (
-          <ListRow
-            icon="chatbubble-outline"
-            title={t('notes.actions.openConversation')}
-            onPress={createPressHandler(() => navigation.push('Conversation', { conversationId }))}
-          />
-        )}
-        {isAuthor && (
-          <ListRow icon="create-outline" title={t('common.edit')} onPress={createPressHandler(() => onEdit(note))} />
-        )}
-        {isAuthor && (
-          <ListRow
-            icon="trash-outline"
-            title={t('common.delete')}
-            isDestructive
-            onPress={createPressHandler(confirmDeletion)}
-          />
-        )}
-      </Card>
-    </Sheet>
-  );
+  const actions: SheetAction[] = [
+    {
+      icon: 'pin-outline',
+      label: isPinned ? t('notes.actions.unpin') : t('notes.actions.pin'),
+      description: isPinned ? undefined : t('notes.actions.pinDescription'),
+      onPress: () => void changeNote(note, { isPinned: !isPinned }).catch(showErrorToast),
+    },
+    {
+      icon: 'copy-outline',
+      label: t('messaging.menu.copy'),
+      isHidden: note.body === '',
+      onPress: () => void copyText(note.body),
+    },
+    {
+      icon: 'chatbubble-outline',
+      label: t('notes.actions.openConversation'),
+      isHidden: conversationId === null || conversationId === currentConversationId,
+      onPress: () => {
+        if (conversationId) navigation.push('Conversation', { conversationId });
+      },
+    },
+    { icon: 'create-outline', label: t('common.edit'), isHidden: !isAuthor, onPress: () => onEdit(note) },
+    {
+      icon: 'trash-outline',
+      label: t('common.delete'),
+      isDestructive: true,
+      isHidden: isAutomationNote ? !isManager : !isAuthor,
+      onPress: () => void confirmDeletion().catch(showErrorToast),
+    },
+  ];
+
+  return <ActionSheet {...sheetProps} actions={actions} />;
 }

@@ -20,7 +20,7 @@ async function renderPanel(overrides = {}) {
 }
 
 function typeNote(text) {
-  fireEvent.changeText(screen.getByLabelText('Add a note for your team'), text);
+  fireEvent.changeText(screen.getByLabelText('Add a team note'), text);
 }
 
 async function selectMenuAction(label) {
@@ -76,6 +76,14 @@ it("offers no edit for a colleague's note", async () => {
 
   await screen.findByText('Pin to this contact');
   expect(screen.queryByText('Edit')).toBeNull();
+});
+
+it("offers a manager Delete for an automation's note", async () => {
+  await renderPanel({ authorId: null, authorName: null });
+
+  fireEvent.press(screen.getByLabelText('Note actions'));
+
+  expect(await screen.findByText('Delete')).toBeOnTheScreen();
 });
 
 it('keeps the edited text when saving fails', async () => {

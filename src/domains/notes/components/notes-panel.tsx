@@ -47,13 +47,18 @@ export function NotesPanel({ parent, header, autoFocus, onScroll }: NotesPanelPr
     setEditedNote(note);
   }
 
+  function discardEdit(note: Note): void {
+    saveDraft(getNoteEditDraftKey(note), '');
+    if (note.id === editedNote?.id) setEditedNote(null);
+  }
+
   return (
     <Column isFlexible>
       <Column isFlexible>
         <NoteList ref={listRef} parent={parent} header={header} onOpenMenu={openMenu} onScroll={onScroll} />
       </Column>
       {editedNote ? (
-        <NoteEditor key={editedNote.id} note={editedNote} onClose={() => setEditedNote(null)} />
+        <NoteEditor key={editedNote.id} note={editedNote} onClose={() => discardEdit(editedNote)} />
       ) : (
         <NoteComposer
           canAttach
@@ -69,6 +74,7 @@ export function NotesPanel({ parent, header, autoFocus, onScroll }: NotesPanelPr
           note={menuNote}
           currentConversationId={conversationId}
           onEdit={startEditing}
+          onDeleted={discardEdit}
         />
       )}
     </Column>

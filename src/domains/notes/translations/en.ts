@@ -6,7 +6,7 @@ export const en = {
     notesWithCount: 'Notes · {{noteCount}}',
   },
   privacy: 'Only your team sees notes',
-  placeholder: 'Add a note for your team',
+  placeholder: 'Add a team note',
   headings: { pinned: 'Pinned on this contact', conversation: 'This conversation', contact: 'All notes' },
   showEarlier: 'Show earlier notes',
   automationAuthor: 'Automation',
@@ -19,7 +19,6 @@ export const en = {
     pin: 'Pin to this contact',
     pinDescription: 'Shows above every conversation with them',
     unpin: 'Unpin',
-    copy: 'Copy text',
     openConversation: 'Open the conversation',
   },
   deletion: {
@@ -31,6 +30,6 @@ export const en = {
     title: 'No notes yet',
     message: 'Write down what your team should know, and type @ to bring in a colleague.',
   },
-  offline: 'Offline. Your notes will be saved when you’re back online.',
+  offline: 'Offline. Notes are saved when you reconnect.',
   loadError: 'Couldn’t load the notes',
 } as const;

@@ -22,7 +22,6 @@ export const es: TranslationOf<typeof en> = {
     pin: 'Fijar en este contacto',
     pinDescription: 'Aparece encima de todas sus conversaciones',
     unpin: 'Dejar de fijar',
-    copy: 'Copiar el texto',
     openConversation: 'Abrir la conversación',
   },
   deletion: {
@@ -34,6 +33,6 @@ export const es: TranslationOf<typeof en> = {
     title: 'Aún no hay notas',
     message: 'Apunta lo que tu equipo debe saber y escribe @ para avisar a un compañero.',
   },
-  offline: 'Sin conexión. Tus notas se guardarán cuando vuelvas a conectarte.',
+  offline: 'Sin conexión. Se guardarán al reconectar.',
   loadError: 'No se pudieron cargar las notas',
 };

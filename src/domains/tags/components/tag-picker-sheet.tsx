@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/button';
 import { AppText } from '@/components/display/app-text';
 import { SearchField } from '@/components/forms/search-field';
+import { toggleId } from '@/components/lists/toggle-id';
 import { Sheet, type SheetControlProps } from '@/components/overlays/sheet';
 import { ListSkeleton } from '@/components/states/list-skeleton';
 import { QueryView } from '@/components/states/query-view';
@@ -44,7 +45,7 @@ function TagPicker({ selectedTagIds, onSave, isSingleChoice, canCreate = true }:
   function toggleTag({ id }: Tag): void {
     playSelectionHaptic();
     if (isSingleChoice) onSave(tagIds.includes(id) ? [] : [id]);
-    else setTagIds((ids) => (ids.includes(id) ? ids.filter((tagId) => tagId !== id) : [...ids, id]));
+    else setTagIds((ids) => toggleId(ids, id));
     setSearchText('');
   }
 

@@ -9,5 +9,5 @@ export function ReplyWindowHint({ endsAt }: { endsAt: string }): ReactElement {
   const { t } = useTranslation();
   const time = useFormatters().formatTime(endsAt);
   const textKey = isSameDay(endsAt, useCurrentTime()) ? 'whatsapp.window.endsToday' : 'whatsapp.window.endsTomorrow';
-  return <ComposerHint icon="time-outline" text={t(textKey, { time })} />;
+  return <ComposerHint icon="logo-whatsapp" text={t(textKey, { time })} />;
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/display/app-text';
 import { Pill } from '@/components/display/pill';
 import { SearchField } from '@/components/forms/search-field';
 import { Card } from '@/components/layout/card';
@@ -66,6 +67,9 @@ export function TemplateList({ channelId, onSelect }: TemplateListProps): ReactE
               <ListRow icon="search-outline" title={t('whatsapp.templates.noMatches')} />
             )}
           </Card>
+          <AppText variant="caption" color="textMuted" isCentered>
+            {t('whatsapp.templates.textOnly')}
+          </AppText>
         </>
       )}
     </QueryView>

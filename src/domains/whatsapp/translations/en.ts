@@ -22,8 +22,8 @@ export const en = {
     template: 'Template',
   },
   window: {
-    endsToday: 'Reply window ends today at {{time}}',
-    endsTomorrow: 'Reply window ends tomorrow at {{time}}',
+    endsToday: 'You can reply freely until {{time}} today',
+    endsTomorrow: 'You can reply freely until {{time}} tomorrow',
     ended: 'The 24-hour window has ended',
     notOpened: 'Waiting for an answer',
     templateRequired: 'Until {{name}} writes, WhatsApp only delivers approved templates.',
@@ -39,6 +39,7 @@ export const en = {
     send: 'Send template',
     preview: 'What the customer will see',
     search: 'Search templates',
+    textOnly: 'Templates with a picture, video or file aren’t listed.',
     noMatches: 'No template matches',
     loadError: 'Couldn’t load the templates',
     example: 'For example, {{example}}',

@@ -25,8 +25,8 @@ export const es: TranslationOf<typeof en> = {
     template: 'Plantilla',
   },
   window: {
-    endsToday: 'Plazo de respuesta: hasta hoy, {{time}}',
-    endsTomorrow: 'Plazo de respuesta: hasta mañana, {{time}}',
+    endsToday: 'Respuesta libre hasta hoy, {{time}}',
+    endsTomorrow: 'Respuesta libre hasta mañana, {{time}}',
     ended: 'El plazo de 24 horas ha terminado',
     notOpened: 'Esperando respuesta',
     templateRequired: 'Hasta que {{name}} escriba, WhatsApp solo entrega plantillas aprobadas.',
@@ -44,6 +44,7 @@ export const es: TranslationOf<typeof en> = {
     send: 'Enviar plantilla',
     preview: 'Lo que verá el cliente',
     search: 'Buscar plantillas',
+    textOnly: 'Las plantillas con imagen, vídeo o archivo no aparecen.',
     noMatches: 'Ninguna plantilla coincide',
     loadError: 'No se pudieron cargar las plantillas',
     example: 'Por ejemplo, {{example}}',

@@ -60,14 +60,14 @@ describe('BusinessHoursScreen', () => {
     fireEvent.press(screen.getByText('Add a holiday'));
     fireEvent.press(await screen.findByText('Done'));
 
-    expect(await screen.findByText('Give the holiday a name')).toBeOnTheScreen();
+    expect(await screen.findByText('Give the holiday a name.')).toBeOnTheScreen();
   });
 
   it('refuses a week without an open day', () => {
     fireEvent.press(screen.getByLabelText('Monday'));
     fireEvent.press(screen.getByLabelText('Tuesday'));
 
-    expect(screen.getByText('Open on at least one day')).toBeOnTheScreen();
+    expect(screen.getByText('Open on at least one day.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Save')).toBeDisabled();
   });
 

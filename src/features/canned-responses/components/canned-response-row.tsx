@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/display/app-text';
+import { collapseWhitespace } from '@/components/display/collapse-whitespace';
 import { IconTile } from '@/components/display/icon-tile';
 import { Pill } from '@/components/display/pill';
 import { Card } from '@/components/layout/card';
@@ -28,7 +29,10 @@ export function CannedResponseRow({ response }: { response: CannedResponse }): R
             {!response.isShared && <Pill icon="lock-closed" tone="violet" label={t('cannedResponses.personal')} />}
           </Row>
           <AppText variant="bodySmall" color="textMuted" numberOfLines={2}>
-            {replaceVariables(response.body, (name) => `[${t(`cannedResponses.variables.${name}`)}]`)}
+            {replaceVariables(
+              collapseWhitespace(response.body),
+              (name) => `[${t(`cannedResponses.variables.${name}`)}]`,
+            )}
           </AppText>
         </Column>
       </Row>

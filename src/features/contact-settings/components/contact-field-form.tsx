@@ -16,6 +16,7 @@ import { createNameInputSchema } from '@/domains/contacts/contact-input-schemas'
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { ContactField } from '@/infrastructure/api/generated';
 import { zContactFieldType, zNewContactField } from '@/infrastructure/api/generated/zod.gen';
+import { getErrorText, parseRequestError } from '@/infrastructure/api/request-error';
 import { confirmAndDeleteField, saveContactField } from '../contact-settings.service';
 
 interface ContactFieldFormProps {
@@ -44,7 +45,7 @@ export function ContactFieldForm({ header, field }: ContactFieldFormProps): Reac
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [id] = useState(() => field?.id ?? randomUUID());
-  const { control, formState, handleSubmit } = useForm<FieldFormValues>({
+  const { control, formState, handleSubmit, setError } = useForm<FieldFormValues>({
     defaultValues: {
       name: field?.name ?? '',
       type: field?.type ?? 'text',
@@ -69,6 +70,11 @@ export function ContactFieldForm({ header, field }: ContactFieldFormProps): Reac
     leaveForm();
   }
 
+  function showSaveError(error: unknown): void {
+    if (parseRequestError(error).code !== 'contact_field_name_conflict') return showErrorToast(error);
+    setError('name', { message: getErrorText(error) }, { shouldFocus: true });
+  }
+
   async function removeField(existingField: ContactField): Promise<void> {
     if (await confirmAndDeleteField(existingField)) leaveForm();
   }
@@ -81,7 +87,7 @@ export function ContactFieldForm({ header, field }: ContactFieldFormProps): Reac
         <Button
           label={t('common.save')}
           isLoading={formState.isSubmitting}
-          onPress={() => void handleSubmit(submitField)().catch(showErrorToast)}
+          onPress={() => void handleSubmit(submitField)().catch(showSaveError)}
         />
       }
     >

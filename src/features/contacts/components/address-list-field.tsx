@@ -7,10 +7,10 @@ import { AppText } from '@/components/display/app-text';
 import { Icon } from '@/components/display/icon';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Column } from '@/components/layout/stack';
+import { ActionSheet } from '@/components/overlays/action-sheet';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { zContactAddressLabel } from '@/infrastructure/api/generated/zod.gen';
 import { type ContactFormValues, EMPTY_ADDRESS } from '../contact-form-values';
-import { ActionSheet } from './action-sheet';
 import { useStyles } from './address-list-field.styles';
 
 const MAX_ADDRESS_COUNT = 20;

@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { AppText } from '@/components/display/app-text';
 import { Card } from '@/components/layout/card';
 import { ListRow } from '@/components/lists/list-row';
+import { ActionSheet } from '@/components/overlays/action-sheet';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { formatAddress } from '@/domains/contacts/contact-format';
 import { useContactFieldDisplay } from '@/domains/contacts/use-contact-field-display.hook';
+import { copyText } from '@/domains/messaging/clipboard.service';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { ContactAddress, ContactDetail, ContactOverview } from '@/infrastructure/api/generated';
-import { callPhone, copyAddress } from '../contact-sharing.service';
-import { ActionSheet } from './action-sheet';
+import { callPhone } from '../contact-sharing.service';
 import { useStyles } from './contact-details-card.styles';
 
 interface AddressRowProps extends ContactAddress {
@@ -49,7 +50,7 @@ function AddressRow({ listName, value, label, isMarkedPrimary, onMessage }: Addr
             onPress: () => callPhone(value),
           },
           { icon: 'chatbubble-outline', label: t('contactRecord.conversations.start'), onPress: onMessage },
-          { icon: 'copy-outline', label: t('contactRecord.copy'), onPress: () => void copyAddress(value) },
+          { icon: 'copy-outline', label: t('contactRecord.copy'), onPress: () => void copyText(value) },
         ]}
       />
     </>
@@ -90,7 +91,7 @@ export function ContactDetailsCard({ contact, overview }: ContactDetailsCardProp
             key={address.value}
             listName={listName}
             isMarkedPrimary={index === 0 && addresses.length > 1}
-            onMessage={() => navigation.navigate('NewConversation', { contactId: contact.id })}
+            onMessage={() => navigation.navigate('NewConversation', { contactId: contact.id, address: address.value })}
           />
         )),
       )}

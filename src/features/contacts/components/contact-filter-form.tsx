@@ -58,7 +58,7 @@ export function ContactFilterForm({ filter, onChange, onDone }: ContactFilterFor
         />
       </Card>
       <Row>
-        <Button isFlexible variant="secondary" label={t('common.clear')} onPress={() => onChange({})} />
+        <Button isFlexible variant="secondary" label={t('triage.filters.clear')} onPress={() => onChange({})} />
         <Button isFlexible label={t('common.done')} onPress={onDone} />
       </Row>
       <TagPickerSheet

@@ -59,7 +59,9 @@ export function ContactForm({ header, contact, fields }: ContactFormProps): Reac
             autoFocus={!contact && name === 'name'}
             autoCapitalize="words"
             autoComplete="off"
-            returnKeyType="done"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => controller.form.setFocus(name === 'name' ? 'org' : 'phones.0.value')}
             maxLength={MAX_NAME_LENGTH}
           />
         ))}

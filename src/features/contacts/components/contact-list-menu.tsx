@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/controls/icon-button';
+import { ActionSheet } from '@/components/overlays/action-sheet';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { useHasRole } from '@/domains/session/session.store';
-import { ActionSheet } from './action-sheet';
 
 export function ContactListMenu(): ReactElement {
   const { t } = useTranslation();

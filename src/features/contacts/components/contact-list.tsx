@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PaginatedList } from '@/components/lists/paginated-list';
 import { type ContactListFilter, createContactListQuery } from '@/domains/contacts/contact-queries';
+import { useTagsObserver } from '@/domains/tags/use-tags.hook';
 import type { Contact } from '@/infrastructure/api/generated';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
 import { ContactRow } from './contact-row';
@@ -20,6 +21,7 @@ function getSectionTitle({ sortName }: Contact): string {
 export function ContactList({ filter, emptyState, hasSections, header }: ContactListProps): ReactElement {
   const { t } = useTranslation();
   const query = usePaginatedQuery(createContactListQuery(filter));
+  useTagsObserver();
 
   function renderRow({ item, index }: { item: Contact; index: number }): ReactElement {
     const previousContact = query.data?.items[index - 1];

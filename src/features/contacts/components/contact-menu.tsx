@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/controls/icon-button';
+import { ActionSheet, type SheetAction } from '@/components/overlays/action-sheet';
 import { Sheet } from '@/components/overlays/sheet';
 import { showErrorToast } from '@/components/overlays/toast.store';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
@@ -18,7 +19,6 @@ import {
   unblockContact,
 } from '../contact-actions.service';
 import { shareContactData, shareVcard } from '../contact-sharing.service';
-import { ActionSheet, type SheetAction } from './action-sheet';
 
 export function ContactMenu({ contact }: { contact: ContactDetail }): ReactElement | null {
   const { t } = useTranslation();

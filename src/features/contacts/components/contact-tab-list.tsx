@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { type ScrollViewProps, View } from 'react-native';
 import { Column } from '@/components/layout/stack';
+import { CardListItem } from '@/components/lists/card-list-item';
 import { useRefreshControl } from '@/components/lists/use-refresh-control.hook';
 import { ListSkeleton } from '@/components/states/list-skeleton';
 import { QueryView } from '@/components/states/query-view';
@@ -38,6 +39,8 @@ export function ContactTabList<TItem extends { id: string }>({
   const { t } = useTranslation();
   const styles = useStyles();
   const items = query.data?.items ?? [];
+  const topRowCount = topRow ? 1 : 0;
+  const rowCount = topRowCount + items.length;
   const refreshControl = useRefreshControl(() => {
     invalidateQueries({ resource: 'contact' });
     return query.refetch();
@@ -49,10 +52,15 @@ export function ContactTabList<TItem extends { id: string }>({
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
-          <View style={[styles.row, index === 0 && styles.firstRow, index === items.length - 1 && styles.lastRow]}>
-            {index === 0 && topRow}
-            {(index > 0 || Boolean(topRow)) && <View style={styles.divider} />}
-            {renderRow(item)}
+          <View style={styles.row}>
+            {index === 0 && topRow && (
+              <CardListItem index={0} itemCount={rowCount}>
+                {topRow}
+              </CardListItem>
+            )}
+            <CardListItem index={topRowCount + index} itemCount={rowCount}>
+              {renderRow(item)}
+            </CardListItem>
           </View>
         )}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -4,17 +4,14 @@ import { parseISO } from 'date-fns/parseISO';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { IconButton } from '@/components/controls/icon-button';
 import { DateTimeSheet } from '@/components/date-time/date-time-sheet';
 import { TextField } from '@/components/forms/text-field';
-import { Card } from '@/components/layout/card';
-import { Column, Row } from '@/components/layout/stack';
-import { ListRow } from '@/components/lists/list-row';
 import { OptionSheet } from '@/components/overlays/option-sheet';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import type { ContactField } from '@/infrastructure/api/generated';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import type { ContactFormValues } from '../contact-form-values';
+import { PickerField } from './picker-field';
 
 const MAX_TEXT_LENGTH = 500;
 
@@ -37,29 +34,16 @@ function PickerInput({ field: { name, type, choices }, value, onChange }: Picker
   const { formatFullDate } = useFormatters();
   const sheet = useSheet();
   const date = type === 'date' && value !== '' ? parseISO(value) : undefined;
-  const text = date ? formatFullDate(date) : value;
 
   return (
-    <Row gap="xs">
-      <Column isFlexible>
-        <Card hasDividers>
-          <ListRow
-            icon={type === 'date' ? 'calendar-outline' : 'list-outline'}
-            title={name}
-            value={text || t('contactRecord.form.notSet')}
-            hasChevron
-            onPress={sheet.openSheet}
-          />
-        </Card>
-      </Column>
-      {value !== '' && (
-        <IconButton
-          variant="muted"
-          icon="close-circle"
-          label={t('contactRecord.form.clearField', { name })}
-          onPress={() => onChange('')}
-        />
-      )}
+    <>
+      <PickerField
+        label={name}
+        icon={type === 'date' ? 'calendar-outline' : 'chevron-down'}
+        text={date ? formatFullDate(date) : value}
+        onPress={sheet.openSheet}
+        onClear={() => onChange('')}
+      />
       {type === 'date' ? (
         <DateTimeSheet
           {...sheet.controlProps}
@@ -76,8 +60,8 @@ function PickerInput({ field: { name, type, choices }, value, onChange }: Picker
           selectedValue={value}
           onSelect={onChange}
         />
-      )}
-    </Row>
+      )}{' '}
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { collapseWhitespace } from '@/components/display/collapse-whitespace';
 import { getFirstName } from '@/domains/members/first-name';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { ContactTimelineEntry } from '@/infrastructure/api/generated';
@@ -33,7 +34,7 @@ export function TimelineEntryRow({ entry, onOpenNotes }: TimelineEntryRowProps):
               ? t('contactRecord.timeline.noteBy', { name: getFirstName(entry.authorName) })
               : t('contactRecord.actions.note')
           }
-          subtitle={entry.preview || undefined}
+          subtitle={collapseWhitespace(entry.preview) || undefined}
           occurredAt={entry.occurredAt}
           onPress={onOpenNotes}
         />

@@ -31,6 +31,7 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>): ReactEl
   const emptyState = isNarrowed ? (
     <EmptyState
       icon="search"
+      tone="neutral"
       title={t('contacts.noMatches')}
       message={t(search ? 'contactRecord.list.noSearchResults' : 'contactRecord.list.noFilterResults')}
       action={{ label: t('contactRecord.list.showAll'), onPress: clearFilters }}

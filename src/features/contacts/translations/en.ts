@@ -4,7 +4,6 @@ export const en = {
   primary: 'Primary',
   noOwner: 'No owner',
   copy: 'Copy',
-  copied: 'Copied',
   preparingExport: 'Preparing the export…',
   callUnavailable: 'This device can’t make phone calls.',
   unverifiedEmail: 'Typed in web chat, not verified',
@@ -97,8 +96,6 @@ export const en = {
     untitled: 'Conversation',
     emptyTitle: 'No conversations yet',
     emptyMessage: 'Web chat, email and WhatsApp all appear here.',
-    channels: { webchat: 'Web chat', email: 'Email', whatsapp: 'WhatsApp' },
-    statuses: { open: 'Open', snoozed: 'Snoozed', closed: 'Closed' },
   },
   timeline: {
     title: 'Timeline',

@@ -4,10 +4,24 @@ import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
 import { Icon } from '@/components/display/icon';
 import { Column, Row } from '@/components/layout/stack';
+import { SkeletonBlock } from '@/components/states/skeleton';
 import { ChannelAvatar } from '@/domains/conversations/components/channel-avatar';
 import { useReplyStatus } from '@/domains/reply-target/use-reply-status.hook';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
+import { spacing } from '@/styles/tokens';
 import type { DisplayedConversation } from '../hooks/use-conversation.hook';
+
+export function ContactHeadingSkeleton(): ReactElement {
+  return (
+    <Row gap="md">
+      <SkeletonBlock width={40} height={40} />
+      <Column gap="sm" isFlexible>
+        <SkeletonBlock width="50%" height={14} />
+        <SkeletonBlock width="32%" height={12} />
+      </Column>
+    </Row>
+  );
+}
 
 export function ContactHeading({ conversation }: { conversation: DisplayedConversation }): ReactElement {
   const { contactId, contactName, contactOrg, channel, unverifiedEmail } = conversation;
@@ -19,7 +33,7 @@ export function ContactHeading({ conversation }: { conversation: DisplayedConver
     : t(`inbox.channels.${channel}`);
 
   return (
-    <Touchable onPress={() => navigation.navigate('Contact', { contactId })}>
+    <Touchable hitSlop={spacing.xs} onPress={() => navigation.navigate('Contact', { contactId })}>
       <Row gap="md">
         <ChannelAvatar contactId={contactId} contactName={contactName} channel={channel} size={40} />
         <Column isFlexible>

@@ -4,7 +4,7 @@ import { createAccessibilityActionProps, type RowAction } from '@/components/lis
 import { SwipeRow } from '@/components/lists/swipe-row';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { Conversation } from '@/infrastructure/api/generated';
-import { isConversationUnread, reopenConversation, toggleUnread } from '../triage/conversation-actions.service';
+import { isConversationUnread, reopenConversations, toggleUnread } from '../triage/conversation-actions.service';
 import { createListTarget } from '../triage/conversation-changes';
 import type { ActionStarter } from '../triage/use-conversation-actions.hook';
 import { ConversationRow } from './conversation-row';
@@ -52,7 +52,7 @@ export const ConversationListItem = memo(function ConversationListItem({
   const reopenAction: RowAction = {
     label: t('triage.actions.reopen'),
     icon: 'arrow-undo',
-    onPress: () => reopenConversation(target),
+    onPress: () => reopenConversations([target]),
   };
   const trailingActions = {
     open: [snoozeAction, closeAction],

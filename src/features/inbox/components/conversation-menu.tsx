@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/controls/icon-button';
-import type { RowAction } from '@/components/lists/row-action';
-import { OptionSheet } from '@/components/overlays/option-sheet';
+import { ActionSheet, type SheetAction } from '@/components/overlays/action-sheet';
 import { showErrorToast } from '@/components/overlays/toast.store';
-import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { Conversation } from '@/infrastructure/api/generated';
 import { ConversationActionSheets } from '../triage/conversation-action-sheets';
-import { markAsUnread } from '../triage/conversation-actions.service';
+import { markAsUnread, reopenConversations } from '../triage/conversation-actions.service';
 import { useConversationActions } from '../triage/use-conversation-actions.hook';
+import { useTargetSheet } from '../triage/use-target-sheet.hook';
 import { useThreadTarget } from '../triage/use-thread-target.hook';
 
 export function ConversationMenu({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { openSheet, controlProps } = useSheet();
+  const { target, openSheet, controlProps } = useTargetSheet(useThreadTarget(conversation));
   const { startAction, sheetsProps } = useConversationActions();
-  const target = useThreadTarget(conversation);
 
   function leaveAsUnread(): void {
     // An open thread would mark itself as read again.
@@ -25,7 +23,19 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
     markAsUnread(conversation).catch(showErrorToast);
   }
 
-  const actions: RowAction[] = [
+  const actions: SheetAction[] = [
+    {
+      icon: 'checkmark-done-outline',
+      label: t('triage.menu.close'),
+      isHidden: target.status === 'closed',
+      onPress: () => startAction('close', [target]),
+    },
+    {
+      icon: 'arrow-undo-outline',
+      label: t('triage.actions.reopen'),
+      isHidden: target.status === 'open',
+      onPress: () => reopenConversations([target]),
+    },
     {
       icon: 'search-outline',
       label: t('search.threadPlaceholder'),
@@ -44,11 +54,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={openSheet} />
-      <OptionSheet
-        {...controlProps}
-        options={actions.map(({ icon, label }) => ({ icon, label, value: label }))}
-        onSelect={(selectedLabel) => actions.find(({ label }) => label === selectedLabel)?.onPress()}
-      />
+      <ActionSheet {...controlProps} actions={actions} />
       <ConversationActionSheets {...sheetsProps} />
     </>
   );

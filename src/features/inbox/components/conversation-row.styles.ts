@@ -20,6 +20,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
   },
   content: {
     gap: 2,
+    minHeight: 61,
     paddingRight: spacing.lg,
     paddingBottom: 10,
     borderBottomWidth: 1,

@@ -22,6 +22,7 @@ import { useTags } from '@/domains/tags/use-tags.hook';
 import { getPreviewText } from '@/domains/whatsapp/displayed-text';
 import type { Conversation } from '@/infrastructure/api/generated';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
+import { useIsOnline } from '@/infrastructure/network/network.store';
 import { useOutboxEntries } from '@/infrastructure/outbox/outbox.store';
 import { replyOutboxKind } from '../replies.service';
 import { isConversationUnread } from '../triage/conversation-actions.service';
@@ -37,6 +38,16 @@ interface ConversationRowProps extends GestureProps {
   isSelected: boolean | undefined;
 }
 
+function AssigneeMark({ assigneeId, assigneeName }: Pick<Conversation, 'assigneeId' | 'assigneeName'>): ReactElement {
+  const { t } = useTranslation();
+  if (assigneeId && assigneeName) return <Avatar id={assigneeId} name={assigneeName} size={24} />;
+  return (
+    <AppText variant="caption" color="textMuted">
+      {t('inbox.unassigned')}
+    </AppText>
+  );
+}
+
 export function ConversationRow({ conversation, isSelected, ...gestureProps }: ConversationRowProps): ReactElement {
   const { id, channel, contactId, contactName, contactOrg, assigneeId, assigneeName, unreadCount } = conversation;
   const { t } = useTranslation();
@@ -44,7 +55,8 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
   const time = useFormatters().formatTimeOrDay(conversation.lastMessageAt);
   const isOwnMessage = conversation.lastMessageAuthorId === useProfile().member.id;
   const replyStatus = useReplyStatus(conversation.waitingSince);
-  const hasFailedReply = useOutboxEntries(replyOutboxKind, id).some(({ state }) => state === 'failed');
+  const unsentStates = useOutboxEntries(replyOutboxKind, id).map(({ state }) => state);
+  const queuedLabel = !useIsOnline() && unsentStates.includes('queued') ? t('inbox.queuedReply') : null;
   const draft = collapseWhitespace(useDraftOnFocus(getReplyDraftKey(id)));
   const followUp = useFollowUpStatus(conversation);
   const tags = useTags(conversation.tagIds);
@@ -62,14 +74,17 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
   const preview = isOwnMessage ? t('inbox.ownPreview', { text: previewText }) : previewText;
   // A draft never hides a customer message that the member has not read.
   const isDraftPreviewed = draft !== '' && unreadCount === 0;
-  const failureLabel = hasFailedReply
+  const failureLabel = unsentStates.includes('failed')
     ? t('messaging.status.failed')
     : conversation.lastMessageFailureReason && getDeliveryFailureTitle(t, conversation.lastMessageFailureReason);
-  const hasStatusPill = [failureLabel, replyStatus, followUp, ticketLabel].some(Boolean);
+  const hasStatusPill = [failureLabel, queuedLabel, replyStatus, followUp, ticketLabel].some(Boolean);
+  const hasPillLine = hasStatusPill || conversation.tagIds.length > 0 || contactOrg !== null;
+  const assigneeMark = <AssigneeMark assigneeId={assigneeId} assigneeName={assigneeName} />;
   const accessibilityLabel = [
     contactName,
     isUnread && (unreadCount > 0 ? t('inbox.unreadCount', { count: unreadCount }) : t('triage.markedUnread')),
     failureLabel,
+    queuedLabel,
     followUp?.accessibilityLabel,
     draft && `${t('triage.draft')} ${draft}`,
     preview,
@@ -117,30 +132,28 @@ export function ConversationRow({ conversation, isSelected, ...gestureProps }: C
           </AppText>
           <CountBadge count={unreadCount} />
           {isUnread && unreadCount === 0 && <View style={styles.unreadDot} />}
+          {!hasPillLine && assigneeMark}
         </Row>
-        <Row style={styles.footer}>
-          <Row gap="xs" isFlexible style={styles.pills}>
-            {failureLabel !== null && <Pill icon="alert-circle-outline" tone="danger" label={failureLabel} />}
-            {replyStatus && <Pill {...replyStatus} />}
-            {followUp && (
-              <Pill
-                icon={conversation.status === 'snoozed' ? 'moon-outline' : 'alarm-outline'}
-                tone={followUp.isDue ? 'primary' : 'neutral'}
-                label={followUp.label}
-              />
-            )}
-            {ticketLabel !== null && <Pill icon="help-buoy-outline" tone="violet" label={ticketLabel} />}
-            <TagPills tags={tags} maxCount={hasStatusPill ? 1 : MAX_TAG_PILL_COUNT} />
-            {tags.length === 0 && !hasStatusPill && contactOrg !== null && <Pill label={contactOrg} />}
+        {hasPillLine && (
+          <Row style={styles.footer}>
+            <Row gap="xs" isFlexible style={styles.pills}>
+              {failureLabel !== null && <Pill icon="alert-circle-outline" tone="danger" label={failureLabel} />}
+              {queuedLabel !== null && <Pill icon="cloud-offline-outline" tone="primary" label={queuedLabel} />}
+              {replyStatus && <Pill {...replyStatus} />}
+              {followUp && (
+                <Pill
+                  icon={conversation.status === 'snoozed' ? 'moon-outline' : 'alarm-outline'}
+                  tone={followUp.isDue ? 'primary' : 'neutral'}
+                  label={followUp.label}
+                />
+              )}
+              {ticketLabel !== null && <Pill icon="help-buoy-outline" tone="violet" label={ticketLabel} />}
+              <TagPills tags={tags} maxCount={hasStatusPill ? 1 : MAX_TAG_PILL_COUNT} />
+              {tags.length === 0 && !hasStatusPill && contactOrg !== null && <Pill label={contactOrg} />}
+            </Row>
+            {assigneeMark}
           </Row>
-          {assigneeId && assigneeName ? (
-            <Avatar id={assigneeId} name={assigneeName} size={24} />
-          ) : (
-            <AppText variant="caption" color="textMuted">
-              {t('inbox.unassigned')}
-            </AppText>
-          )}
-        </Row>
+        )}
       </Column>
     </Touchable>
   );

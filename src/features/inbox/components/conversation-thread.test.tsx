@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { buildConversation, buildCustomerMessage } from '@test/factories/conversation.factory';
@@ -122,6 +122,14 @@ describe('the message menu', () => {
     fireEvent(screen.getByText(question.body), 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } });
 
     expect(await screen.findByText('Message actions')).toBeOnTheScreen();
+  });
+
+  it('shows the pressed message', async () => {
+    await renderThread([ownReply, question]);
+
+    await openMenu(question);
+
+    expect(within(screen.getByLabelText('Message actions')).getByText('Is the order ready?')).toBeOnTheScreen();
   });
 
   it('copies the text', async () => {

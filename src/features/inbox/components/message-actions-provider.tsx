@@ -1,12 +1,7 @@
 import { type PropsWithChildren, type ReactElement, useMemo, useState } from 'react';
-import { getReplyDraftKey } from '@/domains/conversations/reply-draft-key';
-import { MessageMenu } from '@/domains/messaging/components/message-menu';
-import { saveQuotedSequence } from '@/domains/messaging/quote-draft';
-import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
-import { useProfile } from '@/domains/session/session.store';
 import type { Conversation, CustomerMessage } from '@/infrastructure/api/generated';
 import { MessageActionsContext } from '../message-actions-context';
-import { deleteCustomerMessage } from '../messages.service';
+import { CustomerMessageMenu } from './customer-message-menu';
 
 interface MessageActionsProviderProps extends PropsWithChildren {
   conversation: Conversation;
@@ -19,9 +14,7 @@ export function MessageActionsProvider({
   onJumpToMessage,
   children,
 }: MessageActionsProviderProps): ReactElement {
-  const { id: conversationId, contactName, channel } = conversation;
-  const navigation = useAppNavigation();
-  const memberId = useProfile().member.id;
+  const { contactName, channel } = conversation;
   const [menu, setMenu] = useState<{ message: CustomerMessage; isOpen: boolean }>();
   const actions = useMemo(
     () => ({
@@ -32,23 +25,15 @@ export function MessageActionsProvider({
     }),
     [channel, contactName, onJumpToMessage],
   );
-  // Email and WhatsApp messages cannot be recalled.
-  const canDelete = channel === 'webchat' && menu?.message.authorId === memberId;
 
   return (
     <MessageActionsContext value={actions}>
       {children}
       {menu && (
-        <MessageMenu
-          isOpen={menu.isOpen}
+        <CustomerMessageMenu
+          {...menu}
+          conversation={conversation}
           onClose={() => setMenu({ ...menu, isOpen: false })}
-          body={menu.message.body}
-          sentAt={menu.message.sentAt}
-          onQuote={() => saveQuotedSequence(getReplyDraftKey(conversationId), menu.message.sequence)}
-          onRaiseTicket={() =>
-            navigation.navigate('NewTicket', { conversationId, messageSequence: menu.message.sequence })
-          }
-          onDelete={canDelete ? () => deleteCustomerMessage(menu.message) : undefined}
         />
       )}
     </MessageActionsContext>

@@ -1,13 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/controls/chip';
 import { OptionSheet } from '@/components/overlays/option-sheet';
-import { useSheet } from '@/components/overlays/use-sheet.hook';
 import type { ConversationStatus } from '@/infrastructure/api/generated';
 import { zConversationStatus } from '@/infrastructure/api/generated/zod.gen';
-import { reopenConversation } from '../triage/conversation-actions.service';
+import { reopenConversations } from '../triage/conversation-actions.service';
 import type { ActionTarget } from '../triage/conversation-changes';
 import type { ActionStarter } from '../triage/use-conversation-actions.hook';
+import { useTargetSheet } from '../triage/use-target-sheet.hook';
 
 const CHIP_ICONS = {
   open: { icon: 'ellipse', iconColor: 'success' },
@@ -28,17 +28,14 @@ interface StatusChipProps {
 
 export function StatusChip({ target, onStartAction }: StatusChipProps): ReactElement {
   const { t } = useTranslation();
-  const { openSheet, controlProps } = useSheet();
-  // The sheet covers the end of the thread, so a message that arrives while it is open is not seen.
-  const [lastSeenSequence, setLastSeenSequence] = useState(0);
+  const { target: seenTarget, openSheet, controlProps } = useTargetSheet(target);
   const statusLabel = t(`inbox.status.${target.status}`);
 
   function changeStatus(status: ConversationStatus): void {
-    const seenTarget = { ...target, lastSeenSequence };
     if (status === 'snoozed') return onStartAction('snooze', [seenTarget]);
     if (status === target.status) return;
     if (status === 'closed') onStartAction('close', [seenTarget]);
-    else reopenConversation(seenTarget);
+    else reopenConversations([seenTarget]);
   }
 
   return (
@@ -48,10 +45,7 @@ export function StatusChip({ target, onStartAction }: StatusChipProps): ReactEle
         label={statusLabel}
         accessibilityLabel={t('inbox.status.current', { status: statusLabel })}
         hasCaret
-        onPress={() => {
-          setLastSeenSequence(target.lastSeenSequence);
-          openSheet();
-        }}
+        onPress={openSheet}
       />
       <OptionSheet
         {...controlProps}

@@ -76,6 +76,18 @@ describe('the conversation screen', () => {
     expect(await waitForSentChanges()).toMatchObject({ followUp: null });
   });
 
+  it('does not count a message that arrives under the menu as seen', async () => {
+    await renderConversation();
+    fireEvent.press(screen.getByLabelText('More actions'));
+    server.respondTo(`GET ${path}`, { ...conversation, contactName: 'Thomas', lastSequence: 2, lastReadSequence: 2 });
+    await server.sockets.replayEvents(['resource:changed', { resource: 'conversation' }]);
+    await screen.findByText('Thomas', { includeHiddenElements: true });
+
+    fireEvent.press(screen.getByText('Close conversation'));
+
+    expect(await waitForSentChanges()).toEqual({ status: 'closed', lastSeenSequence: 1 });
+  });
+
   it('removes the unread mark on opening', async () => {
     await renderConversation({ isMarkedUnread: true });
 

@@ -7,7 +7,7 @@ import { HiddenWhileTyping } from '@/domains/messaging/components/hidden-while-t
 import { ThreadSkeleton } from '@/domains/messaging/components/thread-skeleton';
 import { parseSequenceParam } from '@/domains/messaging/sequence-param';
 import type { ScreenProps } from '@/domains/routes/route-params';
-import { ContactHeading } from '../components/contact-heading';
+import { ContactHeading, ContactHeadingSkeleton } from '../components/contact-heading';
 import { ConversationChips } from '../components/conversation-chips';
 import { ConversationMenu } from '../components/conversation-menu';
 import { ConversationTabs } from '../components/conversation-tabs';
@@ -24,7 +24,7 @@ export function ConversationScreen({ route, navigation }: ScreenProps<'Conversat
       background="surface"
       header={
         <DetailHeader
-          title={query.data && <ContactHeading conversation={query.data} />}
+          title={query.data ? <ContactHeading conversation={query.data} /> : !query.error && <ContactHeadingSkeleton />}
           actions={query.data && <ConversationMenu key={query.data.id} conversation={query.data} />}
         />
       }

@@ -1,11 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createOutboxService, enqueueOutboxEntry } from '@/infrastructure/outbox/outbox.service';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildConversation, buildConversationCounts } from '@test/factories/conversation.factory';
 import { buildMember } from '@test/factories/member.factory';
 import { buildPage } from '@test/factories/page.factory';
 import { buildTag } from '@test/factories/tag.factory';
 import { DROPPED_CONNECTION } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
-import { server } from '@test/test-session';
+import { server, setOnline } from '@test/test-session';
+import { replyOutboxKind } from '../replies.service';
 import { InboxScreen } from './inbox.screen';
 
 const PAST_TIME = '2020-01-01T09:00:00.000Z';
@@ -14,7 +16,7 @@ const tag = buildTag();
 
 async function renderInbox(...conversations) {
   server.respondTo('GET /conversations', buildPage(conversations));
-  await renderScreen(InboxScreen);
+  await renderScreen(InboxScreen, { services: [createOutboxService([replyOutboxKind])] });
   await screen.findByText(conversations.length > 0 ? 'Tom Becker' : 'No customer conversations yet');
 }
 
@@ -50,6 +52,16 @@ describe('a row', () => {
     await renderInbox(buildConversation({ followUpAt: PAST_TIME }));
 
     expect(screen.getByLabelText(/^Tom Becker.*Follow-up due/)).toBeOnTheScreen();
+  });
+
+  it('shows a reply that was queued offline', async () => {
+    const conversation = buildConversation();
+    await renderInbox(conversation);
+    setOnline(false);
+
+    await act(() => enqueueOutboxEntry(replyOutboxKind, conversation.id, { body: 'It ships today.' }));
+
+    expect(screen.getByText('Reply queued')).toBeOnTheScreen();
   });
 
   it('closes with the sequence of its preview', async () => {
@@ -116,6 +128,15 @@ describe('a selection', () => {
     fireEvent.press(screen.getByText('Save'));
 
     expect(await waitForSentChanges()).toMatchObject([{ addTagIds: [] }, { addTagIds: [tag.id] }]);
+  });
+
+  it('of closed conversations can be reopened', async () => {
+    await renderInbox(buildConversation({ status: 'closed' }));
+    fireEvent(screen.getByText('Tom Becker'), 'longPress');
+
+    fireEvent.press(screen.getByText('Reopen'));
+
+    expect(await waitForSentChanges()).toEqual([{ status: 'open' }]);
   });
 
   it('reports the conversations that the server skipped', async () => {

@@ -8,6 +8,7 @@ import { SelectionHeader } from '@/components/lists/selection-bar';
 import { useSelection } from '@/components/lists/use-selection.hook';
 import { BrokenChannelBanners } from '@/domains/channels/components/broken-channel-banners';
 import type { TabParams } from '@/domains/routes/route-params';
+import { useTagsObserver } from '@/domains/tags/use-tags.hook';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
 import { ComposeButton } from '../components/compose-button';
 import { ContactsButton } from '../components/contacts-button';
@@ -32,6 +33,7 @@ export function InboxScreen(screenProps: BottomTabScreenProps<TabParams, 'Inbox'
   const selection = useSelection(conversationsQuery.data?.items ?? []);
   const { isSelecting, selectedItems } = selection;
   const { startAction, sheetsProps } = useConversationActions(selection.clearSelection);
+  useTagsObserver();
 
   const tabHeader = (
     <TabHeader

@@ -23,6 +23,7 @@ export const en = {
   unreadCount_other: '{{count}} unread messages',
   unverifiedEmail: 'Unverified · {{email}}',
   offlineReplies: 'Offline. Replies send when you reconnect.',
+  queuedReply: 'Reply queued',
   failedReplies: {
     banner_one: 'You have {{count}} unsent reply.',
     banner_other: 'You have {{count}} unsent replies.',

@@ -33,6 +33,7 @@ export const es: TranslationOf<typeof en> = {
   unreadCount_other: '{{count}} mensajes sin leer',
   unverifiedEmail: 'Sin verificar · {{email}}',
   offlineReplies: 'Sin conexión. Todo se enviará al reconectar.',
+  queuedReply: 'Respuesta en cola',
   failedReplies: {
     banner_one: 'Tienes {{count}} respuesta sin enviar.',
     banner_other: 'Tienes {{count}} respuestas sin enviar.',

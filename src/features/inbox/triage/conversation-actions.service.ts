@@ -29,8 +29,11 @@ export function closeConversations(targets: ActionTarget[], choice?: PendingFoll
   saveUpdates(updates, (count) => t(`triage.toasts.${choice === 'snooze' ? snoozeResult : 'closed'}`, { count }));
 }
 
-export function reopenConversation(target: ActionTarget): void {
-  saveUpdates([{ target, changes: { status: 'open' } }], () => t('triage.toasts.reopened'));
+export function reopenConversations(targets: ActionTarget[]): void {
+  saveUpdates(
+    targets.map((target) => ({ target, changes: { status: 'open' } })),
+    (count) => t('triage.toasts.reopened', { count }),
+  );
 }
 
 export function setFollowUps(targets: ActionTarget[], { isSnoozed, ...followUp }: FollowUpValues): void {

@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { hideToast } from '@/components/overlays/toast.store';
 import { hasPendingFollowUp } from '@/domains/follow-ups/follow-up-times';
 import { closeConversations } from './conversation-actions.service';
 import type { ActionTarget } from './conversation-changes';
@@ -34,8 +33,6 @@ export function useConversationActions(onSubmitted?: () => void): {
         closeConversations(nextTargets);
         onSubmitted?.();
       } else {
-        // The previous action's toast would cover the sheet.
-        hideToast();
         setTargets(nextTargets);
         setAction(nextAction);
       }

@@ -6,6 +6,7 @@ import { Avatar } from '@/components/display/avatar';
 import { HighlightedText } from '@/components/display/highlighted-text';
 import { Icon } from '@/components/display/icon';
 import { Column, Row } from '@/components/layout/stack';
+import { formatAddress } from '@/domains/contacts/contact-format';
 import { ChannelAvatar } from '@/domains/conversations/components/channel-avatar';
 import { getFirstName } from '@/domains/members/first-name';
 import { NoteByline } from '@/domains/notes/components/note-byline';
@@ -18,7 +19,9 @@ import { useStyles } from './match-rows.styles';
 export function ContactMatchRow({ contact, term }: { contact: Contact; term: string }): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const details = [contact.org, contact.email, contact.phone].filter(Boolean).join(' · ');
+  const details = [contact.org, contact.email, contact.phone && formatAddress(contact.phone)]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Touchable

@@ -2,7 +2,7 @@ import type { TranslationOf } from '@/infrastructure/i18n/i18n';
 import type { en } from './en';
 
 export const es: TranslationOf<typeof en> = {
-  placeholder: 'Buscar nombres y mensajes',
+  placeholder: 'Buscar en la bandeja',
   threadPlaceholder: 'Buscar en la conversación',
   sections: { contacts: 'Contactos', messages: 'Mensajes', notes: 'Notas' },
   sectionTitle: '{{section}} · «{{term}}»',

@@ -11,7 +11,7 @@ export const en = {
     markRead: 'Read',
     markUnread: 'Unread',
   },
-  menu: { tags: 'Edit tags', markUnread: 'Mark as unread' },
+  menu: { close: 'Close conversation', tags: 'Edit tags', markUnread: 'Mark as unread' },
   toasts: {
     closed_one: 'Conversation closed',
     closed_other: '{{count}} conversations closed',
@@ -27,7 +27,8 @@ export const en = {
     followUpSet_other: '{{count}} follow-ups set',
     followUpCancelled: 'Follow-up cancelled',
     followUpDone: 'Follow-up done',
-    reopened: 'Conversation reopened',
+    reopened_one: 'Conversation reopened',
+    reopened_other: '{{count}} conversations reopened',
     tagged: 'Tags saved',
     markedUnread: 'Marked as unread',
     skipped_one: '{{count}} was skipped: it has a new message or follow-up.',

@@ -14,10 +14,7 @@ export const es: TranslationOf<typeof en> = {
     markRead: 'Leída',
     markUnread: 'No leída',
   },
-  menu: {
-    tags: 'Editar etiquetas',
-    markUnread: 'Marcar como no leída',
-  },
+  menu: { close: 'Cerrar conversación', tags: 'Editar etiquetas', markUnread: 'Marcar como no leída' },
   toasts: {
     closed_one: 'Conversación cerrada',
     closed_other: '{{count}} conversaciones cerradas',
@@ -33,7 +30,8 @@ export const es: TranslationOf<typeof en> = {
     followUpSet_other: '{{count}} seguimientos programados',
     followUpCancelled: 'Seguimiento cancelado',
     followUpDone: 'Seguimiento hecho',
-    reopened: 'Conversación reabierta',
+    reopened_one: 'Conversación reabierta',
+    reopened_other: '{{count}} conversaciones reabiertas',
     tagged: 'Etiquetas guardadas',
     markedUnread: 'Marcada como no leída',
     skipped_one: 'Se omitió {{count}}: tiene un mensaje o un seguimiento nuevo.',
@@ -87,11 +85,11 @@ export const es: TranslationOf<typeof en> = {
     system: 'automáticamente',
   },
   deletedActors: {
-    member: 'por un antiguo colega',
+    member: 'por un antiguo compañero',
     contact: 'al escribir el cliente',
     automation: 'por una automatización',
   },
-  deletedMember: 'un antiguo colega',
+  deletedMember: 'un antiguo compañero',
   deletedTag: '(eliminada)',
   activity: {
     assigned: 'Asignada a {{assignee}} {{actor}}',

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
-import type { IconName } from '@/components/display/icon';
-import { OptionSheet } from '@/components/overlays/option-sheet';
-import type { SheetControlProps } from '@/components/overlays/sheet';
+import type { ReactElement, ReactNode } from 'react';
+import type { IconName } from '../display/icon';
+import { OptionSheet } from './option-sheet';
+import type { SheetControlProps } from './sheet';
 
 export interface SheetAction {
   label: string;
@@ -14,6 +14,8 @@ export interface SheetAction {
 
 interface ActionSheetProps extends SheetControlProps {
   title?: string;
+  /** Goes between the title and the actions. */
+  header?: ReactNode;
   actions: SheetAction[];
 }
 
