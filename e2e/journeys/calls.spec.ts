@@ -1,11 +1,5 @@
 import { getButton, getVisibleText, openTab } from '../support/app';
-import {
-  countLiveTracks,
-  createCallThread,
-  expectIncomingMedia,
-  openCallThread,
-  waitUntilConnected,
-} from '../support/calls';
+import { countLiveTracks, createCallThread, expectIncomingMedia, openCallThread, waitUntilConnected } from '../support/calls';
 import { expect, test } from '../support/fixtures';
 
 async function openThreadOnPages(company, pagesByMember) {

@@ -1,4 +1,5 @@
 import { execFileSync, spawn } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -13,10 +14,16 @@ function buildBrowserBundles() {
   execFileSync('npm', ['run', 'build:web', '--prefix', 'server']);
 }
 
+// Below the ephemeral range, where any outgoing connection could take the port before the server binds it.
 async function findFreePort() {
-  const probeServer = createServer().listen(0, '127.0.0.1');
-  await once(probeServer, 'listening');
-  const { port } = probeServer.address();
+  const port = randomInt(20_000, 30_000);
+  const probeServer = createServer().listen(port, '127.0.0.1');
+  try {
+    await once(probeServer, 'listening');
+  } catch (error) {
+    if (error.code === 'EADDRINUSE') return findFreePort();
+    throw error;
+  }
   await once(probeServer.close(), 'close');
   return port;
 }

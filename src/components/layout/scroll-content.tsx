@@ -17,6 +17,8 @@ export function ScrollContent({ onRefresh, children }: ScrollContentProps): Reac
     <KeyboardAwareScrollView
       bottomOffset={FOCUSED_FIELD_OFFSET}
       keyboardShouldPersistTaps="handled"
+      // A hardware keyboard must be able to scroll content that has no control, such as a lesson.
+      tabIndex={0}
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={styles.content}
     >
