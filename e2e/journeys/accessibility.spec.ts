@@ -13,7 +13,7 @@ test('the screens from Home to a conversation have no serious axe violation', as
   await expectAccessible(page, 'Home');
 
   await openTab(page, 'Inbox');
-  await getVisibleText(page, 'Unassigned').waitFor();
+  await page.getByRole('button', { name: /^Tom Becker, 1 unread/ }).waitFor();
   await expectAccessible(page, 'Inbox');
 
   await page.getByRole('button', { name: 'Tom Becker' }).click();

@@ -10,8 +10,13 @@ export interface InvitationValues {
   password: string;
 }
 
+interface AcceptedInvitation {
+  acceptedToken: string | null;
+  hasSession: boolean;
+}
+
 /** Not the screen's state, because joining a second company remounts every screen. */
-export const useAcceptedInvitationStore = create<{ acceptedToken: string | null }>(() => ({ acceptedToken: null }));
+export const useAcceptedInvitationStore = create<AcceptedInvitation>(() => ({ acceptedToken: null, hasSession: false }));
 
 export function createInvitationQuery(token: string): Query<InvitationPreview> {
   return { key: `invitation:${token}`, dependsOn: [], fetchData: () => previewInvitation({ body: { token } }) };
@@ -21,6 +26,13 @@ export function createInvitationQuery(token: string): Query<InvitationPreview> {
 export async function joinCompany(token: string, { name, password }: InvitationValues): Promise<void> {
   const body = { token, password, name: name || undefined, language: getPreferredLanguage() };
   const { data: tokens } = await acceptInvitation({ body });
-  await (useSessionStore.getState().isSignedIn ? replaceSession(tokens) : startSession(tokens));
-  useAcceptedInvitationStore.setState({ acceptedToken: token });
+  useAcceptedInvitationStore.setState({ acceptedToken: token, hasSession: false });
+  try {
+    await (useSessionStore.getState().isSignedIn ? replaceSession(tokens) : startSession(tokens));
+    useAcceptedInvitationStore.setState({ hasSession: true });
+  } catch (error) {
+    // The screen then reports that the invitation is used, and offers to sign in.
+    useAcceptedInvitationStore.setState({ acceptedToken: null });
+    throw error;
+  }
 }

@@ -21,13 +21,15 @@ const UNUSABLE_APPEARANCE = {
 
 interface InvitationContentProps {
   token: string;
+  /** The server refuses to preview an accepted invitation. */
+  isAccepted: boolean;
   exitAction: { label: string; onPress: () => void };
 }
 
-function InvitationContent({ token, exitAction }: InvitationContentProps): ReactElement {
+function InvitationContent({ token, isAccepted, exitAction }: InvitationContentProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { data: invitation, error, refetch } = useQuery(createInvitationQuery(token));
+  const { data: invitation, error, refetch } = useQuery(createInvitationQuery(token), { isEnabled: !isAccepted });
 
   if (error?.code === 'invitation_expired' || error?.code === 'invitation_used') {
     return (
@@ -56,6 +58,7 @@ export function InvitationScreen({ route, navigation }: ScreenProps<'Invitation'
   const { token } = route.params;
   const isSignedIn = useSessionStore((session) => session.isSignedIn);
   const isAccepted = useAcceptedInvitationStore(({ acceptedToken }) => acceptedToken === token);
+  const hasSession = useAcceptedInvitationStore((state) => state.hasSession);
 
   const resetToFirstScreen = useCallback(
     () => navigation.reset({ routes: [{ name: isSignedIn ? 'Tabs' : 'SignIn' }] }),
@@ -63,8 +66,8 @@ export function InvitationScreen({ route, navigation }: ScreenProps<'Invitation'
   );
 
   useEffect(() => {
-    if (isAccepted) resetToFirstScreen();
-  }, [isAccepted, resetToFirstScreen]);
+    if (isAccepted && hasSession) resetToFirstScreen();
+  }, [isAccepted, hasSession, resetToFirstScreen]);
 
   // A link that starts the app while it is signed out puts no screen under this one.
   function exitScreen(): void {
@@ -85,6 +88,7 @@ export function InvitationScreen({ route, navigation }: ScreenProps<'Invitation'
       <InvitationContent
         key={`${token}:${String(isSignedIn)}`}
         token={token}
+        isAccepted={isAccepted}
         exitAction={{ label: isSignedIn ? t('common.goBack') : t('auth.invitation.goToSignIn'), onPress: exitScreen }}
       />
     </Screen>
