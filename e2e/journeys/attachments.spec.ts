@@ -1,7 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { createConversation } from '../support/api';
 import { getButton, getVisibleText, goOffline, goOnline, signIn } from '../support/app';
-import { attachFiles, chooseFiles, CSV_FILE, holdMicrophone, PHOTO_FILE, waitForCameraFrame } from '../support/attachments';
+import {
+  attachFiles,
+  chooseFiles,
+  CSV_FILE,
+  holdMicrophone,
+  PHOTO_FILE,
+  waitForCameraFrame,
+} from '../support/attachments';
 import { expect, test } from '../support/fixtures';
 import { openConversation, sendReply, startWidgetChat } from '../support/inbox';
 

@@ -1,6 +1,12 @@
 import { createMemberClient } from '../support/api';
 import { getButton, getVisibleText, goOffline, goOnline, openTab } from '../support/app';
-import { backdateCheckIn, createMissingCheckOut, DAYTIME_ZONE, moveToDaytimeZone, openAttendance } from '../support/attendance';
+import {
+  backdateCheckIn,
+  createMissingCheckOut,
+  DAYTIME_ZONE,
+  moveToDaytimeZone,
+  openAttendance,
+} from '../support/attendance';
 import { allowErrorStatus } from '../support/console';
 import { expect, test } from '../support/website';
 

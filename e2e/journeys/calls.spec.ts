@@ -1,5 +1,11 @@
 import { getButton, getVisibleText, openTab } from '../support/app';
-import { countLiveTracks, createCallThread, expectIncomingMedia, openCallThread, waitUntilConnected } from '../support/calls';
+import {
+  countLiveTracks,
+  createCallThread,
+  expectIncomingMedia,
+  openCallThread,
+  waitUntilConnected,
+} from '../support/calls';
 import { expect, test } from '../support/fixtures';
 
 async function openThreadOnPages(company, pagesByMember) {

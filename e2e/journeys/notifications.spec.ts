@@ -2,7 +2,13 @@ import { createConversation, createMemberClient } from '../support/api';
 import { getButton, getVisibleText, openTab } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { getReplyInput } from '../support/inbox';
-import { launchFromLatestNotification, listScheduledTitles, listShownNotifications, signInForPush, tapLatestNotification } from '../support/notifications';
+import {
+  launchFromLatestNotification,
+  listScheduledTitles,
+  listShownNotifications,
+  signInForPush,
+  tapLatestNotification,
+} from '../support/notifications';
 
 const MESSAGE_BANNER = { title: 'Tom Becker', body: 'New message: Is the order ready?' };
 

@@ -1,5 +1,14 @@
 import { createConversation, createMemberClient } from '../support/api';
-import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn, submitSignInForm } from '../support/app';
+import {
+  getButton,
+  getVisibleText,
+  goOffline,
+  interceptApi,
+  openPath,
+  openTab,
+  signIn,
+  submitSignInForm,
+} from '../support/app';
 import { allowErrorStatus } from '../support/console';
 import { expect, test } from '../support/fixtures';
 

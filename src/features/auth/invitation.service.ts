@@ -16,7 +16,10 @@ interface AcceptedInvitation {
 }
 
 /** Not the screen's state, because joining a second company remounts every screen. */
-export const useAcceptedInvitationStore = create<AcceptedInvitation>(() => ({ acceptedToken: null, hasSession: false }));
+export const useAcceptedInvitationStore = create<AcceptedInvitation>(() => ({
+  acceptedToken: null,
+  hasSession: false,
+}));
 
 export function createInvitationQuery(token: string): Query<InvitationPreview> {
   return { key: `invitation:${token}`, dependsOn: [], fetchData: () => previewInvitation({ body: { token } }) };

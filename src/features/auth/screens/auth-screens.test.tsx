@@ -46,6 +46,18 @@ describe('InvitationScreen', () => {
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
+
+  it('reports an accepted invitation as used when its session cannot start', async () => {
+    await renderInvitation(invitation);
+    fireEvent.changeText(await screen.findByLabelText('Password'), randomUUID());
+    server.respondTo('POST /auth/accept-invite', { accessToken: 'access', refreshToken: 'refresh' });
+    server.respondTo('POST /auth/preview-invite', createErrorResponse(409, 'invitation_used'));
+    server.respondTo('GET /me', DROPPED_CONNECTION);
+
+    fireEvent.press(screen.getByText('Join the team'));
+
+    expect(await screen.findByText('You’ve already joined')).toBeOnTheScreen();
+  });
 });
 
 describe('SignInScreen', () => {

@@ -104,7 +104,12 @@ export function TimeGrid(props: TimeGridProps): ReactElement {
   return (
     <>
       <WholeDayRow layouts={layouts} onOpenDay={onOpenDay} />
-      <ScrollView ref={scrollViewRef} tabIndex={0} refreshControl={refreshControl} onContentSizeChange={scrollToInitialPosition}>
+      <ScrollView
+        ref={scrollViewRef}
+        tabIndex={0}
+        refreshControl={refreshControl}
+        onContentSizeChange={scrollToInitialPosition}
+      >
         <SwipeArea onSwipe={onSwipe} style={styles.grid}>
           {HOUR_START_MINUTES.map((minute) => (
             <View key={minute} aria-hidden style={[styles.hour, { top: getMinuteOffset(minute) - spacing.lg }]}>
