@@ -1,6 +1,10 @@
 import { t } from 'i18next';
 
-/** An erased member's placeholder has no first name, and is returned whole. */
+/** A cached record has the placeholder of the language in which it was fetched. */
+function isErasedMemberName(name: string): boolean {
+  return ['en', 'es'].some((language) => name === t('account.erasedMember', { lng: language }));
+}
+
 export function getFirstName(fullName: string): string {
-  return fullName === t('account.erasedMember') ? fullName : fullName.replace(/\s.*/s, '');
+  return isErasedMemberName(fullName) ? fullName : fullName.replace(/\s.*/s, '');
 }

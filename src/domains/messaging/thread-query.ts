@@ -56,7 +56,8 @@ function mergeThreadPages<TMessage extends SequencedMessage>(
   page: Page<TMessage>,
 ): Page<TMessage> {
   const recentMessages = cachedPage.items.filter(({ sequence }) => sequence >= getOldestSequence(page.items));
-  return { items: mergeMessages(recentMessages, page.items), nextCursor: page.nextCursor };
+  // The response wins at an equal version, because renaming or erasing an author does not increase it.
+  return { items: mergeMessages(page.items, recentMessages), nextCursor: page.nextCursor };
 }
 
 async function fetchCachedRange<TMessage extends SequencedMessage>(

@@ -97,6 +97,17 @@ it('shows a comment that arrives while the screen is open', async () => {
   expect(await screen.findByText('I am on my way.')).toBeOnTheScreen();
 });
 
+it("replaces an erased author's name in a cached comment", async () => {
+  const comment = buildTicketComment({ ticketId: TICKET_ID });
+  await renderTicket(OWN_TICKET, [comment]);
+  await screen.findByText('Daniel Kim');
+  server.respondTo(`GET ${PATH}/comments`, buildPage([{ ...comment, authorName: 'Deleted member' }]));
+
+  await server.sockets.replayEvents(['resource:changed', { resource: 'ticket_comments', id: TICKET_ID }]);
+
+  expect(await screen.findByText('Deleted member')).toBeOnTheScreen();
+});
+
 it('restores the status when the server refuses a change', async () => {
   server.respondTo(`PATCH ${PATH}`, createErrorResponse(409, 'ticket_transition_invalid'));
   await renderTicket();
