@@ -11,6 +11,6 @@ export const en = {
   home: {
     title: 'Your courses',
     empty: 'No courses to do',
-    emptyDetail: 'Training that is assigned to you shows here.',
+    emptyDetail: 'Assigned training appears here.',
   },
 } as const;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, getAvatarTone } from '@/components/display/avatar';
+import { Avatar } from '@/components/display/avatar';
 import type { IconName } from '@/components/display/icon';
 import { IconTile } from '@/components/display/icon-tile';
 import { ListRow } from '@/components/lists/list-row';
@@ -24,7 +24,7 @@ function renderPicture(dimension: MetricDimension, { id, name, channel }: Metric
   if (name === null) return <IconTile icon={DIMENSION_ICONS[dimension]} tone="neutral" />;
   if (channel) return <IconTile {...CHANNEL_ICONS[channel]} />;
   if (dimension === 'member') return <Avatar id={id} name={name} size={40} />;
-  return <IconTile icon={DIMENSION_ICONS[dimension]} tone={getAvatarTone(id)} />;
+  return <IconTile icon={DIMENSION_ICONS[dimension]} />;
 }
 
 export function GroupRow({ filter, group }: { filter: MetricGroupFilter; group: MetricGroup }): ReactElement {

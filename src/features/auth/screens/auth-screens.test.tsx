@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createErrorResponse, DROPPED_CONNECTION } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
 import { server } from '@test/test-session';
+import { CompanyPickerScreen } from './company-picker.screen';
 import { InvitationScreen } from './invitation.screen';
 import { SignInScreen } from './sign-in.screen';
 
@@ -19,6 +21,12 @@ const invitation = {
 function renderInvitation(response) {
   server.respondTo('POST /auth/preview-invite', response);
   return renderScreen(InvitationScreen, { params: { token: 'invitation-token' } });
+}
+
+function submitCredentials() {
+  fireEvent.changeText(screen.getByLabelText('Work email'), 'maya@example.com');
+  fireEvent.changeText(screen.getByLabelText('Password'), randomUUID());
+  fireEvent.press(screen.getByLabelText('Sign in'));
 }
 
 describe('InvitationScreen', () => {
@@ -66,9 +74,7 @@ describe('SignInScreen', () => {
     const response = new Promise((resolve) => (sendResponse = resolve));
     server.respondTo('POST /auth/login', () => response);
     await renderScreen(SignInScreen);
-    fireEvent.changeText(screen.getByLabelText('Work email'), 'maya@example.com');
-    fireEvent.changeText(screen.getByLabelText('Password'), 'incorrect');
-    fireEvent.press(screen.getByLabelText('Sign in'));
+    submitCredentials();
     await waitFor(() => expect(server.listRequests('POST /auth/login')).not.toEqual([]));
 
     await act(async () => fireEvent(screen.getByLabelText('Password'), 'submitEditing'));
@@ -87,5 +93,36 @@ describe('SignInScreen', () => {
     fireEvent.press(screen.getByText(linkText));
 
     expect(Linking.openURL).toHaveBeenLastCalledWith(server.url + expectedPath);
+  });
+});
+
+describe('CompanyPickerScreen', () => {
+  const Stack = createNativeStackNavigator();
+
+  function SignInStack() {
+    return (
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="CompanyPicker" component={CompanyPickerScreen} />
+      </Stack.Navigator>
+    );
+  }
+
+  it('revokes the pending session when no company is chosen', async () => {
+    const companies = ['Alder & Oak', 'Harbour Ceramics'].map((name) => ({
+      id: randomUUID(),
+      memberId: randomUUID(),
+      name,
+      role: 'agent',
+    }));
+    server.respondTo('POST /auth/login', { accessToken: 'access', refreshToken: 'pending', companies });
+    await renderScreen(SignInStack);
+    submitCredentials();
+
+    fireEvent.press(await screen.findByLabelText('Back'));
+
+    await waitFor(() =>
+      expect(server.listRequests('POST /auth/logout')).toMatchObject([{ body: { refreshToken: 'pending' } }]),
+    );
   });
 });
