@@ -18,7 +18,7 @@ export function Thumbnail({ file, width, height }: ThumbnailProps): ReactElement
   return (
     <View style={[styles.frame, { width, height }]}>
       {uri ? (
-        <Image source={{ uri }} alt="" cachePolicy="memory" style={styles.image} />
+        <Image source={{ uri }} accessibilityLabel="" cachePolicy="memory" style={styles.image} />
       ) : (
         <Icon name={error ? 'cloud-offline-outline' : 'image-outline'} size={26} />
       )}

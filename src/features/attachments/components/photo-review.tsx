@@ -21,7 +21,7 @@ export function PhotoReview({ photo, onRetake, onAccept }: PhotoReviewProps): Re
     <>
       <Image
         source={{ uri: photo.uri }}
-        alt={photo.name}
+        accessible accessibilityLabel={photo.name}
         contentFit="contain"
         cachePolicy="none"
         style={styles.picture}
