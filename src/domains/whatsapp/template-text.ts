@@ -1,9 +1,10 @@
 import type { WhatsappTemplate } from '@/infrastructure/api/generated';
+import { capitalizeText } from '@/infrastructure/i18n/capitalize-text';
 
 /** "order_update" becomes "Order update". */
 export function formatIdentifier(identifier: string): string {
   const words = identifier.replaceAll('_', ' ');
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return capitalizeText(words);
 }
 
 /** A variable without a value shows as its name in brackets. */

@@ -21,7 +21,8 @@ export function PhotoReview({ photo, onRetake, onAccept }: PhotoReviewProps): Re
     <>
       <Image
         source={{ uri: photo.uri }}
-        accessible accessibilityLabel={photo.name}
+        accessible
+        accessibilityLabel={photo.name}
         contentFit="contain"
         cachePolicy="none"
         style={styles.picture}

@@ -5,9 +5,10 @@ import { Chip } from '@/components/controls/chip';
 import { ChipGroup } from '@/components/controls/chip-group';
 import { Row } from '@/components/layout/stack';
 import type { AutomationSubjectType } from '@/infrastructure/api/generated';
+import { capitalizeText } from '@/infrastructure/i18n/capitalize-text';
 import { type CatalogueProps, findEntry, type SectionName } from '../catalogue';
 import { FieldInput } from '../fields/field-input';
-import { capitalizeText, localizeText, useTextContext } from '../texts/text-context';
+import { localizeText, useTextContext } from '../texts/text-context';
 import { findFieldError } from './draft-validation';
 import { type DraftStep, listActiveFields, setParam } from './rule-draft';
 

@@ -8,9 +8,10 @@ import { Banner } from '@/components/states/banner';
 import { MemberPicker } from '@/domains/members/components/member-picker';
 import { TagPickerSheet } from '@/domains/tags/components/tag-picker-sheet';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
+import { capitalizeText } from '@/infrastructure/i18n/capitalize-text';
 import { matchesSearchText } from '@/infrastructure/i18n/search-text';
 import { listOptions } from '../catalogue';
-import { capitalizeText, localizeText } from '../texts/text-context';
+import { localizeText } from '../texts/text-context';
 import { FieldFrame, PickerField } from './field-frame';
 import type { FieldProps } from './field-props';
 

@@ -5,7 +5,8 @@ import { FieldError } from '@/components/forms/field-error';
 import { Card } from '@/components/layout/card';
 import { Column } from '@/components/layout/stack';
 import { ListRow } from '@/components/lists/list-row';
-import { capitalizeText, localizeText } from '../texts/text-context';
+import { capitalizeText } from '@/infrastructure/i18n/capitalize-text';
+import { localizeText } from '../texts/text-context';
 import { formatValue } from '../texts/value-texts';
 import type { FieldProps } from './field-props';
 

@@ -3,9 +3,10 @@ import type {
   AutomationConditionResult,
   AutomationReport,
 } from '@/infrastructure/api/generated';
+import { capitalizeText } from '@/infrastructure/i18n/capitalize-text';
 import { findEntry } from '../catalogue';
 import { describeParams, getEntryLabel, isClauseCondition, summarizeCondition, summarizeStep } from './rule-texts';
-import { capitalizeText, type TextContext } from './text-context';
+import { type TextContext } from './text-context';
 import { formatExplanation, formatValue } from './value-texts';
 
 export interface ReportLine {

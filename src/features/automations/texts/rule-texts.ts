@@ -1,6 +1,7 @@
 import type { AutomationCondition, AutomationRule, AutomationStep } from '@/infrastructure/api/generated';
+import { capitalizeText } from '@/infrastructure/i18n/capitalize-text';
 import { findEntry, type SectionName } from '../catalogue';
-import { capitalizeText, fillPlaceholders, joinTexts, localizeText, type TextContext } from './text-context';
+import { fillPlaceholders, joinTexts, localizeText, type TextContext } from './text-context';
 import { formatValue } from './value-texts';
 
 const MAX_SUMMARIZED_CONDITION_COUNT = 2;

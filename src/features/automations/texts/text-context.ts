@@ -21,10 +21,6 @@ export function localizeText({ language }: TextContext, text: LocalizedText | st
   return typeof text === 'string' ? text : text[language];
 }
 
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** Replaces each `{{name}}` of a catalogue text. */
 export function fillPlaceholders(text: string, getValue: (name: string) => string): string {
   return text.replace(/\{\{(\w+)\}\}/g, (_match, name: string) => getValue(name)).trim();

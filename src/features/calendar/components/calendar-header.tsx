@@ -9,6 +9,7 @@ import { Icon } from '@/components/display/icon';
 import { DetailHeader, TabHeader } from '@/components/layout/screen-header';
 import { Sheet } from '@/components/overlays/sheet';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
+import { capitalizeText } from '@/infrastructure/i18n/capitalize-text';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { useStyles } from './calendar-header.styles';
 
@@ -18,7 +19,7 @@ function formatMonthTitle(day: Date, locale: string): string {
     locale,
     isThisYear(day) ? { month: 'long' } : { month: 'short', year: 'numeric' },
   );
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalizeText(text);
 }
 
 interface CalendarHeaderProps {

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/screen';
 import { DetailHeader } from '@/components/layout/screen-header';
-import { hideToast } from '@/components/overlays/toast.store';
 import { QueryView } from '@/components/states/query-view';
 import type { ScreenProps } from '@/domains/routes/route-params';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
@@ -17,25 +16,21 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
   const query = useQuery(createTicketQuery(route.params.ticketId));
   const [sheetName, setSheetName] = useState<TicketSheetName | null>(null);
 
-  function openSheet(name: TicketSheetName): void {
-    // A toast would cover the sheet's last rows.
-    hideToast();
-    setSheetName(name);
-  }
-
   return (
     <Screen
       background="surface"
-      header={query.data ? <TicketHeader ticket={query.data} onOpenMenu={() => openSheet('menu')} /> : <DetailHeader />}
+      header={
+        query.data ? <TicketHeader ticket={query.data} onOpenMenu={() => setSheetName('menu')} /> : <DetailHeader />
+      }
     >
       <QueryView query={query} skeleton={<TicketSkeleton />} errorTitle={t('helpdesk.loadError')}>
         {(ticket) => (
           <>
-            <TicketThread key={ticket.id} ticket={ticket} onOpenSheet={openSheet} />
+            <TicketThread key={ticket.id} ticket={ticket} onOpenSheet={setSheetName} />
             <TicketSheets
               ticket={ticket}
               sheetName={sheetName}
-              onOpenSheet={openSheet}
+              onOpenSheet={setSheetName}
               onClose={() => setSheetName(null)}
             />
           </>
