@@ -19,7 +19,11 @@ test('own attendance', async ({ page, seededCompany }) => {
   await getButton(page, 'Send for approval').click();
   await captureWhenVisible(page, 'Say what happened.', 'attendance-correction-form');
   await openPath(page, '/attendance/checked-in');
-  await captureWhenVisible(page, /Workshop|Sales|Office|No colleagues are in/, 'attendance-checked-in');
+  await captureWhenVisible(
+    page,
+    /Delivery|Office|Sales|Showroom|Workshop|No colleagues are in/,
+    'attendance-checked-in',
+  );
 });
 
 test('team attendance', async ({ page, seededCompany }) => {

@@ -1,16 +1,27 @@
 import { randomUUID } from 'node:crypto';
+import { createMemberClient } from '../support/api';
 import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
 import { allowErrorStatus } from '../support/console';
 import { test } from '../support/fixtures';
 import { captureScreen, captureWhenVisible } from '../support/screenshots';
+
+async function createSimultaneousEvent(company, existingTitle) {
+  const client = await createMemberClient(company, 'maya');
+  const [from, to] = [-1, 1].map((dayOffset) => new Date(Date.now() + dayOffset * 86_400_000).toISOString());
+  const { events } = await client.get(`/calendar?from=${from}&to=${to}`);
+  const { start, end } = events.find(({ title }) => title === existingTitle);
+  const defaults = { isAllDay: false, location: null, attendeeIds: [], reminderMinutes: null };
+  await client.post('/events', { ...defaults, id: randomUUID(), title: 'Bank call', start, end });
+}
 
 test('calendar views', async ({ page, seededCompany }) => {
   await signIn(page, seededCompany, 'maya', '/calendar');
   await getVisibleText(page, 'Supplier call').waitFor();
   await captureScreen(page, 'calendar-day');
 
+  await createSimultaneousEvent(seededCompany, 'Casa Verde visit');
   await openTab(page, 'Week');
-  await captureScreen(page, 'calendar-week');
+  await captureWhenVisible(page, /^\+\d$/, 'calendar-week');
 
   await openTab(page, 'List');
   await captureScreen(page, 'calendar-list');

@@ -60,6 +60,7 @@ test('document cards', async ({ page, seededCompany }) => {
   await goOffline(page);
   await page.getByRole('button', { name: 'Elena Alder' }).click();
   await getButton(page, 'View').click();
+  await page.getByRole('button', { name: /^Staff handbook.pdf Document/ }).waitFor();
   await captureWhenVisible(page, /^Queued$/, 'document-queued');
 });
 

@@ -1,5 +1,6 @@
 import { type Document, getDocument } from '@/infrastructure/api/generated';
 import type { Query, ResourceReference } from '@/infrastructure/cache/query';
+import { getQueryController } from '@/infrastructure/cache/query-registry';
 
 export const DOCUMENT_KEY_PREFIX = 'document:';
 
@@ -14,4 +15,9 @@ export function createDocumentQuery(documentId: string): Query<Document> {
     dependsOn: listDocumentDependencies(documentId),
     fetchData: () => getDocument({ path: { documentId } }),
   };
+}
+
+/** Stores a list's `document` as the response of its own query, so that its card shows the name offline. */
+export function cacheDocument(document: Document): void {
+  void getQueryController(createDocumentQuery(document.id)).enqueueRequest(() => Promise.resolve({ data: document }));
 }

@@ -37,7 +37,13 @@ export function StatusTile({ label, count, tone, isSelected, isWide, onPress }: 
       <AppText variant={isWide ? 'title' : 'metricValue'} color={tone} maxFontSizeMultiplier={1.3}>
         {countText}
       </AppText>
-      <AppText variant="caption" color={isSelected ? tone : 'textMuted'} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant={isWide ? 'bodySmall' : 'caption'}
+        weight="medium"
+        color={isSelected ? tone : 'textMuted'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {label}
       </AppText>
     </Touchable>

@@ -31,12 +31,18 @@ export function DayEntryCard({ entry, day, lineCount }: DayEntryCardProps): Reac
     >
       <Row gap="xs">
         {entry.kind === 'follow_up' && <Icon name="alarm" size={15} color={entry.tone} />}
-        <AppText {...textProps} variant="bodySmall" weight="semibold" numberOfLines={hasDetails ? lineCount - 1 : 1}>
+        <AppText
+          {...textProps}
+          variant="bodySmall"
+          weight="semibold"
+          numberOfLines={hasDetails ? lineCount - 1 : 1}
+          style={styles.title}
+        >
           {entry.name}
         </AppText>
       </Row>
       {hasDetails && (
-        <AppText {...textProps} variant="caption" numberOfLines={1}>
+        <AppText {...textProps} variant="caption" numberOfLines={1} style={styles.details}>
           {details}
         </AppText>
       )}

@@ -13,6 +13,9 @@ export const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.surface,
   },
+  // Two title lines and the details fit a one-hour card at MAX_GRID_FONT_SCALE.
+  title: { lineHeight: 17 },
+  details: { lineHeight: 15 },
   singleLine: { justifyContent: 'center', paddingVertical: 0 },
   weekCard: { paddingLeft: 2, paddingRight: 0, paddingVertical: 3, borderRadius: 6 },
   weekText: { flexShrink: 0, fontSize: 10, lineHeight: 13, letterSpacing: -0.3 },

@@ -9,6 +9,7 @@ import { Banner } from '@/components/states/banner';
 import { getThreadTitle } from '@/domains/chat/chat-format';
 import { chatMessageOutboxKind } from '@/domains/chat/chat-outbox';
 import { ChatPickerSheet } from '@/domains/chat/components/chat-picker-sheet';
+import { cacheDocument } from '@/domains/documents/document-queries';
 import { teamsQuery } from '@/domains/members/teams.service';
 import { copyText } from '@/domains/messaging/clipboard.service';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
@@ -53,6 +54,7 @@ export function ShareSheet({ document, ...sheetProps }: SheetControlProps & { do
 
   async function sendToChat(thread: ChatThreadIdentity): Promise<void> {
     const threadId = thread.id;
+    cacheDocument(document);
     await enqueueOutboxEntry(chatMessageOutboxKind, threadId, { body: '', documentId: document.id });
     showToast({
       message: t(isOnline ? 'documents.share.sending' : 'documents.share.queued', { name: getThreadTitle(thread) }),
