@@ -53,7 +53,7 @@ export function MessageMenu({
       icon: 'copy-outline',
       label: t('messaging.menu.copy'),
       isHidden: body === '',
-      onPress: () => void copyText(body),
+      onPress: () => void copyText(body).catch(showErrorToast),
     },
     {
       icon: 'checkmark-done-outline',

@@ -56,7 +56,7 @@ export function NoteMenu({
       icon: 'copy-outline',
       label: t('messaging.menu.copy'),
       isHidden: note.body === '',
-      onPress: () => void copyText(note.body),
+      onPress: () => void copyText(note.body).catch(showErrorToast),
     },
     {
       icon: 'chatbubble-outline',

@@ -5,6 +5,7 @@ import { AppText } from '@/components/display/app-text';
 import { Card } from '@/components/layout/card';
 import { ListRow } from '@/components/lists/list-row';
 import { ActionSheet } from '@/components/overlays/action-sheet';
+import { showErrorToast } from '@/components/overlays/toast.store';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { formatAddress } from '@/domains/contacts/contact-format';
 import { useContactFieldDisplay } from '@/domains/contacts/use-contact-field-display.hook';
@@ -50,7 +51,11 @@ function AddressRow({ listName, value, label, isMarkedPrimary, onMessage }: Addr
             onPress: () => callPhone(value),
           },
           { icon: 'chatbubble-outline', label: t('contactRecord.conversations.start'), onPress: onMessage },
-          { icon: 'copy-outline', label: t('contactRecord.copy'), onPress: () => void copyText(value) },
+          {
+            icon: 'copy-outline',
+            label: t('contactRecord.copy'),
+            onPress: () => void copyText(value).catch(showErrorToast),
+          },
         ]}
       />
     </>
