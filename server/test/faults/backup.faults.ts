@@ -57,7 +57,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  await restoredInstance?.kill();
+  await restoredInstance?.dispose();
   await dropDatabase(restoredDatabaseUrl);
   await rm(backupDirectory, { recursive: true });
 });

@@ -57,7 +57,8 @@ async function injectFaults() {
 
 /** False while a killed process still holds a job, which may yet run a second time. */
 async function isJobQueueIdle() {
-  const query = sql`select id from graphile_worker.jobs where run_at < now() + interval '1 minute' and attempts < max_attempts`;
+  const query = sql`
+    select id from graphile_worker.jobs where run_at < now() + interval '1 minute' and attempts < max_attempts`;
   return (await selectRows(query)).length === 0;
 }
 
@@ -80,7 +81,7 @@ beforeAll(async () => {
 afterAll(async () => {
   workload?.closeClients();
   proxy?.close();
-  await Promise.all(instances.map((instance) => instance.kill()));
+  await Promise.all(instances.map((instance) => instance.dispose()));
 });
 
 function summarizeMessage({ id, sequence, version, body }) {

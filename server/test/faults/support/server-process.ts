@@ -23,6 +23,7 @@ export class ServerProcess {
   #reportCrash;
   #child;
   #environment;
+  #isDisposed = false;
   #applicationName = `kontor-${randomUUID()}`;
 
   constructor(overrides = {}) {
@@ -44,6 +45,7 @@ export class ServerProcess {
   }
 
   async start() {
+    if (this.#isDisposed) throw new Error('The server process has been disposed.');
     const child = spawn(process.execPath, ['dist/main.js'], {
       cwd: SERVER_DIRECTORY,
       env: this.#environment,
@@ -63,6 +65,12 @@ export class ServerProcess {
     if (this.#child?.kill('SIGKILL')) await once(this.#child, 'exit');
   }
 
+  /** Also prevents a restart by a fault injection that outlives a failed test. */
+  dispose() {
+    this.#isDisposed = true;
+    return this.kill();
+  }
+
   /** Affects only the connections of this process. */
   async terminateDatabaseConnections() {
     await sql`
@@ -75,7 +83,7 @@ export class ServerProcess {
 /** Starts a process for the current test. */
 export async function startServerProcess(overrides = {}) {
   const serverProcess = new ServerProcess(overrides);
-  onTestFinished(() => serverProcess.kill());
+  onTestFinished(() => serverProcess.dispose());
   await serverProcess.start();
   return serverProcess;
 }
