@@ -4,8 +4,13 @@ import postgres, { type Sql } from 'postgres';
 import { StartupError } from '../startup-error.ts';
 
 const CONNECTION_TIMEOUT_SECONDS = 10;
-// Compiling a query and starting parallel workers take longer than they save on queries of this size.
-const SESSION_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0';
+const KEEPALIVE_IDLE_SECONDS = 30;
+const SESSION_OPTIONS = [
+  // Compiling a query and starting parallel workers take longer than they save on queries of this size.
+  '-c jit=off -c max_parallel_workers_per_gather=0',
+  // With the system's defaults, an instance whose host loses power would keep its row locks for two hours.
+  `-c tcp_keepalives_idle=${KEEPALIVE_IDLE_SECONDS} -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3`,
+].join(' ');
 
 const { DATE: DATE_OID, JSON: JSON_OID, JSONB: JSONB_OID } = pg.types.builtins;
 
@@ -43,6 +48,9 @@ export function createPool(databaseUrl: string, maxConnections: number, logger: 
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_SECONDS * 1000,
     options: SESSION_OPTIONS,
+    // A LISTEN connection sends nothing, so it would never notice a database host that has gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_IDLE_SECONDS * 1000,
   });
 
   function logConnectionError(error: Error): void {
