@@ -57,8 +57,10 @@ async function injectFaults() {
 
 /** False while a killed process still holds a job, which may yet run a second time. */
 async function isJobQueueIdle() {
+  // A slow run enqueues digest mail, which keeps failing without SMTP_URL.
   const query = sql`
-    select id from graphile_worker.jobs where run_at < now() + interval '1 minute' and attempts < max_attempts`;
+    select id from graphile_worker.jobs
+    where run_at < now() + interval '1 minute' and attempts < max_attempts and task_identifier <> 'mail.send'`;
   return (await selectRows(query)).length === 0;
 }
 

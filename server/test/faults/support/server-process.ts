@@ -37,6 +37,11 @@ export class ServerProcess {
       PORT: '0',
       LOG_LEVEL: 'info',
       ALLOW_PRIVATE_ADDRESSES: 'true',
+      // Empty values keep the settings of a developer's .env file from applying.
+      SMTP_URL: '',
+      S3_BUCKET: '',
+      METRICS_PORT: '',
+      RUN_JOBS: '',
       ...overrides,
       DATABASE_URL: databaseUrl.href,
       STORAGE_DIRECTORY,
