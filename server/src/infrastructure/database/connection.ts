@@ -4,6 +4,7 @@ import postgres, { type Sql } from 'postgres';
 import { StartupError } from '../startup-error.ts';
 
 const CONNECTION_TIMEOUT_SECONDS = 10;
+const RECONNECTION_DELAY_SECONDS = 0.25;
 const KEEPALIVE_IDLE_SECONDS = 30;
 const SESSION_OPTIONS = [
   // Compiling a query and starting parallel workers take longer than they save on queries of this size.
@@ -34,6 +35,8 @@ export function createQueryPool(databaseUrl: string, maxConnections: number, log
     ssl: new pg.Client(databaseUrl).ssl,
     connect_timeout: CONNECTION_TIMEOUT_SECONDS,
     queue_timeout: CONNECTION_TIMEOUT_SECONDS,
+    // The default grows with each refused connection: a busy pool would stay closed for 20 s after a short outage.
+    backoff: RECONNECTION_DELAY_SECONDS,
     connection: { options: SESSION_OPTIONS },
     types: CUSTOM_TYPES,
     transform: { undefined: null, column: { from: postgres.toCamel } },
