@@ -103,3 +103,8 @@ export function runAfterCommit(context: Context, callback: () => void): void {
 export function deferQuery(context: Context, statement: Statement): void {
   getPendingEffects(context).transaction.queueStatement(statement);
 }
+
+/** For a caller that must handle the errors of the queries deferred so far. */
+export function flushDeferredQueries(context: Context): Promise<void> {
+  return getPendingEffects(context).transaction.flushStatements();
+}

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { executeJob } from '../../src/infrastructure/jobs/job-worker.ts';
 import { moveOutboxJobs } from '../../src/infrastructure/jobs/jobs.repository.ts';
 import {
@@ -267,4 +267,18 @@ describe('a failing automation', () => {
 
     expect((await retryRun()).body.code).toBe('automation_run_outdated');
   });
+});
+
+it('records a failed run when PostgreSQL refuses the deferred write of its last action', async () => {
+  const { database } = server.runtime;
+  const constraint = sql`check (assignee_id <> ${sql.lit(company.agent.id)})`;
+  await sql`alter table conversations add constraint refused_assignee ${constraint}`.execute(database);
+  onTestFinished(async () => {
+    await sql`alter table conversations drop constraint refused_assignee`.execute(database);
+  });
+  await createTestAutomation(company, { actions: [buildAssignment(company.agent)] });
+
+  await createTestConversation(company);
+
+  expect(await listRunsAfter(company)).toMatchObject([{ status: 'error' }]);
 });

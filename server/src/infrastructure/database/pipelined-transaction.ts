@@ -27,9 +27,11 @@ export class PipelinedTransaction {
 
   async executeStatement(statement: Statement): Promise<StatementResult> {
     const index = this.queueStatement(statement);
-    // Sending after the current synchronous code lets the queries of one Promise.all() share a round trip.
-    this.#nextResults ??= Promise.resolve().then(() => this.#sendQueuedStatements());
-    return (await this.#nextResults)[index] as StatementResult;
+    return (await this.#scheduleRoundTrip())[index] as StatementResult;
+  }
+
+  async flushStatements(): Promise<void> {
+    if (this.#queuedStatements.length > 0) await this.#scheduleRoundTrip();
   }
 
   async commit(): Promise<void> {
@@ -45,6 +47,12 @@ export class PipelinedTransaction {
     this.#hasEnded = true;
     await Promise.allSettled([this.#nextResults]);
     await Promise.allSettled([createPendingQuery(this.#connection, ROLLBACK)]);
+  }
+
+  #scheduleRoundTrip(): Promise<StatementResult[]> {
+    // Sending after the current synchronous code lets the queries of one Promise.all() share a round trip.
+    this.#nextResults ??= Promise.resolve().then(() => this.#sendQueuedStatements());
+    return this.#nextResults;
   }
 
   #sendQueuedStatements(): Promise<StatementResult[]> {

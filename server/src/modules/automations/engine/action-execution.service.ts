@@ -1,5 +1,5 @@
 import { PostgresError } from 'postgres';
-import type { Context } from '../../../infrastructure/context.ts';
+import { type Context, flushDeferredQueries } from '../../../infrastructure/context.ts';
 import { runInSavepoint } from '../../../infrastructure/database/savepoint.repository.ts';
 import { ApiError } from '../../../infrastructure/http/api-error.ts';
 import type { NewAutomation, Params, ParamValue, Step } from '../automations.schemas.ts';
@@ -56,7 +56,7 @@ export async function executeAction(
   step: Step,
   actionIndex: number,
 ): Promise<ActionOutcome> {
-  const { fields, execute } = getDefinition(context.automationRegistry.actions, step.type);
+  const { fields, execute, isExternal } = getDefinition(context.automationRegistry.actions, step.type);
   const subject = await evaluator.findSubject(context, reference);
   if (!subject) return SUBJECT_DELETED;
   const [problem] = await evaluator.listProblems(context, fields, step.params);
@@ -67,8 +67,12 @@ export async function executeAction(
   if (requiredParams.some(([, value]) => hasEmptyText(value))) return TEXT_EMPTY;
 
   const automationContext: Context = { ...context, actor: { type: 'automation', id: automation.id } };
+  const idempotencyKey = `${runId}_${actionIndex}`;
   try {
-    return await execute(automationContext, { params, subject, automation, idempotencyKey: `${runId}_${actionIndex}` });
+    const outcome = await execute(automationContext, { params, subject, automation, idempotencyKey });
+    // An external action runs outside a transaction.
+    if (!isExternal) await flushDeferredQueries(context);
+    return outcome;
   } catch (error) {
     return convertToFailure(context, error);
   } finally {
