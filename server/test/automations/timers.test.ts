@@ -1,7 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import { deleteExpiredRows } from '../../src/modules/retention/retention.service.ts';
 import { buildRule, buildStep, createNotifyingAutomation, listRunsAfter } from '../factories/automation.factory.ts';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestConversation, sendTestReply } from '../factories/conversation.factory.ts';
+import { runDueJobs } from '../support/jobs.ts';
+import { clock, server } from '../support/test-server.ts';
 
 describe('timers', () => {
   async function createWaitingScenario() {
@@ -80,5 +83,20 @@ describe('timers', () => {
 
     expect(await listRunsAfter(company, { minutes: 30 })).toHaveLength(1);
     expect(await listRunsAfter(company, { minutes: 30 })).toHaveLength(2);
+  });
+
+  it('does not repeat a run that retention has deleted', async () => {
+    const company = await createTestCompany();
+    await createNotifyingAutomation(company, 'conversation.no_agent_reply', { minutes: 30 });
+    const { id } = await createNotifyingAutomation(company, 'conversation.no_agent_reply', { minutes: 100 * 24 * 60 });
+    await createTestConversation(company);
+    await listRunsAfter(company, { minutes: 30 });
+    clock.advanceTime({ days: 100 });
+    await deleteExpiredRows(server.runtime);
+
+    await runDueJobs();
+
+    const runQuery = server.runtime.database.selectFrom('automationRuns').where('companyId', '=', company.id);
+    expect(await runQuery.select('automationId').execute()).toEqual([{ automationId: id }]);
   });
 });

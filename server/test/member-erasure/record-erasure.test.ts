@@ -12,13 +12,13 @@ import { createTestNote } from '../factories/note.factory.ts';
 import { createTestTicket, getTestTicket, listTestCategories, postTestComment } from '../factories/ticket.factory.ts';
 import { deletePendingJobs, runDueJobs } from '../support/jobs.ts';
 import { listTablesContaining } from '../support/table-search.ts';
-import { server } from '../support/test-server.ts';
+import { clock, server } from '../support/test-server.ts';
 
 /** The member's ticket, whose title reaches a comment, notifications, a run and a ticket that an automation raised. */
-async function createCopiedTicket(company, title) {
+async function createCopiedTicket(company, title, trigger = buildStep('ticket.created')) {
   const [category] = await listTestCategories(company.manager);
   await createTestAutomation(company, {
-    trigger: buildStep('ticket.created'),
+    trigger,
     conditions: [{ type: 'ticket.text', operator: 'contains', value: 'leave' }],
     actions: [
       buildStep('ticket.create', {
@@ -43,6 +43,19 @@ describe("erasing a member's requests", () => {
 
     expect(tablesBefore.sort()).toEqual(['automation_runs', 'notifications', 'ticket_comments', 'tickets']);
     expect(await listTablesContaining(['Physiotherapy'])).toEqual([]);
+  });
+
+  it("removes a timer's copy after its run has been deleted", async () => {
+    const company = await createTestCompany();
+    await createCopiedTicket(company, 'Bereavement leave', buildStep('ticket.unchanged', { minutes: 5 }));
+    clock.advanceTime({ minutes: 5 });
+    await runDueJobs();
+    await server.runtime.database.deleteFrom('automationRuns').where('companyId', '=', company.id).execute();
+
+    await eraseTestMember(company, company.member);
+
+    const { items } = (await company.manager.client.get('/tickets?filter=finished')).body;
+    expect(items.map(({ title }) => title)).toEqual(['Deleted request', 'Deleted request']);
   });
 
   it('leaves a closed, empty request', async () => {

@@ -21,6 +21,8 @@ export async function selectDerivedTicketIds(context: Context, subjectIds: strin
       select id from domain_events where entity_id = any(${subjectIds})
       union all
       select cause_id from automation_runs where company_id = ${context.companyId} and subject_id = any(${subjectIds})
+      union all
+      select cause_id from automation_timer_keys where subject_id = any(${subjectIds})
     )`.execute(context.database);
   return rows.map(({ entityId }) => entityId);
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../../infrastructure/context.ts';
 import type { AutomationRow } from '../automations.repository.ts';
+import { getDefinition } from '../definitions/registry.ts';
 import type { SubjectReference } from '../definitions/subject.ts';
 import { hasRun, insertRun } from '../runs.repository.ts';
+import { insertTimerKey } from '../timer-keys.repository.ts';
 import { executeActions } from './action-execution.service.ts';
 import type { Evaluator } from './evaluator.ts';
 import { enqueuePendingActions, getRunStatus, handleRunStatus } from './run-outcome.service.ts';
@@ -28,8 +30,11 @@ export async function runAutomation(
 
   const runId = randomUUID();
   const causeId = context.causeId ?? reference.event?.id ?? runId;
-  const runKeys = { automationId: automation.id, idempotencyKey, causeId };
+  const conversationId = subject.conversationId ?? null;
+  const runKeys = { automationId: automation.id, idempotencyKey, causeId, subjectId: subject.id, conversationId };
   if (await hasRun(context, runKeys)) return;
+  const trigger = getDefinition(context.automationRegistry.triggers, automation.trigger.type);
+  if (trigger.kind === 'timer' && !(await insertTimerKey(context, runKeys))) return;
 
   const actions = await executeActions({ ...context, causeId }, { evaluator, automation, reference, runId });
   const report = { ...evaluation.report, actions };
@@ -38,10 +43,8 @@ export async function runAutomation(
     id: runId,
     ...runKeys,
     subjectType: subject.type,
-    subjectId: subject.id,
     eventId: subject.event?.id ?? null,
     contactId: subject.contactId ?? null,
-    conversationId: subject.conversationId ?? null,
     status,
     report,
   });
