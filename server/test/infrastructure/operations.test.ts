@@ -10,6 +10,7 @@ import { startMetricsServer } from '../../src/infrastructure/metrics/metrics-ser
 import { assertReady } from '../../src/modules/health/health.service.ts';
 import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
 import { createClient } from '../support/http-client.ts';
+import { deletePendingJobs } from '../support/jobs.ts';
 import { clock, server, startSecondInstance } from '../support/test-server.ts';
 
 function startInstanceWithoutDatabase() {
@@ -124,6 +125,15 @@ describe('metrics', () => {
     );
 
     expect(await scrapeMetrics()).toEqual(expect.arrayContaining(['kontor_jobs_due 0', 'kontor_jobs_failed 1']));
+  });
+
+  it('count a job that no worker has moved from the outbox', async () => {
+    await deletePendingJobs();
+    await runAsSystem(company, (context) => enqueueJob(context, defineJob('test.sample'), {}, { isBatched: true }));
+
+    clock.advanceTime({ seconds: 120 });
+
+    expect(await scrapeMetrics()).toEqual(expect.arrayContaining(['kontor_jobs_due 1', 'kontor_jobs_lag_seconds 120']));
   });
 
   it('report an unreachable database', async () => {

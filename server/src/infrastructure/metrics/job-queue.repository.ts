@@ -9,6 +9,13 @@ export interface JobQueueStats {
   lagSeconds: number;
 }
 
+// Only a worker moves jobs from the outbox to the queue, so they accumulate there when no worker runs.
+const allJobs = sql`(
+  select locked_at, attempts, max_attempts, last_error, run_at, created_at from graphile_worker.jobs
+  union all
+  select null, 0, 1, null, (job_spec ->> 'run_at')::timestamptz, null from job_outbox
+)`;
+
 export function selectJobQueueStats({ database, clock }: UnscopedContext): Promise<JobQueueStats> {
   const now = sql`${clock.now()}::timestamptz`;
   const isDue = sql`locked_at is null and attempts < max_attempts and run_at <= ${now}`;
@@ -16,7 +23,7 @@ export function selectJobQueueStats({ database, clock }: UnscopedContext): Promi
   const oldestDueTime = sql`min(greatest(run_at, created_at)) filter (where ${isDue})`;
 
   return database
-    .selectFrom(sql`graphile_worker.jobs`.as('jobs'))
+    .selectFrom(allJobs.as('jobs'))
     .select([
       sql<number>`(count(*) filter (where ${isDue}))::int`.as('dueCount'),
       sql<number>`(count(*) filter (where last_error is not null and attempts < max_attempts))::int`.as(
