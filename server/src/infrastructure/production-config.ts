@@ -31,6 +31,7 @@ function listViolations(config: Config): string[] {
     (name) => `${name} is weak. Generate one with "openssl rand -hex 32".`,
   );
   if (!config.PUBLIC_URL.startsWith('https://')) violations.push('PUBLIC_URL must start with "https://".');
+  if (new URL(config.PUBLIC_URL).pathname !== '/') violations.push('PUBLIC_URL must not have a path.');
   if (config.SMTP_URL && isInsecureSmtpUrl(config.SMTP_URL)) {
     violations.push(`SMTP_URL may turn off ${SMTP_TLS_OPTION_NAMES.join(' or ')} only for a loopback host.`);
   }

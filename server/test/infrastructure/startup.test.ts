@@ -36,6 +36,10 @@ describe('the production configuration', () => {
     expect(() => parseWithOverrides({ PUBLIC_URL: 'http://localhost:4000' })).toThrow('PUBLIC_URL must start with');
   });
 
+  it('refuses a PUBLIC_URL with a path', () => {
+    expect(() => parseWithOverrides({ PUBLIC_URL: 'https://example.com/kontor' })).toThrow('PUBLIC_URL must not have');
+  });
+
   it.each(['requireTLS=false', 'requireTLS=0', 'tls.rejectUnauthorized=false'])(
     'refuses a remote SMTP_URL with %s',
     (query) => {
