@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { text as readText } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createContext, SYSTEM_ACTOR } from '../../src/infrastructure/context.ts';
+import { bindDatabase, createPendingQuery } from '../../src/infrastructure/database/database.ts';
 import { openFileStream } from '../../src/modules/files/downloads.service.ts';
 import { sanitizeFileName } from '../../src/modules/files/file-name.ts';
 import { resolveMime } from '../../src/modules/files/file-types.ts';
@@ -17,7 +19,7 @@ import {
   uploadTestFile,
 } from '../factories/file.factory.ts';
 import { runDueJobs } from '../support/jobs.ts';
-import { clock } from '../support/test-server.ts';
+import { clock, server } from '../support/test-server.ts';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -38,7 +40,24 @@ function storeTestFile(content, description = { name: 'Photo.jpg', mime: 'image/
   return runAsSystem(company, (context) => storeFile(context, description, content));
 }
 
+async function executeWithLostUpdateResult(statement) {
+  const result = await createPendingQuery(server.runtime.queryPool, statement);
+  if (result.command === 'UPDATE') throw new Error('The connection closed.');
+  return result;
+}
+
 describe('uploads', () => {
+  it('keeps the bytes when the database connection closes after their commit', async () => {
+    const database = bindDatabase(executeWithLostUpdateResult);
+    const faultyContext = createContext(server.runtime, { companyId: company.id, actor: SYSTEM_ACTOR }, { database });
+    const description = { id: randomUUID(), name: 'Quote.pdf', mime: 'application/pdf' };
+    await expect(storeFile(faultyContext, description, Buffer.from(PDF_CONTENT))).rejects.toThrow('connection closed');
+
+    await storeTestFile(Buffer.from(PDF_CONTENT), description);
+
+    expect(await countStoredObjects(company)).toBe(1);
+  });
+
   it('returns the uploaded bytes', async () => {
     const response = await downloadTestFile(member, await uploadTestFile(member));
 

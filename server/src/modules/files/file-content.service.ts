@@ -76,6 +76,24 @@ async function writeThumbnail({ fileStorage }: Context, objectKey: string): Prom
   return { width: image.width, height: image.height };
 }
 
+/** Writes the content and its thumbnail, and returns the file's columns. A failure leaves no object. */
+async function writeObjects(
+  context: Context,
+  objectKey: string,
+  declaredMime: string,
+  content: AsyncIterable<Uint8Array>,
+): Promise<Partial<FileRow>> {
+  try {
+    const sizeBytes = await writeCountedObject(context, objectKey, content);
+    const mime = resolveMime(await detectMime(context, objectKey), declaredMime);
+    const dimensions = THUMBNAIL_SOURCE_MIMES.has(mime) ? await writeThumbnail(context, objectKey) : {};
+    return { objectKey, sizeBytes, mime, ...dimensions };
+  } catch (error) {
+    await deleteObjects(context, objectKey);
+    throw error;
+  }
+}
+
 /** Each attempt writes its own object and the first to finish wins, so a file's content never changes. */
 export async function saveFileContent(
   context: Context,
@@ -84,14 +102,11 @@ export async function saveFileContent(
 ): Promise<FileRow> {
   const objectKey = `${context.companyId}/${randomUUID()}`;
   await scheduleFileCleanup(context, deleteOrphanedObjectsJob, { storageKey: pendingFile.storageKey, objectKey });
-  let savedFile: FileRow | undefined;
-  try {
-    const sizeBytes = await writeCountedObject(context, objectKey, content);
-    const mime = resolveMime(await detectMime(context, objectKey), pendingFile.mime);
-    const dimensions = THUMBNAIL_SOURCE_MIMES.has(mime) ? await writeThumbnail(context, objectKey) : {};
-    savedFile = await updatePendingFile(context, pendingFile.storageKey, { objectKey, sizeBytes, mime, ...dimensions });
-  } finally {
-    if (!savedFile) await deleteObjects(context, objectKey);
-  }
-  return savedFile ?? requireRecord(await findFile(context, pendingFile.storageKey), 'File');
+  const values = await writeObjects(context, objectKey, pendingFile.mime, content);
+  // An update that throws may have been committed, so only the cleanup job can decide whether to delete the objects.
+  const savedFile = await updatePendingFile(context, pendingFile.storageKey, values);
+  if (savedFile) return savedFile;
+
+  await deleteObjects(context, objectKey);
+  return requireRecord(await findFile(context, pendingFile.storageKey), 'File');
 }
