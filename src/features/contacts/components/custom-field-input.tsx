@@ -60,7 +60,7 @@ function PickerInput({ field: { name, type, choices }, value, onChange }: Picker
           selectedValue={value}
           onSelect={onChange}
         />
-      )}{' '}
+      )}
     </>
   );
 }

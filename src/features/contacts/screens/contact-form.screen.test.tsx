@@ -46,6 +46,16 @@ describe('ContactFormScreen', () => {
     await expectLastUpdate({ version: 1, org: null, customFields: { [discountField.id]: 12.5 } });
   });
 
+  it('renders no string outside Text beside a picker field', async () => {
+    server.respondTo('GET /contact-fields', buildPage([{ ...discountField, name: 'Birthday', type: 'date' }]));
+    await renderScreen(ContactFormScreen);
+    await screen.findByText('Birthday');
+
+    const stringParents = screen.root.findAll(({ children }) => children.some((child) => typeof child === 'string'));
+
+    expect(new Set(stringParents.map(({ type }) => type))).toEqual(new Set(['Text']));
+  });
+
   it('refuses a number with a thousands separator', async () => {
     await renderForm();
 
