@@ -22,6 +22,7 @@ export function createFakeFileTransfer() {
     }),
     saveTextDownload: jest.fn(async (_text, cachePath) => `file:///cache/${cachePath}`),
     clearDownloads: async () => downloadUris.clear(),
+    clearMediaFiles: jest.fn(async () => undefined),
     shareFile: jest.fn(async () => undefined),
     shareLink: jest.fn(async () => undefined),
     openFile: jest.fn(async () => undefined),

@@ -77,6 +77,8 @@ export const browserFileTransfer: FileTransfer = {
 
   clearDownloads: () => Promise.resolve(downloadUris.clear()),
 
+  clearMediaFiles: () => Promise.resolve(),
+
   shareFile: (uri, { name }) => saveFile(uri, name),
 
   shareLink: copyText,

@@ -33,6 +33,7 @@ export async function removeSessionData(memberId: string): Promise<void> {
     removeRefreshToken(memberId),
     removeStoredValues(getCacheKeyPrefix(memberId)),
     getAdapters().fileTransfer.clearDownloads(),
+    getAdapters().fileTransfer.clearMediaFiles(),
     eraseOfflineCopies(memberId),
   ]);
 }

@@ -23,8 +23,9 @@ export interface FileTransfer {
   downloadFile: (url: string, cachePath: string, options: TransferOptions) => Promise<string>;
   /** Writes `text` to the download cache in UTF-8, and returns the file's URI. */
   saveTextDownload: (text: string, cachePath: string) => Promise<string>;
-  /** Also deletes the copies that the pickers, the camera and the recorder leave in the cache. */
   clearDownloads: () => Promise<void>;
+  /** Deletes the files that the pickers, the camera and the recorder leave in the cache; by default, all of them. */
+  clearMediaFiles: (modifiedBefore?: Date) => Promise<void>;
   /** Opens the system's share sheet. */
   shareFile: (uri: string, file: { name: string; mime: string }) => Promise<void>;
   shareLink: (url: string) => Promise<void>;

@@ -1,3 +1,4 @@
+import { subMinutes } from 'date-fns/subMinutes';
 import { z } from 'zod';
 import { getAdapters } from '@/infrastructure/adapters/adapters';
 import { getContactErasureCount } from '@/infrastructure/api/generated';
@@ -6,6 +7,19 @@ import { subscribeToSocketEvent } from '@/infrastructure/realtime/socket-events'
 import { combineCleanups, type SessionService } from '@/infrastructure/session-service';
 import { getMemberKeyPrefix, readStoredValue, writeStoredValue } from '@/infrastructure/storage/device-storage';
 import { removeOrphanedDrafts } from './orphaned-drafts.service';
+
+// A newer file may be in use for another contact: a recording in progress, or a photo under review.
+const MIN_MEDIA_AGE_MINUTES = 10;
+
+async function clearCachedCopies(): Promise<void> {
+  const { fileTransfer, localNotifier } = getAdapters();
+  await Promise.all([
+    purgeStaleData(),
+    localNotifier.dismissShownNotifications(),
+    fileTransfer.clearMediaFiles(subMinutes(new Date(), MIN_MEDIA_AGE_MINUTES)),
+    fileTransfer.clearDownloads(),
+  ]);
+}
 
 /**
  * Removes the phone's copies of erased contacts. The server keeps no id of an erased record, only a count of erasures,
@@ -22,7 +36,7 @@ export const erasureSyncService: SessionService = (memberId) => {
     if (count === handledCount) return;
 
     await removeOrphanedDrafts(signal);
-    await Promise.all([purgeStaleData(), getAdapters().fileTransfer.clearDownloads()]);
+    await clearCachedCopies();
     if (!signal.aborted) await writeStoredValue(countKey, count);
   }
 

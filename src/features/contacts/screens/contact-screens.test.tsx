@@ -218,6 +218,23 @@ describe('an erasure on another phone', () => {
     expect(useOutboxStore.getState().entries).toEqual([]);
   });
 
+  it('dismisses the notifications in the tray', async () => {
+    await adapters.localNotifier.showNotification({ id: `customer_message:${erasedConversationId}` });
+
+    await reportErasure();
+
+    expect(adapters.localNotifier.shownNotifications).toEqual([]);
+  });
+
+  it('keeps the file of a recording in progress', async () => {
+    const recordingStartMs = Date.now() - 5 * 60_000;
+
+    await reportErasure();
+
+    const [modifiedBefore] = adapters.fileTransfer.clearMediaFiles.mock.lastCall;
+    expect(modifiedBefore.getTime()).toBeLessThan(recordingStartMs);
+  });
+
   it("keeps another customer's draft", async () => {
     saveDraft(getReplyDraftKey(otherConversationId), 'Dear Tom');
 

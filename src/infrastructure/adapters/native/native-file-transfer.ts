@@ -14,6 +14,12 @@ function getDownloadFile(cachePath: string): File {
   return new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, cachePath);
 }
 
+function listMediaEntries(): (Directory | File)[] {
+  return MEDIA_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name))
+    .filter((directory) => directory.exists)
+    .flatMap((directory) => directory.list());
+}
+
 function createParentDirectory(file: File): void {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
 }
@@ -92,8 +98,13 @@ export const nativeFileTransfer: FileTransfer = {
     return Promise.resolve(file.uri);
   },
 
-  clearDownloads: async () => {
-    for (const name of [DOWNLOAD_DIRECTORY_NAME, ...MEDIA_DIRECTORY_NAMES]) await deleteEntry(Paths.cache, name);
+  clearDownloads: () => deleteEntry(Paths.cache, DOWNLOAD_DIRECTORY_NAME),
+
+  clearMediaFiles: (modifiedBefore) => {
+    for (const entry of listMediaEntries()) {
+      if (!modifiedBefore || (entry.info().modificationTime ?? 0) < modifiedBefore.getTime()) entry.delete();
+    }
+    return Promise.resolve();
   },
 
   shareFile: (uri, { name, mime }) => shareAsync(uri, { mimeType: mime, dialogTitle: name }),

@@ -44,13 +44,25 @@ describe('nativeFileTransfer', () => {
     expect(BlobUtil.ios.excludeFromBackupKey.mock.lastCall).toEqual(expectedArguments);
   });
 
-  it("clears a picker's copy with the downloads", async () => {
+  it("deletes a picker's copy", async () => {
     const pickedFile = new File(Paths.cache, 'DocumentPicker', 'contacts.csv');
     pickedFile.create({ intermediates: true });
 
-    await nativeFileTransfer.clearDownloads();
+    await nativeFileTransfer.clearMediaFiles();
 
     expect(pickedFile.exists).toBe(false);
+  });
+
+  it.each([
+    { offsetMs: 0, isKept: true },
+    { offsetMs: 1, isKept: false },
+  ])('keeps a recording from $offsetMs ms before modifiedBefore: $isKept', async ({ offsetMs, isKept }) => {
+    const recording = new File(Paths.cache, 'ExpoAudio', `recording-${offsetMs}.m4a`);
+    recording.create({ intermediates: true });
+
+    await nativeFileTransfer.clearMediaFiles(new Date(recording.lastModified + offsetMs));
+
+    expect(recording.exists).toBe(isKept);
   });
 
   it('deletes the partial file of an interrupted download', async () => {
