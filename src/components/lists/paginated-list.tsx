@@ -18,6 +18,8 @@ interface PaginatedListProps<TItem> extends Pick<FlashListProps<TItem>, Forwarde
   emptyState: ReactElement;
   errorTitle: string;
   skeleton?: ReactElement;
+  /** Keeps the later pages loaded at the top of the list, because they may have selected rows. */
+  isSelecting?: boolean;
 }
 
 // FlashList's default keeps the visible rows still, which would hide a new first row above the viewport.
@@ -36,6 +38,7 @@ export function PaginatedList<TItem extends { id: string }>({
   emptyState,
   errorTitle,
   skeleton = <ListSkeleton />,
+  isSelecting = false,
   contentContainerStyle,
   ...listProps
 }: PaginatedListProps<TItem>): ReactElement {
@@ -60,6 +63,7 @@ export function PaginatedList<TItem extends { id: string }>({
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             refreshControl={refreshControl}
+            onStartReached={isSelecting ? undefined : () => void query.resetToFirstPage()}
             onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
             onEndReached={() => void query.loadNextPage()}
             ListEmptyComponent={<View style={styles.growing}>{emptyState}</View>}

@@ -122,3 +122,12 @@ describe("the cached thread converges to the server's", () => {
     await fc.assert(createConvergenceProperty(allActions, refetchObservedQueries), RUN_OPTIONS);
   });
 });
+
+it('keeps the identity of a message that a refresh did not change', () => {
+  server = createFakeThreadServer(1);
+  const [message] = server.messages;
+
+  const { items } = createQuery().mergeData({ items: [message] }, { items: [{ ...message }] });
+
+  expect(items[0]).toBe(message);
+});

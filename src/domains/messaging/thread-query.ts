@@ -4,6 +4,7 @@ import {
   type Page,
   type PaginatedQuery,
   type PaginatedQueryOptions,
+  reuseUnchangedItems,
 } from '@/infrastructure/cache/paginated-query';
 import type { QueryController } from '@/infrastructure/cache/query-controller';
 import { findQueryController, getQueryController, listQueryControllers } from '@/infrastructure/cache/query-registry';
@@ -57,7 +58,7 @@ function mergeThreadPages<TMessage extends SequencedMessage>(
 ): Page<TMessage> {
   const recentMessages = cachedPage.items.filter(({ sequence }) => sequence >= getOldestSequence(page.items));
   // The response wins at an equal version, because renaming or erasing an author does not increase it.
-  return { items: mergeMessages(page.items, recentMessages), nextCursor: page.nextCursor };
+  return reuseUnchangedItems(cachedPage, { ...page, items: mergeMessages(page.items, recentMessages) });
 }
 
 async function fetchCachedRange<TMessage extends SequencedMessage>(
@@ -82,6 +83,8 @@ export function defineThreadQuery<TMessage extends SequencedMessage>({
       ...definePaginatedQuery(options),
       fetchPage,
       mergeData: mergeThreadPages,
+      // No gap in the sequences reveals that the newest message's event was lost.
+      isCostlyToRefetch: undefined,
       fetchData: (cachedPage) => fetchCachedRange(fetchPage, cachedPage?.items ?? []),
     };
   }

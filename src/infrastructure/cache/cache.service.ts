@@ -2,14 +2,14 @@ import { subscribeToResume } from '../network/network.store';
 import { subscribeToSocketEvent } from '../realtime/socket-events';
 import { combineCleanups, type SessionService } from '../session-service';
 import { loadPersistedCache } from './cache-persistence';
-import { clearQueries, invalidateQueries } from './query-registry';
+import { clearQueries, invalidateQueries, pollQueries } from './query-registry';
 
 // Socket events are delivered at most once; this bounds how long a lost one leaves the screen stale.
 const REFETCH_INTERVAL_MS = 60_000;
 
 export const cacheService: SessionService = async (memberId) => {
   await loadPersistedCache(memberId);
-  const refetchTimer = setInterval(() => invalidateQueries(), REFETCH_INTERVAL_MS);
+  const refetchTimer = setInterval(pollQueries, REFETCH_INTERVAL_MS);
 
   return combineCleanups(
     subscribeToSocketEvent('resource:changed', invalidateQueries),

@@ -1,8 +1,10 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 import { loadPersistedCache } from './cache-persistence';
 import { runMutation, updateQuery } from './optimistic-mutation';
-import { clearQueries, getQueryController, invalidateQueries, observeQuery } from './query-registry';
+import { definePaginatedQuery } from './paginated-query';
+import { clearQueries, getQueryController, invalidateQueries, observeQuery, pollQueries } from './query-registry';
+import { usePaginatedQuery } from './use-paginated-query.hook';
 
 function createDeferred() {
   const deferred = {};
@@ -92,5 +94,61 @@ describe('cache', () => {
 
       expect(getData()).toBe('optimistic');
     });
+  });
+});
+
+describe('a paginated list', () => {
+  let listQuery;
+
+  async function fetchPage({ cursor = '0', limit = 100 }) {
+    const items = Array.from({ length: limit }, (_value, index) => ({ id: String(Number(cursor) + index) }));
+    return { data: { items, nextCursor: String(Number(cursor) + limit) } };
+  }
+
+  async function loadList(itemCount) {
+    listQuery = definePaginatedQuery({ key: 'list', dependsOn: [], fetchPage: jest.fn(fetchPage) });
+    const { result } = renderHook(() => usePaginatedQuery(listQuery));
+    await waitFor(() => expect(result.current.data).toBeDefined());
+    while (result.current.data.items.length < itemCount) await act(() => result.current.loadNextPage());
+    listQuery.fetchPage.mockClear();
+    return result;
+  }
+
+  it.each([
+    { itemCount: 130, expectedRequestCount: 2 },
+    { itemCount: 230, expectedRequestCount: 0 },
+  ])('polls $itemCount items with $expectedRequestCount requests', async ({ itemCount, expectedRequestCount }) => {
+    await loadList(itemCount);
+
+    pollQueries();
+    await act(() => getQueryController(listQuery).enqueueRequest(async () => null));
+
+    expect(listQuery.fetchPage).toHaveBeenCalledTimes(expectedRequestCount);
+  });
+
+  it('has only its first page after a reset', async () => {
+    const result = await loadList(230);
+
+    await act(() => result.current.resetToFirstPage());
+
+    expect(result.current.data.items).toHaveLength(30);
+  });
+
+  it('ignores a reset while it has a second observer', async () => {
+    const result = await loadList(230);
+    observeQuery(listQuery);
+
+    await act(() => result.current.resetToFirstPage());
+
+    expect(result.current.data.items).toHaveLength(230);
+  });
+
+  it('keeps its pages when the reset fails', async () => {
+    const result = await loadList(230);
+    listQuery.fetchPage.mockRejectedValue(new Error('failure'));
+
+    await act(() => result.current.resetToFirstPage());
+
+    expect(result.current.data.items).toHaveLength(230);
   });
 });

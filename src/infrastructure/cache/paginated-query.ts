@@ -4,6 +4,8 @@ import type { Query } from './query';
 
 const PAGE_SIZE = 30;
 const MAX_PAGE_SIZE = 100;
+// What two requests reload.
+const MAX_SHORT_LIST_LENGTH = PAGE_SIZE + MAX_PAGE_SIZE;
 
 export interface Page<TItem> {
   items: TItem[];
@@ -49,8 +51,15 @@ export async function fetchAllItems<TItem extends { id: string }>(
   return { data: (await fetchPagesUntil(fetchPage, () => false)).items };
 }
 
-// An unchanged item keeps its object identity, so that its memoized row does not render again.
-function reuseUnchangedItems<TItem extends { id: string }>(cachedPage: Page<TItem>, page: Page<TItem>): Page<TItem> {
+export function isLongList({ items }: Page<unknown>): boolean {
+  return items.length > MAX_SHORT_LIST_LENGTH;
+}
+
+/** An unchanged item keeps its object identity, so that its memoized row does not render again. */
+export function reuseUnchangedItems<TItem extends { id: string }>(
+  cachedPage: Page<TItem>,
+  page: Page<TItem>,
+): Page<TItem> {
   const cachedItemsById = new Map(cachedPage.items.map((item) => [item.id, item]));
   const items = page.items.map((item) => {
     const cachedItem = cachedItemsById.get(item.id);
@@ -76,6 +85,7 @@ export function definePaginatedQuery<TItem extends { id: string }>({
     }),
     mergeData: reuseUnchangedItems,
     trimData: trimToFirstPage,
+    isCostlyToRefetch: isLongList,
     persistSchema:
       persistItemSchema && z.object({ items: z.array(persistItemSchema), nextCursor: z.string().nullable() }),
   };

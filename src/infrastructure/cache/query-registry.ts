@@ -27,6 +27,10 @@ export function listQueryControllers<TData>(keyPrefix: string): QueryController<
   return [...controllers.values()].filter(({ query }) => query.key.startsWith(keyPrefix)) as QueryController<TData>[];
 }
 
+function listObservedControllers(): QueryController<unknown>[] {
+  return [...controllers.values()].filter(({ observerCount }) => observerCount > 0);
+}
+
 function evictUnobservedQueries(keptCount: number): void {
   const unobservedControllers = [...controllers.values()].filter(({ observerCount }) => observerCount === 0);
   for (const controller of unobservedControllers.reverse().slice(keptCount)) {
@@ -66,10 +70,17 @@ export function invalidateQueries(change?: ResourceReference): void {
   invalidationTimer ??= setTimeout(refetchInvalidatedQueries, INVALIDATION_DELAY_MS);
 }
 
+/** The periodic refetch of the on-screen queries. */
+export function pollQueries(): void {
+  for (const controller of listObservedControllers()) {
+    const data = controller.getData();
+    if (data === undefined || !controller.query.isCostlyToRefetch?.(data)) void controller.refetch();
+  }
+}
+
 /** Refetches the observed queries and deletes all others, from storage too. */
 export async function purgeStaleData(): Promise<void> {
-  const observedControllers = [...controllers.values()].filter(({ observerCount }) => observerCount > 0);
-  await Promise.all(observedControllers.map((controller) => controller.refetch()));
+  await Promise.all(listObservedControllers().map((controller) => controller.refetch()));
   evictUnobservedQueries(0);
   for (const key of listPersistedKeys('')) {
     if (!controllers.has(key)) removePersistedData(key);

@@ -17,6 +17,8 @@ export interface Query<TData> {
   persistSchema?: z.ZodType<TData>;
   /** Reduces the data to what is worth keeping in storage and while the query is off screen. */
   trimData?: (data: TData) => TData;
+  /** True excludes the query from the periodic refetch. */
+  isCostlyToRefetch?: (data: TData) => boolean;
 }
 
 export function dependsOnResource(query: Pick<Query<unknown>, 'dependsOn'>, change: ResourceReference): boolean {

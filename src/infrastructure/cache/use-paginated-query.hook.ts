@@ -1,4 +1,4 @@
-import { joinPages, type Page, type PaginatedQuery } from './paginated-query';
+import { isLongList, joinPages, type Page, type PaginatedQuery } from './paginated-query';
 import { getQueryController } from './query-registry';
 import { type QueryResult, useQuery } from './use-query.hook';
 
@@ -6,6 +6,8 @@ export interface PaginatedQueryResult<TItem> extends QueryResult<Page<TItem>> {
   /** Changes when the list does, for example with its filter. */
   key: string;
   loadNextPage: () => Promise<void>;
+  /** Replaces a long list with its first page, since every refetch reloads all the loaded pages. */
+  resetToFirstPage: () => Promise<void>;
 }
 
 export function usePaginatedQuery<TItem extends { id: string }>(
@@ -24,5 +26,12 @@ export function usePaginatedQuery<TItem extends { id: string }>(
     });
   }
 
-  return { ...result, key: query.key, loadNextPage };
+  async function resetToFirstPage(): Promise<void> {
+    if (!result.data || !isLongList(result.data)) return;
+    const controller = getQueryController(query);
+    // Another observer may be scrolled to a later page.
+    if (controller.observerCount === 1) await controller.enqueueRequest(() => query.fetchData(undefined));
+  }
+
+  return { ...result, key: query.key, loadNextPage, resetToFirstPage };
 }

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/states/empty-state';
 import { cannedResponsesQuery, filterCannedResponses } from '@/domains/canned-responses/canned-responses.service';
 import type { ScreenProps } from '@/domains/routes/route-params';
 import type { CannedResponse } from '@/infrastructure/api/generated';
+import { createSinglePageQuery } from '@/infrastructure/cache/single-page-query';
 import type { PaginatedQueryResult } from '@/infrastructure/cache/use-paginated-query.hook';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { CannedResponseRow } from '../components/canned-response-row';
@@ -18,8 +19,11 @@ import { useStyles } from './canned-responses.styles';
 /** Every response is cached, so the matches are a single page. */
 function useMatchingResponses(searchText: string): PaginatedQueryResult<CannedResponse> {
   const query = useQuery(cannedResponsesQuery);
-  const page = query.data && { items: filterCannedResponses(query.data, searchText), nextCursor: null };
-  return { ...query, data: page, key: cannedResponsesQuery.key, loadNextPage: () => Promise.resolve() };
+  return createSinglePageQuery(
+    query,
+    cannedResponsesQuery.key,
+    query.data && filterCannedResponses(query.data, searchText),
+  );
 }
 
 function renderResponseRow({ item }: { item: CannedResponse }): ReactElement {

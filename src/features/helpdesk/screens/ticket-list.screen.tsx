@@ -67,6 +67,7 @@ export function TicketListScreen(): ReactElement {
       <TicketFilterBar filter={filter} onSelectFilter={selectFilter} options={options} onChange={setOptions} />
       <PaginatedList
         query={ticketsQuery}
+        isSelecting={isSelecting}
         renderItem={({ item }) => (
           <TicketCard
             ticket={item}

@@ -62,6 +62,7 @@ export function InboxScreen(screenProps: BottomTabScreenProps<TabParams, 'Inbox'
       <FailedRepliesBanner />
       <PaginatedList
         query={conversationsQuery}
+        isSelecting={isSelecting}
         renderItem={({ item }) => (
           <ConversationListItem
             conversation={item}
