@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { RowAction } from '@/components/lists/row-action';
 import { SelectionBar } from '@/components/lists/selection-bar';
 import type { Conversation } from '@/infrastructure/api/generated';
-import { reopenConversations } from '../triage/conversation-actions.service';
 import { createListTarget } from '../triage/conversation-changes';
 import type { ActionStarter } from '../triage/use-conversation-actions.hook';
 
@@ -25,7 +24,7 @@ export function InboxSelectionBar({ conversations, onStartAction }: InboxSelecti
     actions.push({
       icon: 'arrow-undo-outline',
       label: t('triage.actions.reopen'),
-      onPress: () => reopenConversations(targets),
+      onPress: () => onStartAction('reopen', targets),
     });
   }
   if (targets.some(({ status }) => status !== 'closed')) {

@@ -139,6 +139,22 @@ describe('a selection', () => {
     expect(await waitForSentChanges()).toEqual([{ status: 'open' }]);
   });
 
+  it('reopens only the conversations that are not open', async () => {
+    await selectTwoConversations({ status: 'closed' });
+
+    fireEvent.press(screen.getByText('Reopen'));
+
+    expect(await waitForSentChanges()).toHaveLength(1);
+  });
+
+  it('ends on Reopen', async () => {
+    await selectTwoConversations({ status: 'closed' });
+
+    fireEvent.press(screen.getByText('Reopen'));
+
+    expect(screen.queryByText(/\d selected/)).toBeNull();
+  });
+
   it('reports the conversations that the server skipped', async () => {
     server.respondTo('PATCH /conversations', ({ body }) => ({
       skipped: [{ id: body.updates[0].id, conflict: 'unseen_customer_message' }],

@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
 import { hasPendingFollowUp } from '@/domains/follow-ups/follow-up-times';
-import { closeConversations } from './conversation-actions.service';
+import { closeConversations, reopenConversations } from './conversation-actions.service';
 import type { ActionTarget } from './conversation-changes';
 
 type ConversationAction = 'assign' | 'tag' | 'follow_up' | 'snooze' | 'close';
 
-export type ActionStarter = (action: ConversationAction, targets: ActionTarget[]) => void;
+export type ActionStarter = (action: ConversationAction | 'reopen', targets: ActionTarget[]) => void;
 
 export interface ActionSheetsProps {
   /** The action whose sheet is open. */
@@ -29,7 +29,10 @@ export function useConversationActions(onSubmitted?: () => void): {
 
   const startAction = useCallback<ActionStarter>(
     (nextAction, nextTargets) => {
-      if (nextAction === 'close' && !nextTargets.some(hasPendingFollowUp)) {
+      if (nextAction === 'reopen') {
+        reopenConversations(nextTargets.filter(({ status }) => status !== 'open'));
+        onSubmitted?.();
+      } else if (nextAction === 'close' && !nextTargets.some(hasPendingFollowUp)) {
         closeConversations(nextTargets);
         onSubmitted?.();
       } else {
