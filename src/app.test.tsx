@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import { buildConversationCounts } from '@test/factories/conversation.factory';
+import { Linking, ScrollView } from 'react-native';
+import { buildConversation, buildConversationCounts } from '@test/factories/conversation.factory';
 import { buildProfile } from '@test/factories/member.factory';
+import { buildPage } from '@test/factories/page.factory';
 import { createErrorResponse, DROPPED_CONNECTION } from '@test/fake-server';
 import { mockEvents, setAppState } from '@test/mock-events';
 import { renderApp } from '@test/render-app';
@@ -92,6 +93,21 @@ describe('a stored session', () => {
 
     await screen.findByRole('tab', { name: 'Home' });
     expect(screen.queryByRole('tab', { name: /Inbox/ })).toBeNull();
+  });
+});
+
+describe('a press on the selected tab', () => {
+  it('scrolls its list to the top', async () => {
+    server.respondTo('GET /conversations', buildPage([buildConversation()]));
+    await storeSession();
+    renderApp();
+    fireEvent.press(await screen.findByRole('tab', { name: 'Inbox' }));
+    await screen.findByText('Tom Becker');
+    ScrollView.prototype.scrollTo.mockClear();
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Inbox' }));
+
+    await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 })));
   });
 });
 

@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { buildAttachment, buildFileDownload, buildUpload } from '@test/factories/attachment.factory';
@@ -12,6 +13,8 @@ import {
 import { setAppState } from '@test/mock-events';
 import { renderScreen } from '@test/render-screen';
 import { adapters, server } from '@test/test-session';
+import { Button } from '@/components/controls/button';
+import { DetailHeader } from '@/components/layout/screen-header';
 import { showToast } from '@/components/overlays/toast.store';
 import { getErrorText } from '@/infrastructure/api/request-error';
 import { closeCurrentCall, openCurrentCall } from '../calls/current-call.store';
@@ -132,6 +135,26 @@ it('explains an upload that the server has no space for', () => {
 });
 
 describe('recording a voice note', () => {
+  const Stack = createNativeStackNavigator();
+
+  function ThreadStack() {
+    return (
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="List">
+          {({ navigation }) => <Button label="Open thread" onPress={() => navigation.navigate('Thread')} />}
+        </Stack.Screen>
+        <Stack.Screen name="Thread">
+          {() => (
+            <>
+              <DetailHeader />
+              <Composer canRecord draftKey="test" placeholder="Message" onSend={jest.fn()} />
+            </>
+          )}
+        </Stack.Screen>
+      </Stack.Navigator>
+    );
+  }
+
   function fireTouchEvent(eventName, nativeEvent) {
     return act(async () => fireEvent(screen.getByLabelText('Record a voice note'), eventName, { nativeEvent }));
   }
@@ -193,6 +216,16 @@ describe('recording a voice note', () => {
 
     await screen.findByLabelText('Remove Voice note.m4a');
     expect(setAudioModeAsync).not.toHaveBeenCalled();
+  });
+
+  it('asks before its screen is left', async () => {
+    await renderScreen(ThreadStack);
+    fireEvent.press(screen.getByText('Open thread'));
+    await holdMicrophone(3000);
+
+    fireEvent.press(screen.getByLabelText('Back'));
+
+    expect(await screen.findByText('Discard')).toBeOnTheScreen();
   });
 
   it('keeps the screen on', async () => {
