@@ -106,7 +106,7 @@ test('a manager uploads a document from the phone', async ({ page, company }) =>
   await attachFiles(page, 'File', CSV_FILE);
   await page.getByLabel('Name (optional)').fill('Spring/prices');
   await getButton(page, 'Upload').click();
-  await page.getByText(/^Use up to 100 characters/).waitFor();
+  await page.getByText(/^Use at most 100 characters/).waitFor();
   await page.getByLabel('Name (optional)').fill('Spring prices');
   await getButton(page, 'Upload').click();
 

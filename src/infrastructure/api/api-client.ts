@@ -38,7 +38,7 @@ function sendApiRequest(config: InternalAxiosRequestConfig): Promise<AxiosRespon
 
 export function configureApiClient(apiUrl: string): void {
   client.setConfig({
-    baseURL: apiUrl.replace(/\/+$/, ''),
+    baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
     adapter: sendApiRequest,
     responseTransformer: (data) => Promise.resolve(translateErasurePlaceholders(data)),

@@ -42,7 +42,7 @@ export const es: TranslationOf<typeof en> = {
     deselect: 'Quitar a {{name}}',
     noColleagues: {
       title: 'No hay nadie a quien añadir',
-      message: 'Tu administrador puede invitar a más personas en el sitio web.',
+      message: 'Tu administrador puede invitar a más personas en la web.',
     },
   },
   groupName: { label: 'Nombre del grupo', required: 'Ponle un nombre al grupo.' },

@@ -53,7 +53,7 @@ export const en = {
     files: 'Files',
     missingFile: 'Add a photo or file first.',
     name: 'Name (optional)',
-    invalidName: 'Use up to {{maxLength}} characters, without / or \\.',
+    invalidName: 'Use at most {{maxLength}} characters, without / or \\.',
     visibility: 'Who can see it',
     everyone: 'Everyone',
     visibilityHint: 'Managers and admins always can.',

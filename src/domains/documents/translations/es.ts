@@ -56,7 +56,7 @@ export const es: TranslationOf<typeof en> = {
     files: 'Archivos',
     missingFile: 'Añade primero una foto o un archivo.',
     name: 'Nombre (opcional)',
-    invalidName: 'Usa hasta {{maxLength}} caracteres, sin / ni \\.',
+    invalidName: 'Usa como máximo {{maxLength}} caracteres, sin / ni \\.',
     visibility: 'Quién puede verlo',
     everyone: 'Todos',
     visibilityHint: 'Los responsables y administradores siempre pueden.',

@@ -44,7 +44,7 @@ export const en = {
     loadError: 'Couldn’t load the templates',
     example: 'For example, {{example}}',
     valueRequired: 'Fill this in.',
-    valueTooLong: 'Use up to {{maxLength, number}} characters.',
+    valueTooLong: 'Use at most {{maxLength, number}} characters.',
     variables: { header: 'Heading', body: 'Text for [{{number}}]', button: 'End of the link' },
     empty: {
       title: 'No approved templates',

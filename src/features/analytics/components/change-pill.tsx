@@ -28,8 +28,9 @@ export function ChangePill({ metric, isCompact }: { metric: Metric; isCompact?: 
       />
     );
   }
-  if (isCompact)
+  if (isCompact) {
     return <Pill tone={tone} label={`${SIGNS[direction]}${unit === 'percent' ? change.amount : amount}`} />;
+  }
   if (direction === 'none') return <Pill label={t('analytics.noChange')} />;
 
   const label = t(`analytics.${unit === 'duration' ? 'durationChanges' : 'changes'}.${direction}`, { amount });

@@ -43,7 +43,7 @@ describe('the upload form', () => {
     await act(async () => fireEvent.changeText(screen.getByLabelText('Name (optional)'), 'Sales/Prices'));
     await pressText('Upload');
 
-    expect(await screen.findByText(/^Use up to 100 characters/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Use at most 100 characters/)).toBeOnTheScreen();
   });
 
   it('leaves the teams of a replaced document unchanged', async () => {

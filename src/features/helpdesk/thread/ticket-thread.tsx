@@ -59,8 +59,8 @@ export function TicketThread({ ticket, onOpenSheet }: TicketControlProps): React
   const summary = <TicketSummary ticket={ticket} onOpenSheet={onOpenSheet} />;
 
   function applyAutoScroll(): void {
-    if (isAutoScrollEnabledRef.current)
-      listRef.current?.scrollToOffset({ offset: contentHeightRef.current, animated: false });
+    if (!isAutoScrollEnabledRef.current) return;
+    listRef.current?.scrollToOffset({ offset: contentHeightRef.current, animated: false });
   }
 
   return (

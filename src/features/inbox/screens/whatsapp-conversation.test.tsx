@@ -142,7 +142,7 @@ describe('the reply window', () => {
 
   it.each([
     [' ', 'Fill this in.'],
-    ['a'.repeat(1025), 'Use up to 1,024 characters.'],
+    ['a'.repeat(1025), 'Use at most 1,024 characters.'],
   ])('explains invalid template value %#', async (value, expectedError) => {
     await openTemplateForm();
     fireEvent.changeText(screen.getByLabelText('Order number'), value);

@@ -78,7 +78,6 @@ export function CourseAssignmentScreen({ route, navigation }: ScreenProps<'Cours
               {teams.map(({ id, name }) => (
                 <Chip
                   key={id}
-
                   label={name}
                   selectionRole="checkbox"
                   isSelected={assignment.teamIds.includes(id)}

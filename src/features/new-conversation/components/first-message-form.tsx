@@ -70,6 +70,7 @@ export function FirstMessageForm({
     moveFirstMessageDraft(draftKey, getFirstMessageDraftKey(selectedId), files);
     onSelectContact(selectedId);
   }
+
   const submitEmail = form.handleSubmit(async ({ body, ...headerValues }) => {
     if (!destination) return;
     try {
