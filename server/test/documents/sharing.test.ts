@@ -44,6 +44,21 @@ describe('POST /documents/:documentId/shares', () => {
     expect(await listTestChatMessages(company.member, thread)).toHaveLength(1);
   });
 
+  it('returns the first message to a retry after the document was deleted', async () => {
+    const { body: message } = await shareDocument(company.agent);
+    await company.admin.client.delete(`/documents/${document.id}`);
+
+    const response = await shareDocument(company.agent, message.id);
+
+    expect(response.body).toEqual(message);
+  });
+
+  it("returns 409 for the id of another member's message", async () => {
+    const { body: message } = await shareDocument(company.agent);
+
+    expect((await shareDocument(company.member, message.id)).status).toBe(409);
+  });
+
   it('returns 404 to a member who cannot see the document', async () => {
     expect((await shareDocument(company.member)).status).toBe(404);
   });

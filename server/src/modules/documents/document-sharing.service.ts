@@ -1,4 +1,5 @@
 import type { RequestContext } from '../../infrastructure/context.ts';
+import { findChatMessage } from '../chat/chat-message-view.repository.ts';
 import type { ChatMessage } from '../chat/chat-messages.schemas.ts';
 import { postChatMessage } from '../chat/chat-messages.service.ts';
 import type { DocumentShare } from './documents.schemas.ts';
@@ -10,6 +11,8 @@ export async function shareDocument(
   documentId: string,
   { id, threadId }: DocumentShare,
 ): Promise<ChatMessage> {
-  await getDocument(context, documentId);
+  // A retry returns the first result, even if the document has since been hidden or deleted.
+  const existingMessage = await findChatMessage(context, id);
+  if (!existingMessage) await getDocument(context, documentId);
   return postChatMessage(context, threadId, { id, body: '', details: { document: { id: documentId } } });
 }
