@@ -26,6 +26,18 @@ describe('deleting a reply', () => {
     expect((await company.agent.client.get(conversation.path)).body.waitingSince).toBe('2027-01-12T09:00:00.000Z');
   });
 
+  it('restores waitingSince from the message that reopened the conversation', async () => {
+    await company.agent.client.patch(conversation.path, { status: 'closed' });
+    clock.advanceTime({ minutes: 5 });
+    await conversation.visitor.sendMessage('Any news?');
+    const { body: secondReply } = await sendTestReply(company.agent, conversation);
+
+    await company.agent.client.delete(replyPath);
+    await company.agent.client.delete(`${conversation.path}/messages/${secondReply.id}`);
+
+    expect((await company.agent.client.get(conversation.path)).body.waitingSince).toBe('2027-01-12T09:05:00.000Z');
+  });
+
   it('leaves waitingSince null while another reply remains', async () => {
     await sendTestReply(company.manager, conversation);
 

@@ -1,5 +1,5 @@
 import { defineSubscriber } from '../../infrastructure/events/subscriber.ts';
-import { restoreFirstReply, revokeFirstReply } from './first-replies.service.ts';
+import { restoreRetriedReply, revokeFirstReply } from './first-replies.service.ts';
 
 export const firstReplySubscribers = [
   defineSubscriber({
@@ -10,6 +10,6 @@ export const firstReplySubscribers = [
   defineSubscriber({
     name: 'analytics.restore_first_reply',
     eventTypes: ['conversation.delivery_retried'],
-    handler: (context, { entityId }) => restoreFirstReply(context, entityId),
+    handler: (context, { entityId }) => restoreRetriedReply(context, entityId),
   }),
 ];

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import { deleteRowById } from '../../infrastructure/database/row-writes.repository.ts';
+import { isValidReply } from '../messages/messages.repository.ts';
 
 interface MemberReply {
   authorId: string;
@@ -37,7 +38,6 @@ export async function findFirstReplyEvent(
   return rows[0];
 }
 
-/** Finds a member's earliest reply from `since` on that the customer can have, which includes an unconfirmed one. */
 export async function findEarliestValidReply(
   context: Context,
   conversationId: string,
@@ -46,8 +46,7 @@ export async function findEarliestValidReply(
   const { rows } = await sql<MemberReply>`
     select author_id, sent_at from customer_messages
     where company_id = ${context.companyId} and conversation_id = ${conversationId} and sent_at >= ${since}
-      and author_id is not null and deleted_at is null
-      and (delivery_state <> 'failed' or failure_reason = 'unconfirmed')
+      and ${isValidReply}
     order by sequence limit 1
   `.execute(context.database);
   return rows[0];

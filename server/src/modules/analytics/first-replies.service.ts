@@ -1,7 +1,11 @@
 import type { Context } from '../../infrastructure/context.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { emitConversationChanged } from '../conversations/conversations.events.ts';
-import { findConversationForUpdate, updateConversationRow } from '../conversations/conversations.repository.ts';
+import {
+  type ConversationRow,
+  findConversationForUpdate,
+  updateConversationRow,
+} from '../conversations/conversations.repository.ts';
 import { getMember } from '../members/members.service.ts';
 import { findFirstUnansweredMessage, findMessage } from '../messages/messages.repository.ts';
 import {
@@ -31,24 +35,34 @@ export async function revokeFirstReply(context: Context, conversationId: string,
   emitConversationChanged(context, conversationId);
 }
 
-/** For a failed reply that was sent again. It ends the wait that its failure resumed. */
-export async function restoreFirstReply(context: Context, conversationId: string): Promise<void> {
-  const conversation = await findConversationForUpdate(context, conversationId);
-  if (!conversation?.waitingSince || conversation.hasFirstReply) return;
-  const reply = await findEarliestValidReply(context, conversationId, conversation.waitingSince);
-  if (!reply) return;
+/** Returns whether the conversation has a valid reply from `waitingSince` on. */
+async function recordRetriedFirstReply(
+  context: Context,
+  conversation: ConversationRow,
+  waitingSince: Date,
+): Promise<boolean> {
+  const reply = await findEarliestValidReply(context, conversation.id, waitingSince);
+  if (!reply) return false;
 
   const { id, name, role } = await getMember(context, reply.authorId);
-  const waitMs = context.clock.now().getTime() - conversation.waitingSince.getTime();
+  const data = { channelId: conversation.channelId, waitMs: context.clock.now().getTime() - waitingSince.getTime() };
   recordDomainEvent(
     { ...context, actor: { type: 'member', id, name, role } },
-    {
-      type: 'conversation.first_replied',
-      entityId: conversationId,
-      data: { channelId: conversation.channelId, waitMs },
-    },
+    { type: 'conversation.first_replied', entityId: conversation.id, data },
   );
+  return true;
+}
+
+/** For a failed reply that was sent again. It ends the wait that its failure resumed. */
+export async function restoreRetriedReply(context: Context, conversationId: string): Promise<void> {
+  const conversation = await findConversationForUpdate(context, conversationId);
+  if (!conversation?.waitingSince) return;
+
+  const hasFirstReply =
+    conversation.hasFirstReply || (await recordRetriedFirstReply(context, conversation, conversation.waitingSince));
+  if (!hasFirstReply) return;
+
   const waitingSince = (await findFirstUnansweredMessage(context, conversationId))?.sentAt ?? null;
-  await updateConversationRow(context, conversationId, { hasFirstReply: true, waitingSince });
+  await updateConversationRow(context, conversationId, { hasFirstReply, waitingSince });
   emitConversationChanged(context, conversationId);
 }

@@ -6,6 +6,7 @@ import { getConversationForUpdate } from '../conversations/conversations.service
 import { emitUpdatedMessage } from '../messages/messages.events.ts';
 import { findMessage } from '../messages/messages.repository.ts';
 import type { CustomerMessage } from '../messages/messages.schemas.ts';
+import { restoreWaitingTime } from '../messages/waiting-time.service.ts';
 import { findReplyRow, type ReplyRow, updateMessageRow } from './delivery.repository.ts';
 
 /** Stores the change and sends the new version of the message to the agents. */
@@ -52,6 +53,7 @@ export async function markReplyDelivered(
 export async function markReplyFailed(context: Context, reply: ReplyRow, reason: DeliveryFailureReason): Promise<void> {
   if (reply.deliveredAt || reply.failureReason === reason) return;
   await updateMessage(context, reply.id, { deliveryState: 'failed', failureReason: reason });
+  await restoreWaitingTime(context, reply);
   recordDomainEvent(context, {
     type: 'conversation.delivery_failed',
     entityId: reply.conversationId,

@@ -1,4 +1,4 @@
-import { type Insertable, type SelectQueryBuilder, sql } from 'kysely';
+import { type Insertable, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
 import { precompileColumns } from '../../infrastructure/database/precompile-columns.ts';
 import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
@@ -172,19 +172,39 @@ export function incrementQuotingMessageVersions(
     .execute();
 }
 
-/** Returns the first customer message that no remaining reply of a member follows. */
+/** Selects the sequence of the latest customer message that reopened the closed conversation, or 0. */
+function buildReopeningSequence(conversationId: string): RawBuilder<number> {
+  return sql<number>`coalesce((
+    select message.sequence from domain_events received
+    join customer_messages message on message.id = (received.data ->> 'messageId')::uuid
+    where received.entity_id = ${conversationId} and received.type = 'conversation.message_received'
+      and received.sequence > (
+        select max(sequence) from domain_events
+        where entity_id = ${conversationId} and actor_type = 'contact' and data ->> 'previousStatus' = 'closed'
+      )
+    order by received.sequence limit 1
+  ), 0)`;
+}
+
+/** Matches a member's reply that the customer can have, which includes an unconfirmed one. */
+export const isValidReply = sql<boolean>`(
+  author_id is not null and deleted_at is null and (delivery_state <> 'failed' or failure_reason = 'unconfirmed')
+)`;
+
+/** Returns the first customer message, from their latest reopening on, that no valid reply follows. */
 export function findFirstUnansweredMessage(
   context: Context,
   conversationId: string,
 ): Promise<CustomerMessage | undefined> {
   const lastReplySequence = sql<number>`(
     select coalesce(max(sequence), 0) from customer_messages
-    where conversation_id = ${conversationId} and author_id is not null and deleted_at is null
+    where conversation_id = ${conversationId} and ${isValidReply}
   )`;
   return buildMessageQuery(context)
     .where('conversationId', '=', conversationId)
     .where('direction', '=', 'in')
     .where('sequence', '>', lastReplySequence)
+    .where('sequence', '>=', buildReopeningSequence(conversationId))
     .orderBy('sequence')
     .limit(1)
     .executeTakeFirst();

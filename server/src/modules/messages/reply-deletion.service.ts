@@ -1,19 +1,14 @@
 import type { RequestContext } from '../../infrastructure/context.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
-import { emitConversationChanged } from '../conversations/conversations.events.ts';
-import { type ConversationRow, setConversationColumns } from '../conversations/conversations.repository.ts';
+import type { ConversationRow } from '../conversations/conversations.repository.ts';
 import { getConversationForUpdate } from '../conversations/conversations.service.ts';
 import { emitVisitorMessageUpdate } from '../webchat/webchat.events.ts';
 import { emitUpdatedMessage } from './messages.events.ts';
 import { assertWithinDeletionWindow } from './messages.policy.ts';
-import {
-  findFirstUnansweredMessage,
-  findMessage,
-  incrementQuotingMessageVersions,
-  updateMessageAsDeleted,
-} from './messages.repository.ts';
+import { findMessage, incrementQuotingMessageVersions, updateMessageAsDeleted } from './messages.repository.ts';
 import type { CustomerMessage } from './messages.schemas.ts';
+import { restoreWaitingTime } from './waiting-time.service.ts';
 
 function assertCanDeleteReply(context: RequestContext, conversation: ConversationRow, message: CustomerMessage): void {
   if (message.authorId !== context.actor.id) throw new ApiError('forbidden', 'Only its author can delete a reply.');
@@ -21,14 +16,6 @@ function assertCanDeleteReply(context: RequestContext, conversation: Conversatio
     throw new ApiError('forbidden', `A reply on the channel ${conversation.channel} cannot be recalled.`);
   }
   assertWithinDeletionWindow(context, message.sentAt);
-}
-
-/** A customer whose only answer was deleted is waiting again, since their own message. */
-async function restoreWaitingTime(context: RequestContext, conversationId: string): Promise<void> {
-  const unansweredMessage = await findFirstUnansweredMessage(context, conversationId);
-  if (!unansweredMessage) return;
-  setConversationColumns(context, conversationId, { waitingSince: unansweredMessage.sentAt });
-  emitConversationChanged(context, conversationId);
 }
 
 export async function deleteReply(
@@ -48,7 +35,7 @@ export async function deleteReply(
     emitUpdatedMessage(context, changedMessage);
     emitVisitorMessageUpdate(context, conversation.identityExternalId, changedMessage);
   }
-  await restoreWaitingTime(context, conversation.id);
+  await restoreWaitingTime(context, message);
   recordDomainEvent(context, { type: 'conversation.reply_deleted', entityId: conversation.id, data: { messageId } });
   return deletedMessage;
 }

@@ -51,3 +51,47 @@ describe('a first reply whose delivery failed', () => {
     expect(await listOpenConversations(scenario.company)).toMatchObject([{ waitingSince: null }]);
   });
 });
+
+describe('a later reply whose delivery failed', () => {
+  let scenario;
+
+  beforeEach(async () => {
+    scenario = await createWhatsappScenario();
+    await scenario.sendReply();
+    await runDueJobs();
+    clock.advanceTime({ minutes: 5 });
+  });
+
+  async function sendFailingReply() {
+    await runDueJobs();
+    clock.advanceTime({ minutes: 1 });
+    scenario.cloudApi.failNextRequest(UNDELIVERABLE_ERROR_CODE);
+    const { body: reply } = await scenario.sendReply();
+    await runDueJobs();
+    return reply;
+  }
+
+  it('leaves the customer waiting since their unanswered message', async () => {
+    await scenario.channel.receiveMessage();
+
+    await sendFailingReply();
+
+    expect(await listOpenConversations(scenario.company)).toMatchObject([{ waitingSince: '2027-01-12T09:05:00.000Z' }]);
+  });
+
+  it('starts no wait when every customer message has an answer', async () => {
+    await sendFailingReply();
+
+    expect(await listOpenConversations(scenario.company)).toMatchObject([{ waitingSince: null }]);
+  });
+
+  it('ends the wait with its retry', async () => {
+    await scenario.channel.receiveMessage();
+    const failedReply = await sendFailingReply();
+
+    await scenario.retryReply(failedReply);
+    await runDueJobs();
+
+    expect(await listOpenConversations(scenario.company)).toMatchObject([{ waitingSince: null }]);
+  });
+});
