@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { loadPersistedCache } from './cache-persistence';
 import { runMutation, updateQuery } from './optimistic-mutation';
 import { definePaginatedQuery } from './paginated-query';
-import { clearQueries, getQueryController, invalidateQueries, observeQuery, pollQueries } from './query-registry';
+import { clearQueries, getQueryController, invalidateQueries, observeQuery, pollQueries, purgeStaleData } from './query-registry';
 import { usePaginatedQuery } from './use-paginated-query.hook';
 
 function createDeferred() {
@@ -46,6 +46,12 @@ describe('cache', () => {
     await getQueryController(query).refetch();
 
     expect(getData()).toBe('first');
+  });
+
+  it('rejects a purge when an observed query keeps its old data', async () => {
+    query.fetchData.mockRejectedValue(new Error('failure'));
+
+    await expect(purgeStaleData()).rejects.toThrow('The refetch of query "sample" failed.');
   });
 
   it('restores persisted data after a restart', async () => {

@@ -78,13 +78,16 @@ export function pollQueries(): void {
   }
 }
 
-/** Refetches the observed queries and deletes all others, from storage too. */
+/** Refetches the observed queries and deletes all others, from storage too. Rejects if a query kept its old data. */
 export async function purgeStaleData(): Promise<void> {
   await Promise.all(listObservedControllers().map((controller) => controller.refetch()));
   evictUnobservedQueries(0);
   for (const key of listPersistedKeys('')) {
     if (!controllers.has(key)) removePersistedData(key);
   }
+
+  const staleEntry = Object.entries(useCacheStore.getState()).find(([, entry]) => entry?.error && entry.data);
+  if (staleEntry) throw new Error(`The refetch of query "${staleEntry[0]}" failed.`);
 }
 
 export function clearQueries(): void {
