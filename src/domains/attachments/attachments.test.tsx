@@ -22,6 +22,7 @@ import { Composer } from '../messaging/components/composer';
 import { signOut } from '../session/session.service';
 import { AttachmentField } from './components/attachment-field';
 import { AttachmentList } from './components/attachment-list';
+import { usePlaybackStore } from './playback.store';
 import { createTransferError } from './transfer-error';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -302,6 +303,15 @@ describe('playing a voice note', () => {
     fireEvent.press(screen.getByLabelText('Pause'));
 
     expect(adapters.callMedia.isScreenKeptOn).toBe(false);
+  });
+
+  it('does not start when its download ends in the background', async () => {
+    fireEvent.press(screen.getByLabelText('Play'));
+
+    await setAppState('background');
+    await waitFor(() => expect(usePlaybackStore.getState().playback.state).not.toBe('loading'));
+
+    expect(players).toHaveLength(1);
   });
 
   it('pauses in the background', async () => {

@@ -93,6 +93,7 @@ async function startPlayback(file: AttachmentFile, positionSec: number): Promise
     const uri = await loadFileUri(file, 'original');
     // Another playback or a recording started during the download.
     if (findPlayback(storageKey) !== playback) return;
+    if (AppState.currentState === 'background') return pauseInBackground(AppState.currentState);
 
     const createdPlayer = createAudioPlayer({ uri }, PLAYER_OPTIONS);
     player = createdPlayer;
