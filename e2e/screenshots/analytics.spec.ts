@@ -1,5 +1,5 @@
 import { getMetricCard, startScrubbing } from '../support/analytics';
-import { getButton, getVisibleText, goOffline, interceptApi, openPath, openTab, signIn } from '../support/app';
+import { getButton, getVisibleText, goOffline, interceptApi, openTab, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getButton, getVisibleText, goOffline, interceptApi, openPath, signIn } from '../support/app';
+import { getButton, goOffline, interceptApi, openPath, signIn } from '../support/app';
 import { attachFiles, CSV_FILE, PHOTO_FILE } from '../support/attachments';
 import { allowErrorStatus } from '../support/console';
 import { dropFile, getEntry, openDirectChat, selectTeam } from '../support/documents';

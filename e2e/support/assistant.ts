@@ -1,4 +1,4 @@
-import { getButton, openTab, signIn } from './app';
+import { getButton, signIn } from './app';
 
 export async function openAssistant(page, company, memberKey = 'maya') {
   await signIn(page, company, memberKey, '/more');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { createMemberClient } from './api';
-import { getButton, openTab, signIn } from './app';
+import { getButton, signIn } from './app';
 
 const TIME_ZONES = ['Europe/London', 'America/Los_Angeles', 'Asia/Tokyo'];
 

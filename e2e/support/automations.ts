@@ -1,4 +1,4 @@
-import { getButton, openTab, signIn } from './app';
+import { getButton, signIn } from './app';
 import { expect } from './fixtures';
 
 export async function openAutomations(page, company) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { createMemberClient } from './api';
-import { getButton, openPath, signIn } from './app';
+import { getButton, signIn } from './app';
 
 /** Creates the direct chat of two members, or a group of more. */
 export async function createCallThread(company, [creatorKey, ...otherKeys]) {

@@ -3,7 +3,14 @@ import { z } from 'zod';
 import { loadPersistedCache } from './cache-persistence';
 import { runMutation, updateQuery } from './optimistic-mutation';
 import { definePaginatedQuery } from './paginated-query';
-import { clearQueries, getQueryController, invalidateQueries, observeQuery, pollQueries, purgeStaleData } from './query-registry';
+import {
+  clearQueries,
+  getQueryController,
+  invalidateQueries,
+  observeQuery,
+  pollQueries,
+  purgeStaleData,
+} from './query-registry';
 import { usePaginatedQuery } from './use-paginated-query.hook';
 
 function createDeferred() {

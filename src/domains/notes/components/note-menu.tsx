@@ -6,9 +6,8 @@ import { requestConfirmation } from '@/components/overlays/confirmation.store';
 import type { SheetControlProps } from '@/components/overlays/sheet';
 import { showErrorToast } from '@/components/overlays/toast.store';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
-import { useProfile } from '@/domains/session/session.store';
 import type { Note } from '@/infrastructure/api/generated';
-import { useHasRole } from '../../session/session.store';
+import { useHasRole, useProfile } from '../../session/session.store';
 import { changeNote, removeNote } from '../notes.service';
 
 interface NoteMenuProps extends SheetControlProps {

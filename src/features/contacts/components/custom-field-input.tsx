@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { type Control, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { DateTimeSheet } from '@/components/date-time/date-time-sheet';
 import { TextField } from '@/components/forms/text-field';
@@ -30,7 +29,6 @@ interface CustomFieldInputProps {
 }
 
 function PickerInput({ field: { name, type, choices }, value, onChange }: PickerInputProps): ReactElement {
-  const { t } = useTranslation();
   const { formatFullDate } = useFormatters();
   const sheet = useSheet();
   const date = type === 'date' && value !== '' ? parseISO(value) : undefined;
