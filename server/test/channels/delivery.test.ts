@@ -215,6 +215,17 @@ describe('statuses', () => {
     expect(await getLastMessage()).toMatchObject(expected);
   });
 
+  it("end the customer's wait when a receipt follows a failure", async () => {
+    const { acceptedMessage, reportStatus, company } = await createSentReply();
+    await reportStatus(acceptedMessage, 'failed');
+    await runDueJobs();
+
+    await reportStatus(acceptedMessage, 'delivered');
+    await runDueJobs();
+
+    expect(await listOpenConversations(company)).toMatchObject([{ waitingSince: null }]);
+  });
+
   it("cannot change another company's reply", async () => {
     const { acceptedMessage, getLastMessage } = await createSentReply();
     const otherScenario = await createWhatsappScenario();

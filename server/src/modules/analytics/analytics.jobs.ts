@@ -1,5 +1,5 @@
 import { defineSubscriber } from '../../infrastructure/events/subscriber.ts';
-import { restoreRetriedReply, revokeFirstReply } from './first-replies.service.ts';
+import { restoreFailedReply, revokeFirstReply } from './first-replies.service.ts';
 
 export const firstReplySubscribers = [
   defineSubscriber({
@@ -9,7 +9,7 @@ export const firstReplySubscribers = [
   }),
   defineSubscriber({
     name: 'analytics.restore_first_reply',
-    eventTypes: ['conversation.delivery_retried'],
-    handler: (context, { entityId }) => restoreRetriedReply(context, entityId),
+    eventTypes: ['conversation.delivery_retried', 'conversation.delivery_recovered'],
+    handler: (context, { entityId }) => restoreFailedReply(context, entityId),
   }),
 ];

@@ -36,7 +36,7 @@ export async function revokeFirstReply(context: Context, conversationId: string,
 }
 
 /** Returns whether the conversation has a valid reply from `waitingSince` on. */
-async function recordRetriedFirstReply(
+async function recordRestoredFirstReply(
   context: Context,
   conversation: ConversationRow,
   waitingSince: Date,
@@ -53,13 +53,13 @@ async function recordRetriedFirstReply(
   return true;
 }
 
-/** For a failed reply that was sent again. It ends the wait that its failure resumed. */
-export async function restoreRetriedReply(context: Context, conversationId: string): Promise<void> {
+/** For a failed reply that was sent again or got a delivery receipt. It ends the wait that its failure resumed. */
+export async function restoreFailedReply(context: Context, conversationId: string): Promise<void> {
   const conversation = await findConversationForUpdate(context, conversationId);
   if (!conversation?.waitingSince) return;
 
   const hasFirstReply =
-    conversation.hasFirstReply || (await recordRetriedFirstReply(context, conversation, conversation.waitingSince));
+    conversation.hasFirstReply || (await recordRestoredFirstReply(context, conversation, conversation.waitingSince));
   if (!hasFirstReply) return;
 
   const waitingSince = (await findFirstUnansweredMessage(context, conversationId))?.sentAt ?? null;

@@ -48,6 +48,12 @@ export async function markReplyDelivered(
     deliveryState: 'sent',
     failureReason: null,
   });
+  if (reply.deliveryState !== 'failed') return;
+  recordDomainEvent(context, {
+    type: 'conversation.delivery_recovered',
+    entityId: reply.conversationId,
+    data: { messageId: reply.id },
+  });
 }
 
 export async function markReplyFailed(context: Context, reply: ReplyRow, reason: DeliveryFailureReason): Promise<void> {
