@@ -16,7 +16,7 @@ function convertDatabaseError(error: PostgresError): ApiError | undefined {
   if (error.code === UNIQUE_VIOLATION && error.constraint_name?.endsWith('_pkey')) {
     return new ApiError('id_conflict', 'The id belongs to another record.');
   }
-  if (INVALID_CHARACTER_CODES.has(error.code ?? '')) {
+  if (INVALID_CHARACTER_CODES.has(error.code)) {
     return new ApiError('invalid_input', 'Text must not contain the NUL character.');
   }
   return undefined;

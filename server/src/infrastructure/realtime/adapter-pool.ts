@@ -16,5 +16,6 @@ export function createAdapterPool(pool: pg.Pool, onReconnection: () => void): pg
     return client;
   }
 
-  return { connect: connectListener, query: pool.query.bind(pool) } as pg.Pool;
+  const adapterPool: Pick<pg.Pool, 'connect' | 'query'> = { connect: connectListener, query: pool.query.bind(pool) };
+  return adapterPool as pg.Pool;
 }
