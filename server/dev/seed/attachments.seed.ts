@@ -12,7 +12,7 @@ async function attachToMessage(context: Context, messageBody: string, { storageK
     .where('companyId', '=', context.companyId)
     .where('body', '=', messageBody)
     .executeTakeFirstOrThrow(() => new Error(`No seeded message has the body "${messageBody}".`));
-  const attachments = await attachMessageFiles(context, { id, storageKeys: [storageKey] }, null);
+  const attachments = JSON.stringify(await attachMessageFiles(context, { id, storageKeys: [storageKey] }, null));
   await context.database.updateTable('customerMessages').set({ attachments }).where('id', '=', id).execute();
 }
 

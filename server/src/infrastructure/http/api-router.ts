@@ -1,6 +1,6 @@
 import { toUSVString } from 'node:util';
 import express, { type RequestHandler, type Response, Router } from 'express';
-import { z } from 'zod';
+import { getCompiledSchema } from '../compiled-schema.ts';
 import type { Runtime } from '../runtime.ts';
 import type { Route } from './route.ts';
 import { SerializedJson } from './serialized-json.ts';
@@ -19,16 +19,13 @@ function sendJson(response: Response, json: string | Buffer): void {
 }
 
 function createRouteHandler(runtime: Runtime, route: Route): RequestHandler {
-  let responseSchema: z.ZodType | undefined;
   return async (request, response) => {
     response.setHeader('Cache-Control', 'no-store');
     const result = await route.execute({ request, response, ...runtime });
-    // Compiling on first use keeps the cost of several hundred schemas out of an instance's start.
-    responseSchema ??= route.response && z.compile(route.response);
-    if (!responseSchema) response.status(204).end();
+    if (!route.response) response.status(204).end();
     else if (result instanceof SerializedJson) sendJson(response, result.bytes);
     // Parsing strips undeclared properties, so that a column added to a query cannot leak.
-    else sendJson(response, JSON.stringify(responseSchema.parse(result)));
+    else sendJson(response, JSON.stringify(getCompiledSchema(route.response).parse(result)));
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Socket } from 'socket.io';
 import { z } from 'zod';
+import { getCompiledSchema } from '../compiled-schema.ts';
 import { type Context, runAfterCommit } from '../context.ts';
 
 export interface SocketEvent<TPayload> {
@@ -31,7 +32,7 @@ export function emitSocketEvent<TPayload>(
   // Socket.IO treats an empty room list as "every socket".
   if (rooms.length === 0) return;
   const { namespace, name: eventName, payloadSchema } = event;
-  const broadcast = { namespace, rooms, eventName, payload: payloadSchema.parse(payload) };
+  const broadcast = { namespace, rooms, eventName, payload: getCompiledSchema(payloadSchema).parse(payload) };
   runAfterCommit(context, () => context.broadcaster.emitBroadcast(broadcast));
 }
 

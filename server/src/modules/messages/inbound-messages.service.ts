@@ -16,10 +16,11 @@ import {
   getConversationForUpdate,
   getConversationRow,
 } from '../conversations/conversations.service.ts';
+import type { Attachment } from '../files/files.schemas.ts';
 import { attachMessageFiles } from './message-attachments.service.ts';
-import { findMessageByExternalId } from './messages.repository.ts';
+import { findMessageByExternalId, insertInboundMessage } from './messages.repository.ts';
 import type { CustomerMessage } from './messages.schemas.ts';
-import { appendMessage } from './messages.service.ts';
+import { getNextSequence, publishMessage } from './messages.service.ts';
 
 export interface InboundMessage {
   id: string;
@@ -65,9 +66,37 @@ async function openConversation(
     : createConversation(context, channelId, identity);
 }
 
+function buildMessage(
+  conversation: ConversationRow,
+  inbound: InboundMessage,
+  attachments: Attachment[],
+): CustomerMessage {
+  return {
+    // PostgreSQL returns a UUID in lowercase, and clients compare ids as text.
+    id: inbound.id.toLowerCase(),
+    conversationId: conversation.id,
+    sequence: getNextSequence(conversation),
+    version: 1,
+    direction: 'in',
+    authorId: null,
+    authorName: null,
+    body: inbound.body,
+    attachments,
+    quote: null,
+    deliveryState: 'sent',
+    failureReason: null,
+    details: inbound.details ?? {},
+    isAutomatic: inbound.isAutomatic ?? false,
+    sentAt: inbound.sentAt,
+    deliveredAt: null,
+    readAt: null,
+    deletedAt: null,
+  };
+}
+
 /** The one entry point for a customer's message, whatever the channel. */
 export async function receiveCustomerMessage(context: Context, inbound: InboundMessage): Promise<CustomerMessage> {
-  const { channel, sender, conversationId, storageKeys, uploaderId = null, ...messageValues } = inbound;
+  const { channel, sender, conversationId, uploaderId = null } = inbound;
   // The identity's lock serializes one sender's messages, repeats included.
   const identity = await resolveIdentity(context, channel.type, sender);
 
@@ -90,10 +119,8 @@ export async function receiveCustomerMessage(context: Context, inbound: InboundM
       data: { messageId: inbound.id },
     });
   }
-  return appendMessage(contactContext, conversation, {
-    attachments: await attachMessageFiles(context, { id: inbound.id, storageKeys }, uploaderId),
-    direction: 'in',
-    deliveryState: 'sent',
-    ...messageValues,
-  });
+  const message = buildMessage(conversation, inbound, await attachMessageFiles(context, inbound, uploaderId));
+  insertInboundMessage(context, conversation.channelId, inbound.externalId, message);
+  await publishMessage(contactContext, conversation, message);
+  return message;
 }

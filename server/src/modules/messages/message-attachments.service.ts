@@ -1,6 +1,7 @@
 import type { Context } from '../../infrastructure/context.ts';
 import type { DownloadPolicy } from '../../infrastructure/storage/download-policy.ts';
 import { attachFiles } from '../files/attachments.service.ts';
+import type { Attachment } from '../files/files.schemas.ts';
 import { hasRole } from '../members/members.policy.ts';
 
 export const MESSAGE_HOLDER_TYPE = 'customer_message';
@@ -10,12 +11,11 @@ export const messageDownloadPolicy: DownloadPolicy = {
   canDownload: ({ actor }) => hasRole(actor, 'agent'),
 };
 
-/** Returns the value of the message's `attachments` column. */
-export async function attachMessageFiles(
+export function attachMessageFiles(
   context: Context,
   message: { id: string; storageKeys?: string[] },
   uploaderId: string | null,
-): Promise<string> {
+): Promise<Attachment[]> {
   const holder = { holderType: MESSAGE_HOLDER_TYPE, holderId: message.id };
-  return JSON.stringify(await attachFiles(context, holder, message.storageKeys, uploaderId));
+  return attachFiles(context, holder, message.storageKeys, uploaderId);
 }

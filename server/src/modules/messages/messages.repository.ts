@@ -7,7 +7,7 @@ import { createPage, decodeSequenceCursor, type Page } from '../../infrastructur
 import { attachmentsColumn } from '../files/files.repository.ts';
 import type { CustomerMessage, MessagePageQuery } from './messages.schemas.ts';
 
-export type NewMessageRow = Omit<Insertable<CustomerMessages>, 'companyId'>;
+type NewMessageRow = Omit<Insertable<CustomerMessages>, 'companyId'>;
 
 interface MessagePageInput {
   conversationId: string;
@@ -120,6 +120,31 @@ const messageInsert = new PreparedQuery(({ database, companyId }, values: Placeh
 
 export function insertMessage(context: Context, values: NewMessageRow): Promise<CustomerMessage> {
   return messageInsert.executeTakeFirstOrThrow(context, values);
+}
+
+/** A customer's message has no author or quote to read back, so its insert needs no round trip of its own. */
+export function insertInboundMessage(
+  context: Context,
+  channelId: string,
+  externalId: string,
+  message: CustomerMessage,
+): void {
+  const { id, conversationId, sequence, direction, body, attachments, deliveryState, details, isAutomatic, sentAt } =
+    message;
+  messageInsert.executeDeferred(context, {
+    id,
+    channelId,
+    externalId,
+    conversationId,
+    sequence,
+    direction,
+    body,
+    deliveryState,
+    isAutomatic,
+    sentAt,
+    attachments: JSON.stringify(attachments),
+    details: JSON.stringify(details),
+  });
 }
 
 /** Returns the replies that the customer had not read before. */

@@ -4,7 +4,7 @@ import { applyMessageToConversation } from '../conversations/conversation-messag
 import type { ConversationRow } from '../conversations/conversations.repository.ts';
 import { getConversationRow } from '../conversations/conversations.service.ts';
 import { emitNewMessage } from './messages.events.ts';
-import { insertMessage, type NewMessageRow, selectMessagePage } from './messages.repository.ts';
+import { selectMessagePage } from './messages.repository.ts';
 import type { CustomerMessage, MessagePageQuery } from './messages.schemas.ts';
 
 export async function listMessages(
@@ -19,19 +19,16 @@ export async function listMessages(
 }
 
 /** `conversation` must be locked: the lock makes its sequence numbers gapless and ordered by commit. */
-export async function appendMessage(
+export function getNextSequence(conversation: ConversationRow): number {
+  return conversation.lastSequence + 1;
+}
+
+/** Updates the conversation for its just-inserted message, and emits the message. */
+export async function publishMessage(
   context: Context,
   conversation: ConversationRow,
-  values: Omit<NewMessageRow, 'conversationId' | 'channelId' | 'sequence'>,
-): Promise<CustomerMessage> {
-  const sequence = conversation.lastSequence + 1;
-  const message = await insertMessage(context, {
-    conversationId: conversation.id,
-    channelId: conversation.channelId,
-    sequence,
-    ...values,
-  });
+  message: CustomerMessage,
+): Promise<void> {
   await applyMessageToConversation(context, conversation, message);
   emitNewMessage(context, conversation, message);
-  return message;
 }

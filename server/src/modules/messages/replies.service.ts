@@ -9,9 +9,9 @@ import { getInitialDeliveryState, submitReply } from '../delivery/delivery-queue
 import { resolveReplyContent } from '../whatsapp/templates.service.ts';
 import { attachMessageFiles } from './message-attachments.service.ts';
 import { assertQuoteExists } from './messages.policy.ts';
-import { findColleagueReply, findMessage } from './messages.repository.ts';
+import { findColleagueReply, findMessage, insertMessage } from './messages.repository.ts';
 import type { CustomerMessage, NewReply } from './messages.schemas.ts';
-import { appendMessage } from './messages.service.ts';
+import { getNextSequence, publishMessage } from './messages.service.ts';
 
 async function assertNoUnseenReply(context: Context, conversation: ConversationRow, reply: NewReply): Promise<void> {
   const { lastSeenSequence = conversation.lastSequence } = reply;
@@ -53,17 +53,21 @@ export async function sendReply(
     data: { messageId: reply.id },
   });
   const { body, details } = await resolveReplyContent(context, conversation, reply);
-  const message = await appendMessage(context, conversation, {
+  const message = await insertMessage(context, {
     id: reply.id,
+    conversationId: conversation.id,
+    channelId: conversation.channelId,
+    sequence: getNextSequence(conversation),
     body,
     details: JSON.stringify({ ...details, automation: reply.details?.automation }),
-    attachments: await attachMessageFiles(context, reply, authorId),
+    attachments: JSON.stringify(await attachMessageFiles(context, reply, authorId)),
     quotedSequence: reply.quotedSequence ?? null,
     direction: 'out',
     authorId,
     deliveryState: getInitialDeliveryState(conversation),
     sentAt: context.clock.now(),
   });
+  await publishMessage(context, conversation, message);
   await submitReply(context, conversation, message);
   return message;
 }

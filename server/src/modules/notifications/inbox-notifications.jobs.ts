@@ -37,15 +37,18 @@ export const assignmentSubscriber = defineSubscriber({
     // A later assignment has its own event.
     if (conversation?.assigneeId !== assigneeId) return;
 
-    emitNotificationsChanged(context, await deleteSupersededNotifications(context, conversation.id, assigneeId));
-    await notifyMembers(context, {
-      type: 'conversation_assigned',
-      entityId: conversation.id,
-      memberIds: [assigneeId],
-      idempotencyKey: event.id,
-      actorId: event.actorId,
-      occurredAt: event.occurredAt,
-    });
+    const [deletedNotifications] = await Promise.all([
+      deleteSupersededNotifications(context, conversation.id, assigneeId),
+      notifyMembers(context, {
+        type: 'conversation_assigned',
+        entityId: conversation.id,
+        memberIds: [assigneeId],
+        idempotencyKey: event.id,
+        actorId: event.actorId,
+        occurredAt: event.occurredAt,
+      }),
+    ]);
+    emitNotificationsChanged(context, deletedNotifications);
   },
 });
 

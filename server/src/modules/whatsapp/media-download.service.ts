@@ -61,7 +61,9 @@ async function saveResult(
   if ('notice' in result) {
     await updateMessage(context, id, { details: { ...message.details, notices: [result.notice] } });
   } else {
-    const attachments = await attachMessageFiles(context, { id, storageKeys: [result.storageKey] }, null);
+    const attachments = JSON.stringify(
+      await attachMessageFiles(context, { id, storageKeys: [result.storageKey] }, null),
+    );
     await updateMessage(context, id, { attachments });
   }
   emitConversationChanged(context, conversationId);
