@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createMemberClient, createUniqueEmail } from '../support/api';
 import { getButton, getHeading } from '../support/app';
 import { allowErrorStatus } from '../support/console';

@@ -1,4 +1,5 @@
 import { getButton, getHeading } from '../support/app';
+import { allowErrorStatus } from '../support/console';
 import { expect, openWebsitePath, test } from '../support/website';
 import { openNavigationLink, selectSearchableOption } from '../support/website-accounts';
 
@@ -20,7 +21,10 @@ test('the phone menu closes once a page is chosen', async ({ company, openWebsit
 });
 
 test('a page whose address holds a token is not framed, cached or named as a referrer', async ({ openBrowser }) => {
-  const response = await openWebsitePath(await openBrowser(), '/invite/unknown');
+  const page = await openBrowser();
+  allowErrorStatus(page, 410);
+
+  const response = await openWebsitePath(page, '/invite/unknown');
 
   expect(response.headers()).toMatchObject({
     'content-security-policy': expect.stringMatching(/^default-src 'self';.* frame-ancestors 'none'$/),

@@ -4,13 +4,13 @@ import type { DB } from '../database/schema.generated.ts';
 import { createPage, decodeCursor, type Page, type PageQuery, timeCursorSchema } from '../http/pagination.ts';
 import { buildTextMatch, buildUnindexedTextMatch } from './text-match.repository.ts';
 
-// A term that does not fill a page within this many rows is rare enough for the trigram index.
-const SCANNED_ROW_COUNT = 20_000;
-// The matches in this many rows predict whether the longer scan will fill the page.
-const SAMPLED_ROW_COUNT = 4000;
-// A term with this many matches is common, although the newest rows lack it, as after a burst of identical messages.
-const COMMON_MATCH_COUNT = 4000;
+// How many of the newest rows are scanned: for every term, for a common one, and for one that cannot use the index.
+const FIRST_SCAN_ROW_COUNT = 2000;
 const COMMON_TERM_ROW_COUNT = 100_000;
+const SHORT_TERM_ROW_COUNT = 20_000;
+// From this many matches on, a scan fills the page sooner than the index can return them all.
+const COMMON_MATCH_COUNT = 2000;
+const SAMPLE_PERCENT = 0.4;
 
 // A term without such a sequence has no selective trigram, so the index would return nearly every row.
 const TRIGRAM_PATTERN = /[\p{L}\p{N}]{2}.|.[\p{L}\p{N}]{2}/u;
@@ -30,8 +30,6 @@ interface TableSearch extends PageQuery {
 interface Match {
   id: string;
   time: Date;
-  /** The number of rows that an index search has read. */
-  matchCount?: number;
 }
 
 function buildRowFilter(context: Context, { timeColumn, cursor }: TableSearch): RawBuilder<boolean> {
@@ -67,44 +65,39 @@ function buildIndexedMatch(term: string): RawBuilder<boolean> {
   return sql`search_text like (select normalize_search_text(${pattern})) and ${buildUnindexedTextMatch('searchText', term)}`;
 }
 
-/** Sorts the matches of the trigram index: the plan for a rare term. It reads all of them, or any `maxMatchCount`. */
-async function searchTrigramIndex(
-  context: Context,
-  search: TableSearch,
-  maxMatchCount: number | null,
-): Promise<Match[]> {
+/** Sorts every match of the trigram index: the plan for a rare term. */
+async function searchTrigramIndex(context: Context, search: TableSearch): Promise<Match[]> {
   // MATERIALIZED hides the order and the limit from the planner, which would otherwise walk the time index.
   const { rows } = await sql<Match>`
     with matches as materialized (
       select id, ${sql.ref(search.timeColumn)} as time from ${sql.table(search.table)}
       where ${buildRowFilter(context, search)} and ${buildIndexedMatch(search.term)} and ${search.filter}
     )
-    select id, time, count(*) over ()::integer as match_count
-    from (select * from matches limit ${sql.lit(maxMatchCount)}) matches
-    order by time desc, id desc limit ${search.limit + 1}
+    select id, time from matches order by time desc, id desc limit ${search.limit + 1}
   `.execute(context.database);
   return rows;
 }
 
-async function selectOlderMatches(context: Context, search: TableSearch): Promise<Match[]> {
-  const matches = await scanNewestRows(context, search, COMMON_TERM_ROW_COUNT);
-  return matches.length > search.limit ? matches : searchTrigramIndex(context, search, null);
+/** Samples the whole table, because a burst of identical messages can keep a common term out of the newest rows. */
+async function estimateMatchCount(context: Context, { table, term }: TableSearch): Promise<number> {
+  const { rows } = await sql<{ matchCount: number }>`
+    select count(*)::integer as match_count from ${sql.table(table)} tablesample system (${sql.lit(SAMPLE_PERCENT)})
+    where company_id = ${context.companyId} and ${buildTextMatch('searchText', term)}
+  `.execute(context.database);
+  return ((rows[0]?.matchCount ?? 0) * 100) / SAMPLE_PERCENT;
 }
 
 async function selectMatches(context: Context, search: TableSearch): Promise<Match[]> {
-  if (!TRIGRAM_PATTERN.test(search.term)) return scanNewestRows(context, search, SCANNED_ROW_COUNT);
+  if (!TRIGRAM_PATTERN.test(search.term)) return scanNewestRows(context, search, SHORT_TERM_ROW_COUNT);
 
-  const sampledMatches = await scanNewestRows(context, search, SAMPLED_ROW_COUNT);
-  if (sampledMatches.length > search.limit) return sampledMatches;
+  const newestMatches = await scanNewestRows(context, search, FIRST_SCAN_ROW_COUNT);
+  if (newestMatches.length > search.limit) return newestMatches;
 
-  const expectedMatchCount = (sampledMatches.length * SCANNED_ROW_COUNT) / SAMPLED_ROW_COUNT;
-  if (expectedMatchCount > search.limit) {
-    const scannedMatches = await scanNewestRows(context, search, SCANNED_ROW_COUNT);
+  if ((await estimateMatchCount(context, search)) >= COMMON_MATCH_COUNT) {
+    const scannedMatches = await scanNewestRows(context, search, COMMON_TERM_ROW_COUNT);
     if (scannedMatches.length > search.limit) return scannedMatches;
   }
-
-  const indexMatches = await searchTrigramIndex(context, search, COMMON_MATCH_COUNT);
-  return indexMatches[0]?.matchCount === COMMON_MATCH_COUNT ? selectOlderMatches(context, search) : indexMatches;
+  return searchTrigramIndex(context, search);
 }
 
 /** Returns the ids of a large table's newest rows that contain the term. Each statement has one plan for any term. */

@@ -24,9 +24,10 @@ export async function getAttendanceWeek(context: RequestContext, query: WeekQuer
     selectRequestedSessions(context, memberId, timeRange),
   ]);
 
+  const shiftDates = weekShifts.map(({ start }) => getLocalDate(timeZone, start));
   const days = listDates(week).map((dayDate) => {
     const sessions = weekSessions.filter((session) => session.date === dayDate);
-    const shifts = weekShifts.filter(({ start }) => getLocalDate(timeZone, start) === dayDate);
+    const shifts = weekShifts.filter((_shift, index) => shiftDates[index] === dayDate);
     return {
       date: dayDate,
       sessions,

@@ -21,11 +21,14 @@ export async function checkInMember(context: RequestContext): Promise<Attendance
   const isInserted = await insertSession(context, session);
   if (!isInserted) throw new ApiError('already_checked_in', 'The member has an open attendance session.');
 
-  await updateSessionArrivals(context, session);
+  const [, storedSession] = await Promise.all([
+    updateSessionArrivals(context, session),
+    getSession(context, session.id),
+  ]);
   scheduleFlagJob(context, memberId, session.cutoffAt);
   recordDomainEvent(context, { type: 'member.checked_in', entityId: memberId, data: { sessionId: session.id } });
   emitAttendanceChanged(context, memberId);
-  return getSession(context, session.id);
+  return storedSession;
 }
 
 export async function checkOutMember(context: RequestContext): Promise<AttendanceSession> {

@@ -35,10 +35,12 @@ export const ticketNotificationSubscribers = [
   }),
   defineTicketSubscriber('ticket.assigned', async (context, ticket, event) => {
     const { assigneeId, previousAssigneeId } = event.data;
-    if (previousAssigneeId) await deleteInaccessibleNotifications(context, previousAssigneeId, event.entityId);
     // A later assignment has its own event.
-    if (ticket.assigneeId !== assigneeId) return;
-    await notifyAboutTicket(context, { type: 'ticket_assigned', ticket, event, memberIds: [assigneeId] });
+    const memberIds = ticket.assigneeId === assigneeId ? [assigneeId] : [];
+    await Promise.all([
+      previousAssigneeId && deleteInaccessibleNotifications(context, previousAssigneeId, event.entityId),
+      notifyAboutTicket(context, { type: 'ticket_assigned', ticket, event, memberIds }),
+    ]);
   }),
   defineTicketSubscriber('ticket.commented', notifyAboutComment),
   defineTicketSubscriber('ticket.status_changed', notifyAboutStatus),
