@@ -79,11 +79,13 @@ describe('a preview', () => {
   });
 
   it('finds the earlier row of a duplicate in another batch', async () => {
-    const { path } = await previewTestImport(company.agent, `${buildLargeCsv(600)}\nTom,guest0@example.com`);
+    const { path } = await previewTestImport(company.agent, `${buildLargeCsv(2600)}\nTom,guest0@example.com`);
 
     const response = await company.agent.client.get(`${path}/rows?outcome=rejected`);
 
-    expect(response.body.items).toMatchObject([{ rowNumber: 602, rejection: { reason: 'duplicate_row', value: '2' } }]);
+    expect(response.body.items).toMatchObject([
+      { rowNumber: 2602, rejection: { reason: 'duplicate_row', value: '2' } },
+    ]);
   });
 
   it('rejects a row whose addresses belong to two contacts', async () => {
@@ -192,7 +194,7 @@ describe('an import', () => {
   });
 
   it('resumes after the batch that another instance committed', async () => {
-    const { id, path } = await previewTestImport(company.agent, buildLargeCsv(600));
+    const { id, path } = await previewTestImport(company.agent, buildLargeCsv(2600));
     await company.agent.client.post(`${path}/start`);
     const instance = await startSecondInstance();
     const handler = instance.jobHandlers.find(({ name }) => name === 'contact_imports.import_batch');
@@ -202,8 +204,8 @@ describe('an import', () => {
 
     expect((await company.agent.client.get(path)).body).toMatchObject({
       status: 'completed',
-      processedRowCount: 600,
-      outcomeCounts: { created: 600 },
+      processedRowCount: 2600,
+      outcomeCounts: { created: 2600 },
     });
   });
 

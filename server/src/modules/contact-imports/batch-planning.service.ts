@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../infrastructure/context.ts';
 import { selectCurrentCompany } from '../companies/companies.repository.ts';
 import { selectContactFields } from '../contact-fields/contact-fields.repository.ts';
@@ -18,6 +19,15 @@ import { catchRejection, RowRejectionError } from './parsing/row-rejection.ts';
 import { getRowName, parseRowValues, type RowParsingOptions, type RowValues } from './parsing/row-values.ts';
 import type { TableRow } from './parsing/table.ts';
 import { type ContactIndex, getNameKey, type MatchHistory, matchRow } from './row-matching.ts';
+
+// These bound how long matching and parsing occupy the event loop.
+const CHUNK_SIZE = 500;
+const ROW_COUNT_PER_YIELD = 25;
+
+interface ParsedRow {
+  row: TableRow;
+  values: RowValues | RowRejectionError;
+}
 
 export interface PlannedRow extends RowResult {
   /** Undefined for a rejected row. */
@@ -84,15 +94,21 @@ function buildRejectedRow(
   };
 }
 
-/** Decides what each row does to the current contacts. The preview and the import both use it. */
-export async function planRows(
+async function parseRows(rows: TableRow[], options: RowParsingOptions): Promise<ParsedRow[]> {
+  const parsedRows: ParsedRow[] = [];
+  for (const row of rows) {
+    if (parsedRows.length % ROW_COUNT_PER_YIELD === 0) await setImmediate();
+    parsedRows.push({ row, values: catchRejection(() => parseRowValues(row.cells, options)) });
+  }
+  return parsedRows;
+}
+
+async function matchRows(
   context: Context,
   contactImport: ImportRecord,
-  rows: TableRow[],
+  parsedRows: ParsedRow[],
   history: MatchHistory,
 ): Promise<PlannedRow[]> {
-  const options = await loadParsingOptions(context, contactImport.mapping);
-  const parsedRows = rows.map((row) => ({ row, values: catchRejection(() => parseRowValues(row.cells, options)) }));
   const validValues = parsedRows.flatMap(({ values }) => (values instanceof RowRejectionError ? [] : values));
   const index = await loadContactIndex(context, contactImport, validValues);
 
@@ -102,7 +118,25 @@ export async function planRows(
         ? values
         : catchRejection(() => matchRow(row.rowNumber, values, index, history));
     return result instanceof RowRejectionError
-      ? buildRejectedRow(row, options.mapping, result)
+      ? buildRejectedRow(row, contactImport.mapping, result)
       : buildAcceptedRow(row, result);
   });
+}
+
+/** For the preview and the import: decides what each row does to the current contacts, and saves chunks in order. */
+export async function planRows(
+  context: Context,
+  contactImport: ImportRecord,
+  { rows, history }: { rows: TableRow[]; history: MatchHistory },
+  saveRows: (plannedRows: PlannedRow[]) => Promise<void>,
+): Promise<void> {
+  const options = await loadParsingOptions(context, contactImport.mapping);
+  let chunk = await parseRows(rows.slice(0, CHUNK_SIZE), options);
+  for (let offset = CHUNK_SIZE; chunk.length > 0; offset += CHUNK_SIZE) {
+    // Node parses the next chunk while PostgreSQL works on this one.
+    [chunk] = await Promise.all([
+      parseRows(rows.slice(offset, offset + CHUNK_SIZE), options),
+      matchRows(context, contactImport, chunk, history).then(saveRows),
+    ]);
+  }
 }

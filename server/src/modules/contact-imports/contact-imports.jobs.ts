@@ -16,8 +16,8 @@ import { writeContacts } from './contact-writes.service.ts';
 import { selectStoredRows, updateRowResults } from './import-rows.repository.ts';
 import { createMatchHistory, type MatchHistory } from './row-matching.ts';
 
-// Bounds how long one batch occupies the event loop and holds its row locks.
-const BATCH_SIZE = 500;
+// Bounds how long one transaction holds its row locks.
+const BATCH_SIZE = 2500;
 
 export const previewImportJob = defineJob<{ importId: string }>('contact_imports.preview');
 export const importBatchJob = defineJob<{ importId: string }>('contact_imports.import_batch');
@@ -58,7 +58,9 @@ async function previewBatch(
   }
 
   const processedRowCount = state.processedRowCount + rows.length;
-  await updateRowResults(context, contactImport, await planRows(context, contactImport, rows, state.history));
+  await planRows(context, contactImport, { rows, history: state.history }, (plannedRows) =>
+    updateRowResults(context, contactImport, plannedRows),
+  );
   await updateImportRecord(context, importId, { processedRowCount });
   return { ...state, lastRowNumber: lastRow.rowNumber, processedRowCount };
 }
@@ -89,8 +91,9 @@ async function importBatch(context: Context, importId: string): Promise<void> {
 
   // The accepted rows are matched again, because contacts may have changed since the preview.
   const acceptedRows = rows.filter(({ outcome }) => outcome !== 'rejected');
-  const plannedRows = await planRows(context, contactImport, acceptedRows, createMatchHistory());
-  await updateRowResults(context, contactImport, await writeContacts(context, contactImport.createdBy, plannedRows));
+  await planRows(context, contactImport, { rows: acceptedRows, history: createMatchHistory() }, async (plannedRows) => {
+    await updateRowResults(context, contactImport, await writeContacts(context, contactImport.createdBy, plannedRows));
+  });
   await updateImportRecord(context, importId, {
     lastImportedRowNumber: lastRow.rowNumber,
     processedRowCount: contactImport.processedRowCount + rows.length,

@@ -46,8 +46,10 @@ export async function writeContacts(jobContext: Context, memberId: string, rows:
   }
 
   const updatedIds = rows.filter(({ outcome }) => outcome === 'updated').flatMap(({ contactId }) => contactId ?? []);
-  await upsertContacts(context, writes);
-  await replaceAddresses(context, writes, updatedIds);
-  await insertAddedTags(context, writes);
+  await Promise.all([
+    upsertContacts(context, writes),
+    replaceAddresses(context, writes, updatedIds),
+    insertAddedTags(context, writes),
+  ]);
   return writtenRows;
 }
