@@ -82,7 +82,7 @@ beforeAll(async () => {
 
 afterAll(async () => {
   workload?.closeClients();
-  proxy?.close();
+  proxy?.closeProxy();
   await Promise.all(instances.map((instance) => instance.dispose()));
 });
 

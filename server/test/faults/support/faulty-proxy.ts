@@ -54,10 +54,10 @@ export async function startFaultyProxy(instances, random) {
     for (const socket of webSockets) socket.destroy();
   }
 
-  function close() {
+  function closeProxy() {
     httpServer.close();
     dropConnections();
   }
 
-  return { url: `http://127.0.0.1:${httpServer.address().port}`, dropConnections, close };
+  return { url: `http://127.0.0.1:${httpServer.address().port}`, dropConnections, closeProxy };
 }
