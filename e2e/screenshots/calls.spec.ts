@@ -46,7 +46,7 @@ test('a call between two members', async ({ page, company, openDevice }) => {
   await expectIncomingMedia(page, 'video');
   await captureScreen(page, 'call-video');
 
-  await calleePage.goto('about:blank');
+  await calleePage.close();
   await page.getByText('Reconnecting…').waitFor();
   await captureScreen(page, 'call-reconnecting');
 });
