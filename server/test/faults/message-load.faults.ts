@@ -59,7 +59,8 @@ async function injectFaults() {
 async function isJobQueueIdle() {
   // A slow run enqueues digest mail, which keeps failing without SMTP_URL.
   const query = sql`
-    select id from graphile_worker.jobs
+    select id from job_outbox
+    union all select id from graphile_worker.jobs
     where run_at < now() + interval '1 minute' and attempts < max_attempts and task_identifier <> 'mail.send'`;
   return (await selectRows(query)).length === 0;
 }

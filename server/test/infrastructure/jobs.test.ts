@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { recordDomainEvent } from '../../src/infrastructure/events/domain-event.ts';
@@ -144,4 +145,35 @@ describe('job queue', () => {
 
     await vi.waitFor(() => expect(receivedData).toEqual([{ count: 2 }]), { timeout: 15_000 });
   });
+});
+
+describe('a job worker that completes jobs after failing to complete one', () => {
+  async function refuseJobCompletion() {
+    await sql`
+      create function refuse_completion() returns trigger language plpgsql as $$ begin raise 'refused'; end $$;
+      create trigger refuse_completion before delete on graphile_worker._private_jobs for each row
+        when (old.payload #>> '{data,step}' = 'refused') execute function refuse_completion()
+    `.execute(server.runtime.database);
+    onTestFinished(() => sql`drop function refuse_completion cascade`.execute(server.runtime.database));
+  }
+
+  it('runs later jobs', async () => {
+    const company = await createTestCompany();
+    const slowJob = defineJob('test.slow');
+    const durationsMs = [200, 400, 600, 800];
+    const runSlowJob = vi.fn((_context, { durationMs }) => sleep(durationMs));
+    await refuseJobCompletion();
+    await runAsSystem(company, async (context) => {
+      for (const durationMs of durationsMs) enqueueJob(context, slowJob, { durationMs }, { runAt: PAST_TIME });
+      enqueueJob(context, sampleJob, { step: 'refused' }, { runAt: PAST_TIME, maxAttempts: 1 });
+    });
+    const receivedData = startSampleWorker([handleJob(slowJob, runSlowJob)]);
+    await vi.waitFor(() => expect(runSlowJob).toHaveResolvedTimes(durationsMs.length), { timeout: 20_000 });
+
+    await runAsSystem(company, async (context) =>
+      enqueueJob(context, sampleJob, { step: 'later' }, { runAt: PAST_TIME }),
+    );
+
+    await expect.poll(() => receivedData, { timeout: 30_000 }).toContainEqual({ step: 'later' });
+  }, 60_000);
 });

@@ -22,12 +22,14 @@ interface WorkerOptions {
   isTransactional: boolean;
   concurrency: number;
   refetchDelayMs: number;
+  /** How long a stopping worker waits for its running jobs. */
+  stopTimeoutMs: number;
 }
 
 // Jobs that wait on another system have their own worker, so that a stalled mail server delays no timer.
 const WORKERS: WorkerOptions[] = [
-  { isTransactional: true, concurrency: 5, refetchDelayMs: 40 },
-  { isTransactional: false, concurrency: 40, refetchDelayMs: 200 },
+  { isTransactional: true, concurrency: 5, refetchDelayMs: 40, stopTimeoutMs: 10_000 },
+  { isTransactional: false, concurrency: 40, refetchDelayMs: 200, stopTimeoutMs: 90_000 },
 ];
 
 export function executeJob(runtime: Runtime, handler: JobHandler, { data, ...origin }: JobPayload): Promise<void> {
@@ -62,7 +64,7 @@ function createTaskList(runtime: Runtime, handlers: JobHandler[]): TaskList {
 async function runJobsUntilStopped(
   runtime: Runtime,
   handlers: JobHandler[],
-  { concurrency, refetchDelayMs }: WorkerOptions,
+  { concurrency, refetchDelayMs, stopTimeoutMs }: WorkerOptions,
   signal: AbortSignal,
 ): Promise<void> {
   let heartbeatTimer: NodeJS.Timeout | undefined;
@@ -71,6 +73,10 @@ async function runJobsUntilStopped(
     void sendHeartbeat(runtime, workerPool.id);
     heartbeatTimer = setInterval(() => void sendHeartbeat(runtime, workerPool.id), HEARTBEAT_INTERVAL_MS);
   });
+
+  const shutdownStart = new Promise((resolve) => events.once('pool:gracefulShutdown', resolve));
+  // After a failed batch, graphile-worker 0.17 can miscount its pending batches and never finish stopping.
+  const stopTimeout = shutdownStart.then(() => sleep(stopTimeoutMs, undefined, { ref: false }));
 
   const pgPool = createPool(runtime.config.DATABASE_URL, POOL_SIZE, runtime.logger);
   const connectionLoss = new Promise((resolve) => pgPool.on('connect', (client) => client.once('error', resolve)));
@@ -96,12 +102,13 @@ async function runJobsUntilStopped(
         runtime.logger[level === 'error' ? 'error' : 'debug'](message);
       }),
     });
+    const runnerEnd = Promise.race([runner.promise, stopTimeout]);
     const stopRequest = Promise.race([aborted(signal, runner), connectionLoss]);
-    const isRunning = await Promise.race([runner.promise.then(() => false), stopRequest.then(() => true)]);
-    if (isRunning) await runner.stop();
+    const isRunning = await Promise.race([runnerEnd.then(() => false), stopRequest.then(() => true)]);
+    if (isRunning) await Promise.race([runner.stop(), stopTimeout]);
   } finally {
     clearInterval(heartbeatTimer);
-    await pgPool.end();
+    await Promise.race([pgPool.end(), stopTimeout]);
   }
 }
 
