@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { recordDomainEvent } from '../../src/infrastructure/events/domain-event.ts';
 import { defineJob, enqueueJob, handleJob } from '../../src/infrastructure/jobs/job.ts';
 import { startJobWorker } from '../../src/infrastructure/jobs/job-worker.ts';
@@ -50,11 +50,6 @@ describe('a transaction that rolls back', () => {
 });
 
 describe('job queue', () => {
-  // The cleanup between tests skips locked jobs.
-  beforeEach(async () => {
-    await sql`delete from graphile_worker._private_jobs`.execute(server.runtime.database);
-  });
-
   it('replaces a job that has the same key', async () => {
     const company = await createTestCompany();
     const enqueueKeyedJob = (context) => enqueueJob(context, sampleJob, {}, { jobKey: company.id });

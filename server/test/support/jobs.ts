@@ -22,9 +22,8 @@ export async function runDueJobs() {
   }
 }
 
+/** Also deletes the jobs that a stopped worker left locked, which graphile-worker's `complete_jobs` skips. */
 export async function deletePendingJobs() {
   await server.runtime.database.deleteFrom('jobOutbox').execute();
-  await sql`select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
-    server.runtime.database,
-  );
+  await sql`delete from graphile_worker._private_jobs`.execute(server.runtime.database);
 }
