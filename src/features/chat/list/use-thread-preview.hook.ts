@@ -56,5 +56,5 @@ export function useThreadPreview(thread: ChatThread): ThreadPreview {
   if (!lastMessage) return { text: t('chat.emptyThread.title') };
 
   const prefix = lastMessage.type === 'call' ? '' : formatAuthorPrefix(t, thread, lastMessage, currentMemberId);
-  return { text: prefix + formatChatPreview(t, lastMessage) };
+  return { text: prefix + formatChatPreview(t, lastMessage, currentMemberId) };
 }

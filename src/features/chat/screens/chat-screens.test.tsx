@@ -22,6 +22,7 @@ import { NewChatScreen } from './new-chat.screen';
 
 const group = buildChatGroup({ lastMessage: buildChatPreview() });
 const groupPath = `/chat/threads/${group.id}`;
+const unansweredCall = { type: 'call', details: { call: { kind: 'video', endReason: 'no_answer', durationSec: 0 } } };
 const priya = buildMember({ name: 'Priya Nair' });
 
 beforeEach(() => {
@@ -42,6 +43,8 @@ describe('the chat list', () => {
     ['You: Photo', { type: 'image', text: '', authorId: CURRENT_MEMBER_ID }],
     ['Daniel: Voice note · 0:24', { type: 'voice', text: '', durationSec: 24 }],
     ['Daniel: Message deleted', { text: '', isDeleted: true }],
+    ['Missed video call', unansweredCall],
+    ['Video call · No answer', { ...unansweredCall, authorId: CURRENT_MEMBER_ID }],
   ])('previews "%s"', async (expectedText, overrides) => {
     server.respondTo('GET /chat/threads', buildPage([{ ...group, lastMessage: buildChatPreview(overrides) }]));
 

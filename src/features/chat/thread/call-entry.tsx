@@ -26,7 +26,7 @@ export function CallEntry({ message, isOnFill }: CallEntryProps): ReactElement |
   if (!summary) return null;
 
   const { kind } = summary;
-  const isMissed = !isOnFill && isMissedCall(summary);
+  const isMissed = isMissedCall(summary, isOnFill);
   return (
     <Touchable accessibilityHint={t('calls.entry.callBack')} onPress={() => returnCall(message.threadId, kind)}>
       <ContentRow

@@ -3,6 +3,7 @@ import { formatChatPreview } from '@/domains/chat/chat-format';
 import { createChatMessagesQuery } from '@/domains/chat/chat-messages.service';
 import type { BubbleQuote } from '@/domains/messaging/components/message-bubble';
 import { useThreadMessage } from '@/domains/messaging/hooks/use-thread-message.hook';
+import { useProfile } from '@/domains/session/session.store';
 import type { ChatMessage, ChatMessagePreview } from '@/infrastructure/api/generated';
 import { useChatActions } from './chat-actions-context';
 
@@ -20,10 +21,11 @@ function convertToPreview(message: ChatMessage): ChatMessagePreview {
 export function useChatQuote(preview: ChatMessagePreview | null | undefined): BubbleQuote | undefined {
   const { t } = useTranslation();
   const { jumpToMessage } = useChatActions();
+  const currentMemberId = useProfile().member.id;
   if (!preview) return undefined;
   return {
     title: preview.authorName ?? t('chat.automation'),
-    preview: formatChatPreview(t, preview),
+    preview: formatChatPreview(t, preview, currentMemberId),
     isDeleted: preview.isDeleted,
     onPress: () => jumpToMessage(preview.sequence),
   };
