@@ -45,6 +45,8 @@ function ringForIncomingCalls(): Cleanup {
     if (ringingCallId) getAdapters().callMedia.stopRingtone();
     ringingCallId = callId;
     if (!callId) return;
+    // The screen of an ended call would otherwise reappear when this call stops ringing.
+    closeCurrentCall();
     stopPlayback();
     getAdapters().callMedia.startRingtone();
     ringTimer = setTimeout(() => silenceCall(callId), UNCONNECTED_TIMEOUT_MS);

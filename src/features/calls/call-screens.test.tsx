@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAttachment, buildFileDownload } from '@test/factories/attachment.factory';
 import {
@@ -148,6 +149,17 @@ describe('an incoming call', () => {
     await pressControl('Decline');
 
     await waitFor(() => expect(callServer.listRequests('decline')).toHaveLength(1));
+  });
+
+  it('closes the screen of an earlier, unanswered call', async () => {
+    const callServer = await renderOutgoingCall();
+    await callServer.emitEnd('no_answer');
+    await screen.findByText('No answer');
+    await serveCall(server, { id: randomUUID() }).emitChanges();
+
+    await pressControl('Decline');
+
+    expect(screen.queryByText('No answer')).toBeNull();
   });
 
   it('can be answered without video', async () => {
