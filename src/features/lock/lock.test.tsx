@@ -55,6 +55,13 @@ async function launchUnlockedApp() {
   await screen.findByText(HOME_TEXT);
 }
 
+function showUnansweredCall() {
+  act(() => {
+    openCurrentCall(CONNECTED_CALL);
+    updateCurrentCall({ outcome: 'no_answer' });
+  });
+}
+
 function submitPassword() {
   fireEvent.press(screen.getByText('Use password'));
   fireEvent.changeText(screen.getByLabelText('Password'), 'password');
@@ -170,6 +177,23 @@ describe('a locked launch', () => {
     await callServer.emitChanges();
 
     fireEvent.press(await screen.findByRole('button', { name: 'Decline' }));
+
+    expect(await screen.findByText(LOCK_TEXT)).toBeOnTheScreen();
+  });
+
+  it('does not offer to call again', async () => {
+    await launchLockedApp();
+
+    showUnansweredCall();
+
+    expect(screen.getByText('No answer')).toBeOnTheScreen();
+    expect(screen.queryByText('Call again')).toBeNull();
+  });
+
+  it('returns to the lock screen after an unanswered call', async () => {
+    await launchLockedApp();
+
+    showUnansweredCall();
 
     expect(await screen.findByText(LOCK_TEXT)).toBeOnTheScreen();
   });

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/layout/stack';
 import { Banner } from '@/components/states/banner';
 import { hangUpCall, setCamera, setMuted, setSpeakerOn, startOutgoingCall } from '@/domains/calls/calls.service';
 import { closeCurrentCall, type CurrentCall } from '@/domains/calls/current-call.store';
+import { useAppLockStore } from '@/infrastructure/lock/app-lock.store';
 import { spacing } from '@/styles/tokens';
 import { canCallAgain } from '../call-outcomes';
 import { useStyles } from './call-controls.styles';
@@ -70,9 +71,10 @@ function OngoingCallControls({ call }: { call: CurrentCall }): ReactElement {
 
 function EndedCallControls({ call }: { call: CurrentCall }): ReactElement {
   const { t } = useTranslation();
+  const isLocked = useAppLockStore((lock) => lock.isLocked);
   return (
     <Column gap="sm">
-      {canCallAgain(call) && (
+      {!isLocked && canCallAgain(call) && (
         <Button
           label={t('calls.callAgain')}
           icon={call.kind === 'video' ? 'videocam' : 'call'}
