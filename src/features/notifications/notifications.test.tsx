@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { buildProfile } from '@test/factories/member.factory';
 import { buildNotification, buildNotificationPrefs } from '@test/factories/notification.factory';
 import { buildPage } from '@test/factories/page.factory';
 import { DROPPED_CONNECTION } from '@test/fake-server';
@@ -96,6 +97,17 @@ describe('NotificationSettingsScreen', () => {
 
     await screen.findByText(/connection/i);
     expect(screen.getByLabelText('Chat')).toBeChecked();
+  });
+});
+
+describe('NotificationSettingsScreen without inbox access', () => {
+  it('does not mention the inbox', async () => {
+    server.respondTo('GET /me/notification-prefs', buildNotificationPrefs());
+
+    await renderScreen(NotificationSettingsScreen, { profile: buildProfile({ role: 'member' }) });
+
+    await screen.findByLabelText('Chat');
+    expect(screen.queryAllByText(/inbox/i)).toHaveLength(0);
   });
 });
 

@@ -8,11 +8,13 @@ import { Section } from '@/components/layout/section';
 import { showErrorToast } from '@/components/overlays/toast.store';
 import { QueryView } from '@/components/states/query-view';
 import { RowCardSkeleton } from '@/components/states/row-card-skeleton';
+import { useHasRole } from '@/domains/session/session.store';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import { digestSettingsQuery, saveDigestSettings } from '../digest.service';
 
 export function DigestSection(): ReactElement {
   const { t } = useTranslation();
+  const hasInbox = useHasRole('agent');
   const query = useQuery(digestSettingsQuery);
 
   return (
@@ -35,7 +37,7 @@ export function DigestSection(): ReactElement {
         )}
       </QueryView>
       <AppText variant="caption" color="textMuted">
-        {t('notifications.digest.hint')}
+        {t(hasInbox ? 'notifications.digest.hint' : 'notifications.digest.hintWithoutInbox')}
       </AppText>
     </Section>
   );

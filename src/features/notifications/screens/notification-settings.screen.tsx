@@ -14,7 +14,8 @@ import { ConnectionBanner } from '@/components/states/connection-banner';
 import { QueryView } from '@/components/states/query-view';
 import { RowCardSkeleton } from '@/components/states/row-card-skeleton';
 import { notificationPrefsQuery } from '@/domains/notifications/notification-queries';
-import { type NotificationCategory, NOTIFICATION_CATEGORIES } from '@/domains/notifications/notification-categories';
+import { listNotificationCategories, type NotificationCategory } from '@/domains/notifications/notification-categories';
+import { useProfile } from '@/domains/session/session.store';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
 import type { Tone } from '@/styles/theme';
 import { DigestSection } from '../components/digest-section';
@@ -33,6 +34,7 @@ const CATEGORY_ICONS: Record<NotificationCategory, { icon: IconName; tone: Tone 
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  const categories = listNotificationCategories(useProfile().member);
   const query = useQuery(notificationPrefsQuery);
 
   return (
@@ -42,13 +44,13 @@ export function NotificationSettingsScreen(): ReactElement {
         <PermissionBanner isRounded />
         <QueryView
           query={query}
-          skeleton={<RowCardSkeleton rowCount={NOTIFICATION_CATEGORIES.length} />}
+          skeleton={<RowCardSkeleton rowCount={categories.length} />}
           errorTitle={t('notifications.settings.loadError')}
         >
           {(prefs) => (
             <Section title={t('notifications.settings.heading')}>
               <Card hasDividers>
-                {NOTIFICATION_CATEGORIES.map((category) => (
+                {categories.map((category) => (
                   <SwitchRow
                     key={category}
                     label={t(`notifications.categories.${category}.title`)}

@@ -27,6 +27,7 @@ export const en = {
     title: 'Email summary',
     description: 'At most once an hour',
     hint: 'Lists inbox and helpdesk alerts that you haven’t read after 10 minutes, if they’re on above.',
+    hintWithoutInbox: 'Lists helpdesk alerts that you haven’t read after 10 minutes, if they’re on above.',
   },
   categories: {
     inbox: { title: 'Inbox', description: 'Customers and follow-ups' },

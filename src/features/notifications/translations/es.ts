@@ -30,6 +30,7 @@ export const es: TranslationOf<typeof en> = {
     title: 'Resumen por correo',
     description: 'Como mucho uno por hora',
     hint: 'Incluye los avisos de Bandeja y Soporte que sigan sin leer a los 10 minutos, si están activados arriba.',
+    hintWithoutInbox: 'Incluye los avisos de Soporte que sigan sin leer a los 10 minutos, si están activados arriba.',
   },
   categories: {
     inbox: { title: 'Bandeja', description: 'Clientes y seguimientos' },

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { z } from 'zod';
+import { buildProfile } from '@test/factories/member.factory';
+import { buildNotificationPrefs } from '@test/factories/notification.factory';
 import { renderScreen } from '@test/render-screen';
-import { setOnline } from '@test/test-session';
+import { server, setOnline } from '@test/test-session';
 import { formatTimeZoneCity } from '@/infrastructure/i18n/time-zones';
 import { createOutboxService, enqueueOutboxEntry } from '@/infrastructure/outbox/outbox.service';
 import { SettingsScreen } from './settings.screen';
@@ -23,6 +25,17 @@ describe('SettingsScreen', () => {
     fireEvent.press(await screen.findByText('Español'));
 
     expect(formatTimeZoneCity('America/New_York')).toBe('Nueva York');
+  });
+
+  it.each([
+    ['agent', '7 of 7 on'],
+    ['member', '6 of 6 on'],
+  ])('counts the notification categories of the role %s', async (role, expectedText) => {
+    server.respondTo('GET /me/notification-prefs', buildNotificationPrefs());
+
+    await renderScreen(SettingsScreen, { profile: buildProfile({ role }) });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it('changes the theme', async () => {
