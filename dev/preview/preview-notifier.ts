@@ -1,3 +1,4 @@
+import type { NotificationPermission } from '@/infrastructure/adapters/local-notifier';
 import { FakeLocalNotifier } from '../fakes/fake-local-notifier';
 
 declare global {
@@ -9,6 +10,23 @@ declare global {
   }
 }
 
-export const previewNotifier = new FakeLocalNotifier(window.kontorLaunchTapData);
+const PERMISSION_KEY = 'kontor.notification-permission';
+
+/** Keeps the permission across a reload, as a phone does across a restart. The app prompts for it only once. */
+class PreviewNotifier extends FakeLocalNotifier {
+  constructor(launchTapData?: unknown) {
+    super(launchTapData);
+    const storedPermission = localStorage.getItem(PERMISSION_KEY);
+    if (storedPermission) this.permission = JSON.parse(storedPermission) as NotificationPermission;
+  }
+
+  override async requestPermission(): Promise<NotificationPermission> {
+    const permission = await super.requestPermission();
+    localStorage.setItem(PERMISSION_KEY, JSON.stringify(permission));
+    return permission;
+  }
+}
+
+export const previewNotifier = new PreviewNotifier(window.kontorLaunchTapData);
 
 window.kontorNotifier = previewNotifier;

@@ -39,6 +39,14 @@ test('a tap on a push opens its conversation from a cold start', async ({ page, 
   await expect(getReplyInput(page)).toBeVisible();
 });
 
+test('the preview keeps the notification permission across a restart', async ({ page, company }) => {
+  await receiveConversation(page, company);
+
+  await page.reload();
+
+  expect(await page.evaluate(() => window.kontorNotifier.getPermission())).toMatchObject({ isGranted: true });
+});
+
 test('the conversation on screen gets no banner', async ({ page, company }) => {
   const conversation = await receiveConversation(page, company);
   await tapLatestNotification(page);
