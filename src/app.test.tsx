@@ -109,6 +109,18 @@ describe('a press on the selected tab', () => {
 
     await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 })));
   });
+
+  it.each(['Home', 'More'])('scrolls %s to the top', async (name) => {
+    await storeSession();
+    renderApp();
+    fireEvent.press(await screen.findByRole('tab', { name: 'Chat' }));
+    fireEvent.press(screen.getByRole('tab', { name }));
+    ScrollView.prototype.scrollTo.mockClear();
+
+    fireEvent.press(await screen.findByRole('tab', { name, selected: true }));
+
+    await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: true }));
+  });
 });
 
 describe('a deep link', () => {

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
 import { isToday } from 'date-fns/isToday';
 import { isTomorrow } from 'date-fns/isTomorrow';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type SectionList, View } from 'react-native';
 import { AgendaList, CalendarProvider } from 'react-native-calendars';
 import { Button } from '@/components/controls/button';
 import { AppText } from '@/components/display/app-text';
@@ -28,15 +29,18 @@ interface AgendaItem {
 
 function AgendaRow({ entry, day }: AgendaItem): ReactElement {
   const { title, details, openEntry } = useEntryDisplay(entry, day);
+  const styles = useStyles();
   const canOpen = entry.kind !== 'shift';
   return (
-    <ListRow
-      title={title}
-      subtitle={details}
-      leading={<IconTile icon={ENTRY_ICONS[entry.kind]} tone={entry.tone} />}
-      hasChevron={canOpen}
-      onPress={canOpen ? openEntry : undefined}
-    />
+    <View style={styles.row}>
+      <ListRow
+        title={title}
+        subtitle={details}
+        leading={<IconTile icon={ENTRY_ICONS[entry.kind]} tone={entry.tone} />}
+        hasChevron={canOpen}
+        onPress={canOpen ? openEntry : undefined}
+      />
+    </View>
   );
 }
 
@@ -79,6 +83,8 @@ export function Agenda({ days, entries, onShowLater, onCreateEvent, onRefresh }:
   const { t } = useTranslation();
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<SectionList>(null);
+  useScrollToTop(listRef);
   const sections = days
     .map((day) => ({
       title: formatIsoDate(day),
@@ -103,6 +109,7 @@ export function Agenda({ days, entries, onShowLater, onCreateEvent, onRefresh }:
   return (
     <CalendarProvider key={firstDate} date={firstDate}>
       <AgendaList
+        ref={listRef}
         sections={sections}
         avoidDateUpdates
         renderItem={renderAgendaRow}

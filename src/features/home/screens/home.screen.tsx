@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/screen';
 import { TabHeader } from '@/components/layout/screen-header';
-import { ScrollContent } from '@/components/layout/scroll-content';
+import { TabScrollContent } from '@/components/layout/tab-scroll-content';
 import { ConnectionBanner } from '@/components/states/connection-banner';
 import { QueryView } from '@/components/states/query-view';
 import { getFirstName } from '@/domains/members/first-name';
@@ -34,11 +34,11 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen header={<TabHeader overline={overline} title={greeting} actions={bell} />}>
       {query.data && <ConnectionBanner query={query} />}
-      <ScrollContent onRefresh={query.refetch}>
+      <TabScrollContent onRefresh={query.refetch}>
         <QueryView query={query} skeleton={<HomeSkeleton />} errorTitle={t('home.loadError')}>
           {(home) => <HomeContent home={home} now={now} />}
         </QueryView>
-      </ScrollContent>
+      </TabScrollContent>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/layout/card';
 import { Screen } from '@/components/layout/screen';
 import { TabHeader } from '@/components/layout/screen-header';
-import { ScrollContent } from '@/components/layout/scroll-content';
+import { TabScrollContent } from '@/components/layout/tab-scroll-content';
 import { ListRow } from '@/components/lists/list-row';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { ProfileCard } from '@/domains/session/components/profile-card';
@@ -21,7 +21,7 @@ export function MoreScreen(): ReactElement {
 
   return (
     <Screen header={<TabHeader title={t('more.title')} />}>
-      <ScrollContent>
+      <TabScrollContent>
         <ProfileCard subtitle={`${t(`members.roles.${member.role}`)} · ${company.name}`} onPress={openSettings} />
         <TileGrid title={t('more.work')} tiles={WORK_TILES} />
         <TileGrid title={t('more.manage')} tiles={MANAGE_TILES} />
@@ -37,7 +37,7 @@ export function MoreScreen(): ReactElement {
           {companies.length > 1 && <SwitchCompanyRow />}
           <ListRow icon="settings-outline" title={t('settings.title')} hasChevron onPress={openSettings} />
         </Card>
-      </ScrollContent>
+      </TabScrollContent>
     </Screen>
   );
 }
