@@ -68,6 +68,15 @@ describe('ticket notifications', () => {
     expect(await listRecipients(scenario, type)).toEqual(expected);
   });
 
+  it("collapses a ticket's two missed deadlines into one unread notification", async () => {
+    const { assignee } = await createTicketScenario({ priority: 'high' });
+
+    clock.advanceTime({ hours: 8 });
+    await runDueJobs();
+
+    expect(await listNotifications(assignee, 'ticket_deadline_missed')).toMatchObject([{ eventCount: 2 }]);
+  });
+
   it('tells the raiser of a duplicate when the original is resolved', async () => {
     const { company, manager, ticket: original } = await createTicketScenario();
     const duplicate = await createTestTicket(company.agent);
