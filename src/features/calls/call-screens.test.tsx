@@ -258,13 +258,16 @@ describe('a group call', () => {
     expect(screen.getAllByText(/^(Priya|Daniel · Connecting…|You)$/)).toHaveLength(3);
   });
 
-  it('tells a seventh member that it is full', async () => {
-    const callServer = await renderChat({ state: 'active', ringingMemberIds: [] });
-    server.respondTo(`POST /calls/${CALL_ID}/answer`, createErrorResponse(409, 'call_full'));
-    await callServer.emitChanges();
+  it.each(['This call is full. Up to six people can join.', 'Try again'])(
+    'shows a seventh member "%s"',
+    async (text) => {
+      const callServer = await renderChat({ state: 'active', ringingMemberIds: [] });
+      server.respondTo(`POST /calls/${CALL_ID}/answer`, createErrorResponse(409, 'call_full'));
+      await callServer.emitChanges();
 
-    await pressControl('Join');
+      await pressControl('Join');
 
-    expect(await screen.findByText('This call is full. Up to six people can join.')).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(text)).toBeOnTheScreen();
+    },
+  );
 });

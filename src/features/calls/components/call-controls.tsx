@@ -76,7 +76,7 @@ function EndedCallControls({ call }: { call: CurrentCall }): ReactElement {
     <Column gap="sm">
       {!isLocked && canCallAgain(call) && (
         <Button
-          label={t('calls.callAgain')}
+          label={t(call.outcome === 'failed' ? 'common.tryAgain' : 'calls.callAgain')}
           icon={call.kind === 'video' ? 'videocam' : 'call'}
           onPress={() => void startOutgoingCall(call.target, call.kind)}
         />
