@@ -40,3 +40,12 @@ test('a new email channel accepts mail with the secret that its form generated',
   });
   expect(response.status()).toBe(204);
 });
+
+test('the web chat preview stays light in the dark theme', async ({ company, openWebsite }) => {
+  const page = await openWebsite(company, 'elena', '/channels');
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await page.getByRole('row', { name: 'Web chat' }).getByRole('link').click();
+
+  await expect(page.getByText('Hello! How can we help?')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+});

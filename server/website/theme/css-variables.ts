@@ -19,9 +19,13 @@ function buildToneVariables(colors: Colors, tone: Tone): Variables {
   };
 }
 
+export function buildTokenVariables(colors: Colors): Variables {
+  return Object.fromEntries(Object.entries(colors).map(([name, value]) => [`--kontor-${name}`, value]));
+}
+
 function buildSchemeVariables(colors: Colors): Variables {
   return {
-    ...Object.fromEntries(Object.entries(colors).map(([name, value]) => [`--kontor-${name}`, value])),
+    ...buildTokenVariables(colors),
     ...Object.fromEntries(TONES.flatMap((tone) => Object.entries(buildToneVariables(colors, tone)))),
     '--mantine-color-body': colors.surface,
     '--mantine-color-text': colors.text,

@@ -2,6 +2,8 @@
   overflow: hidden;
   border: 1px solid var(--kontor-border);
   border-radius: var(--mantine-radius-lg);
+  background: var(--kontor-surface);
+  color: var(--kontor-text);
   box-shadow: var(--mantine-shadow-sm);
 }
 

@@ -5,8 +5,12 @@ import { IoArrowUp } from 'react-icons/io5';
 import { createBrandColors } from '../../../../widget/brand-colors.ts';
 import { getInitials } from '../../../../widget/initials.ts';
 import { useProfile } from '../../../api/profile-context.ts';
+import { buildTokenVariables } from '../../../theme/css-variables.ts';
 import { LIGHT_COLORS } from '../../../theme/tokens.ts';
 import classes from './widget-preview.module.css';
+
+// The widget has no dark theme.
+const WIDGET_COLORS = buildTokenVariables(LIGHT_COLORS);
 
 export function WidgetPreview({ greeting, color }: { greeting: string; color: string }): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +18,7 @@ export function WidgetPreview({ greeting, color }: { greeting: string; color: st
   const brandColors = createBrandColors(CSS.supports('color', color) ? color : LIGHT_COLORS.primary);
 
   return (
-    <div className={classes.panel} style={brandColors}>
+    <div className={classes.panel} style={{ ...WIDGET_COLORS, ...brandColors }}>
       <Group gap="sm" wrap="nowrap" className={classes.header}>
         <Avatar aria-hidden size={44} classNames={{ placeholder: classes.avatar }}>
           {getInitials(company.name)}
