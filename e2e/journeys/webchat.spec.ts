@@ -17,6 +17,12 @@ test("a visitor on the shop page receives the agent's reply", async ({ page, com
   await expect(page.getByRole('img', { name: 'Read', exact: true })).toBeVisible();
 });
 
+test('the widget asks for a missing name', async ({ page, company }) => {
+  await startWidgetChat(page, company, '');
+
+  await expect(page.getByRole('alert')).toHaveText('Enter your name.');
+});
+
 test('a visitor finds the history after a reload', async ({ page, company }) => {
   await startWidgetChat(page, company, 'Tom Becker');
   await sendWidgetMessage(page, 'Is <b>oak</b> in stock?');

@@ -26,6 +26,7 @@ export function StartForm({ widgetKey, onStart }: StartFormProps): VNode {
     email: email.trim() || undefined,
   });
   const invalidFields = hasSubmitted && validation.error ? validation.error.issues.map(({ path }) => path[0]) : [];
+  const nameError = name.trim() === '' ? texts.nameRequired : texts.nameTooLong;
 
   async function submitForm(event: Event): Promise<void> {
     event.preventDefault();
@@ -53,7 +54,7 @@ export function StartForm({ widgetKey, onStart }: StartFormProps): VNode {
         name="name"
         label={texts.nameLabel}
         value={name}
-        error={invalidFields.includes('name') ? texts.invalidName : undefined}
+        error={invalidFields.includes('name') ? nameError : undefined}
         hasAutofocus
         onChange={setName}
       />
