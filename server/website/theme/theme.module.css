@@ -31,6 +31,10 @@
   border-color: var(--kontor-control-border);
 }
 
+.input:focus-within:not([data-error]) {
+  border-color: var(--kontor-accent);
+}
+
 /* Safari on iOS zooms in on a focused field with smaller text. */
 @media (pointer: coarse) {
   .input,

@@ -74,6 +74,8 @@ export const theme = createTheme({
     NumberInput: MEDIUM_SIZE,
     Overlay: { defaultProps: { color: darken(DARK_COLORS['screen-background'], 0.6) } },
     PasswordInput: MEDIUM_SIZE,
+    // Mantine's default is the fill colour, which has too little contrast with a dark surface.
+    Progress: { defaultProps: { color: 'var(--kontor-primary)' } },
     Radio: { classNames: { radio: classes.choiceInput } },
     Select: { defaultProps: { size: 'md', allowDeselect: false, checkIconPosition: 'right' } },
     TagsInput: MEDIUM_SIZE,

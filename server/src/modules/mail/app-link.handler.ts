@@ -18,7 +18,7 @@ const TEXTS = {
     heading: 'Continúa en la app',
     paragraph: 'Este enlace se abre en la app de Kontor.',
     buttonLabel: 'Abrir Kontor',
-    footnote: '¿No pasa nada? Abre el enlace en un teléfono que tenga Kontor instalado.',
+    footnote: '¿No funciona? Abre el enlace en un teléfono que tenga Kontor instalado.',
   },
 };
 

@@ -47,7 +47,7 @@ function CompletionSummary({ toDo, overdue, completed }: EnrollmentCounts): Reac
       </Group>
       <Progress
         size="sm"
-        color={toDo === 0 ? 'success' : 'primary'}
+        color={toDo === 0 ? 'var(--kontor-success)' : 'var(--kontor-primary)'}
         value={(completed * 100) / total}
         aria-label={label}
       />

@@ -19,6 +19,7 @@ export function SharedDocumentPage(): ReactElement {
       <Button
         component="a"
         href={`kontor://documents/${encodeURIComponent(documentId)}`}
+        h={48}
         leftSection={<IoDocumentText size={18} />}
       >
         {t('documents.shared.open')}

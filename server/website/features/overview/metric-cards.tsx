@@ -30,7 +30,7 @@ export function MetricCards({ overview }: { overview: CompanyOverview }): ReactE
             </ThemeIcon>
           </Group>
           <Text size="sm" c="dimmed">
-            {t(`overview.metrics.${key}`)}
+            {t(`overview.metrics.${key}`, { count: overview[key] })}
           </Text>
         </Paper>
       ))}

@@ -46,7 +46,7 @@ export function SetupChecklist({ overview }: { overview: CompanyOverview }): Rea
 
   return (
     <Section title={t(nextStep ? 'overview.checklist' : 'overview.checklistDone')} description={progressText}>
-      <Progress color="success" aria-label={progressText} value={(doneCount / steps.length) * 100} />
+      <Progress color="var(--kontor-success)" aria-label={progressText} value={(doneCount / steps.length) * 100} />
       <ol className={classes.steps}>
         {steps.map((step, index) => (
           <Group key={step.key} component="li" wrap="nowrap" align="flex-start" className={classes.step}>

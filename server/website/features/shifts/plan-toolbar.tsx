@@ -51,7 +51,7 @@ export function PlanToolbar({ plan, filter, onChange }: PlanToolbarProps): React
       </Group>
       <Select
         aria-label={t('shifts.team')}
-        w={{ base: '100%', xs: 180 }}
+        w={{ base: '100%', xs: 200 }}
         data={[
           { value: ALL_TEAMS, label: t('shifts.allTeams') },
           ...teams.map(({ id, name }) => ({ value: id, label: name })),

@@ -29,7 +29,7 @@ export const en = {
     sent: 'If {{email}} has an account, a link is on its way. It works for one hour.',
   },
   resetPassword: {
-    description: 'This signs {{email}} out on every other device.',
+    description: '{{email}} will be signed out on every other device.',
     submit: 'Save password',
     success: 'Your password has been changed',
   },

@@ -5,6 +5,6 @@ export const en = {
   appSettings: {
     title: 'More settings are in the app',
     description:
-      'Managers set business hours, reply targets, request categories, tags and custom fields under More → Company.',
+      'Managers set business hours, reply targets, request categories, tags and contact fields under More → Company.',
   },
 };

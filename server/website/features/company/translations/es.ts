@@ -8,6 +8,6 @@ export const es: TranslationOf<typeof en> = {
   appSettings: {
     title: 'Hay más ajustes en la app',
     description:
-      'Los responsables definen el horario, los objetivos de respuesta, las categorías, las etiquetas y los campos personalizados en Más → Empresa.',
+      'Los responsables definen el horario, los plazos de respuesta, las categorías, las etiquetas y los campos de contacto en Más → Empresa.',
   },
 };

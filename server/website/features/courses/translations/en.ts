@@ -58,7 +58,7 @@ export const en = {
   },
   video: {
     choose: 'Drop a video here, or click to choose one',
-    replace: 'Drop another video here to replace it',
+    replace: 'To replace the video, drop another here or click to choose one',
     hint: 'MP4 or MOV, up to 50 MB. H.264 plays on every phone.',
     required: 'Choose a video.',
     uploading: 'Uploading… {{percent}}%',

@@ -57,7 +57,7 @@ export const es: TranslationOf<typeof en> = {
   },
   video: {
     choose: 'Suelta un vídeo aquí o haz clic para elegirlo',
-    replace: 'Suelta otro vídeo aquí para sustituirlo',
+    replace: 'Para sustituir el vídeo, suelta otro aquí o haz clic para elegirlo',
     hint: 'MP4 o MOV, de hasta 50 MB. H.264 funciona en todos los teléfonos.',
     required: 'Elige un vídeo.',
     uploading: 'Subiendo… {{percent}} %',

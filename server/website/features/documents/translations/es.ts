@@ -75,6 +75,6 @@ export const es: TranslationOf<typeof en> = {
     title: 'Han compartido un documento contigo',
     description: 'Se abre en la app de Kontor, si tu empresa te ha dado acceso.',
     open: 'Abrir en Kontor',
-    footer: '¿No pasa nada? Abre este enlace en el teléfono que tiene la app de Kontor.',
+    footer: '¿No funciona? Abre este enlace en el teléfono que tiene la app de Kontor.',
   },
 };

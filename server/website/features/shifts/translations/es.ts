@@ -3,7 +3,7 @@ import type { en } from './en.ts';
 
 export const es: TranslationOf<typeof en> = {
   title: 'Turnos',
-  description: 'Avisamos de los cambios a cada persona. Horas de {{timeZone}}.',
+  description: 'Avisamos de los cambios a cada persona. Zona horaria: {{timeZone}}.',
   add: 'Añadir turno',
   addFor: 'Añadir un turno a {{name}} el {{date}}',
   added_one: 'Turno añadido',
@@ -13,7 +13,7 @@ export const es: TranslationOf<typeof en> = {
   nextWeek: 'Semana siguiente',
   currentWeek: 'Hoy',
   team: 'Equipo',
-  allTeams: 'Todos',
+  allTeams: 'Todos los equipos',
   search: 'Buscar miembros',
   memberCount_one: '{{count}} miembro',
   memberCount_other: '{{count}} miembros',
@@ -39,7 +39,7 @@ export const es: TranslationOf<typeof en> = {
     done: { single: 'Turno eliminado', series: 'Turnos eliminados' },
   },
   copy: {
-    action: 'Copiar la anterior',
+    action: 'Copiar semana anterior',
     title: '¿Copiar la semana anterior?',
     description: 'Los turnos de todos se añaden a {{week}}. Se omiten los que se solaparían.',
     teamDescription: 'Los turnos de {{team}} se añaden a {{week}}. Se omiten los que se solaparían.',
