@@ -54,7 +54,7 @@ export const es: TranslationOf<typeof en> = {
     gaps_other: '{{count}} días sin datos',
   },
   selectionHint: 'Toca o recorre el gráfico para ver un día.',
-  selectedDay: 'Solo se lista: {{date}}',
+  selectedDay: 'Abajo solo ves el {{date}}.',
   allDays: 'Todos los días',
   repliesByAgent: 'Respuestas por agente',
   breakdown: 'Desglose',

@@ -4,7 +4,7 @@ import type { en } from './en';
 export const es: TranslationOf<typeof en> = {
   title: 'Inicia sesión en Kontor',
   subtitle: 'Tus clientes y tu equipo, en un solo lugar.',
-  email: 'Correo del trabajo',
+  email: 'Correo de trabajo',
   password: 'Contraseña',
   submit: 'Iniciar sesión',
   invalidEmail: 'Escribe un correo como nombre@example.com',

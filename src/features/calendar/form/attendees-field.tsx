@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { IconButton } from '@/components/controls/icon-button';
 import { AppText } from '@/components/display/app-text';
@@ -17,10 +18,12 @@ import { MemberChecklist } from '@/domains/members/components/member-checklist';
 import { membersQuery } from '@/domains/members/members.service';
 import { useProfile } from '@/domains/session/session.store';
 import { useQuery } from '@/infrastructure/cache/use-query.hook';
+import { useStyles } from './attendees-field.styles';
 import type { EventFormValues } from './event-form-values';
 
 export function AttendeesField({ control }: { control: Control<EventFormValues> }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { member } = useProfile();
   const { field, fieldState } = useController({ control, name: 'attendeeIds' });
   const { value: attendeeIds, onChange } = field;
@@ -45,12 +48,14 @@ export function AttendeesField({ control }: { control: Control<EventFormValues> 
             title={name}
             leading={<Avatar id={id} name={name} size={36} />}
             trailing={
-              <IconButton
-                variant="muted"
-                icon="close"
-                label={t('calendar.form.removeAttendee', { name })}
-                onPress={() => onChange(toggleId(attendeeIds, id))}
-              />
+              <View style={styles.removeButton}>
+                <IconButton
+                  variant="muted"
+                  icon="close"
+                  label={t('calendar.form.removeAttendee', { name })}
+                  onPress={() => onChange(toggleId(attendeeIds, id))}
+                />
+              </View>
             }
           />
         ))}

@@ -55,11 +55,7 @@ function MemberOption({
           {t(`members.roles.${member.role}`)}
         </AppText>
       </Column>
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={26}
-        color={isSelected ? 'primary' : 'textMuted'}
-      />
+      <Icon name={isSelected ? 'checkbox' : 'square-outline'} color={isSelected ? 'primary' : 'textMuted'} />
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconButton } from '@/components/controls/icon-button';
 import { AppText } from '@/components/display/app-text';
 import { IconTile } from '@/components/display/icon-tile';
@@ -20,9 +21,7 @@ import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import type { Attachment, ChatMessage } from '@/infrastructure/api/generated';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
-import { useStyles } from './chat-files.styles';
-
-const THUMBNAIL_SIZE = 48;
+import { THUMBNAIL_SIZE, useStyles } from './chat-files.styles';
 
 function SharedFileRow({ file, message }: { file: Attachment; message: ChatMessage }): ReactElement {
   const { threadId, sequence: messageSequence, authorName, createdAt } = message;
@@ -37,29 +36,32 @@ function SharedFileRow({ file, message }: { file: Attachment; message: ChatMessa
   ];
 
   return (
-    <Row gap="xs" style={styles.row}>
-      <ViewerLink file={file} style={styles.link}>
-        {file.kind === 'image' ? (
-          <Thumbnail file={file} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
-        ) : (
-          <IconTile {...KIND_APPEARANCE[file.kind]} size={THUMBNAIL_SIZE} />
-        )}
-        <Column isFlexible>
-          <AppText weight="semibold" numberOfLines={1} ellipsizeMode="middle">
-            {file.name}
-          </AppText>
-          <AppText variant="bodySmall" color="textMuted" numberOfLines={1}>
-            {details.filter(Boolean).join(' · ')}
-          </AppText>
-        </Column>
-      </ViewerLink>
-      <IconButton
-        variant="muted"
-        icon="chatbubble-outline"
-        label={t('chat.files.showInChat', { name: file.name })}
-        onPress={() => navigation.navigate('ChatThread', { threadId, messageSequence }, { pop: true })}
-      />
-    </Row>
+    <>
+      <Row gap="xs" style={styles.row}>
+        <ViewerLink file={file} style={styles.link}>
+          {file.kind === 'image' ? (
+            <Thumbnail file={file} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
+          ) : (
+            <IconTile {...KIND_APPEARANCE[file.kind]} size={THUMBNAIL_SIZE} />
+          )}
+          <Column isFlexible>
+            <AppText weight="semibold" numberOfLines={1} ellipsizeMode="middle">
+              {file.name}
+            </AppText>
+            <AppText variant="bodySmall" color="textMuted" numberOfLines={1}>
+              {details.filter(Boolean).join(' · ')}
+            </AppText>
+          </Column>
+        </ViewerLink>
+        <IconButton
+          variant="muted"
+          icon="chatbubble-outline"
+          label={t('chat.files.showInChat', { name: file.name })}
+          onPress={() => navigation.navigate('ChatThread', { threadId, messageSequence }, { pop: true })}
+        />
+      </Row>
+      <View style={styles.divider} />
+    </>
   );
 }
 

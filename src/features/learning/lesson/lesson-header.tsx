@@ -6,6 +6,14 @@ import { DetailHeader } from '@/components/layout/screen-header';
 import { ProgressBar } from '@/components/states/progress-bar';
 import { useStyles } from './lesson-header.styles';
 
+export function LessonHeaderTitle({ title }: { title: string }): ReactElement {
+  return (
+    <AppText variant="heading" numberOfLines={1}>
+      {title}
+    </AppText>
+  );
+}
+
 interface LessonHeaderProps {
   title: string;
   /** The index of a lesson in its course, or of a question in its quiz. */
@@ -20,11 +28,7 @@ export function LessonHeader({ title, stepIndex, stepCount }: LessonHeaderProps)
   return (
     <>
       <DetailHeader
-        title={
-          <AppText variant="heading" numberOfLines={1}>
-            {title}
-          </AppText>
-        }
+        title={<LessonHeaderTitle title={title} />}
         actions={
           <AppText variant="caption" color="textMuted" style={styles.position}>
             {position}

@@ -7,6 +7,7 @@ import { Row } from '@/components/layout/stack';
 import type { Lesson, QuizAnswer } from '@/infrastructure/api/generated';
 import { playFailureHaptic, playSuccessHaptic } from '@/infrastructure/haptics';
 import { saveQuizAttempt } from '../learning.service';
+import { LessonHeaderTitle } from '../lesson/lesson-header';
 import { type LessonProps, useLessonFlow } from '../lesson/use-lesson-flow.hook';
 import { QuizForm } from './quiz-form';
 import { type GradedAttempt, QuizReview } from './quiz-review';
@@ -36,7 +37,7 @@ export function QuizLesson({ course, lessonId, lesson, banner }: QuizLessonProps
   const { isPassed, wrongAnswers, enrollment } = attempt.result;
   return (
     <Screen
-      header={<DetailHeader title={lesson.title} />}
+      header={<DetailHeader title={<LessonHeaderTitle title={lesson.title} />} />}
       footer={
         <Row align="stretch">
           {wrongAnswers.length > 0 && (

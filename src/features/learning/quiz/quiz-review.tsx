@@ -7,6 +7,7 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { Section } from '@/components/layout/section';
 import { Column, Row } from '@/components/layout/stack';
 import type { QuizAnswer, QuizQuestion, QuizResult } from '@/infrastructure/api/generated';
+import { useStyles } from './quiz-review.styles';
 import { ScoreRing } from './score-ring';
 
 export interface GradedAttempt {
@@ -48,11 +49,12 @@ function WrongAnswerCard({ question, answers, explanation }: WrongAnswerCardProp
 
 export function QuizReview({ questions, answers, result }: GradedAttempt): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { score, passMark, isPassed, wrongAnswers } = result;
   const total = questions.length;
   return (
     <ScrollContent>
-      <Column gap="sm">
+      <Column gap="sm" style={styles.result}>
         <ScoreRing score={score} tone={isPassed ? 'success' : 'danger'} />
         <AppText variant="screenTitle" role="heading" isCentered>
           {t(isPassed ? 'learning.quiz.passed' : 'learning.quiz.failed')}
