@@ -32,7 +32,8 @@ export async function submitSignInForm(page, email, password) {
 
 // Runs before every load of the page. Only the first load stores the session, so a reload keeps the app's changes.
 function storeSessionOnce({ profile, refreshToken }) {
-  if (sessionStorage.getItem(refreshToken)) return;
+  // Init scripts also run in child frames, and the frame of Chromium's PDF viewer has no storage.
+  if (window !== window.top || sessionStorage.getItem(refreshToken)) return;
   sessionStorage.setItem(refreshToken, 'stored');
   localStorage.setItem('kontor:1:profile', JSON.stringify(profile));
   localStorage.setItem(`kontor.refresh-token.${profile.member.id}`, refreshToken);
