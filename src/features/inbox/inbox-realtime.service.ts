@@ -1,9 +1,9 @@
 import { subscribeToSocketEvent } from '@/infrastructure/realtime/socket-events';
 import { combineCleanups, type SessionService } from '@/infrastructure/session-service';
-import { applyCustomerMessage } from './messages.service';
+import { receiveCustomerMessage } from './messages.service';
 
 export const inboxRealtimeService: SessionService = () =>
   combineCleanups(
-    subscribeToSocketEvent('inbox:new', applyCustomerMessage),
-    subscribeToSocketEvent('message:updated', applyCustomerMessage),
+    subscribeToSocketEvent('inbox:new', receiveCustomerMessage),
+    subscribeToSocketEvent('message:updated', receiveCustomerMessage),
   );

@@ -1,7 +1,7 @@
 import { applyThreadMessage, defineThreadQuery, type ThreadQuery } from '@/domains/messaging/thread-query';
 import { type CustomerMessage, deleteReply, listMessages, retryDelivery } from '@/infrastructure/api/generated';
 import { zCustomerMessage } from '@/infrastructure/api/generated/zod.gen';
-import { invalidateQueries } from '@/infrastructure/cache/query-registry';
+import { handleRemoteChange, invalidateQueries } from '@/infrastructure/cache/query-registry';
 
 export function createMessagesQuery(conversationId: string, anchorSequence?: number): ThreadQuery<CustomerMessage> {
   return defineThreadQuery({
@@ -14,6 +14,13 @@ export function createMessagesQuery(conversationId: string, anchorSequence?: num
   });
 }
 
+/** For a message from a socket event. */
+export function receiveCustomerMessage(message: CustomerMessage): void {
+  applyThreadMessage(createMessagesQuery(message.conversationId), message);
+  handleRemoteChange({ resource: 'conversation', id: message.conversationId });
+}
+
+/** For the response to the member's own request. */
 export function applyCustomerMessage(message: CustomerMessage): void {
   applyThreadMessage(createMessagesQuery(message.conversationId), message);
   invalidateQueries({ resource: 'conversation', id: message.conversationId });

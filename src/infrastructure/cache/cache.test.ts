@@ -6,6 +6,7 @@ import { definePaginatedQuery } from './paginated-query';
 import {
   clearQueries,
   getQueryController,
+  handleRemoteChange,
   invalidateQueries,
   observeQuery,
   pollQueries,
@@ -119,7 +120,11 @@ describe('a paginated list', () => {
   }
 
   async function loadList(itemCount) {
-    listQuery = definePaginatedQuery({ key: 'list', dependsOn: [], fetchPage: jest.fn(fetchPage) });
+    listQuery = definePaginatedQuery({
+      key: 'list',
+      dependsOn: [{ resource: 'conversation' }],
+      fetchPage: jest.fn(fetchPage),
+    });
     const { result } = renderHook(() => usePaginatedQuery(listQuery));
     await waitFor(() => expect(result.current.data).toBeDefined());
     while (result.current.data.items.length < itemCount) await act(() => result.current.loadNextPage());
@@ -163,5 +168,62 @@ describe('a paginated list', () => {
     await act(() => result.current.resetToFirstPage());
 
     expect(result.current.data.items).toHaveLength(230);
+  });
+
+  describe('after a change', () => {
+    const change = { resource: 'conversation' };
+    const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+    beforeEach(() => jest.useFakeTimers());
+    afterEach(() => jest.useRealTimers());
+
+    it.each([
+      { itemCount: 30, expectedRequestCount: 10 },
+      { itemCount: 230, expectedRequestCount: 3 },
+    ])(
+      'refetches $itemCount items with $expectedRequestCount requests for one remote change a second',
+      async ({ itemCount, expectedRequestCount }) => {
+        await loadList(itemCount);
+
+        for (let elapsedSec = 0; elapsedSec < 10; elapsedSec += 1) {
+          handleRemoteChange(change);
+          await advanceTime(1000);
+        }
+
+        expect(listQuery.fetchPage).toHaveBeenCalledTimes(expectedRequestCount);
+      },
+    );
+
+    it('shows a remote change on the last page of a long list within 10 seconds', async () => {
+      const result = await loadList(230);
+      listQuery.fetchPage.mockImplementation(async (pageQuery) => {
+        const { data } = await fetchPage(pageQuery);
+        return { data: { ...data, items: data.items.map((item) => ({ ...item, isChanged: true })) } };
+      });
+
+      handleRemoteChange(change);
+      await advanceTime(10_000);
+
+      expect(result.current.data.items.at(-1)).toEqual({ id: '229', isChanged: true });
+    });
+
+    it("refetches a long list at once after the member's own mutation", async () => {
+      await loadList(230);
+
+      await runMutation({ request: Promise.resolve({ data: null }), changes: change });
+      await advanceTime(100);
+
+      expect(listQuery.fetchPage).toHaveBeenCalledTimes(3);
+    });
+
+    it('skips the deferred refetch when another refetch precedes it', async () => {
+      const result = await loadList(230);
+      handleRemoteChange(change);
+
+      await act(() => result.current.refetch());
+      await advanceTime(10_000);
+
+      expect(listQuery.fetchPage).toHaveBeenCalledTimes(3);
+    });
   });
 });

@@ -3,6 +3,8 @@ import { getCachedData, updateCacheEntry } from './cache.store';
 import { persistData, readPersistedData, removePersistedData } from './cache-persistence';
 import type { Query } from './query';
 
+const DEFERRED_REFETCH_DELAY_MS = 10_000;
+
 /** Resolves to null when it finds nothing to fetch. */
 type DataFetcher<TData> = (cachedData: TData | undefined) => Promise<{ data: TData } | null>;
 
@@ -12,6 +14,7 @@ export class QueryController<TData> {
   readonly query: Query<TData>;
   private requestQueue = Promise.resolve();
   private queuedRefetch: Promise<void> | undefined;
+  private deferredRefetchTimer: ReturnType<typeof setTimeout> | undefined;
   private pendingMutationCount = 0;
   private settledMutationCount = 0;
   private isDisposed = false;
@@ -25,6 +28,11 @@ export class QueryController<TData> {
     return this.isDisposed ? undefined : (getCachedData(this.query.key) as TData | undefined);
   }
 
+  isCostlyToRefetch(): boolean {
+    const data = this.getData();
+    return data !== undefined && (this.query.isCostlyToRefetch?.(data) ?? false);
+  }
+
   /** Applies a change that the server has confirmed. It does nothing while no data is cached. */
   updateData(update: (data: TData) => TData): void {
     const data = this.getData();
@@ -33,11 +41,22 @@ export class QueryController<TData> {
 
   /** Calls made during a request share one further request, since the first may predate their reason to call. */
   refetch(): Promise<void> {
+    this.cancelDeferredRefetch();
     this.queuedRefetch ??= this.enqueueRequest((cachedData) => {
       this.queuedRefetch = undefined;
       return this.query.fetchData(cachedData);
     });
     return this.queuedRefetch;
+  }
+
+  /** Calls made before the delay ends share one refetch. An earlier `refetch` replaces it. */
+  deferRefetch(): void {
+    this.deferredRefetchTimer ??= setTimeout(() => void this.refetch(), DEFERRED_REFETCH_DELAY_MS);
+  }
+
+  cancelDeferredRefetch(): void {
+    clearTimeout(this.deferredRefetchTimer);
+    this.deferredRefetchTimer = undefined;
   }
 
   /** Never rejects: a failure is stored in the cache entry. */
@@ -63,6 +82,7 @@ export class QueryController<TData> {
   /** Drops every later response. */
   dispose(): void {
     this.isDisposed = true;
+    this.cancelDeferredRefetch();
   }
 
   private async sendRequest(fetchData: DataFetcher<TData>): Promise<void> {

@@ -49,6 +49,7 @@ export function observeQuery<TData>(query: Query<TData>): Cleanup {
   return () => {
     controller.observerCount -= 1;
     if (controller.observerCount > 0) return;
+    controller.cancelDeferredRefetch();
     if (query.trimData) controller.updateData(query.trimData);
     evictUnobservedQueries(MAX_UNOBSERVED_QUERY_COUNT);
   };
@@ -62,19 +63,31 @@ function refetchInvalidatedQueries(): void {
   invalidationTimer = undefined;
 }
 
+function invalidateController(controller: QueryController<unknown>): void {
+  invalidatedControllers.add(controller);
+  invalidationTimer ??= setTimeout(refetchInvalidatedQueries, INVALIDATION_DELAY_MS);
+}
+
 /** Refetches the on-screen queries that depend on `change`, or all of them. A burst of calls refetches once. */
 export function invalidateQueries(change?: ResourceReference): void {
   for (const controller of controllers.values()) {
-    if (!change || dependsOnResource(controller.query, change)) invalidatedControllers.add(controller);
+    if (!change || dependsOnResource(controller.query, change)) invalidateController(controller);
   }
-  invalidationTimer ??= setTimeout(refetchInvalidatedQueries, INVALIDATION_DELAY_MS);
+}
+
+/** `invalidateQueries` for socket events. These can arrive continuously, so a costly query defers its refetch. */
+export function handleRemoteChange(change: ResourceReference): void {
+  for (const controller of listObservedControllers()) {
+    if (!dependsOnResource(controller.query, change)) continue;
+    if (controller.isCostlyToRefetch()) controller.deferRefetch();
+    else invalidateController(controller);
+  }
 }
 
 /** The periodic refetch of the on-screen queries. */
 export function pollQueries(): void {
   for (const controller of listObservedControllers()) {
-    const data = controller.getData();
-    if (data === undefined || !controller.query.isCostlyToRefetch?.(data)) void controller.refetch();
+    if (!controller.isCostlyToRefetch()) void controller.refetch();
   }
 }
 

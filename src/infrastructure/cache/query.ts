@@ -17,7 +17,7 @@ export interface Query<TData> {
   persistSchema?: z.ZodType<TData>;
   /** Reduces the data to what is worth keeping in storage and while the query is off screen. */
   trimData?: (data: TData) => TData;
-  /** True excludes the query from the periodic refetch. */
+  /** True excludes the query from the periodic refetch, and defers its refetch after a socket event. */
   isCostlyToRefetch?: (data: TData) => boolean;
 }
 
