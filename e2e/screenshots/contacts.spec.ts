@@ -21,7 +21,7 @@ test('contact list and merge', async ({ page, seededCompany }) => {
   await signIn(page, seededCompany, 'maya');
   await capturePath(page, '/contacts', 'Review and merge', 'contacts');
 
-  await getButton(page, 'Sort and filter').click();
+  await getButton(page, 'Filter and sort').click();
   await captureScreen(page, 'contacts-filter');
   await getButton(page, 'Done').click();
 

@@ -57,7 +57,7 @@ test('inbox swipe, selection and filters', async ({ page, seededCompany }) => {
   await captureScreen(page, 'inbox-selection');
   await getButton(page, 'Clear selection').click();
 
-  await getButton(page, 'Filters').click();
+  await getButton(page, 'Filter and sort').click();
   await page.getByRole('switch', { name: 'Unread only' }).click();
   await page.getByRole('button', { name: /^Tag/ }).click();
   await page.getByRole('checkbox', { name: 'Repair' }).click();

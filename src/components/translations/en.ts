@@ -26,6 +26,7 @@ export const en = {
   cardLoadError: 'Couldn’t load this part.',
   refreshFailed: 'Couldn’t refresh. This may be out of date.',
   checkConnection: 'Check your connection and try again.',
+  filters: { title: 'Filter and sort', clear: 'Clear filters' },
   unavailable: {
     title: 'This isn’t available',
     message: 'It may have been deleted, or you may no longer have access to it.',

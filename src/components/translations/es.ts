@@ -29,6 +29,7 @@ export const es: TranslationOf<typeof en> = {
   cardLoadError: 'No se pudo cargar esta parte.',
   refreshFailed: 'No se pudo actualizar. Puede haber cambios.',
   checkConnection: 'Revisa tu conexión e inténtalo de nuevo.',
+  filters: { title: 'Filtrar y ordenar', clear: 'Quitar filtros' },
   unavailable: { title: 'Esto no está disponible', message: 'Puede que se haya eliminado o que ya no tengas acceso.' },
   discardChanges: { title: '¿Descartar los cambios?', message: 'Lo que has escrito aquí no se ha guardado.' },
   crash: { title: 'Algo salió mal', message: 'Tus borradores y mensajes sin enviar están a salvo.' },

@@ -4,7 +4,7 @@ import { FilterChips } from '@/components/controls/filter-chips';
 import { IconButton } from '@/components/controls/icon-button';
 import { SearchField } from '@/components/forms/search-field';
 import { Column, Row } from '@/components/layout/stack';
-import { Sheet } from '@/components/overlays/sheet';
+import { FilterSheet } from '@/components/overlays/filter-sheet';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import type { ContactListFilter } from '@/domains/contacts/contact-queries';
 import { useProfile } from '@/domains/session/session.store';
@@ -39,6 +39,7 @@ export function ContactFilterBar({
   const selectedPreset = filter.stage ?? (filter.ownerId === memberId ? 'mine' : 'all');
   const hasFilterBeyondPreset =
     filter.tagId !== undefined || (filter.ownerId !== undefined && selectedPreset !== 'mine');
+  const canClear = hasFilterBeyondPreset || selectedPreset !== 'all' || filter.sort === 'activity';
 
   function selectPreset(preset: Preset): void {
     const stage = preset === 'lead' || preset === 'customer' ? preset : undefined;
@@ -54,7 +55,7 @@ export function ContactFilterBar({
         <IconButton
           variant={hasFilterBeyondPreset ? 'filled' : 'tinted'}
           icon="options-outline"
-          label={t(hasFilterBeyondPreset ? 'contactRecord.filter.active' : 'contactRecord.filter.title')}
+          label={t(hasFilterBeyondPreset ? 'contactRecord.filter.active' : 'common.filters.title')}
           onPress={sheet.openSheet}
         />
       </Row>
@@ -67,9 +68,9 @@ export function ContactFilterBar({
         selectedValue={selectedPreset}
         onSelect={selectPreset}
       />
-      <Sheet {...sheet.controlProps} title={t('contactRecord.filter.title')}>
-        <ContactFilterForm filter={filter} onChange={onChangeFilter} onDone={sheet.closeSheet} />
-      </Sheet>
+      <FilterSheet {...sheet.controlProps} canClear={canClear} onClear={() => onChangeFilter({})}>
+        <ContactFilterForm filter={filter} onChange={onChangeFilter} />
+      </FilterSheet>
     </>
   );
 }

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/controls/button';
 import { SegmentedControl } from '@/components/controls/segmented-control';
 import { Card } from '@/components/layout/card';
 import { Section } from '@/components/layout/section';
-import { Row } from '@/components/layout/stack';
 import { ListRow } from '@/components/lists/list-row';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import type { ContactListFilter } from '@/domains/contacts/contact-queries';
@@ -18,10 +16,9 @@ const STAGE_OPTIONS = ['all', 'lead', 'customer'] as const;
 interface ContactFilterFormProps {
   filter: ContactListFilter;
   onChange: (filter: ContactListFilter) => void;
-  onDone: () => void;
 }
 
-export function ContactFilterForm({ filter, onChange, onDone }: ContactFilterFormProps): ReactElement {
+export function ContactFilterForm({ filter, onChange }: ContactFilterFormProps): ReactElement {
   const { t } = useTranslation();
   const tagSheet = useSheet();
   const selectedTagIds = filter.tagId ? [filter.tagId] : [];
@@ -57,10 +54,6 @@ export function ContactFilterForm({ filter, onChange, onDone }: ContactFilterFor
           onChange={(ownerId) => onChange({ ...filter, ownerId: ownerId ?? undefined })}
         />
       </Card>
-      <Row>
-        <Button isFlexible variant="secondary" label={t('triage.filters.clear')} onPress={() => onChange({})} />
-        <Button isFlexible label={t('common.done')} onPress={onDone} />
-      </Row>
       <TagPickerSheet
         {...tagSheet.controlProps}
         isSingleChoice

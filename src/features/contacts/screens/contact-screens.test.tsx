@@ -42,6 +42,16 @@ describe('ContactsScreen', () => {
     expect(await screen.findByText('Couldn’t load your contacts')).toBeOnTheScreen();
   });
 
+  it('restores the default order on Clear filters', async () => {
+    await renderContacts(buildPage([buildContact()]));
+    await pressButton('Filter and sort');
+    fireEvent.press(await screen.findByRole('tab', { name: 'Recent activity' }));
+
+    await pressButton('Clear filters');
+
+    expect(await screen.findByRole('tab', { name: 'Name', selected: true })).toBeOnTheScreen();
+  });
+
   it('starts one section per initial', async () => {
     await renderContacts(buildPage(['3M', 'Aisha', 'Amara', 'Ben'].map((name) => buildContact({ name }))));
     await screen.findByText('Ben');

@@ -25,8 +25,7 @@ export const en = {
     reviewDuplicates: 'Review and merge',
   },
   filter: {
-    title: 'Sort and filter',
-    active: 'Sort and filter, filters are on',
+    active: 'Filter and sort, filters are on',
     sortBy: 'Sort by',
     sorts: { name: 'Name', activity: 'Recent activity' },
     presets: { all: 'All', lead: 'Leads', customer: 'Customers', mine: 'Mine' },

@@ -28,8 +28,7 @@ export const es: TranslationOf<typeof en> = {
     reviewDuplicates: 'Revisar y fusionar',
   },
   filter: {
-    title: 'Ordenar y filtrar',
-    active: 'Ordenar y filtrar, hay filtros activos',
+    active: 'Filtrar y ordenar, hay filtros activos',
     sortBy: 'Ordenar por',
     sorts: { name: 'Nombre', activity: 'Actividad reciente' },
     presets: { all: 'Todos', lead: 'Prospectos', customer: 'Clientes', mine: 'Míos' },

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/controls/button';
 import { IconButton } from '@/components/controls/icon-button';
-import { Row } from '@/components/layout/stack';
-import { Sheet } from '@/components/overlays/sheet';
+import { FilterSheet } from '@/components/overlays/filter-sheet';
 import { useSheet } from '@/components/overlays/use-sheet.hook';
 import { listActiveOptionNames, type ListOptionsProps } from './list-options';
 import { OptionFields } from './option-fields';
@@ -11,7 +9,6 @@ import { OptionFields } from './option-fields';
 export function OptionsButton(props: ListOptionsProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useSheet();
-  const title = t('helpdesk.options.title');
   const isActive = listActiveOptionNames(props.options).length > 0;
 
   return (
@@ -19,23 +16,12 @@ export function OptionsButton(props: ListOptionsProps): ReactElement {
       <IconButton
         icon="options-outline"
         variant={isActive ? 'filled' : 'outlined'}
-        label={title}
+        label={t('common.filters.title')}
         onPress={sheet.openSheet}
       />
-      <Sheet {...sheet.controlProps} title={title}>
+      <FilterSheet {...sheet.controlProps} canClear={isActive} onClear={() => props.onChange({})}>
         <OptionFields {...props} />
-        <Row>
-          {isActive && (
-            <Button
-              variant="secondary"
-              label={t('helpdesk.options.clear')}
-              isFlexible
-              onPress={() => props.onChange({})}
-            />
-          )}
-          <Button label={t('common.done')} isFlexible onPress={sheet.closeSheet} />
-        </Row>
-      </Sheet>
+      </FilterSheet>
     </>
   );
 }

@@ -29,7 +29,7 @@ export function TicketListEmptyState({ filter, options, onChange }: TicketListEm
         icon="options-outline"
         title={t('helpdesk.empty.filtered.title')}
         message={t('helpdesk.empty.filtered.message')}
-        action={{ label: t('helpdesk.options.clear'), onPress: () => onChange({}) }}
+        action={{ label: t('common.filters.clear'), onPress: () => onChange({}) }}
       />
     );
   }

@@ -36,6 +36,15 @@ describe('TicketListScreen', () => {
     expect(await screen.findByText('No requests match')).toBeOnTheScreen();
   });
 
+  it('disables Clear filters while no filter is set', async () => {
+    server.respondTo('GET /tickets', buildPage([buildTicket()]));
+    await renderScreen(TicketListScreen);
+
+    fireEvent.press(screen.getByLabelText('Filter and sort'));
+
+    expect(await screen.findByLabelText('Clear filters')).toBeDisabled();
+  });
+
   it('reports the tickets that a bulk change skipped', async () => {
     const tickets = [buildTicket(), buildTicket({ title: 'Light flickers' })];
     server.respondTo('GET /tickets', buildPage(tickets));

@@ -15,8 +15,6 @@ export const en = {
     finished: 'Finished',
   },
   options: {
-    title: 'Filter and sort',
-    clear: 'Clear filters',
     remove: 'Remove the filter {{label}}',
     any: 'Any',
     anyone: 'Anyone',

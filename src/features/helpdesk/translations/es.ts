@@ -18,10 +18,8 @@ export const es: TranslationOf<typeof en> = {
     finished: 'Terminadas',
   },
   options: {
-    title: 'Filtrar y ordenar',
-    clear: 'Quitar filtros',
     remove: 'Quitar el filtro {{label}}',
-    any: 'Todo',
+    any: 'Todas',
     anyone: 'Cualquiera',
     sortByDeadline: 'Primero el plazo más próximo',
   },

@@ -28,7 +28,7 @@ export function FilteredEmptyState({ options, onChange }: ListOptionsProps): Rea
       icon={ICONS[name]}
       title={t(`triage.empty.${textKey}.title`, { label: name === 'combined' ? '' : labels[name] })}
       message={t(`triage.empty.${textKey}.message`)}
-      action={{ label: t('triage.filters.clear'), onPress: () => onChange({}) }}
+      action={{ label: t('common.filters.clear'), onPress: () => onChange({}) }}
     />
   );
 }

@@ -175,7 +175,7 @@ describe('empty states', () => {
     { role: 'switch', name: 'Longest waiting first', expectedTitle: 'Nobody is waiting' },
   ])('shows "$expectedTitle" for the filter $name', async ({ role, name, expectedTitle }) => {
     await renderInbox();
-    fireEvent.press(screen.getByLabelText('Filters'));
+    fireEvent.press(screen.getByLabelText('Filter and sort'));
 
     fireEvent.press(await screen.findByRole(role, { name }));
 

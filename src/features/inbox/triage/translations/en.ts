@@ -45,8 +45,6 @@ export const en = {
     cancelHint: 'Nobody will be reminded',
   },
   filters: {
-    title: 'Filters',
-    clear: 'Clear filters',
     remove: 'Remove filter: {{label}}',
     anyChannel: 'All channels',
     tag: 'Tag',

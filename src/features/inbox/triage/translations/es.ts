@@ -48,8 +48,6 @@ export const es: TranslationOf<typeof en> = {
     cancelHint: 'No se avisará a nadie',
   },
   filters: {
-    title: 'Filtros',
-    clear: 'Quitar filtros',
     remove: 'Quitar el filtro: {{label}}',
     anyChannel: 'Todos',
     tag: 'Etiqueta',
