@@ -13,7 +13,7 @@ declare module '../automations/definitions/subject.ts' {
 }
 
 export const STAGE_LABELS = {
-  lead: { en: 'Lead', es: 'Cliente potencial' },
+  lead: { en: 'Lead', es: 'Prospecto' },
   customer: { en: 'Customer', es: 'Cliente' },
 };
 

@@ -36,7 +36,7 @@ export const conversationTemplates: TemplateDefinition[] = [
     icon: 'alarm',
     tone: 'warning',
     isPreinstalled: true,
-    name: { en: 'Chase quiet leads', es: 'Retomar clientes potenciales' },
+    name: { en: 'Chase quiet leads', es: 'Retomar prospectos' },
     trigger: { type: 'conversation.no_customer_reply', params: { minutes: 2 * minutesInDay } },
     conditions: [{ type: 'contact.stage', operator: 'is', value: ['lead'] }],
     actions: [

@@ -8,7 +8,7 @@ import { FieldError } from '@/components/forms/field-error';
 import { ListRow } from '@/components/lists/list-row';
 import type { AutomationProblem } from '@/infrastructure/api/generated';
 import { type CatalogueProps, findEntry, getAppearance, type SectionName } from '../catalogue';
-import { describeExpectation, describeParams, getEntryLabel } from '../texts/rule-texts';
+import { describeCondition, describeParams, getEntryLabel } from '../texts/rule-texts';
 import { useTextContext } from '../texts/text-context';
 import { formatExplanation } from '../texts/value-texts';
 import { findStepError } from './draft-validation';
@@ -40,7 +40,7 @@ export function StepRow({ catalogue, sectionName, draft, step, problems, onPress
         title={getEntryLabel(context, sectionName, step.type)}
         subtitle={
           sectionName === 'conditions'
-            ? describeExpectation(context, convertToCondition(step))
+            ? describeCondition(context, convertToCondition(step))
             : describeParams(context, sectionName, step)
         }
         hasChevron={sectionName !== 'actions' || draft.actions.length === 1}

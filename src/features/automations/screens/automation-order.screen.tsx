@@ -47,7 +47,9 @@ export function AutomationOrderScreen(): ReactElement {
           <>
             <ConnectionBanner query={query} />
             <ScrollContent>
-              <AppText color="textMuted">{t('automations.order.hint')}</AppText>
+              <AppText variant="bodySmall" color="textMuted">
+                {t('automations.order.hint')}
+              </AppText>
               <Card hasDividers>
                 <ReorderableList
                   items={automations}

@@ -45,6 +45,20 @@ describe('the list', () => {
     expect(await screen.findByText(summary)).toBeOnTheScreen();
   });
 
+  it('lists the trigger and two conditions with one conjunction', async () => {
+    const conditions = ['email', 'whatsapp'].map((channel) => ({
+      type: 'conversation.channel',
+      operator: 'is_not',
+      value: [channel],
+    }));
+
+    await renderWithAutomations(AutomationsScreen, [buildAutomation({ conditions })]);
+
+    expect(
+      await screen.findByText(/2 hours, the channel is not Email and the channel is not WhatsApp,/),
+    ).toBeOnTheScreen();
+  });
+
   it('groups alternative conditions with "either"', async () => {
     const conditions = ['email', 'whatsapp'].map((channel) => ({
       type: 'conversation.channel',

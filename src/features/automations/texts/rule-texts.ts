@@ -45,13 +45,19 @@ export function isClauseCondition({ catalogue }: TextContext, { type }: Automati
 }
 
 /** "is IT or Facilities" */
-export function describeExpectation(context: TextContext, condition: AutomationCondition): string {
+function describeExpectation(context: TextContext, condition: AutomationCondition): string {
   const { type, operator, value } = condition;
   const field = findEntry(context.catalogue, 'conditions', type)?.fields[0];
   const conjunction = operator === 'has_all' ? 'and' : 'or';
   const valueText = field && value !== undefined ? formatValue(context, field, value, conjunction) : '[…]';
   if (isClauseCondition(context, condition)) return valueText;
   return context.t(`automations.operators.${operator}`, { value: valueText });
+}
+
+/** The text under a condition's label. It continues the label, unless it is a whole clause. */
+export function describeCondition(context: TextContext, condition: AutomationCondition): string {
+  const expectation = describeExpectation(context, condition);
+  return isClauseCondition(context, condition) ? capitalizeText(expectation) : expectation;
 }
 
 /** "the category is IT or Facilities" */
@@ -62,20 +68,21 @@ export function summarizeCondition(context: TextContext, condition: AutomationCo
   return `${entry ? localizeText(context, entry.summary) : context.t('automations.words.deleted')} ${expectation}`;
 }
 
-function summarizeConditions(context: TextContext, { conditions, matchMode }: AutomationRule): string {
+/** Each returned clause must hold for the rule to run. */
+function summarizeConditions(context: TextContext, { conditions, matchMode }: AutomationRule): string[] {
   if (conditions.length > MAX_SUMMARIZED_CONDITION_COUNT) {
-    return context.t(`automations.summary.${matchMode}`, { total: conditions.length });
+    return [context.t(`automations.summary.${matchMode}`, { total: conditions.length })];
   }
   const texts = conditions.map((condition) => summarizeCondition(context, condition));
-  if (matchMode === 'all' || texts.length < 2) return joinTexts(context, texts, 'and');
-  return context.t('automations.summary.either', { conditions: joinTexts(context, texts, 'or') });
+  if (matchMode === 'all' || texts.length < 2) return texts;
+  return [context.t('automations.summary.either', { conditions: joinTexts(context, texts, 'or') })];
 }
 
 export function summarizeRule(context: TextContext, rule: AutomationRule): string {
+  const clauses = [summarizeStep(context, 'triggers', rule.trigger), ...summarizeConditions(context, rule)];
   const actionTexts = rule.actions.map((action) => summarizeStep(context, 'actions', action));
-  return context.t(rule.conditions.length > 0 ? 'automations.summary.conditional' : 'automations.summary.plain', {
-    trigger: summarizeStep(context, 'triggers', rule.trigger),
-    conditions: summarizeConditions(context, rule),
+  return context.t('automations.summary.sentence', {
+    clauses: joinTexts(context, clauses, 'and'),
     actions: joinTexts(context, actionTexts, 'and'),
   });
 }

@@ -27,8 +27,7 @@ export const en = {
   },
   runStatuses: { ok: 'Worked', skipped: 'Skipped', pending: 'Sending', error: 'Failed' },
   summary: {
-    plain: 'When {{trigger}}, {{actions}}.',
-    conditional: 'When {{trigger}} and {{conditions}}, {{actions}}.',
+    sentence: 'When {{clauses}}, {{actions}}.',
     either: 'either {{conditions}}',
     all: 'all {{total}} conditions match',
     any: 'any of {{total}} conditions matches',

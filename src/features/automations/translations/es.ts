@@ -30,8 +30,7 @@ export const es: TranslationOf<typeof en> = {
   },
   runStatuses: { ok: 'Funcionó', skipped: 'Omitida', pending: 'Enviando', error: 'Falló' },
   summary: {
-    plain: 'Cuando {{trigger}}, {{actions}}.',
-    conditional: 'Cuando {{trigger}} y {{conditions}}, {{actions}}.',
+    sentence: 'Cuando {{clauses}}, {{actions}}.',
     either: 'o bien {{conditions}}',
     all: 'se cumplen las {{total}} condiciones',
     any: 'se cumple alguna de las {{total}} condiciones',
