@@ -4,7 +4,7 @@ import { radii, spacing } from '@/styles/tokens';
 export const useStyles = createStyleHook(({ colors }) => ({
   // Unlike a Pill, it wraps: a custom field's name can be long.
   target: {
-    maxWidth: '36%',
+    maxWidth: '44%',
     textAlign: 'center',
     overflow: 'hidden',
     paddingHorizontal: 10,

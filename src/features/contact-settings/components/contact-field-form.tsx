@@ -1,14 +1,16 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/components/controls/button';
+import { IconButton } from '@/components/controls/icon-button';
 import { SegmentedControl } from '@/components/controls/segmented-control';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard.hook';
 import { Screen } from '@/components/layout/screen';
+import { DetailHeader } from '@/components/layout/screen-header';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { showErrorToast } from '@/components/overlays/toast.store';
 import { Banner } from '@/components/states/banner';
@@ -20,7 +22,7 @@ import { getErrorText, parseRequestError } from '@/infrastructure/api/request-er
 import { confirmAndDeleteField, saveContactField } from '../contact-settings.service';
 
 interface ContactFieldFormProps {
-  header: ReactNode;
+  title: string;
   /** Undefined for a new field. */
   field: ContactField | undefined;
 }
@@ -41,7 +43,7 @@ function hasValidChoices(values: FieldFormValues): boolean {
   return values.type !== 'choice' || (choices.length > 0 && zNewContactField.shape.choices.safeParse(choices).success);
 }
 
-export function ContactFieldForm({ header, field }: ContactFieldFormProps): ReactElement {
+export function ContactFieldForm({ title, field }: ContactFieldFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [id] = useState(() => field?.id ?? randomUUID());
@@ -79,10 +81,18 @@ export function ContactFieldForm({ header, field }: ContactFieldFormProps): Reac
     if (await confirmAndDeleteField(existingField)) leaveForm();
   }
 
+  const deleteButton = field && (
+    <IconButton
+      icon="trash-outline"
+      label={t('contactSettings.fields.delete')}
+      onPress={() => void removeField(field).catch(showErrorToast)}
+    />
+  );
+
   return (
     <Screen
       background="surface"
-      header={header}
+      header={<DetailHeader title={title} actions={deleteButton} />}
       footer={
         <Button
           label={t('common.save')}
@@ -122,14 +132,6 @@ export function ContactFieldForm({ header, field }: ContactFieldFormProps): Reac
             name="choiceLines"
             label={t('contactSettings.fields.choices')}
             hint={t('contactSettings.fields.choicesHint')}
-          />
-        )}
-        {field && (
-          <Button
-            variant="destructive"
-            icon="trash-outline"
-            label={t('contactSettings.fields.delete')}
-            onPress={() => void removeField(field).catch(showErrorToast)}
           />
         )}
       </ScrollContent>

@@ -15,12 +15,12 @@ export function ContactFieldFormScreen({ route }: ScreenProps<'ContactFieldForm'
   const fieldId = route.params?.fieldId;
   const query = useQuery(contactFieldsQuery);
   const field = query.data?.find(({ id }) => id === fieldId);
-  const header = <DetailHeader title={t(fieldId ? 'contactSettings.fields.edit' : 'contactSettings.fields.new')} />;
+  const title = t(fieldId ? 'contactSettings.fields.edit' : 'contactSettings.fields.new');
   const errorTitle = t('contactSettings.fields.loadError');
 
-  if (field || !fieldId) return <ContactFieldForm header={header} field={field} />;
+  if (field || !fieldId) return <ContactFieldForm title={title} field={field} />;
   return (
-    <Screen background="surface" header={header}>
+    <Screen background="surface" header={<DetailHeader title={title} />}>
       <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />} errorTitle={errorTitle}>
         {() => <ErrorView title={errorTitle} error={{ code: 'not_found' }} onRetry={query.refetch} />}
       </QueryView>

@@ -55,6 +55,18 @@ describe('ContactFieldFormScreen', () => {
     );
   });
 
+  it('deletes a field after a confirmation', async () => {
+    const field = { id: randomUUID(), name: 'First order', type: 'date', choices: [] };
+    server.respondTo('GET /contact-fields', buildPage([field]));
+    server.respondTo(`DELETE /contact-fields/${field.id}`);
+    await renderScreen(ContactFieldFormScreen, { params: { fieldId: field.id } });
+
+    fireEvent.press(await screen.findByLabelText('Delete field'));
+    fireEvent.press(await screen.findByLabelText('Delete'));
+
+    await waitFor(() => expect(server.listRequests(`DELETE /contact-fields/${field.id}`)).toHaveLength(1));
+  });
+
   it('requires a choice', async () => {
     await submitChoiceField(' ');
 

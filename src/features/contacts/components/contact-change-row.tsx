@@ -48,6 +48,8 @@ export function ContactChangeRow({ change }: { change: ContactChange }): ReactEl
       title={t(`contactRecord.timeline.changes.${action}`)}
       subtitle={details.filter(Boolean).join(' · ') || undefined}
       occurredAt={occurredAt}
+      // The row opens nothing, so text that it truncates cannot be read elsewhere.
+      isCompact={false}
     />
   );
 }

@@ -42,7 +42,7 @@ export function EditConflictSheet({ conflict, onSave, ...sheetProps }: EditConfl
               <ListRow
                 key={side}
                 title={getText(versions[side], fieldKey) ?? t('contactRecord.form.notSet')}
-                value={t(`contactRecord.editConflict.sides.${side}`)}
+                subtitle={t(`contactRecord.editConflict.sides.${side}`)}
               />
             ))}
           </Card>

@@ -16,9 +16,9 @@ export function TimelineRow({ icon, tone, occurredAt, trailing, ...rowProps }: T
   const { formatTimeOrDay } = useFormatters();
   return (
     <ListRow
+      isCompact
       {...rowProps}
       leading={<IconTile icon={icon} tone={tone} size={36} />}
-      isCompact
       trailing={
         <>
           {occurredAt !== undefined && (
