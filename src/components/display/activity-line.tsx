@@ -13,7 +13,8 @@ interface ActivityLineProps {
 /** A centred line between a thread's messages that says who or what changed something. */
 export function ActivityLine({ icon, text, occurredAt }: ActivityLineProps): ReactElement {
   const styles = useStyles();
-  const label = `${text} · ${useFormatters().formatTime(occurredAt)}`;
+  // No-break spaces keep the time from wrapping onto a line of its own.
+  const label = `${text}\u00A0·\u00A0${useFormatters().formatTime(occurredAt)}`;
   return (
     <AppText variant="caption" color="textMuted" isCentered aria-label={label} style={styles.line}>
       <Icon name={icon} size={12} /> {label}

@@ -16,8 +16,9 @@ interface SearchFieldProps {
 export function SearchField(props: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isEmpty = props.value === '';
   return (
-    <Row style={styles.box}>
+    <Row style={[styles.box, isEmpty && styles.emptyBox]}>
       <Icon name="search" size={19} />
       <AppTextInput
         {...props}
@@ -27,7 +28,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         autoCorrect={false}
         style={styles.input}
       />
-      {props.value !== '' && (
+      {!isEmpty && (
         <IconButton
           variant="muted"
           icon="close-circle"

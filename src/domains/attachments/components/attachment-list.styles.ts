@@ -4,5 +4,6 @@ import { spacing } from '@/styles/tokens';
 export const GRID_WIDTH = 240;
 
 export const useStyles = createStyleHook(() => ({
-  grid: { flexWrap: 'wrap', width: GRID_WIDTH, marginVertical: spacing.xs },
+  list: { marginBottom: spacing.xs },
+  grid: { flexWrap: 'wrap', width: GRID_WIDTH, marginTop: spacing.xs },
 }));

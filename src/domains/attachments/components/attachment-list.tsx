@@ -34,7 +34,7 @@ export function AttachmentList({ files, isOnFill, onLongPress }: AttachmentListP
   const photos = files.filter(({ kind }) => kind === 'image');
   const otherFiles = files.filter(({ kind }) => kind !== 'image');
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.list}>
       {photos.length > 0 && (
         <Row gap="xs" style={styles.grid}>
           {photos.map((photo, index) => (

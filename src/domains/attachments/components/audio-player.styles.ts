@@ -1,5 +1,5 @@
 import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
-import { radii, sizes } from '@/styles/tokens';
+import { radii, sizes, spacing } from '@/styles/tokens';
 
 export const useStyles = createStyleHook(({ colors }) => ({
   player: { width: 248, maxWidth: '100%' },
@@ -14,5 +14,5 @@ export const useStyles = createStyleHook(({ colors }) => ({
   },
   playCircleOnFill: { backgroundColor: colors.onFill },
   seekBar: { flex: 1, flexDirection: 'row', alignItems: 'center', height: sizes.touchTarget },
-  time: { fontVariant: ['tabular-nums'] },
+  time: { marginLeft: spacing.xs, fontVariant: ['tabular-nums'] },
 }));

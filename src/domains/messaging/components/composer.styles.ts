@@ -9,5 +9,5 @@ export const useStyles = createStyleHook(({ colors }) => ({
   note: { backgroundColor: colors.noteBackground },
   noteIcon: { height: sizes.touchTarget },
   inputActions: { flexDirection: 'row', marginLeft: -spacing.sm, marginRight: -spacing.md },
-  hint: { justifyContent: 'center', paddingHorizontal: spacing.sm },
+  hint: { paddingHorizontal: spacing.sm },
 }));

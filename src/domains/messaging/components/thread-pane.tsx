@@ -28,7 +28,7 @@ export function ThreadPane({
   const itemsQuery = { ...query, data: hasItems || query.data };
   return (
     <Column isFlexible style={styles.thread}>
-      <ConnectionBanner query={query} offlineMessage={offlineMessage} />
+      <ConnectionBanner isFlush query={query} offlineMessage={offlineMessage} />
       <QueryView query={itemsQuery} skeleton={<ThreadSkeleton />} errorTitle={errorTitle}>
         {() => children}
       </QueryView>

@@ -102,7 +102,7 @@ export function NoteList({ ref, parent, header, onOpenMenu, onScroll }: NoteList
   return (
     <>
       {(rows.length > 0 || query.data !== undefined) && (
-        <ConnectionBanner query={query} offlineMessage={t('notes.offline')} />
+        <ConnectionBanner isFlush query={query} offlineMessage={t('notes.offline')} />
       )}
       <FlashList
         ref={listRef}

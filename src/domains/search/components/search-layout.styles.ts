@@ -2,7 +2,7 @@ import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
 import { sizes, spacing } from '@/styles/tokens';
 
 export const useStyles = createStyleHook(() => ({
-  header: { minHeight: 56, paddingLeft: spacing.lg },
+  header: { paddingTop: 6, paddingBottom: spacing.sm, paddingLeft: spacing.lg },
   cancelButton: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,

@@ -54,7 +54,7 @@ export function AssistantChat({ status, history }: AssistantChatProps): ReactEle
   return (
     <>
       <Column isFlexible style={styles.thread}>
-        <ConnectionBanner query={history} offlineMessage={t('assistant.offline')} />
+        <ConnectionBanner isFlush query={history} offlineMessage={t('assistant.offline')} />
         <QueryView query={history} skeleton={<ThreadSkeleton />} errorTitle={t('assistant.loadError')}>
           {({ items, nextCursor }) =>
             items.length > 0 || isAnswering ? (

@@ -2,7 +2,7 @@ import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
 import { spacing } from '@/styles/tokens';
 
 export const useStyles = createStyleHook(() => ({
-  row: { minHeight: 52, paddingLeft: spacing.md, paddingVertical: spacing.xs },
+  row: { minHeight: 52, paddingLeft: 14, paddingVertical: spacing.xs },
   name: { marginLeft: spacing.xs },
-  closed: { paddingRight: spacing.lg },
+  closed: { paddingRight: 14 },
 }));

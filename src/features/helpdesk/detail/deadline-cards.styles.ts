@@ -3,5 +3,5 @@ import { spacing } from '@/styles/tokens';
 
 export const useStyles = createStyleHook(() => ({
   card: { flex: 1, gap: 2, paddingVertical: spacing.md, paddingRight: spacing.sm },
-  value: { flexWrap: 'wrap', rowGap: 0 },
+  value: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '@/components/display/app-text';
 import { Icon } from '@/components/display/icon';
 import { Card } from '@/components/layout/card';
@@ -33,7 +34,7 @@ function DeadlineCard({ title, deadline, status }: DeadlineCardProps): ReactElem
       </AppText>
       <Row gap="xs">
         {icon && !dueTime && <Icon name={icon} size={17} color={tone} />}
-        <Row isFlexible style={styles.value}>
+        <View style={styles.value}>
           {dueTime !== null && (
             <AppText variant="bodySmall" weight="semibold">
               {dueTime}
@@ -42,7 +43,7 @@ function DeadlineCard({ title, deadline, status }: DeadlineCardProps): ReactElem
           <AppText variant="bodySmall" weight="semibold" color={tone === 'neutral' ? 'textMuted' : tone}>
             {label}
           </AppText>
-        </Row>
+        </View>
       </Row>
     </Card>
   );

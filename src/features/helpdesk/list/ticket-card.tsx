@@ -60,8 +60,8 @@ export const TicketCard = memo(function TicketCard(props: TicketCardProps): Reac
       onLongPress={toggleSelection}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <Row>
-        {isSelecting && <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={20} color="primary" />}
+      <Row style={styles.header}>
+        {isSelecting && <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={18} color="primary" />}
         <AppText variant="caption" color="textMuted" numberOfLines={1} isFlexible>
           {overline}
         </AppText>
@@ -73,7 +73,7 @@ export const TicketCard = memo(function TicketCard(props: TicketCardProps): Reac
       </Row>
       <HighlightedText variant="heading" numberOfLines={2} text={title} searchTerm={searchTerm} />
       {children}
-      <Row>
+      <Row style={styles.footer}>
         <Row gap="xs" isFlexible style={styles.pills}>
           <Pill tone={STATUS_APPEARANCE[status].tone} label={statusLabel} />
           {priority !== 'normal' && <Pill {...PRIORITY_APPEARANCE[priority]} label={priorityLabel} />}

@@ -14,6 +14,9 @@ export const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary },
+  // The heights of the count badge and the avatar, so that a card keeps its height when it is read or selected.
+  header: { minHeight: 20, marginVertical: -2 },
+  footer: { minHeight: 24 },
   pills: { flexWrap: 'wrap' },
   unreadDot: { width: 10, height: 10, borderRadius: radii.full, backgroundColor: colors.primaryFill },
 }));

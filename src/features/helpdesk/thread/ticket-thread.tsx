@@ -66,7 +66,7 @@ export function TicketThread({ ticket, onOpenSheet }: TicketControlProps): React
   return (
     <>
       {isSummaryPinned && <HiddenWhileTyping>{summary}</HiddenWhileTyping>}
-      <ConnectionBanner query={thread} offlineMessage={t('helpdesk.comments.offline')} />
+      <ConnectionBanner isFlush query={thread} offlineMessage={t('helpdesk.comments.offline')} />
       <FlatList
         ref={listRef}
         data={items}

@@ -36,12 +36,12 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
       isHidden: target.status === 'open',
       onPress: () => reopenConversations([target]),
     },
+    { icon: 'moon-outline', label: t('triage.actions.snooze'), onPress: () => startAction('snooze', [target]) },
     {
       icon: 'search-outline',
       label: t('search.threadPlaceholder'),
       onPress: () => navigation.navigate('ThreadSearch', { conversationId: conversation.id }),
     },
-    { icon: 'moon-outline', label: t('triage.actions.snooze'), onPress: () => startAction('snooze', [target]) },
     { icon: 'pricetag-outline', label: t('triage.menu.tags'), onPress: () => startAction('tag', [target]) },
     {
       icon: 'help-buoy-outline',

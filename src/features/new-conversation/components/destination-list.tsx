@@ -18,7 +18,7 @@ interface DestinationListProps {
 export function DestinationList({ destinations, selectedKey, onSelect }: DestinationListProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column gap="xs" role="radiogroup" aria-label={t('newConversation.channel')}>
+    <Column gap="sm" role="radiogroup" aria-label={t('newConversation.channel')}>
       <AppText variant="bodySmall" weight="semibold">
         {t('newConversation.channel')}
       </AppText>

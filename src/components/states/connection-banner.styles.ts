@@ -1,0 +1,6 @@
+import { createStyleHook } from '@/infrastructure/theme/create-style-hook';
+import { spacing } from '@/styles/tokens';
+
+export const useStyles = createStyleHook(() => ({
+  spaced: { marginBottom: spacing.sm },
+}));
