@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { acquireImportLock } from '../../src/modules/contact-imports/contact-imports.repository.ts';
+import { lockContactsForEdit } from '../../src/modules/contact-imports/contact-lookup.repository.ts';
 import { mergeContacts } from '../../src/modules/contact-merges/contact-merges.service.ts';
 import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
 import {
@@ -129,6 +131,21 @@ describe('POST /contact-merges', () => {
     await noteRequest;
 
     expect(await listNoteBodies(target)).toEqual(['Just called.']);
+  });
+
+  it('waits for an import batch that locks its contacts in descending id order', async () => {
+    const [lowerId, higherId] = [target.id, source.id].sort();
+    let mergeRequest;
+
+    await runAsSystem(company, async (context) => {
+      await acquireImportLock(context);
+      await lockContactsForEdit(context, [higherId]);
+      mergeRequest = mergeTestContacts(company, target, source);
+      await expect.poll(countBlockedQueries, { timeout: 10_000 }).toBeGreaterThan(0);
+      await lockContactsForEdit(context, [lowerId]);
+    });
+
+    expect((await mergeRequest).response.status).toBe(204);
   });
 
   it('closes the conversations that move to a blocked contact', async () => {

@@ -17,7 +17,10 @@ export interface ImportRecord extends ContactImport {
   lastImportedRowNumber: number;
 }
 
-/** Serializes a company's import batches and erasures, so that no batch writes an erased row. Take it before row locks. */
+/**
+ * Serializes a company's import batches with its erasures, so that no batch writes an erased row, and with its merges,
+ * which would deadlock: a batch locks contacts in id order only within each chunk. Take it before row locks.
+ */
 export function acquireImportLock(context: Context): Promise<void> {
   return acquireAdvisoryLock(context, 'contact_import');
 }

@@ -1,5 +1,6 @@
 import type { Context } from '../../infrastructure/context.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
+import { acquireImportLock } from '../contact-imports/contact-imports.repository.ts';
 import { deleteAddresses } from '../contacts/contact-addresses.repository.ts';
 import { closeContactConversations } from '../contacts/contact-blocking.service.ts';
 import { contactDataSources } from '../contacts/contact-data-sources.ts';
@@ -42,6 +43,7 @@ async function moveRecordsToTarget(
 /** The source's row stays, hidden, so that its id still leads to the target and the merge can be undone. */
 export async function mergeContacts(context: Context, newMerge: NewContactMerge): Promise<void> {
   const { id, targetId, sourceId } = newMerge;
+  await acquireImportLock(context);
   // A message that arrives now waits for this lock, and then finds its identity on the target.
   await lockContactsExclusively(context, [targetId, sourceId]);
   const existingMerge = await findMerge(context, id);

@@ -1,6 +1,7 @@
 import type { Context } from '../../infrastructure/context.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
+import { acquireImportLock } from '../contact-imports/contact-imports.repository.ts';
 import { insertAddresses } from '../contacts/contact-addresses.repository.ts';
 import { closeContactConversations } from '../contacts/contact-blocking.service.ts';
 import { contactDataSources } from '../contacts/contact-data-sources.ts';
@@ -59,6 +60,7 @@ async function moveRecordsToSource(context: Context, merge: ContactMerge): Promi
 export async function undoContactMerge(context: Context, mergeId: string): Promise<void> {
   const merge = requireRecord(await findMerge(context, mergeId), 'Merge');
   const { targetId, sourceId } = merge;
+  await acquireImportLock(context);
   await lockContactsExclusively(context, [targetId, sourceId]);
   const target = await getContact(context, targetId);
   if (!(await isMergeUndoable(context, merge))) {
