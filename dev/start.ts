@@ -30,6 +30,7 @@ console.log(`App in a browser  http://${HOST}:${PREVIEW_PORT}`);
 console.log(`Metro for phones  http://${HOST}:${METRO_PORT}`);
 console.log(`Company website   http://${HOST}:${PORT}/web/`);
 console.log(`Sample shop       http://${HOST}:${PORT}/dev/shop\n`);
+console.log('The server is ready when it prints the test logins. A first start also seeds the database.\n');
 
 const { result } = concurrently(
   [

@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import type { Runtime } from '../../src/infrastructure/runtime.ts';
+import { StartupError } from '../../src/infrastructure/startup-error.ts';
 import { seedAccounts } from './accounts.seed.ts';
 import { seedAssistant } from './assistant.seed.ts';
 import { seedAttachments } from './attachments.seed.ts';
@@ -57,7 +59,20 @@ export async function seedContent(seed: Seed): Promise<void> {
   for (const runStep of contentSteps) await runStep(seed);
 }
 
+async function assertNoIncompleteSeed({ database }: Runtime): Promise<void> {
+  const { rows } = await sql`select 1 from pg_tables where tablename = 'incomplete_seed'`.execute(database);
+  if (rows.length > 0) {
+    throw new StartupError('Seeding was interrupted. Drop the database, as the README shows, and start again.');
+  }
+}
+
 export async function seedEmptyDatabase(runtime: Runtime): Promise<void> {
+  await assertNoIncompleteSeed(runtime);
   const existingUser = await runtime.database.selectFrom('users').select('id').limit(1).executeTakeFirst();
-  if (!existingUser) await seedContent(await seedAccounts(runtime));
+  if (existingUser) return;
+
+  // The seed takes many transactions, so a marker table records that it has not finished.
+  await sql`create table incomplete_seed ()`.execute(runtime.database);
+  await seedContent(await seedAccounts(runtime));
+  await sql`drop table incomplete_seed`.execute(runtime.database);
 }
