@@ -46,6 +46,12 @@ describe('InboxScreen', () => {
     expect(await screen.findByText('Tom Becker')).toBeOnTheScreen();
   });
 
+  it('separates the initials of an Arabic name', async () => {
+    await renderInbox(buildPage([buildConversation({ contactName: 'ليلى حداد' })]));
+
+    expect(await screen.findByText('\u0644\u200C\u062D', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   it('previews a message of several lines on one', async () => {
     await renderInbox(buildPage([buildConversation({ lastMessagePreview: 'Hello,\n\nIs the order ready?' })]));
 
