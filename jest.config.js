@@ -6,8 +6,8 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    // The bottom sheet's worklets must be compiled from its source, as Metro does.
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(@gorhom|')),
+    // The bottom sheet's worklets must be compiled from its source, as Metro does. uuid has only ES modules.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(@gorhom|uuid|')),
     moduleNameMapper: {
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
       '^@test/(.*)$': '<rootDir>/test/$1',

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'preact/hooks';
-import { v4 as createUuid } from 'uuid';
+import { v7 as createTimeOrderedId } from 'uuid';
 import * as z from 'zod/mini';
 import { getErrorCode } from '../api-client.ts';
 import { sendVisitorMessage } from '../generated/index.ts';
@@ -53,8 +53,7 @@ export function useOutbox(widgetKey: string, token: string, thread: LiveThread, 
     sendingIds,
     sendMessage: (body, files) => {
       const storageKeys = files.map(({ storageKey }) => storageKey);
-      // crypto.randomUUID is undefined on a page that is served over plain HTTP.
-      const entry = { id: createUuid(), body, storageKeys, fileNames: files.map(({ file }) => file.name) };
+      const entry = { id: createTimeOrderedId(), body, storageKeys, fileNames: files.map(({ file }) => file.name) };
       setEntries((current) => [...current, entry]);
       enqueueEntry(entry);
     },

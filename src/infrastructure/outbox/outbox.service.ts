@@ -1,4 +1,5 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
+import { v7 as createTimeOrderedId } from 'uuid';
 import { combineCleanups, type SessionService } from '../session-service';
 import type { LocalFile } from './local-file';
 import { readStoredEntries, saveOutboxEntry, useOutboxStore } from './outbox.store';
@@ -14,7 +15,8 @@ export function enqueueOutboxEntry<TPayload>(
 ): Promise<void> {
   const lastPosition = useOutboxStore.getState().entries.at(-1)?.position ?? 0;
   return saveOutboxEntry({
-    id: randomUUID(),
+    // The server indexes time-ordered ids faster. Hermes has no global `crypto` for the random part.
+    id: createTimeOrderedId({ random: getRandomValues(new Uint8Array(16)) }),
     kind: kind.name,
     threadId,
     payload,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../infrastructure/context.ts';
+import { createTimeOrderedId } from '../../infrastructure/database/time-ordered-id.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { recordChangeEvents } from '../contacts/contacts.service.ts';
 import { getMember } from '../members/members.service.ts';
@@ -34,7 +35,9 @@ async function createImporterContext(context: Context, memberId: string): Promis
 export async function writeContacts(jobContext: Context, memberId: string, rows: PlannedRow[]): Promise<PlannedRow[]> {
   const context = await createImporterContext(jobContext, memberId);
   const tagIdsByName = await loadTagIdsByName(context);
-  const writtenRows = rows.map((row) => (row.outcome === 'created' ? { ...row, contactId: randomUUID() } : row));
+  const writtenRows = rows.map((row) =>
+    row.outcome === 'created' ? { ...row, contactId: createTimeOrderedId() } : row,
+  );
 
   const writes: ContactWrite[] = [];
   for (const { contactId: id, change } of writtenRows) {

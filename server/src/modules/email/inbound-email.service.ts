@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { Context } from '../../infrastructure/context.ts';
 import { runInNewTransaction } from '../../infrastructure/database/new-transaction.ts';
+import { createTimeOrderedId } from '../../infrastructure/database/time-ordered-id.ts';
 import type { ChannelRow } from '../channels/channels.repository.ts';
 import type { MessageDetails, MessageNotice } from '../channels/message-details.schemas.ts';
 import type { Sender } from '../contacts/identities.service.ts';
@@ -53,7 +53,7 @@ async function createMessage(
   const thread = await findThread(context, channel.id, email);
   const ownText = email.sections.flatMap(({ text, isQuoted }) => (isQuoted ? [] : text)).join('\n\n');
   return receiveCustomerMessage(context, {
-    id: randomUUID(),
+    id: createTimeOrderedId(),
     externalId: email.fingerprint,
     channel,
     conversationId: thread?.id ?? null,

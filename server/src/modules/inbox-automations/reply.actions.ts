@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { subHours } from 'date-fns';
 import type { Context } from '../../infrastructure/context.ts';
+import { createTimeOrderedId } from '../../infrastructure/database/time-ordered-id.ts';
 import type { NewAutomation } from '../automations/automations.schemas.ts';
 import { type ActionOutcome, defineAction, DONE, skipAction } from '../automations/definitions/action.ts';
 import { createMessageField, type Field } from '../automations/definitions/field.ts';
@@ -41,7 +41,11 @@ async function sendAutomaticReply(
   const intervalStart = subHours(context.clock.now(), REPLY_INTERVAL_HOURS);
   if (await hasAutomaticReplySince(context, id, conversation.contactId, intervalStart)) return RECENTLY_REPLIED;
 
-  await sendReply(context, conversation.id, { ...content, id: randomUUID(), details: { automation: { id, name } } });
+  await sendReply(context, conversation.id, {
+    ...content,
+    id: createTimeOrderedId(),
+    details: { automation: { id, name } },
+  });
   return DONE;
 }
 

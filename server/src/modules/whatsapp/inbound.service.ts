@@ -1,6 +1,7 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { addHours, fromUnixTime, min } from 'date-fns';
 import type { Context } from '../../infrastructure/context.ts';
+import { createTimeOrderedId } from '../../infrastructure/database/time-ordered-id.ts';
 import type { ChannelRow } from '../channels/channels.repository.ts';
 import type { MessageDetails } from '../channels/message-details.schemas.ts';
 import { updateMessage } from '../delivery/delivery-state.service.ts';
@@ -62,7 +63,7 @@ export async function storeInboundMessage(
   const existingMessage = await findMessageByExternalId(context, channel.id, externalId);
   if (existingMessage) return existingMessage;
 
-  const id = randomUUID();
+  const id = createTimeOrderedId();
   const message = await receiveCustomerMessage(context, {
     id,
     externalId,

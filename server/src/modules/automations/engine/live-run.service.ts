@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { Context } from '../../../infrastructure/context.ts';
+import { createTimeOrderedId } from '../../../infrastructure/database/time-ordered-id.ts';
 import type { AutomationRow } from '../automations.repository.ts';
 import { getDefinition } from '../definitions/registry.ts';
 import type { SubjectReference } from '../definitions/subject.ts';
@@ -28,7 +28,7 @@ export async function runAutomation(
   const evaluation = evaluator.evaluateRule(automation, subject);
   if (!evaluation.isMatch) return;
 
-  const runId = randomUUID();
+  const runId = createTimeOrderedId();
   const causeId = context.causeId ?? reference.event?.id ?? runId;
   const conversationId = subject.conversationId ?? null;
   const runKeys = { automationId: automation.id, idempotencyKey, causeId, subjectId: subject.id, conversationId };
