@@ -1,17 +1,20 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
+import {
+  createJsonPage,
+  createJsonPageBuilder,
+  type JsonPage,
+} from '../../infrastructure/database/json-page.repository.ts';
 import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import {
-  createPage,
   decodeKeysetCursor,
   type KeysetCursor,
-  type Page,
   type PageQuery,
   timeCursorSchema,
 } from '../../infrastructure/http/pagination.ts';
 import { buildTextMatch } from '../../infrastructure/search/text-match.repository.ts';
 import { buildMessagePreview } from './chat-message-view.repository.ts';
-import type { ChatCounts, ChatThread, ChatThreadDetail } from './chat-threads.schemas.ts';
+import { type ChatCounts, type ChatThread, type ChatThreadDetail, chatThreadSchema } from './chat-threads.schemas.ts';
 
 type ListInput = KeysetCursor<Date> & { term?: string };
 
@@ -59,24 +62,28 @@ function buildListFilters({ cursorValue, cursorId, term }: Placeholders<ListInpu
   return filters;
 }
 
-const pageQuery = new PreparedQuery(
-  (context, input: Placeholders<ListInput>, limit: number) => sql<ChatThread>`
+const buildJsonPage = createJsonPageBuilder(chatThreadSchema);
+
+const pageQuery = new PreparedQuery((context, input: Placeholders<ListInput>, limit: number) => {
+  const query = sql<ChatThread>`(
     select ${threadColumns}
     from (
       ${buildOwnThreads(context)} and ${sql.join(buildListFilters(input), sql` and `)}
       order by last_message_at desc, id desc limit ${sql.lit(limit + 1)}
     ) thread
     order by last_message_at desc, id desc
-  `,
-);
+  )`;
+  return buildJsonPage(query, limit);
+});
 
 /** Latest activity first. `term` matches a group's name or the other member's. */
 export async function selectChatThreadPage(
   context: RequestContext,
   { cursor, limit, term }: PageQuery & { term?: string },
-): Promise<Page<ChatThread>> {
-  const rows = await pageQuery.execute(context, { term, ...decodeKeysetCursor(cursor, timeCursorSchema) }, limit);
-  return createPage(rows, limit, ({ lastMessageAt, id }) => [lastMessageAt, id]);
+): Promise<JsonPage<ChatThread>> {
+  const input = { term, ...decodeKeysetCursor(cursor, timeCursorSchema) };
+  const pageRow = await pageQuery.executeTakeFirstOrThrow(context, input, limit);
+  return createJsonPage(pageRow, ({ lastMessageAt, id }) => [lastMessageAt, id]);
 }
 
 const detailQuery = new PreparedQuery(
