@@ -50,7 +50,7 @@ export interface PendingJob {
   jobKey?: string;
   maxAttempts?: number;
   /** For a frequent job without a `jobKey`: it reaches the queue through the outbox, up to 50 ms later. */
-  isBatched?: boolean;
+  isBuffered?: boolean;
 }
 
 /** What a transaction has yet to write or emit. A rollback discards all of it. */
@@ -90,6 +90,10 @@ export function getPendingEffects(context: Context): PendingEffects {
 
 export function getActorMemberId({ actor }: Context): string | null {
   return actor.type === 'member' ? actor.id : null;
+}
+
+export function getActorMemberName({ actor }: Context): string | null {
+  return actor.type === 'member' ? actor.name : null;
 }
 
 export function runAfterCommit(context: Context, callback: () => void): void {

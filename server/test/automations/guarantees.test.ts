@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
-import { executeJob } from '../../src/infrastructure/jobs/job-worker.ts';
+import { executeJob } from '../../src/infrastructure/jobs/job-execution.ts';
 import { moveOutboxJobs } from '../../src/infrastructure/jobs/jobs.repository.ts';
 import {
   buildRule,
@@ -37,7 +37,7 @@ async function getAssigneeId({ path }) {
 }
 
 async function listDispatchPayloads() {
-  await moveOutboxJobs(server.runtime);
+  await moveOutboxJobs(server.runtime, server.jobHandlers);
   const { rows } = await sql`
     select payload from graphile_worker._private_jobs
     where id in (select id from graphile_worker.jobs where task_identifier = 'automations.dispatch')

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { executeJob } from '../../src/infrastructure/jobs/job-worker.ts';
+import { executeJob } from '../../src/infrastructure/jobs/job-execution.ts';
 import { addTestMember, createTestCompany } from '../factories/company.factory.ts';
 import {
   createTestImport,

@@ -129,7 +129,7 @@ describe('metrics', () => {
 
   it('count a job that no worker has moved from the outbox', async () => {
     await deletePendingJobs();
-    await runAsSystem(company, (context) => enqueueJob(context, defineJob('test.sample'), {}, { isBatched: true }));
+    await runAsSystem(company, (context) => enqueueJob(context, defineJob('test.sample'), {}, { isBuffered: true }));
 
     clock.advanceTime({ seconds: 120 });
 

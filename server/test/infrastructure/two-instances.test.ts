@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addHours } from 'date-fns';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { executeJob } from '../../src/infrastructure/jobs/job-worker.ts';
+import { executeJob } from '../../src/infrastructure/jobs/job-execution.ts';
 import { revalidateSockets } from '../../src/modules/auth/socket-revalidation.service.ts';
 import { followUpTimerHandler } from '../../src/modules/conversations/conversations.jobs.ts';
 import { createOnlineMemberPublisher } from '../../src/modules/presence/online-members.service.ts';

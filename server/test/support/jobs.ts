@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
-import { executeJob } from '../../src/infrastructure/jobs/job-worker.ts';
+import { executeJob, executeJobBatch } from '../../src/infrastructure/jobs/job-execution.ts';
 import { moveOutboxJobs } from '../../src/infrastructure/jobs/jobs.repository.ts';
 import { clock, server } from './test-server.ts';
 
 async function dequeueDueJob() {
-  await moveOutboxJobs(server.runtime);
+  await moveOutboxJobs(server.runtime, server.jobHandlers);
   const { rows } = await sql`
     with due as (
       select id, task_identifier from graphile_worker.jobs where run_at <= ${clock.now()} order by run_at, id limit 1
@@ -18,7 +18,8 @@ async function dequeueDueJob() {
 export async function runDueJobs() {
   for (let job = await dequeueDueJob(); job; job = await dequeueDueJob()) {
     const handler = server.jobHandlers.find(({ name }) => name === job.name);
-    await executeJob(server.runtime, handler, job.payload);
+    if (Array.isArray(job.payload)) await executeJobBatch(server.runtime, handler, job.payload);
+    else await executeJob(server.runtime, handler, job.payload);
   }
 }
 

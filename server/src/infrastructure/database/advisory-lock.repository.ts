@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Context } from '../context.ts';
+import { type Context, deferQuery } from '../context.ts';
 import { type Placeholders, PreparedQuery } from './prepared-query.ts';
 
 const lockQuery = new PreparedQuery(
@@ -15,4 +15,9 @@ export async function acquireAdvisoryLock(context: Context, key: string): Promis
 /** Takes the same lock without a round trip of its own: the transaction's next query waits for it. */
 export function deferAdvisoryLock(context: Context, key: string): void {
   lockQuery.executeDeferred(context, { key });
+}
+
+/** Makes the transaction's later statements fail when they wait longer than `timeoutMs` for any lock. */
+export function deferLockTimeout(context: Context, timeoutMs: number): void {
+  deferQuery(context, sql`set local lock_timeout = ${sql.lit(timeoutMs)}`.compile(context.database));
 }

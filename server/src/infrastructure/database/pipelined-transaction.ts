@@ -34,7 +34,9 @@ export class PipelinedTransaction {
     if (this.#queuedStatements.length > 0) await this.#scheduleRoundTrip();
   }
 
+  /** Does nothing when the transaction has ended. */
   async commit(): Promise<void> {
+    if (this.#hasEnded) return;
     const pendingResult = this.executeStatement(COMMIT);
     this.#hasEnded = true;
     // PostgreSQL answers the commit of a failed transaction with ROLLBACK instead of an error.

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { type Context, getPendingEffects } from '../context.ts';
 import type { ActorType } from '../database/schema.generated.ts';
+import { createTimeOrderedId } from '../database/time-ordered-id.ts';
 import { enqueueJob } from '../jobs/job.ts';
 
 /**
@@ -27,7 +27,7 @@ export type DomainEvent<TType extends DomainEventType = DomainEventType> = NewDo
 
 /** Appends the event and enqueues one job per subscriber, when the transaction commits. */
 export function recordDomainEvent(context: Context, event: NewDomainEvent): void {
-  const eventId = randomUUID();
+  const eventId = createTimeOrderedId();
   getPendingEffects(context).domainEvents.push({
     id: eventId,
     companyId: context.companyId,
@@ -42,6 +42,6 @@ export function recordDomainEvent(context: Context, event: NewDomainEvent): void
   });
   if (context.isHistoryOnly) return;
   for (const name of context.listSubscriberNames(event.type)) {
-    enqueueJob(context, { name }, { eventId }, { isBatched: true });
+    enqueueJob(context, { name }, { eventId }, { isBuffered: true });
   }
 }

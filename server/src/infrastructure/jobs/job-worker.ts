@@ -1,12 +1,11 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { aborted } from 'node:util';
-import { Logger as WorkerLogger, run as runWorker, type TaskList, type WorkerEvents } from 'graphile-worker';
-import { createReadContext, SYSTEM_ACTOR } from '../context.ts';
+import { Logger as WorkerLogger, run as runWorker, type WorkerEvents } from 'graphile-worker';
 import { createPool } from '../database/connection.ts';
-import { runInTransaction } from '../database/transaction.ts';
 import type { Runtime } from '../runtime.ts';
-import type { JobHandler, JobPayload } from './job.ts';
+import { createTaskList } from './job-execution.ts';
+import type { JobHandler } from './job.ts';
 import { ignoreJobReturnFailures } from './job-return-failures.ts';
 import { moveOutboxJobs, unlockJobsOfExpiredWorkers, upsertHeartbeat } from './jobs.repository.ts';
 
@@ -32,13 +31,6 @@ const WORKERS: WorkerOptions[] = [
   { isTransactional: false, concurrency: 40, refetchDelayMs: 200, stopTimeoutMs: 90_000 },
 ];
 
-export function executeJob(runtime: Runtime, handler: JobHandler, { data, ...origin }: JobPayload): Promise<void> {
-  const scope = { actor: SYSTEM_ACTOR, ...origin };
-  return handler.isTransactional
-    ? runInTransaction(runtime, scope, (context) => handler.run(context, data))
-    : handler.run(createReadContext(runtime, scope), data);
-}
-
 // graphile-worker keeps a killed process's jobs locked for four hours, so the survivors release them.
 async function sendHeartbeat(runtime: Runtime, workerPoolId: string): Promise<void> {
   try {
@@ -47,14 +39,6 @@ async function sendHeartbeat(runtime: Runtime, workerPoolId: string): Promise<vo
   } catch (error) {
     runtime.logger.warn({ err: error }, 'Worker heartbeat failed');
   }
-}
-
-function createTaskList(runtime: Runtime, handlers: JobHandler[]): TaskList {
-  const taskList: TaskList = {};
-  for (const handler of handlers) {
-    taskList[handler.name] = (payload): Promise<void> => executeJob(runtime, handler, payload as JobPayload);
-  }
-  return taskList;
 }
 
 /**
@@ -129,7 +113,7 @@ export function startJobWorker(runtime: Runtime, handlers: JobHandler[]): () => 
     }
   }
 
-  const loops = [repeatUntilAborted('Moving jobs from job_outbox', () => moveOutboxJobs(runtime))];
+  const loops = [repeatUntilAborted('Moving jobs from job_outbox', () => moveOutboxJobs(runtime, handlers))];
   for (const options of WORKERS) {
     const workerHandlers = handlers.filter(({ isTransactional }) => isTransactional === options.isTransactional);
     const runJobs = (): Promise<void> => runJobsUntilStopped(runtime, workerHandlers, options, controller.signal);

@@ -13,10 +13,21 @@ export interface JobPayload {
   data: object;
 }
 
-export interface JobHandler {
-  name: string;
+/** The payloads of one handler's jobs within one company. */
+export type JobBatch = [JobPayload, ...JobPayload[]];
+
+export interface JobOptions {
   /** False for a job that calls another system, and so opens its own short transactions. */
   isTransactional: boolean;
+  /**
+   * Lets buffered jobs run concurrently in one transaction. Its locks do not order two jobs for the same record,
+   * so the handler must give the same result when they interleave, and must use no savepoint.
+   */
+  isBatchable: boolean;
+}
+
+export interface JobHandler extends JobOptions {
+  name: string;
   run: (context: Context, data: object) => Promise<void>;
 }
 
@@ -29,9 +40,9 @@ export function defineJob<TData extends object>(name: string): JobDefinition<TDa
 export function handleJob<TData extends object>(
   job: JobDefinition<TData>,
   handler: (context: Context, data: TData) => Promise<void>,
-  { isTransactional = true }: { isTransactional?: boolean } = {},
+  { isTransactional = true, isBatchable = false }: Partial<JobOptions> = {},
 ): JobHandler {
-  return { name: job.name, isTransactional, run: (context, data) => handler(context, data as TData) };
+  return { name: job.name, isTransactional, isBatchable, run: (context, data) => handler(context, data as TData) };
 }
 
 /** Enqueues the job when the transaction commits. A job with the same `jobKey` is replaced. */

@@ -1,8 +1,10 @@
 import { CompiledQuery, sql } from 'kysely';
 import type { PendingJob, UnscopedContext } from '../context.ts';
 import type { Statement } from '../database/database.ts';
+import type { JobHandler } from './job.ts';
 
-const OUTBOX_BATCH_SIZE = 1000;
+const MAX_MOVED_JOB_COUNT = 1000;
+const MAX_BATCH_SIZE = 50;
 
 const JOBS_INSERT = 'select enqueue_jobs($1)';
 const OUTBOX_INSERT = 'insert into job_outbox (job_spec) select json_array_elements($1)';
@@ -32,14 +34,27 @@ export async function insertJobs(context: UnscopedContext, jobs: PendingJob[]): 
   await context.database.executeQuery(CompiledQuery.raw(JOBS_INSERT, [serializeJobSpecs(jobs)]));
 }
 
-export async function moveOutboxJobs(context: UnscopedContext): Promise<void> {
+/** Moves buffered jobs to the queue. Those of a batchable handler become one job per company, with a `JobBatch`. */
+export async function moveOutboxJobs(context: UnscopedContext, handlers: JobHandler[]): Promise<void> {
+  const batchableNames = handlers.filter(({ isBatchable }) => isBatchable).map(({ name }) => name);
   await sql`
     with moved as (
       delete from job_outbox
-      where id = any(array(select id from job_outbox order by id limit ${OUTBOX_BATCH_SIZE} for update skip locked))
-      returning id, json_populate_record(null::graphile_worker.job_spec, job_spec) as spec
+      where id = any(array(select id from job_outbox order by id limit ${MAX_MOVED_JOB_COUNT} for update skip locked))
+      returning id, job_spec, job_spec ->> 'identifier' as name, job_spec -> 'payload' as payload
+    ), jobs as (
+      select id, job_spec from moved where name <> all(${batchableNames})
+      union all
+      select min(id), json_build_object(
+        'identifier', name, 'payload', json_agg(payload order by id), 'run_at', min(job_spec ->> 'run_at')
+      )
+      from moved where name = any(${batchableNames})
+      group by name, payload ->> 'companyId', id / ${MAX_BATCH_SIZE}
     )
-    select (graphile_worker.add_jobs(array_agg(spec order by id))).id from moved having count(*) > 0
+    select (graphile_worker.add_jobs(
+      array_agg(json_populate_record(null::graphile_worker.job_spec, job_spec) order by id)
+    )).id
+    from jobs having count(*) > 0
   `.execute(context.database);
 }
 

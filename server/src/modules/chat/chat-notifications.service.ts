@@ -15,7 +15,7 @@ const notificationJob = defineJob<{ threadId: string }>('chat.notify');
 /** `thread` is the locked row from before the new message. A pending job also covers the messages after its own. */
 export function scheduleChatNotifications(context: Context, thread: ChatThreadRow): void {
   const hasPendingJob = thread.lastNotifiedSequence < thread.lastSequence;
-  if (!hasPendingJob) enqueueJob(context, notificationJob, { threadId: thread.id }, { isBatched: true });
+  if (!hasPendingJob) enqueueJob(context, notificationJob, { threadId: thread.id }, { isBuffered: true });
 }
 
 function isUnreadBy(message: UnnotifiedMessage, { memberId, lastReadSequence }: Recipient): boolean {
@@ -54,7 +54,7 @@ async function notifyOfMessages(context: Context, thread: ChatThreadRow, message
   }
 }
 
-export const notificationJobHandler = handleJob(notificationJob, async (context, { threadId }) => {
+async function notifyThreadMembers(context: Context, { threadId }: { threadId: string }): Promise<void> {
   // The row lock orders this job with each send, deletion and removal, so none is missed or notified afterwards.
   const thread = await findChatThreadForUpdate(context, threadId);
   if (!thread) return;
@@ -62,4 +62,6 @@ export const notificationJobHandler = handleJob(notificationJob, async (context,
   const messages = await selectUnnotifiedMessages(context, thread);
   if (messages.length > 0) await notifyOfMessages(context, thread, messages);
   updateChatThreadRow(context, thread.id, { lastNotifiedSequence: thread.lastSequence });
-});
+}
+
+export const notificationJobHandler = handleJob(notificationJob, notifyThreadMembers, { isBatchable: true });

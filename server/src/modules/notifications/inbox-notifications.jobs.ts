@@ -8,6 +8,7 @@ import { deleteNotifications, lockEntityNotifications, notifyMembers } from './n
 export const customerMessageSubscriber = defineSubscriber({
   name: 'notifications.customer_message',
   eventTypes: ['conversation.message_received'],
+  isBatchable: true,
   handler: async (context, event) => {
     lockEntityNotifications(context, event.entityId);
     const message = await findMessageWithRecipients(context, event.data.messageId);
@@ -29,6 +30,7 @@ export const customerMessageSubscriber = defineSubscriber({
 export const assignmentSubscriber = defineSubscriber({
   name: 'notifications.conversation_assigned',
   eventTypes: ['conversation.assigned'],
+  isBatchable: true,
   handler: async (context, event) => {
     const { assigneeId } = event.data;
     if (assigneeId === null) return;

@@ -20,6 +20,7 @@ function defineTicketSubscriber<TType extends DomainEventType>(
   return defineSubscriber<TType>({
     name: `notifications.${eventType.replace('.', '_')}`,
     eventTypes: [eventType],
+    isBatchable: true,
     handler: async (context, event) => {
       const ticket = await findTicketForUpdate(context, event.entityId);
       if (ticket) await handler(context, ticket, event);
