@@ -2,7 +2,8 @@ import type { Context } from '../../infrastructure/context.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
 import { hasInboxAccess } from '../members/members.policy.ts';
-import { getMember } from '../members/members.service.ts';
+import type { Member } from '../members/members.schemas.ts';
+import { getMember, getOptionalMember } from '../members/members.service.ts';
 import { emitConversationChanged } from './conversations.events.ts';
 import {
   type ConversationRow,
@@ -11,13 +12,14 @@ import {
 } from './conversations.repository.ts';
 
 /** `conversation` must be locked. Returns the updated row. */
-export async function assignConversation(
+export function setConversationAssignee(
   context: Context,
   conversation: ConversationRow,
-  assigneeId: string | null,
-): Promise<ConversationRow> {
+  assignee: Member | null,
+): ConversationRow {
+  const assigneeId = assignee?.id ?? null;
   if (assigneeId === conversation.assigneeId) return conversation;
-  if (assigneeId !== null && !hasInboxAccess(await getMember(context, assigneeId))) {
+  if (assignee && !hasInboxAccess(assignee)) {
     throw new ApiError('assignee_unavailable', 'assigneeId must be an active member with the role agent or above.');
   }
 
@@ -29,6 +31,15 @@ export async function assignConversation(
   emitConversationChanged(context, conversation.id);
   setConversationColumns(context, conversation.id, { assigneeId });
   return { ...conversation, assigneeId };
+}
+
+/** `conversation` must be locked. Returns the updated row. */
+export async function assignConversation(
+  context: Context,
+  conversation: ConversationRow,
+  assigneeId: string | null,
+): Promise<ConversationRow> {
+  return setConversationAssignee(context, conversation, await getOptionalMember(context, assigneeId));
 }
 
 /** Unassigns the open and snoozed conversations of a member who no longer has inbox access. */

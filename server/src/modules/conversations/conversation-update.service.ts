@@ -1,7 +1,8 @@
-import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import type { Context } from '../../infrastructure/context.ts';
 import type { ConversationStatus } from '../../infrastructure/database/schema.generated.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
-import { assignConversation } from './conversation-assignment.service.ts';
+import { getOptionalMember } from '../members/members.service.ts';
+import { setConversationAssignee } from './conversation-assignment.service.ts';
 import { setConversationStatus } from './conversation-status.service.ts';
 import { addConversationTags, removeConversationTags } from './conversation-tags.service.ts';
 import type { ConversationRow } from './conversations.repository.ts';
@@ -9,10 +10,9 @@ import type {
   BulkUpdateResult,
   ConversationChanges,
   ConversationConflict,
-  ConversationDetail,
   ConversationUpdate,
 } from './conversations.schemas.ts';
-import { getConversation, getConversationForUpdate } from './conversations.service.ts';
+import { getConversationForUpdate } from './conversations.service.ts';
 import { clearFollowUp, hasPendingFollowUp, setFollowUp } from './follow-up.service.ts';
 
 const CONFLICT_MESSAGES: Record<ConversationConflict, string> = {
@@ -40,30 +40,39 @@ function getNextStatus(conversation: ConversationRow, changes: ConversationChang
   return undefined;
 }
 
-async function applyChanges(context: Context, lockedRow: ConversationRow, changes: ConversationChanges): Promise<void> {
+/** Changes nothing when it returns a conflict. */
+async function applyChanges(
+  context: Context,
+  conversationId: string,
+  changes: ConversationChanges,
+): Promise<ConversationConflict | undefined> {
   const { assigneeId, addTagIds, removeTagIds, followUp } = changes;
-  const status = getNextStatus(lockedRow, changes);
+  const [lockedRow, assignee] = await Promise.all([
+    getConversationForUpdate(context, conversationId),
+    getOptionalMember(context, assigneeId),
+  ]);
+  if (lockedRow.isContactDeleted) throw new ApiError('not_found', 'Conversation not found.');
+  const conflict = findConflict(context, lockedRow, changes);
+  if (conflict) return conflict;
 
+  const status = getNextStatus(lockedRow, changes);
   let conversation = lockedRow;
-  if (assigneeId !== undefined) conversation = await assignConversation(context, conversation, assigneeId);
+  if (assigneeId !== undefined) conversation = setConversationAssignee(context, conversation, assignee);
   if (addTagIds?.length) await addConversationTags(context, conversation, addTagIds);
   if (removeTagIds?.length) await removeConversationTags(context, conversation, removeTagIds);
   if (followUp) conversation = await setFollowUp(context, conversation, followUp);
   if (followUp === null) conversation = await clearFollowUp(context, conversation);
   if (status) await setConversationStatus(context, conversation, status);
+  return undefined;
 }
 
 export async function updateConversation(
-  context: RequestContext,
+  context: Context,
   conversationId: string,
   changes: ConversationChanges,
-): Promise<ConversationDetail> {
-  const conversation = await getConversationForUpdate(context, conversationId);
-  const conflict = findConflict(context, conversation, changes);
+): Promise<void> {
+  const conflict = await applyChanges(context, conversationId, changes);
   if (conflict) throw new ApiError(conflict, CONFLICT_MESSAGES[conflict]);
-
-  await applyChanges(context, conversation, changes);
-  return getConversation(context, conversationId);
 }
 
 /** Skips and reports each conversation that has a conflict. Any other refusal rolls back every update. */
@@ -71,10 +80,8 @@ export async function updateConversations(context: Context, updates: Conversatio
   const skipped: BulkUpdateResult['skipped'] = [];
   // Locking in id order prevents a deadlock between overlapping requests.
   for (const { id, changes } of updates.toSorted((first, second) => first.id.localeCompare(second.id))) {
-    const conversation = await getConversationForUpdate(context, id);
-    const conflict = findConflict(context, conversation, changes);
+    const conflict = await applyChanges(context, id, changes);
     if (conflict) skipped.push({ id, conflict });
-    else await applyChanges(context, conversation, changes);
   }
   return { skipped };
 }

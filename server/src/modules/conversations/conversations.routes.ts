@@ -1,3 +1,4 @@
+import { commitWithResponse } from '../../infrastructure/database/transaction.ts';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/http/pagination.ts';
 import { defineRoute } from '../auth/define-route.ts';
 import { conversationActivitySchema } from './conversation-activity.schemas.ts';
@@ -54,7 +55,10 @@ export const updateConversationRoute = defineRoute({
   params: conversationParamsSchema,
   body: conversationChangesSchema,
   response: conversationDetailSchema,
-  handler: (context, { params, body }) => updateConversation(context, params.conversationId, body),
+  handler: async (context, { params, body }) => {
+    await updateConversation(context, params.conversationId, body);
+    return commitWithResponse(context, getConversation(context, params.conversationId));
+  },
 });
 
 export const updateConversationsRoute = defineRoute({

@@ -16,6 +16,10 @@ export async function getMember(context: Context, memberId: string): Promise<Mem
   return requireRecord(await findMember(context, memberId), 'Member');
 }
 
+export async function getOptionalMember(context: Context, memberId: string | null | undefined): Promise<Member | null> {
+  return memberId ? getMember(context, memberId) : null;
+}
+
 export async function createMember(context: Context, values: NewMember): Promise<Member> {
   const { id } = await insertMember(context, { ...values, status: 'active' });
   recordDomainEvent(context, { type: 'member.created', entityId: id, data: { role: values.role } });

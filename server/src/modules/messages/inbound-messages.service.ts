@@ -16,11 +16,10 @@ import {
   getConversationForUpdate,
   getConversationRow,
 } from '../conversations/conversations.service.ts';
-import type { Attachment } from '../files/files.schemas.ts';
 import { attachMessageFiles } from './message-attachments.service.ts';
-import { findMessageByExternalId, insertInboundMessage } from './messages.repository.ts';
+import { findMessageByExternalId, insertMessage } from './messages.repository.ts';
 import type { CustomerMessage } from './messages.schemas.ts';
-import { getNextSequence, publishMessage } from './messages.service.ts';
+import { buildNextMessage, publishMessage } from './messages.service.ts';
 
 export interface InboundMessage {
   id: string;
@@ -66,34 +65,6 @@ async function openConversation(
     : createConversation(context, channelId, identity);
 }
 
-function buildMessage(
-  conversation: ConversationRow,
-  inbound: InboundMessage,
-  attachments: Attachment[],
-): CustomerMessage {
-  return {
-    // PostgreSQL returns a UUID in lowercase, and clients compare ids as text.
-    id: inbound.id.toLowerCase(),
-    conversationId: conversation.id,
-    sequence: getNextSequence(conversation),
-    version: 1,
-    direction: 'in',
-    authorId: null,
-    authorName: null,
-    body: inbound.body,
-    attachments,
-    quote: null,
-    deliveryState: 'sent',
-    failureReason: null,
-    details: inbound.details ?? {},
-    isAutomatic: inbound.isAutomatic ?? false,
-    sentAt: inbound.sentAt,
-    deliveredAt: null,
-    readAt: null,
-    deletedAt: null,
-  };
-}
-
 /** The one entry point for a customer's message, whatever the channel. */
 export async function receiveCustomerMessage(context: Context, inbound: InboundMessage): Promise<CustomerMessage> {
   const { channel, sender, conversationId, uploaderId = null } = inbound;
@@ -119,8 +90,16 @@ export async function receiveCustomerMessage(context: Context, inbound: InboundM
       data: { messageId: inbound.id },
     });
   }
-  const message = buildMessage(conversation, inbound, await attachMessageFiles(context, inbound, uploaderId));
-  insertInboundMessage(context, conversation.channelId, inbound.externalId, message);
+  const message = buildNextMessage(conversation, {
+    id: inbound.id,
+    direction: 'in',
+    body: inbound.body,
+    attachments: await attachMessageFiles(context, inbound, uploaderId),
+    details: inbound.details ?? {},
+    isAutomatic: inbound.isAutomatic ?? false,
+    sentAt: inbound.sentAt,
+  });
+  insertMessage(context, conversation.channelId, message, inbound.externalId);
   await publishMessage(contactContext, conversation, message);
   return message;
 }

@@ -15,16 +15,17 @@ interface MessagePageInput {
   maxSequence?: number;
 }
 
+const quoteJson = sql<CustomerMessage['quote']>`json_build_object(
+  'sequence', quoted.sequence,
+  'direction', quoted.direction,
+  'authorName', (select name from members where members.id = quoted.author_id),
+  'preview', left(quoted.body, 140),
+  'isDeleted', quoted.deleted_at is not null
+)`;
+
 // A quote is read from the quoted row, so deleting a message leaves no copy of its text.
 const quote = sql<CustomerMessage['quote']>`case when customer_messages.quoted_sequence is not null then (
-  select json_build_object(
-    'sequence', quoted.sequence,
-    'direction', quoted.direction,
-    'authorName', (select name from members where members.id = quoted.author_id),
-    'preview', left(quoted.body, 140),
-    'isDeleted', quoted.deleted_at is not null
-  )
-  from customer_messages quoted
+  select ${quoteJson} from customer_messages quoted
   where quoted.conversation_id = customer_messages.conversation_id
     and quoted.sequence = customer_messages.quoted_sequence
 ) end`;
@@ -112,39 +113,45 @@ export async function selectMessagePage(
 }
 
 const messageInsert = new PreparedQuery(({ database, companyId }, values: Placeholders<NewMessageRow>) =>
-  database
-    .insertInto('customerMessages')
-    .values({ ...values, companyId })
-    .returning(messageColumns),
+  database.insertInto('customerMessages').values({ ...values, companyId }),
 );
 
-export function insertMessage(context: Context, values: NewMessageRow): Promise<CustomerMessage> {
-  return messageInsert.executeTakeFirstOrThrow(context, values);
-}
-
-/** A customer's message has no author or quote to read back, so its insert needs no round trip of its own. */
-export function insertInboundMessage(
+/** See `deferQuery`. `externalId` is the channel's id for a customer's message. */
+export function insertMessage(
   context: Context,
   channelId: string,
-  externalId: string,
   message: CustomerMessage,
+  externalId?: string,
 ): void {
-  const { id, conversationId, sequence, direction, body, attachments, deliveryState, details, isAutomatic, sentAt } =
-    message;
   messageInsert.executeDeferred(context, {
-    id,
     channelId,
     externalId,
-    conversationId,
-    sequence,
-    direction,
-    body,
-    deliveryState,
-    isAutomatic,
-    sentAt,
-    attachments: JSON.stringify(attachments),
-    details: JSON.stringify(details),
+    id: message.id,
+    conversationId: message.conversationId,
+    sequence: message.sequence,
+    direction: message.direction,
+    authorId: message.authorId,
+    body: message.body,
+    attachments: JSON.stringify(message.attachments),
+    quotedSequence: message.quote?.sequence ?? null,
+    deliveryState: message.deliveryState,
+    details: JSON.stringify(message.details),
+    isAutomatic: message.isAutomatic,
+    sentAt: message.sentAt,
   });
+}
+
+export async function selectQuote(
+  context: Context,
+  conversationId: string,
+  sequence: number,
+): Promise<CustomerMessage['quote']> {
+  const row = await context.database
+    .selectFrom('customerMessages as quoted')
+    .select(quoteJson.as('quote'))
+    .where((where) => where.and({ companyId: context.companyId, conversationId, sequence }))
+    .executeTakeFirstOrThrow();
+  return row.quote;
 }
 
 /** Returns the replies that the customer had not read before. */

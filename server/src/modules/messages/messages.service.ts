@@ -7,6 +7,9 @@ import { emitNewMessage } from './messages.events.ts';
 import { selectMessagePage } from './messages.repository.ts';
 import type { CustomerMessage, MessagePageQuery } from './messages.schemas.ts';
 
+type MessageValues = Pick<CustomerMessage, 'id' | 'direction' | 'body' | 'attachments' | 'details' | 'sentAt'> &
+  Partial<Pick<CustomerMessage, 'authorId' | 'authorName' | 'quote' | 'deliveryState' | 'isAutomatic'>>;
+
 export async function listMessages(
   context: Context,
   conversationId: string,
@@ -19,8 +22,24 @@ export async function listMessages(
 }
 
 /** `conversation` must be locked: the lock makes its sequence numbers gapless and ordered by commit. */
-export function getNextSequence(conversation: ConversationRow): number {
-  return conversation.lastSequence + 1;
+export function buildNextMessage(conversation: ConversationRow, { id, ...values }: MessageValues): CustomerMessage {
+  return {
+    // PostgreSQL returns a UUID in lowercase, and clients compare ids as text.
+    id: id.toLowerCase(),
+    conversationId: conversation.id,
+    sequence: conversation.lastSequence + 1,
+    version: 1,
+    authorId: null,
+    authorName: null,
+    quote: null,
+    deliveryState: 'sent',
+    failureReason: null,
+    isAutomatic: false,
+    deliveredAt: null,
+    readAt: null,
+    deletedAt: null,
+    ...values,
+  };
 }
 
 /** Updates the conversation for its just-inserted message, and emits the message. */

@@ -1,4 +1,4 @@
-import { type Context, getActorMemberId } from '../../infrastructure/context.ts';
+import { type Context, getActorMemberId, getActorMemberName } from '../../infrastructure/context.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
 import type { MessageDetails } from '../channels/message-details.schemas.ts';
@@ -9,9 +9,9 @@ import { getInitialDeliveryState, submitReply } from '../delivery/delivery-queue
 import { resolveReplyContent } from '../whatsapp/templates.service.ts';
 import { attachMessageFiles } from './message-attachments.service.ts';
 import { assertQuoteExists } from './messages.policy.ts';
-import { findColleagueReply, findMessage, insertMessage } from './messages.repository.ts';
+import { findColleagueReply, findMessage, insertMessage, selectQuote } from './messages.repository.ts';
 import type { CustomerMessage, NewReply } from './messages.schemas.ts';
-import { getNextSequence, publishMessage } from './messages.service.ts';
+import { buildNextMessage, publishMessage } from './messages.service.ts';
 
 async function assertNoUnseenReply(context: Context, conversation: ConversationRow, reply: NewReply): Promise<void> {
   const { lastSeenSequence = conversation.lastSequence } = reply;
@@ -53,20 +53,19 @@ export async function sendReply(
     data: { messageId: reply.id },
   });
   const { body, details } = await resolveReplyContent(context, conversation, reply);
-  const message = await insertMessage(context, {
+  const message = buildNextMessage(conversation, {
     id: reply.id,
-    conversationId: conversation.id,
-    channelId: conversation.channelId,
-    sequence: getNextSequence(conversation),
-    body,
-    details: JSON.stringify({ ...details, automation: reply.details?.automation }),
-    attachments: JSON.stringify(await attachMessageFiles(context, reply, authorId)),
-    quotedSequence: reply.quotedSequence ?? null,
     direction: 'out',
     authorId,
+    authorName: getActorMemberName(context),
+    body,
+    attachments: await attachMessageFiles(context, reply, authorId),
+    quote: reply.quotedSequence ? await selectQuote(context, conversation.id, reply.quotedSequence) : null,
+    details: { ...details, automation: reply.details?.automation },
     deliveryState: getInitialDeliveryState(conversation),
     sentAt: context.clock.now(),
   });
+  insertMessage(context, conversation.channelId, message);
   await publishMessage(context, conversation, message);
   await submitReply(context, conversation, message);
   return message;

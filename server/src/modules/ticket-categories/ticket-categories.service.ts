@@ -4,6 +4,7 @@ import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import { emitResourceChanged } from '../../infrastructure/realtime/resource-changed.ts';
 import { getCompanyRoom } from '../../infrastructure/realtime/rooms.ts';
+import { getOptionalMember } from '../members/members.service.ts';
 import { assertCanBeAssigned } from '../tickets/ticket-assignment.service.ts';
 import { listDefaultCategories } from './default-categories.ts';
 import { findCategory, insertCategories, selectCategories, updateCategoryRow } from './ticket-categories.repository.ts';
@@ -50,7 +51,7 @@ export async function createTicketCategory(context: Context, category: TicketCat
     throw new ApiError('ticket_category_limit_reached', `A company has at most ${MAX_CATEGORY_COUNT} categories.`);
   }
   assertUniqueName(categories, category);
-  await assertCanBeAssigned(context, category.defaultAssigneeId);
+  assertCanBeAssigned(await getOptionalMember(context, category.defaultAssigneeId));
   await insertCategories(context, [category]);
   emitCategoriesChanged(context);
   return category;
@@ -64,7 +65,9 @@ export async function updateTicketCategory(
   const categories = await listCategoriesForUpdate(context);
   const { id, defaultAssigneeId } = await getTicketCategory(context, categoryId);
   assertUniqueName(categories, { ...values, id });
-  if (values.defaultAssigneeId !== defaultAssigneeId) await assertCanBeAssigned(context, values.defaultAssigneeId);
+  if (values.defaultAssigneeId !== defaultAssigneeId) {
+    assertCanBeAssigned(await getOptionalMember(context, values.defaultAssigneeId));
+  }
   await updateCategoryRow(context, id, values);
   emitCategoriesChanged(context);
   return { ...values, id };

@@ -9,7 +9,7 @@ import { attachmentsColumn } from '../files/files.repository.ts';
 import type { Mention } from '../mentions/mentions.schemas.ts';
 import type { CommentQuery, TicketComment } from './ticket-comments.schemas.ts';
 
-type NewCommentRow = Omit<Insertable<TicketComments>, 'companyId' | 'createdAt'>;
+type NewCommentRow = Omit<Insertable<TicketComments>, 'companyId'>;
 type CommentPageInput = Pick<TicketComment, 'ticketId' | 'visibility'> & { cursorSequence?: number };
 
 const commentColumns = precompileColumns([
@@ -63,15 +63,24 @@ export async function selectCommentPage(
   return createPage(await pageQuery.execute(context, input, limit), limit, ({ sequence }) => [sequence]);
 }
 
-const commentInsert = new PreparedQuery(({ database, companyId, clock }, values: Placeholders<NewCommentRow>) =>
-  database
-    .insertInto('ticketComments')
-    .values({ ...values, companyId, createdAt: clock.now() })
-    .returning(commentColumns),
+const commentInsert = new PreparedQuery(({ database, companyId }, values: Placeholders<NewCommentRow>) =>
+  database.insertInto('ticketComments').values({ ...values, companyId }),
 );
 
-export function insertComment(context: Context, values: NewCommentRow): Promise<TicketComment> {
-  return commentInsert.executeTakeFirstOrThrow(context, values);
+/** See `deferQuery`. */
+export function insertComment(context: Context, comment: TicketComment): void {
+  const { id, ticketId, visibility, sequence, authorId, body, mentions, attachments, createdAt } = comment;
+  commentInsert.executeDeferred(context, {
+    id,
+    ticketId,
+    visibility,
+    sequence,
+    authorId,
+    body,
+    createdAt,
+    mentions: JSON.stringify(mentions),
+    attachments: JSON.stringify(attachments),
+  });
 }
 
 export function updateCommentAsDeleted(context: Context, commentId: string): Promise<TicketComment> {

@@ -1,4 +1,9 @@
-import { type Context, getActorMemberId, type RequestContext } from '../../infrastructure/context.ts';
+import {
+  type Context,
+  getActorMemberId,
+  getActorMemberName,
+  type RequestContext,
+} from '../../infrastructure/context.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
 import type { Page } from '../../infrastructure/http/pagination.ts';
@@ -48,16 +53,23 @@ async function appendComment(
   const mentions = await resolveMentions(context, body, (member) => canReadComments(member, ticket, visibility));
   const attachments = await attachFiles(context, { holderType: 'ticket_comment', holderId: id }, storageKeys);
   const lastSequence = visibility === 'internal' ? ticket.lastInternalSequence : ticket.lastPublicSequence;
-  return insertComment(context, {
-    id,
+  const comment = {
+    // PostgreSQL returns a UUID in lowercase, and clients compare ids as text.
+    id: id.toLowerCase(),
     ticketId: ticket.id,
     visibility,
     sequence: lastSequence + 1,
+    version: 1,
     authorId: getActorMemberId(context),
+    authorName: getActorMemberName(context),
     body,
-    mentions: JSON.stringify(mentions),
-    attachments: JSON.stringify(attachments),
-  });
+    mentions,
+    attachments,
+    createdAt: context.clock.now(),
+    deletedAt: null,
+  };
+  insertComment(context, comment);
+  return comment;
 }
 
 /** The raiser's comment ends the waiting; a manager's or the assignee's may be the first response. */

@@ -14,11 +14,21 @@ async function findRelatedTicket(context: RequestContext, ticketId: string | nul
   return { id: ticket.id, number: ticket.number, status: ticket.status, canView: canViewTicket(context.actor, ticket) };
 }
 
-/** `ticket` must be current, and visible to the actor. */
+/** `ticket` must be current, and visible to the actor. Every query starts at once, as `commitWithResponse` requires. */
 export async function buildTicketDetail(context: RequestContext, ticket: TicketRow): Promise<TicketDetail> {
+  const [view, automationName, link, previousTicket, duplicateOf] = await Promise.all([
+    selectTicketView(context, ticket.id),
+    ticket.raisedBy === null ? selectRaisingAutomationName(context, ticket.id) : null,
+    getTicketLink(context, ticket),
+    findRelatedTicket(context, ticket.previousTicketId),
+    findRelatedTicket(context, ticket.duplicateOfId),
+  ]);
   return {
-    ...(await selectTicketView(context, ticket.id)),
-    ...(ticket.raisedBy === null && { raiserName: await selectRaisingAutomationName(context, ticket.id) }),
+    link,
+    previousTicket,
+    duplicateOf,
+    ...view,
+    raiserName: view.raiserName ?? automationName,
     description: ticket.description,
     attachments: ticket.attachments,
     firstResponse: {
@@ -33,9 +43,6 @@ export async function buildTicketDetail(context: RequestContext, ticket: TicketR
       completedAt: ticket.resolvedAt,
       elapsedMinutes: ticket.resolutionMinutes,
     },
-    link: await getTicketLink(context, ticket),
-    previousTicket: await findRelatedTicket(context, ticket.previousTicketId),
-    duplicateOf: await findRelatedTicket(context, ticket.duplicateOfId),
     closeReason: ticket.closeReason,
     rating: ticket.ratingScore === null ? null : { score: ticket.ratingScore, comment: ticket.ratingComment ?? '' },
     reopenWindowEndsAt: getReopenWindowEnd(ticket),
