@@ -1,10 +1,11 @@
 import { type RawBuilder, sql, type Updateable } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
+import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { Calls } from '../../infrastructure/database/schema.generated.ts';
 import type { Call, NewCall } from './calls.schemas.ts';
 
-async function selectCalls(context: Context, condition: RawBuilder<unknown>): Promise<Call[]> {
-  const { rows } = await sql<Call>`
+function buildCallQuery(context: QueryContext, condition: RawBuilder<unknown>): RawBuilder<Call> {
+  return sql`
     select calls.id, calls.thread_id, thread.name as group_name, calls.room_name, calls.kind, calls.started_by,
       caller.name as caller_name, calls.state, calls.end_reason, calls.version,
       calls.started_at, calls.answered_at, calls.ended_at,
@@ -23,22 +24,33 @@ async function selectCalls(context: Context, condition: RawBuilder<unknown>): Pr
     join members caller on caller.id = calls.started_by
     where calls.company_id = ${context.companyId} and ${condition}
     order by calls.started_at
-  `.execute(context.database);
-  return rows;
+  `;
 }
 
-export async function findCall(context: Context, callId: string): Promise<Call | undefined> {
-  return (await selectCalls(context, sql`calls.id = ${callId}`))[0];
+const callQuery = new PreparedQuery((context, { callId }: Placeholders<{ callId: string }>) =>
+  buildCallQuery(context, sql`calls.id = ${callId}`),
+);
+
+export function findCall(context: Context, callId: string): Promise<Call | undefined> {
+  return callQuery.executeTakeFirst(context, { callId });
 }
 
-export async function findLiveCall(context: Context, threadId: string): Promise<Call | undefined> {
-  return (await selectCalls(context, sql`calls.ended_at is null and calls.thread_id = ${threadId}`))[0];
+const threadCallQuery = new PreparedQuery((context, { threadId }: Placeholders<{ threadId: string }>) =>
+  buildCallQuery(context, sql`calls.ended_at is null and calls.thread_id = ${threadId}`),
+);
+
+export function findLiveCall(context: Context, threadId: string): Promise<Call | undefined> {
+  return threadCallQuery.executeTakeFirst(context, { threadId });
 }
+
+const memberCallsQuery = new PreparedQuery((context, { memberId }: Placeholders<{ memberId: string }>) => {
+  const isMember = sql`exists (select from chat_thread_members where thread_id = thread.id and member_id = ${memberId})`;
+  return buildCallQuery(context, sql`calls.ended_at is null and ${isMember}`);
+});
 
 /** Returns the ringing and active calls of the member's threads. */
 export function selectLiveCalls(context: Context, memberId: string): Promise<Call[]> {
-  const isMember = sql`exists (select from chat_thread_members where thread_id = thread.id and member_id = ${memberId})`;
-  return selectCalls(context, sql`calls.ended_at is null and ${isMember}`);
+  return memberCallsQuery.execute(context, { memberId });
 }
 
 /** Returns false when the id is already in use. */

@@ -46,7 +46,7 @@ const conversationColumns = precompileColumns([
   'contacts.name as contactName',
   'contacts.org as contactOrg',
   'conversations.assigneeId',
-  'assignee.name as assigneeName',
+  sql<string | null>`(select name from members where members.id = conversations.assignee_id)`.as('assigneeName'),
   'conversations.tagIds',
   linkedTicket.as('linkedTicket'),
   'conversations.followUpAt',
@@ -76,7 +76,6 @@ export function buildConversationViewQuery(
         .onRef('lastMessage.conversationId', '=', 'conversations.id')
         .onRef('lastMessage.sequence', '=', 'conversations.lastSequence'),
     )
-    .leftJoin('members as assignee', 'assignee.id', 'conversations.assigneeId')
     .leftJoin('conversationReads', (join) =>
       join
         .onRef('conversationReads.conversationId', '=', 'conversations.id')
