@@ -78,14 +78,15 @@ describe('a preview', () => {
     expect(rows).toMatchObject([{ rowNumber: 2, outcome: 'rejected', rejection: { reason } }]);
   });
 
-  it('finds the earlier row of a duplicate in another batch', async () => {
-    const { path } = await previewTestImport(company.agent, `${buildLargeCsv(2600)}\nTom,guest0@example.com`);
+  it.each([
+    { distance: 'chunk', rowCount: 600, rowNumber: 602 },
+    { distance: 'batch', rowCount: 2600, rowNumber: 2602 },
+  ])('finds the earlier row of a duplicate in another $distance', async ({ rowCount, rowNumber }) => {
+    const { path } = await previewTestImport(company.agent, `${buildLargeCsv(rowCount)}\nTom,guest0@example.com`);
 
     const response = await company.agent.client.get(`${path}/rows?outcome=rejected`);
 
-    expect(response.body.items).toMatchObject([
-      { rowNumber: 2602, rejection: { reason: 'duplicate_row', value: '2' } },
-    ]);
+    expect(response.body.items).toMatchObject([{ rowNumber, rejection: { reason: 'duplicate_row', value: '2' } }]);
   });
 
   it('rejects a row whose addresses belong to two contacts', async () => {

@@ -139,3 +139,19 @@ describe('waitingSince', () => {
     expect((await getConversation()).waitingSince).toBe('2027-01-12T10:00:00.000Z');
   });
 });
+
+describe("a deleted contact's conversation", () => {
+  beforeEach(async () => {
+    await company.manager.client.delete(`/contacts/${(await getConversation()).contactId}`);
+  });
+
+  it('stays closed after a request to reopen it', async () => {
+    await company.agent.client.patch(conversation.path, { status: 'open' });
+
+    expect(await listConversationIds(company.agent)).toEqual([]);
+  });
+
+  it('returns 404 in a bulk update', async () => {
+    expect((await updateInBulk([conversation], { status: 'open' })).status).toBe(404);
+  });
+});

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { deferQuery } from '../../src/infrastructure/context.ts';
+import { commitWithResponse } from '../../src/infrastructure/database/transaction.ts';
+import { recordDomainEvent } from '../../src/infrastructure/events/domain-event.ts';
 import { selectCurrentCompany } from '../../src/modules/companies/companies.repository.ts';
 import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
 
@@ -86,5 +88,26 @@ describe('a transaction', () => {
     const { database } = await runAsSystem(company, async (context) => context);
 
     await expect(buildRename('Renamed').execute(database)).rejects.toThrow('The transaction has ended.');
+  });
+});
+
+describe('commitWithResponse', () => {
+  it('commits nothing when the query of the response fails', async () => {
+    const transaction = runAsSystem(company, async (context) => {
+      await buildRename('Renamed').execute(context.database);
+      return commitWithResponse(context, failingQuery.execute(context.database));
+    });
+    await expect(transaction).rejects.toThrow('division by zero');
+
+    expect(await getStoredName()).toBe('Original');
+  });
+
+  it('refuses a domain event that is recorded afterwards', async () => {
+    const transaction = runAsSystem(company, async (context) => {
+      await commitWithResponse(context, selectCurrentCompany(context));
+      recordDomainEvent(context, { type: 'company.created', entityId: company.id, data: {} });
+    });
+
+    await expect(transaction).rejects.toThrow('The transaction has ended.');
   });
 });

@@ -22,6 +22,12 @@ describe('a quoted reply', () => {
     expect(response.body.quote).toMatchObject({ sequence: 1, direction: 'in', preview: 'Is the order ready?' });
   });
 
+  it('is returned as it is stored', async () => {
+    const response = await sendTestReply(company.manager, conversation, { quotedSequence: 2 });
+
+    expect(await listMessages('limit=1')).toEqual([response.body]);
+  });
+
   it('returns 400 for a sequence that does not exist', async () => {
     const response = await sendTestReply(company.agent, conversation, { quotedSequence: 3 });
 

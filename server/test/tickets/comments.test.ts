@@ -12,6 +12,15 @@ import { clock } from '../support/test-server.ts';
 const INTERNAL_NOTE = { visibility: 'internal', body: 'The supplier sent a faulty batch.' };
 
 describe('comments', () => {
+  it('returns a new comment as it is stored', async () => {
+    const { raiser, ticket } = await createTicketScenario();
+    const values = { id: randomUUID().toUpperCase(), storageKeys: [await uploadTestFile(raiser)] };
+
+    const response = await postTestComment(raiser, ticket, values);
+
+    expect((await raiser.client.get(`${ticket.path}/comments?visibility=public`)).body.items).toEqual([response.body]);
+  });
+
   it('returns the first result for a retry after the ticket closed', async () => {
     const { raiser, ticket } = await createTicketScenario();
     const id = randomUUID();

@@ -21,7 +21,7 @@ interface WorkerOptions {
   isTransactional: boolean;
   concurrency: number;
   refetchDelayMs: number;
-  /** How long a stopping worker waits for its running jobs. */
+  /** How long a stopping worker waits for its running jobs, unless the process's shutdown timeout ends first. */
   stopTimeoutMs: number;
 }
 
@@ -90,6 +90,8 @@ async function runJobsUntilStopped(
     const stopRequest = Promise.race([aborted(signal, runner), connectionLoss]);
     const isRunning = await Promise.race([runnerEnd.then(() => false), stopRequest.then(() => true)]);
     if (isRunning) await Promise.race([runner.stop(), stopTimeout]);
+    // runner.stop() resolves at once when the worker is already stopping itself.
+    await runnerEnd;
   } finally {
     clearInterval(heartbeatTimer);
     await Promise.race([pgPool.end(), stopTimeout]);

@@ -78,10 +78,14 @@ async function searchTrigramIndex(context: Context, search: TableSearch): Promis
   return rows;
 }
 
-/** Samples the whole table, because a burst of identical messages can keep a common term out of the newest rows. */
+/**
+ * Samples the whole table, because a burst of identical messages can keep a common term out of the newest rows.
+ * The fixed seed selects the same pages each time, so they stay cached and a term keeps its plan.
+ */
 async function estimateMatchCount(context: Context, { table, term }: TableSearch): Promise<number> {
   const { rows } = await sql<{ matchCount: number }>`
-    select count(*)::integer as match_count from ${sql.table(table)} tablesample system (${sql.lit(SAMPLE_PERCENT)})
+    select count(*)::integer as match_count
+    from ${sql.table(table)} tablesample system (${sql.lit(SAMPLE_PERCENT)}) repeatable (0)
     where company_id = ${context.companyId} and ${buildTextMatch('searchText', term)}
   `.execute(context.database);
   return ((rows[0]?.matchCount ?? 0) * 100) / SAMPLE_PERCENT;

@@ -124,7 +124,7 @@ async function matchRows(
 }
 
 /** For the preview and the import: decides what each row does to the current contacts, and saves chunks in order. */
-export async function planRows(
+export async function planAndSaveRows(
   context: Context,
   contactImport: ImportRecord,
   { rows, history }: { rows: TableRow[]; history: MatchHistory },
@@ -134,9 +134,10 @@ export async function planRows(
   let chunk = await parseRows(rows.slice(0, CHUNK_SIZE), options);
   for (let offset = CHUNK_SIZE; chunk.length > 0; offset += CHUNK_SIZE) {
     // Node parses the next chunk while PostgreSQL works on this one.
-    [chunk] = await Promise.all([
+    const [nextChunk] = await Promise.all([
       parseRows(rows.slice(offset, offset + CHUNK_SIZE), options),
       matchRows(context, contactImport, chunk, history).then(saveRows),
     ]);
+    chunk = nextChunk;
   }
 }

@@ -2,7 +2,7 @@ import type { Context } from '../../infrastructure/context.ts';
 import { runInNewTransaction } from '../../infrastructure/database/new-transaction.ts';
 import { defineJob, enqueueJob, handleJob } from '../../infrastructure/jobs/job.ts';
 import { emitContactChanged, emitContactConversationsChanged } from '../contacts/contacts.events.ts';
-import { planRows } from './batch-planning.service.ts';
+import { planAndSaveRows } from './batch-planning.service.ts';
 import { emitImportChanged } from './contact-imports.events.ts';
 import {
   acquireImportLock,
@@ -58,7 +58,7 @@ async function previewBatch(
   }
 
   const processedRowCount = state.processedRowCount + rows.length;
-  await planRows(context, contactImport, { rows, history: state.history }, (plannedRows) =>
+  await planAndSaveRows(context, contactImport, { rows, history: state.history }, (plannedRows) =>
     updateRowResults(context, contactImport, plannedRows),
   );
   await updateImportRecord(context, importId, { processedRowCount });
@@ -91,9 +91,18 @@ async function importBatch(context: Context, importId: string): Promise<void> {
 
   // The accepted rows are matched again, because contacts may have changed since the preview.
   const acceptedRows = rows.filter(({ outcome }) => outcome !== 'rejected');
-  await planRows(context, contactImport, { rows: acceptedRows, history: createMatchHistory() }, async (plannedRows) => {
-    await updateRowResults(context, contactImport, await writeContacts(context, contactImport.createdBy, plannedRows));
-  });
+  await planAndSaveRows(
+    context,
+    contactImport,
+    { rows: acceptedRows, history: createMatchHistory() },
+    async (plannedRows) => {
+      await updateRowResults(
+        context,
+        contactImport,
+        await writeContacts(context, contactImport.createdBy, plannedRows),
+      );
+    },
+  );
   await updateImportRecord(context, importId, {
     lastImportedRowNumber: lastRow.rowNumber,
     processedRowCount: contactImport.processedRowCount + rows.length,

@@ -49,6 +49,7 @@ export async function writeContacts(jobContext: Context, memberId: string, rows:
   }
 
   const updatedIds = rows.filter(({ outcome }) => outcome === 'updated').flatMap(({ contactId }) => contactId ?? []);
+  // A transaction's queries run in order, so each contact exists before its addresses and tags.
   await Promise.all([
     upsertContacts(context, writes),
     replaceAddresses(context, writes, updatedIds),
