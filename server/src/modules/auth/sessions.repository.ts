@@ -1,4 +1,3 @@
-import DataLoader from 'dataloader';
 import {
   type Expression,
   type ExpressionBuilder,
@@ -8,6 +7,7 @@ import {
   type SqlBool,
 } from 'kysely';
 import type { UnscopedContext } from '../../infrastructure/context.ts';
+import { createBatchedLookup } from '../../infrastructure/database/batched-lookup.ts';
 import { buildAnyId } from '../../infrastructure/database/opaque-parameter.repository.ts';
 import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { AuthSessions, DB, MemberRole, MemberStatus } from '../../infrastructure/database/schema.generated.ts';
@@ -19,9 +19,6 @@ export interface Session {
 }
 
 type SessionFilter = (builder: ExpressionBuilder<DB, 'authSessions'>) => Expression<SqlBool>;
-type SessionLoader = DataLoader<string, Session | undefined>;
-
-const sessionLoaders = new WeakMap<UnscopedContext['database'], SessionLoader>();
 
 const sessionMember = sql<Session['member']>`(
   select json_build_object('id', id, 'companyId', company_id, 'name', name, 'role', role, 'status', status)
@@ -45,21 +42,10 @@ const sessionsQuery = new PreparedQuery((context, { sessionIds }: Placeholders<{
   buildUnexpiredSessionQuery(context).where('id', '=', buildAnyId(sessionIds)),
 );
 
-function createSessionLoader({ database, clock }: UnscopedContext): SessionLoader {
-  async function loadSessions(sessionIds: readonly string[]): Promise<(Session | undefined)[]> {
-    const sessions = await sessionsQuery.execute({ database, clock }, { sessionIds });
-    return sessionIds.map((sessionId) => sessions.find(({ id }) => id === sessionId));
-  }
-
-  return new DataLoader(loadSessions, { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate });
-}
-
-/** Requests that arrive in the same turn of the event loop share one query. Nothing is cached. */
-export function findSessionById(context: UnscopedContext, sessionId: string): Promise<Session | undefined> {
-  const loader = sessionLoaders.get(context.database) ?? createSessionLoader(context);
-  sessionLoaders.set(context.database, loader);
-  return loader.load(sessionId);
-}
+export const findSessionById = createBatchedLookup(
+  (context, sessionIds) => sessionsQuery.execute(context, { sessionIds }),
+  ({ id }) => id,
+);
 
 export function findSessionByRefreshToken(context: UnscopedContext, tokenHash: string): Promise<Session | undefined> {
   return buildUnexpiredSessionQuery(context).where(matchRefreshToken(tokenHash)).executeTakeFirst();

@@ -1,5 +1,7 @@
 import type { Insertable } from 'kysely';
 import type { Context, UnscopedContext } from '../../infrastructure/context.ts';
+import { createBatchedLookup } from '../../infrastructure/database/batched-lookup.ts';
+import { buildAnyText } from '../../infrastructure/database/opaque-parameter.repository.ts';
 import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import type { WebchatSessions } from '../../infrastructure/database/schema.generated.ts';
 
@@ -35,19 +37,20 @@ export async function insertWebchatSession(
     .execute();
 }
 
-const visitorQuery = new PreparedQuery((context, { tokenHash }: Placeholders<{ tokenHash: string }>) =>
+const visitorsQuery = new PreparedQuery((context, { tokenHashes }: Placeholders<{ tokenHashes: readonly string[] }>) =>
   context.database
     .selectFrom('webchatSessions as session')
     .innerJoin('channels', 'channels.id', 'session.channelId')
     .select(['session.id', 'session.companyId', 'session.channelId', 'session.name', 'session.email'])
-    .select('channels.settings as channelSettings')
+    .select(['session.tokenHash', 'channels.settings as channelSettings'])
     .where('channels.disconnectedAt', 'is', null)
-    .where('tokenHash', '=', tokenHash),
+    .where('tokenHash', '=', buildAnyText(tokenHashes)),
 );
 
-export function findVisitorByToken(context: UnscopedContext, tokenHash: string): Promise<Visitor | undefined> {
-  return visitorQuery.executeTakeFirst(context, { tokenHash });
-}
+export const findVisitorByToken = createBatchedLookup(
+  (context, tokenHashes) => visitorsQuery.execute(context, { tokenHashes }),
+  ({ tokenHash }) => tokenHash,
+);
 
 /** Looks up by identity, never by contact, so that merging contacts reveals no other conversation. */
 export async function findVisitorConversationId(context: Context, visitorId: string): Promise<string | undefined> {
