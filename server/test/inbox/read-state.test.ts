@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestConversation, sendTestReply } from '../factories/conversation.factory.ts';
+import { server } from '../support/test-server.ts';
 
 describe('read state', () => {
   let company;
@@ -18,6 +20,20 @@ describe('read state', () => {
     company = await createTestCompany();
     conversation = await createTestConversation(company);
     await conversation.visitor.sendMessage('Hello?');
+  });
+
+  it('keeps the unread counts through the migration that stores them', async () => {
+    await sendTestReply(company.manager, conversation);
+    await markRead(1);
+    const { database, queryPool } = server.runtime;
+    await database.updateTable('conversations').set({ inboundCount: 0 }).execute();
+    await database.updateTable('conversationReads').set({ readInboundCount: 0 }).execute();
+
+    const migrationUrl = new URL('../../migrations/0301-inbound-count-history.sql', import.meta.url);
+    await queryPool.unsafe(await readFile(migrationUrl, 'utf8'));
+
+    const views = [await getConversation(company.agent), await getConversation(company.admin)];
+    expect(views).toMatchObject([{ unreadCount: 1 }, { unreadCount: 2 }]);
   });
 
   it('counts customer messages after the last read sequence', async () => {

@@ -14,14 +14,14 @@ select "identityId", company_id, "contactId", channel,
 from exchanges where is_latest;
 
 insert into conversations (id, company_id, contact_id, identity_id, channel_id, channel, assignee_id, status,
-  last_sequence, last_inbound_sequence, last_message_at, created_at, has_first_reply, reply_window_ends_at)
+  last_sequence, last_inbound_sequence, inbound_count, last_message_at, created_at, has_first_reply, reply_window_ends_at)
 select "conversationId", company_id, "contactId", "identityId", channel_id, channel, "agentId", 'closed',
-  sequence + 1, sequence, "repliedAt", created_at, true,
+  sequence + 1, sequence, (sequence + 1) / 2, "repliedAt", created_at, true,
   case channel when 'whatsapp' then "receivedAt" + interval '24 hours' end
 from exchanges where is_latest;
 
-insert into conversation_reads (company_id, conversation_id, member_id, last_read_sequence)
-select company_id, "conversationId", members.id, sequence + 1
+insert into conversation_reads (company_id, conversation_id, member_id, last_read_sequence, read_inbound_count)
+select company_id, "conversationId", members.id, sequence + 1, (sequence + 1) / 2
 from exchanges join members using (company_id) where is_latest and role <> 'member';
 
 insert into customer_messages (id, company_id, conversation_id, channel_id, sequence, direction, author_id, body,

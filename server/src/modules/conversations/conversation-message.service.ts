@@ -31,7 +31,8 @@ export async function applyMessageToConversation(
 
   if (direction === 'in') {
     const waitingSince = conversation.waitingSince ?? now;
-    setConversationColumns(context, conversation.id, { lastInboundSequence: sequence, waitingSince, ...values });
+    const inboundCount = conversation.inboundCount + 1;
+    setConversationColumns(context, conversation.id, { lastInboundSequence: sequence, inboundCount, waitingSince, ...values });
     // An out-of-office answer is not the reply that the follow-up waits for.
     if (conversation.isFollowUpConditional && !isAutomatic) await clearFollowUp(context, conversation);
   } else if (authorId === null) {

@@ -8,10 +8,15 @@ export async function advanceLastReadSequence(
   lastReadSequence: number,
 ): Promise<boolean> {
   const { numAffectedRows } = await sql`
-    insert into conversation_reads as state (company_id, conversation_id, member_id, last_read_sequence)
-    values (${context.companyId}, ${conversationId}, ${context.actor.id}, ${lastReadSequence})
-    on conflict (conversation_id, member_id) do update
-    set last_read_sequence = greatest(state.last_read_sequence, excluded.last_read_sequence), is_marked_unread = false
+    insert into conversation_reads as state
+      (company_id, conversation_id, member_id, last_read_sequence, read_inbound_count)
+    select ${context.companyId}, ${conversationId}, ${context.actor.id}, ${lastReadSequence}, count(*)
+    from customer_messages
+    where conversation_id = ${conversationId} and sequence <= ${lastReadSequence} and direction = 'in'
+    on conflict (conversation_id, member_id) do update set
+      last_read_sequence = greatest(state.last_read_sequence, excluded.last_read_sequence),
+      read_inbound_count = greatest(state.read_inbound_count, excluded.read_inbound_count),
+      is_marked_unread = false
     where state.last_read_sequence < excluded.last_read_sequence or state.is_marked_unread
   `.execute(context.database);
   return numAffectedRows === 1n;

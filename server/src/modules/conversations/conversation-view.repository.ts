@@ -13,10 +13,7 @@ const lastMessagePreview = sql<string>`left(last_message.body, 140)`;
 
 const lastReadSequence = sql<number>`coalesce(conversation_reads.last_read_sequence, 0)`;
 
-const unreadCount = sql<number>`case when conversations.last_inbound_sequence <= ${lastReadSequence} then 0 else (
-  select count(*)::integer from customer_messages
-  where conversation_id = conversations.id and sequence > ${lastReadSequence} and direction = 'in'
-) end`;
+const unreadCount = sql<number>`conversations.inbound_count - coalesce(conversation_reads.read_inbound_count, 0)`;
 
 const isMarkedUnread = sql<boolean>`coalesce(conversation_reads.is_marked_unread, false)`;
 
