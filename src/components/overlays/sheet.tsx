@@ -13,8 +13,10 @@ import { AppText } from '../display/app-text';
 import { useStyles } from './sheet.styles';
 import { IsInsideSheetContext } from './sheet-context';
 import { hideToast } from './toast.store';
+import { useSheetContainer } from './use-sheet-container.hook';
 
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
+const DISMISSAL_TIMEOUT_MS = 1000;
 
 export interface SheetControlProps {
   isOpen: boolean;
@@ -55,6 +57,7 @@ function PresentedSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const containerComponent = useSheetContainer();
 
   // The library never completes a dismissal that precedes the opening animation.
   const [phase, setPhase] = useState<'measuring' | 'visible' | 'closing'>('measuring');
@@ -90,6 +93,13 @@ function PresentedSheet({
     if (isDismissed) reportDismissal();
   }, [isDismissed]);
 
+  // The library reports no dismissal when a keyboard or size change cancels the closing animation.
+  useEffect(() => {
+    if (phase !== 'closing') return;
+    const timer = setTimeout(() => setIsDismissed(true), DISMISSAL_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [phase]);
+
   function markVisible(): void {
     setPhase((currentPhase) => (currentPhase === 'measuring' ? 'visible' : currentPhase));
   }
@@ -108,6 +118,7 @@ function PresentedSheet({
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.xl}
       animationConfigs={ANIMATION_CONFIG}
+      containerComponent={containerComponent}
       backdropComponent={SheetBackdrop}
       handleComponent={SheetHandle}
       backgroundComponent={null}

@@ -32,7 +32,12 @@ export async function applyMessageToConversation(
   if (direction === 'in') {
     const waitingSince = conversation.waitingSince ?? now;
     const inboundCount = conversation.inboundCount + 1;
-    setConversationColumns(context, conversation.id, { lastInboundSequence: sequence, inboundCount, waitingSince, ...values });
+    setConversationColumns(context, conversation.id, {
+      lastInboundSequence: sequence,
+      inboundCount,
+      waitingSince,
+      ...values,
+    });
     // An out-of-office answer is not the reply that the follow-up waits for.
     if (conversation.isFollowUpConditional && !isAutomatic) await clearFollowUp(context, conversation);
   } else if (authorId === null) {
