@@ -5,5 +5,6 @@ import { recordDecision } from './proposals.service.ts';
 export const editedProposalSubscriber = defineSubscriber({
   name: 'assistant.confirm_edited_proposal',
   eventTypes: ['calendar_event.created'],
+  isBatchable: true,
   handler: (context, { entityId }) => recordDecision(context, entityId, 'confirmed'),
 });

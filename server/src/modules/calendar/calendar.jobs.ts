@@ -6,6 +6,7 @@ import { lockEventRow } from './event-writes.repository.ts';
 export const eventChangeSubscriber = defineSubscriber({
   name: 'notifications.calendar_event_changed',
   eventTypes: ['calendar_event.created', 'calendar_event.updated'],
+  isBatchable: true,
   handler: async (context, change) => {
     // The lock keeps a concurrent removal from leaving an invitation to an event that its member cannot open.
     await lockEventRow(context, change.entityId);
