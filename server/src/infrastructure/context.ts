@@ -49,7 +49,7 @@ export interface PendingJob {
   runAt: Date;
   jobKey?: string;
   maxAttempts?: number;
-  /** For a frequent job without a `jobKey`: it reaches the queue through the outbox, up to 50 ms later. */
+  /** For a frequent job without other options: it reaches the queue through the outbox, up to 50 ms later. */
   isBuffered?: boolean;
 }
 

@@ -1,14 +1,15 @@
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
+import { runAfterCommit } from '../../src/infrastructure/context.ts';
 import { acquireAdvisoryLock } from '../../src/infrastructure/database/advisory-lock.repository.ts';
 import { defineJob, enqueueJob, handleJob } from '../../src/infrastructure/jobs/job.ts';
-import { executeJobBatch } from '../../src/infrastructure/jobs/job-execution.ts';
+import { createTaskList, executeJobBatch } from '../../src/infrastructure/jobs/job-execution.ts';
 import { startJobWorker } from '../../src/infrastructure/jobs/job-worker.ts';
-import { runAfterCommit } from '../../src/infrastructure/context.ts';
 import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
-import { server } from '../support/test-server.ts';
+import { logLines, server } from '../support/test-server.ts';
 
 const sampleJob = defineJob('test.batchable');
+const lockingHandler = handleJob(sampleJob, (context) => acquireAdvisoryLock(context, 'record'));
 const POLL_OPTIONS = { timeout: 15_000 };
 
 function enqueueSampleJobs(company, labels) {
@@ -71,12 +72,38 @@ it('keeps only the failed job of a batch for a retry', async () => {
 
 it("fails a batch that waits for another transaction's lock", async () => {
   const company = await createTestCompany();
-  const handler = handleJob(sampleJob, (context) => acquireAdvisoryLock(context, 'record'));
 
   const transaction = runAsSystem(company, async (context) => {
     await acquireAdvisoryLock(context, 'record');
-    await executeJobBatch(server.runtime, handler, [{ companyId: company.id, data: {} }]);
+    await executeJobBatch(server.runtime, lockingHandler, [{ companyId: company.id, data: {} }]);
   });
 
   await expect(transaction).rejects.toThrow('lock timeout');
+});
+
+it('answers a request while the jobs of a failed batch wait for a lock', async () => {
+  const company = await createTestCompany();
+  const runTask = createTaskList(server.runtime, [lockingHandler])[sampleJob.name];
+  let pendingTask;
+
+  const response = await runAsSystem(company, async (context) => {
+    await acquireAdvisoryLock(context, 'record');
+    pendingTask = runTask(Array.from({ length: 20 }, () => ({ companyId: company.id, data: {} })));
+    await expect.poll(() => logLines.join(), POLL_OPTIONS).toContain('Job batch failed');
+    return company.agent.client.get('/me');
+  });
+  await Promise.all(await pendingTask);
+
+  expect(response.status).toBe(200);
+});
+
+it('runs each job of a batch with its own causeId', async () => {
+  const { id: companyId } = await createTestCompany();
+  const batch = ['first', undefined, 'last'].map((causeId) => ({ companyId, causeId, data: {} }));
+  const causeIds = [];
+  const handler = handleJob(sampleJob, async ({ causeId }) => causeIds.push(causeId));
+
+  await executeJobBatch(server.runtime, handler, batch);
+
+  expect(causeIds).toEqual(['first', undefined, 'last']);
 });

@@ -25,6 +25,17 @@ export function executeJobBatch(runtime: Runtime, handler: JobHandler, batch: Jo
   });
 }
 
+/** Returns each job's settled promise. Concurrent jobs that wait for one lock would exhaust the query pool. */
+async function executeJobsInOrder(runtime: Runtime, handler: JobHandler, batch: JobBatch): Promise<Promise<void>[]> {
+  const results: Promise<void>[] = [];
+  for (const payload of batch) {
+    const result = executeJob(runtime, handler, payload);
+    results.push(result);
+    await Promise.allSettled([result]);
+  }
+  return results;
+}
+
 /** After a failure it runs each job alone and returns their promises, of which graphile-worker retries the rejected. */
 async function runBatchTask(
   runtime: Runtime,
@@ -36,7 +47,7 @@ async function runBatchTask(
     return undefined;
   } catch (error) {
     runtime.logger.warn({ err: error, jobName: handler.name }, 'Job batch failed; running its jobs separately');
-    return batch.map((payload) => executeJob(runtime, handler, payload));
+    return executeJobsInOrder(runtime, handler, batch);
   }
 }
 

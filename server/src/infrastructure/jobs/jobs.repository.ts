@@ -34,7 +34,10 @@ export async function insertJobs(context: UnscopedContext, jobs: PendingJob[]): 
   await context.database.executeQuery(CompiledQuery.raw(JOBS_INSERT, [serializeJobSpecs(jobs)]));
 }
 
-/** Moves buffered jobs to the queue. Those of a batchable handler become one job per company, with a `JobBatch`. */
+/**
+ * Moves buffered jobs to the queue. Those of a batchable handler become one job with a `JobBatch` payload for each
+ * company and each range of `MAX_BATCH_SIZE` outbox ids.
+ */
 export async function moveOutboxJobs(context: UnscopedContext, handlers: JobHandler[]): Promise<void> {
   const batchableNames = handlers.filter(({ isBatchable }) => isBatchable).map(({ name }) => name);
   await sql`
