@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createTestCompany } from '../factories/company.factory.ts';
-import { listNotifications } from '../factories/notification.factory.ts';
+import { listNotifications, listPushMessages, registerTestDevice } from '../factories/notification.factory.ts';
 import { createTestTicket, createTicketScenario, postTestComment } from '../factories/ticket.factory.ts';
-import { runDueJobs } from '../support/jobs.ts';
+import { runBufferedJobsAsBatch, runDueJobs } from '../support/jobs.ts';
 import { clock } from '../support/test-server.ts';
 
 /** Runs the due jobs, and returns those of the scenario's members who have a notification of `type`. */
@@ -133,6 +133,34 @@ describe('ticket notifications', () => {
     await scenario.company.admin.client.patch(`/members/${scenario.manager.id}`, { role: 'agent' });
 
     expect(await listRecipients(scenario, 'ticket_mention')).toEqual([]);
+  });
+});
+
+describe('two comments on a ticket in one job batch', () => {
+  it("pushes only the first comment to the second comment's author", async () => {
+    const { manager, raiser, assignee, ticket } = await createTicketScenario();
+    // A push is built from the row of the recipient with the lowest id.
+    const author = raiser.id > assignee.id ? raiser : assignee;
+    await registerTestDevice(author);
+    await postTestComment(manager, ticket, { body: 'Is it fixed?' });
+    await postTestComment(author, ticket, { body: 'Not yet.' });
+
+    await runBufferedJobsAsBatch('notifications.ticket_commented');
+
+    expect(listPushMessages(author)).toMatchObject([{ actorName: 'Maya Ortiz', preview: 'Is it fixed?' }]);
+  });
+
+  it('previews the second comment when the first mentions a member', async () => {
+    const { manager, raiser, assignee, ticket } = await createTicketScenario();
+    await postTestComment(assignee, ticket, { body: '@Maya Ortiz may I order a new one?' });
+    clock.advanceTime({ seconds: 1 });
+    await postTestComment(manager, ticket, { body: 'Go ahead.' });
+
+    await runBufferedJobsAsBatch('notifications.ticket_commented');
+
+    expect(await listNotifications(raiser, 'ticket_comment')).toMatchObject([
+      { actorName: 'Maya Ortiz', preview: 'Go ahead.', eventCount: 2 },
+    ]);
   });
 });
 

@@ -19,7 +19,14 @@ import {
   timeCursorSchema,
 } from '../../infrastructure/http/pagination.ts';
 import { listVisibleTypes, type NotificationType } from './notification-types.ts';
-import { type MemberNotification, notificationSchema } from './notifications.schemas.ts';
+import { buildTruncatedText } from './notifications.repository.ts';
+import { type MemberNotification, notificationSchema, type PushMessage } from './notifications.schemas.ts';
+
+interface PushMessageInput {
+  notificationId: string;
+  actorId: string | null;
+  preview: string | null;
+}
 
 // Badges show "99+" from here on.
 const MAX_UNREAD_COUNT = 100;
@@ -51,8 +58,16 @@ function buildOwnViewQuery(context: MemberQueryContext): SelectQueryBuilder<DB, 
     .where(sql<boolean>`type = any(${sql.lit(`{${listVisibleTypes(context.actor).join()}}`)})`);
 }
 
-export function selectNotification(context: Context, notificationId: string): Promise<MemberNotification> {
-  return buildViewQuery(context).where('id', '=', notificationId).executeTakeFirstOrThrow();
+const pushMessageQuery = new PreparedQuery(
+  ({ companyId }, { notificationId, actorId, preview }: Placeholders<PushMessageInput>) => sql<PushMessage>`
+    select type, entity_id, ${subject} as subject, ${buildTruncatedText(preview)} as preview,
+      (select name from members where company_id = ${companyId} and id = ${actorId}) as actor_name
+    from notifications where company_id = ${companyId} and id = ${notificationId}`,
+);
+
+/** `actorId` and `preview` are the event's own, because a collapsed row can hold those of another event. */
+export function selectPushMessage(context: Context, input: PushMessageInput): Promise<PushMessage> {
+  return pushMessageQuery.executeTakeFirstOrThrow(context, input);
 }
 
 /** Selects those of `notificationIds` that have one of `types`, newest first. */

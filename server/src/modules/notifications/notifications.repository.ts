@@ -1,10 +1,12 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Context, RequestContext } from '../../infrastructure/context.ts';
 import { buildAnyId } from '../../infrastructure/database/opaque-parameter.repository.ts';
-import { type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
+import { type Operand, type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import { findDigestCategory } from '../digests/digest-types.ts';
 import { getNotificationDefinition, type NotificationType } from './notification-types.ts';
 import type { NotificationFilter } from './notifications.schemas.ts';
+
+const MAX_TEXT_LENGTH = 200;
 
 interface NotificationValues {
   key: string;
@@ -23,6 +25,16 @@ export interface NotificationReference {
 }
 
 export type DeletionFilter = { sourceId: string } | { entityId: string; memberId?: string; type?: NotificationType };
+
+export function buildTruncatedText(text: Operand<string | null>): RawBuilder<string | null> {
+  return sql`left(${text}, ${sql.lit(MAX_TEXT_LENGTH)})`;
+}
+
+/** The jobs for one record can finish in any order, so a collapsed row keeps the `column` of the newest event. */
+function buildNewestValue(column: string): RawBuilder<unknown> {
+  return sql`case when excluded.created_at >= notifications.created_at
+    then excluded.${sql.id(column)} else notifications.${sql.id(column)} end`;
+}
 
 const notificationUpsert = new PreparedQuery(
   ({ companyId, clock }, input: Placeholders<NotificationValues>, type: NotificationType) => {
@@ -43,16 +55,17 @@ const notificationUpsert = new PreparedQuery(
       )
       select
         recipient.company_id, recipient.id, actor.id, ${type}, ${input.entityId}, ${conversationId}, ${contactId},
-        left(${input.subject}, 200), left(${input.preview}, 200), ${input.sourceId}, ${isCollapsible},
-        ${input.createdAt}, ${digestPendingSince}
+        ${buildTruncatedText(input.subject)}, ${buildTruncatedText(input.preview)}, ${input.sourceId},
+        ${isCollapsible}, ${input.createdAt}, ${digestPendingSince}
       from members recipient
       left join members actor on actor.company_id = recipient.company_id and actor.id = ${input.actorId}
       where recipient.company_id = ${companyId} and recipient.id = ${buildAnyId(input.memberIds)}
         and recipient.status = 'active' and recipient.role >= ${minimumRole} and exists (select from inserted_key)
       order by recipient.id
       on conflict (entity_id, member_id, type) where is_collapsible and read_at is null do update set
-        actor_id = excluded.actor_id, subject = excluded.subject, preview = excluded.preview,
-        source_id = excluded.source_id, created_at = greatest(notifications.created_at, excluded.created_at),
+        subject = excluded.subject, actor_id = ${buildNewestValue('actor_id')},
+        preview = ${buildNewestValue('preview')}, source_id = ${buildNewestValue('source_id')},
+        created_at = greatest(notifications.created_at, excluded.created_at),
         event_count = notifications.event_count + 1,
         digest_pending_since = coalesce(notifications.digest_pending_since, excluded.digest_pending_since)
       returning id, member_id`;
@@ -88,7 +101,7 @@ export function updatePreviewRows(
 ): Promise<NotificationReference[]> {
   return context.database
     .updateTable('notifications')
-    .set({ preview: sql`left(${preview}, 200)` })
+    .set({ preview: buildTruncatedText(preview) })
     .where('companyId', '=', context.companyId)
     .where('sourceId', '=', sourceId)
     .returning(['id', 'memberId'])

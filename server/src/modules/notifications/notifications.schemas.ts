@@ -52,6 +52,7 @@ export const deviceRegistrationSchema = z.object({
   token: z.string().min(16).max(512),
 });
 
+export type PushMessage = z.infer<typeof pushMessageSchema>;
 export type MemberNotification = z.infer<typeof notificationSchema>;
 export type NotificationFilter = z.infer<typeof notificationFilterSchema>;
 export type NotificationPrefs = z.infer<typeof notificationPrefsSchema>;

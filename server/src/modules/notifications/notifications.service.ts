@@ -2,7 +2,7 @@ import { type Context, type RequestContext, runAfterCommit } from '../../infrast
 import { deferAdvisoryLock } from '../../infrastructure/database/advisory-lock.repository.ts';
 import type { DeviceToken } from '../../infrastructure/push/push-sender.ts';
 import { selectSubscribedDevices } from './device-tokens.repository.ts';
-import { selectNotification } from './notification-list.repository.ts';
+import { selectPushMessage } from './notification-list.repository.ts';
 import { getNotificationDefinition, type NotificationType } from './notification-types.ts';
 import { emitNotificationsChanged } from './notifications.events.ts';
 import {
@@ -13,7 +13,7 @@ import {
   updateUnreadNotifications,
   upsertNotifications,
 } from './notifications.repository.ts';
-import { type NotificationFilter, pushMessageSchema } from './notifications.schemas.ts';
+import type { NotificationFilter } from './notifications.schemas.ts';
 
 interface NewNotification {
   type: NotificationType;
@@ -38,6 +38,7 @@ async function pushNotifications(
   context: Context,
   notifications: NotificationReference[],
   subscribedDevices: DeviceToken[],
+  content: { actorId: string | null; preview: string | null },
 ): Promise<void> {
   const devices = subscribedDevices.filter((device) =>
     notifications.some(({ memberId }) => memberId === device.memberId),
@@ -45,8 +46,7 @@ async function pushNotifications(
   const [firstNotification] = notifications;
   if (!firstNotification || devices.length === 0) return;
 
-  // The schema keeps only the fields that are equal for every recipient.
-  const message = pushMessageSchema.parse(await selectNotification(context, firstNotification.id));
+  const message = await selectPushMessage(context, { notificationId: firstNotification.id, ...content });
   runAfterCommit(context, () => context.pushSender.sendPush({ devices, message }, context.socketServer));
 }
 
@@ -66,7 +66,7 @@ export async function notifyMembers(context: Context, notification: NewNotificat
     selectSubscribedDevices(context, memberIds, getNotificationDefinition(type).category),
   ]);
   emitNotificationsChanged(context, notifications);
-  await pushNotifications(context, notifications, subscribedDevices);
+  await pushNotifications(context, notifications, subscribedDevices, { actorId, preview });
 }
 
 /**
