@@ -44,6 +44,24 @@ describe('read state', () => {
     expect((await getConversation()).unreadCount).toBe(1);
   });
 
+  it('counts a customer message that arrives after a read', async () => {
+    await sendTestReply(company.manager, conversation);
+    await markRead(3);
+
+    await conversation.visitor.sendMessage('Thank you.');
+
+    expect((await getConversation()).unreadCount).toBe(1);
+  });
+
+  it('keeps the count when an earlier sequence removes the unread mark', async () => {
+    await markRead(2);
+    await company.agent.client.post(`${conversation.path}/unread`);
+
+    await markRead(1);
+
+    expect(await getConversation()).toMatchObject({ unreadCount: 0, isMarkedUnread: false });
+  });
+
   it('never moves backwards', async () => {
     await markRead(2);
 

@@ -7,12 +7,15 @@ export async function advanceLastReadSequence(
   conversationId: string,
   lastReadSequence: number,
 ): Promise<boolean> {
+  // Subtracting the unread messages keeps the cost independent of the conversation's length.
   const { numAffectedRows } = await sql`
     insert into conversation_reads as state
       (company_id, conversation_id, member_id, last_read_sequence, read_inbound_count)
-    select ${context.companyId}, ${conversationId}, ${context.actor.id}, ${lastReadSequence}, count(*)
-    from customer_messages
-    where conversation_id = ${conversationId} and sequence <= ${lastReadSequence} and direction = 'in'
+    select company_id, id, ${context.actor.id}, ${lastReadSequence}, inbound_count - (
+      select count(*) from customer_messages
+      where conversation_id = conversations.id and sequence > ${lastReadSequence} and direction = 'in'
+    )
+    from conversations where company_id = ${context.companyId} and id = ${conversationId}
     on conflict (conversation_id, member_id) do update set
       last_read_sequence = greatest(state.last_read_sequence, excluded.last_read_sequence),
       read_inbound_count = greatest(state.read_inbound_count, excluded.read_inbound_count),
