@@ -3,6 +3,7 @@ import {
   closeTicketAsDuplicate,
   getTicket,
   listTicketActivity,
+  markTicketRead,
   rateTicket,
   reopenTicket,
   type Ticket,
@@ -10,6 +11,7 @@ import {
   type TicketChanges,
   type TicketDetail,
   type TicketRating,
+  type TicketReadState,
   updateTicket,
   updateTickets,
 } from '@/infrastructure/api/generated';
@@ -17,7 +19,7 @@ import { zTicketActivity, zTicketDetail } from '@/infrastructure/api/generated/z
 import { runMutation, updateQueries, updateQuery } from '@/infrastructure/cache/optimistic-mutation';
 import { definePaginatedQuery, type Page, type PaginatedQuery } from '@/infrastructure/cache/paginated-query';
 import type { Query } from '@/infrastructure/cache/query';
-import { getQueryController } from '@/infrastructure/cache/query-registry';
+import { getQueryController, listQueryControllers } from '@/infrastructure/cache/query-registry';
 
 /** The names that go with changed ids, so that the change shows before the server answers. */
 type DisplayNames = Partial<Pick<Ticket, 'assigneeName' | 'category'>>;
@@ -43,6 +45,10 @@ export function createTicketActivityQuery(ticketId: string): PaginatedQuery<Tick
   });
 }
 
+function updateListedTicket(page: Page<Ticket>, ticketId: string, values: Partial<Ticket>): Page<Ticket> {
+  return { ...page, items: page.items.map((ticket) => (ticket.id === ticketId ? { ...ticket, ...values } : ticket)) };
+}
+
 async function saveTicket(
   ticketId: string,
   request: Promise<{ data: TicketDetail }>,
@@ -54,10 +60,9 @@ async function saveTicket(
     changes: { resource: 'ticket', id: ticketId },
     optimisticUpdates: [
       updateQuery(query, (ticket) => ({ ...ticket, ...expectedValues })),
-      ...updateQueries<Page<Ticket>>(TICKET_LIST_KEY_PREFIX, (page) => ({
-        ...page,
-        items: page.items.map((ticket) => (ticket.id === ticketId ? { ...ticket, ...expectedValues } : ticket)),
-      })),
+      ...updateQueries<Page<Ticket>>(TICKET_LIST_KEY_PREFIX, (page) =>
+        updateListedTicket(page, ticketId, expectedValues),
+      ),
     ],
   });
   getQueryController(query).updateData(() => savedTicket);
@@ -78,6 +83,14 @@ export function saveRating(ticketId: string, rating: TicketRating): Promise<Tick
 
 export function saveDuplicate(ticketId: string, originalTicketId: string): Promise<TicketDetail> {
   return saveTicket(ticketId, closeTicketAsDuplicate({ path: { ticketId }, body: { originalTicketId } }));
+}
+
+/** Updates the cached lists itself, because a long list defers its refetch after the server's socket event. */
+export async function saveTicketReadState(ticketId: string, readState: TicketReadState): Promise<void> {
+  await markTicketRead({ path: { ticketId }, body: readState });
+  for (const controller of listQueryControllers<Page<Ticket>>(TICKET_LIST_KEY_PREFIX)) {
+    controller.updateData((page) => updateListedTicket(page, ticketId, { isUnread: false, unreadCount: 0 }));
+  }
 }
 
 export function changeTickets(ticketIds: string[], changes: TicketChanges): Promise<{ skippedIds: string[] }> {

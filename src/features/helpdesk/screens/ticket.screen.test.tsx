@@ -1,10 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildProfile, CURRENT_MEMBER_ID } from '@test/factories/member.factory';
 import { buildPage } from '@test/factories/page.factory';
 import { buildTicket, buildTicketComment } from '@test/factories/ticket.factory';
 import { createErrorResponse } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
 import { server, setOnline } from '@test/test-session';
+import { createTicketListQuery } from '@/domains/tickets/tickets.service';
+import { getQueryController } from '@/infrastructure/cache/query-registry';
 import { createOutboxService } from '@/infrastructure/outbox/outbox.service';
 import { ticketCommentOutboxKind } from '../thread/comments.service';
 import { TicketScreen } from './ticket.screen';
@@ -95,6 +97,30 @@ it('shows a comment that arrives while the screen is open', async () => {
   await server.sockets.replayEvents(['resource:changed', { resource: 'ticket_comments', id: TICKET_ID }]);
 
   expect(await screen.findByText('I am on my way.')).toBeOnTheScreen();
+});
+
+it("shows the status after the member's own comment without a socket event", async () => {
+  await renderTicket({ ...OWN_TICKET, status: 'waiting' });
+  fireEvent.changeText(await screen.findByLabelText('Add a comment'), 'It is the left one.');
+  server.respondTo(`GET ${PATH}`, buildTicket({ ...OWN_TICKET, status: 'in_progress' }));
+
+  fireEvent.press(screen.getByLabelText('Send'));
+
+  expect(await screen.findByText('In progress')).toBeOnTheScreen();
+});
+
+it('marks the ticket as read in a cached list without a socket event', async () => {
+  let sendReadResponse;
+  server.respondTo(`POST ${PATH}/read`, () => new Promise((resolve) => (sendReadResponse = resolve)));
+  server.respondTo('GET /tickets', buildPage([buildTicket({ id: TICKET_ID, isUnread: true, unreadCount: 1 })]));
+  await renderTicket();
+  await waitFor(() => expect(sendReadResponse).toBeDefined());
+  const listController = getQueryController(createTicketListQuery({}));
+  await act(() => listController.refetch());
+
+  sendReadResponse();
+
+  await waitFor(() => expect(listController.getData().items).toMatchObject([{ isUnread: false, unreadCount: 0 }]));
 });
 
 it("replaces an erased author's name in a cached comment", async () => {

@@ -8,6 +8,7 @@ import {
   type TicketComment,
 } from '@/infrastructure/api/generated';
 import { zTicketComment } from '@/infrastructure/api/generated/zod.gen';
+import { invalidateQueries } from '@/infrastructure/cache/query-registry';
 import type { OutboxKind } from '@/infrastructure/outbox/outbox-entry';
 
 export type CommentPayload = Pick<TicketComment, 'visibility' | 'body'>;
@@ -24,6 +25,7 @@ export function createCommentsQuery(ticketId: string, visibility: CommentVisibil
 
 function cacheComment(comment: TicketComment): void {
   applyThreadMessage(createCommentsQuery(comment.ticketId, comment.visibility), comment);
+  invalidateQueries({ resource: 'ticket', id: comment.ticketId });
 }
 
 export const ticketCommentOutboxKind: OutboxKind<CommentPayload> = {

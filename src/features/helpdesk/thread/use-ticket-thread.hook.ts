@@ -2,14 +2,14 @@ import { useEffect, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { getLastContiguousSequence } from '@/domains/messaging/merge-messages';
 import { useProfile } from '@/domains/session/session.store';
-import { markTicketRead, type TicketComment, type TicketDetail } from '@/infrastructure/api/generated';
+import type { TicketComment, TicketDetail } from '@/infrastructure/api/generated';
 import type { Page } from '@/infrastructure/cache/paginated-query';
 import { usePaginatedQuery } from '@/infrastructure/cache/use-paginated-query.hook';
 import type { QueryResult } from '@/infrastructure/cache/use-query.hook';
 import { useIsOnline } from '@/infrastructure/network/network.store';
 import { useOutboxEntries } from '@/infrastructure/outbox/outbox.store';
 import { useIsAppActive } from '@/infrastructure/use-is-app-active.hook';
-import { createTicketActivityQuery } from '../ticket.service';
+import { createTicketActivityQuery, saveTicketReadState } from '../ticket.service';
 import { createCommentsQuery, ticketCommentOutboxKind } from './comments.service';
 import { buildThreadItems, findFirstUnreadId, type TicketThreadItem } from './thread-items';
 
@@ -33,9 +33,8 @@ function useTicketReadMarker(ticket: TicketDetail, comments?: Page<TicketComment
 
   useEffect(() => {
     if (!canMarkRead) return;
-    const body = { lastReadPublicSequence, lastReadInternalSequence };
     // After a failure the ticket stays unread until the next visit.
-    markTicketRead({ path: { ticketId }, body }).catch(() => undefined);
+    saveTicketReadState(ticketId, { lastReadPublicSequence, lastReadInternalSequence }).catch(() => undefined);
   }, [canMarkRead, ticketId, lastActivityAt, lastReadPublicSequence, lastReadInternalSequence]);
 }
 
