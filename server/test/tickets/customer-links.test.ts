@@ -45,6 +45,12 @@ describe('a ticket linked to a conversation', () => {
     });
   });
 
+  it("includes the link in an update's response", async () => {
+    const response = await company.manager.client.patch(ticket.path, { priority: 'high' });
+
+    expect(response.body).toMatchObject({ priority: 'high', link: { excerpt: 'The hinge is loose.' } });
+  });
+
   it('lets that assignee download the copy', async () => {
     const response = await downloadTestFile(company.member, ticket.link.attachments[0].storageKey);
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { ERASED_MEMBER_NAME } from '../../src/modules/member-erasure/member-data-source.ts';
 import { updateMemberRow } from '../../src/modules/members/members.repository.ts';
+import { authenticateVisitor } from '../../src/modules/webchat/webchat-sessions.service.ts';
 import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
 import {
   createTestConversation,
@@ -90,6 +91,16 @@ describe('POST /webchat/messages', () => {
     const response = await secondVisitor.sendMessage('Hello', firstMessage.id);
 
     expect(response).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
+  });
+
+  it('resolves each token of one batched lookup to its own visitor', async () => {
+    const tom = await createTestVisitor(await createTestCompany());
+    const hiro = await createTestVisitor(await createTestCompany(), { name: 'Hiro Sato' });
+    const tokens = [hiro.token, 'unknown', tom.token];
+
+    const results = await Promise.allSettled(tokens.map((token) => authenticateVisitor(server.runtime, token)));
+
+    expect(results.map(({ value }) => value?.visitor.name)).toEqual(['Hiro Sato', undefined, 'Tom Becker']);
   });
 
   it('creates a separate contact for a visitor who types a known email', async () => {
