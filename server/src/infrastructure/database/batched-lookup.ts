@@ -3,7 +3,10 @@ import type { UnscopedContext } from '../context.ts';
 
 const LOADER_OPTIONS = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate };
 
-/** Returns a function that finds one row by its key. Calls in the same turn of the event loop share one query. */
+/**
+ * Returns a function that finds one row by its key. Calls in the same turn of the event loop share one query.
+ * Nothing is cached.
+ */
 export function createBatchedLookup<TRow>(
   selectRows: (context: UnscopedContext, keys: readonly string[]) => Promise<TRow[]>,
   getKey: (row: TRow) => string,

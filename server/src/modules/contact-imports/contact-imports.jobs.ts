@@ -91,18 +91,11 @@ async function importBatch(context: Context, importId: string): Promise<void> {
 
   // The accepted rows are matched again, because contacts may have changed since the preview.
   const acceptedRows = rows.filter(({ outcome }) => outcome !== 'rejected');
-  await planAndSaveRows(
-    context,
-    contactImport,
-    { rows: acceptedRows, history: createMatchHistory() },
-    async (plannedRows) => {
-      await updateRowResults(
-        context,
-        contactImport,
-        await writeContacts(context, contactImport.createdBy, plannedRows),
-      );
-    },
-  );
+  const history = createMatchHistory();
+  await planAndSaveRows(context, contactImport, { rows: acceptedRows, history }, async (plannedRows) => {
+    const writtenRows = await writeContacts(context, contactImport.createdBy, plannedRows);
+    await updateRowResults(context, contactImport, writtenRows);
+  });
   await updateImportRecord(context, importId, {
     lastImportedRowNumber: lastRow.rowNumber,
     processedRowCount: contactImport.processedRowCount + rows.length,

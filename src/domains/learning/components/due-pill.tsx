@@ -16,8 +16,9 @@ export function DuePill({ enrollment: { status, dueDate, dueAt } }: { enrollment
 
   if (status === 'completed') return <Pill tone="success" icon="checkmark" label={t('enrollments.completed')} />;
   if (dueDate === null || dueAt === null) return null;
-  if (new Date(dueAt) <= now)
+  if (new Date(dueAt) <= now) {
     return <Pill tone="danger" icon="alert-circle-outline" label={t('enrollments.overdue')} />;
+  }
 
   const dueDay = parseISO(dueDate);
   const remainingDayCount = differenceInCalendarDays(dueDay, now);
