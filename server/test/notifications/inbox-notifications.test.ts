@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestConversation, sendTestReply } from '../factories/conversation.factory.ts';
-import { listNotifications } from '../factories/notification.factory.ts';
+import { listNotifications, listPushMessages, registerTestDevice } from '../factories/notification.factory.ts';
 import { runDueJobs } from '../support/jobs.ts';
 import { clock, START_TIME } from '../support/test-server.ts';
 
@@ -43,6 +43,15 @@ describe('customer message notification', () => {
     await runDueJobs();
 
     expect(await listNotifications(agent)).toMatchObject([{ eventCount: 2, preview: 'Hello?' }]);
+  });
+
+  it('is pushed once for messages that arrive together', async () => {
+    await registerTestDevice(agent);
+    await conversation.visitor.sendMessage('Hello?');
+
+    await runDueJobs();
+
+    expect(listPushMessages(agent)).toMatchObject([{ preview: 'Hello?' }]);
   });
 
   it('becomes read with its conversation', async () => {

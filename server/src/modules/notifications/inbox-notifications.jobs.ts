@@ -23,6 +23,8 @@ export const customerMessageSubscriber = defineSubscriber({
       preview: getMessagePreview(message.channel, message.preview),
       sourceId: message.sourceId,
       occurredAt: event.occurredAt,
+      // The latest message's job pushes the same preview.
+      isSilent: !message.isLatest,
     });
   },
 });

@@ -4,6 +4,14 @@ import { type Placeholders, PreparedQuery } from '../../infrastructure/database/
 import type { ChannelType } from '../../infrastructure/database/schema.generated.ts';
 import type { NotificationReference } from './notifications.repository.ts';
 
+interface MessageWithRecipients {
+  sourceId: string;
+  channel: ChannelType;
+  preview: string;
+  recipientIds: string[];
+  isLatest: boolean;
+}
+
 const recipientIds = sql<string[]>`array(
   select members.id from members
   where members.company_id = conversations.company_id and members.role >= 'agent'
@@ -27,6 +35,7 @@ const messageQuery = new PreparedQuery((context, { messageId }: Placeholders<{ m
         .onRef('latest.sequence', '=', 'conversations.lastInboundSequence'),
     )
     .select(['latest.id as sourceId', 'conversations.channel', preview.as('preview'), recipientIds.as('recipientIds')])
+    .select(sql<boolean>`latest.id = customer_messages.id`.as('isLatest'))
     .where('customerMessages.companyId', '=', context.companyId)
     .where('customerMessages.id', '=', messageId)
     .where('conversations.status', '<>', 'closed'),
@@ -39,7 +48,7 @@ const messageQuery = new PreparedQuery((context, { messageId }: Placeholders<{ m
 export function findMessageWithRecipients(
   context: Context,
   messageId: string,
-): Promise<{ sourceId: string; channel: ChannelType; preview: string; recipientIds: string[] } | undefined> {
+): Promise<MessageWithRecipients | undefined> {
   return messageQuery.executeTakeFirst(context, { messageId });
 }
 

@@ -32,6 +32,8 @@ interface NewNotification {
   sourceId?: string;
   /** The time that the list shows. Defaults to now. */
   occurredAt?: Date;
+  /** True stores the notification without a push. */
+  isSilent?: boolean;
 }
 
 async function pushNotifications(
@@ -63,7 +65,7 @@ export async function notifyMembers(context: Context, notification: NewNotificat
   const createdAt = notification.occurredAt ?? context.clock.now();
   const [notifications, subscribedDevices] = await Promise.all([
     upsertNotifications(context, type, { key, memberIds, entityId, actorId, subject, preview, sourceId, createdAt }),
-    selectSubscribedDevices(context, memberIds, getNotificationDefinition(type).category),
+    notification.isSilent ? [] : selectSubscribedDevices(context, memberIds, getNotificationDefinition(type).category),
   ]);
   emitNotificationsChanged(context, notifications);
   await pushNotifications(context, notifications, subscribedDevices, { actorId, preview });
