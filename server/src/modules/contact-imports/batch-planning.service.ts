@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../infrastructure/context.ts';
 import { selectCurrentCompany } from '../companies/companies.repository.ts';
 import { selectContactFields } from '../contact-fields/contact-fields.repository.ts';
+import type { ContactDetail } from '../contacts/contacts.schemas.ts';
 import { type ContactChange, getDisplayName } from './contact-changes.ts';
 import type { ImportRecord } from './contact-imports.repository.ts';
 import type { ImportMapping } from './contact-imports.schemas.ts';
@@ -45,19 +46,32 @@ export async function loadTagIdsByName(context: Context): Promise<Map<string, st
   return new Map((await selectAllTags(context)).map(({ id, name }) => [name.toLowerCase(), id]));
 }
 
-async function loadContactIndex(context: Context, { status }: ImportRecord, rows: RowValues[]): Promise<ContactIndex> {
+async function loadMatchedContacts(
+  context: Context,
+  { status }: ImportRecord,
+  contactIds: string[],
+): Promise<ContactDetail[]> {
+  if (contactIds.length === 0) return [];
+  if (status === 'importing') await lockContactsForEdit(context, contactIds);
+  return selectContactDetails(context, contactIds);
+}
+
+async function loadContactIndex(
+  context: Context,
+  contactImport: ImportRecord,
+  rows: RowValues[],
+): Promise<ContactIndex> {
   const addresses = rows.flatMap((row) => row.addresses.map(({ value }) => value));
   const nameLookups = rows
     .filter((row) => row.addresses.length === 0)
     .map((row) => ({ key: getNameKey(getDisplayName(row), row.org), name: getDisplayName(row), org: row.org ?? '' }));
-  const nameMatches = await selectContactIdsByName(context, nameLookups);
-  const matchedIds = [
-    ...(await selectContactIdsByAddress(context, addresses)),
-    ...nameMatches.flatMap(({ contactIds }) => contactIds),
-  ];
-
-  if (status === 'importing') await lockContactsForEdit(context, matchedIds);
-  const contacts = await selectContactDetails(context, matchedIds);
+  const [addressMatchIds, nameMatches, tagIdsByName] = await Promise.all([
+    selectContactIdsByAddress(context, addresses),
+    selectContactIdsByName(context, nameLookups),
+    loadTagIdsByName(context),
+  ]);
+  const matchedIds = [...addressMatchIds, ...nameMatches.flatMap(({ contactIds }) => contactIds)];
+  const contacts = await loadMatchedContacts(context, contactImport, matchedIds);
   const contactsById = new Map(contacts.map((contact) => [contact.id, contact]));
   return {
     contactsByAddress: new Map(
@@ -68,7 +82,7 @@ async function loadContactIndex(context: Context, { status }: ImportRecord, rows
     contactsByNameKey: new Map(
       nameMatches.map(({ key, contactIds }) => [key, contactIds.flatMap((id) => contactsById.get(id) ?? [])]),
     ),
-    tagIdsByName: await loadTagIdsByName(context),
+    tagIdsByName,
   };
 }
 

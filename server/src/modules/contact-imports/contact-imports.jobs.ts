@@ -12,6 +12,7 @@ import {
   updateImportRecord,
 } from './contact-imports.repository.ts';
 import { discardCachedPlans } from './contact-lookup.repository.ts';
+import { mergeSearchIndexEntries } from './contact-writes.repository.ts';
 import { writeContacts } from './contact-writes.service.ts';
 import { selectStoredRows, updateRowResults } from './import-rows.repository.ts';
 import { createMatchHistory, type MatchHistory } from './row-matching.ts';
@@ -22,6 +23,7 @@ const BATCH_SIZE = 2500;
 export const previewImportJob = defineJob<{ importId: string }>('contact_imports.preview');
 export const importBatchJob = defineJob<{ importId: string }>('contact_imports.import_batch');
 export const deleteImportJob = defineJob<{ importId: string }>('contact_imports.delete');
+const mergeIndexJob = defineJob('contact_imports.merge_search_index');
 
 interface PreviewState {
   history: MatchHistory;
@@ -101,10 +103,13 @@ async function importBatch(context: Context, importId: string): Promise<void> {
     processedRowCount: contactImport.processedRowCount + rows.length,
   });
   enqueueJob(context, importBatchJob, { importId });
+  // It runs beside the next batch, on another connection.
+  enqueueJob(context, mergeIndexJob, {}, { maxAttempts: 1 });
 }
 
 export const importJobHandlers = [
   handleJob(previewImportJob, (context, { importId }) => previewImport(context, importId), { isTransactional: false }),
   handleJob(importBatchJob, (context, { importId }) => importBatch(context, importId)),
+  handleJob(mergeIndexJob, mergeSearchIndexEntries),
   handleJob(deleteImportJob, (context, { importId }) => deleteImportRecord(context, importId)),
 ];

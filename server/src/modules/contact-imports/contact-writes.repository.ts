@@ -30,14 +30,16 @@ export async function upsertContacts(context: Context, writes: ContactWrite[]): 
   `.execute(context.database);
 }
 
-/** Fails when a concurrent transaction has taken an address; the job's retry then matches that contact. */
-export async function replaceAddresses(context: Context, writes: ContactWrite[], updatedIds: string[]): Promise<void> {
+export async function deletePreviousAddresses(context: Context, contactIds: string[]): Promise<void> {
   await context.database
     .deleteFrom('contactAddresses')
     .where('companyId', '=', context.companyId)
-    .where(sql<boolean>`contact_id = any(${updatedIds})`)
+    .where(sql<boolean>`contact_id = any(${contactIds})`)
     .execute();
+}
 
+/** Fails when a concurrent transaction has taken an address; the job's retry then matches that contact. */
+export async function insertImportedAddresses(context: Context, writes: ContactWrite[]): Promise<void> {
   const records = writes.flatMap(({ id, values }) => [
     ...values.phones.map((phone, index) => ({ id, index, type: 'phone', ...phone })),
     ...values.emails.map((email, index) => ({ id, index, type: 'email', ...email })),
@@ -56,4 +58,9 @@ export async function insertAddedTags(context: Context, writes: ContactWrite[]):
     select ${context.companyId}, * from json_to_recordset(${JSON.stringify(records)}) as (id uuid, "tagId" uuid)
     on conflict do nothing
   `.execute(context.database);
+}
+
+/** Moves the search index's pending entries into its tree, which otherwise stalls the insert that fills the list. */
+export async function mergeSearchIndexEntries(context: Context): Promise<void> {
+  await sql`select gin_clean_pending_list('contacts_company_id_search_text_idx')`.execute(context.database);
 }

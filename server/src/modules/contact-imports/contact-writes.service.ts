@@ -6,7 +6,13 @@ import { recordChangeEvents } from '../contacts/contacts.service.ts';
 import { getMember } from '../members/members.service.ts';
 import { createTag } from '../tags/tags.service.ts';
 import { loadTagIdsByName, type PlannedRow } from './batch-planning.service.ts';
-import { type ContactWrite, insertAddedTags, replaceAddresses, upsertContacts } from './contact-writes.repository.ts';
+import {
+  type ContactWrite,
+  deletePreviousAddresses,
+  insertAddedTags,
+  insertImportedAddresses,
+  upsertContacts,
+} from './contact-writes.repository.ts';
 
 /** Creates the missing tags and adds them to `tagIdsByName`. */
 async function resolveTagIds(
@@ -33,8 +39,10 @@ async function createImporterContext(context: Context, memberId: string): Promis
 
 /** Creates and updates the contacts of `rows`, and returns the rows with the ids of the new contacts. */
 export async function writeContacts(jobContext: Context, memberId: string, rows: PlannedRow[]): Promise<PlannedRow[]> {
-  const context = await createImporterContext(jobContext, memberId);
-  const tagIdsByName = await loadTagIdsByName(context);
+  const [context, tagIdsByName] = await Promise.all([
+    createImporterContext(jobContext, memberId),
+    loadTagIdsByName(jobContext),
+  ]);
   const writtenRows = rows.map((row) =>
     row.outcome === 'created' ? { ...row, contactId: createTimeOrderedId() } : row,
   );
@@ -52,7 +60,8 @@ export async function writeContacts(jobContext: Context, memberId: string, rows:
   // A transaction's queries run in order, so each contact exists before its addresses and tags.
   await Promise.all([
     upsertContacts(context, writes),
-    replaceAddresses(context, writes, updatedIds),
+    deletePreviousAddresses(context, updatedIds),
+    insertImportedAddresses(context, writes),
     insertAddedTags(context, writes),
   ]);
   return writtenRows;
