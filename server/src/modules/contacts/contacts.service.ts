@@ -50,8 +50,7 @@ export async function createContact(context: Context, { id, ...changes }: NewCon
   if (existingContact?.createdBy === getActorMemberId(context)) return existingContact;
 
   const values = await applyContactChanges(context, createDefaultValues(changes.name), changes);
-  const contact = await insertContact(context, id, values);
-  await insertUniqueAddresses(context, id, values);
+  const [contact] = await Promise.all([insertContact(context, id, values), insertUniqueAddresses(context, id, values)]);
   recordDomainEvent(context, { type: 'contact.created', entityId: id, data: { channel: null } });
   emitContactChanged(context, id);
   return contact;

@@ -1,5 +1,10 @@
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
+import {
+  createJsonPage,
+  createJsonPageBuilder,
+  type JsonPage,
+} from '../../infrastructure/database/json-page.repository.ts';
 import { type Placeholders, PreparedQuery, type QueryContext } from '../../infrastructure/database/prepared-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import {
@@ -12,7 +17,12 @@ import {
   timeCursorSchema,
 } from '../../infrastructure/http/pagination.ts';
 import type { EnrollmentKey } from './enrollments.repository.ts';
-import type { Enrollment, EnrollmentCounts, EnrollmentQuery } from './enrollments.schemas.ts';
+import {
+  type Enrollment,
+  type EnrollmentCounts,
+  type EnrollmentQuery,
+  enrollmentSchema,
+} from './enrollments.schemas.ts';
 
 type MemberPageInput = KeysetCursor<Date> & { memberId: string };
 type CoursePageInput = KeysetCursor<string> & { courseId: string };
@@ -87,16 +97,19 @@ export async function selectMemberEnrollmentPage(
   return createPage(rows, limit, ({ completedAt, dueAt, id }) => [completedAt ?? dueAt ?? LATEST_TIME, id]);
 }
 
+const buildJsonPage = createJsonPageBuilder(enrollmentSchema);
+
 const coursePageQuery = new PreparedQuery((context, input: Placeholders<CoursePageInput>, limit: number) => {
   const { courseId, cursorValue, cursorId } = input;
-  const query = buildEnrollmentQuery(context)
+  let query = buildEnrollmentQuery(context)
     .where('courseId', '=', courseId)
     .where('members.companyId', '=', context.companyId)
     .where('members.status', '=', 'active')
     .orderBy('members.name')
     .orderBy('members.id')
     .limit(sql.lit(limit + 1));
-  return cursorId ? query.where(sql<boolean>`(members.name, members.id) > (${cursorValue}, ${cursorId})`) : query;
+  if (cursorId) query = query.where(sql<boolean>`(members.name, members.id) > (${cursorValue}, ${cursorId})`);
+  return buildJsonPage(query, limit);
 });
 
 /** Selects the active members' enrollments in name order. */
@@ -104,10 +117,10 @@ export async function selectCourseEnrollmentPage(
   context: Context,
   courseId: string,
   { cursor, limit }: PageQuery,
-): Promise<Page<Enrollment>> {
+): Promise<JsonPage<Enrollment>> {
   const input = { courseId, ...decodeKeysetCursor(cursor, textCursorSchema) };
-  const rows = await coursePageQuery.execute(context, input, limit);
-  return createPage(rows, limit, ({ memberName, memberId }) => [memberName, memberId]);
+  const pageRow = await coursePageQuery.executeTakeFirstOrThrow(context, input, limit);
+  return createJsonPage(pageRow, ({ memberName, memberId }) => [memberName, memberId]);
 }
 
 export function selectPendingReminders(

@@ -1,7 +1,9 @@
 import type { Context } from '../../infrastructure/context.ts';
+import type { JsonPage } from '../../infrastructure/database/json-page.repository.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
-import type { Page, PageQuery } from '../../infrastructure/http/pagination.ts';
+import type { PageQuery } from '../../infrastructure/http/pagination.ts';
+import type { Member } from '../members/members.schemas.ts';
 import { deleteNotifications } from '../notifications/notifications.service.ts';
 import { assertTeamsExist } from '../teams/teams.service.ts';
 import { selectAssignees } from './assignees.repository.ts';
@@ -54,7 +56,7 @@ export async function listCourseEnrollments(
   context: Context,
   courseId: string,
   query: PageQuery,
-): Promise<Page<Enrollment>> {
+): Promise<JsonPage<Enrollment>> {
   await getCourseRow(context, courseId);
   return selectCourseEnrollmentPage(context, courseId, query);
 }
