@@ -3,7 +3,6 @@ import type { JsonPage } from '../../infrastructure/database/json-page.repositor
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import type { PageQuery } from '../../infrastructure/http/pagination.ts';
-import type { Member } from '../members/members.schemas.ts';
 import { deleteNotifications } from '../notifications/notifications.service.ts';
 import { assertTeamsExist } from '../teams/teams.service.ts';
 import { selectAssignees } from './assignees.repository.ts';
