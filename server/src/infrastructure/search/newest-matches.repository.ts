@@ -9,7 +9,7 @@ const FIRST_SCAN_ROW_COUNT = 2000;
 const COMMON_TERM_ROW_COUNT = 100_000;
 const SHORT_TERM_ROW_COUNT = 20_000;
 // From this many matches on, a scan fills the page sooner than the index can return them all.
-const COMMON_MATCH_COUNT = 5000;
+const COMMON_MATCH_COUNT = 8000;
 const SAMPLE_PERCENT = 0.6;
 
 // A term without such a sequence has no selective trigram, so the index would return nearly every row.
