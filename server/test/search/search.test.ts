@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestConversation, sendTestReply } from '../factories/conversation.factory.ts';
 import { createTestNote } from '../factories/note.factory.ts';
@@ -11,6 +11,9 @@ beforeEach(async () => {
   company = await createTestCompany();
 });
 
+// Other test files scan every table of the database.
+afterEach(() => server.runtime.database.deleteFrom('customerMessages').where('companyId', '=', company.id).execute());
+
 function requestSearch(resource, query) {
   return company.agent.client.get(`/search/${resource}?${new URLSearchParams(query)}`);
 }
@@ -19,13 +22,16 @@ async function listExcerptTexts(resource, query) {
   return (await requestSearch(resource, query)).body.items.map(({ excerpt }) => excerpt.text);
 }
 
-/** Each message is a second newer than the one before, and its body ends in its sequence. */
+/**
+ * Each message is an hour newer than the one before, and its body ends in its sequence. The padding spreads the rows
+ * over enough blocks for a table sample to include some.
+ */
 function insertNewerMessages(conversation, messageCount, bodyPrefix = 'ok') {
   return sql`
     insert into customer_messages (id, company_id, conversation_id, channel_id, sequence, direction, body,
-      delivery_state, sent_at)
+      delivery_state, details, sent_at)
     select gen_random_uuid(), company_id, id, channel_id, sequence, 'in', ${bodyPrefix} || ' ' || sequence, 'sent',
-      created_at + sequence * interval '1 second'
+      jsonb_build_object('padding', repeat('x', 1700)), created_at + sequence * interval '1 hour'
     from conversations,
       lateral (select max(sequence) as max_sequence from customer_messages where conversation_id = conversations.id) stored,
       generate_series(max_sequence + 1, max_sequence + ${messageCount}) sequence
@@ -90,6 +96,15 @@ describe('GET /search/messages', () => {
     await insertNewerMessages(conversation, 4000);
 
     expect(await listExcerptTexts('messages', { term: 'walnut', limit: 2 })).toEqual(['Walnut 4100', 'Walnut 4099']);
+  });
+
+  it('lists a recent match ahead of the many from when the term was common', async () => {
+    const conversation = await createTestConversation(company);
+    await insertNewerMessages(conversation, 4099, 'Walnut');
+    await insertNewerMessages(conversation, 2500);
+    await insertNewerMessages(conversation, 1, 'Walnut');
+
+    expect(await listExcerptTexts('messages', { term: 'walnut', limit: 2 })).toEqual(['Walnut 6601', 'Walnut 4100']);
   });
 
   it.each([

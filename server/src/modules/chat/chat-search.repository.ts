@@ -15,8 +15,10 @@ export async function selectChatMatchPage(context: RequestContext, query: Search
     ...query,
     table: 'chatMessages',
     timeColumn: 'createdAt',
-    // IS TRUE keeps the planner from reading every message of the actor's threads instead of the trigram index.
-    filter: sql`(thread_id in (select thread_id from chat_thread_members where member_id = ${context.actor.id})) is true`,
+    scope: {
+      column: 'threadId',
+      ids: sql`select thread_id from chat_thread_members where member_id = ${context.actor.id}`,
+    },
   });
   const { rows } = await sql<MatchRow>`
     select id, sequence, author_id, ${authorNameColumn}, created_at,

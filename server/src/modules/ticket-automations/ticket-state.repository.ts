@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
-import { buildTextMatch } from '../../infrastructure/search/text-match.repository.ts';
+import { selectNewestMatchIds } from '../../infrastructure/search/newest-matches.repository.ts';
 
 /** What conditions and variables read besides the ticket's row. */
 export interface TicketPeople {
@@ -40,13 +40,14 @@ export function selectTicketTitles(
 /** `term` is a ticket's number, or part of its title or description. Newest first. */
 export async function searchTicketIds(context: Context, term: string, limit: number): Promise<string[]> {
   const ticketNumber = /^#?(\d{1,9})$/.exec(term)?.[1];
+  if (!ticketNumber) {
+    return (await selectNewestMatchIds(context, { table: 'tickets', timeColumn: 'createdAt', term, limit })).items;
+  }
   const tickets = await context.database
     .selectFrom('tickets')
     .select('id')
     .where('companyId', '=', context.companyId)
-    .where(ticketNumber ? sql<boolean>`number = ${ticketNumber}` : buildTextMatch('tickets.searchText', term))
-    .orderBy('number', 'desc')
-    .limit(limit)
+    .where('number', '=', Number(ticketNumber))
     .execute();
   return tickets.map(({ id }) => id);
 }

@@ -2,6 +2,7 @@ import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { RequestContext } from '../../infrastructure/context.ts';
 import type { CommentVisibility, DB } from '../../infrastructure/database/schema.generated.ts';
 import { selectNewestMatchIds } from '../../infrastructure/search/newest-matches.repository.ts';
+import type { SearchScope } from '../../infrastructure/search/search-plans.repository.ts';
 import type { TicketSearchQuery } from './ticket-input.schemas.ts';
 import { buildListScope } from './ticket-list.repository.ts';
 import { hasManagerRights } from './tickets.policy.ts';
@@ -23,13 +24,19 @@ function buildTicketMatchQuery(context: RequestContext): SelectQueryBuilder<DB, 
     .where(buildListScope(context));
 }
 
-function buildCommentScope({ actor, companyId }: RequestContext): RawBuilder<boolean> {
-  if (hasManagerRights(actor)) return sql`true`;
-  const companyTicketIds = sql`select id from tickets where company_id = ${companyId}`;
-  return sql`(
-    ticket_id in (${companyTicketIds} and assignee_id = ${actor.id})
-    or (visibility = 'public' and ticket_id in (${companyTicketIds} and raised_by = ${actor.id}))
-  )`;
+function buildOwnTicketIds(
+  { actor, companyId }: RequestContext,
+  column: 'assigneeId' | 'raisedBy',
+): RawBuilder<string> {
+  return sql`select id from tickets where company_id = ${companyId} and ${sql.ref(column)} = ${actor.id}`;
+}
+
+/** The rows whose `column` names a ticket that the actor raised or is assigned. */
+function buildParticipantScope(context: RequestContext, column: 'id' | 'ticketId'): SearchScope {
+  return {
+    column,
+    ids: sql`${buildOwnTicketIds(context, 'assigneeId')} union all ${buildOwnTicketIds(context, 'raisedBy')}`,
+  };
 }
 
 export function selectNumberMatches(context: RequestContext, ticketNumber: number): Promise<MatchRow[]> {
@@ -42,7 +49,7 @@ export async function selectTicketMatches(context: RequestContext, query: Ticket
     ...query,
     table: 'tickets',
     timeColumn: 'createdAt',
-    filter: buildListScope(context),
+    ...(!hasManagerRights(context.actor) && { scope: buildParticipantScope(context, 'id') }),
   });
   return buildTicketMatchQuery(context)
     .where(sql<boolean>`id = any(${ticketIds})`)
@@ -55,7 +62,10 @@ export async function selectCommentMatches(context: RequestContext, query: Ticke
     ...query,
     table: 'ticketComments',
     timeColumn: 'createdAt',
-    filter: buildCommentScope(context),
+    ...(!hasManagerRights(context.actor) && {
+      scope: buildParticipantScope(context, 'ticketId'),
+      filter: sql<boolean>`visibility = 'public' or ticket_id in (${buildOwnTicketIds(context, 'assigneeId')})`,
+    }),
   });
   return context.database
     .selectFrom('ticketComments')
