@@ -36,6 +36,6 @@ export async function saveSessionValues(
 
   // The range covers the previous and the new times. Two days include the cutoff of an open session.
   const times = [checkInAt, checkOutAt, session?.checkInAt, session?.checkOutAt].filter((time) => time instanceof Date);
-  await updateShiftArrivals(context, [memberId], { start: min(times), end: addDays(max(times), 2) });
+  updateShiftArrivals(context, [memberId], { start: min(times), end: addDays(max(times), 2) });
   return id;
 }

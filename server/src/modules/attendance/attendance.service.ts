@@ -14,24 +14,23 @@ export async function getSession(context: Context, sessionId: string): Promise<A
   return requireRecord(await findSession(context, sessionId), 'Attendance session');
 }
 
-export async function checkInMember(context: RequestContext): Promise<AttendanceSession> {
+/** Returns the id of the new session. */
+export async function checkInMember(context: RequestContext): Promise<string> {
   const { id: memberId, timeZone } = await lockMember(context, context.actor.id);
   const session = { id: randomUUID(), memberId, ...buildCheckInValues(timeZone, context.clock.now()) };
 
   const isInserted = await insertSession(context, session);
   if (!isInserted) throw new ApiError('already_checked_in', 'The member has an open attendance session.');
 
-  const [, storedSession] = await Promise.all([
-    updateSessionArrivals(context, session),
-    getSession(context, session.id),
-  ]);
+  updateSessionArrivals(context, session);
   scheduleFlagJob(context, memberId, session.cutoffAt);
   recordDomainEvent(context, { type: 'member.checked_in', entityId: memberId, data: { sessionId: session.id } });
   emitAttendanceChanged(context, memberId);
-  return storedSession;
+  return session.id;
 }
 
-export async function checkOutMember(context: RequestContext): Promise<AttendanceSession> {
+/** Returns the id of the closed session. */
+export async function checkOutMember(context: RequestContext): Promise<string> {
   const { id: memberId } = await lockMember(context, context.actor.id);
   const session = await findOpenSession(context, memberId);
   if (!session) throw new ApiError('not_checked_in', 'The member has no open attendance session.');
@@ -42,8 +41,8 @@ export async function checkOutMember(context: RequestContext): Promise<Attendanc
   const checkOutAt = max([context.clock.now(), session.checkInAt]);
   await updateSessionRow(context, session.id, { checkOutAt, flag: flag === 'night_shift' ? null : flag });
 
-  await updateSessionArrivals(context, { ...session, checkOutAt });
+  updateSessionArrivals(context, { ...session, checkOutAt });
   recordDomainEvent(context, { type: 'member.checked_out', entityId: memberId, data: { sessionId: session.id } });
   emitAttendanceChanged(context, memberId);
-  return getSession(context, session.id);
+  return session.id;
 }

@@ -23,8 +23,8 @@ export function buildCheckInValues(timeZone: string, checkInAt: Date): CheckInVa
 export function updateSessionArrivals(
   context: Context,
   session: { memberId: string; checkInAt: Date; cutoffAt: Date; checkOutAt?: Date | null },
-): Promise<void> {
+): void {
   const { memberId, checkInAt, cutoffAt, checkOutAt } = session;
   const end = max([addHours(cutoffAt, NIGHT_SHIFT_LEAD_HOURS), checkOutAt ?? cutoffAt]);
-  return updateShiftArrivals(context, [memberId], { start: checkInAt, end });
+  updateShiftArrivals(context, [memberId], { start: checkInAt, end });
 }

@@ -30,8 +30,12 @@ export function buildSessionQuery(
     .where('companyId', '=', context.companyId);
 }
 
+const sessionQuery = new PreparedQuery((context, { sessionId }: Placeholders<{ sessionId: string }>) =>
+  buildSessionQuery(context).where('id', '=', sessionId),
+);
+
 export function findSession(context: Context, sessionId: string): Promise<AttendanceSession | undefined> {
-  return buildSessionQuery(context).where('id', '=', sessionId).executeTakeFirst();
+  return sessionQuery.executeTakeFirst(context, { sessionId });
 }
 
 const recentSessionsQuery = new PreparedQuery(
@@ -53,14 +57,17 @@ export function selectRecentSessions(
   return recentSessionsQuery.execute(context, { memberId, fromDate });
 }
 
-export function findOpenSession(context: Context, memberId: string): Promise<OpenSession | undefined> {
-  return context.database
+const openSessionQuery = new PreparedQuery((context, { memberId }: Placeholders<{ memberId: string }>) =>
+  context.database
     .selectFrom('attendanceSessions')
     .select(['id', 'memberId', 'checkInAt', 'cutoffAt', 'flag'])
     .where('companyId', '=', context.companyId)
     .where('memberId', '=', memberId)
-    .where('checkOutAt', 'is', null)
-    .executeTakeFirst();
+    .where('checkOutAt', 'is', null),
+);
+
+export function findOpenSession(context: Context, memberId: string): Promise<OpenSession | undefined> {
+  return openSessionQuery.executeTakeFirst(context, { memberId });
 }
 
 /** Returns false when `values` is an open session and the member already has one. */

@@ -1,7 +1,8 @@
 import { subHours } from 'date-fns';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../infrastructure/context.ts';
-import type { Operand } from '../../infrastructure/database/prepared-query.ts';
+import { buildAnyId, buildOpaqueParameter } from '../../infrastructure/database/opaque-parameter.repository.ts';
+import { type Operand, type Placeholders, PreparedQuery } from '../../infrastructure/database/prepared-query.ts';
 import type { TimeRange } from './company-days.ts';
 import { MAX_SHIFT_HOURS } from './shifts.repository.ts';
 
@@ -31,15 +32,24 @@ const arrivalTime = sql<Date | null>`(
     )
 )`;
 
+const arrivalsUpdate = new PreparedQuery(
+  (context, input: Placeholders<TimeRange & { memberIds: string[]; earliestShiftStart: Date }>) =>
+    context.database
+      .updateTable('shifts')
+      .set({ arrivedAt: arrivalTime })
+      .where('companyId', '=', context.companyId)
+      .where('memberId', '=', buildAnyId(input.memberIds))
+      .where('startAt', '>', buildOpaqueParameter(input.earliestShiftStart, 'timestamptz'))
+      .where('startAt', '<', buildOpaqueParameter(input.end, 'timestamptz'))
+      .where('endAt', '>', buildOpaqueParameter(input.start, 'timestamptz')),
+);
+
 /** Recalculates `arrived_at` for the members' shifts that overlap `range`. */
-export async function updateShiftArrivals(context: Context, memberIds: string[], range: TimeRange): Promise<void> {
-  await context.database
-    .updateTable('shifts')
-    .set({ arrivedAt: arrivalTime })
-    .where('companyId', '=', context.companyId)
-    .where(sql<boolean>`member_id = any(${memberIds})`)
-    .where('startAt', '>', subHours(range.start, MAX_SHIFT_HOURS))
-    .where('startAt', '<', range.end)
-    .where('endAt', '>', range.start)
-    .execute();
+export function updateShiftArrivals(context: Context, memberIds: string[], { start, end }: TimeRange): void {
+  arrivalsUpdate.executeDeferred(context, {
+    memberIds,
+    start,
+    end,
+    earliestShiftStart: subHours(start, MAX_SHIFT_HOURS),
+  });
 }

@@ -19,7 +19,7 @@ export async function storeShifts(context: Context, shifts: ShiftRow[]): Promise
   if (storedShifts.length === 0) return storedShifts;
 
   const range = { start: min(storedShifts.map(({ start }) => start)), end: max(storedShifts.map(({ end }) => end)) };
-  await updateShiftArrivals(context, listMemberIds(storedShifts), range);
+  updateShiftArrivals(context, listMemberIds(storedShifts), range);
   for (const shift of storedShifts) scheduleLatenessCheck(context, shift);
   return storedShifts;
 }
