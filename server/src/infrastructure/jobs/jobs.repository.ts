@@ -34,6 +34,11 @@ export async function insertJobs(context: UnscopedContext, jobs: PendingJob[]): 
   await context.database.executeQuery(CompiledQuery.raw(JOBS_INSERT, [serializeJobSpecs(jobs)]));
 }
 
+/** Like `insertJobs`, through the outbox. */
+export async function insertBufferedJobs(context: UnscopedContext, jobs: PendingJob[]): Promise<void> {
+  await context.database.executeQuery(CompiledQuery.raw(OUTBOX_INSERT, [serializeJobSpecs(jobs)]));
+}
+
 /**
  * Moves buffered jobs to the queue. Those of a batchable handler become one job with a `JobBatch` payload for each
  * company and each range of `MAX_BATCH_SIZE` outbox ids.

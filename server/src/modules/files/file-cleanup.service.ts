@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns';
 import type { Context } from '../../infrastructure/context.ts';
 import type { JobDefinition } from '../../infrastructure/jobs/job.ts';
-import { insertJobs } from '../../infrastructure/jobs/jobs.repository.ts';
+import { insertBufferedJobs } from '../../infrastructure/jobs/jobs.repository.ts';
 
 const CLEANUP_DELAY_HOURS = 24;
 
@@ -12,5 +12,5 @@ export function scheduleFileCleanup<TData extends object>(
   data: NoInfer<TData>,
 ): Promise<void> {
   const runAt = addHours(context.clock.now(), CLEANUP_DELAY_HOURS);
-  return insertJobs(context, [{ name: job.name, payload: { companyId: context.companyId, data }, runAt }]);
+  return insertBufferedJobs(context, [{ name: job.name, payload: { companyId: context.companyId, data }, runAt }]);
 }
