@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { executeJob } from '../../src/infrastructure/jobs/job-execution.ts';
+import { selectJobQueueStats } from '../../src/infrastructure/metrics/job-queue.repository.ts';
 import { addTestMember, createTestCompany } from '../factories/company.factory.ts';
 import {
   createTestImport,
@@ -22,6 +24,11 @@ Ana Ruiz,Olmo,,Trade
 Eva Lind,,eva@,`;
 
 let company;
+
+function importNextBatch({ runtime, jobHandlers }, importId) {
+  const handler = jobHandlers.find(({ name }) => name === 'contact_imports.import_batch');
+  return executeJob(runtime, handler, { companyId: company.id, data: { importId } });
+}
 
 function buildLargeCsv(rowCount) {
   return ['Name,Email', ...Array.from({ length: rowCount }, (_value, index) => `Guest,guest${index}@example.com`)].join(
@@ -197,9 +204,7 @@ describe('an import', () => {
   it('resumes after the batch that another instance committed', async () => {
     const { id, path } = await previewTestImport(company.agent, buildLargeCsv(2600));
     await company.agent.client.post(`${path}/start`);
-    const instance = await startSecondInstance();
-    const handler = instance.jobHandlers.find(({ name }) => name === 'contact_imports.import_batch');
-    await executeJob(instance.runtime, handler, { companyId: company.id, data: { importId: id } });
+    await importNextBatch(await startSecondInstance(), id);
 
     await runDueJobs();
 
@@ -208,6 +213,17 @@ describe('an import', () => {
       processedRowCount: 2600,
       outcomeCounts: { created: 2600 },
     });
+  });
+
+  it('leaves no failed job when its worker is killed', async () => {
+    const { id, path } = await previewTestImport(company.agent);
+    await company.agent.client.post(`${path}/start`);
+    await importNextBatch(server, id);
+
+    // The state of the jobs that a killed worker had fetched, after their release.
+    await sql`update graphile_worker._private_jobs set attempts = 1`.execute(server.runtime.database);
+
+    expect((await selectJobQueueStats(server.runtime)).failedCount).toBe(0);
   });
 
   it('stops when it is deleted', async () => {

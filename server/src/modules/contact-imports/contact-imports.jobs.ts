@@ -104,7 +104,7 @@ async function importBatch(context: Context, importId: string): Promise<void> {
   });
   enqueueJob(context, importBatchJob, { importId });
   // It runs beside the next batch, on another connection.
-  enqueueJob(context, mergeIndexJob, {}, { maxAttempts: 1 });
+  enqueueJob(context, mergeIndexJob, {});
 }
 
 export const importJobHandlers = [
