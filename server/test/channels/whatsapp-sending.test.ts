@@ -60,12 +60,15 @@ describe("WhatsApp's limits", () => {
     expect((await sendReply({ body: 'a'.repeat(length) })).body.code).toBe(expectedCode);
   });
 
-  it('refuses a caption over 1,024 characters', async () => {
+  it.each([
+    [1024, undefined],
+    [1025, 'whatsapp_text_too_long'],
+  ])('answers a caption of %i characters with the error code %s', async (length, expectedCode) => {
     const { company, sendReply } = await createWhatsappScenario();
 
-    const response = await sendReply({ body: 'a'.repeat(1025), storageKeys: [await uploadTestFile(company.agent)] });
+    const response = await sendReply({ body: 'a'.repeat(length), storageKeys: [await uploadTestFile(company.agent)] });
 
-    expect(response.body.code).toBe('whatsapp_text_too_long');
+    expect(response.body.code).toBe(expectedCode);
   });
 
   it.each([

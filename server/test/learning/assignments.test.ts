@@ -35,6 +35,17 @@ describe('assignment', () => {
     expect(await listEnrolledNames(company.manager, course)).toEqual(['Jonas Meyer', 'Priya Nair']);
   });
 
+  it("continues a course's enrollments after the cursor", async () => {
+    const company = await createTestCompany();
+    const course = await createTestCourse(company.manager);
+    await assignTestCourse(company, course, { memberIds: [company.agent.id, company.member.id] });
+    const { nextCursor } = (await company.manager.client.get(`${course.path}/enrollments?limit=1`)).body;
+
+    const response = await company.manager.client.get(`${course.path}/enrollments?cursor=${nextCursor}`);
+
+    expect(response.body).toMatchObject({ items: [{ memberName: 'Priya Nair' }], nextCursor: null });
+  });
+
   it('skips a disabled member', async () => {
     const company = await createTestCompany();
     await company.admin.client.patch(`/members/${company.member.id}`, { status: 'disabled' });
