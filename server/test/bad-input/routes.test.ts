@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { accessCases, callRoute, routes } from '../access-control/access-cases.ts';
-import { createTestCompany } from '../factories/company.factory.ts';
+import { callRoute, routes } from '../access-control/access-cases.ts';
 import { startCloudApi } from '../support/cloud-api.ts';
 import { server } from '../support/test-server.ts';
 import { applyMutation, createMutationArbitrary, REQUEST_PARTS } from './mutations.ts';
-import { validRequests } from './valid-requests.ts';
+import { createValidRequest } from './valid-requests.ts';
 
 const SEED = Number(process.env.BAD_INPUT_SEED ?? 1);
 const SCALE = Number(process.env.BAD_INPUT_SCALE ?? 1);
@@ -17,14 +16,6 @@ const MAX_SENT_COUNTS = { header: SCALE, invalid: 2 * SCALE, valid: 12 * SCALE }
 
 // What a route answers once an earlier request has used up its token, a version, a unique name or a rate limit.
 const CONSUMED_STATE_STATUSES = [401, 409, 410, 429];
-
-async function createValidRequest(route) {
-  const owner = await createTestCompany();
-  const createCase = validRequests[route.operationId] ?? accessCases[route.operationId];
-  const routeCase = typeof createCase === 'function' ? await createCase(owner) : {};
-  const { ownerClient = owner.admin.client, params, query, body } = routeCase;
-  return { client: ownerClient, params, query, body };
-}
 
 function passesValidation(route, request) {
   return REQUEST_PARTS.every((part) => route[part]?.safeParse(request[part] ?? {}).success ?? true);

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { accessCases } from '../access-control/access-cases.ts';
 import { buildRule } from '../factories/automation.factory.ts';
 import { buildCannedResponseInput } from '../factories/canned-response.factory.ts';
+import { createTestCompany } from '../factories/company.factory.ts';
 import { createTestConversation } from '../factories/conversation.factory.ts';
 import { createTestInvitation, createUniqueEmail, receiveLinkToken } from '../factories/invitation.factory.ts';
 import { createClient } from '../support/http-client.ts';
@@ -56,7 +58,7 @@ async function createPasswordResetCase({ agent }) {
 }
 
 /** Requests, in the form of an access-control case, for the routes whose case has none. */
-export const validRequests = {
+const validRequests = {
   logIn: createCredentialsCase,
   logInBrowser: createCredentialsCase,
   verifyPassword: createCredentialsCase,
@@ -103,3 +105,11 @@ export const validRequests = {
   createVisitorUpload: createVisitorCase(UPLOAD),
   submitRating: createVisitorCase({ id: randomUUID(), score: 5 }, 'closed'),
 };
+
+export async function createValidRequest(route) {
+  const owner = await createTestCompany();
+  const createCase = validRequests[route.operationId] ?? accessCases[route.operationId];
+  const routeCase = typeof createCase === 'function' ? await createCase(owner) : {};
+  const { ownerClient = owner.admin.client, params, query, body } = routeCase;
+  return { client: ownerClient, params, query, body };
+}

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { executeJob } from '../../src/infrastructure/jobs/job-execution.ts';
 import { selectJobQueueStats } from '../../src/infrastructure/metrics/job-queue.repository.ts';
 import { addTestMember, createTestCompany } from '../factories/company.factory.ts';
@@ -247,6 +247,20 @@ describe('an import', () => {
   it('returns the first result when its creation is repeated', async () => {
     const body = { id: randomUUID(), storageKey: await uploadTestFile(company.agent, { content: MIXED_CSV }) };
     await company.agent.client.post('/contact-imports', body);
+
+    const response = await company.agent.client.post('/contact-imports', body);
+
+    expect(response.body).toMatchObject({ id: body.id, rowCount: 4 });
+  });
+
+  it('returns the result of a concurrent attempt that consumed its upload', async () => {
+    const body = { id: randomUUID(), storageKey: await uploadTestFile(company.agent, { content: MIXED_CSV }) };
+    const { fileStorage } = server.runtime;
+    vi.spyOn(fileStorage, 'readObject').mockImplementationOnce(async (objectKey) => {
+      await company.agent.client.post('/contact-imports', body);
+      await runDueJobs();
+      return fileStorage.readObject(objectKey);
+    });
 
     const response = await company.agent.client.post('/contact-imports', body);
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { subMinutes } from 'date-fns';
 import type { MemberScope, RequestContext } from '../../infrastructure/context.ts';
+import { deferAdvisoryLock } from '../../infrastructure/database/advisory-lock.repository.ts';
 import { runInTransaction } from '../../infrastructure/database/transaction.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import { emitHistoryChanged } from './assistant.events.ts';
@@ -49,6 +50,11 @@ async function storeExchange(
   question: NewAssistantMessage,
   answer: Answer,
 ): Promise<Exchange> {
+  // A concurrent attempt with the same id may have been answered first.
+  deferAdvisoryLock(context, `exchange:${question.id}`);
+  const storedExchange = await findExchange(context, question.id);
+  if (storedExchange) return storedExchange;
+
   const { text, cards, actions } = answer;
   const subjectIds = [...new Set([context.actor.id, ...answer.subjectIds])];
   if ((await lockUnerasedSubjects(context, subjectIds)) < subjectIds.length) {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../infrastructure/context.ts';
+import { deferAdvisoryLock } from '../../infrastructure/database/advisory-lock.repository.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import type { Page, PageQuery } from '../../infrastructure/http/pagination.ts';
@@ -58,6 +59,7 @@ function publishSavedChannel(context: Context, row: ChannelRow): ChannelDetail {
 }
 
 export async function createChannel(context: Context, input: NewChannel): Promise<ChannelDetail> {
+  deferAdvisoryLock(context, `channel:${input.id}`);
   const existingRow = await findChannelRow(context, input.id);
   if (existingRow) {
     if (existingRow.type !== input.type) throw new ApiError('id_conflict', 'The id belongs to another channel.');

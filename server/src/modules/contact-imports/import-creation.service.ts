@@ -70,10 +70,7 @@ async function isOwnImport(context: RequestContext, importId: string): Promise<b
   return (await findImport(context, importId))?.createdBy === context.actor.id;
 }
 
-/** Stores the rows of an upload and deletes the upload, so that erasing a contact has no file to rewrite. */
-export async function createImport(context: RequestContext, { id, storageKey }: NewContactImport): Promise<void> {
-  if (await isOwnImport(context, id)) return;
-
+async function consumeUpload(context: RequestContext, { id, storageKey }: NewContactImport): Promise<void> {
   const file = await getOwnUpload(context, storageKey);
   try {
     const table = await readTable(context, file);
@@ -81,6 +78,19 @@ export async function createImport(context: RequestContext, { id, storageKey }: 
     await runInNewTransaction(context, (writeContext) => saveImport(writeContext, description, table));
   } finally {
     await deleteUnattachedFile(context, storageKey);
+  }
+}
+
+/** Stores the rows of an upload and deletes the upload, so that erasing a contact has no file to rewrite. */
+export async function createImport(context: RequestContext, newImport: NewContactImport): Promise<void> {
+  const { id } = newImport;
+  if (await isOwnImport(context, id)) return;
+
+  try {
+    await consumeUpload(context, newImport);
+  } catch (error) {
+    // A concurrent attempt with the same id may have consumed the upload first.
+    if (!(await isOwnImport(context, id))) throw error;
   }
   if (!(await isOwnImport(context, id))) throw new ApiError('id_conflict', 'The id belongs to another import.');
 }

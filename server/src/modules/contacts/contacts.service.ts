@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type Context, getActorMemberId } from '../../infrastructure/context.ts';
+import { deferAdvisoryLock } from '../../infrastructure/database/advisory-lock.repository.ts';
 import { recordDomainEvent } from '../../infrastructure/events/domain-event.ts';
 import { ApiError, requireRecord } from '../../infrastructure/http/api-error.ts';
 import { deleteAddresses, findAddressOwner, insertAddresses } from './contact-addresses.repository.ts';
@@ -46,6 +47,8 @@ async function insertUniqueAddresses(context: Context, contactId: string, values
 }
 
 export async function createContact(context: Context, { id, ...changes }: NewContact): Promise<ContactDetail> {
+  // A concurrent retry waits here, and then finds the first attempt's row.
+  deferAdvisoryLock(context, `contact:${id}`);
   const existingContact = await findContactDetail(context, id);
   if (existingContact?.createdBy === getActorMemberId(context)) return existingContact;
 

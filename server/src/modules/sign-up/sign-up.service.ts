@@ -1,7 +1,8 @@
 import { hash } from '@node-rs/argon2';
 import { addHours } from 'date-fns';
 import { secondsInDay } from 'date-fns/constants';
-import { SYSTEM_ACTOR } from '../../infrastructure/context.ts';
+import { SYSTEM_ACTOR, type UnscopedContext } from '../../infrastructure/context.ts';
+import { deferAdvisoryLock } from '../../infrastructure/database/advisory-lock.repository.ts';
 import { runInTransaction } from '../../infrastructure/database/transaction.ts';
 import { ApiError } from '../../infrastructure/http/api-error.ts';
 import type { PublicContext } from '../../infrastructure/http/route.ts';
@@ -64,10 +65,12 @@ export async function completeSignUp(
   });
 }
 
+async function isCompanyAdmin(context: UnscopedContext, userId: string, companyId: string): Promise<boolean> {
+  return (await selectMemberships(context, userId)).some(({ id, role }) => id === companyId && role === 'admin');
+}
+
 export async function createAdditionalCompany(runtime: Runtime, userId: string, company: NewCompany): Promise<void> {
-  const memberships = await selectMemberships(runtime, userId);
-  const isRepeat = memberships.some(({ id, role }) => id === company.id && role === 'admin');
-  if (isRepeat) return;
+  if (await isCompanyAdmin(runtime, userId, company.id)) return;
 
   assertSignUpOpen(runtime);
   await runtime.rateLimiter.consumeAttempt(
@@ -75,7 +78,10 @@ export async function createAdditionalCompany(runtime: Runtime, userId: string, 
     userId,
   );
   const { email } = await selectUser(runtime, userId);
-  await runInTransaction(runtime, { companyId: company.id, actor: SYSTEM_ACTOR }, (context) =>
-    initializeCompany(context, company.settings, { authUserId: userId, email, name: company.adminName }),
-  );
+  await runInTransaction(runtime, { companyId: company.id, actor: SYSTEM_ACTOR }, async (context) => {
+    // A concurrent retry waits here, and then finds the first attempt's company.
+    deferAdvisoryLock(context, 'company_creation');
+    if (await isCompanyAdmin(context, userId, company.id)) return;
+    await initializeCompany(context, company.settings, { authUserId: userId, email, name: company.adminName });
+  });
 }
