@@ -22,8 +22,8 @@ describe('getReplyStatus', () => {
     ['at the target', '2027-01-12T09:00Z', '2027-01-12T09:15Z', 'Overdue'],
     ['after the target', '2027-01-12T09:02Z', '2027-01-12T09:41Z', '24 min overdue'],
     ['while closed', '2027-01-11T16:55Z', '2027-01-12T03:00Z', 'Reply in 10 min'],
-    ['across a night', '2027-01-11T16:00Z', '2027-01-12T09:20Z', '1 h 5 min overdue'],
-    ['after 24 open hours', '2027-01-08T00:00Z', '2027-01-11T11:30Z', '1 d 2 h overdue'],
+    ['across a night', '2027-01-11T16:30Z', '2027-01-12T09:20Z', '35 min overdue'],
+    ['after 24 open hours', '2027-01-08T00:00Z', '2027-01-11T11:30Z', '26 h overdue'],
     ['from before the window', '2026-12-01T09:00Z', '2027-01-12T09:00Z', 'Overdue'],
     ["when the phone's clock is behind", '2027-01-12T09:41Z', '2027-01-12T09:40Z', 'Reply in 15 min'],
   ])('describes a wait %s', (_name, waitingSince, now, expectedLabel) => {

@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/display/icon';
 import type { ReplyTarget } from '@/infrastructure/api/generated';
-import { formatDuration } from '@/infrastructure/i18n/durations';
+import { formatDeadlineDuration } from '@/infrastructure/i18n/durations';
 import type { Tone } from '@/styles/theme';
 
 /** Has the shape of a Pill's props. */
@@ -24,7 +24,7 @@ export function getReplyStatus(target: ReplyTarget, waitingSince: string, now: D
   const waitingSinceMs = Date.parse(waitingSince);
   const remainingMinutes = Math.ceil(target.targetMinutes - getOpenMinutes(target, waitingSinceMs, now.getTime()));
   const isExact = waitingSinceMs >= Date.parse(target.windowStart);
-  const duration = formatDuration(Math.abs(remainingMinutes));
+  const duration = formatDeadlineDuration(Math.abs(remainingMinutes));
 
   if (isExact && remainingMinutes > 0) {
     return { label: t('replyTarget.replyIn', { duration }), tone: 'warning', icon: 'time-outline' };

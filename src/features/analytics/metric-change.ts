@@ -15,7 +15,7 @@ interface MetricChange {
 export function roundToDisplayPrecision(unit: MetricUnit, value: number): number {
   if (unit === 'rating') return Math.round(value * 10) / 10;
   if (unit === 'duration' && value < 1) return Math.round(value * secondsInMinute) / secondsInMinute;
-  if (unit === 'hours' && value >= WHOLE_HOURS_THRESHOLD_MINUTES)
+  if ((unit === 'duration' || unit === 'hours') && value >= WHOLE_HOURS_THRESHOLD_MINUTES)
     return Math.round(value / minutesInHour) * minutesInHour;
   return Math.round(value);
 }

@@ -1,10 +1,10 @@
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { minutesInDay } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isAfter } from 'date-fns/isAfter';
 import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/display/icon';
 import type { Ticket, TicketDeadline, TicketStatus } from '@/infrastructure/api/generated';
-import { formatHoursAndMinutes } from '@/infrastructure/i18n/durations';
+import { formatDeadlineDuration } from '@/infrastructure/i18n/durations';
 import type { Tone } from '@/styles/theme';
 
 export interface DeadlineStatus {
@@ -13,14 +13,14 @@ export interface DeadlineStatus {
   icon?: IconName;
 }
 
-/** "14 min", "3 h" or "2 days", rounded down. */
-function formatLargestUnit(t: TFunction, minutes: number): string {
+/** The calendar time to or from a due time: "14 min", "47 h" or "2 days", rounded down. */
+function formatCountdown(t: TFunction, minutes: number): string {
   if (minutes >= 2 * minutesInDay) return t('helpdesk.deadlines.days', { count: Math.floor(minutes / minutesInDay) });
-  return formatHoursAndMinutes(minutes >= minutesInHour ? minutes - (minutes % minutesInHour) : Math.max(minutes, 1));
+  return formatDeadlineDuration(minutes);
 }
 
 function getRunningStatus(t: TFunction, dueAt: string, warningAt: string | null, now: Date): DeadlineStatus {
-  const duration = formatLargestUnit(t, Math.abs(differenceInMinutes(dueAt, now)));
+  const duration = formatCountdown(t, Math.abs(differenceInMinutes(dueAt, now)));
   if (!isAfter(dueAt, now)) return { label: t('helpdesk.deadlines.overdue', { duration }), tone: 'danger' };
   const isNear = warningAt !== null && !isAfter(warningAt, now);
   return {
@@ -57,7 +57,7 @@ export function getDeadlineStatus(
     return status === 'waiting' ? getPausedStatus(t) : { label: t('helpdesk.deadlines.stopped'), tone: 'neutral' };
   }
 
-  const duration = formatLargestUnit(t, deadline.elapsedMinutes ?? 0);
+  const duration = formatDeadlineDuration(deadline.elapsedMinutes ?? 0);
   const isLate = deadline.dueAt !== null && isAfter(deadline.completedAt, deadline.dueAt);
   return isLate
     ? { label: t('helpdesk.deadlines.late', { duration }), tone: 'danger', icon: 'alert-circle' }

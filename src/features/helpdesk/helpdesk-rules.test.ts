@@ -26,6 +26,7 @@ describe('deadline labels', () => {
   it.each([
     [{ dueAt: getTime(0), completedAt: getTime(0), elapsedMinutes: 18 }, 'in_progress', 'Met in 18 min'],
     [{ dueAt: getTime(0), completedAt: getTime(1), elapsedMinutes: 61 }, 'in_progress', 'Late · took 1 h'],
+    [{ dueAt: getTime(0), completedAt: getTime(1), elapsedMinutes: 3000 }, 'resolved', 'Late · took 50 h'],
     [{}, 'waiting', 'Timer paused'],
     [{ dueAt: getTime(-5) }, 'closed', 'Timer stopped'],
   ])('%j in the status %s is "%s"', (deadline, status, expected) => {

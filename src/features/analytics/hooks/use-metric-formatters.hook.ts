@@ -2,7 +2,7 @@ import { minutesInHour, secondsInMinute } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import type { MetricKey, MetricPoint } from '@/infrastructure/api/generated';
-import { formatDuration, formatHoursAndMinutes } from '@/infrastructure/i18n/durations';
+import { formatHoursAndMinutes } from '@/infrastructure/i18n/durations';
 import { useFormatters } from '@/infrastructure/i18n/use-formatters.hook';
 import { roundToDisplayPrecision, WHOLE_HOURS_THRESHOLD_MINUTES } from '../metric-change';
 import { METRIC_TRAITS } from '../metric-traits';
@@ -28,7 +28,7 @@ export function useMetricFormatters(metricKey: MetricKey): MetricFormatters {
     const value = roundToDisplayPrecision(unit, exactValue);
     switch (unit) {
       case 'duration':
-        return value > 0 && value < 1 ? `${Math.round(value * secondsInMinute)} s` : formatDuration(value);
+        return value > 0 && value < 1 ? `${Math.round(value * secondsInMinute)} s` : formatHoursAndMinutes(value);
       case 'hours':
         return value < WHOLE_HOURS_THRESHOLD_MINUTES
           ? formatHoursAndMinutes(value)

@@ -44,6 +44,7 @@ describe('the analytics overview', () => {
 
   it.each([
     { key: 'first_reply_time', value: 0.5, expected: '30 s' },
+    { key: 'first_reply_time', value: 1570, expected: '26 h' },
     { key: 'hours_worked', value: 36_725, expected: '612' },
     { key: 'course_completion', value: 77.8, expected: '78%' },
     { key: 'customer_rating', value: 4.46, expected: '4.5' },
