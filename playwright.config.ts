@@ -1,17 +1,5 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-// In order of preference. The headless shell takes about a third of the full browser's CPU time.
-const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const directories = process.env.PATH.split(path.delimiter);
-  const candidatePaths = CHROMIUM_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name)));
-  const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find((candidatePath) => existsSync(candidatePath));
-  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return executablePath;
-}
+import { findChromium } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',

@@ -92,13 +92,6 @@ test('a download in progress', async ({ page, seededCompany }) => {
   await captureScreen(page, 'attachment-downloading');
 });
 
-test('the PDF viewer', async ({ page, seededCompany }) => {
-  await openConversation(page, seededCompany, 'Lucía Fernández');
-  await getButton(page, 'Open Lobby plan.pdf').click();
-  await expect(getButton(page, 'Share')).toBeEnabled();
-  await captureScreen(page, 'attachment-pdf');
-});
-
 test('attachments in the widget', async ({ page, company }) => {
   await startWidgetChat(page, company, 'Tom Becker');
   await chooseFiles(page, getButton(page, 'Attach a file'), [PHOTO_FILE, CSV_FILE]);

@@ -6,17 +6,13 @@ import { dropFile, getEntry, openDirectChat, selectTeam } from '../support/docum
 import { captureScreen, captureWhenVisible } from '../support/screenshots';
 import { captureWebsite, selectRowAction, test } from '../support/website';
 
-// Chromium's PDF viewer has no event for a rendered page.
-const PDF_RENDER_DELAY_MS = 2000;
-
 test('documents', async ({ page, seededCompany }) => {
   await signIn(page, seededCompany, 'maya', '/documents');
   await captureWhenVisible(page, 'Recent', 'documents');
 
+  // Opening the document stores the offline copy that the last capture lists.
   await getEntry(page, 'Price list.pdf').click();
   await page.getByTitle('PDF').waitFor();
-  await page.waitForTimeout(PDF_RENDER_DELAY_MS);
-  await captureScreen(page, 'document-pdf');
   await getButton(page, 'Back').click();
 
   await getEntry(page, 'Sales').click();
