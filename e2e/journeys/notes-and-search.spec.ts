@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createConversation, createMemberClient } from '../support/api';
 import { getButton, getVisibleText, openTab, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
@@ -46,7 +47,7 @@ test('a search result opens a closed conversation at the message', async ({ page
   for (let index = 0; index < 18; index += 1) await visitor.sendMessage(`Measurement ${index}\nto follow`);
   await (await createMemberClient(company, 'maya')).patch(path, { status: 'closed' });
   await signIn(page, company, 'maya', '/inbox');
-  await getButton(page, 'Search names and messages').click();
+  await getButton(page, 'Search the inbox').click();
 
   await page.getByRole('textbox').fill('QUERIA');
   await page.getByRole('button', { name: /mesa de nogal/ }).click();
@@ -55,13 +56,28 @@ test('a search result opens a closed conversation at the message', async ({ page
   await expect(getVisibleText(page, 'Quería la mesa de nogal')).toBeInViewport();
 });
 
+test('a search result opens the Notes tab at a note beyond the first page', async ({ page, company }) => {
+  const { id: conversationId } = await createConversation(company);
+  const client = await createMemberClient(company, 'maya');
+  for (let index = 0; index < 70; index += 1) {
+    await client.post('/notes', { id: randomUUID(), conversationId, body: `Measurement ${index}.` });
+  }
+  await signIn(page, company, 'maya', '/search');
+
+  await page.getByRole('textbox').fill('measurement 15');
+  await getVisibleText(page, 'on Tom Becker').click();
+
+  await page.getByRole('tab', { name: 'Notes · 70' }).waitFor();
+  await expect(getVisibleText(page, 'Measurement 15.')).toBeInViewport();
+});
+
 test('a search within the thread returns to it', async ({ page, company }) => {
   const { path } = await createConversation(company);
   await signIn(page, company, 'maya', `${path}?tab=notes`);
   await getButton(page, 'More actions').click();
   await getButton(page, 'Search this conversation').click();
 
-  await page.getByRole('textbox', { name: 'Search this conversation' }).fill('order');
+  await page.getByRole('textbox', { name: 'Search messages' }).fill('order');
   await page.getByRole('button', { name: /Is the order ready/ }).click();
 
   await expect(page.getByRole('tab', { name: 'Messages', selected: true })).toBeVisible();

@@ -33,7 +33,7 @@ export type StackParams = {
   OfflineDocuments: undefined;
   Camera: { draftKey: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Conversation: { conversationId: string; messageSequence?: number; tab?: 'messages' | 'notes' };
+  Conversation: { conversationId: string; messageSequence?: number; tab?: 'messages' | 'notes'; noteId?: string };
   ChatThread: { threadId: string; messageSequence?: number };
   ChatDetails: { threadId: string };
   ChatFiles: { threadId: string };
@@ -91,7 +91,7 @@ export type StackParams = {
   TicketCategoryForm: { categoryId?: string } | undefined;
   SlaPolicies: undefined;
   Contacts: undefined;
-  Contact: { contactId: string; tab?: 'overview' | 'conversations' | 'notes' };
+  Contact: { contactId: string; tab?: 'overview' | 'conversations' | 'notes'; noteId?: string };
   ContactForm: { contactId: string } | undefined;
   ContactGroup: { group: 'colleagues' | 'blocked' | 'deleted'; org?: string };
   ContactDuplicates: undefined;

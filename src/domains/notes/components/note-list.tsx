@@ -11,10 +11,12 @@ import { ConnectionBanner } from '@/components/states/connection-banner';
 import { EmptyState } from '@/components/states/empty-state';
 import { QueryView } from '@/components/states/query-view';
 import { Skeleton, SkeletonBlock } from '@/components/states/skeleton';
+import { RowHighlight } from '@/domains/messaging/components/row-highlight';
 import type { Note } from '@/infrastructure/api/generated';
 import type { QueryResult } from '@/infrastructure/cache/use-query.hook';
 import { radii } from '@/styles/tokens';
 import { type NoteRow, useNoteRows } from '../hooks/use-note-rows.hook';
+import { useScrollToNote } from '../hooks/use-scroll-to-note.hook';
 import type { NoteParent } from '../note-queries';
 import { NoteCard } from './note-card';
 import { useStyles } from './note-list.styles';
@@ -27,6 +29,7 @@ export interface NoteListHandle {
 interface NoteListProps extends Pick<ScrollViewProps, 'onScroll'> {
   ref: Ref<NoteListHandle>;
   parent: NoteParent;
+  noteId: string | undefined;
   header: ReactNode;
   onOpenMenu: (note: Note) => void;
 }
@@ -66,12 +69,13 @@ function NoteListFallback({ query }: { query: QueryResult<unknown> }): ReactElem
   );
 }
 
-export function NoteList({ ref, parent, header, onOpenMenu, onScroll }: NoteListProps): ReactElement {
+export function NoteList({ ref, parent, noteId, header, onOpenMenu, onScroll }: NoteListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<FlashListRef<NoteRow>>(null);
   const { query, rows } = useNoteRows(parent);
   const refreshControl = useRefreshControl(query.refetch);
+  const handleLoad = useScrollToNote(listRef, { query, rows }, noteId);
 
   function scrollToNewest(): void {
     if (parent.conversationId) return listRef.current?.scrollToEnd({ animated: true });
@@ -109,7 +113,13 @@ export function NoteList({ ref, parent, header, onOpenMenu, onScroll }: NoteList
         data={rows}
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}
-        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            {item.id === noteId && <RowHighlight style={styles.highlight} />}
+            {renderRow(item)}
+          </View>
+        )}
+        onLoad={handleLoad}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

@@ -16,6 +16,8 @@ import { NoteMenu } from './note-menu';
 
 interface NotesPanelProps extends Pick<ScrollViewProps, 'onScroll'> {
   parent: NoteParent;
+  /** Opens the list at this note and highlights it. */
+  noteId?: string;
   /** Scrolls with the list, above the notes. */
   header?: ReactNode;
   /** Focuses the composer when it mounts. */
@@ -23,7 +25,7 @@ interface NotesPanelProps extends Pick<ScrollViewProps, 'onScroll'> {
 }
 
 /** The notes of a conversation or a contact, with their composer. It fills its parent. */
-export function NotesPanel({ parent, header, autoFocus, onScroll }: NotesPanelProps): ReactElement {
+export function NotesPanel({ parent, noteId, header, autoFocus, onScroll }: NotesPanelProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<NoteListHandle>(null);
   const menuSheet = useSheet();
@@ -55,7 +57,14 @@ export function NotesPanel({ parent, header, autoFocus, onScroll }: NotesPanelPr
   return (
     <Column isFlexible>
       <Column isFlexible>
-        <NoteList ref={listRef} parent={parent} header={header} onOpenMenu={openMenu} onScroll={onScroll} />
+        <NoteList
+          ref={listRef}
+          parent={parent}
+          noteId={noteId}
+          header={header}
+          onOpenMenu={openMenu}
+          onScroll={onScroll}
+        />
       </Column>
       {editedNote ? (
         <NoteEditor key={editedNote.id} note={editedNote} onClose={() => discardEdit(editedNote)} />

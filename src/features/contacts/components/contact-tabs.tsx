@@ -18,10 +18,11 @@ type ContactTab = (typeof TABS)[number];
 interface ContactTabsProps extends Pick<ScrollViewProps, 'onScroll'> {
   contact: ContactDetail;
   tab: ContactTab;
+  noteId?: string;
   onSelectTab: (tab: ContactTab) => void;
 }
 
-export function ContactTabs({ contact, tab, onSelectTab, onScroll }: ContactTabsProps): ReactElement {
+export function ContactTabs({ contact, tab, noteId, onSelectTab, onScroll }: ContactTabsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   // The key of the notes panel: each press of the Note action mounts it again, which focuses its input.
@@ -63,6 +64,7 @@ export function ContactTabs({ contact, tab, onSelectTab, onScroll }: ContactTabs
         <NotesPanel
           key={noteActionCount}
           parent={{ contactId: contact.id, conversationId: null }}
+          noteId={noteId}
           header={<HiddenWhileTyping>{header}</HiddenWhileTyping>}
           autoFocus={noteActionCount > 0}
           onScroll={onScroll}

@@ -33,7 +33,7 @@ export function ContactScreen({ route, navigation }: ScreenProps<'Contact'>): Re
 
   function selectTab(selectedTab: typeof tab): void {
     setIsNameScrolledOut(false);
-    navigation.setParams({ tab: selectedTab });
+    navigation.setParams({ tab: selectedTab, noteId: undefined });
   }
 
   const actions = query.data && (
@@ -56,6 +56,7 @@ export function ContactScreen({ route, navigation }: ScreenProps<'Contact'>): Re
               <ContactTabs
                 contact={contact}
                 tab={tab}
+                noteId={route.params.noteId}
                 onSelectTab={selectTab}
                 onScroll={({ nativeEvent }) => setIsNameScrolledOut(nativeEvent.contentOffset.y > NAME_BOTTOM_OFFSET)}
               />

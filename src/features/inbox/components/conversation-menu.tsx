@@ -39,7 +39,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
     { icon: 'moon-outline', label: t('triage.actions.snooze'), onPress: () => startAction('snooze', [target]) },
     {
       icon: 'search-outline',
-      label: t('search.threadPlaceholder'),
+      label: t('search.threadAction'),
       onPress: () => navigation.navigate('ThreadSearch', { conversationId: conversation.id }),
     },
     { icon: 'pricetag-outline', label: t('triage.menu.tags'), onPress: () => startAction('tag', [target]) },

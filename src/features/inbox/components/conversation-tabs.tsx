@@ -15,6 +15,7 @@ type ConversationTab = NonNullable<StackParams['Conversation']['tab']>;
 interface ConversationTabsProps extends PropsWithChildren {
   conversation: Conversation;
   selectedTab: ConversationTab;
+  noteId?: string;
   onSelectTab: (tab: ConversationTab) => void;
 }
 
@@ -22,6 +23,7 @@ interface ConversationTabsProps extends PropsWithChildren {
 export function ConversationTabs({
   conversation,
   selectedTab,
+  noteId,
   onSelectTab,
   children,
 }: ConversationTabsProps): ReactElement {
@@ -51,7 +53,7 @@ export function ConversationTabs({
           <PinnedNotes parent={parent} variant="banner" onPress={() => onSelectTab('notes')} />
         )}
       </HiddenWhileTyping>
-      {selectedTab === 'notes' ? <NotesPanel key={conversation.id} parent={parent} /> : children}
+      {selectedTab === 'notes' ? <NotesPanel key={conversation.id} parent={parent} noteId={noteId} /> : children}
     </>
   );
 }

@@ -38,7 +38,8 @@ export function ConversationScreen({ route, navigation }: ScreenProps<'Conversat
             <ConversationTabs
               conversation={conversation}
               selectedTab={route.params.tab === 'notes' ? 'notes' : 'messages'}
-              onSelectTab={(tab) => navigation.setParams({ tab, messageSequence: undefined })}
+              noteId={route.params.noteId}
+              onSelectTab={(tab) => navigation.setParams({ tab, messageSequence: undefined, noteId: undefined })}
             >
               <ConversationThread key={conversation.id} conversation={conversation} messageSequence={messageSequence} />
             </ConversationTabs>

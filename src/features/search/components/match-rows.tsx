@@ -6,7 +6,7 @@ import { Avatar } from '@/components/display/avatar';
 import { HighlightedText } from '@/components/display/highlighted-text';
 import { Icon } from '@/components/display/icon';
 import { Column, Row } from '@/components/layout/stack';
-import { formatAddress } from '@/domains/contacts/contact-format';
+import { findContactMatchRanges, listDetailsByRelevance } from '@/domains/contacts/contact-match';
 import { ChannelAvatar } from '@/domains/conversations/components/channel-avatar';
 import { getFirstName } from '@/domains/members/first-name';
 import { NoteByline } from '@/domains/notes/components/note-byline';
@@ -19,9 +19,7 @@ import { useStyles } from './match-rows.styles';
 export function ContactMatchRow({ contact, term }: { contact: Contact; term: string }): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const details = [contact.org, contact.email, contact.phone && formatAddress(contact.phone)]
-    .filter(Boolean)
-    .join(' · ');
+  const details = listDetailsByRelevance(contact, term).join(' · ');
 
   return (
     <Touchable
@@ -32,9 +30,20 @@ export function ContactMatchRow({ contact, term }: { contact: Contact; term: str
       <Avatar id={contact.id} name={contact.name} />
       <Row isFlexible style={styles.content}>
         <Column isFlexible>
-          <HighlightedText text={contact.name} searchTerm={term} variant="heading" numberOfLines={1} />
+          <HighlightedText
+            text={contact.name}
+            highlights={findContactMatchRanges(contact.name, term)}
+            variant="heading"
+            numberOfLines={1}
+          />
           {details !== '' && (
-            <HighlightedText text={details} searchTerm={term} variant="bodySmall" color="textMuted" numberOfLines={1} />
+            <HighlightedText
+              text={details}
+              highlights={findContactMatchRanges(details, term)}
+              variant="bodySmall"
+              color="textMuted"
+              numberOfLines={1}
+            />
           )}
         </Column>
         <Icon name="chevron-forward" size={17} />
@@ -86,11 +95,11 @@ export function NoteMatchCard({ match }: { match: NoteMatch }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { conversationId, contactId } = match;
+  const { id: noteId, conversationId, contactId } = match;
 
   function openNotes(): void {
-    if (conversationId) navigation.navigate('Conversation', { conversationId, tab: 'notes' });
-    else navigation.navigate('Contact', { contactId, tab: 'notes' });
+    if (conversationId) navigation.navigate('Conversation', { conversationId, tab: 'notes', noteId });
+    else navigation.navigate('Contact', { contactId, tab: 'notes', noteId });
   }
 
   return (

@@ -18,14 +18,19 @@ const match = {
 };
 const messageMatch = { ...match, sequence: 7, channel: 'webchat', sentAt: new Date().toISOString() };
 
-async function renderSearch({ contacts = buildPage(), messages = buildPage(), notes = buildPage() } = {}) {
+async function renderSearch({
+  contacts = buildPage(),
+  messages = buildPage(),
+  notes = buildPage(),
+  term = 'waln',
+} = {}) {
   server.respondTo('GET /contacts', contacts);
   server.respondTo('GET /search/messages', messages);
   server.respondTo('GET /search/notes', notes);
   const result = await renderScreen(SearchScreen);
-  fireEvent.changeText(screen.getByLabelText('Search names and messages'), 'w');
-  fireEvent.changeText(screen.getByLabelText('Search names and messages'), 'wal');
-  fireEvent.changeText(screen.getByLabelText('Search names and messages'), 'waln');
+  fireEvent.changeText(screen.getByLabelText('Search the inbox'), 'w');
+  fireEvent.changeText(screen.getByLabelText('Search the inbox'), 'wal');
+  fireEvent.changeText(screen.getByLabelText('Search the inbox'), term);
   return result;
 }
 
@@ -42,7 +47,7 @@ it('searches again when the term changes', async () => {
   await screen.findByText('Nothing found');
   server.respondTo('GET /search/messages', buildPage([messageMatch]));
 
-  fireEvent.changeText(screen.getByLabelText('Search names and messages'), 'walnut');
+  fireEvent.changeText(screen.getByLabelText('Search the inbox'), 'walnut');
 
   expect(await screen.findByText('Tom Becker')).toBeOnTheScreen();
 });
@@ -62,7 +67,9 @@ it('opens the Notes tab of a matching note', async () => {
 
   fireEvent.press(await screen.findByText('on Tom Becker'));
 
-  expect(navigationActions).toMatchObject([{ payload: { name: 'Conversation', params: { tab: 'notes' } } }]);
+  expect(navigationActions).toMatchObject([
+    { payload: { name: 'Conversation', params: { tab: 'notes', noteId: match.id } } },
+  ]);
 });
 
 it("opens the contact's Notes tab for a note without a conversation", async () => {
@@ -71,7 +78,7 @@ it("opens the contact's Notes tab for a note without a conversation", async () =
   fireEvent.press(await screen.findByText('on Tom Becker'));
 
   expect(navigationActions).toMatchObject([
-    { payload: { name: 'Contact', params: { contactId: match.contactId, tab: 'notes' } } },
+    { payload: { name: 'Contact', params: { contactId: match.contactId, tab: 'notes', noteId: match.id } } },
   ]);
 });
 
@@ -82,6 +89,29 @@ it('opens a matching contact', async () => {
   fireEvent.press(await screen.findByText('Waln'));
 
   expect(navigationActions).toMatchObject([{ payload: { name: 'Contact', params: { contactId: contact.id } } }]);
+});
+
+describe('a matching contact', () => {
+  const contacts = buildPage([
+    buildContact({ name: 'Søren Walner', org: 'Studio Nord', email: 'office@example.com', phone: '+442079460143' }),
+  ]);
+
+  it.each([
+    { term: '79460143', expected: '7946 0143' },
+    { term: '(020) 7946', expected: '20 7946' },
+    { term: 'walner nord', expected: 'Nord' },
+    { term: 'soren', expected: 'Søren' },
+  ])('highlights "$expected" for the term "$term"', async ({ term, expected }) => {
+    await renderSearch({ contacts, term });
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  it('shows the matching detail first', async () => {
+    await renderSearch({ contacts, term: '7946' });
+
+    expect(await screen.findByText('+44 20 7946 0143 · Studio Nord · office@example.com')).toBeOnTheScreen();
+  });
 });
 
 it('offers See all for a section with another page', async () => {

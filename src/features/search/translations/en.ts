@@ -1,6 +1,7 @@
 export const en = {
-  placeholder: 'Search names and messages',
-  threadPlaceholder: 'Search this conversation',
+  placeholder: 'Search the inbox',
+  threadPlaceholder: 'Search messages',
+  threadAction: 'Search this conversation',
   sections: { contacts: 'Contacts', messages: 'Messages', notes: 'Notes' },
   sectionTitle: '{{section}} · “{{term}}”',
   ownAuthor: 'You',

@@ -3,7 +3,8 @@ import type { en } from './en';
 
 export const es: TranslationOf<typeof en> = {
   placeholder: 'Buscar en la bandeja',
-  threadPlaceholder: 'Buscar en la conversación',
+  threadPlaceholder: 'Buscar mensajes',
+  threadAction: 'Buscar en la conversación',
   sections: { contacts: 'Contactos', messages: 'Mensajes', notes: 'Notas' },
   sectionTitle: '{{section}} · «{{term}}»',
   ownAuthor: 'Tú',
