@@ -1,8 +1,8 @@
-import { expectAccessible } from '../support/accessibility';
+import { enlargeText, expectAccessible } from '../support/accessibility';
 import { createConversation } from '../support/api';
 import { getVisibleText, openTab, signIn } from '../support/app';
-import { getReplyInput, sendWidgetMessage, startWidgetChat } from '../support/inbox';
-import { test } from '../support/website';
+import { getReplyInput, openConversation, sendWidgetMessage, startWidgetChat } from '../support/inbox';
+import { expect, test } from '../support/website';
 
 // A sample for `npm test`. `npm run screenshots` runs axe on every screen, in both themes.
 
@@ -19,6 +19,35 @@ test('the screens from Home to a conversation have no serious axe violation', as
   await page.getByRole('button', { name: 'Tom Becker' }).click();
   await getReplyInput(page).waitFor();
   await expectAccessible(page, 'Conversation');
+});
+
+test("the inbox's search label fits at 130% text", async ({ page, company }) => {
+  await signIn(page, company, 'maya', '/inbox');
+
+  await enlargeText(page);
+
+  const label = getVisibleText(page, /^Search /);
+  expect(await label.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
+});
+
+test('the composer shortens its placeholder at 130% text', async ({ page, company }) => {
+  await openConversation(page, company, 'maya', await createConversation(company));
+  await page.getByPlaceholder('Reply on web chat').waitFor();
+
+  await enlargeText(page);
+
+  await expect(getReplyInput(page)).toHaveAttribute('placeholder', 'Reply');
+});
+
+test("the header's Unverified label gets its own line at 130% text", async ({ page, company }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openConversation(page, company, 'maya', await createConversation(company, { email: 'tom@example.com' }));
+
+  await enlargeText(page);
+
+  const statusBox = await getVisibleText(page, /^Reply in/).boundingBox();
+  const labelBox = await getVisibleText(page, /^Unverified/).boundingBox();
+  expect(labelBox.y).toBeCloseTo(statusBox.y + statusBox.height, 0);
 });
 
 test("the website's member list has no serious axe violation", async ({ company, openWebsite }) => {

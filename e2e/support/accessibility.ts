@@ -32,3 +32,9 @@ export async function expectSufficientContrast(page, screenName) {
     screenName,
   );
 }
+
+/** Shows text at 130%. Returns the style element, whose removal restores the size. */
+export function enlargeText(page) {
+  // Browsers have no font scale. React Native for Web gives every outermost text and input dir="auto".
+  return page.addStyleTag({ content: '[dir=auto]:not([style*=ionicons], [aria-hidden] *) { zoom: 1.3 }' });
+}

@@ -1,8 +1,7 @@
-import { expectAccessible, expectSufficientContrast } from './accessibility';
+import { enlargeText, expectAccessible, expectSufficientContrast } from './accessibility';
 import { getVisibleText } from './app';
 
 const SMALL_VIEWPORT = { width: 360, height: 640 };
-const LARGE_FONT_SCALE = 1.3;
 const SETTLE_DELAY_MS = 350;
 
 async function saveScreenshot(page, fileName) {
@@ -25,9 +24,7 @@ export async function captureScreen(page, name) {
   await expectSufficientContrast(page, `${name}.dark`);
   await page.emulateMedia({ colorScheme: 'light' });
 
-  // Browsers have no font scale. React Native for Web gives every outermost text and input dir="auto".
-  const textSelector = '[dir=auto]:not([style*=ionicons], [aria-hidden] *)';
-  const largeTextStyle = await page.addStyleTag({ content: `${textSelector} { zoom: ${LARGE_FONT_SCALE} }` });
+  const largeTextStyle = await enlargeText(page);
   await saveScreenshot(page, `${name}.large-text`);
   await largeTextStyle.evaluate((element) => element.remove());
 

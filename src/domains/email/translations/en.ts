@@ -16,7 +16,7 @@ export const en = {
   edit: 'Edit',
   editHeaders: 'Changes the subject and who gets a copy',
   headersTitle: 'Subject and Cc',
-  visitorLeft: 'The visitor has left the chat.',
+  visitorLeft: 'The visitor left.',
   continueByEmail: 'Continue by email',
   saveHeaders: 'Done',
 } as const;

@@ -29,6 +29,8 @@ interface ComposerControls {
 interface ComposerProps {
   draftKey: string;
   placeholder: string;
+  /** Replaces a `placeholder` that does not fit on one line. */
+  shortPlaceholder?: string;
   /** Resolves once the text and files are in the outbox; the composer keeps them until then. */
   onSend: (text: string, files: LocalFile[]) => Promise<void>;
   /** `note` marks text that only the team sees. */
@@ -66,6 +68,7 @@ function renderDefaultControls({ inputControls, sendButton }: ComposerControls):
 export function Composer({
   draftKey,
   placeholder,
+  shortPlaceholder,
   onSend,
   variant = 'message',
   maxLength = DEFAULT_MAX_LENGTH,
@@ -120,7 +123,13 @@ export function Composer({
             <Icon name="lock-closed" size={16} />
           </Row>
         )}
-        <GrowingTextInput {...inputProps} autoFocus={autoFocus} placeholder={placeholder} aria-label={placeholder} />
+        <GrowingTextInput
+          {...inputProps}
+          autoFocus={autoFocus}
+          placeholder={placeholder}
+          shortPlaceholder={shortPlaceholder}
+          aria-label={placeholder}
+        />
         {Boolean(inputActions) && <View style={styles.inputActions}>{inputActions}</View>}
       </Row>
     </>

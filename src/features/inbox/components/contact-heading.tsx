@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
 import { AppText } from '@/components/display/app-text';
 import { Icon } from '@/components/display/icon';
@@ -10,6 +11,7 @@ import { useReplyStatus } from '@/domains/reply-target/use-reply-status.hook';
 import { useAppNavigation } from '@/domains/routes/use-app-navigation.hook';
 import { spacing } from '@/styles/tokens';
 import type { DisplayedConversation } from '../hooks/use-conversation.hook';
+import { useStyles } from './contact-heading.styles';
 
 export function ContactHeadingSkeleton(): ReactElement {
   return (
@@ -26,6 +28,7 @@ export function ContactHeadingSkeleton(): ReactElement {
 export function ContactHeading({ conversation }: { conversation: DisplayedConversation }): ReactElement {
   const { contactId, contactName, contactOrg, channel, unverifiedEmail } = conversation;
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const replyStatus = useReplyStatus(conversation.waitingSince);
   const channelDetail = unverifiedEmail
@@ -40,7 +43,7 @@ export function ContactHeading({ conversation }: { conversation: DisplayedConver
           <AppText variant="heading" role="heading" numberOfLines={1}>
             {contactName}
           </AppText>
-          <Row>
+          <View style={styles.subtitle}>
             {replyStatus && (
               <Row gap="xs">
                 <Icon name={replyStatus.icon} size={14} color={replyStatus.tone} />
@@ -55,10 +58,16 @@ export function ContactHeading({ conversation }: { conversation: DisplayedConver
                 </AppText>
               </Row>
             )}
-            <AppText variant={replyStatus ? 'caption' : 'bodySmall'} color="textMuted" numberOfLines={1} isFlexible>
+            <AppText
+              variant={replyStatus ? 'caption' : 'bodySmall'}
+              color="textMuted"
+              numberOfLines={1}
+              isFlexible
+              style={styles.detail}
+            >
               {contactOrg ?? channelDetail}
             </AppText>
-          </Row>
+          </View>
         </Column>
       </Row>
     </Touchable>

@@ -92,6 +92,7 @@ export function ConversationThread({ conversation, messageSequence }: Conversati
           {...getWhatsappComposerProps(conversation)}
           draftKey={getReplyDraftKey(conversation.id)}
           placeholder={t(`inbox.replyPlaceholders.${conversation.channel}`)}
+          shortPlaceholder={t('inbox.shortReplyPlaceholder')}
           canAttach
           canRecord
           onSend={queueDraft}

@@ -18,6 +18,7 @@ export const en = {
   },
   channels: { webchat: 'Web chat', email: 'Email', whatsapp: 'WhatsApp' },
   replyPlaceholders: { webchat: 'Reply on web chat', email: 'Reply by email', whatsapp: 'Reply on WhatsApp' },
+  shortReplyPlaceholder: 'Reply',
   ownPreview: 'You: {{text}}',
   unreadCount_one: '{{count}} unread message',
   unreadCount_other: '{{count}} unread messages',

@@ -28,6 +28,7 @@ export const es: TranslationOf<typeof en> = {
     email: 'Escribir un correo',
     whatsapp: 'Enviar WhatsApp',
   },
+  shortReplyPlaceholder: 'Responder',
   ownPreview: 'Tú: {{text}}',
   unreadCount_one: '{{count}} mensaje sin leer',
   unreadCount_other: '{{count}} mensajes sin leer',

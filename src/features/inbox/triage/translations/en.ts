@@ -53,7 +53,7 @@ export const en = {
     anyAssignee: 'Anyone',
     unread: 'Unread only',
     longestWaiting: 'Longest waiting first',
-    longestWaitingHint: 'Only customers waiting for a reply',
+    longestWaitingHint: 'Only those awaiting a reply',
   },
   empty: {
     noneOpen: {
