@@ -46,6 +46,7 @@ describe.each([
     ['A scratch on the walnut table', 'scratch on the walnut table'],
     ['Quería información sobre el envío', 'QUERIA INFORMACION SOBRE EL ENVIO'],
     ['Die große Straße ist gesperrt', 'große Straße ist gesperrt'],
+    ['ΤΟ ΚΟΣΤΟΣ ΑΠΟΣΤΟΛΗΣ', 'ΚΟΣΤΟΣ ΑΠΟΣΤΟΛΗΣ'],
     ['We give 10 % off_peak', '10 % off_'],
   ])('finds "%s" by the phrase "%s"', async (body, term) => {
     const messageId = await sendMessage(body);

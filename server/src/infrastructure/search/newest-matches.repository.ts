@@ -16,9 +16,13 @@ const LONG_SCAN_ROW_COUNT = 20_000;
 const MAX_SCANNED_ROWS_PER_PAGE = 5000;
 
 // A term without such a sequence has no selective trigram, so the index would return nearly every row.
-const TRIGRAM_PATTERN = /[\p{L}\p{N}]{2}.|.[\p{L}\p{N}]{2}/u;
+// Like the index, \p{Alphabetic} counts the vowel signs of Hindi, Thai and Arabic as letters.
+const TRIGRAM_PATTERN = /[\p{Alphabetic}\p{N}]{2}.|.[\p{Alphabetic}\p{N}]{2}/u;
 
-/** Each plan covers every row since some time, so a full page is exact. The sample only chooses among the plans. */
+/**
+ * Each plan covers every row since some time, so its result is exact once it has more than `limit` matches. The last
+ * plan covers all rows. The sample only chooses among the plans.
+ */
 async function selectMatches(context: Context, search: TableSearch): Promise<Match[]> {
   const { term, limit, scope } = search;
   if (!TRIGRAM_PATTERN.test(term.replaceAll(' ', ''))) return scanNewestRows(context, search, LONG_SCAN_ROW_COUNT);

@@ -53,7 +53,8 @@ function buildUtcDate({ timeColumn }: TableSearch): RawBuilder<string> {
 
 /** An index lookup costs time for each trigram, and a phrase has one per character. A long term gives it only some. */
 function buildIndexPattern(term: string): RawBuilder<string> {
-  const trigrams = term.match(DISJOINT_TRIGRAM_PATTERN) ?? [];
+  // An ICU database lowercases "Σ" by its position in the word, which a trigram does not preserve.
+  const trigrams = (term.match(DISJOINT_TRIGRAM_PATTERN) ?? []).filter((trigram) => !trigram.includes('Σ'));
   if (trigrams.length < MIN_DISJOINT_TRIGRAM_COUNT) return buildLikePattern(term);
   return sql`normalize_search_text(${`%${trigrams.join('%')}%`})`;
 }
