@@ -14,8 +14,3 @@ export function buildTextMatch(searchText: string | Expression<string>, term: Op
   // The subquery computes the pattern once. A prepared statement's generic plan would compute it for every row.
   return sql<boolean>`${operand} like (select ${buildLikePattern(term)})`;
 }
-
-/** For rows that another condition selects. IS TRUE keeps the planner from using the trigram index. */
-export function buildUnindexedTextMatch(searchText: string, term: string): RawBuilder<boolean> {
-  return sql<boolean>`(${buildTextMatch(searchText, term)}) is true`;
-}

@@ -4,7 +4,7 @@ import { hideJoinedTables } from '../../infrastructure/database/hide-joined-tabl
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { createPage, decodeCursor, type Page, sequenceCursorSchema } from '../../infrastructure/http/pagination.ts';
 import { selectNewestMatchIds } from '../../infrastructure/search/newest-matches.repository.ts';
-import { buildUnindexedTextMatch } from '../../infrastructure/search/text-match.repository.ts';
+import { buildTextMatch } from '../../infrastructure/search/text-match.repository.ts';
 import type { MessageMatch, NoteMatch, SearchQuery } from './search.schemas.ts';
 
 type MessageMatchRow = Omit<MessageMatch, 'excerpt'> & { body: string };
@@ -66,7 +66,7 @@ export async function selectThreadMatchPage(
 ): Promise<Page<MessageMatchRow>> {
   let query = buildMessageMatchQuery(context)
     .where('customerMessages.conversationId', '=', conversationId)
-    .where(buildUnindexedTextMatch('customerMessages.searchText', term))
+    .where(buildTextMatch('customerMessages.searchText', term))
     .orderBy('customerMessages.sequence', 'desc');
   if (cursor) query = query.where('customerMessages.sequence', '<', decodeCursor(cursor, sequenceCursorSchema)[0]);
   return createPage(await query.limit(limit + 1).execute(), limit, ({ sequence }) => [sequence]);
