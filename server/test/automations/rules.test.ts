@@ -206,4 +206,16 @@ describe('a dry run', () => {
 
     expect(await listDryRunResults(company, rule, '#1')).toMatchObject([{ isMatch: false, triggeredAt: null }]);
   });
+
+  it('tests the tickets whose title contains the search, newest first', async () => {
+    for (const title of ['Printer jam', 'Broken chair', 'Printer toner']) {
+      clock.advanceTime({ minutes: 1 });
+      await createTestTicket(company.member, { title });
+    }
+    const rule = { trigger: buildStep('ticket.commented'), actions: [buildStep('ticket.unassign')] };
+
+    const results = await listDryRunResults(company, rule, 'printer');
+
+    expect(results.map(({ subject }) => subject.title)).toEqual(['Printer toner', 'Printer jam']);
+  });
 });

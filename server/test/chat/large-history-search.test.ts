@@ -47,3 +47,12 @@ it("starts with the newest of the member's many matches, behind thousands in ano
 
   expect(await listNewestTwoMatches('walnut')).toEqual(['Walnut 4000', 'Walnut 3999']);
 });
+
+it('finds an old match when the sample wrongly predicts a page of newer ones', async () => {
+  await insertMessages(ownThread, 'Walnut', 1, 1);
+  await insertMessages(ownThread, 'Oak', 2, 4000);
+  await insertMessages(otherThread, 'Walnut', 4001, 8000);
+  await insertMessages(ownThread, 'Walnut', 8001, 8001);
+
+  expect(await listNewestTwoMatches('walnut')).toEqual(['Walnut 8001', 'Walnut 1']);
+});
