@@ -57,6 +57,7 @@ describe.each([
   it.each([
     ['The wal nut', 'walnut'],
     ['The walnut', 'wal nut'],
+    ['The sofa is here', 'faq'],
   ])('does not find "%s" by "%s", whose spaces differ', async (body, term) => {
     await sendMessage(body);
 

@@ -25,7 +25,7 @@ const TRIGRAM_PATTERN = /[\p{Alphabetic}\p{N}]{2}.|.[\p{Alphabetic}\p{N}]{2}/u;
  */
 async function selectMatches(context: Context, search: TableSearch): Promise<Match[]> {
   const { term, limit, scope } = search;
-  if (!TRIGRAM_PATTERN.test(term.replaceAll(' ', ''))) return scanNewestRows(context, search, LONG_SCAN_ROW_COUNT);
+  if (!TRIGRAM_PATTERN.test(term)) return scanNewestRows(context, search, LONG_SCAN_ROW_COUNT);
 
   const newestMatches = await scanNewestRows(context, search, FIRST_SCAN_ROW_COUNT);
   if (newestMatches.length > limit) return newestMatches;

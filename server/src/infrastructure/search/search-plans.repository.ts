@@ -6,8 +6,8 @@ import { decodeCursor, type PageQuery, timeCursorSchema } from '../http/paginati
 import { SAMPLE_PERCENT, type TableSample } from './table-sample.ts';
 import { buildLikePattern, buildTextMatch } from './text-match.repository.ts';
 
-// Prefers the trigrams that span two words, which are the rarest: "walnut table" gives "wal", "ut t" and "abl".
-const DISJOINT_TRIGRAM_PATTERN = /[\p{L}\p{N}]{2} [\p{L}\p{N}]|[\p{L}\p{N}]{3}(?![\p{L}\p{N}]? )/gu;
+// "walnut tables" gives "wal", "t t" and "ables": one trigram spans each space, and the last takes the remainder.
+const DISJOINT_TRIGRAM_PATTERN = /[\p{L}\p{N}] [\p{L}\p{N}]|[\p{L}\p{N}]{3,5}$|[\p{L}\p{N}]{3}(?! )/gu;
 // This many trigrams that do not overlap select few rows by themselves.
 const MIN_DISJOINT_TRIGRAM_COUNT = 4;
 
@@ -20,7 +20,7 @@ export interface SearchScope {
 export interface TableSearch extends PageQuery {
   /**
    * Needs `search_text`, a B-tree index on (company_id, timeColumn, id), and a GIN index on
-   * (company_id, date(timeColumn at time zone 'UTC'), replace(search_text, ' ', '') gin_trgm_ops).
+   * (company_id, date(timeColumn at time zone 'UTC'), encode_spaces(search_text) gin_trgm_ops).
    */
   table: keyof DB;
   timeColumn: string;
@@ -114,6 +114,6 @@ export function scanScope(context: Context, search: TableSearch, { column, ids }
 /** Reads every row that the trigram index returns, or those since `startDate`. */
 export function searchTrigramIndex(context: Context, search: TableSearch, startDate?: string): Promise<Match[]> {
   const isInRange = startDate ? sql`${buildUtcDate(search)} >= ${buildOpaqueParameter(startDate, 'date')}` : sql`true`;
-  const isCandidate = sql`replace(search_text, ' ', '') like (select replace(${buildIndexPattern(search.term)}, ' ', ''))`;
+  const isCandidate = sql`encode_spaces(search_text) like (select encode_spaces(${buildIndexPattern(search.term)}))`;
   return sortMatches(context, search, sql`${isInRange} and ${isCandidate}`);
 }
