@@ -4,6 +4,7 @@ import {
   scanNewestRows,
   scanScope,
   searchTrigramIndex,
+  searchWordPairIndex,
 } from '../../src/infrastructure/search/search-plans.repository.ts';
 import { openTestDirectThread, sendTestChatMessage } from '../factories/chat.factory.ts';
 import { createTestCompany, runAsSystem } from '../factories/company.factory.ts';
@@ -33,6 +34,7 @@ describe.each([
   ['scanNewestRows', (context, search) => scanNewestRows(context, search, 100)],
   ['scanScope', (context, search) => scanScope(context, search, search.scope)],
   ['searchTrigramIndex', (context, search) => searchTrigramIndex(context, search)],
+  ['searchWordPairIndex', (context, search) => searchWordPairIndex(context, search)],
 ])('%s', (_name, runPlan) => {
   it('returns the newest matches, one more than the limit', async () => {
     await sendMessage('Walnut 1');
@@ -47,6 +49,8 @@ describe.each([
     ['Quería información sobre el envío', 'QUERIA INFORMACION SOBRE EL ENVIO'],
     ['Die große Straße ist gesperrt', 'große Straße ist gesperrt'],
     ['ΤΟ ΚΟΣΤΟΣ ΑΠΟΣΤΟΛΗΣ', 'ΚΟΣΤΟΣ ΑΠΟΣΤΟΛΗΣ'],
+    ['A scratch on the walnut table', 'ch on the walnut t'],
+    ['The  walnut table', 'the  walnut ta'],
     ['We give 10 % off_peak', '10 % off_'],
   ])('finds "%s" by the phrase "%s"', async (body, term) => {
     const messageId = await sendMessage(body);

@@ -6,6 +6,7 @@ import {
   scanNewestRows,
   scanScope,
   searchTrigramIndex,
+  searchWordPairIndex,
   type TableSearch,
 } from './search-plans.repository.ts';
 import { estimateRowsPerPage, listRangeStartDates } from './table-sample.ts';
@@ -14,10 +15,14 @@ const FIRST_SCAN_ROW_COUNT = 2000;
 const LONG_SCAN_ROW_COUNT = 20_000;
 // Scanning this many rows takes less time than one lookup of a common term in the trigram index.
 const MAX_SCANNED_ROWS_PER_PAGE = 5000;
+// A phrase with at most this many matches in the sample is rare.
+const MAX_RARE_PHRASE_MATCH_COUNT = 1;
 
 // A term without such a sequence has no selective trigram, so the index would return nearly every row.
 // Like the index, \p{Alphabetic} counts the vowel signs of Hindi, Thai and Arabic as letters.
 const TRIGRAM_PATTERN = /[\p{Alphabetic}\p{N}]{2}.|.[\p{Alphabetic}\p{N}]{2}/u;
+// What `hash_word_pairs()` needs to return a hash.
+const WORD_PAIR_PATTERN = /[\p{L}\p{N}]{3} [\p{L}\p{N}]/u;
 
 /**
  * Each plan covers every row since some time, so its result is exact once it has more than `limit` matches. The last
@@ -42,8 +47,10 @@ async function selectMatches(context: Context, search: TableSearch): Promise<Mat
     if (rangeMatches.length > limit) return rangeMatches;
   }
 
-  if (scope && sample.visibleRowCount < sample.matchDates.length) return scanScope(context, search, scope);
-  return searchTrigramIndex(context, search);
+  const matchCount = sample.matchDates.length;
+  if (scope && sample.visibleRowCount < matchCount) return scanScope(context, search, scope);
+  const isRarePhrase = WORD_PAIR_PATTERN.test(term) && matchCount <= MAX_RARE_PHRASE_MATCH_COUNT;
+  return isRarePhrase ? searchWordPairIndex(context, search) : searchTrigramIndex(context, search);
 }
 
 /** Returns the ids of a large table's newest visible rows that contain the term. */

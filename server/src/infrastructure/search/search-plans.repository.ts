@@ -18,10 +18,7 @@ export interface SearchScope {
 }
 
 export interface TableSearch extends PageQuery {
-  /**
-   * Needs `search_text`, a B-tree index on (company_id, timeColumn, id), and a GIN index on
-   * (company_id, date(timeColumn at time zone 'UTC'), encode_spaces(search_text) gin_trgm_ops).
-   */
+  /** Needs `search_text`, an index on (company_id, timeColumn, id), and a GIN index like `notes_search_idx`. */
   table: keyof DB;
   timeColumn: string;
   term: string;
@@ -57,6 +54,10 @@ function buildIndexPattern(term: string): RawBuilder<string> {
   const trigrams = (term.match(DISJOINT_TRIGRAM_PATTERN) ?? []).filter((trigram) => !trigram.includes('Σ'));
   if (trigrams.length < MIN_DISJOINT_TRIGRAM_COUNT) return buildLikePattern(term);
   return sql`normalize_search_text(${`%${trigrams.join('%')}%`})`;
+}
+
+function buildTrigramCondition(term: string): RawBuilder<boolean> {
+  return sql`encode_spaces(search_text) like (select encode_spaces(${buildIndexPattern(term)}))`;
 }
 
 /** The fixed seed selects the same pages each time, so they stay cached and a term keeps its plan. */
@@ -114,6 +115,11 @@ export function scanScope(context: Context, search: TableSearch, { column, ids }
 /** Reads every row that the trigram index returns, or those since `startDate`. */
 export function searchTrigramIndex(context: Context, search: TableSearch, startDate?: string): Promise<Match[]> {
   const isInRange = startDate ? sql`${buildUtcDate(search)} >= ${buildOpaqueParameter(startDate, 'date')}` : sql`true`;
-  const isCandidate = sql`encode_spaces(search_text) like (select encode_spaces(${buildIndexPattern(search.term)}))`;
-  return sortMatches(context, search, sql`${isInRange} and ${isCandidate}`);
+  return sortMatches(context, search, sql`${isInRange} and ${buildTrigramCondition(search.term)}`);
+}
+
+/** Also skips the rows that have the term's words apart. PostgreSQL hashes each remaining row again, which is slow. */
+export function searchWordPairIndex(context: Context, search: TableSearch): Promise<Match[]> {
+  const hasWordPairs = sql`hash_word_pairs(search_text) @> (select hash_word_pairs(normalize_search_text(${search.term})))`;
+  return sortMatches(context, search, sql`${hasWordPairs} and ${buildTrigramCondition(search.term)}`);
 }
