@@ -90,6 +90,7 @@ describe('GET /search/messages', () => {
     ['Walnut, please', 'walnut'],
     // A vowel sign separates each letter of the term from the next.
     ['मेरी किताब कहाँ है', 'किताब'],
+    ['A rug of 2 x 3 metres', '2 x 3'],
   ])('finds "%s" when it is older than the scanned rows', async (body, term) => {
     await insertNewerMessages(await createTestConversation(company, { body }), 20_000);
 

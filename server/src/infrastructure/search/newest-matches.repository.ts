@@ -20,8 +20,8 @@ const MAX_RARE_PHRASE_MATCH_COUNT = 1;
 
 // A term without such a sequence has no selective trigram, so the index would return nearly every row.
 // Like the index, \p{Alphabetic} counts the vowel signs of Hindi, Thai and Arabic as letters.
-const TRIGRAM_PATTERN = /[\p{Alphabetic}\p{N}]{2}.|.[\p{Alphabetic}\p{N}]{2}/u;
-// What `hash_word_pairs()` needs to return a hash.
+const TRIGRAM_PATTERN = /[\p{Alphabetic}\p{N}]{2}.|.[\p{Alphabetic}\p{N}]{2}|[\p{L}\p{N}] [\p{L}\p{N}]/u;
+// For a term with this sequence, `hash_word_pairs()` returns at least one hash.
 const WORD_PAIR_PATTERN = /[\p{L}\p{N}]{3} [\p{L}\p{N}]/u;
 
 /**

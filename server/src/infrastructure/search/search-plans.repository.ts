@@ -6,7 +6,7 @@ import { decodeCursor, type PageQuery, timeCursorSchema } from '../http/paginati
 import { SAMPLE_PERCENT, type TableSample } from './table-sample.ts';
 import { buildLikePattern, buildTextMatch } from './text-match.repository.ts';
 
-// "walnut tables" gives "wal", "t t" and "ables": one trigram spans each space, and the last takes the remainder.
+// "walnut tables" gives "wal", "t t" and "ables": a trigram around a space, and up to 5 characters at the end.
 const DISJOINT_TRIGRAM_PATTERN = /[\p{L}\p{N}] [\p{L}\p{N}]|[\p{L}\p{N}]{3,5}$|[\p{L}\p{N}]{3}(?! )/gu;
 // This many trigrams that do not overlap select few rows by themselves.
 const MIN_DISJOINT_TRIGRAM_COUNT = 4;
@@ -118,7 +118,10 @@ export function searchTrigramIndex(context: Context, search: TableSearch, startD
   return sortMatches(context, search, sql`${isInRange} and ${buildTrigramCondition(search.term)}`);
 }
 
-/** Also skips the rows that have the term's words apart. PostgreSQL hashes each remaining row again, which is slow. */
+/**
+ * Reads the rows that have both the term's trigrams and its word pairs. It suits only a rare term, because the index
+ * recheck runs `hash_word_pairs()` on each of those rows.
+ */
 export function searchWordPairIndex(context: Context, search: TableSearch): Promise<Match[]> {
   const hasWordPairs = sql`hash_word_pairs(search_text) @> (select hash_word_pairs(normalize_search_text(${search.term})))`;
   return sortMatches(context, search, sql`${hasWordPairs} and ${buildTrigramCondition(search.term)}`);
