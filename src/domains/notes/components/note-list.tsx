@@ -73,9 +73,9 @@ export function NoteList({ ref, parent, noteId, header, onOpenMenu, onScroll }: 
   const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<FlashListRef<NoteRow>>(null);
-  const { query, rows } = useNoteRows(parent);
+  const { query, rows, isLoadingPinnedNotes } = useNoteRows(parent);
   const refreshControl = useRefreshControl(query.refetch);
-  const handleLoad = useScrollToNote(listRef, { query, rows }, noteId);
+  const handleLoad = useScrollToNote(listRef, { query, rows, isLoadingPinnedNotes }, noteId);
 
   function scrollToNewest(): void {
     if (parent.conversationId) return listRef.current?.scrollToEnd({ animated: true });

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Text } from 'react-native';
 import { buildMember, CURRENT_MEMBER_ID } from '@test/factories/member.factory';
 import { buildNote } from '@test/factories/note.factory';
 import { buildPage } from '@test/factories/page.factory';
@@ -6,6 +8,8 @@ import { createErrorResponse } from '@test/fake-server';
 import { renderScreen } from '@test/render-screen';
 import { server, setOnline } from '@test/test-session';
 import { createOutboxService } from '@/infrastructure/outbox/outbox.service';
+import { useNoteRows } from '../hooks/use-note-rows.hook';
+import { useScrollToNote } from '../hooks/use-scroll-to-note.hook';
 import { noteOutboxKind } from '../notes.service';
 import { NotesPanel } from './notes-panel';
 
@@ -34,6 +38,28 @@ it('lists a pinned note once', async () => {
   await screen.findByText('Pinned on this contact');
 
   expect(screen.getAllByText('Rear door.')).toHaveLength(1);
+});
+
+it('scrolls to a note only after the pinned notes above it have loaded', async () => {
+  const note = buildNote();
+  const scrollToIndex = jest.fn();
+  let resolveSummary;
+  const summary = new Promise((resolve) => (resolveSummary = resolve));
+  server.respondTo('GET /notes', buildPage([note]));
+  server.respondTo('GET /notes/summary', () => summary);
+  function TestList() {
+    const result = useNoteRows(note);
+    const handleLoad = useScrollToNote({ current: { scrollToIndex } }, result, note.id);
+    useEffect(() => handleLoad(), [handleLoad]);
+    return <Text>{result.rows.length} rows</Text>;
+  }
+  await renderScreen(TestList);
+  await screen.findByText('2 rows');
+
+  resolveSummary({ noteCount: 2, pinnedNotes: [buildNote({ isPinned: true })] });
+
+  await screen.findByText('4 rows');
+  await waitFor(() => expect(scrollToIndex.mock.calls).toMatchObject([[{ index: 3 }]]));
 });
 
 it('sends a note that was written offline after reconnecting', async () => {

@@ -14,6 +14,12 @@ export type NoteRow =
   | { type: 'unsent'; id: string; entry: OutboxEntry<NotePayload> }
   | { type: 'next_page'; id: 'next_page' };
 
+export interface NoteRowsResult {
+  query: PaginatedQueryResult<Note>;
+  rows: NoteRow[];
+  isLoadingPinnedNotes: boolean;
+}
+
 function createNoteRow(note: Note): NoteRow {
   return { type: 'note', id: note.id, note };
 }
@@ -29,9 +35,10 @@ function belongsToParent(payload: NotePayload, parent: NoteParent): boolean {
 }
 
 /** Pinned notes come first. A conversation's notes read like a thread; a contact's start with the newest. */
-export function useNoteRows(parent: NoteParent): { query: PaginatedQueryResult<Note>; rows: NoteRow[] } {
+export function useNoteRows(parent: NoteParent): NoteRowsResult {
   const query = usePaginatedQuery(createNoteListQuery(parent));
-  const pinnedNotes = useQuery(createNoteSummaryQuery(parent)).data?.pinnedNotes ?? [];
+  const summaryQuery = useQuery(createNoteSummaryQuery(parent));
+  const pinnedNotes = summaryQuery.data?.pinnedNotes ?? [];
   const entries = useOutboxEntries(noteOutboxKind);
   const notes = query.data?.items ?? [];
 
@@ -45,5 +52,9 @@ export function useNoteRows(parent: NoteParent): { query: PaginatedQueryResult<N
   const mainSection = parent.conversationId
     ? createSection('conversation', newestFirstRows.reverse())
     : createSection('contact', newestFirstRows);
-  return { query, rows: [...createSection('pinned', pinnedNotes.map(createNoteRow)), ...mainSection] };
+  return {
+    query,
+    rows: [...createSection('pinned', pinnedNotes.map(createNoteRow)), ...mainSection],
+    isLoadingPinnedNotes: !summaryQuery.data && !summaryQuery.error,
+  };
 }
