@@ -31,8 +31,9 @@ create index notes_search_idx on notes using gin (
 create index chat_messages_search_idx on chat_messages using gin (
   company_id, date(created_at at time zone 'UTC'), encode_spaces(search_text) gin_trgm_ops, hash_word_pairs(search_text)
 );
+-- Every update of a ticket adds its index entries again, and the table is small enough to do without word pairs.
 create index tickets_search_idx on tickets using gin (
-  company_id, date(created_at at time zone 'UTC'), encode_spaces(search_text) gin_trgm_ops, hash_word_pairs(search_text)
+  company_id, date(created_at at time zone 'UTC'), encode_spaces(search_text) gin_trgm_ops
 );
 create index ticket_comments_search_idx on ticket_comments using gin (
   company_id, date(created_at at time zone 'UTC'), encode_spaces(search_text) gin_trgm_ops, hash_word_pairs(search_text)
